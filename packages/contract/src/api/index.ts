@@ -1,0 +1,4 @@
+export * from './auth';
+export * from './entitlement';
+export * from './error';
+export * from './video';

@@ -1,0 +1,4 @@
+import { z } from 'zod';
+
+export const videoLinkSchema = z.object({ url: z.url() });
+export type VideoLink = z.infer<typeof videoLinkSchema>;

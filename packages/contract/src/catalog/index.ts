@@ -1,0 +1,4 @@
+export * from './exercise';
+export * from './mission';
+export * from './theme';
+export * from './vocabulary';

@@ -1,0 +1,117 @@
+import { z } from 'zod';
+
+import { QUEST_TYPES, RANKS, STATS, slugSchema, textSchema } from './vocabulary';
+
+export const CLASS_TITLES = [
+  'Hunter',
+  'Warrior',
+  'Hero',
+  'Ninja',
+  'Pirate',
+  'Sorcerer',
+  'Soldier',
+] as const;
+export const CHAPTER_COUNT = 15;
+
+/** Each is written as it would stand in the middle of a sentence. `battles` names the third tab. */
+export const TERMS = [
+  'workout',
+  'workouts',
+  'quest',
+  'quests',
+  'boss',
+  'bosses',
+  'mission',
+  'missions',
+  'story',
+  'chapter',
+  'streak',
+  'restDay',
+  'battles',
+] as const;
+export type Term = (typeof TERMS)[number];
+
+export const MOMENTS = [
+  'rankUp',
+  'victory',
+  'escape',
+  'comeBack',
+  'finish',
+  'rest',
+  'reminder',
+] as const;
+export type Moment = (typeof MOMENTS)[number];
+
+/** `minutes` are of timed work; `weeks` are those with a finished session. */
+export const OBJECTIVE_TYPES = ['sessions', 'sets', 'reps', 'minutes', 'weeks'] as const;
+export type ObjectiveType = (typeof OBJECTIVE_TYPES)[number];
+
+const colorSchema = z.string().regex(/^#[0-9A-F]{6}$/, 'Use #RRGGBB in capitals');
+const svgPathSchema = z
+  .string()
+  .regex(/^[Mm][\d\s.,+\-eMmLlHhVvCcSsQqTtAaZz]+$/, 'Use SVG path data');
+
+export const chapterSchema = z.object({
+  title: textSchema,
+  /** Paragraphs are separated by an empty line. */
+  text: textSchema,
+  objective: z.object({
+    type: z.enum(OBJECTIVE_TYPES),
+    /** Counted from the start of the story. */
+    target: z.int().positive(),
+    /** What the work means in the story; the app shows the figure beside it. */
+    label: textSchema,
+  }),
+  reward: z.discriminatedUnion('kind', [
+    z.object({ kind: z.literal('title'), name: textSchema }),
+    z.object({ kind: z.literal('stat'), stat: z.enum(STATS), amount: z.int().min(1).max(3) }),
+  ]),
+});
+export type Chapter = z.infer<typeof chapterSchema>;
+
+export const bossTemplateSchema = z.object({
+  id: slugSchema,
+  name: textSchema,
+  lore: textSchema,
+  taunt: textSchema,
+  title: textSchema,
+  drawing: slugSchema,
+});
+export type BossTemplate = z.infer<typeof bossTemplateSchema>;
+
+export const themeSchema = z.object({
+  id: slugSchema,
+  name: textSchema,
+  classTitle: z.enum(CLASS_TITLES),
+  premise: textSchema,
+  rankNames: z.record(z.enum(RANKS), textSchema),
+  terms: z.record(z.enum(TERMS), textSchema),
+  lines: z.record(z.enum(MOMENTS), z.array(textSchema).min(3)),
+  quests: z.record(
+    z.enum(QUEST_TYPES),
+    z.array(z.object({ name: textSchema, line: textSchema })).min(3),
+  ),
+  palette: z.object({
+    accent: colorSchema,
+    glow: colorSchema,
+    /** Top and middle of the gradient that fades into the page. */
+    backdrop: z.tuple([colorSchema, colorSchema]),
+  }),
+  emblem: slugSchema,
+  scenery: z.object({
+    /** Filled silhouettes standing on the bottom edge of a 400 × 100 box. */
+    farHorizon: svgPathSchema,
+    nearHorizon: svgPathSchema,
+    /** Stroked around the drawing, in a 200 × 200 box. */
+    seal: svgPathSchema,
+    /** Filled and scattered through the air, in a 10 × 10 box. */
+    particle: svgPathSchema,
+  }),
+  chapters: z.array(chapterSchema).length(CHAPTER_COUNT),
+  bossPool: z.record(z.enum(RANKS), z.array(bossTemplateSchema).min(2)),
+  /** The emblem and the bosses by name, each in a 512 × 512 box. */
+  drawings: z.record(slugSchema, svgPathSchema),
+});
+export type Theme = z.infer<typeof themeSchema>;
+
+export const themeListSchema = z.array(themeSchema).min(1);
