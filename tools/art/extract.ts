@@ -1,0 +1,25 @@
+// Usage: npm run art:extract [world-id ...]
+// The collection holds over 4,000 drawings, so each world ships only those that it names.
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { writeDrawings } from './writeDrawings';
+
+const THEMES_FOLDER = 'content/themes';
+
+const worldIds = readdirSync(THEMES_FOLDER, { withFileTypes: true })
+  .filter((entry) => entry.isDirectory())
+  .map((entry) => entry.name);
+const requestedIds = process.argv.slice(2);
+
+for (const id of requestedIds.length > 0 ? requestedIds : worldIds) {
+  try {
+    if (!worldIds.includes(id)) {
+      throw new Error(`There is no world "${id}". Choose from: ${worldIds.join(', ')}`);
+    }
+    console.log(`${id}: ${writeDrawings(join(THEMES_FOLDER, id))} drawings`);
+  } catch (error) {
+    console.error(error instanceof Error ? error.message : error);
+    process.exitCode = 1;
+  }
+}
