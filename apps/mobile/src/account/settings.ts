@@ -1,0 +1,14 @@
+import { UNITS } from '@tokkun/rules';
+import { z } from 'zod';
+
+export const settingsSchema = z.object({
+  unit: z.enum(UNITS).default('kg'),
+  /** HH:MM, or null while reminders are off. */
+  reminderTime: z.iso.time({ precision: -1 }).nullable().default(null),
+  lastBackupAt: z.number().nullable().default(null),
+  /** The plate calculator's bar; null is the standard bar of the unit. */
+  barKg: z.number().nonnegative().nullable().default(null),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const defaultSettings: Settings = settingsSchema.parse({});

@@ -1,0 +1,5 @@
+import type { Instant } from '@tokkun/rules';
+
+export interface Clock {
+  now(): Instant;
+}

@@ -1,0 +1,3 @@
+export { exercises } from './exercises';
+export { missions } from './missions';
+export { themes } from './themes';

@@ -1,0 +1,47 @@
+import { rmSync } from 'node:fs';
+import { join } from 'node:path';
+
+import type { SqliteConnection, SqliteFiles, SqlValue } from '@tokkun/mobile/src/services/sqlite';
+import BetterSqlite from 'better-sqlite3';
+
+/** The app's SQLite interface on better-sqlite3: files in `folder`, or in memory without one. */
+export function createNodeSqlite(folder?: string): SqliteFiles {
+  return {
+    open: async (name) => connect(new BetterSqlite(folder ? join(folder, name) : ':memory:')),
+    async remove(name) {
+      if (folder) rmSync(join(folder, name));
+    },
+  };
+}
+
+function connect(database: BetterSqlite.Database): SqliteConnection {
+  return {
+    exec: (script) => withPlainErrors(() => void database.exec(script)),
+    query: <Row>(text: string, params: SqlValue[]) =>
+      withPlainErrors(() => {
+        const statement = database.prepare<unknown[], Row>(text);
+        const bound = bind(text, params);
+        if (statement.reader) return statement.all(bound);
+        statement.run(bound);
+        return [];
+      }),
+    close: () => withPlainErrors(() => void database.close()),
+  };
+}
+
+/** better-sqlite3 binds whole numbers as REAL, and takes ?1, ?2… by name. The phone does neither. */
+function bind(text: string, params: SqlValue[]): unknown {
+  const values = params.map((value) => (Number.isInteger(value) ? BigInt(value as number) : value));
+  return /\?\d/.test(text)
+    ? Object.fromEntries(values.map((value, index) => [index + 1, value]))
+    : values;
+}
+
+/** Jest does not recognise errors made by a native module. */
+async function withPlainErrors<Result>(work: () => Result): Promise<Result> {
+  try {
+    return work();
+  } catch (cause) {
+    throw new Error((cause as Error).message, { cause });
+  }
+}

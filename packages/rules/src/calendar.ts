@@ -1,0 +1,42 @@
+import moment from 'moment';
+
+/** A calendar date as YYYY-MM-DD. It belongs to no time zone, and sorts as text. */
+export type LocalDate = string;
+/** Milliseconds since 1970. */
+export type Instant = number;
+/** 0 is Monday and 6 is Sunday, in every locale. */
+export type Weekday = number;
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const WEEKDAYS: readonly Weekday[] = [0, 1, 2, 3, 4, 5, 6];
+
+// Dates are counted in UTC, where every day has 24 hours.
+const UTC_DAY = 24 * HOUR;
+
+/** The date on the device's wall calendar at that instant. */
+export function localDateOf(instant: Instant): LocalDate {
+  return moment(instant).format('YYYY-MM-DD');
+}
+
+/** The first instant of that date in the device's time zone, also where midnight is skipped. */
+export function startOfDay(date: LocalDate): Instant {
+  return moment(date, 'YYYY-MM-DD').valueOf();
+}
+
+export function addDays(date: LocalDate, days: number): LocalDate {
+  return new Date(Date.parse(date) + days * UTC_DAY).toISOString().slice(0, 10);
+}
+
+export function daysBetween(from: LocalDate, to: LocalDate): number {
+  return (Date.parse(to) - Date.parse(from)) / UTC_DAY;
+}
+
+export function weekdayOf(date: LocalDate): Weekday {
+  return (new Date(date).getUTCDay() + 6) % 7;
+}
+
+export function mondayOf(date: LocalDate): LocalDate {
+  return addDays(date, -weekdayOf(date));
+}

@@ -1,0 +1,5 @@
+export * from './access';
+export * from './calendar';
+export * from './game';
+export * from './plan';
+export * from './workout';
