@@ -12,12 +12,16 @@ export const emailSchema = z
 export const passwordSchema = z
   .string()
   .min(8, 'Use 8 characters or more')
-  .max(128, 'Use 128 characters or fewer');
+  .max(128, 'Use 128 characters or fewer')
+  .refine((password) => !password.includes('\0'), 'Use only characters that can be typed');
 
 export const credentialsSchema = z.object({ email: emailSchema, password: passwordSchema });
 export type Credentials = z.infer<typeof credentialsSchema>;
 
-export const refreshRequestSchema = z.object({ refreshToken: z.string().min(1).max(512) });
+/** A secret that the server made. The app only stores it and sends it back. */
+export const opaqueTokenSchema = z.string().regex(/^[!-~]{1,512}$/, 'That token is not valid');
+
+export const refreshRequestSchema = z.object({ refreshToken: opaqueTokenSchema });
 
 export const userSchema = z.object({
   id: z.uuid(),
@@ -27,10 +31,12 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
+export const accountReplySchema = z.object({ user: userSchema, entitlement: entitlementSchema });
+export type AccountReply = z.infer<typeof accountReplySchema>;
+
 export const authReplySchema = z.object({
   accessToken: z.string(),
   refreshToken: z.string(),
-  user: userSchema,
-  entitlement: entitlementSchema,
+  ...accountReplySchema.shape,
 });
 export type AuthReply = z.infer<typeof authReplySchema>;

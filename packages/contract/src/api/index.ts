@@ -1,4 +1,7 @@
 export * from './auth';
+export * from './config';
+export * from './emailCode';
 export * from './entitlement';
 export * from './error';
+export * from './social';
 export * from './video';
