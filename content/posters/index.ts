@@ -1,0 +1,4 @@
+// Written by `npm run demos:render`.
+
+/** Each clip's still, by video id. */
+export const posters: Record<string, number> = {};
