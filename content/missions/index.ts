@@ -1,0 +1,5 @@
+import type { Mission } from '@tokkun/contract';
+
+import missionList from './missions.json';
+
+export const missions = missionList as Mission[];
