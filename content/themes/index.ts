@@ -1,10 +1,20 @@
 import type { Theme } from '@tokkun/contract';
 
+import { ironFront } from './iron-front';
 import { lanternRoad } from './lantern-road';
 import { riftfall } from './riftfall';
+import { starforgeArena } from './starforge-arena';
 import { thousandTides } from './thousand-tides';
+import { veiledPeaks } from './veiled-peaks';
 
 // JSON imports widen literals and tuples, hence the cast. `npm run catalog:check` validates these
 // files, so the app does not spend its launch parsing them again.
 /** The worlds, in the order in which the picker shows them. */
-export const themes = [riftfall, lanternRoad, thousandTides] as unknown as Theme[];
+export const themes = [
+  riftfall,
+  starforgeArena,
+  lanternRoad,
+  veiledPeaks,
+  thousandTides,
+  ironFront,
+] as unknown as Theme[];
