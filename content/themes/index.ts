@@ -1,10 +1,13 @@
 import type { Theme } from '@tokkun/contract';
 
+import { beaconCity } from './beacon-city';
+import { inkbound } from './inkbound';
 import { ironFront } from './iron-front';
 import { lanternRoad } from './lantern-road';
 import { riftfall } from './riftfall';
 import { starforgeArena } from './starforge-arena';
 import { thousandTides } from './thousand-tides';
+import { unchartedWilds } from './uncharted-wilds';
 import { veiledPeaks } from './veiled-peaks';
 
 // JSON imports widen literals and tuples, hence the cast. `npm run catalog:check` validates these
@@ -12,9 +15,12 @@ import { veiledPeaks } from './veiled-peaks';
 /** The worlds, in the order in which the picker shows them. */
 export const themes = [
   riftfall,
+  unchartedWilds,
   starforgeArena,
   lanternRoad,
+  beaconCity,
   veiledPeaks,
   thousandTides,
+  inkbound,
   ironFront,
 ] as unknown as Theme[];
