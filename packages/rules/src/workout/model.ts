@@ -1,3 +1,8 @@
+import type { LoggingKind, Stat } from '@tokkun/contract';
+
+import type { Instant, LocalDate, Weekday } from '../calendar';
+import type { PlanItem } from '../plan/model';
+
 export const UNITS = ['kg', 'lb'] as const;
 export type Unit = (typeof UNITS)[number];
 
@@ -17,3 +22,98 @@ export interface LoggedSet extends SetValues {
   /** Rate of perceived exertion, out of 10. */
   effort: number | null;
 }
+
+export type SetField = keyof SetValues;
+
+/** A set as it is being filled in. */
+export interface DraftSet extends LoggedSet {
+  /** Typed text that is not a valid value. It is shown in its field and blocks the tick. */
+  rejected: Partial<Record<SetField, string>>;
+}
+
+export interface SessionSet extends DraftSet {
+  id: number;
+}
+
+/** What the plan asked of an exercise when the session began. */
+export type Target = Omit<PlanItem, 'exerciseId' | 'restSeconds'>;
+
+/** Why today's values differ from last time's, or what would make them. */
+export type Advice =
+  | { kind: 'first-weight' | 'first-bar' | 'first-help' | 'add-reps' }
+  | { kind: 'reach-top'; reps: number }
+  | { kind: 'heavier' | 'less-help'; byKg: number }
+  | { kind: 'longer'; bySeconds: number }
+  | { kind: 'eased'; after: 'misses' | 'break' }
+  | { kind: 'harder-version' | 'easier-version'; exerciseId: string };
+
+/** An exercise with its sets. The stat and logging kind are frozen, as the catalog may change. */
+export interface LoggedExercise<Set extends LoggedSet = LoggedSet> {
+  exerciseId: string;
+  stat: Stat;
+  logging: LoggingKind;
+  note: string;
+  /** Exercises of one session that share a number are done in rounds. */
+  superset: number | null;
+  sets: Set[];
+}
+
+/** What guides the user through an exercise while the session runs. */
+export interface Guidance {
+  restSeconds: number;
+  target: Target | null;
+  advice: Advice | null;
+}
+
+export interface SessionExercise extends LoggedExercise<SessionSet>, Guidance {
+  id: number;
+}
+
+export interface Rest {
+  endsAt: Instant;
+  /** The whole length, with any adjustments. */
+  seconds: number;
+}
+
+/** When a session began, with the local date and time frozen so that travel moves nothing. */
+export interface SessionStart {
+  startedAt: Instant;
+  day: LocalDate;
+  /** HH:mm:ss. */
+  startTime: string;
+}
+
+export interface SessionHead extends SessionStart {
+  id: number;
+  status: 'active' | 'finished';
+  kind: SessionKind;
+  name: string;
+  note: string;
+  endedAt: Instant | null;
+  planWeekday: Weekday | null;
+  missionId: string | null;
+}
+
+export interface Session extends SessionHead {
+  rest: Rest | null;
+  lastTickAt: Instant | null;
+  exercises: SessionExercise[];
+}
+
+/** The sets of one exercise in one finished session. */
+export interface Performance {
+  day: LocalDate;
+  /** The bottom of the rep range that the plan asked for then. */
+  targetReps: number | null;
+  sets: LoggedSet[];
+}
+
+export const EMPTY_SET: LoggedSet = {
+  reps: null,
+  weightKg: null,
+  seconds: null,
+  distanceMeters: null,
+  done: false,
+  warmUp: false,
+  effort: null,
+};

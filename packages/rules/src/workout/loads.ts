@@ -1,0 +1,50 @@
+import type { Equipment } from '@tokkun/contract';
+
+import type { Unit } from './model';
+import { fromKg, toKg } from './units';
+
+/** What decides which weights can be loaded. */
+export interface Loading {
+  equipment: readonly Equipment[];
+  unit: Unit;
+  barKg: number;
+}
+
+const LEAST_INCREASE = 1.02;
+
+/** The gap between one loadable weight and the next around `weight`, both in the unit. */
+function stepAt(weight: number, { equipment, unit }: Loading): number {
+  if (equipment.includes('kettlebell')) return unit === 'kg' ? 2 : 5;
+  if (!equipment.includes('dumbbell')) return unit === 'kg' ? 2.5 : 5;
+  if (unit === 'lb') return weight < 25 ? 2.5 : 5;
+  if (weight < 10) return 1;
+  // Metric racks rise by 2 or by 2.5, and the weight in hand tells which this is.
+  return weight % 2.5 === 0 && weight % 2 !== 0 ? 2.5 : 2;
+}
+
+function lightestLoad(loading: Loading): number {
+  const bar = loading.equipment.includes('barbell') ? fromKg(loading.barKg, loading.unit) : 0;
+  return bar || stepAt(0, loading);
+}
+
+/** The lightest loadable weight that is at least 2% heavier. */
+export function nextLoadKg(kg: number, loading: Loading): number {
+  const weight = fromKg(kg, loading.unit);
+  const step = stepAt(weight, loading);
+  return toKg(Math.max(1, Math.ceil((weight * LEAST_INCREASE) / step)) * step, loading.unit);
+}
+
+/** One loadable step lighter, down to nothing. */
+export function stepDownKg(kg: number, loading: Loading): number {
+  const weight = fromKg(kg, loading.unit);
+  const step = stepAt(weight, loading);
+  return toKg(Math.max(0, Math.round(weight / step) - 1) * step, loading.unit);
+}
+
+/** The loadable weight nearest to a share of `kg`. It is lighter, unless nothing lighter exists. */
+export function shareOfLoadKg(kg: number, share: number, loading: Loading): number {
+  const weight = fromKg(kg, loading.unit);
+  const step = stepAt(weight * share, loading);
+  const steps = Math.min(Math.round((weight * share) / step), Math.ceil(weight / step) - 1);
+  return Math.min(kg, toKg(Math.max(steps * step, lightestLoad(loading)), loading.unit));
+}

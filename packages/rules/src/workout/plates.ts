@@ -1,0 +1,34 @@
+import round from 'lodash/round';
+
+import type { Unit } from './model';
+import { fromKg, toKg } from './units';
+
+/** Heaviest first, in the unit itself. */
+export const PLATES: Record<Unit, readonly [number, ...number[]]> = {
+  kg: [25, 20, 15, 10, 5, 2.5, 1.25],
+  lb: [45, 35, 25, 10, 5, 2.5],
+};
+
+/** The standard bar first, in the unit itself. */
+export const BARS: Record<Unit, readonly [number, ...number[]]> = {
+  kg: [20, 15, 10, 7.5, 0],
+  lb: [45, 35, 25, 15, 0],
+};
+
+export const standardBarKg = (unit: Unit): number => toKg(BARS[unit][0], unit);
+
+export interface PlateLoad {
+  /** The plates for one side, heaviest first, in the unit. */
+  perSide: number[];
+  /** How much of the total the plates cannot make up; negative when the bar alone is heavier. */
+  shortKg: number;
+}
+
+export function platesFor(totalKg: number, barKg: number, unit: Unit): PlateLoad {
+  const perSide: number[] = [];
+  let left = fromKg(totalKg - barKg, unit) / 2;
+  for (const plate of PLATES[unit]) {
+    for (; left >= plate; left = round(left - plate, 6)) perSide.push(plate);
+  }
+  return { perSide, shortKg: toKg(left * 2, unit) };
+}

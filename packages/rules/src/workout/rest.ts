@@ -1,0 +1,32 @@
+import type { Category } from '@tokkun/contract';
+
+import { SECOND, type Instant } from '../calendar';
+import type { Rest } from './model';
+
+/** For an exercise with no rest of its own and none from the plan. */
+export const DEFAULT_REST_SECONDS: Record<Category, number> = {
+  strength: 90,
+  cardio: 30,
+  stretch: 0,
+};
+export const MAX_REST_SECONDS = 600;
+export const REST_STEP_SECONDS = 15;
+
+/** A rest is a deadline, so it keeps running while the phone is locked or the app is closed. */
+export function startRest(seconds: number, now: Instant): Rest | null {
+  return seconds > 0 ? { endsAt: now + seconds * SECOND, seconds } : null;
+}
+
+/** Never more than the whole rest, even if the clock is set back. */
+export function restSecondsLeft(rest: Rest | null, now: Instant): number {
+  if (!rest) return 0;
+  return Math.max(0, Math.min(rest.seconds, Math.ceil((rest.endsAt - now) / SECOND)));
+}
+
+/** Null when the rest was over already, or is now. */
+export function shiftRest(rest: Rest | null, bySeconds: number, now: Instant): Rest | null {
+  if (!rest || rest.endsAt <= now) return null;
+  const endsAt = rest.endsAt + bySeconds * SECOND;
+  const seconds = rest.seconds + bySeconds;
+  return endsAt > now && seconds > 0 ? { endsAt, seconds } : null;
+}

@@ -1,0 +1,71 @@
+import omit from 'lodash/omit';
+import takeWhile from 'lodash/takeWhile';
+
+import { formatClock } from './format';
+import type { DraftSet, SessionSet, SetField, Unit } from './model';
+import { isWithinLimit } from './setLimits';
+import { fromMeters, shownWeight, toKg, toMeters } from './units';
+
+const DECIMAL = /^(\d+[.,]?\d*|[.,]\d+)$/;
+const CLOCK = /^\d+(:[0-5]\d){1,2}$/;
+
+function readNumber(field: SetField, text: string, unit: Unit): number {
+  if (field === 'seconds' && CLOCK.test(text)) {
+    return text.split(':').reduce((total, part) => total * 60 + Number(part), 0);
+  }
+  const typed = DECIMAL.test(text) ? Number(text.replace(',', '.')) : NaN;
+  if (field === 'weightKg') return toKg(typed, unit);
+  return field === 'distanceMeters' ? toMeters(typed, unit) : typed;
+}
+
+/** The stored value that typed text stands for: null for an empty field, undefined for a bad one. */
+export function parseField(field: SetField, text: string, unit: Unit): number | null | undefined {
+  if (text.trim() === '') return null;
+  const value = readNumber(field, text.trim(), unit);
+  return isWithinLimit(field, value) ? value : undefined;
+}
+
+/** What a set's field shows. */
+export function fieldText(set: DraftSet, field: SetField, unit: Unit): string {
+  const value = set[field];
+  const rejected = set.rejected[field];
+  if (rejected !== undefined || value === null) return rejected ?? '';
+  if (field === 'weightKg') return String(shownWeight(value, unit));
+  if (field === 'distanceMeters') return String(fromMeters(value, unit));
+  return field === 'seconds' ? formatClock(value) : String(value);
+}
+
+/** The set after typing in one field. Text that would block a tick takes the tick away. */
+export function typeIntoSet<Set extends DraftSet>(
+  set: Set,
+  field: SetField,
+  text: string,
+  unit: Unit,
+): Set {
+  const value = parseField(field, text, unit);
+  if (value === undefined) {
+    return { ...set, done: false, rejected: { ...set.rejected, [field]: text } };
+  }
+  const nowMissing = value === null && (field === 'reps' || field === 'seconds');
+  return {
+    ...set,
+    [field]: value,
+    done: set.done && !nowMissing,
+    rejected: omit(set.rejected, field),
+  };
+}
+
+/**
+ * The later sets that take on what is typed into an unticked one, so that it is typed once: those
+ * still empty, and those at the same weight. A ticked set never follows.
+ */
+export function followersOf(sets: readonly SessionSet[], setId: number, field: SetField): number[] {
+  const index = sets.findIndex((set) => set.id === setId);
+  const leader = sets[index];
+  if (!leader || leader.done) return [];
+  const open = sets.slice(index + 1).filter((set) => !set.done && set.warmUp === leader.warmUp);
+  const follows = (set: SessionSet): boolean =>
+    set.rejected[field] === undefined &&
+    (set[field] === null || (field === 'weightKg' && set.weightKg === leader.weightKg));
+  return takeWhile(open, follows).map((set) => set.id);
+}

@@ -1,0 +1,23 @@
+import uniqBy from 'lodash/uniqBy';
+
+import { shareOfLoadKg, type Loading } from './loads';
+import { EMPTY_SET, type LoggedSet } from './model';
+
+const EMPTY_BAR = { share: 0, reps: 10 };
+const RAMP = [
+  { share: 0.4, reps: 8 },
+  { share: 0.6, reps: 5 },
+  { share: 0.8, reps: 3 },
+];
+
+/** Loadable sets that climb to the working weight. A light one needs few, or none. */
+export function warmUpSets(workingKg: number, loading: Loading): LoggedSet[] {
+  const ramp = loading.equipment.includes('barbell') ? [EMPTY_BAR, ...RAMP] : RAMP;
+  const sets = ramp.map(({ share, reps }) => ({
+    ...EMPTY_SET,
+    warmUp: true,
+    reps,
+    weightKg: shareOfLoadKg(workingKg, share, loading),
+  }));
+  return uniqBy(sets, 'weightKg').filter((set) => set.weightKg < workingKg);
+}
