@@ -1,4 +1,5 @@
-import type { Stat } from '@tokkun/contract';
+import type { Mission, Stat } from '@tokkun/contract';
+import sumBy from 'lodash/sumBy';
 
 import { SESSION_XP } from './balance';
 
@@ -10,11 +11,14 @@ export interface TickedSet {
   seconds: number | null;
 }
 
-/** All that the game needs to know of a session. */
-export interface Work {
+export interface WorkTotals {
   sets: number;
   reps: number;
   seconds: number;
+}
+
+/** All that the game needs to know of a session. */
+export interface Work extends WorkTotals {
   statPoints: StatPoints;
 }
 
@@ -29,6 +33,16 @@ export function totalWork(sets: readonly TickedSet[]): Work {
   return work;
 }
 
+export function missionWork({ steps }: Mission): WorkTotals {
+  return {
+    sets: sumBy(steps, 'sets'),
+    reps: 0,
+    seconds: sumBy(steps, (step) => step.sets * step.seconds),
+  };
+}
+
+export const wholeMinutes = (seconds: number): number => Math.floor(seconds / 60);
+
 export interface XpBreakdown {
   base: number;
   sets: number;
@@ -38,7 +52,7 @@ export interface XpBreakdown {
   total: number;
 }
 
-export function sessionXp(work: Pick<Work, 'sets' | 'reps' | 'seconds'>): XpBreakdown {
+export function sessionXp(work: WorkTotals): XpBreakdown {
   const base = work.sets > 0 ? SESSION_XP.base : 0;
   const sets = work.sets * SESSION_XP.perSet;
   const reps = Math.floor(work.reps / SESSION_XP.repsPerPoint);

@@ -1,0 +1,31 @@
+import { NO_WORK, mondayOf, type Work } from '@tokkun/rules';
+
+import type { Account } from '../../account/account';
+import { readCharacter } from '../../db/characterRepo';
+import { findCredit } from '../../db/creditRepo';
+import type { Sql } from '../../db/database';
+import { findFight } from '../../db/fightRepo';
+import { changeWork } from './changeWork';
+
+/**
+ * Recounts an edited session, inside the caller's transaction. With null for `work` it takes the
+ * session out of the game, which must come before its row is deleted.
+ */
+export async function reviseSession(
+  sql: Sql,
+  account: Account,
+  { sessionId, work }: { sessionId: number; work: Work | null },
+): Promise<void> {
+  const credit = await findCredit(sql, sessionId);
+  // An imported session never counted.
+  if (!credit) return;
+  const fight = await findFight(sql, mondayOf(credit.finishedOn));
+  if (!fight) throw new Error(`Session ${sessionId} counts for a fight that is not stored`);
+  await changeWork(sql, account, {
+    today: account.today(),
+    character: await readCharacter(sql),
+    fight,
+    credit,
+    work: work ?? NO_WORK,
+  });
+}

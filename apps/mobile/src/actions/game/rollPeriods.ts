@@ -1,0 +1,50 @@
+import type { Character } from '@tokkun/rules';
+import isEqual from 'lodash/isEqual';
+
+import type { Account } from '../../account/account';
+import { findCharacter, saveCharacter } from '../../db/characterRepo';
+import type { Sql } from '../../db/database';
+import { saveFight } from '../../db/fightRepo';
+import { insertQuests } from '../../db/questRepo';
+import { readGameState, type GameState } from '../../queries/game/gameState';
+import { advanceStory } from './advanceStory';
+
+/** Freezes this week's fight and the current quests. The caller saves the state's character. */
+export async function openPeriods(
+  sql: Sql,
+  account: Account,
+  character: Character,
+): Promise<GameState> {
+  const state = await readGameState(sql, account, character);
+  if (state.unsaved.fight) await saveFight(sql, state.fight);
+  await insertQuests(sql, state.unsaved.quests);
+  const subscribedOn = character.subscribedOn ?? state.today;
+  return { ...state, character: { ...character, subscribedOn } };
+}
+
+/** Brings the game up to today, and gives the character to save and whether periods were stored. */
+export async function catchUp(
+  sql: Sql,
+  account: Account,
+  before: Character,
+): Promise<{ character: Character; opened: boolean }> {
+  const rolled = { ...before, rolledOn: account.today() };
+  // Nothing is frozen for someone who cannot train yet, so their first quests fit the day they can.
+  if (account.access() === 'locked') return { character: rolled, opened: false };
+
+  const state = await openPeriods(sql, account, rolled);
+  const { character } = await advanceStory(sql, account, state.character);
+  return { character, opened: state.unsaved.fight || state.unsaved.quests.length > 0 };
+}
+
+/** For launch, the foreground, midnight and a change of access. True if screens should read again. */
+export function rollPeriods(account: Account): Promise<boolean> {
+  return account.db.write(async (sql) => {
+    const before = await findCharacter(sql);
+    if (!before) return false;
+    const { character, opened } = await catchUp(sql, account, before);
+    if (isEqual(character, before)) return opened;
+    await saveCharacter(sql, character);
+    return true;
+  });
+}

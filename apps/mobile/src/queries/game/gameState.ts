@@ -1,0 +1,78 @@
+import { QUEST_TYPES, type Theme } from '@tokkun/contract';
+import {
+  QUEST_SCOPES,
+  currentFight,
+  newQuests,
+  plannedWork,
+  upcomingWorkouts,
+  workoutsLeft,
+  type Character,
+  type Fight,
+  type LocalDate,
+  type Quest,
+  type Schedule,
+  type UpcomingWorkout,
+} from '@tokkun/rules';
+import sortBy from 'lodash/sortBy';
+
+import type { Account } from '../../account/account';
+import { readCharacter } from '../../db/characterRepo';
+import type { Sql } from '../../db/database';
+import { findLatestFight } from '../../db/fightRepo';
+import { readQuestBoard, type QuestBoard } from '../../db/questRepo';
+import { readTraining } from '../../db/trainingRepo';
+
+/** The game as it stands today, which every game query and action starts from. */
+export interface GameState extends QuestBoard {
+  today: LocalDate;
+  character: Character;
+  theme: Theme;
+  schedules: Schedule[];
+  upcoming: UpcomingWorkout[];
+  fight: Fight;
+  /** What rolling has yet to store. Until it does, screens show it as a preview. */
+  unsaved: { fight: boolean; quests: Quest[] };
+}
+
+export async function readGameState(
+  sql: Sql,
+  account: Account,
+  character: Character,
+): Promise<GameState> {
+  const today = account.today();
+  const theme = account.catalog.getState().theme(character.themeId);
+  const { profile, plan, schedules } = await readTraining(sql, today);
+  const latestFight = await findLatestFight(sql, today);
+  const { quests, sessions } = await readQuestBoard(sql, today);
+
+  const doneDays = sessions.filter(({ kind }) => kind === 'planned').map(({ day }) => day);
+  const upcoming = upcomingWorkouts(plan, today, doneDays);
+  const { daysPerWeek } = profile;
+  const fight = currentFight(latestFight, { today, theme, rank: character.rank, daysPerWeek });
+  const unsavedQuests = QUEST_SCOPES.filter((scope) =>
+    quests.every((quest) => quest.scope !== scope),
+  ).flatMap((scope) =>
+    newQuests(scope, today, workoutsLeft(upcoming, scope, today).map(plannedWork)),
+  );
+
+  return {
+    today,
+    character,
+    theme,
+    schedules,
+    upcoming,
+    fight,
+    sessions,
+    quests: sortBy([...quests, ...unsavedQuests], 'scope', ({ type }) => QUEST_TYPES.indexOf(type)),
+    unsaved: { fight: fight !== latestFight, quests: unsavedQuests },
+  };
+}
+
+export function readGame<View>(
+  account: Account,
+  view: (state: GameState, sql: Sql) => View | Promise<View>,
+): Promise<View> {
+  return account.db.read(async (sql) =>
+    view(await readGameState(sql, account, await readCharacter(sql)), sql),
+  );
+}

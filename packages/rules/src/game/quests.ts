@@ -1,0 +1,102 @@
+import { QUEST_TYPES, type QuestType } from '@tokkun/contract';
+import sumBy from 'lodash/sumBy';
+import without from 'lodash/without';
+
+import type { LocalDate } from '../calendar';
+import type { Schedule } from '../plan/model';
+import { QUESTS } from './balance';
+import { periodStartOf, type QuestScope } from './periods';
+import { longestStreak } from './streak';
+import { takeTurn, weekNumber } from './turns';
+import { wholeMinutes, type WorkTotals } from './work';
+
+export interface Quest {
+  scope: QuestScope;
+  periodStart: LocalDate;
+  type: QuestType;
+  target: number;
+  rewardXp: number;
+  claimed: boolean;
+}
+
+export type QuestStatus = 'open' | 'complete' | 'claimed';
+
+/** A finished session, as quests see it. */
+export interface QuestWork extends WorkTotals {
+  /** The date on which it started, which is its day in the streak. */
+  day: LocalDate;
+  /** The date on which it was finished, whose quests it counts for. */
+  finishedOn: LocalDate;
+}
+
+type QuestCounts = Record<QuestType, number>;
+
+const ONE_MISSION: QuestCounts = { sessions: 1, reps: 0, streak: 1, minutes: QUESTS.restMinutes };
+
+export const questId = ({ scope, periodStart, type }: Quest): string =>
+  `${scope}:${periodStart}:${type}`;
+
+function planTargets(workouts: readonly WorkTotals[]): QuestCounts {
+  const { shareOfPlan, repStep } = QUESTS;
+  return {
+    sessions: workouts.length,
+    reps: Math.floor((sumBy(workouts, 'reps') * shareOfPlan) / repStep) * repStep,
+    streak: workouts.length,
+    minutes: wholeMinutes(sumBy(workouts, 'seconds') * shareOfPlan),
+  };
+}
+
+/** The quests of the period that holds today, sized to the planned workouts left in it. */
+export function newQuests(
+  scope: QuestScope,
+  today: LocalDate,
+  workouts: readonly WorkTotals[],
+): Quest[] {
+  const resting = workouts.length === 0;
+  const targets = resting ? ONE_MISSION : planTargets(workouts);
+  const possible = QUEST_TYPES.filter((type) => targets[type] > 0);
+  const leftOut = takeTurn(QUESTS.leftOut[scope], weekNumber(today));
+  const types = possible.length > QUESTS.perPeriod ? without(possible, leftOut) : possible;
+  return types.map((type) => ({
+    scope,
+    periodStart: periodStartOf(scope, today),
+    type,
+    target: targets[type],
+    rewardXp: resting ? QUESTS.restXp : QUESTS.xpPerWorkout[scope] * workouts.length,
+    claimed: false,
+  }));
+}
+
+function countWork(
+  type: QuestType,
+  sessions: readonly QuestWork[],
+  schedules: readonly Schedule[],
+): number {
+  switch (type) {
+    case 'sessions':
+      return sessions.length;
+    case 'reps':
+      return sumBy(sessions, 'reps');
+    case 'minutes':
+      return wholeMinutes(sumBy(sessions, 'seconds'));
+    case 'streak':
+      return longestStreak(
+        schedules,
+        sessions.map((session) => session.day),
+      );
+  }
+}
+
+/** Where a quest stands. Sessions finished outside its period are ignored. */
+export function questStanding(
+  quest: Quest,
+  sessions: readonly QuestWork[],
+  schedules: readonly Schedule[],
+): { progress: number; status: QuestStatus } {
+  if (quest.claimed) return { progress: quest.target, status: 'claimed' };
+  const inPeriod = sessions.filter(
+    ({ finishedOn }) => periodStartOf(quest.scope, finishedOn) === quest.periodStart,
+  );
+  const progress = Math.min(quest.target, countWork(quest.type, inPeriod, schedules));
+  return { progress, status: progress === quest.target ? 'complete' : 'open' };
+}

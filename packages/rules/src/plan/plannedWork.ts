@@ -1,0 +1,13 @@
+import sumBy from 'lodash/sumBy';
+
+import type { WorkTotals } from '../game/work';
+import type { PlanDay } from './model';
+
+/** The least that following the day gives. */
+export function plannedWork({ items }: PlanDay): WorkTotals {
+  return {
+    sets: sumBy(items, 'sets'),
+    reps: sumBy(items, (item) => item.sets * (item.targetReps ?? 0)),
+    seconds: sumBy(items, (item) => item.sets * (item.targetSeconds ?? 0)),
+  };
+}
