@@ -1,0 +1,74 @@
+import { RANKS } from '@tokkun/contract';
+import type { BossTemplate, ObjectiveType, Theme } from '@tokkun/contract';
+
+import { faultIf } from '../entry';
+import type { Entry, Fault } from '../entry';
+import { checkContrast } from './contrast';
+import { countWords, findSharedSentences } from './prose';
+import { checkRange } from './range';
+import { findRepeatedField, findRepeats } from './repeats';
+import type { Use } from './repeats';
+
+const CHAPTER_LENGTH = { min: 150, max: 250, unit: 'words' };
+
+function bossFields({ value, at }: Entry<Theme>, field: keyof BossTemplate): Use[] {
+  return RANKS.flatMap((rank) =>
+    value.bossPool[rank].map((boss, index) => ({
+      text: boss[field],
+      place: at('bossPool', rank, index, field),
+    })),
+  );
+}
+
+function drawingNames(theme: Entry<Theme>): Use[] {
+  return [{ text: theme.value.emblem, place: theme.at('emblem') }, ...bossFields(theme, 'drawing')];
+}
+
+function earnableTitles(theme: Entry<Theme>): Use[] {
+  const storyTitles = theme.value.chapters.flatMap(({ reward }, index) =>
+    reward.kind === 'title'
+      ? [{ text: reward.name, place: theme.at('chapters', index, 'reward', 'name') }]
+      : [],
+  );
+  return [...storyTitles, ...bossFields(theme, 'title')];
+}
+
+function chapterTexts({ value, at }: Entry<Theme>): Use[] {
+  return value.chapters.map(({ text }, index) => ({ text, place: at('chapters', index, 'text') }));
+}
+
+function checkDrawingsExist(theme: Entry<Theme>): Fault[] {
+  return drawingNames(theme)
+    .filter(({ text }) => !Object.hasOwn(theme.value.drawings, text))
+    .map(({ text, place }) => `${place}: drawings.json lacks "${text}"; run npm run art:extract`);
+}
+
+/** Counters run from the start of the story, so a target that does not rise is met already. */
+function checkTargetsRise({ value, at }: Entry<Theme>): Fault[] {
+  const lastTargets = new Map<ObjectiveType, number>();
+  return value.chapters.flatMap(({ objective: { type, target } }, index) => {
+    const lastTarget = lastTargets.get(type) ?? 0;
+    lastTargets.set(type, target);
+    return faultIf(
+      target <= lastTarget,
+      at('chapters', index, 'objective', 'target'),
+      `Must be above ${lastTarget}, the previous target for ${type}`,
+    );
+  });
+}
+
+export function checkThemes(themes: Entry<Theme>[]): Fault[] {
+  const chapters = themes.flatMap(chapterTexts);
+  return [
+    ...findRepeatedField(themes, 'id'),
+    ...findRepeatedField(themes, 'name'),
+    ...findRepeats(themes.flatMap((theme) => bossFields(theme, 'id'))),
+    ...findRepeats(themes.flatMap(earnableTitles)),
+    ...findRepeats(themes.flatMap(drawingNames)),
+    ...themes.flatMap(checkDrawingsExist),
+    ...chapters.flatMap(({ text, place }) => checkRange(countWords(text), CHAPTER_LENGTH, place)),
+    ...findSharedSentences(chapters),
+    ...themes.flatMap(checkTargetsRise),
+    ...checkContrast(themes),
+  ];
+}
