@@ -5,6 +5,8 @@ import type { SqlValue } from '../services/sqlite';
 import type { Sql } from './database';
 import { upsertRows } from './upsertRows';
 
+const PAGE_SIZE = 20;
+
 type FightRow = Omit<Fight, 'boss' | 'claimed'> & BossTemplate & { claimed: number };
 
 /** Newest first. */
@@ -39,12 +41,12 @@ export async function findLatestFight(sql: Sql, today: LocalDate): Promise<Fight
   return fight ?? null;
 }
 
-export function readFightsBefore(sql: Sql, week: LocalDate, limit: number): Promise<Fight[]> {
-  return selectFights(sql, 'week_start < ?', week, limit);
+export function readFightsBefore(sql: Sql, week: LocalDate): Promise<Fight[]> {
+  return selectFights(sql, 'week_start < ?', week, PAGE_SIZE);
 }
 
-export function readUnclaimedBefore(sql: Sql, week: LocalDate, limit: number): Promise<Fight[]> {
-  return selectFights(sql, 'hp = 0 AND claimed = 0 AND week_start < ?', week, limit);
+export function readUnclaimedBefore(sql: Sql, week: LocalDate): Promise<Fight[]> {
+  return selectFights(sql, 'hp = 0 AND claimed = 0 AND week_start < ?', week, PAGE_SIZE);
 }
 
 export function saveFight(sql: Sql, fight: Fight): Promise<void> {

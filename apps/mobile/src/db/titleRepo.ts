@@ -10,6 +10,7 @@ export interface EarnedTitle extends Title {
   earnedOn: LocalDate;
 }
 
+const PAGE_SIZE = 30;
 const TITLES = `
   SELECT id, title AS name, title_number AS number, source, theme_id AS themeId, day AS earnedOn
   FROM rewards WHERE title IS NOT NULL`;
@@ -22,9 +23,13 @@ export function findEquippedTitle(sql: Sql): Promise<EarnedTitle | null> {
   return sql.get(`${TITLES} AND id = (SELECT equipped_title_id FROM character)`);
 }
 
-/** Newest first. */
-export function readTitlesBefore(sql: Sql, id: number, limit: number): Promise<EarnedTitle[]> {
-  return sql.all(`${TITLES} AND id < ? ORDER BY id DESC LIMIT ?`, id, limit);
+/** One page, newest first. Null starts at the newest of all. */
+export function readTitlesBefore(sql: Sql, id: number | null): Promise<EarnedTitle[]> {
+  return sql.all(
+    `${TITLES} AND id < coalesce(?, (SELECT max(id) + 1 FROM rewards)) ORDER BY id DESC LIMIT ?`,
+    id,
+    PAGE_SIZE,
+  );
 }
 
 export async function countTimesEarned(sql: Sql, name: string): Promise<number> {

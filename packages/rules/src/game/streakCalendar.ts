@@ -1,4 +1,7 @@
-import type { LocalDate } from '../calendar';
+import times from 'lodash/times';
+import moment from 'moment';
+
+import { addDays, type LocalDate } from '../calendar';
 import type { Schedule } from '../plan/model';
 import { canBeMissed, isPlanned } from './streak';
 
@@ -13,10 +16,24 @@ export interface CalendarFacts {
   firstDay: LocalDate | null;
 }
 
-export function markDay(day: LocalDate, facts: CalendarFacts): DayMark {
+export interface MarkedDay {
+  day: LocalDate;
+  mark: DayMark;
+}
+
+function markDay(day: LocalDate, facts: CalendarFacts): DayMark {
   const { today, schedules, trainedDays, firstDay } = facts;
   if (trainedDays.includes(day)) return 'trained';
   if (day >= today) return isPlanned(schedules, day) ? 'planned' : 'rest';
   if (firstDay === null || day < firstDay) return 'blank';
   return canBeMissed(schedules, day) ? 'missed' : 'rest';
+}
+
+/** Every day of the month that holds `inMonth`. */
+export function markMonth(inMonth: LocalDate, facts: CalendarFacts): MarkedDay[] {
+  const date = moment.utc(inMonth);
+  return times(date.daysInMonth(), (index) => {
+    const day = addDays(inMonth, index + 1 - date.date());
+    return { day, mark: markDay(day, facts) };
+  });
 }

@@ -13,6 +13,8 @@ import type { Account } from '../../account/account';
 /** `weekStart` is what `claimBoss` takes. A past fight stays in the world where it was fought. */
 export interface FightView extends Fight {
   status: FightStatus;
+  /** The boss's drawing, as SVG path data. */
+  art: string | undefined;
   /** The last instant of its Sunday. */
   deadline: Instant;
   /** The boss's taunt while it stands, then the world's word on the victory or the escape. */
@@ -27,12 +29,10 @@ export function fightView(account: Account, fight: Fight, today: LocalDate): Fig
     defeated: theme.lines.victory,
     escaped: theme.lines.escape,
   };
-  // A boss that left the catalog took its drawing along.
-  const drawing = theme.drawings[fight.boss.drawing] ? fight.boss.drawing : theme.emblem;
   return {
     ...fight,
-    themeId: theme.id,
-    boss: { ...fight.boss, drawing },
+    // A boss that left the catalog took its drawing along.
+    art: theme.drawings[fight.boss.drawing] ?? theme.drawings[theme.emblem],
     status,
     deadline: periodDeadline('weekly', fight.weekStart),
     line: takeTurn(lines[status], fight.turn),

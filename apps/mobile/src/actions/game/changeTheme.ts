@@ -1,0 +1,13 @@
+import { inWorld } from '@tokkun/rules';
+
+import type { Account } from '../../account/account';
+import { readCharacter } from '../../db/characterRepo';
+import { enterWorld } from './enterWorld';
+
+/** Restarts the story in another world. Choosing the current one changes nothing. */
+export function changeTheme(account: Account, themeId: string): Promise<void> {
+  return account.db.write(async (sql) => {
+    const character = await readCharacter(sql);
+    if (character.themeId !== themeId) await enterWorld(sql, account, inWorld(character, themeId));
+  });
+}

@@ -1,0 +1,35 @@
+import { STATS, type Theme } from '@tokkun/contract';
+import {
+  rankProgress,
+  statLevel,
+  titleText,
+  type Character,
+  type RankProgress,
+  type StatLevel,
+} from '@tokkun/rules';
+
+import type { Sql } from '../../db/database';
+import { findEquippedTitle } from '../../db/titleRepo';
+
+export interface CharacterView extends RankProgress {
+  classTitle: string;
+  rankName: string;
+  /** The equipped one. */
+  title: string | null;
+  stats: StatLevel[];
+}
+
+export async function readCharacterView(
+  sql: Sql,
+  character: Character,
+  theme: Theme,
+): Promise<CharacterView> {
+  const title = await findEquippedTitle(sql);
+  return {
+    ...rankProgress(character),
+    classTitle: theme.classTitle,
+    rankName: theme.rankNames[character.rank],
+    title: title && titleText(title),
+    stats: STATS.map((stat) => statLevel(character, stat)),
+  };
+}

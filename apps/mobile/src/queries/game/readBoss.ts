@@ -1,0 +1,53 @@
+import { missions } from '@tokkun/content';
+import { forecastFight, mondayOf, plannedWork, workoutsLeft, type Forecast } from '@tokkun/rules';
+
+import type { Account } from '../../account/account';
+import { readFightsBefore, readUnclaimedBefore } from '../../db/fightRepo';
+import type { WeekSession } from '../../db/questRepo';
+import { fightView, type FightView } from './fightView';
+import { readGame, type GameState } from './gameState';
+
+export interface BossView {
+  fight: FightView;
+  /** Newest first. */
+  damageLog: WeekSession[];
+  /** Null once the boss has fallen. */
+  forecast: Forecast | null;
+  /** The newest page of earlier victories that wait for Claim. */
+  unclaimed: FightView[];
+}
+
+function forecastOf({ fight, today, upcoming, sessions }: GameState): Forecast {
+  const doneToday = sessions.filter(({ kind, day }) => kind === 'mission' && day === today);
+  return forecastFight({
+    hp: fight.hp,
+    today,
+    workouts: workoutsLeft(upcoming, 'weekly', today).map(plannedWork),
+    missions,
+    missionsDoneToday: doneToday.length,
+  });
+}
+
+export function readBoss(account: Account): Promise<BossView> {
+  return readGame(account, async (state, sql) => {
+    const { fight, sessions, today } = state;
+    const unclaimed = await readUnclaimedBefore(sql, fight.weekStart);
+    return {
+      fight: fightView(account, fight, today),
+      damageLog: sessions.filter(({ finishedOn }) => mondayOf(finishedOn) === fight.weekStart),
+      forecast: fight.hp > 0 ? forecastOf(state) : null,
+      unclaimed: unclaimed.map((victory) => fightView(account, victory, today)),
+    };
+  });
+}
+
+/** A page of the fights before `last`, or before this week's, newest first. */
+export async function readPastFights(
+  account: Account,
+  last: FightView | null,
+): Promise<FightView[]> {
+  const today = account.today();
+  const week = last?.weekStart ?? mondayOf(today);
+  const fights = await account.db.read((sql) => readFightsBefore(sql, week));
+  return fights.map((fight) => fightView(account, fight, today));
+}
