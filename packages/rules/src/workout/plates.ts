@@ -15,7 +15,10 @@ export const BARS: Record<Unit, readonly [number, ...number[]]> = {
   lb: [45, 35, 25, 15, 0],
 };
 
-export const standardBarKg = (unit: Unit): number => toKg(BARS[unit][0], unit);
+/** The bar that the user chose, or the unit's standard one. */
+export function barWeightKg({ unit, barKg }: { unit: Unit; barKg: number | null }): number {
+  return barKg ?? toKg(BARS[unit][0], unit);
+}
 
 export interface PlateLoad {
   /** The plates for one side, heaviest first, in the unit. */

@@ -25,6 +25,15 @@ export function liftedKg(set: SetValues, logging: LoggingKind): number {
 
 export const isWorkingSet = (set: LoggedSet): boolean => set.done && !set.warmUp;
 
+/** What a finished session keeps: the ticked sets, and the exercises that have any. */
+export function tickedOnly<Entry extends { sets: LoggedSet[] }>(
+  exercises: readonly Entry[],
+): Entry[] {
+  return exercises
+    .map((exercise) => ({ ...exercise, sets: exercise.sets.filter((set) => set.done) }))
+    .filter(({ sets }) => sets.length > 0);
+}
+
 type Performed = Pick<LoggedExercise, 'logging' | 'sets'>;
 
 /** Load times reps over every ticked set, warm-ups included. */

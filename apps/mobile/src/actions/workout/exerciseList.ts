@@ -1,0 +1,81 @@
+import { logsTime, type Session, type SessionExercise, type Target } from '@tokkun/rules';
+import partition from 'lodash/partition';
+import without from 'lodash/without';
+
+import type { Account } from '../../account/account';
+import type { Sql } from '../../db/database';
+import { saveOrder } from '../../db/rowOrder';
+import {
+  deleteSessionExercises,
+  insertSessionExercises,
+  updateSessionExercise,
+} from '../../db/sessionExerciseRepo';
+import { deleteSets } from '../../db/setRepo';
+import { changeActiveExercise, changeActiveSession, idsOf } from './activeSession';
+import { prepareExercises, type WantedExercise } from './prepareExercises';
+
+async function insertExercisesAt(
+  sql: Sql,
+  account: Account,
+  session: Session,
+  index: number,
+  wanted: readonly WantedExercise[],
+): Promise<void> {
+  const exercises = await prepareExercises(sql, account, wanted);
+  const order = idsOf(session.exercises);
+  order.splice(index, 0, ...(await insertSessionExercises(sql, [{ ...session, exercises }])));
+  await saveOrder(sql, 'session_exercises', order);
+}
+
+export function addExercises(account: Account, exerciseIds: readonly string[]): Promise<void> {
+  const wanted = exerciseIds.map((exerciseId) => ({ exerciseId }));
+  return changeActiveSession(account, (sql, session) =>
+    insertExercisesAt(sql, account, session, session.exercises.length, wanted),
+  );
+}
+
+/** What is left of the plan's target, if the replacement is counted in the same way. */
+function inheritedTarget(old: SessionExercise, timed: boolean): Target | null {
+  if (!old.target || logsTime(old.logging) !== timed) return null;
+  const left = old.sets.filter((set) => !set.done && !set.warmUp).length;
+  return { ...old.target, sets: Math.max(1, left) };
+}
+
+/**
+ * Puts another exercise in this one's place, for this session only. Ticked sets stay under the old
+ * exercise, and the new one follows it.
+ */
+export function swapSessionExercise(
+  account: Account,
+  { sessionExerciseId, exerciseId }: { sessionExerciseId: number; exerciseId: string },
+): Promise<void> {
+  return changeActiveExercise(account, sessionExerciseId, async (sql, old, session) => {
+    const { logging } = account.catalog.getState().exercise(exerciseId);
+    const target = inheritedTarget(old, logsTime(logging));
+    const restSeconds = target ? old.restSeconds : undefined;
+    await insertExercisesAt(sql, account, session, session.exercises.indexOf(old) + 1, [
+      { exerciseId, target, restSeconds, superset: old.superset },
+    ]);
+    const [ticked, unticked] = partition(old.sets, 'done');
+    if (ticked.length === 0) return deleteSessionExercises(sql, [old.id]);
+    await deleteSets(sql, idsOf(unticked));
+    await updateSessionExercise(sql, { ...old, advice: null });
+  });
+}
+
+export function removeExercise(account: Account, sessionExerciseId: number): Promise<void> {
+  return changeActiveExercise(account, sessionExerciseId, (sql, { id }) =>
+    deleteSessionExercises(sql, [id]),
+  );
+}
+
+export function moveExercise(
+  account: Account,
+  { sessionExerciseId, toIndex }: { sessionExerciseId: number; toIndex: number },
+): Promise<void> {
+  return changeActiveExercise(account, sessionExerciseId, (sql, { id }, session) => {
+    const order = without(idsOf(session.exercises), id);
+    order.splice(Math.max(0, toIndex), 0, id);
+    return saveOrder(sql, 'session_exercises', order);
+  });
+}

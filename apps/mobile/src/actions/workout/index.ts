@@ -1,0 +1,16 @@
+export { deleteSession, editSession, type EditedExercise, type SessionEdit } from './editSession';
+export { joinSuperset, leaveSuperset, noteExercise, setExerciseRest } from './exerciseEdits';
+export { addExercises, moveExercise, removeExercise, swapSessionExercise } from './exerciseList';
+export { finishSession, type SessionResult } from './finishSession';
+export { deleteFinishedSessions, insertFinishedSessions, type FinishedSession } from './history';
+export {
+  abandonSession,
+  adjustRest,
+  noteSession,
+  renameSession,
+  resumeSession,
+  skipRest,
+} from './sessionEdits';
+export { markSet, tickSet, typeSetValue, untickSet, type SetMarks } from './setEdits';
+export { addSet, addWarmUps, removeSet, restoreSet, type RemovedSet } from './setList';
+export { startSession, type SessionSource, type StartedSession } from './startSession';

@@ -1,0 +1,66 @@
+import type { Equipment } from '@tokkun/contract';
+import {
+  DEFAULT_REST_SECONDS,
+  barWeightKg,
+  suggestSets,
+  type LoggedSet,
+  type Target,
+} from '@tokkun/rules';
+
+import type { Account } from '../../account/account';
+import type { Sql } from '../../db/database';
+import { readPreferences } from '../../db/exercisePreferenceRepo';
+import { readPerformances } from '../../db/exerciseSummaryRepo';
+import type { NewExercise } from '../../db/sessionExerciseRepo';
+
+export interface WantedExercise {
+  exerciseId: string;
+  target?: Target | null;
+  /** Gives way to a rest that the user has set for the exercise. */
+  restSeconds?: number;
+  superset?: number | null;
+  /** Used in place of suggested sets. */
+  sets?: LoggedSet[];
+}
+
+/** Fills in each exercise's sets, advice, note and rest from the user's history. */
+export async function prepareExercises(
+  sql: Sql,
+  account: Account,
+  wanted: readonly WantedExercise[],
+  ownedEquipment: readonly Equipment[] = [],
+): Promise<NewExercise[]> {
+  const ids = wanted.map(({ exerciseId }) => exerciseId);
+  const histories = await readPerformances(sql, ids, account.now());
+  const preferences = await readPreferences(sql, ids);
+  const catalog = account.catalog.getState();
+  const settings = account.settings.getState();
+
+  return wanted.map(({ exerciseId, target = null, restSeconds, superset = null, sets }) => {
+    const exercise = catalog.exercise(exerciseId);
+    const preference = preferences.get(exerciseId);
+    const suggested = sets
+      ? { sets }
+      : suggestSets({
+          exercise,
+          target,
+          history: histories.get(exerciseId) ?? [],
+          today: account.today(),
+          unit: settings.unit,
+          barKg: barWeightKg(settings),
+          ownedEquipment,
+          catalog: catalog.exercises,
+        });
+    return {
+      exerciseId,
+      stat: exercise.stat,
+      logging: exercise.logging,
+      note: preference?.note ?? '',
+      restSeconds:
+        preference?.restSeconds ?? restSeconds ?? DEFAULT_REST_SECONDS[exercise.category],
+      superset,
+      target,
+      ...suggested,
+    };
+  });
+}

@@ -1,0 +1,45 @@
+import { sessionStartAt, shiftRest, startsAfresh, type Rest } from '@tokkun/rules';
+
+import type { Account } from '../../account/account';
+import { readActiveSession, readActiveSummary } from '../../db/sessionReadRepo';
+import { deleteActiveSession, saveRest, updateSession } from '../../db/sessionRepo';
+import { changeActiveSession, checkedName, checkedNote } from './activeSession';
+
+/** Call when the user comes back to the session: on another day with nothing ticked, it starts now. */
+export function resumeSession(account: Account): Promise<void> {
+  return account.db.write(async (sql) => {
+    const session = await readActiveSession(sql);
+    if (!session || !startsAfresh(session, account.now())) return;
+    await updateSession(sql, { ...session, ...sessionStartAt(account.now()) });
+  });
+}
+
+export function renameSession(account: Account, name: string): Promise<void> {
+  return changeActiveSession(account, (sql, session) =>
+    updateSession(sql, { ...session, name: checkedName(name) }),
+  );
+}
+
+export function noteSession(account: Account, note: string): Promise<void> {
+  return changeActiveSession(account, (sql, session) =>
+    updateSession(sql, { ...session, note: checkedNote(note) }),
+  );
+}
+
+/** Moves the deadline of the rest that is running, and gives what is left of it. */
+export function adjustRest(account: Account, bySeconds: number): Promise<Rest | null> {
+  return account.db.write(async (sql) => {
+    const active = await readActiveSummary(sql);
+    const rest = shiftRest(active?.rest ?? null, bySeconds, account.now());
+    await saveRest(sql, rest);
+    return rest;
+  });
+}
+
+export function skipRest(account: Account): Promise<void> {
+  return account.db.write((sql) => saveRest(sql, null));
+}
+
+export function abandonSession(account: Account): Promise<void> {
+  return account.db.write(deleteActiveSession);
+}

@@ -1,0 +1,89 @@
+import {
+  findSetFault,
+  isValidEffort,
+  restAfterSet,
+  startRest,
+  typeIntoSet,
+  type Rest,
+  type SessionSet,
+  type SetField,
+} from '@tokkun/rules';
+
+import type { Account } from '../../account/account';
+import { saveRest } from '../../db/sessionRepo';
+import { readActiveSets, saveTick, updateSet } from '../../db/setRepo';
+import { UserError } from '../errors';
+
+// These run at every tap and keystroke, so they read only their own sets and give back what changed.
+
+export interface Tick {
+  set: SessionSet;
+  rest: Rest | null;
+}
+
+/** Ticks a set and starts the rest that follows it. Null if it is ticked already, or gone. */
+export function tickSet(account: Account, setId: number): Promise<Tick | null> {
+  return account.db.write(async (sql) => {
+    const now = account.now();
+    const ticked = await saveTick(sql, setId, now);
+    if (!ticked) return null;
+    const { set, logging, ...round } = ticked;
+    const fault = findSetFault(set, logging, account.settings.getState().unit);
+    // Throwing rolls the tick back.
+    if (fault) throw new UserError(fault.message);
+    const rest = startRest(restAfterSet({ ...round, warmUp: set.warmUp }), now);
+    await saveRest(sql, rest);
+    return { set, rest };
+  });
+}
+
+function changeSets(
+  account: Account,
+  ids: readonly number[],
+  change: (set: SessionSet) => SessionSet,
+): Promise<SessionSet[]> {
+  return account.db.write(async (sql) => {
+    const changed = (await readActiveSets(sql, ids)).map(change);
+    for (const set of changed) await updateSet(sql, set);
+    return changed;
+  });
+}
+
+export function untickSet(account: Account, setId: number): Promise<SessionSet[]> {
+  return changeSets(account, [setId], (set) => ({ ...set, done: false }));
+}
+
+export interface TypedValue {
+  setId: number;
+  field: SetField;
+  /** In the user's unit. Text that is no valid value is kept too, and blocks the tick. */
+  text: string;
+  /** Sets that take the same value if it is valid and they are still unticked. */
+  followerIds?: readonly number[];
+}
+
+export function typeSetValue(
+  account: Account,
+  { setId, field, text, followerIds = [] }: TypedValue,
+): Promise<SessionSet[]> {
+  const { unit } = account.settings.getState();
+  return changeSets(account, [setId, ...followerIds], (set) => {
+    const typed = typeIntoSet(set, field, text, unit);
+    const follows = !set.done && typed.rejected[field] === undefined;
+    return set.id === setId || follows ? typed : set;
+  });
+}
+
+export type SetMarks = Partial<Pick<SessionSet, 'warmUp' | 'effort'>>;
+
+export function checkEffort(effort?: number | null): void {
+  if (!isValidEffort(effort ?? 1)) throw new UserError('Effort runs from 1 to 10.');
+}
+
+export async function markSet(
+  account: Account,
+  { setId, ...marks }: { setId: number } & SetMarks,
+): Promise<SessionSet[]> {
+  checkEffort(marks.effort);
+  return changeSets(account, [setId], (set) => ({ ...set, ...marks }));
+}
