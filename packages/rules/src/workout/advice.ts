@@ -8,6 +8,8 @@ export function describeAdvice(advice: Advice, unit: Unit): string {
       return 'First time: start light. The right weight leaves you able to do 3 more reps.';
     case 'first-bar':
       return 'First time: start with the empty bar. Add weight while you could do 3 more reps.';
+    case 'first-band':
+      return 'First time: pick a band that leaves you able to do 3 more reps. The weight can stay empty.';
     case 'first-help':
       return 'First time: start with plenty of help, enough that you could do 3 more reps.';
     case 'reach-top':

@@ -1,6 +1,7 @@
 import type { Equipment } from '@tokkun/contract';
 
 import type { Unit } from './model';
+import { isWithinLimit } from './setLimits';
 import { fromKg, toKg } from './units';
 
 /** What decides which weights can be loaded. */
@@ -31,7 +32,11 @@ function lightestLoad(loading: Loading): number {
 export function nextLoadKg(kg: number, loading: Loading): number {
   const weight = fromKg(kg, loading.unit);
   const step = stepAt(weight, loading);
-  return toKg(Math.max(1, Math.ceil((weight * LEAST_INCREASE) / step)) * step, loading.unit);
+  const nextKg = toKg(
+    Math.max(1, Math.ceil((weight * LEAST_INCREASE) / step)) * step,
+    loading.unit,
+  );
+  return isWithinLimit('weightKg', nextKg) ? nextKg : kg;
 }
 
 /** One loadable step lighter, down to nothing. */

@@ -40,7 +40,7 @@ export type Target = Omit<PlanItem, 'exerciseId' | 'restSeconds'>;
 
 /** Why today's values differ from last time's, or what would make them. */
 export type Advice =
-  | { kind: 'first-weight' | 'first-bar' | 'first-help' | 'add-reps' }
+  | { kind: 'first-weight' | 'first-bar' | 'first-band' | 'first-help' | 'add-reps' }
   | { kind: 'reach-top'; reps: number }
   | { kind: 'heavier' | 'less-help'; byKg: number }
   | { kind: 'longer'; bySeconds: number }

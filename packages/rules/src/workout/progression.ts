@@ -83,6 +83,7 @@ function firstTime(sets: LoggedSet[], { exercise, barKg }: ProgressionInput): Su
   const { logging, equipment } = exercise;
   if (logging === 'assisted-reps') return { sets, advice: { kind: 'first-help' } };
   if (logging !== 'weight-reps' && logging !== 'weight-time') return { sets, advice: null };
+  if (equipment.includes('band')) return { sets, advice: { kind: 'first-band' } };
   if (!equipment.includes('barbell')) return { sets, advice: { kind: 'first-weight' } };
   return { sets: sets.map((set) => ({ ...set, weightKg: barKg })), advice: { kind: 'first-bar' } };
 }

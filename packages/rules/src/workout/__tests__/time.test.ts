@@ -1,0 +1,66 @@
+import moment from 'moment';
+
+import { restAfterSet, restSecondsLeft, shiftRest, startRest, supersetLetters } from '..';
+import { sessionEndAt, sessionStartAt, startsAfresh } from '..';
+import { SECOND } from '../../calendar';
+
+const at = (time: string) => moment(time).valueOf();
+
+describe('rest', () => {
+  const rest = startRest(90, 0);
+
+  test('90 s with the phone locked for 60 leaves 30', () => {
+    expect(restSecondsLeft(rest, 60 * SECOND)).toBe(30);
+    expect(restSecondsLeft(rest, 200 * SECOND)).toBe(0);
+    expect(restSecondsLeft(rest, -3600 * SECOND)).toBe(90);
+  });
+
+  test('adjusting moves the deadline, and cannot revive a rest that is over', () => {
+    expect(shiftRest(rest, 15, 0)).toEqual({ endsAt: 105 * SECOND, seconds: 105 });
+    expect(shiftRest(rest, -15, 80 * SECOND)).toBeNull();
+    expect(shiftRest(rest, 15, 95 * SECOND)).toBeNull();
+  });
+
+  test('a superset rests after the round, also when one exercise has fewer sets', () => {
+    const after = (round: number, ticked: number, total: number) =>
+      restAfterSet({ warmUp: false, restSeconds: 90, round, partners: [{ ticked, total }] });
+    expect([after(1, 0, 3), after(1, 1, 3), after(2, 1, 3), after(3, 2, 2)]).toEqual([
+      0, 90, 0, 90,
+    ]);
+  });
+
+  test('a warm-up set rests a minute at most', () => {
+    expect(restAfterSet({ warmUp: true, restSeconds: 180, round: 1, partners: [] })).toBe(60);
+  });
+
+  test('supersets are lettered in order, and one exercise alone is none', () => {
+    const exercises = [7, 7, null, 4, 2, 2].map((superset) => ({ superset }));
+    expect(supersetLetters(exercises)).toEqual(['A', 'A', null, null, 'B', 'B']);
+  });
+});
+
+describe('when a session starts and ends', () => {
+  const start = sessionStartAt(at('2026-03-04T23:00'));
+
+  test('Wednesday 23:00 to 01:00 is one session on Wednesday', () => {
+    const session = { ...start, lastTickAt: at('2026-03-05T00:55') };
+    expect(start).toMatchObject({ day: '2026-03-04', startTime: '23:00:00' });
+    expect(startsAfresh(session, at('2026-03-05T01:00'))).toBe(false);
+    expect(sessionEndAt(session, at('2026-03-05T01:00'))).toBe(at('2026-03-05T01:00'));
+  });
+
+  test('one finished hours after its last tick ends at that tick', () => {
+    const lastTickAt = at('2026-03-04T23:40');
+    expect(sessionEndAt({ ...start, lastTickAt }, at('2026-03-05T08:00'))).toBe(lastTickAt);
+  });
+
+  test('one resumed on a later day with nothing ticked starts then', () => {
+    expect(startsAfresh({ ...start, lastTickAt: null }, at('2026-03-04T23:50'))).toBe(false);
+    expect(startsAfresh({ ...start, lastTickAt: null }, at('2026-03-06T09:00'))).toBe(true);
+  });
+
+  test('a clock set back gives no negative length', () => {
+    const session = { ...start, lastTickAt: start.startedAt };
+    expect(sessionEndAt(session, at('2026-03-01T09:00'))).toBe(start.startedAt);
+  });
+});
