@@ -17,7 +17,7 @@ import {
 import { readFinishedSession } from '../../db/sessionReadRepo';
 import { updateSession } from '../../db/sessionRepo';
 import { requireUnlocked, UserError } from '../errors';
-import { reviseSession } from '../game';
+import { reviseSession } from '../game/reviseSession';
 import { checkedName, checkedNote, idsOf } from './activeSession';
 import { deleteFinishedSessions, deriveFromSessions, totalsOf } from './history';
 import { checkEffort } from './setEdits';

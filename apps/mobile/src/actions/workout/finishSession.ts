@@ -16,7 +16,7 @@ import { readActiveSession } from '../../db/sessionReadRepo';
 import { updateSession, type SessionTotals } from '../../db/sessionRepo';
 import { deleteSets } from '../../db/setRepo';
 import { UserError } from '../errors';
-import { creditSession, type GameOutcome } from '../game';
+import { creditSession, type GameOutcome } from '../game/creditSession';
 import { idsOf } from './activeSession';
 import { deriveFromSessions, totalsOf } from './history';
 

@@ -1,0 +1,87 @@
+import * as workout from '..';
+import type { NodeAccount } from '../../../../../../dev/node/nodeAccount';
+import { failEachStatement } from '../../../__tests__/support/faultSweep';
+import { readLogger } from '../../../queries/workout/readLogger';
+import { editOf, logSquats, openLifter, startPlanned } from './lifter';
+
+const GROWING =
+  /^SCAN (sessions|session_exercises|entry|own|partner|sets|other|exercise_summaries|summary)\b|AUTOMATIC/;
+
+async function scansIn(account: NodeAccount, statements: string[]) {
+  const scans = [];
+  for (const statement of statements) {
+    const marks = statement.match(/\?\d*/g) ?? [];
+    const params = Array(marks[0] === '?' ? marks.length : new Set(marks).size).fill(null);
+    const steps = await account.db.read((sql) =>
+      sql.all<{ detail: string }>(`EXPLAIN QUERY PLAN ${statement}`, ...params),
+    );
+    scans.push(
+      ...steps
+        .filter(({ detail }) => GROWING.test(detail))
+        .map(({ detail }) => ({ detail, statement })),
+    );
+  }
+  return scans;
+}
+
+type Prepare = (account: NodeAccount, oldestId: number) => Promise<() => Promise<unknown>>;
+
+const operations: [string, number, Prepare][] = [
+  [
+    'starting',
+    12,
+    async (account) => () => workout.startSession(account, { kind: 'planned', weekday: 0 }),
+  ],
+  [
+    'repeating',
+    12,
+    async (account, sessionId) => () =>
+      workout.startSession(account, { kind: 'repeat', sessionId }),
+  ],
+  [
+    'ticking',
+    4,
+    async (account) => {
+      const { squat } = await startPlanned(account);
+      return () => workout.tickSet(account, squat.setIds[0]);
+    },
+  ],
+  [
+    'finishing in a new week',
+    30,
+    async (account) => {
+      await workout.tickSet(account, (await startPlanned(account)).bench.setIds[0]);
+      account.setNow('2026-03-09T10:00');
+      return () => workout.finishSession(account);
+    },
+  ],
+  [
+    'editing',
+    35,
+    async (account, oldestId) => {
+      const edit = await editOf(account, oldestId, { weightKg: 50, reps: 20 });
+      return () => workout.editSession(account, edit);
+    },
+  ],
+  ['deleting', 35, async (account, oldestId) => () => workout.deleteSession(account, oldestId)],
+];
+
+test.each(operations)(
+  '%s is all or nothing, in %d statements at most, with no scan',
+  async (_, budget, prepare) => {
+    const account = await openLifter();
+    const { sessionId } = await logSquats(account, '70');
+    await logSquats(account, '60');
+    const statements = await failEachStatement(account, await prepare(account, sessionId));
+    expect(statements.length).toBeLessThanOrEqual(budget);
+    expect(await scansIn(account, statements)).toEqual([]);
+  },
+);
+
+test('the logger reads with no scan', async () => {
+  const account = await openLifter();
+  await startPlanned(account);
+  const statements = await account.watch(() => readLogger(account));
+  expect(statements).toHaveLength(3);
+  expect(await scansIn(account, statements)).toEqual([]);
+});

@@ -1,0 +1,190 @@
+import { missions } from '@tokkun/content';
+import { SECOND, fieldText, restSecondsLeft } from '@tokkun/rules';
+
+import * as workout from '..';
+import type { NodeAccount } from '../../../../../../dev/node/nodeAccount';
+import { readActiveSummary } from '../../../db/sessionReadRepo';
+import { SubscriptionRequiredError } from '../../errors';
+import { BENCH, SQUAT, active, exerciseAt, logSquats, openLifter, startPlanned } from './lifter';
+
+let account: NodeAccount;
+beforeEach(async () => void (account = await openLifter()));
+
+const order = async () => (await active(account)).exercises.map(({ exerciseId }) => exerciseId);
+const weights = async () => (await exerciseAt(account, 0)).sets.map((set) => set.weightKg);
+const typeWeight = (setId: number, text: string, followerIds: number[] = []) =>
+  workout.typeSetValue(account, { setId, field: 'weightKg', text, followerIds });
+
+describe('starting', () => {
+  test('a second Start resumes the first session', async () => {
+    await startPlanned(account);
+    expect(await workout.startSession(account, { kind: 'empty' })).toEqual({
+      kind: 'planned',
+      resumed: true,
+    });
+    expect(await account.db.read(readActiveSummary)).toMatchObject({
+      name: 'Full body',
+      tickedSets: 0,
+      totalSets: 8,
+    });
+  });
+
+  test.each(['locked', 'lapsed'] as const)('a %s account cannot start', async (access) => {
+    await account.setAccess(access);
+    await expect(startPlanned(account)).rejects.toThrow(SubscriptionRequiredError);
+  });
+
+  test('last time is shown, and topping it adds weight', async () => {
+    await logSquats(account, '60', '12');
+    await startPlanned(account);
+    expect(await exerciseAt(account, 0)).toMatchObject({
+      advice: { kind: 'heavier', byKg: 2.5 },
+      records: { weight: 60, reps: 12 },
+      previous: Array(3).fill({ weightKg: 60, reps: 12 }),
+      sets: Array(3).fill({ weightKg: 62.5, reps: 8, done: false }),
+    });
+  });
+
+  test('repeating a workout brings its sets back unticked', async () => {
+    const { sessionId } = await logSquats(account, '40');
+    await logSquats(account, '60');
+    await workout.startSession(account, { kind: 'repeat', sessionId });
+    expect(await active(account)).toMatchObject({ kind: 'free', lastTickAt: null });
+    expect(await weights()).toEqual([40, 40, 40]);
+  });
+
+  test("a mission's sets are not shown as last time's", async () => {
+    await workout.startSession(account, { kind: 'mission', missionId: missions[0]!.id });
+    const { exerciseId, sets } = await exerciseAt(account, 0);
+    expect(await workout.tickSet(account, sets[0]!.id)).toMatchObject({ rest: null });
+    await workout.finishSession(account);
+    await workout.startSession(account, { kind: 'empty' });
+    await workout.addExercises(account, [exerciseId]);
+    expect((await exerciseAt(account, 0)).previous).toEqual([]);
+  });
+
+  test('resuming on a later day moves the start only while nothing is ticked', async () => {
+    const { squat } = await startPlanned(account);
+    account.setNow('2026-03-09T18:00');
+    await workout.resumeSession(account);
+    await workout.tickSet(account, squat.setIds[0]);
+    account.setNow('2026-03-10T18:00');
+    await workout.resumeSession(account);
+    expect(await active(account)).toMatchObject({ day: '2026-03-09', startTime: '18:00:00' });
+  });
+});
+
+describe('sets', () => {
+  test('bad text is kept, unticks the set and blocks its tick', async () => {
+    const [setId] = (await startPlanned(account)).squat.setIds;
+    await workout.tickSet(account, setId);
+    await typeWeight(setId, '600');
+    await expect(workout.tickSet(account, setId)).rejects.toThrow('Enter 0 to 500 kg');
+    expect((await exerciseAt(account, 0)).sets[0]).toMatchObject({
+      done: false,
+      rejected: { weightKg: '600' },
+    });
+  });
+
+  test('135 lb comes back from storage as 135', async () => {
+    await account.settings.update((settings) => ({ ...settings, unit: 'lb' }));
+    await logSquats(account, '135');
+    await startPlanned(account);
+    const [set] = (await exerciseAt(account, 0)).sets;
+    expect(set!.weightKg).toBe(135 * 0.45359237);
+    expect(fieldText(set!, 'weightKg', 'lb')).toBe('135');
+  });
+
+  test('a follower takes a valid value, unless it is ticked', async () => {
+    const [first, second, third] = (await startPlanned(account)).squat.setIds;
+    await workout.tickSet(account, second);
+    await typeWeight(first, '60', [second, third]);
+    await typeWeight(first, '600', [second, third]);
+    expect(
+      (await exerciseAt(account, 0)).sets.map((set) => fieldText(set, 'weightKg', 'kg')),
+    ).toEqual(['600', '20', '60']);
+  });
+
+  test('a tick stores a rest deadline once, which can be moved or skipped', async () => {
+    const [setId] = (await startPlanned(account)).squat.setIds;
+    const left = async () => restSecondsLeft((await active(account)).rest, account.now());
+    await workout.tickSet(account, setId);
+    account.setNow(account.now() + 60 * SECOND);
+    expect(await workout.tickSet(account, setId)).toBeNull();
+    expect(await left()).toBe(30);
+    await workout.adjustRest(account, 15);
+    expect(await left()).toBe(45);
+    await workout.skipRest(account);
+    expect(await left()).toBe(0);
+  });
+
+  test('a removed set comes back in its place, still ticked', async () => {
+    const { squat } = await startPlanned(account);
+    await typeWeight(squat.setIds[1], '50');
+    await workout.tickSet(account, squat.setIds[1]);
+    const removed = await workout.removeSet(account, squat.setIds[1]);
+    await workout.addSet(account, squat.id);
+    expect(await weights()).toEqual([20, 20, 20]);
+    await workout.restoreSet(account, removed!);
+    expect(await weights()).toEqual([20, 50, 20, 20]);
+    expect((await exerciseAt(account, 0)).sets[1]!.done).toBe(true);
+  });
+
+  test('generated warm-ups replace the unticked ones', async () => {
+    const { squat } = await startPlanned(account);
+    await expect(workout.addWarmUps(account, squat.id)).rejects.toThrow('light enough');
+    for (const weight of ['60', '100']) {
+      await typeWeight(squat.setIds[0], weight, squat.setIds);
+      await workout.addWarmUps(account, squat.id);
+    }
+    expect(await weights()).toEqual([20, 40, 60, 80, 100, 100, 100]);
+  });
+});
+
+describe('exercises', () => {
+  test('a swap keeps its place and the ticked sets, and leaves the plan alone', async () => {
+    const { squat, bench } = await startPlanned(account);
+    await workout.tickSet(account, squat.setIds[0]);
+    await workout.swapSessionExercise(account, {
+      sessionExerciseId: squat.id,
+      exerciseId: 'leg-press',
+    });
+    await workout.swapSessionExercise(account, {
+      sessionExerciseId: bench.id,
+      exerciseId: 'push-up',
+    });
+    expect(await order()).toEqual([SQUAT, 'leg-press', 'push-up', 'plank']);
+    expect((await active(account)).exercises.map(({ sets }) => sets.length)).toEqual([1, 2, 3, 2]);
+    await workout.abandonSession(account);
+    await startPlanned(account);
+    expect(await order()).toEqual([SQUAT, BENCH, 'plank']);
+  });
+
+  test('adding, moving and removing', async () => {
+    const { squat, bench } = await startPlanned(account);
+    await workout.removeExercise(account, bench.id);
+    await workout.addExercises(account, ['pull-up', 'crunch']);
+    await workout.moveExercise(account, { sessionExerciseId: squat.id, toIndex: 2 });
+    expect(await order()).toEqual(['plank', 'pull-up', SQUAT, 'crunch']);
+  });
+
+  test('a superset comes together, and rests after the round', async () => {
+    const { squat, plank } = await startPlanned(account);
+    await workout.joinSuperset(account, { sessionExerciseId: squat.id, partnerId: plank.id });
+    expect(await order()).toEqual([SQUAT, 'plank', BENCH]);
+    const rests = [];
+    for (const setId of [0, 1, 2].flatMap((round) => [squat.setIds[round], plank.setIds[round]])) {
+      if (setId) rests.push((await workout.tickSet(account, setId))?.rest?.seconds);
+    }
+    expect(rests).toEqual([undefined, 30, undefined, 30, 90]);
+  });
+
+  test('a note and a rest time are remembered', async () => {
+    const sessionExerciseId = (await startPlanned(account)).squat.id;
+    await workout.noteExercise(account, { sessionExerciseId, note: 'Pins at 7' });
+    await workout.setExerciseRest(account, { sessionExerciseId, restSeconds: 180 });
+    await workout.abandonSession(account);
+    await startPlanned(account);
+    expect(await exerciseAt(account, 0)).toMatchObject({ note: 'Pins at 7', restSeconds: 180 });
+  });
+});
