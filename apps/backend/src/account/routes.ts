@@ -1,0 +1,32 @@
+import { authenticate } from '../auth/authenticate';
+import type { Api } from '../http/shell';
+import type { Services } from '../services';
+import { describeAccount } from './accounts';
+import { confirmEmail, resendConfirmation } from './confirmEmail';
+import { deleteAccount } from './deleteAccount';
+import * as endpoints from './endpoints';
+
+export function addAccountRoutes(api: Api, services: Services): void {
+  api.openapi(endpoints.show, async (c) => {
+    const account = await authenticate(services, c);
+    return c.json(describeAccount(account, services.now()), 200);
+  });
+
+  api.openapi(endpoints.remove, async (c) => {
+    const { user } = await authenticate(services, c);
+    await deleteAccount(services, user.id);
+    return c.body(null, 204);
+  });
+
+  api.openapi(endpoints.resendConfirmation, async (c) => {
+    const { user } = await authenticate(services, c);
+    await resendConfirmation(services, user);
+    return c.body(null, 204);
+  });
+
+  api.openapi(endpoints.confirmEmail, async (c) => {
+    const account = await authenticate(services, c);
+    const confirmed = await confirmEmail(services, account, c.req.valid('json').code);
+    return c.json(describeAccount(confirmed, services.now()), 200);
+  });
+}

@@ -1,0 +1,35 @@
+import type { AuthReply, Credentials } from '@tokkun/contract';
+
+import { createAccount, findAccountByEmail } from '../account/accounts';
+import { ApiError } from '../http/errors';
+import type { Services } from '../services';
+import { mailCode, spendMailAllowance } from './emailCodes';
+import { hashPassword, passwordMatches } from './passwords';
+import { startSignIn } from './signIns';
+
+export async function signUp(
+  services: Services,
+  { email, password }: Credentials,
+): Promise<AuthReply> {
+  const passwordHash = await hashPassword(password);
+  const account = await createAccount(services.db, { email, passwordHash });
+  if (!account) throw new ApiError('email_taken');
+  services.background.run('mail confirmation code', async () => {
+    await spendMailAllowance(services, email, 'confirm-email');
+    await mailCode(services, account.user, 'confirm-email');
+  });
+  return startSignIn(services, account);
+}
+
+export async function logIn(
+  services: Services,
+  { email, password }: Credentials,
+): Promise<AuthReply> {
+  const { db, limits } = services;
+  await limits.loginsPerEmail.spend(email);
+  const account = await findAccountByEmail(db, email);
+  const matches = await passwordMatches(account?.user.passwordHash, password);
+  if (!account || !matches) throw new ApiError('invalid_credentials');
+  await limits.loginsPerEmail.reset(email);
+  return startSignIn(services, account);
+}

@@ -1,0 +1,34 @@
+import type { Api } from '../http/shell';
+import type { Services } from '../services';
+import * as endpoints from './endpoints';
+import { requestPasswordReset, resetPassword } from './passwordReset';
+import { logIn, signUp } from './passwordSignIn';
+import { endSignIn, refreshSignIn } from './signIns';
+
+export function addAuthRoutes(api: Api, services: Services): void {
+  api.openapi(endpoints.signUp, async (c) =>
+    c.json(await signUp(services, c.req.valid('json')), 201),
+  );
+
+  api.openapi(endpoints.logIn, async (c) =>
+    c.json(await logIn(services, c.req.valid('json')), 200),
+  );
+
+  api.openapi(endpoints.refresh, async (c) =>
+    c.json(await refreshSignIn(services, c.req.valid('json').refreshToken), 200),
+  );
+
+  api.openapi(endpoints.logOut, async (c) => {
+    await endSignIn(services, c.req.valid('json').refreshToken);
+    return c.body(null, 204);
+  });
+
+  api.openapi(endpoints.forgotPassword, async (c) => {
+    await requestPasswordReset(services, c.req.valid('json').email);
+    return c.body(null, 204);
+  });
+
+  api.openapi(endpoints.resetPassword, async (c) =>
+    c.json(await resetPassword(services, c.req.valid('json')), 200),
+  );
+}

@@ -1,0 +1,73 @@
+import { OpenAPIHono } from '@hono/zod-openapi';
+import { ERROR_STATUS, type ErrorBody } from '@tokkun/contract';
+import type { Context, MiddlewareHandler } from 'hono';
+import { bodyLimit } from 'hono/body-limit';
+import { cors } from 'hono/cors';
+import { requestId } from 'hono/request-id';
+import type { Logger } from 'pino';
+
+import { ApiError, invalidRequest, toApiError } from './errors';
+
+export type Api = OpenAPIHono;
+
+const MAX_BODY_BYTES = 64 * 1024;
+
+/** Logs the path alone: queries, headers and bodies carry codes and tokens. */
+function logRequests(logger: Logger): MiddlewareHandler {
+  return async (c, next) => {
+    const startedAt = performance.now();
+    await next();
+    const { method, path } = c.req;
+    const ms = Math.round(performance.now() - startedAt);
+    logger.info(
+      { requestId: c.get('requestId'), method, path, status: c.res.status, ms },
+      'request',
+    );
+  };
+}
+
+const safeDefaultHeaders: MiddlewareHandler = (c, next) => {
+  c.header('Cache-Control', 'no-store');
+  c.header('X-Content-Type-Options', 'nosniff');
+  return next();
+};
+
+function allowOrigins(isAllowed: (origin: string) => boolean): MiddlewareHandler {
+  return cors({
+    origin: (origin) => (isAllowed(origin) ? origin : null),
+    allowMethods: ['GET', 'POST', 'DELETE'],
+    exposeHeaders: ['ETag', 'Retry-After', 'X-Request-Id'],
+    maxAge: 7_200,
+  });
+}
+
+const limitBody = bodyLimit({
+  maxSize: MAX_BODY_BYTES,
+  onError: () => {
+    throw new ApiError('body_too_large');
+  },
+});
+
+function answerError(c: Context, error: ApiError, logger: Logger): Response {
+  const { code, message, cause, headers } = error;
+  const body: ErrorBody = { code, message, requestId: c.get('requestId') };
+  const status = ERROR_STATUS[code];
+  if (cause)
+    logger[status < 500 ? 'warn' : 'error']({ requestId: body.requestId, err: cause }, code);
+  return c.json(body, status, headers);
+}
+
+/** An API with no routes yet: what every request passes through, and how errors are answered. */
+export function createShell(logger: Logger, isAllowedOrigin: (origin: string) => boolean): Api {
+  const api = new OpenAPIHono({
+    defaultHook: (result) => {
+      if (!result.success) throw invalidRequest(result.error);
+    },
+  });
+  api.use(requestId({ limitLength: 64 }), logRequests(logger));
+  api.use(allowOrigins(isAllowedOrigin), safeDefaultHeaders);
+  api.on(['POST', 'PUT', 'PATCH', 'DELETE'], '*', limitBody);
+  api.notFound((c) => answerError(c, new ApiError('not_found'), logger));
+  api.onError((error, c) => answerError(c, toApiError(error), logger));
+  return api;
+}

@@ -1,0 +1,81 @@
+import countBy from 'lodash/countBy';
+
+import { atOnce, failure, newEmail, type Client } from '../../__tests__/support/client';
+import { useBackend } from '../../__tests__/support/testBackend';
+
+const direct = useBackend(() => ({ RATE_LIMIT_MULTIPLIER: '1' }));
+const proxied = useBackend(() => ({
+  DATABASE_URL: direct.services.settings.DATABASE_URL,
+  RATE_LIMIT_MULTIPLIER: '1',
+  TRUSTED_PROXIES: '1',
+}));
+const either = (index: number) => (index % 2 ? direct : proxied);
+
+const statusCounts = async (count: number, act: (index: number) => Promise<{ status: number }>) =>
+  countBy(await atOnce(count, act), 'status');
+const knock = (instance: Client, forwardedFor: string) =>
+  instance.post('/auth/social', {}, { 'X-Forwarded-For': forwardedFor });
+
+beforeEach(() => direct.query('DELETE FROM rate_limits'));
+
+test('instances share ten password tries per address, until the window ends', async () => {
+  const { email } = (await direct.signUp()).user;
+  expect(await statusCounts(12, (index) => either(index).logIn(email, 'wrong password'))).toEqual({
+    401: 10,
+    429: 2,
+  });
+  const refused = await direct.logIn(email);
+  expect(refused).toMatchObject(failure('rate_limited'));
+  expect(refused.body.message).toBe('Too many attempts. Try again in 15 minutes.');
+  expect(refused.headers.get('Retry-After')).toMatch(/^\d{3}$/);
+  expect((await direct.logIn(newEmail())).status).toBe(401);
+
+  await direct.query('UPDATE rate_limits SET expire = 1');
+  expect((await direct.logIn(email)).status).toBe(200);
+});
+
+test('a right password clears the count of wrong ones', async () => {
+  const { email } = (await direct.signUp()).user;
+  await atOnce(9, () => direct.logIn(email, 'wrong password'));
+  await direct.logIn(email);
+  expect((await direct.logIn(email)).status).toBe(200);
+});
+
+test('an address is mailed five times an hour and has twenty code tries a day', async () => {
+  const body = { email: newEmail(), code: '123456', password: 'a new password' };
+  expect(
+    await statusCounts(6, (index) => either(index).post('/auth/password/forgot', body)),
+  ).toEqual({ 204: 5, 429: 1 });
+  expect(
+    await statusCounts(21, (index) => either(index).post('/auth/password/reset', body)),
+  ).toEqual({ 400: 20, 429: 1 });
+});
+
+test('a forwarding header is ignored unless a proxy is trusted', async () => {
+  expect(await statusCounts(61, (index) => knock(direct, `192.0.2.${index}`))).toEqual({
+    400: 60,
+    429: 1,
+  });
+});
+
+test("behind a trusted proxy, only the proxy's own entry counts", async () => {
+  expect(
+    await statusCounts(61, (index) => knock(proxied, `192.0.2.${index}, 198.51.100.1`)),
+  ).toEqual({ 400: 60, 429: 1 });
+  expect((await knock(proxied, '198.51.100.2')).status).toBe(400);
+});
+
+test('an IPv6 network counts as one client', async () => {
+  expect(await statusCounts(61, (index) => knock(proxied, `2001:db8::${index}`))).toEqual({
+    400: 60,
+    429: 1,
+  });
+  expect((await knock(proxied, '2001:db8:0:1::1')).status).toBe(400);
+});
+
+test('a limited client stays signed in', async () => {
+  const signIn = await direct.signUp();
+  await atOnce(60, () => knock(direct, ''));
+  expect(await direct.logIn(signIn.user.email)).toMatchObject(failure('rate_limited'));
+  expect((await direct.refresh(signIn)).status).toBe(200);
+});

@@ -1,0 +1,31 @@
+import { createRemoteJWKSet, type JWTVerifyGetKey } from 'jose';
+import { allowInsecureRequests, discovery } from 'openid-client';
+import { z } from 'zod';
+
+import type { ProviderSettings } from '../settings/providerSettings';
+import { SECOND } from '../time';
+
+/** Short enough that three calls in a row end before the app gives up. */
+export const PROVIDER_TIMEOUT = 4 * SECOND;
+
+const metadataSchema = z.object({
+  authorization_endpoint: z.url(),
+  token_endpoint: z.url(),
+  revocation_endpoint: z.url().optional(),
+  jwks_uri: z.url(),
+});
+
+export type Discovered = z.infer<typeof metadataSchema> & { signingKeys: JWTVerifyGetKey };
+
+export async function discover({ issuer, clientId }: ProviderSettings): Promise<Discovered> {
+  const configuration = await discovery(new URL(issuer), clientId, undefined, undefined, {
+    timeout: PROVIDER_TIMEOUT / SECOND,
+    // The settings admit plain HTTP on localhost only.
+    execute: issuer.startsWith('http:') ? [allowInsecureRequests] : [],
+  });
+  const metadata = metadataSchema.parse(configuration.serverMetadata());
+  const signingKeys = createRemoteJWKSet(new URL(metadata.jwks_uri), {
+    timeoutDuration: PROVIDER_TIMEOUT,
+  });
+  return { ...metadata, signingKeys };
+}
