@@ -1,0 +1,45 @@
+import { listen, type FetchHandler } from '../../apps/backend/src/http/listen';
+import type { Api } from '../../apps/backend/src/http/shell';
+import type { Inbox } from './inbox';
+
+export interface RunningServer {
+  url: string;
+  stop(): Promise<void>;
+}
+
+export interface SiteOptions {
+  /** 0 takes any free port. */
+  port: number;
+  /** The name by which the app reaches this computer. Any but localhost opens it to the network. */
+  hostname?: string;
+}
+
+export interface Site extends RunningServer {
+  termsUrl: string;
+  privacyUrl: string;
+  /** Starts answering with the API, and adds the inbox and the legal pages to it. */
+  serve(api: Api, inbox: Inbox): void;
+}
+
+export function interfaceFor(hostname: string): string {
+  return ['localhost', '127.0.0.1'].includes(hostname) ? '127.0.0.1' : '0.0.0.0';
+}
+
+/** Takes a port first, because an API is built from settings that include its own address. */
+export async function openSite({ port, hostname = 'localhost' }: SiteOptions): Promise<Site> {
+  let answer: FetchHandler = () => new Response('Starting', { status: 503 });
+  const listener = await listen((...request) => answer(...request), interfaceFor(hostname), port);
+  const url = `http://${hostname}:${listener.port}`;
+  return {
+    url,
+    termsUrl: `${url}/dev/terms`,
+    privacyUrl: `${url}/dev/privacy`,
+    stop: listener.close,
+    serve(api, inbox) {
+      api.get('/dev/inbox', (c) => c.json(inbox.read(c.req.query('to'))));
+      api.get('/dev/terms', (c) => c.text('Terms of use. A deployment sets TERMS_URL.'));
+      api.get('/dev/privacy', (c) => c.text('Privacy policy. A deployment sets PRIVACY_URL.'));
+      answer = api.fetch;
+    },
+  };
+}

@@ -1,0 +1,1 @@
+export { startStandInApi, type StandInApiOptions } from './startStandInApi';
