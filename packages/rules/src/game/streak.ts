@@ -1,7 +1,8 @@
 import findLast from 'lodash/findLast';
 
-import { addDays, weekdayOf, type LocalDate } from '../calendar';
+import { addDays, daysBetween, weekdayOf, type LocalDate } from '../calendar';
 import type { Schedule } from '../plan/model';
+import { COME_BACK_AFTER_DAYS } from './balance';
 
 /** Oldest first. */
 type Schedules = readonly Schedule[];
@@ -54,6 +55,10 @@ export function linkDays(
 
 export function currentStreak(schedules: Schedules, run: StreakRun, today: LocalDate): number {
   return breaksBetween(schedules, run.lastDay, today) ? 0 : run.days;
+}
+
+export function isComeBack({ lastDay }: StreakRun, today: LocalDate): boolean {
+  return lastDay !== null && daysBetween(lastDay, today) >= COME_BACK_AFTER_DAYS;
 }
 
 /** The longest streak that these days make by themselves. They may repeat, in any order. */

@@ -43,7 +43,7 @@ function objectiveOf(theme: Theme, { type, target, scope }: Quest): string {
     sessions: `Finish ${amount}`,
     reps: `Do ${amount}`,
     minutes: `Do ${amount} of timed work`,
-    streak: `Add ${amount} to your ${theme.terms.streak}`,
+    streak: `Add ${amount} to your streak`,
   };
   return `${tasks[type]} ${scope === 'daily' ? 'today' : 'this week'}`;
 }

@@ -1,4 +1,4 @@
-import { plannedWork, sessionXp, type UpcomingWorkout } from '@tokkun/rules';
+import { plannedWork, sessionXp, worldLine, type UpcomingWorkout } from '@tokkun/rules';
 
 import type { GameState } from './gameState';
 
@@ -9,9 +9,11 @@ export interface TodayView {
   trained: boolean;
   /** What Start offers: today's planned workout, or else the next one. */
   workout: UpcomingWorkout & { xp: number };
+  /** The world's word on a rest day. */
+  restLine: string;
 }
 
-export function todayView({ today, upcoming, sessions }: GameState): TodayView {
+export function todayView({ today, theme, upcoming, sessions }: GameState): TodayView {
   const [next] = upcoming;
   if (!next) throw new Error('The plan has no days');
   const trained = sessions.some(({ day }) => day === today);
@@ -20,5 +22,6 @@ export function todayView({ today, upcoming, sessions }: GameState): TodayView {
     kind: next.date === today ? 'workout' : dayOff,
     trained,
     workout: { ...next, xp: sessionXp(plannedWork(next)).total },
+    restLine: worldLine(theme, 'rest', today),
   };
 }

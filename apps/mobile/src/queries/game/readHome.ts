@@ -1,0 +1,47 @@
+import { currentStreak, isComeBack, worldLine } from '@tokkun/rules';
+
+import type { Account } from '../../account/account';
+import { readUnclaimedBefore } from '../../db/fightRepo';
+import { readActiveSummary, type ActiveSummary } from '../../db/sessionReadRepo';
+import { readStreakFacts } from '../../db/streakRepo';
+import { readCharacterView, type CharacterView } from './characterView';
+import { fightView, type FightView } from './fightView';
+import { readGame } from './gameState';
+import { questViews, type QuestView } from './questView';
+import { todayView, type TodayView } from './todayView';
+
+export interface HomeView {
+  character: CharacterView;
+  streak: number;
+  today: TodayView;
+  activeSession: ActiveSummary | null;
+  fight: FightView;
+  /** Today's three. */
+  quests: QuestView[];
+  /** Rewards that wait for Claim. Earlier victories are counted up to a page of them. */
+  unclaimed: { quests: number; bosses: number };
+  /** The world's greeting for someone who has been away. */
+  comeBackLine: string | null;
+}
+
+export function readHome(account: Account): Promise<HomeView> {
+  return readGame(account, async (state, sql) => {
+    const { today, theme, fight } = state;
+    const { schedules, run } = await readStreakFacts(sql, today);
+    const fights = [fight, ...(await readUnclaimedBefore(sql, fight.weekStart))];
+    const quests = questViews(state);
+    return {
+      character: await readCharacterView(sql, state.character, theme),
+      streak: currentStreak(schedules, run, today),
+      today: todayView(state),
+      activeSession: await readActiveSummary(sql),
+      fight: fightView(account, fight, today),
+      quests: quests.filter(({ scope }) => scope === 'daily'),
+      unclaimed: {
+        quests: quests.filter(({ status }) => status === 'complete').length,
+        bosses: fights.filter(({ hp, claimed }) => hp === 0 && !claimed).length,
+      },
+      comeBackLine: isComeBack(run, today) ? worldLine(theme, 'comeBack', today) : null,
+    };
+  });
+}
