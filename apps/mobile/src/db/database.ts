@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import noop from 'lodash/noop';
+import once from 'lodash/once';
 
 import type { SqliteConnection, SqlValue } from '../services/sqlite';
 
@@ -43,7 +44,7 @@ export function createDatabase(connection: SqliteConnection): Database {
   return {
     read: (work) => queue.runExclusive(() => work(sql)),
     write: (work) => queue.runExclusive(() => inTransaction(work)),
-    close: () => queue.runExclusive(() => connection.close()),
+    close: once(() => queue.runExclusive(() => connection.close())),
   };
 }
 

@@ -1,0 +1,27 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { FileService } from '../src/services/files';
+
+const APPLE_TYPES = {
+  'application/json': 'public.json',
+  'text/csv': 'public.comma-separated-values-text',
+};
+
+export const deviceFiles: FileService = {
+  async pick() {
+    // Providers label CSV in many ways, so a type filter would grey out real exports.
+    const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+    const [asset] = assets ?? [];
+    if (!asset) return null;
+    const file = new File(asset.uri);
+    return { name: asset.name, size: file.size, text: () => file.text() };
+  },
+  async share({ name, mimeType, text }) {
+    const file = new File(Paths.cache, name);
+    file.create({ overwrite: true });
+    file.write(text);
+    await shareAsync(file.uri, { mimeType, UTI: APPLE_TYPES[mimeType] });
+  },
+};

@@ -1,0 +1,26 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { expo } from '../app.json';
+import type { Services } from '../src/services';
+import { deviceAuthBrowser } from './authBrowser';
+import { deviceFiles } from './files';
+import { deviceNetwork } from './network';
+import { deviceReminders, deviceRestAlert } from './notifications';
+import { recordedBillingFor } from './recordedBilling';
+import { deviceSecureStorage } from './secureStorage';
+import { deviceSqlite } from './sqlite';
+
+/** The toast is left out because merely importing it fails outside a native build. */
+export const deviceServices: Omit<Services, 'apiUrl' | 'toast'> = {
+  appVersion: expo.version,
+  authBrowser: deviceAuthBrowser,
+  billingFor: recordedBillingFor,
+  clock: Date,
+  files: deviceFiles,
+  network: deviceNetwork,
+  reminders: deviceReminders,
+  restAlert: deviceRestAlert,
+  secureStorage: deviceSecureStorage,
+  sqlite: deviceSqlite,
+  storage: AsyncStorage,
+};

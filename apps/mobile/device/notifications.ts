@@ -1,0 +1,94 @@
+import { Mutex } from 'async-mutex';
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { WEEKDAYS } from '@tokkun/rules';
+
+import type {
+  NotificationPermission,
+  ReminderService,
+  RestAlertService,
+} from '../src/services/reminders';
+
+const { AndroidImportance, SchedulableTriggerInputTypes } = Notifications;
+const CHANNELS = {
+  reminders: { name: 'Training reminders', importance: AndroidImportance.DEFAULT },
+  rest: { name: 'Rest timer', importance: AndroidImportance.HIGH },
+};
+const REST_ALERT_ID = 'rest-over';
+const reminderIdOf = (weekday: number): string => `reminder-${weekday}`;
+
+// Without it, a quick Skip could cancel an alert before it had been scheduled.
+const queue = new Mutex();
+let refusedThisRun = false;
+
+/** Android 13 shows no permission prompt until a channel exists. */
+async function createChannel(id: keyof typeof CHANNELS): Promise<void> {
+  if (Platform.OS === 'android') await Notifications.setNotificationChannelAsync(id, CHANNELS[id]);
+}
+
+async function getPermission(): Promise<NotificationPermission> {
+  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (status === 'granted') return 'granted';
+  // Android says "denied" before the first prompt too, and allows a second one.
+  return canAskAgain && !refusedThisRun ? 'unasked' : 'refused';
+}
+
+async function cancelReminders(): Promise<void> {
+  await Promise.all(
+    WEEKDAYS.map((weekday) =>
+      Notifications.cancelScheduledNotificationAsync(reminderIdOf(weekday)),
+    ),
+  );
+}
+
+export const deviceReminders: ReminderService = {
+  getPermission,
+  async requestPermission() {
+    await createChannel('reminders');
+    const { status } = await Notifications.requestPermissionsAsync({
+      ios: { allowAlert: true, allowSound: true },
+    });
+    refusedThisRun = status !== 'granted';
+    return getPermission();
+  },
+  schedule: (time, days) =>
+    queue.runExclusive(async () => {
+      await createChannel('reminders');
+      await cancelReminders();
+      for (const { weekday, title, body } of days) {
+        await Notifications.scheduleNotificationAsync({
+          identifier: reminderIdOf(weekday),
+          content: { title, body, sound: true },
+          trigger: {
+            type: SchedulableTriggerInputTypes.WEEKLY,
+            channelId: 'reminders',
+            // Expo counts from 1 on Sunday; we count from 0 on Monday.
+            weekday: ((weekday + 1) % 7) + 1,
+            hour: Number(time.slice(0, 2)),
+            minute: Number(time.slice(3)),
+          },
+        });
+      }
+    }),
+  cancel: () => queue.runExclusive(cancelReminders),
+};
+
+/** No notification handler is set, so the alert stays silent while the timer is on screen. */
+export const deviceRestAlert: RestAlertService = {
+  schedule: (inSeconds, text) =>
+    queue.runExclusive(async () => {
+      if ((await getPermission()) !== 'granted') return;
+      await createChannel('rest');
+      await Notifications.scheduleNotificationAsync({
+        identifier: REST_ALERT_ID,
+        content: { ...text, sound: true },
+        trigger: {
+          type: SchedulableTriggerInputTypes.TIME_INTERVAL,
+          channelId: 'rest',
+          seconds: Math.max(1, Math.round(inSeconds)),
+        },
+      });
+    }),
+  cancel: () =>
+    queue.runExclusive(() => Notifications.cancelScheduledNotificationAsync(REST_ALERT_ID)),
+};

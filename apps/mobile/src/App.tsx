@@ -1,0 +1,54 @@
+import { themes } from '@tokkun/content';
+import { StatusBar } from 'expo-status-bar';
+import type { ComponentType, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
+import { onlineManager } from '@tanstack/react-query';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import { ServicesContext } from './features/data';
+import { CrashBoundary } from './features/shell/CrashBoundary';
+import { Launch } from './navigation/Launch';
+import type { Services } from './services';
+import { colors, layout } from './theme/tokens';
+import { WorldProvider } from './theme/WorldProvider';
+
+/** `children` are drawn over the app, for an entry point that has interface of its own. */
+export function createApp(services: Services): ComponentType<{ children?: ReactNode }> {
+  const [openingWorld] = themes;
+  if (!openingWorld) throw new Error('No world is bundled');
+  void preventAutoHideAsync();
+  // Off by default in a browser, where hidden tabs would stay within the keyboard's reach.
+  enableScreens();
+  onlineManager.setEventListener(services.network.watchOnline);
+
+  return function App({ children }) {
+    return (
+      <GestureHandlerRootView style={styles.window}>
+        <StatusBar style="light" />
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <KeyboardProvider>
+            <ServicesContext value={services}>
+              <WorldProvider world={openingWorld}>
+                <View role="main" style={styles.column}>
+                  <CrashBoundary>
+                    <Launch />
+                  </CrashBoundary>
+                  {children}
+                </View>
+              </WorldProvider>
+            </ServicesContext>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    );
+  };
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, backgroundColor: colors.page },
+  column: { flex: 1, width: '100%', maxWidth: layout.column, alignSelf: 'center' },
+});

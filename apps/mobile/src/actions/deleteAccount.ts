@@ -1,0 +1,17 @@
+import { eraseAccountData, type Account, type LocalServices } from '../account/account';
+import type { Backend } from '../auth/backend';
+
+/** The phone's copy is the only one, so it goes only after the server has confirmed. */
+export async function deleteAccount(
+  account: Account,
+  { api, auth }: Backend,
+  services: LocalServices,
+): Promise<void> {
+  await auth.withToken(api.deleteAccount);
+  try {
+    await account.db.close();
+    await eraseAccountData(services, account.userId);
+  } finally {
+    await auth.signOut();
+  }
+}

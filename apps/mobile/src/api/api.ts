@@ -1,0 +1,71 @@
+import {
+  accountReplySchema,
+  authReplySchema,
+  serverConfigSchema,
+  videoLinkSchema,
+  type AccountReply,
+  type AuthReply,
+  type Credentials,
+  type PasswordReset,
+  type ServerConfig,
+  type SocialExchange,
+  type SocialStart,
+  type VideoLink,
+} from '@tokkun/contract';
+import type { ZodType } from 'zod';
+
+import type { CatalogPart } from '../db/catalogRepo';
+import type { NetworkService } from '../services/network';
+import { bodyOf, requireNoContent, send, type HttpReply, type HttpRequest } from './http';
+
+export interface Api {
+  config(): Promise<ServerConfig>;
+  signUp(credentials: Credentials): Promise<AuthReply>;
+  logIn(credentials: Credentials): Promise<AuthReply>;
+  refresh(refreshToken: string): Promise<AuthReply>;
+  logOut(refreshToken: string): Promise<void>;
+  mailResetCode(email: string): Promise<void>;
+  resetPassword(reset: PasswordReset): Promise<AuthReply>;
+  socialStartUrl(providerId: string, start: SocialStart): string;
+  exchangeSocial(exchange: SocialExchange): Promise<AuthReply>;
+  account(token: string): Promise<AccountReply>;
+  deleteAccount(token: string): Promise<void>;
+  mailConfirmationCode(token: string): Promise<void>;
+  confirmEmail(token: string, code: string): Promise<AccountReply>;
+  catalog(part: CatalogPart, etag: string | null): Promise<HttpReply>;
+  videoLink(token: string, videoId: string): Promise<VideoLink>;
+}
+
+export function createApi(network: NetworkService, apiUrl: string): Api {
+  const base = apiUrl.replace(/\/$/, '');
+  const ask = async <Body>(
+    path: string,
+    schema: ZodType<Body>,
+    request: HttpRequest = {},
+  ): Promise<Body> => bodyOf(await send(network, base + path, request), schema);
+  const tell = async (path: string, request: HttpRequest): Promise<void> =>
+    requireNoContent(await send(network, base + path, { method: 'POST', ...request }));
+  const authenticate = (path: string, body: unknown): Promise<AuthReply> =>
+    ask(path, authReplySchema, { method: 'POST', body });
+
+  return {
+    config: () => ask('/config', serverConfigSchema),
+    signUp: (credentials) => authenticate('/auth/signup', credentials),
+    logIn: (credentials) => authenticate('/auth/login', credentials),
+    refresh: (refreshToken) => authenticate('/auth/refresh', { refreshToken }),
+    logOut: (refreshToken) => tell('/auth/logout', { body: { refreshToken } }),
+    mailResetCode: (email) => tell('/auth/password/forgot', { body: { email } }),
+    resetPassword: (reset) => authenticate('/auth/password/reset', reset),
+    socialStartUrl: (providerId, start) =>
+      `${base}/auth/social/${encodeURIComponent(providerId)}/start?${new URLSearchParams(start)}`,
+    exchangeSocial: (exchange) => authenticate('/auth/social', exchange),
+    account: (token) => ask('/account', accountReplySchema, { token }),
+    deleteAccount: (token) => tell('/account', { method: 'DELETE', token }),
+    mailConfirmationCode: (token) => tell('/account/email/resend', { token }),
+    confirmEmail: (token, code) =>
+      ask('/account/email/confirm', accountReplySchema, { method: 'POST', token, body: { code } }),
+    catalog: (part, etag) => send(network, `${base}/catalog/${part}`, { etag }),
+    videoLink: (token, videoId) =>
+      ask(`/catalog/videos/${encodeURIComponent(videoId)}`, videoLinkSchema, { token }),
+  };
+}

@@ -1,0 +1,80 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import memoize from 'lodash/memoize';
+import uniqueId from 'lodash/uniqueId';
+import { useCallback } from 'react';
+
+import type { Account } from '../../account/account';
+import { useAccount } from './useAccount';
+
+const LOCAL = 'local';
+const idOf: (query: unknown) => string = memoize(() => uniqueId());
+
+// Local data changes only through actions, and is dropped with the screen that shows it.
+const localOptions = {
+  staleTime: Infinity,
+  gcTime: 0,
+  networkMode: 'always',
+  retry: false,
+} as const;
+
+/** Reads local data, and again after any action. A covered screen waits until it is shown. */
+export function useRead<Args extends unknown[], View>(
+  query: (account: Account, ...args: Args) => Promise<View>,
+  ...args: Args
+): UseQueryResult<View> {
+  const account = useAccount();
+  return useQuery({
+    ...localOptions,
+    queryKey: [LOCAL, idOf(query), args],
+    queryFn: () => query(account, ...args),
+    enabled: useIsFocused(),
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** Like `useRead`, for what is needed outside any screen. */
+export function useAlwaysRead<View>(
+  query: (account: Account) => Promise<View>,
+  initialData: View,
+): View {
+  const account = useAccount();
+  const queryKey = [LOCAL, idOf(query)];
+  return useQuery({ ...localOptions, queryKey, queryFn: () => query(account), initialData })
+    .data as View;
+}
+
+/** A long list, read a page at a time. `query` gives the items after `last`; none ends the list. */
+export function usePagedRead<Args extends unknown[], Item>(
+  query: (account: Account, last: NoInfer<Item> | null, ...args: Args) => Promise<Item[]>,
+  ...args: Args
+): UseInfiniteQueryResult<Item[]> {
+  const account = useAccount();
+  return useInfiniteQuery({
+    ...localOptions,
+    queryKey: [LOCAL, idOf(query), args],
+    queryFn: ({ pageParam }) => query(account, pageParam as Item | null, ...args),
+    initialPageParam: null as Item | null,
+    getNextPageParam: (page: Item[]) => page.at(-1),
+    select: joinPages,
+    enabled: useIsFocused(),
+  });
+}
+
+const joinPages = <Item>({ pages }: { pages: Item[][] }): Item[] => pages.flat();
+
+export function useRereadAll(): () => Promise<void> {
+  const client = useQueryClient();
+  return useCallback(async () => {
+    // A first read that is still under way began before the change, and would not be repeated.
+    await client.cancelQueries({ queryKey: [LOCAL] });
+    await client.invalidateQueries({ queryKey: [LOCAL] });
+  }, [client]);
+}

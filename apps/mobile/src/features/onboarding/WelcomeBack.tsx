@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import { Button, Notice, Screen } from '../../ui';
+import { useBackend, useTask } from '../data';
+
+interface WelcomeBackProps {
+  onRestored(): void;
+  onStartAfresh(): void;
+}
+
+export function WelcomeBack({ onStartAfresh }: WelcomeBackProps): ReactNode {
+  const signOut = useTask(useBackend().auth.signOut);
+  return (
+    <Screen
+      footer={
+        <>
+          <Button label="Set up a new plan" variant="secondary" onPress={onStartAfresh} />
+          <Button label="Sign out" variant="plain" small onPress={signOut.run} />
+        </>
+      }
+    >
+      <Notice
+        icon="phone-portrait-outline"
+        title="Welcome back"
+        message="Your training is kept on your phone, and this one has none yet. If you made a backup, restore it to carry on where you left off."
+      />
+    </Screen>
+  );
+}

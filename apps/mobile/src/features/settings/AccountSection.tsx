@@ -1,0 +1,59 @@
+import { useState, type ReactNode } from 'react';
+
+import { deleteAccount } from '../../actions/deleteAccount';
+import { ConfirmSheet, ListGroup, ListRow, Section } from '../../ui';
+import { ConfirmEmailSheet } from '../auth/ConfirmEmailSheet';
+import { useAccount, useAuthState, useBackend, useServices, useTask } from '../data';
+
+export function AccountSection(): ReactNode {
+  const account = useAccount();
+  const backend = useBackend();
+  const services = useServices();
+  const user = useAuthState().signIn?.user;
+  const [sheet, setSheet] = useState<'confirm' | 'sign-out' | 'delete' | null>(null);
+  const close = (): void => setSheet(null);
+  const signOut = useTask(backend.auth.signOut);
+  const remove = useTask(() => deleteAccount(account, backend, services));
+  if (!user) return null;
+
+  return (
+    <Section title="Account">
+      <ListGroup>
+        <ListRow
+          icon="mail-outline"
+          title={user.email}
+          subtitle={user.emailConfirmed ? 'Confirmed' : 'Confirm your e-mail'}
+          onPress={user.emailConfirmed ? undefined : () => setSheet('confirm')}
+        />
+        <ListRow icon="log-out-outline" title="Sign out" onPress={() => setSheet('sign-out')} />
+        <ListRow
+          icon="trash-outline"
+          title="Delete account"
+          tone="danger"
+          onPress={() => setSheet('delete')}
+        />
+      </ListGroup>
+      {sheet === 'confirm' && <ConfirmEmailSheet email={user.email} onClose={close} />}
+      {sheet === 'sign-out' && (
+        <ConfirmSheet
+          title="Sign out?"
+          message="Your training stays on this phone, ready for when you sign in again. Reminders stop until then."
+          confirmLabel="Sign out"
+          onConfirm={signOut.run}
+          onClose={close}
+        />
+      )}
+      {sheet === 'delete' && (
+        <ConfirmSheet
+          title="Delete your account?"
+          message="Your account and all its training on this phone are erased for good. This does not cancel a subscription: the store keeps billing until you cancel it there."
+          confirmLabel="Delete for good"
+          danger
+          busy={remove.busy}
+          onConfirm={remove.run}
+          onClose={close}
+        />
+      )}
+    </Section>
+  );
+}

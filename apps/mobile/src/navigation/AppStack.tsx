@@ -1,0 +1,42 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactNode } from 'react';
+
+import { accountScreens } from './routes/account';
+import { gameScreens } from './routes/game';
+import { libraryScreens } from './routes/library';
+import { planScreens } from './routes/plan';
+import { progressScreens } from './routes/progress';
+import { transferScreens } from './routes/transfer';
+import { workoutScreens } from './routes/workout';
+import { Tabs } from './Tabs';
+import type { AppParams, ScreensOf } from './types';
+
+const Stack = createNativeStackNavigator<AppParams>();
+
+const screens: ScreensOf<AppParams> = {
+  Tabs,
+  ...accountScreens,
+  ...gameScreens,
+  ...libraryScreens,
+  ...planScreens,
+  ...progressScreens,
+  ...transferScreens,
+  ...workoutScreens,
+};
+
+const RISING_SCREENS = ['Logger', 'MissionPlayer', 'Results', 'Paywall'];
+
+export function AppStack({ firstRoute }: { firstRoute: keyof AppParams }): ReactNode {
+  return (
+    <Stack.Navigator initialRouteName={firstRoute} screenOptions={{ headerShown: false }}>
+      {Object.entries(screens).map(([name, screen]) => (
+        <Stack.Screen
+          key={name}
+          name={name as keyof AppParams}
+          component={screen as ComponentType}
+          options={{ animation: RISING_SCREENS.includes(name) ? 'slide_from_bottom' : 'default' }}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}

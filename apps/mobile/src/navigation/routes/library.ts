@@ -1,0 +1,5 @@
+import type { ScreensOf } from '../types';
+
+export type LibraryParams = Record<never, never>;
+
+export const libraryScreens: ScreensOf<LibraryParams> = {};

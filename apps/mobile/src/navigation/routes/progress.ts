@@ -1,0 +1,5 @@
+import type { ScreensOf } from '../types';
+
+export type ProgressParams = Record<never, never>;
+
+export const progressScreens: ScreensOf<ProgressParams> = {};

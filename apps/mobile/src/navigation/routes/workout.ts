@@ -1,0 +1,5 @@
+import type { ScreensOf } from '../types';
+
+export type WorkoutParams = Record<never, never>;
+
+export const workoutScreens: ScreensOf<WorkoutParams> = {};

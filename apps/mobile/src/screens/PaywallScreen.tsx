@@ -1,0 +1,68 @@
+import type { SubscriptionPlan } from '@tokkun/contract';
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { LegalLinks } from '../features/auth/LegalLinks';
+import { useAccess } from '../features/data';
+import { billedPrice, Offer } from '../features/paywall/Offer';
+import { OwnPreview } from '../features/paywall/OwnPreview';
+import { usePurchases } from '../features/paywall/usePurchases';
+import type { ScreenProps } from '../navigation/types';
+import { useWorld } from '../theme/WorldProvider';
+import { Button, PageTitle, Row, Scene, Screen, Text } from '../ui';
+
+export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode {
+  const { name, classTitle } = useWorld();
+  const access = useAccess();
+  const { products, buy, restore } = usePurchases();
+  const [plan, setPlan] = useState<SubscriptionPlan>('annual');
+  const product = products.data?.find((offered) => offered.plan === plan) ?? products.data?.[0];
+
+  useEffect(() => {
+    if (access === 'active') navigation.goBack();
+  }, [access, navigation]);
+
+  return (
+    <Screen
+      hero={<Scene sealSize={104} sealTop={60} style={{ height: 140 }} />}
+      footer={
+        <>
+          {product && (
+            <>
+              <Text variant="caption" center>
+                {billedPrice(product)}. Renews automatically until you cancel.
+              </Text>
+              <Button label="Subscribe" busy={buy.busy} onPress={() => buy.run(product.plan)} />
+            </>
+          )}
+          <Row gap="sm">
+            <Button
+              label="Restore"
+              variant="secondary"
+              small
+              grow
+              busy={restore.busy}
+              onPress={restore.run}
+            />
+            <Button label="Close" variant="secondary" small grow onPress={navigation.goBack} />
+          </Row>
+        </>
+      }
+    >
+      <PageTitle
+        title={access === 'lapsed' ? `Return to ${name}` : `Enter ${name}`}
+        subtitle={
+          access === 'lapsed'
+            ? `All you earned is waiting, ${classTitle}.`
+            : `Your plan is ready, ${classTitle}.`
+        }
+      />
+      <OwnPreview />
+      <Offer products={products} selected={product?.plan} onSelect={setPlan} />
+      <Text variant="caption" center>
+        Your app store account is charged when you confirm, and again for each new period unless you
+        cancel in the store at least 24 hours before it begins.
+      </Text>
+      <LegalLinks />
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+
+import { useServices } from '../features/data';
+import { AccountSection } from '../features/settings/AccountSection';
+import { ReminderSection } from '../features/settings/ReminderSection';
+import { SubscriptionSection } from '../features/settings/SubscriptionSection';
+import type { ScreenProps } from '../navigation/types';
+import { Header, ListGroup, ListRow, Screen } from '../ui';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
+  const { appVersion } = useServices();
+  return (
+    <Screen header={<Header title="Settings" />}>
+      <ReminderSection />
+      <SubscriptionSection />
+      <AccountSection />
+      <ListGroup>
+        <ListRow
+          icon="information-circle-outline"
+          title="Credits and legal"
+          subtitle={`Tokkun ${appVersion}`}
+          onPress={() => navigation.navigate('Credits')}
+        />
+      </ListGroup>
+    </Screen>
+  );
+}

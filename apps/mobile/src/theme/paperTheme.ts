@@ -1,0 +1,29 @@
+import { configureFonts, MD3DarkTheme, type MD3Theme } from 'react-native-paper';
+
+import { colors, fonts } from './tokens';
+
+export function paperThemeOf(accent: string): MD3Theme {
+  return {
+    ...MD3DarkTheme,
+    // Android falls back to the system face when a custom one is also given a weight.
+    fonts: configureFonts({
+      config: { fontFamily: fonts.regular, fontWeight: 'normal', letterSpacing: 0 },
+    }),
+    colors: {
+      ...MD3DarkTheme.colors,
+      primary: accent,
+      onPrimary: colors.onBright,
+      background: colors.page,
+      surface: colors.card,
+      onSurface: colors.text,
+      onSurfaceVariant: colors.muted,
+      surfaceDisabled: colors.raised,
+      onSurfaceDisabled: colors.muted,
+      outline: colors.control,
+      error: colors.danger,
+      inverseSurface: colors.control,
+      inverseOnSurface: colors.text,
+      inversePrimary: accent,
+    },
+  };
+}

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Button as PaperButton } from 'react-native-paper';
+
+import { layout, radius, space, typography } from '../theme/tokens';
+import { useTone, type Tone } from '../theme/useTone';
+import { Icon, type IconName } from './Icon';
+import { MAX_FONT_SCALE } from './Text';
+
+const VARIANTS = {
+  primary: { fill: 'accent', ink: 'onBright' },
+  secondary: { fill: 'control', ink: 'text' },
+  danger: { fill: 'danger', ink: 'onBright' },
+  reward: { fill: 'gold', ink: 'onBright' },
+  plain: { fill: null, ink: 'accent' },
+  plainDanger: { fill: null, ink: 'danger' },
+} satisfies Record<string, { fill: Tone | null; ink: Tone }>;
+
+export interface ButtonProps {
+  label: string;
+  onPress(): void;
+  /** A fuller name for screen readers, where several buttons share a label. */
+  spokenLabel?: string;
+  variant?: keyof typeof VARIANTS;
+  icon?: IconName;
+  small?: boolean;
+  grow?: boolean;
+  busy?: boolean;
+  disabled?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  spokenLabel,
+  variant = 'primary',
+  icon,
+  small,
+  grow,
+  busy,
+  disabled,
+}: ButtonProps): ReactNode {
+  const { fill, ink } = VARIANTS[variant];
+  const fillColor = useTone(fill ?? 'page');
+  const inkColor = useTone(ink);
+  const leading = busy ? (
+    <ActivityIndicator aria-label="Working" color={inkColor} />
+  ) : (
+    icon && <Icon name={icon} size={18} tone={disabled ? 'muted' : ink} />
+  );
+
+  return (
+    <PaperButton
+      mode={fill ? 'contained' : 'text'}
+      accessibilityLabel={spokenLabel ?? label}
+      buttonColor={fill ? fillColor : undefined}
+      textColor={inkColor}
+      icon={leading ? () => leading : undefined}
+      disabled={disabled}
+      onPress={() => !busy && onPress()}
+      compact
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[styles.button, grow && styles.grow]}
+      contentStyle={small ? styles.smallContent : styles.content}
+      labelStyle={small ? typography.strong : typography.subtitle}
+    >
+      {label}
+    </PaperButton>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { borderRadius: radius.md },
+  grow: { flex: 1 },
+  content: { minHeight: layout.button, paddingHorizontal: space.sm },
+  smallContent: { minHeight: layout.touch, minWidth: layout.touch, paddingHorizontal: 6 },
+});

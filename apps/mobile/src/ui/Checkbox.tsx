@@ -1,0 +1,64 @@
+import { Checkbox as ExpoCheckbox } from 'expo-checkbox';
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, View, type Role } from 'react-native';
+
+import { colors, radius, space } from '../theme/tokens';
+import { usePalette } from '../theme/WorldProvider';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { useSurface } from './useSurface';
+
+interface CheckboxProps {
+  label: string;
+  checked: boolean;
+  onChange(checked: boolean): void;
+}
+
+export function Checkbox({ label, checked, onChange }: CheckboxProps): ReactNode {
+  const { glow } = usePalette();
+  const style = [useSurface(checked ? 'accent' : undefined), styles.row];
+  const content = (
+    <>
+      <ExpoCheckbox
+        accessible={false}
+        value={checked}
+        onValueChange={onChange}
+        color={checked ? glow : colors.text}
+        style={[styles.box, !checked && styles.empty]}
+      />
+      <Text variant="strong" grow>
+        {label}
+      </Text>
+    </>
+  );
+
+  // A browser draws a real input, which only an enclosing <label> can name.
+  return Platform.OS === 'web' ? (
+    <View role={'label' as Role} style={style}>
+      {content}
+    </View>
+  ) : (
+    <Touchable
+      role="checkbox"
+      aria-checked={checked}
+      onPress={() => onChange(!checked)}
+      style={style}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 48,
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.md,
+  },
+  box: { width: 20, height: 20 },
+  empty: { opacity: 0.35 },
+});

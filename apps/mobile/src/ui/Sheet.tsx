@@ -1,0 +1,106 @@
+import { Portal } from '@gorhom/portal';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radius, space } from '../theme/tokens';
+import { IconButton } from './IconButton';
+import { useCoverApp } from './SheetHost';
+import { Row } from './Stack';
+import { Text } from './Text';
+import { useBackButton } from './useBackButton';
+
+export interface SheetProps {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+  footer?: ReactNode;
+  /** Fills the screen and leaves scrolling and padding to the content, for a long list. */
+  ownScroll?: boolean;
+}
+
+/** Open while it is mounted. It steps aside when another screen covers the one that opened it. */
+export function Sheet(props: SheetProps): ReactNode {
+  const focused = useIsFocused();
+  // Runs before the portal's content mounts, so a field in the sheet can still take the focus.
+  useEffect(() => Keyboard.dismiss(), []);
+  return focused ? (
+    <Portal>
+      <SheetPanel {...props} />
+    </Portal>
+  ) : null;
+}
+
+function SheetPanel({ title, onClose, children, footer, ownScroll }: SheetProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const offset = useSharedValue(48);
+  const rise = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  useEffect(() => offset.set(withTiming(0, { duration: 160 })), [offset]);
+  useBackButton(onClose);
+  useCoverApp();
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={styles.layer}
+    >
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onClose()}
+        style={StyleSheet.absoluteFill}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.dock, { marginTop: insets.top + space.xxl }]}
+      >
+        <Animated.View
+          style={[styles.panel, ownScroll && styles.fill, { paddingBottom: insets.bottom }, rise]}
+        >
+          <Row style={styles.heading}>
+            <Text variant="heading" role="heading" grow>
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" tone="muted" onPress={() => onClose()} />
+          </Row>
+          {ownScroll ? (
+            <View style={styles.fill}>{children}</View>
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              tabIndex={0}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          )}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, overflow: 'hidden', backgroundColor: colors.scrim },
+  dock: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  panel: {
+    flexShrink: 1,
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+  },
+  fill: { flex: 1 },
+  heading: { paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: space.sm },
+  content: { gap: space.md, padding: space.lg, paddingTop: 0 },
+  footer: { gap: space.sm, padding: space.lg, paddingTop: space.xs },
+});

@@ -1,0 +1,1 @@
+module.exports = require('@tokkun/mobile/babel.config');

@@ -1,0 +1,29 @@
+import { execFile } from 'node:child_process';
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { promisify } from 'node:util';
+
+import { serve } from '@hono/node-server';
+import { serveStatic } from '@hono/node-server/serve-static';
+import { Hono } from 'hono';
+
+const DEV_APP = 'dev/app';
+
+/** Bundles the dev entry for a browser, as a release would be: minified, with no dev tools. */
+export async function exportDevApp(): Promise<void> {
+  await promisify(execFile)('npx', ['expo', 'export', '--platform', 'web'], {
+    cwd: DEV_APP,
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+}
+
+export async function serveDevApp(): Promise<{ url: string; stop(): void }> {
+  const root = `${DEV_APP}/dist`;
+  const app = new Hono().use(serveStatic({ root })).use(serveStatic({ root, path: 'index.html' }));
+  const server = serve({ fetch: app.fetch, hostname: '127.0.0.1', port: 0 });
+  await once(server, 'listening');
+  return {
+    url: `http://localhost:${(server.address() as AddressInfo).port}`,
+    stop: () => server.close(),
+  };
+}

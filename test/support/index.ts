@@ -1,0 +1,42 @@
+import { test as base, expect } from '@playwright/test';
+
+import { App } from './app';
+import { inspectScreen } from './inspectScreen';
+
+export { expect };
+export * from './app';
+
+interface Fixtures {
+  app: App;
+  /** Declares console errors that the test causes on purpose; by default, failed requests. */
+  allowErrors(pattern?: RegExp): void;
+  /** Checks the screen as it stands; under `npm run screenshots`, also photographs it. */
+  inspect(name: string): Promise<void>;
+}
+
+export const test = base.extend<Fixtures>({
+  app: ({ page }, use) => use(new App(page)),
+  inspect: ({ page }, use, info) =>
+    use((name) => inspectScreen(page, name, info.project.name === 'screenshots')),
+  allowErrors: [
+    async ({ context }, use) => {
+      const allowed: RegExp[] = [];
+      const errors: string[] = [];
+      context.on(
+        'console',
+        (message) =>
+          message.type() === 'error' &&
+          errors.push(`${message.text()} (${message.location().url})`),
+      );
+      context.on('weberror', (failure) =>
+        errors.push(failure.error().stack ?? failure.error().message),
+      );
+      await use((pattern = /Failed to load resource/) => void allowed.push(pattern));
+      expect(
+        errors.filter((error) => !allowed.some((pattern) => pattern.test(error))),
+        'console errors',
+      ).toEqual([]);
+    },
+    { auto: true },
+  ],
+});

@@ -1,0 +1,57 @@
+import { expect, type Page } from '@playwright/test';
+
+const SMALLEST = { width: 320, height: 568 };
+const LARGEST = { width: 430, height: 932 };
+const RAW_VALUE = /\b(undefined|NaN|null)\b|\[object|\{\{/;
+
+export async function inspectScreen(page: Page, name: string, photograph: boolean) {
+  expect.soft(await page.locator('body').innerText(), `${name}: raw values`).not.toMatch(RAW_VALUE);
+  expect.soft(await seriousViolations(page), `${name}: accessibility`).toEqual([]);
+
+  const usual = page.viewportSize()!;
+  for (const size of photograph ? [usual, LARGEST, SMALLEST] : [SMALLEST]) {
+    await resize(page, size);
+    expect.soft(await textOffScreen(page), `${name}: clipped at ${size.width}`).toEqual([]);
+    if (photograph) await page.screenshot({ path: `screenshots/${size.width}/${name}.png` });
+  }
+  await resize(page, usual);
+}
+
+async function resize(page: Page, size: typeof SMALLEST) {
+  await page.setViewportSize(size);
+  // Scenes and charts measure themselves, then draw.
+  await page.evaluate(async () => {
+    for (let frame = 0; frame < 5; frame += 1) await new Promise(requestAnimationFrame);
+  });
+}
+
+async function seriousViolations(page: Page) {
+  if (!(await page.evaluate(() => 'axe' in window)))
+    await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
+  return page.evaluate(async () => {
+    const { violations } = await globalThis.axe.run({
+      resultTypes: ['violations'],
+      preload: false,
+    });
+    return violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) =>
+        nodes.map((node) => `${id}: ${node.failureSummary} ${node.html.slice(0, 200)}`),
+      );
+  });
+}
+
+function textOffScreen(page: Page) {
+  return page.evaluate(() =>
+    [...document.querySelectorAll('[dir=auto]')]
+      .filter((element) => {
+        const { left, right, width } = element.getBoundingClientRect();
+        return (
+          width > 0 &&
+          !element.closest('[aria-hidden=true]') &&
+          (left < -1 || right > innerWidth + 1)
+        );
+      })
+      .map((element) => element.textContent),
+  );
+}

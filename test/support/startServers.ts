@@ -1,0 +1,33 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { exportDevApp, serveDevApp } from '../../dev/node/exportedApp';
+import { createScratchDatabase } from '../../dev/server/databases';
+import { startDevBackend } from '../../dev/server/startDevBackend';
+import { startStandInApi } from '../../dev/stand-in-api';
+
+export default async function startServers() {
+  if (!process.env.E2E_REUSE_EXPORT) await exportDevApp();
+  const app = await serveDevApp();
+  const database = await createScratchDatabase();
+  const folder = mkdtempSync(join(tmpdir(), 'tokkun-'));
+  const shared = { port: 0, appOrigins: [app.url], quiet: true };
+  const backend = await startDevBackend({
+    ...shared,
+    databaseUrl: database.url,
+    rateLimitMultiplier: 10_000,
+  });
+  const standIn = await startStandInApi({ ...shared, accountsFile: join(folder, 'accounts.json') });
+  Object.assign(process.env, {
+    E2E_APP_URL: app.url,
+    E2E_BACKEND_URL: backend.url,
+    E2E_STAND_IN_URL: standIn.url,
+  });
+
+  return async () => {
+    await Promise.all([app.stop(), backend.stop(), standIn.stop()]);
+    await database.drop();
+    rmSync(folder, { recursive: true });
+  };
+}
