@@ -1,0 +1,39 @@
+import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import escapeRegExp from 'lodash/escapeRegExp';
+import set from 'lodash/set';
+
+import { checkContent } from '../checkContent';
+
+export const CONTENT_FOLDER = join(__dirname, '../../../content');
+
+/** Gives each test of the calling file its own copy of the catalog to damage. */
+export function contentCopy() {
+  let folder: string;
+  beforeEach(() => {
+    folder = mkdtempSync(join(tmpdir(), 'tokkun-content-'));
+    for (const part of ['exercises', 'missions', 'themes']) {
+      cpSync(join(CONTENT_FOLDER, part), join(folder, part), { recursive: true });
+    }
+  });
+  afterEach(() => rmSync(folder, { recursive: true }));
+
+  const read = (file: string) => JSON.parse(readFileSync(join(folder, file), 'utf8'));
+  const write = (file: string, text: string) => writeFileSync(join(folder, file), text);
+  return {
+    folder: () => folder,
+    read,
+    write,
+    remove: (path: string) => rmSync(join(folder, path), { recursive: true }),
+    /** `undefined` removes the field. */
+    change: (file: string, field: string, value: unknown) =>
+      write(file, JSON.stringify(set(read(file), field, value))),
+    faults: () => checkContent(folder).faults.map((fault) => fault.replaceAll(`${folder}/`, '')),
+  };
+}
+
+export function faultAt(file: string, field: string, words: string) {
+  return expect.stringMatching(`^${escapeRegExp(`${file}: ${field}: `)}.*${escapeRegExp(words)}`);
+}
