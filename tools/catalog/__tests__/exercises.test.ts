@@ -20,7 +20,7 @@ test.each([
   [SQUATS, '[1].category', 'cardio', 'takes strength'],
   ['exercises/lunges.json', '[0].stat', 'strength', 'takes agility'],
   ['exercises/core.json', '[1].stat', 'strength', 'takes willpower'],
-  [STRETCHES, '[0].logging', 'bodyweight-reps', 'takes time'],
+  ['exercises/intervals.json', '[0].logging', 'bodyweight-reps', 'takes time or time-distance'],
   [STRETCHES, '[0].stat', 'willpower', 'takes vitality'],
 ])('%s: %s may not be %j', (file, field, value, words) => {
   content.change(file, field, value);

@@ -8,7 +8,7 @@ import type { Reading } from './reading';
 
 function loadBundledIds(indexFile: string): string[] {
   const path = resolve(indexFile);
-  const exported: Record<string, { id: string }[]> = createRequire(path)(path);
+  const exported: Record<string, { id: string }[]> = createRequire(__filename)(path);
   return Object.values(exported).flatMap((list) => list.map((item) => item.id));
 }
 
