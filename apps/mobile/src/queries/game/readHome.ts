@@ -4,6 +4,7 @@ import type { Account } from '../../account/account';
 import { readUnclaimedBefore } from '../../db/fightRepo';
 import { readActiveSummary, type ActiveSummary } from '../../db/sessionReadRepo';
 import { readStreakFacts } from '../../db/streakRepo';
+import { chapterProgress, type ChapterProgress } from './chapterProgress';
 import { readCharacterView, type CharacterView } from './characterView';
 import { fightView, type FightView } from './fightView';
 import { readGame } from './gameState';
@@ -18,6 +19,8 @@ export interface HomeView {
   fight: FightView;
   /** Today's three. */
   quests: QuestView[];
+  /** The active one; null once the story is over. */
+  chapter: ChapterProgress | null;
   /** Rewards that wait for Claim. Earlier victories are counted up to a page of them. */
   unclaimed: { quests: number; bosses: number };
   /** The world's greeting for someone who has been away. */
@@ -26,17 +29,19 @@ export interface HomeView {
 
 export function readHome(account: Account): Promise<HomeView> {
   return readGame(account, async (state, sql) => {
-    const { today, theme, fight } = state;
+    const { today, theme, character, fight } = state;
     const { schedules, run } = await readStreakFacts(sql, today);
     const fights = [fight, ...(await readUnclaimedBefore(sql, fight.weekStart))];
     const quests = questViews(state);
+    const chapters = chapterProgress(theme, character.story);
     return {
-      character: await readCharacterView(sql, state.character, theme),
+      character: await readCharacterView(sql, character, theme),
       streak: currentStreak(schedules, run, today),
       today: todayView(state),
       activeSession: await readActiveSummary(sql),
       fight: fightView(account, fight, today),
       quests: quests.filter(({ scope }) => scope === 'daily'),
+      chapter: chapters.find(({ status }) => status === 'active') ?? null,
       unclaimed: {
         quests: quests.filter(({ status }) => status === 'complete').length,
         bosses: fights.filter(({ hp, claimed }) => hp === 0 && !claimed).length,
