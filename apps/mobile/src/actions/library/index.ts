@@ -1,0 +1,2 @@
+export * from './customExercise';
+export * from './customExerciseEdits';

@@ -1,0 +1,46 @@
+import { memo, useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { FlatList, Platform, StyleSheet } from 'react-native';
+
+import type { StoredExercise } from '../../db/catalogRepo';
+import { colors, space } from '../../theme/tokens';
+
+interface ExerciseListProps {
+  exercises: StoredExercise[];
+  renderRow(exercise: StoredExercise): ReactElement;
+}
+
+export const ExerciseList = memo(function ExerciseList({
+  exercises,
+  renderRow,
+}: ExerciseListProps): ReactNode {
+  const list = useRef<FlatList>(null);
+  const renderItem = useCallback(
+    ({ item }: { item: StoredExercise }) => renderRow(item),
+    [renderRow],
+  );
+  // The best match is at the top, wherever the last results were scrolled to.
+  const [best] = exercises;
+  useEffect(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [best, exercises.length],
+  );
+
+  return (
+    <FlatList
+      ref={list}
+      data={exercises}
+      renderItem={renderItem}
+      windowSize={3}
+      keyboardShouldPersistTaps="handled"
+      // A browser takes any scroll for a drag, including the one above.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  list: { borderTopWidth: 1, borderTopColor: colors.border },
+  content: { paddingVertical: space.xs },
+});

@@ -1,0 +1,4 @@
+export { DemoSheet } from './DemoSheet';
+export { DemoVideo } from './DemoVideo';
+export { ExercisePicker } from './ExercisePicker';
+export { ExercisePoster } from './ExercisePoster';

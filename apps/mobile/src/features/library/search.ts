@@ -1,0 +1,112 @@
+import {
+  PLAN_ROLES,
+  type Category,
+  type Equipment,
+  type Exercise,
+  type Muscle,
+} from '@tokkun/contract';
+import sortBy from 'lodash/sortBy';
+
+import { keysOf, runsOf, stemOf, wordsOf } from './searchWords';
+
+export interface ExerciseFilters {
+  category: Category | null;
+  muscle: Muscle | null;
+  equipment: Equipment | 'none' | null;
+}
+
+export const NO_FILTERS: ExerciseFilters = { category: null, muscle: null, equipment: null };
+
+/** Each field lists its terms between spaces, so a match is one `includes`. */
+interface Entry<Item> {
+  exercise: Item;
+  nameKeys: string;
+  aliasKeys: string;
+  name: string;
+  nameAndAliases: string;
+  everything: string;
+}
+
+export type SearchIndex<Item> = Entry<Item>[];
+
+const spaced = (terms: string[]): string => ` ${terms.join(' ')} `;
+
+/** Without a query, results keep the order given here. */
+export function indexExercises<Item extends Exercise>(
+  exercises: readonly Item[],
+): SearchIndex<Item> {
+  return exercises.map((exercise) => {
+    const { category, equipment, muscles } = exercise;
+    const nameWords = wordsOf(exercise.name);
+    const aliases = exercise.aliases.map(wordsOf);
+    const traits = [category, ...muscles.slice(0, 1), equipment.join(' ') || 'bodyweight'];
+    const name = spaced(runsOf(nameWords));
+    const nameAndAliases = name + spaced(aliases.flatMap(runsOf));
+    return {
+      exercise,
+      nameKeys: spaced(keysOf(nameWords)),
+      aliasKeys: spaced(aliases.flatMap(keysOf)),
+      name,
+      nameAndAliases,
+      everything: nameAndAliases + spaced(traits.map(wordsOf).flatMap(runsOf)),
+    };
+  });
+}
+
+export function searchExercises<Item extends Exercise>(
+  index: SearchIndex<Item>,
+  query: string,
+  filters = NO_FILTERS,
+): Item[] {
+  const allowed = index.filter(({ exercise }) => passes(exercise, filters));
+  const onlyAssists = ({ exercise }: Entry<Item>): boolean =>
+    filters.muscle !== null && exercise.muscles[0] !== filters.muscle;
+  const words = wordsOf(query);
+  if (words.length === 0) return sortBy(allowed, onlyAssists).map(({ exercise }) => exercise);
+
+  const { matches, closeness } = matcherOf(words);
+  return sortBy(allowed.filter(matches), [
+    closeness,
+    onlyAssists,
+    ({ exercise }) => PLAN_ROLES.indexOf(exercise.role),
+    ({ exercise }) => exercise.name.length,
+  ]).map(({ exercise }) => exercise);
+}
+
+function passes(exercise: Exercise, { category, muscle, equipment }: ExerciseFilters): boolean {
+  if (category && exercise.category !== category) return false;
+  if (muscle && !exercise.muscles.includes(muscle)) return false;
+  if (equipment === 'none') return exercise.equipment.length === 0;
+  return !equipment || exercise.equipment.includes(equipment);
+}
+
+interface Matcher {
+  matches(entry: Entry<unknown>): boolean;
+  /** 0 is the closest. */
+  closeness(entry: Entry<unknown>): number;
+}
+
+function matcherOf(words: string[]): Matcher {
+  const keys = keysOf(words);
+  // A word also counts when joined to its neighbour, as in "dead lift".
+  const spellings = words.map((word, index) =>
+    [word, (words[index - 1] ?? '') + word, word + (words[index + 1] ?? '')].flatMap((form) => [
+      form,
+      stemOf(form),
+    ]),
+  );
+  const isPhraseIn = (terms: string): boolean => keys.some((key) => terms.includes(` ${key} `));
+  const areWordsIn = (terms: string, ending = ''): boolean =>
+    spellings.every((forms) => forms.some((form) => terms.includes(` ${form}${ending}`)));
+
+  return {
+    matches: (entry) => areWordsIn(entry.everything),
+    closeness(entry) {
+      if (isPhraseIn(entry.nameKeys)) return 0;
+      if (isPhraseIn(entry.aliasKeys)) return 1;
+      if (areWordsIn(entry.name, ' ')) return 2;
+      if (areWordsIn(entry.name)) return 3;
+      return areWordsIn(entry.nameAndAliases) ? 4 : 5;
+    },
+  };
+}
