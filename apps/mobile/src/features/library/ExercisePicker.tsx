@@ -1,9 +1,11 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { StoredExercise } from '../../db/catalogRepo';
 import { space } from '../../theme/tokens';
 import { IconButton, Row, Sheet, Stack } from '../../ui';
+import { useCatalog } from '../data';
+import { byLikeness } from './byLikeness';
 import { CustomExerciseSheet } from './CustomExerciseSheet';
 import { DemoSheet } from './DemoSheet';
 import { ExerciseBrowser } from './ExerciseBrowser';
@@ -13,6 +15,8 @@ interface ExercisePickerProps {
   title: string;
   /** Offers only these, in this order. Leave out for the whole library. */
   exercises?: readonly { id: string }[];
+  /** An exercise's id. Those that could stand in for it come first. */
+  similarTo?: string;
   /** The caller closes the picker. */
   onPick(exercise: StoredExercise): void;
   onClose(): void;
@@ -21,9 +25,17 @@ interface ExercisePickerProps {
 export function ExercisePicker({
   title,
   exercises,
+  similarTo,
   onPick,
   onClose,
 }: ExercisePickerProps): ReactNode {
+  const catalog = useCatalog();
+  const offered = useMemo(
+    () =>
+      exercises ??
+      (similarTo ? byLikeness(catalog.exercises, catalog.exercise(similarTo)) : undefined),
+    [catalog, exercises, similarTo],
+  );
   const [previewed, setPreviewed] = useState<StoredExercise | null>(null);
   const [newName, setNewName] = useState<string | null>(null);
   const renderRow = useCallback(
@@ -47,7 +59,7 @@ export function ExercisePicker({
     <>
       <Sheet title={title} onClose={onClose} ownScroll>
         <Stack grow aria-hidden={previewed !== null || newName !== null}>
-          <ExerciseBrowser exercises={exercises} renderRow={renderRow} onCreate={setNewName} />
+          <ExerciseBrowser exercises={offered} renderRow={renderRow} onCreate={setNewName} />
         </Stack>
       </Sheet>
       {previewed && <DemoSheet exercise={previewed} onClose={() => setPreviewed(null)} />}

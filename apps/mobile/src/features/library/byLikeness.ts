@@ -1,0 +1,16 @@
+import { PLAN_ROLES, type Exercise } from '@tokkun/contract';
+import sortBy from 'lodash/sortBy';
+
+/** Every other exercise, beginning with the closest stand-ins for `original`. */
+export function byLikeness(exercises: readonly Exercise[], original: Exercise): Exercise[] {
+  return sortBy(
+    exercises.filter(({ id }) => id !== original.id),
+    [
+      ({ category }) => category !== original.category,
+      ({ muscles }) => muscles[0] !== original.muscles[0],
+      ({ pattern }) => pattern !== original.pattern,
+      ({ role }) => PLAN_ROLES.indexOf(role),
+      'name',
+    ],
+  );
+}
