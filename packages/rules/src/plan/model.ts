@@ -1,4 +1,4 @@
-import type { Equipment, Experience, Goal } from '@tokkun/contract';
+import type { Equipment, Exercise, Experience, Goal } from '@tokkun/contract';
 
 import type { Instant, LocalDate, Weekday } from '../calendar';
 
@@ -42,3 +42,5 @@ export interface Schedule {
   since: LocalDate;
   weekdays: Weekday[];
 }
+
+export type ExerciseLookup = (id: string) => Exercise;

@@ -1,0 +1,9 @@
+import type { PlanRequest, Profile } from '@tokkun/rules';
+
+import type { Account } from '../../account/account';
+
+/** The planner draws on published exercises only. The user's own come in by a swap. */
+export function planRequest(account: Account, profile: Profile, seed: number): PlanRequest {
+  const exercises = account.catalog.getState().exercises.filter(({ custom }) => !custom);
+  return { profile, exercises, now: account.now(), seed };
+}

@@ -1,0 +1,61 @@
+import type { Experience, Goal } from '@tokkun/contract';
+
+import { VOLUME } from './volume';
+
+export type RepRange = readonly [least: number, most: number];
+
+/** `heavy` leads the day, `support` is any other multi-joint lift, and `small` is single-joint. */
+export type LiftKind = 'heavy' | 'support' | 'small';
+
+interface GoalDose extends Record<LiftKind, { reps: RepRange; restSeconds: number }> {
+  cardioMinutes: { afterLifting: number; onLightDay: number };
+}
+
+export const GOAL_DOSES: Record<Goal, GoalDose> = {
+  strength: {
+    heavy: { reps: [4, 6], restSeconds: 150 },
+    support: { reps: [6, 10], restSeconds: 90 },
+    small: { reps: [8, 12], restSeconds: 60 },
+    cardioMinutes: { afterLifting: 0, onLightDay: 15 },
+  },
+  muscle: {
+    heavy: { reps: [6, 10], restSeconds: 120 },
+    support: { reps: [8, 12], restSeconds: 75 },
+    small: { reps: [10, 15], restSeconds: 60 },
+    cardioMinutes: { afterLifting: 0, onLightDay: 15 },
+  },
+  'fat-loss': {
+    heavy: { reps: [10, 15], restSeconds: 75 },
+    support: { reps: [10, 15], restSeconds: 45 },
+    small: { reps: [12, 15], restSeconds: 45 },
+    cardioMinutes: { afterLifting: 15, onLightDay: 25 },
+  },
+  general: {
+    heavy: { reps: [8, 12], restSeconds: 90 },
+    support: { reps: [8, 12], restSeconds: 60 },
+    small: { reps: [10, 15], restSeconds: 45 },
+    cardioMinutes: { afterLifting: 8, onLightDay: 20 },
+  },
+};
+
+interface ExperienceDose {
+  mainSets: number;
+  holdSeconds: number;
+  longestRestSeconds: number;
+}
+
+export const EXPERIENCE_DOSES: Record<Experience, ExperienceDose> = {
+  beginner: { mainSets: VOLUME.firstSets, holdSeconds: 20, longestRestSeconds: 120 },
+  intermediate: { mainSets: 4, holdSeconds: 30, longestRestSeconds: Infinity },
+  advanced: { mainSets: 4, holdSeconds: 45, longestRestSeconds: Infinity },
+};
+
+/** Every lift of a beginner, and the fewest reps for anything that cannot be loaded heavily. */
+export const STANDARD_REPS: RepRange = [8, 12];
+/** Pull-ups, dips and the like, where the body is a heavy load whatever the goal. */
+export const HARD_BODYWEIGHT_REPS: RepRange = [5, 10];
+
+export const CORE_REST_SECONDS = 45;
+export const WARM_UP_SECONDS = 180;
+export const STRETCH_SECONDS = 30;
+export const INTERVALS = { seconds: 30, restSeconds: 30, mostRounds: 8 } as const;

@@ -1,0 +1,158 @@
+import type { Muscle, Pattern } from '@tokkun/contract';
+
+/** One place in a day. Earlier patterns are preferred, and later ones cover for missing equipment. */
+export interface Slot {
+  patterns: readonly Pattern[];
+  /** The primary muscle has to be one of these. */
+  muscles?: readonly Muscle[];
+}
+
+export interface DayTemplate {
+  name: string;
+  /** A light day has no main lifts, and more cardio and stretching. */
+  light: boolean;
+  /** What the warm-up loosens. */
+  loosen: readonly Muscle[];
+  /** On a lifting day, the first two are the main lifts. */
+  lifts: readonly Slot[];
+  /** Stretched in this order, for as long as the cool-down lasts. */
+  stretch: readonly Muscle[];
+}
+
+const squat: Slot = { patterns: ['squat'] };
+const lunge: Slot = { patterns: ['lunge'] };
+const hinge: Slot = { patterns: ['hinge'] };
+const bridge: Slot = { patterns: ['bridge'] };
+const chestPress: Slot = { patterns: ['horizontal-push'], muscles: ['chest'] };
+const overheadPress: Slot = { patterns: ['vertical-push'] };
+const row: Slot = { patterns: ['horizontal-pull'] };
+const pullDown: Slot = { patterns: ['vertical-pull', 'horizontal-pull'] };
+const moreChest: Slot = { patterns: ['chest-fly', 'horizontal-push'], muscles: ['chest'] };
+const moreBack: Slot = { patterns: ['pullover', 'horizontal-pull', 'vertical-pull'] };
+const shoulders: Slot = { patterns: ['shoulder-raise', 'vertical-push'] };
+const sideDelts: Slot = { patterns: ['shoulder-raise'] };
+const rearDelts: Slot = { patterns: ['rear-fly'] };
+const biceps: Slot = { patterns: ['elbow-flexion', 'rear-fly', 'back-extension'] };
+const triceps: Slot = { patterns: ['elbow-extension'] };
+const quads: Slot = { patterns: ['knee-extension', 'hip-abduction'] };
+const hamstrings: Slot = { patterns: ['knee-flexion', 'bridge'] };
+const outerHips: Slot = { patterns: ['hip-abduction'] };
+const innerThighs: Slot = { patterns: ['hip-adduction'] };
+const calves: Slot = { patterns: ['ankle'], muscles: ['calves'] };
+const brace: Slot = { patterns: ['core-brace', 'core-rotation'] };
+const curlUp: Slot = { patterns: ['core-flexion', 'core-rotation'] };
+const twist: Slot = { patterns: ['core-rotation', 'core-brace'] };
+const sideBend: Slot = { patterns: ['core-side'] };
+const lowerBack: Slot = { patterns: ['back-extension'] };
+
+export const FULL_BODY_A: DayTemplate = {
+  name: 'Full body A',
+  light: false,
+  loosen: ['hip-flexors', 'shoulders'],
+  lifts: [squat, chestPress, row, hinge, shoulders, brace],
+  stretch: ['quads', 'chest', 'lower-back'],
+};
+
+export const FULL_BODY_B: DayTemplate = {
+  name: 'Full body B',
+  light: false,
+  loosen: ['lower-back', 'chest'],
+  lifts: [hinge, overheadPress, pullDown, lunge, chestPress, twist],
+  stretch: ['hamstrings', 'lats', 'hip-flexors'],
+};
+
+export const FULL_BODY_C: DayTemplate = {
+  name: 'Full body C',
+  light: false,
+  loosen: ['hip-flexors', 'chest'],
+  lifts: [squat, row, chestPress, bridge, biceps, curlUp],
+  stretch: ['glutes', 'upper-back', 'chest'],
+};
+
+export const UPPER_A: DayTemplate = {
+  name: 'Upper body A',
+  light: false,
+  loosen: ['shoulders', 'chest'],
+  lifts: [chestPress, row, overheadPress, pullDown, triceps, biceps],
+  stretch: ['chest', 'lats', 'triceps'],
+};
+
+export const UPPER_B: DayTemplate = {
+  name: 'Upper body B',
+  light: false,
+  loosen: ['shoulders', 'chest'],
+  lifts: [overheadPress, pullDown, chestPress, row, sideDelts, biceps],
+  stretch: ['shoulders', 'upper-back', 'chest'],
+};
+
+export const LOWER_A: DayTemplate = {
+  name: 'Lower body A',
+  light: false,
+  loosen: ['hip-flexors', 'lower-back'],
+  lifts: [squat, hinge, lunge, hamstrings, calves, brace],
+  stretch: ['quads', 'hamstrings', 'calves'],
+};
+
+export const LOWER_B: DayTemplate = {
+  name: 'Lower body B',
+  light: false,
+  loosen: ['hamstrings', 'lower-back'],
+  lifts: [hinge, squat, bridge, quads, calves, curlUp],
+  stretch: ['glutes', 'hip-flexors', 'hamstrings'],
+};
+
+export const PUSH_A: DayTemplate = {
+  name: 'Push A',
+  light: false,
+  loosen: ['shoulders', 'chest'],
+  lifts: [chestPress, overheadPress, moreChest, sideDelts, triceps, curlUp],
+  stretch: ['chest', 'triceps', 'shoulders'],
+};
+
+export const PUSH_B: DayTemplate = {
+  name: 'Push B',
+  light: false,
+  loosen: ['shoulders', 'chest'],
+  lifts: [overheadPress, chestPress, moreChest, sideDelts, triceps, twist],
+  stretch: ['shoulders', 'chest', 'triceps'],
+};
+
+export const PULL_A: DayTemplate = {
+  name: 'Pull A',
+  light: false,
+  loosen: ['shoulders', 'lower-back'],
+  lifts: [pullDown, row, moreBack, rearDelts, biceps, twist],
+  stretch: ['lats', 'upper-back', 'biceps'],
+};
+
+export const PULL_B: DayTemplate = {
+  name: 'Pull B',
+  light: false,
+  loosen: ['shoulders', 'upper-back'],
+  lifts: [row, pullDown, moreBack, rearDelts, biceps, lowerBack],
+  stretch: ['upper-back', 'lats', 'traps'],
+};
+
+export const CARDIO_AND_CORE: DayTemplate = {
+  name: 'Cardio and core',
+  light: true,
+  loosen: ['hamstrings', 'obliques'],
+  lifts: [outerHips, twist, lowerBack],
+  stretch: ['calves', 'hip-flexors', 'obliques', 'lower-back', 'abs'],
+};
+
+export const CARDIO_AND_MOBILITY: DayTemplate = {
+  name: 'Cardio and mobility',
+  light: true,
+  loosen: ['lower-back', 'upper-back', 'adductors', 'calves'],
+  lifts: [sideBend, lowerBack],
+  stretch: ['hamstrings', 'glutes', 'chest', 'adductors', 'lats'],
+};
+
+export const EASY_CARDIO: DayTemplate = {
+  name: 'Easy cardio',
+  light: true,
+  loosen: ['adductors', 'shoulders'],
+  lifts: [calves, innerThighs, twist],
+  stretch: ['quads', 'calves', 'shoulders', 'adductors', 'lower-back'],
+};

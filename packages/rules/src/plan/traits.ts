@@ -1,0 +1,27 @@
+import { EXPERIENCES, PATTERN_GROUPS } from '@tokkun/contract';
+import type { Equipment, Exercise, Experience, Pattern } from '@tokkun/contract';
+
+/** What makes an exercise hard, from the easiest to progress to the least. */
+export type Resistance = 'weights' | 'kettlebell' | 'bars' | 'band' | 'prop' | 'floor';
+
+export function isInGroup(group: keyof typeof PATTERN_GROUPS, { pattern }: Exercise): boolean {
+  const patterns: readonly Pattern[] = PATTERN_GROUPS[group];
+  return patterns.includes(pattern);
+}
+
+export function canEquip(owned: readonly Equipment[], { equipment }: Exercise): boolean {
+  return equipment.every((item) => owned.includes(item));
+}
+
+/** How many levels the exercise is below the trainee. Negative when it is above them. */
+export function levelsBelow(experience: Experience, { difficulty }: Exercise): number {
+  return EXPERIENCES.indexOf(experience) - EXPERIENCES.indexOf(difficulty);
+}
+
+export function resistanceOf({ equipment, logging }: Exercise): Resistance {
+  if (equipment.length === 0) return 'floor';
+  if (equipment.includes('band')) return 'band';
+  if (equipment.includes('kettlebell')) return 'kettlebell';
+  if (equipment.includes('pull-up-bar') || equipment.includes('dip-bars')) return 'bars';
+  return logging === 'bodyweight-reps' ? 'prop' : 'weights';
+}
