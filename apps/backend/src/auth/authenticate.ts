@@ -14,7 +14,7 @@ export function bearerToken(c: Context): string {
 /** Asks the database each time, so that an ended sign-in loses access before its token expires. */
 export async function authenticate({ keys, signIns, now }: Services, c: Context): Promise<Account> {
   const signInId = await readAccessToken(keys, bearerToken(c), now());
-  const account = await signIns.findAccount(signInId, now());
+  const account = await signIns.findSignedInAccount(signInId, now());
   if (!account) throw new ApiError('sign_in_ended');
   return account;
 }

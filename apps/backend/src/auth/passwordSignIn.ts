@@ -1,6 +1,6 @@
 import type { AuthReply, Credentials } from '@tokkun/contract';
 
-import { createAccount, findAccountByEmail } from '../account/accounts';
+import { createAccount } from '../account/accounts';
 import { ApiError } from '../http/errors';
 import type { Services } from '../services';
 import { mailCode, spendMailAllowance } from './emailCodes';
@@ -25,11 +25,14 @@ export async function logIn(
   services: Services,
   { email, password }: Credentials,
 ): Promise<AuthReply> {
-  const { db, limits } = services;
+  const { signIns, limits } = services;
   await limits.loginsPerEmail.spend(email);
-  const account = await findAccountByEmail(db, email);
+  const account = await signIns.findAccountToSignIn(email);
   const matches = await passwordMatches(account?.user.passwordHash, password);
   if (!account || !matches) throw new ApiError('invalid_credentials');
-  await limits.loginsPerEmail.reset(email);
-  return startSignIn(services, account);
+  const [reply] = await Promise.all([
+    startSignIn(services, account),
+    limits.loginsPerEmail.reset(email),
+  ]);
+  return reply;
 }

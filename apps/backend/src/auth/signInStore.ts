@@ -15,8 +15,9 @@ type Rotation = {
 };
 
 export interface SignInStore {
+  findAccountToSignIn(email: string): Promise<Account | undefined>;
   insert(signIn: NewSignIn): Promise<void>;
-  findAccount(signInId: string, now: Date): Promise<Account | undefined>;
+  findSignedInAccount(signInId: string, now: Date): Promise<Account | undefined>;
   /** Exchanges a good token for its successor. Any other token of the family ends the sign-in. */
   rotate(rotation: Rotation): Promise<(Account & { signInId: string }) | undefined>;
   remove(familyHash: string): Promise<void>;
@@ -32,6 +33,13 @@ const isAlive = and(
 
 /** These are the server's busiest statements, so each is built and planned once. */
 export function createSignInStore(db: Database): SignInStore {
+  const findByEmail = db
+    .select(accountColumns)
+    .from(users)
+    .leftJoin(entitlements, ownsEntitlement)
+    .where(eq(users.email, given('email')))
+    .prepare('find_account_to_sign_in');
+
   const insert = db
     .insert(signIns)
     .values({
@@ -44,7 +52,7 @@ export function createSignInStore(db: Database): SignInStore {
     })
     .prepare('insert_sign_in');
 
-  const findAccount = db
+  const findBySignIn = db
     .select(accountColumns)
     .from(signIns)
     .innerJoin(users, isAlive)
@@ -70,11 +78,15 @@ export function createSignInStore(db: Database): SignInStore {
     .prepare('rotate_refresh_token');
 
   return {
+    async findAccountToSignIn(email) {
+      const [account] = await findByEmail.execute({ email });
+      return account;
+    },
     async insert(signIn) {
       await insert.execute(signIn);
     },
-    async findAccount(signInId, now) {
-      const [account] = await findAccount.execute({ signInId, now });
+    async findSignedInAccount(signInId, now) {
+      const [account] = await findBySignIn.execute({ signInId, now });
       return account;
     },
     async rotate(rotation) {
