@@ -9,7 +9,7 @@ const HEAD = `'id', sessions.id, 'status', status, 'kind', kind, 'name', name, '
   'startedAt', started_at, 'endedAt', ended_at, 'day', day, 'startTime', start_time,
   'planWeekday', plan_weekday, 'missionId', mission_id,
   'rest', json(iif(rest_ends_at IS NULL, NULL,
-    json_object('endsAt', rest_ends_at, 'seconds', sessions.rest_seconds)))`;
+    json_object('endsAt', rest_ends_at, 'seconds', sessions.rest_seconds, 'timedSetId', timed_set_id)))`;
 
 const ENTRY = `'id', entry.id, 'exerciseId', exercise_id, 'stat', stat, 'logging', logging,
   'note', entry.note, 'superset', superset, 'restSeconds', entry.rest_seconds,

@@ -50,7 +50,8 @@ export function updateSession(
 ): Promise<void> {
   return sql.run(
     `UPDATE sessions SET status = ?, name = ?, note = ?, started_at = ?, ended_at = ?, day = ?,
-       start_time = ?, week = ?, rest_ends_at = ?, rest_seconds = ?, set_count = ?, volume_kg = ?
+       start_time = ?, week = ?, rest_ends_at = ?, rest_seconds = ?, timed_set_id = ?,
+       set_count = ?, volume_kg = ?
      WHERE id = ?`,
     session.status,
     session.name,
@@ -62,6 +63,7 @@ export function updateSession(
     mondayOf(session.day),
     session.rest?.endsAt ?? null,
     session.rest?.seconds ?? null,
+    session.rest?.timedSetId ?? null,
     session.setCount ?? 0,
     session.volumeKg ?? 0,
     session.id,
@@ -70,9 +72,10 @@ export function updateSession(
 
 export function saveRest(sql: Sql, rest: Rest | null): Promise<void> {
   return sql.run(
-    "UPDATE sessions SET rest_ends_at = ?, rest_seconds = ? WHERE status = 'active'",
+    "UPDATE sessions SET rest_ends_at = ?, rest_seconds = ?, timed_set_id = ? WHERE status = 'active'",
     rest?.endsAt ?? null,
     rest?.seconds ?? null,
+    rest?.timedSetId ?? null,
   );
 }
 

@@ -69,10 +69,13 @@ export interface SessionExercise extends LoggedExercise<SessionSet>, Guidance {
   id: number;
 }
 
+/** The session's one timer: a rest, or the countdown of a timed set. */
 export interface Rest {
   endsAt: Instant;
   /** The whole length, with any adjustments. */
   seconds: number;
+  /** The set that is being counted down, or null between sets. */
+  timedSetId: number | null;
 }
 
 /** When a session began, with the local date and time frozen so that travel moves nothing. */

@@ -14,7 +14,7 @@ export const REST_STEP_SECONDS = 15;
 
 /** A rest is a deadline, so it keeps running while the phone is locked or the app is closed. */
 export function startRest(seconds: number, now: Instant): Rest | null {
-  return seconds > 0 ? { endsAt: now + seconds * SECOND, seconds } : null;
+  return seconds > 0 ? { endsAt: now + seconds * SECOND, seconds, timedSetId: null } : null;
 }
 
 /** Never more than the whole rest, even if the clock is set back. */
@@ -28,5 +28,5 @@ export function shiftRest(rest: Rest | null, bySeconds: number, now: Instant): R
   if (!rest || rest.endsAt <= now) return null;
   const endsAt = rest.endsAt + bySeconds * SECOND;
   const seconds = rest.seconds + bySeconds;
-  return endsAt > now && seconds > 0 ? { endsAt, seconds } : null;
+  return endsAt > now && seconds > 0 ? { ...rest, endsAt, seconds } : null;
 }

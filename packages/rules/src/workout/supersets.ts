@@ -1,6 +1,8 @@
+import minBy from 'lodash/minBy';
 import uniq from 'lodash/uniq';
 
-import type { LoggedExercise } from './model';
+import type { LoggedExercise, SessionExercise, SessionSet } from './model';
+import { isWorkingSet } from './summary';
 
 /** How far one exercise has come, in working sets. */
 export interface RoundProgress {
@@ -37,4 +39,21 @@ export function supersetLetters(
   return numbers.map((number) =>
     shared.includes(number) ? String.fromCharCode(65 + (shared.indexOf(number) % 26)) : null,
   );
+}
+
+/** The set to do after this one: in a superset, that of the exercise which is furthest behind. */
+export function setAfter(
+  exercises: readonly Pick<SessionExercise, 'superset' | 'sets'>[],
+  setId: number,
+): SessionSet | null {
+  const index = exercises.findIndex(({ sets }) => sets.some((set) => set.id === setId));
+  const superset = exercises[index]?.superset ?? null;
+  const round = exercises.filter(
+    (other) =>
+      superset !== null && other.superset === superset && other.sets.some((set) => !set.done),
+  );
+  const behind = minBy(round, ({ sets }) => sets.filter(isWorkingSet).length);
+  const onward = exercises.slice(index).flatMap(({ sets }) => sets);
+  const candidates = behind?.sets ?? onward.slice(onward.findIndex((set) => set.id === setId));
+  return candidates.find((set) => !set.done) ?? null;
 }

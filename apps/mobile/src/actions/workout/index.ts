@@ -11,6 +11,14 @@ export {
   resumeSession,
   skipRest,
 } from './sessionEdits';
-export { markSet, tickSet, typeSetValue, untickSet, type SetMarks } from './setEdits';
+export {
+  markSet,
+  startCountdown,
+  tickSet,
+  typeSetValue,
+  untickSet,
+  type SetMarks,
+  type TypedValue,
+} from './setEdits';
 export { addSet, addWarmUps, removeSet, restoreSet, type RemovedSet } from './setList';
 export { startSession, type SessionSource, type StartedSession } from './startSession';

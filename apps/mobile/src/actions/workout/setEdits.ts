@@ -37,6 +37,16 @@ export function tickSet(account: Account, setId: number): Promise<Tick | null> {
   });
 }
 
+/** Counts down a timed set's seconds, in place of any rest. */
+export function startCountdown(account: Account, setId: number): Promise<void> {
+  return account.db.write(async (sql) => {
+    const [set] = await readActiveSets(sql, [setId]);
+    const timer = startRest(set?.seconds ?? 0, account.now());
+    if (!timer) throw new UserError('Enter a time to count down from.');
+    await saveRest(sql, { ...timer, timedSetId: setId });
+  });
+}
+
 function changeSets(
   account: Account,
   ids: readonly number[],

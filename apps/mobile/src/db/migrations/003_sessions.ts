@@ -26,6 +26,8 @@ export const sessionTables = `
     import_key TEXT,
     rest_ends_at INTEGER,
     rest_seconds INTEGER CHECK (rest_seconds > 0),
+    -- Set while the timer counts down a set. That set may be gone, and the timer then ticks nothing.
+    timed_set_id INTEGER,
     -- Totals of a finished session, so that a page of history reads no sets.
     set_count INTEGER NOT NULL DEFAULT 0 CHECK (set_count >= 0),
     volume_kg REAL NOT NULL DEFAULT 0 CHECK (volume_kg >= 0),

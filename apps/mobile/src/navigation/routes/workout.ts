@@ -1,5 +1,6 @@
+import { LoggerScreen } from '../../screens/LoggerScreen';
 import type { ScreensOf } from '../types';
 
-export type WorkoutParams = Record<never, never>;
+export type WorkoutParams = { Logger: undefined };
 
-export const workoutScreens: ScreensOf<WorkoutParams> = {};
+export const workoutScreens: ScreensOf<WorkoutParams> = { Logger: LoggerScreen };

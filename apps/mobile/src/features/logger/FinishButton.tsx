@@ -1,0 +1,59 @@
+import { useState, type ReactNode } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { finishSession, type SessionResult } from '../../actions/workout';
+import { useTerms } from '../../theme/useTerms';
+import { Button, ConfirmSheet, Text } from '../../ui';
+import { formatCount } from '../../utils/format';
+import { useAction, useServices } from '../data';
+import { countSets } from './loggerState';
+import { useLogger, useLoggerState } from './useLogger';
+
+export function FinishButton({
+  onFinished,
+}: {
+  onFinished(result: SessionResult): void;
+}): ReactNode {
+  const logger = useLogger();
+  const { term } = useTerms();
+  const { restAlert } = useServices();
+  const typing = useKeyboardState((keyboard) => keyboard.isVisible);
+  const anyTicked = useLoggerState(({ session }) => countSets(session).ticked > 0);
+  // Above 0 while the user is asked whether to drop that many.
+  const [unticked, setUnticked] = useState(0);
+  const finish = useAction(finishSession, (result) => {
+    restAlert.cancel().catch(console.warn);
+    if (result) onFinished(result);
+  });
+
+  async function askOrFinish(): Promise<void> {
+    await logger.settled();
+    const { ticked, total } = countSets(logger.getState().session);
+    if (ticked < total) setUnticked(total - ticked);
+    else await finish.run();
+  }
+
+  // The room above the keyboard is for the set being typed.
+  if (typing) return null;
+  return (
+    <>
+      {!anyTicked && (
+        <Text variant="caption" center>
+          Tick each set once you have done it.
+        </Text>
+      )}
+      <Button label="Finish" disabled={!anyTicked} busy={finish.busy} onPress={askOrFinish} />
+      {unticked > 0 && (
+        <ConfirmSheet
+          title={`Finish this ${term('workout')}?`}
+          message={`${formatCount(unticked, 'set is', 'sets are')} not ticked and will be left out. Every set that you ticked counts.`}
+          confirmLabel="Finish"
+          cancelLabel="Keep training"
+          busy={finish.busy}
+          onConfirm={finish.run}
+          onClose={() => setUnticked(0)}
+        />
+      )}
+    </>
+  );
+}

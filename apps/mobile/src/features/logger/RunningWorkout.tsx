@@ -1,0 +1,67 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+
+import { resumeSession, type SessionResult } from '../../actions/workout';
+import { colors, space } from '../../theme/tokens';
+import { Screen, Stack } from '../../ui';
+import { useRereadAll, useWhenActive } from '../data';
+import { ExerciseList } from './ExerciseList';
+import { ExerciseSheet } from './ExerciseSheet';
+import { FinishButton } from './FinishButton';
+import { LoggerHeader } from './LoggerHeader';
+import type { Logger } from './loggerStore';
+import { SetSheet } from './SetSheet';
+import { TimerBar } from './TimerBar';
+import { UndoBar } from './UndoBar';
+import { LoggerContext, useLoggerState } from './useLogger';
+import { useTimerAlert } from './useTimerAlert';
+import { WorkoutSheet } from './WorkoutSheet';
+
+interface RunningWorkoutProps {
+  logger: Logger;
+  onFinished(result: SessionResult): void;
+}
+
+export function RunningWorkout({ logger, onFinished }: RunningWorkoutProps): ReactNode {
+  const rereadAll = useRereadAll();
+  useTimerAlert(logger);
+  useWhenActive(() => logger.edit(resumeSession), { enabled: useIsFocused() });
+  // Other screens read again once, on leaving, and not after every tick.
+  useEffect(() => () => void logger.settled().then(rereadAll), [logger, rereadAll]);
+
+  return (
+    <LoggerContext value={logger}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <Screen ownScroll header={<LoggerHeader />}>
+          <ExerciseList />
+          <Stack gap="sm" style={styles.dock}>
+            <UndoBar />
+            <TimerBar />
+            <FinishButton onFinished={onFinished} />
+          </Stack>
+        </Screen>
+      </KeyboardAvoidingView>
+      <OpenSheet />
+    </LoggerContext>
+  );
+}
+
+function OpenSheet(): ReactNode {
+  const sheet = useLoggerState((state) => state.sheet);
+  if (sheet?.of === 'workout') return <WorkoutSheet {...sheet} />;
+  if (sheet?.of === 'exercise') return <ExerciseSheet {...sheet} />;
+  return sheet && <SetSheet {...sheet} />;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  dock: {
+    padding: space.md,
+    paddingTop: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
+});

@@ -1,0 +1,85 @@
+import type { LoggedSet } from '@tokkun/rules';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { colors, radius } from '../../theme/tokens';
+import { Icon, IconButton, Text, Touchable } from '../../ui';
+import { columns, setName } from './setLayout';
+
+interface SetNumberProps {
+  set: LoggedSet;
+  number: number;
+  onPress(): void;
+}
+
+/** The set's number and effort, which open its menu. */
+export function SetNumber({ set, number, onPress }: SetNumberProps): ReactNode {
+  const effort = set.effort === null ? '' : `, effort ${set.effort}`;
+  return (
+    <Touchable
+      aria-label={`${setName(set.warmUp, number)} options${effort}`}
+      onPress={() => onPress()}
+      style={[columns.control, styles.number]}
+    >
+      <Text variant="strong" tone={set.warmUp ? 'flame' : 'text'}>
+        {set.warmUp ? 'W' : number}
+      </Text>
+      {set.effort === null ? (
+        <Icon name="ellipsis-horizontal" size={10} tone="muted" />
+      ) : (
+        <Text variant="caption">@{set.effort}</Text>
+      )}
+    </Touchable>
+  );
+}
+
+interface TickProps {
+  name: string;
+  done: boolean;
+  disabled: boolean;
+  onPress(): void;
+}
+
+export function Tick({ name, done, disabled, onPress }: TickProps): ReactNode {
+  return (
+    <IconButton
+      role="checkbox"
+      aria-checked={done}
+      label={`${name} done`}
+      icon="checkmark-sharp"
+      tone={done ? 'onBright' : 'muted'}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.key, done && styles.done]}
+    />
+  );
+}
+
+export interface Countdown {
+  running: boolean;
+  onPress(): void;
+}
+
+export function CountdownButton({
+  name,
+  running,
+  disabled,
+  onPress,
+}: Countdown & { name: string; disabled: boolean }): ReactNode {
+  return (
+    <IconButton
+      label={`${running ? 'Stop' : 'Start'} countdown, ${name.toLowerCase()}`}
+      icon={running ? 'stop' : 'timer-outline'}
+      tone="accent"
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.key}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  number: { alignItems: 'center', justifyContent: 'center' },
+  key: { borderRadius: radius.sm, backgroundColor: colors.control },
+  done: { backgroundColor: colors.done },
+});

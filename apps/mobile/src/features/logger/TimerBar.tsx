@@ -1,0 +1,66 @@
+import { REST_STEP_SECONDS, formatClock, type Rest } from '@tokkun/rules';
+import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { adjustRest, skipRest } from '../../actions/workout';
+import { Button, Ring, Row, Stack, Text } from '../../ui';
+import type { Logger } from './loggerStore';
+import { useSecondsLeft } from './TimeLeft';
+import { useLogger, useLoggerState } from './useLogger';
+import { timerAlertText } from './useTimerAlert';
+
+export function TimerBar(): ReactNode {
+  const timer = useLoggerState(({ session }) => session.rest);
+  return timer && <RunningTimer timer={timer} />;
+}
+
+async function endTimer(logger: Logger, timer: Rest): Promise<void> {
+  AccessibilityInfo.announceForAccessibility(timerAlertText(timer).title);
+  if (timer.timedSetId !== null) await logger.tick(timer.timedSetId);
+  // Clears a timer that has run out, and spares one that a tick has started since.
+  await logger.edit(adjustRest, 0);
+  await notificationAsync(NotificationFeedbackType.Success);
+}
+
+function RunningTimer({ timer }: { timer: Rest }): ReactNode {
+  const logger = useLogger();
+  const left = useSecondsLeft(timer);
+  const over = left === 0;
+  const resting = timer.timedSetId === null;
+  useEffect(() => {
+    if (over) void endTimer(logger, timer);
+  }, [over, logger, timer]);
+
+  const step = (sign: 1 | -1): ReactNode => (
+    <Button
+      small
+      variant="secondary"
+      label={`${sign > 0 ? '+' : '−'}${REST_STEP_SECONDS}`}
+      spokenLabel={`${sign > 0 ? '+' : '−'}${REST_STEP_SECONDS} seconds`}
+      onPress={() => logger.edit(adjustRest, sign * REST_STEP_SECONDS)}
+    />
+  );
+
+  return (
+    <Row gap="sm" role="group" aria-label={resting ? 'Rest' : 'Countdown'}>
+      <Ring size={36} width={5} fraction={left / timer.seconds} />
+      <Stack grow>
+        <Text variant="label">{resting ? 'Rest' : 'Keep going'}</Text>
+        <Text role="timer" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1}>
+          {formatClock(left)}
+        </Text>
+      </Stack>
+      <Row gap="xs">
+        {resting && step(-1)}
+        {resting && step(1)}
+        <Button
+          small
+          variant="secondary"
+          label={resting ? 'Skip' : 'Stop'}
+          onPress={() => logger.edit(skipRest)}
+        />
+      </Row>
+    </Row>
+  );
+}

@@ -1,0 +1,113 @@
+import type { SetField } from '@tokkun/rules';
+import { useRef, useState, type ReactNode } from 'react';
+import { Platform, Pressable, StyleSheet, TextInput, type KeyboardTypeOptions } from 'react-native';
+
+import { colors, fonts, layout, radius } from '../../theme/tokens';
+import { usePalette } from '../../theme/WorldProvider';
+import { columns } from './setLayout';
+
+const KEYPADS: Record<SetField, KeyboardTypeOptions> = {
+  weightKg: 'decimal-pad',
+  distanceMeters: 'decimal-pad',
+  reps: 'number-pad',
+  // The number pads have no colon.
+  seconds: Platform.OS === 'android' ? 'visible-password' : 'numbers-and-punctuation',
+};
+
+interface ValueFieldProps {
+  field: SetField;
+  label: string;
+  text: string;
+  invalid: boolean;
+  /** Drops the box, as in a ticked row. */
+  quiet: boolean;
+  /** May give a promise that settles once `text` has caught up. */
+  onType(text: string): unknown;
+  onFocus(): void;
+}
+
+export function ValueField({
+  field,
+  label,
+  text,
+  invalid,
+  quiet,
+  onType,
+  onFocus,
+}: ValueFieldProps): ReactNode {
+  const { accent } = usePalette();
+  const input = useRef<TextInput>(null);
+  const saving = useRef<unknown>(null);
+  const [focused, setFocused] = useState(false);
+  // "62," must stay as typed until the user leaves the field, though it is stored as 62.
+  const [typed, setTyped] = useState<string | null>(null);
+  const shown = typed ?? text;
+
+  async function leave(): Promise<void> {
+    setFocused(false);
+    await saving.current;
+    if (!input.current?.isFocused()) setTyped(null);
+  }
+
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => input.current?.focus()}
+      style={[columns.value, Platform.OS === 'android' && !focused && styles.shield]}
+    >
+      <TextInput
+        ref={input}
+        aria-label={label}
+        value={shown}
+        placeholder="–"
+        placeholderTextColor={colors.muted}
+        keyboardType={KEYPADS[field]}
+        keyboardAppearance="dark"
+        returnKeyType="done"
+        autoCorrect={false}
+        selectTextOnFocus
+        maxLength={12}
+        maxFontSizeMultiplier={1.2}
+        onChangeText={(next) => {
+          setTyped(next);
+          saving.current = onType(next);
+        }}
+        onFocus={() => {
+          setFocused(true);
+          onFocus();
+        }}
+        onBlur={leave}
+        style={[
+          styles.input,
+          shown.length > 5 && styles.long,
+          quiet && !focused && styles.quiet,
+          focused && { borderColor: accent },
+          invalid && styles.invalid,
+        ]}
+      />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // On Android a centred input swallows a scroll that starts on it, so taps go to its wrapper.
+  shield: { pointerEvents: 'box-only' },
+  input: {
+    height: layout.touch,
+    padding: 0,
+    borderWidth: 1,
+    borderRadius: radius.sm,
+    borderColor: colors.control,
+    backgroundColor: colors.card,
+    color: colors.text,
+    fontFamily: fonts.strong,
+    fontSize: 16,
+    textAlign: 'center',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  long: { fontSize: 14 },
+  quiet: { borderColor: 'transparent', backgroundColor: 'transparent' },
+  invalid: { borderColor: colors.danger },
+});

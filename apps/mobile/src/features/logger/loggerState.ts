@@ -1,0 +1,64 @@
+import type { SessionSet } from '@tokkun/rules';
+import uniqBy from 'lodash/uniqBy';
+
+import type { RemovedSet } from '../../actions/workout';
+import type { LoggerExercise, LoggerSession } from '../../queries/workout/readLogger';
+
+export type WorkoutSheetName = 'menu' | 'add' | 'note' | 'name' | 'abandon';
+export type ExerciseSheetName =
+  'menu' | 'demo' | 'swap' | 'version' | 'note' | 'rest' | 'superset' | 'plates' | 'remove';
+
+export type OpenSheet =
+  | { of: 'workout'; name: WorkoutSheetName }
+  | { of: 'exercise'; name: ExerciseSheetName; id: number }
+  | { of: 'set'; name: 'menu' | 'plates'; id: number };
+
+export interface LoggerState {
+  /** Only ever what is stored. */
+  session: LoggerSession;
+  sheet: OpenSheet | null;
+  /** The set that Undo would bring back. */
+  removed: RemovedSet | null;
+  /** The set to keep in view: the one being typed in, or the one that comes next. */
+  spotlight: { setId: number } | null;
+}
+
+/** Everything untouched keeps its identity, so only the rows of these sets are drawn again. */
+export function withSets(session: LoggerSession, sets: readonly SessionSet[]): LoggerSession {
+  const changed = new Map(sets.map((set) => [set.id, set]));
+  const exercises = session.exercises.map((exercise) =>
+    exercise.sets.some(({ id }) => changed.has(id))
+      ? { ...exercise, sets: exercise.sets.map((set) => changed.get(set.id) ?? set) }
+      : exercise,
+  );
+  return { ...session, exercises };
+}
+
+export interface SetPlace {
+  exercise: LoggerExercise;
+  set: SessionSet;
+}
+
+export function findSet(session: LoggerSession, setId: number): SetPlace | null {
+  for (const exercise of session.exercises) {
+    const set = exercise.sets.find(({ id }) => id === setId);
+    if (set) return { exercise, set };
+  }
+  return null;
+}
+
+export function countSets(session: LoggerSession): { ticked: number; total: number } {
+  const sets = session.exercises.flatMap((exercise) => exercise.sets);
+  return { ticked: sets.filter((set) => set.done).length, total: sets.length };
+}
+
+/** The exercises that could join this one's superset. */
+export function possiblePartners(
+  exercises: readonly LoggerExercise[],
+  entry: LoggerExercise,
+): LoggerExercise[] {
+  const outside = exercises.filter(
+    ({ id, superset }) => id !== entry.id && (superset === null || superset !== entry.superset),
+  );
+  return uniqBy(outside, 'exerciseId');
+}

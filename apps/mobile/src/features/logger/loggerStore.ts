@@ -1,0 +1,110 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { findSetFault, restSecondsLeft, setAfter, type SessionSet } from '@tokkun/rules';
+import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Account } from '../../account/account';
+import {
+  removeSet,
+  tickSet,
+  typeSetValue,
+  untickSet,
+  type TypedValue,
+} from '../../actions/workout';
+import { readLogger } from '../../queries/workout/readLogger';
+import { findSet, withSets, type LoggerState, type OpenSheet } from './loggerState';
+
+/**
+ * The open session in memory. Changes are stored one after another and shown only once stored. None
+ * rejects: a failure is reported, and gives undefined.
+ */
+export interface Logger extends StoreApi<LoggerState> {
+  /** Runs any action, then reads the session again. */
+  edit<Args extends unknown[], Result>(
+    action: (account: Account, ...args: Args) => Promise<Result>,
+    ...args: Args
+  ): Promise<Result | undefined>;
+  /** Closes the open sheet and makes its edit, once however often the choice is tapped. */
+  choose: Logger['edit'];
+  // The next three come at every tap and keystroke, so they read nothing again.
+  type(typed: TypedValue): Promise<unknown>;
+  /** True if the set became ticked. A set with a fault stays as it is; its row says why. */
+  tick(setId: number): Promise<boolean | undefined>;
+  untick(setId: number): Promise<unknown>;
+  /** Removes a set, and offers to undo it. */
+  remove(setId: number): Promise<void>;
+  /** Waits for every change that is under way. */
+  settled(): Promise<unknown>;
+  show(sheet: OpenSheet): void;
+  closeSheet(): void;
+}
+
+/** Null when no session is running. */
+export async function openLogger(
+  account: Account,
+  reportFailure: (error: unknown) => void,
+): Promise<Logger | null> {
+  const session = await readLogger(account);
+  if (!session) return null;
+  const store = createStore<LoggerState>(() => ({
+    session,
+    sheet: null,
+    removed: null,
+    spotlight: null,
+  }));
+  const queue = new Mutex();
+
+  function inTurn<Result>(change: () => Promise<Result>): Promise<Result | undefined> {
+    return queue.runExclusive(change).catch((error: unknown) => void reportFailure(error));
+  }
+
+  function showSets(sets: SessionSet[]): void {
+    store.setState((state) => ({ session: withSets(state.session, sets) }));
+  }
+
+  async function tick(setId: number): Promise<boolean> {
+    const before = store.getState().session;
+    const place = findSet(before, setId);
+    const { unit } = account.settings.getState();
+    if (!place || findSetFault(place.set, place.exercise.logging, unit)) return false;
+    if (before.rest?.timedSetId === setId) {
+      // A countdown that is cut short logs the time that was really held.
+      const held = before.rest.seconds - restSecondsLeft(before.rest, account.now());
+      showSets(await typeSetValue(account, { setId, field: 'seconds', text: String(held) }));
+    }
+    const ticked = await tickSet(account, setId);
+    if (!ticked) return false;
+    const after = { ...withSets(before, [ticked.set]), rest: ticked.rest };
+    const next = setAfter(after.exercises, setId);
+    store.setState({ session: after, spotlight: next && { setId: next.id } });
+    return true;
+  }
+
+  const edit: Logger['edit'] = (action, ...args) =>
+    inTurn(async () => {
+      const result = await action(account, ...args);
+      const stored = await readLogger(account);
+      if (stored) store.setState((state) => ({ session: replaceEqualDeep(state.session, stored) }));
+      return result;
+    });
+
+  return {
+    ...store,
+    edit,
+    async choose(action, ...args) {
+      if (!store.getState().sheet) return undefined;
+      store.setState({ sheet: null });
+      return edit(action, ...args);
+    },
+    type: (typed) => inTurn(() => typeSetValue(account, typed).then(showSets)),
+    tick: (setId) => inTurn(() => tick(setId)),
+    untick: (setId) => inTurn(() => untickSet(account, setId).then(showSets)),
+    async remove(setId) {
+      const removed = await edit(removeSet, setId);
+      if (removed) store.setState({ removed });
+    },
+    settled: () => queue.waitForUnlock(),
+    show: (sheet) => store.setState({ sheet, spotlight: null }),
+    closeSheet: () => store.setState({ sheet: null }),
+  };
+}

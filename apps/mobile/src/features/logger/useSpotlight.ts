@@ -1,0 +1,77 @@
+import debounce from 'lodash/debounce';
+import { createContext, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import type { RefCallback, RefObject } from 'react';
+import type { FlatList, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useProvided } from '../../utils/useProvided';
+import { useLogger } from './useLogger';
+
+/** Room around a row for its error line. */
+const CLEARANCE = 32;
+/** Lets the keyboard or the rest timer take its place before anything is measured. */
+const SETTLE_MS = 120;
+
+export const RowViewsContext = createContext<Map<number, View> | null>(null);
+
+/** Makes a set's row known to the list, which scrolls it into view when its turn comes. */
+export function useSpotlightRef(setId: number): RefCallback<View> {
+  const rows = useProvided(RowViewsContext);
+  return useCallback(
+    (view) => void (view ? rows.set(setId, view) : rows.delete(setId)),
+    [rows, setId],
+  );
+}
+
+function spanOf(view: View): Promise<{ top: number; bottom: number }> {
+  return new Promise((resolve) =>
+    view.measureInWindow((_left, top, _width, height) => resolve({ top, bottom: top + height })),
+  );
+}
+
+interface Spotlight {
+  rows: Map<number, View>;
+  list: RefObject<FlatList<number> | null>;
+  /** The visible part of the list. */
+  frame: RefObject<View | null>;
+  /** A mark at the very top of the list's content. */
+  origin: RefObject<View | null>;
+  reveal(): void;
+}
+
+/** Scrolls no further than needed to show the set in the spotlight. */
+export function useSpotlight(): Spotlight {
+  const logger = useLogger();
+  const animated = !useReducedMotion();
+  const [rows] = useState(() => new Map<number, View>());
+  const list = useRef<FlatList<number>>(null);
+  const frame = useRef<View>(null);
+  const origin = useRef<View>(null);
+
+  const reveal = useMemo(
+    () =>
+      debounce(async () => {
+        const { spotlight } = logger.getState();
+        const view = spotlight && rows.get(spotlight.setId);
+        if (!view || !frame.current || !origin.current) return;
+        const [row, visible, content] = await Promise.all([
+          spanOf(view),
+          spanOf(frame.current),
+          spanOf(origin.current),
+        ]);
+        const below = Math.max(0, row.bottom + CLEARANCE - visible.bottom);
+        const above = Math.max(0, visible.top - row.top);
+        if (below === 0 && above === 0) return;
+        const distance = below || -(above + CLEARANCE);
+        list.current?.scrollToOffset({ offset: visible.top - content.top + distance, animated });
+      }, SETTLE_MS),
+    [logger, rows, animated],
+  );
+
+  useEffect(
+    () => logger.subscribe(({ spotlight }, before) => spotlight !== before.spotlight && reveal()),
+    [logger, reveal],
+  );
+
+  return { rows, list, frame, origin, reveal };
+}
