@@ -5,20 +5,25 @@ import { logsTime } from '../workout/setLimits';
 import type { Profile } from './model';
 import { hardMuscles } from './recovery';
 import type { Slot } from './templates';
-import { canEquip, isInGroup, levelsBelow, resistanceOf, type Resistance } from './traits';
+import { canEquip, isContinuous, isInGroup, levelsBelow, resistanceOf } from './traits';
 
-/** What counts against an exercise. The one with the least against it gets the slot. */
+// What counts against an exercise. The one with the least against it gets the slot.
 const COST = {
-  resistance: { weights: 0, kettlebell: 10, bars: 0, band: 20, prop: 40, floor: 45 },
   laterPattern: 25,
   variation: 10,
-  usedThisWeek: 18,
-  /** An easy lift is made hard with more weight; an easy bodyweight move just stays easy. */
-  levelBelow: { loaded: 3, unloaded: 22 },
   laterInCatalog: 1,
   /** The most that the seed adds: enough to reorder equals, too little to prefer a poor choice. */
-  chance: 9,
-} as const satisfies { resistance: Record<Resistance, number> } & Record<string, unknown>;
+  chance: 12,
+};
+const LIFT_COST = {
+  resistance: { weights: 0, bars: 0, kettlebell: 14, band: 24, prop: 38, floor: 52 },
+  usedThisWeek: 18,
+  /** An easy lift is made hard with more weight; an easy bodyweight move just stays easy. */
+  levelBelow: { loaded: 6, unloaded: 22 },
+  /** A wall push-up is for those who cannot yet do it from the knees, not for variety. */
+  steppingStone: 35,
+};
+const OTHER_COST = { ignoresOwnedEquipment: 25, usedThisWeek: 6 };
 
 export interface ChoiceContext {
   profile: Profile;
@@ -30,37 +35,49 @@ export interface ChoiceContext {
   resting: readonly Muscle[];
 }
 
+/** Of the holds, only two-sided core work fits a plan's three to five sets. */
+function isOddHold(exercise: Exercise): boolean {
+  const isHold = exercise.category === 'strength' && logsTime(exercise.logging);
+  return isHold && (exercise.perSide || !isInGroup('core', exercise));
+}
+
 function suits({ equipment, experience }: Profile, exercise: Exercise): boolean {
-  const isLimbHold =
-    exercise.category === 'strength' && logsTime(exercise.logging) && !isInGroup('core', exercise);
-  const isOneSidedHold =
-    exercise.category === 'strength' && logsTime(exercise.logging) && exercise.perSide;
   return (
     exercise.role !== 'speciality' &&
     canEquip(equipment, exercise) &&
     levelsBelow(experience, exercise) >= 0 &&
     !(exercise.highImpact && experience === 'beginner') &&
-    !isLimbHold &&
-    !isOneSidedHold
+    !isOddHold(exercise)
   );
 }
 
-function fills({ patterns, muscles }: Slot, exercise: Exercise): boolean {
-  const trainsMuscle = muscles?.some((muscle) => muscle === exercise.muscles[0]) ?? true;
-  return patterns.includes(exercise.pattern) && trainsMuscle;
+function fills({ patterns, muscles, continuous }: Slot, exercise: Exercise): boolean {
+  return (
+    patterns.includes(exercise.pattern) &&
+    (!muscles || muscles.some((muscle) => muscle === exercise.muscles[0])) &&
+    (!continuous || isContinuous(exercise))
+  );
 }
 
-function costOf(exercise: Exercise, slot: Slot, context: ChoiceContext): number {
-  const loading = exercise.logging === 'weight-reps' ? 'loaded' : 'unloaded';
-  const levels =
-    exercise.category === 'strength' ? levelsBelow(context.profile.experience, exercise) : 0;
+function liftCost(exercise: Exercise, rivals: readonly Exercise[], context: ChoiceContext): number {
+  const loading = exercise.logging === 'bodyweight-reps' ? 'unloaded' : 'loaded';
+  const isSteppingStone =
+    exercise.equipment.length === 0 &&
+    rivals.some(
+      ({ id, difficulty }) => id === exercise.harder && difficulty === exercise.difficulty,
+    );
   return (
-    COST.resistance[resistanceOf(exercise)] +
-    COST.laterPattern * slot.patterns.indexOf(exercise.pattern) +
-    COST.variation * Number(exercise.role === 'variation') +
-    COST.usedThisWeek * Number(context.usedThisWeek.includes(exercise.id)) +
-    COST.levelBelow[loading] * levels +
-    COST.chance * context.random()
+    LIFT_COST.resistance[resistanceOf(exercise)] +
+    LIFT_COST.usedThisWeek * Number(context.usedThisWeek.includes(exercise.id)) +
+    LIFT_COST.levelBelow[loading] * levelsBelow(context.profile.experience, exercise) +
+    LIFT_COST.steppingStone * Number(isSteppingStone)
+  );
+}
+
+function otherCost({ id, category, equipment }: Exercise, context: ChoiceContext): number {
+  return (
+    OTHER_COST.ignoresOwnedEquipment * Number(category === 'cardio' && equipment.length === 0) +
+    OTHER_COST.usedThisWeek * Number(context.usedThisWeek.includes(id))
   );
 }
 
@@ -77,10 +94,16 @@ export function chooseExercise(
       !taken.includes(exercise) &&
       !hardMuscles(exercise).some((muscle) => context.resting.includes(muscle)),
   );
-  const placeInPattern = (exercise: Exercise): number =>
-    candidates.filter(({ pattern }) => pattern === exercise.pattern).indexOf(exercise);
-  return minBy(
-    candidates,
-    (exercise) => costOf(exercise, slot, context) + COST.laterInCatalog * placeInPattern(exercise),
-  );
+  return minBy(candidates, (exercise) => {
+    const rivals = candidates.filter(({ pattern }) => pattern === exercise.pattern);
+    return (
+      (exercise.category === 'strength'
+        ? liftCost(exercise, rivals, context)
+        : otherCost(exercise, context)) +
+      COST.laterPattern * slot.patterns.indexOf(exercise.pattern) +
+      COST.variation * Number(exercise.role === 'variation') +
+      COST.laterInCatalog * rivals.indexOf(exercise) +
+      COST.chance * context.random()
+    );
+  });
 }

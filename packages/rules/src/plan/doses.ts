@@ -7,8 +7,11 @@ export type RepRange = readonly [least: number, most: number];
 /** `heavy` leads the day, `support` is any other multi-joint lift, and `small` is single-joint. */
 export type LiftKind = 'heavy' | 'support' | 'small';
 
+/** A light day has no main lifts, and more cardio and stretching. */
+export type DayKind = 'lifting' | 'light';
+
 interface GoalDose extends Record<LiftKind, { reps: RepRange; restSeconds: number }> {
-  cardioMinutes: { afterLifting: number; onLightDay: number };
+  cardioMinutes: Record<DayKind, number>;
 }
 
 export const GOAL_DOSES: Record<Goal, GoalDose> = {
@@ -16,25 +19,25 @@ export const GOAL_DOSES: Record<Goal, GoalDose> = {
     heavy: { reps: [4, 6], restSeconds: 150 },
     support: { reps: [6, 10], restSeconds: 90 },
     small: { reps: [8, 12], restSeconds: 60 },
-    cardioMinutes: { afterLifting: 0, onLightDay: 15 },
+    cardioMinutes: { lifting: 0, light: 15 },
   },
   muscle: {
     heavy: { reps: [6, 10], restSeconds: 120 },
     support: { reps: [8, 12], restSeconds: 75 },
     small: { reps: [10, 15], restSeconds: 60 },
-    cardioMinutes: { afterLifting: 0, onLightDay: 15 },
+    cardioMinutes: { lifting: 0, light: 15 },
   },
   'fat-loss': {
     heavy: { reps: [10, 15], restSeconds: 75 },
     support: { reps: [10, 15], restSeconds: 45 },
     small: { reps: [12, 15], restSeconds: 45 },
-    cardioMinutes: { afterLifting: 15, onLightDay: 25 },
+    cardioMinutes: { lifting: 12, light: 25 },
   },
   general: {
     heavy: { reps: [8, 12], restSeconds: 90 },
     support: { reps: [8, 12], restSeconds: 60 },
     small: { reps: [10, 15], restSeconds: 45 },
-    cardioMinutes: { afterLifting: 8, onLightDay: 20 },
+    cardioMinutes: { lifting: 6, light: 20 },
   },
 };
 
@@ -56,6 +59,13 @@ export const STANDARD_REPS: RepRange = [8, 12];
 export const HARD_BODYWEIGHT_REPS: RepRange = [5, 10];
 
 export const CORE_REST_SECONDS = 45;
-export const WARM_UP_SECONDS = 180;
+export const WARM_UP_MINUTES = 3;
 export const STRETCH_SECONDS = 30;
-export const INTERVALS = { seconds: 30, restSeconds: 30, mostRounds: 8 } as const;
+/** The cool-down takes stretches until it has this many sets. */
+export const STRETCH_SETS: Record<DayKind, number> = { lifting: 4, light: 8 };
+
+/** For cardio that is not continuous: intervals are hard; skipping and shadow boxing are easy. */
+export const ROUNDS = {
+  hard: { seconds: 30, restSeconds: 60, perMinute: 2 / 3, most: 6 },
+  easy: { seconds: 180, restSeconds: 30, perMinute: 1 / 3, most: 8 },
+} as const;

@@ -3,4 +3,7 @@ export * from './generatePlan';
 export * from './model';
 export * from './plannedWork';
 export * from './recovery';
+export * from './regeneratePlan';
+export * from './swap';
 export * from './volume';
+export * from './weekdays';

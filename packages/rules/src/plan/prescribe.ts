@@ -6,14 +6,16 @@ import {
   EXPERIENCE_DOSES,
   GOAL_DOSES,
   HARD_BODYWEIGHT_REPS,
-  INTERVALS,
+  ROUNDS,
   STANDARD_REPS,
   STRETCH_SECONDS,
+  WARM_UP_MINUTES,
+  type DayKind,
   type LiftKind,
   type RepRange,
 } from './doses';
 import type { PlanItem, PlanPart, Profile } from './model';
-import { isInGroup, resistanceOf } from './traits';
+import { isContinuous, isInGroup, resistanceOf } from './traits';
 import { VOLUME } from './volume';
 
 type Dose = Omit<PlanItem, 'exerciseId' | 'part'>;
@@ -58,25 +60,30 @@ function liftDose(exercise: Exercise, part: PlanPart, profile: Profile): Dose {
   return { sets, targetReps, maxReps, targetSeconds: null, restSeconds };
 }
 
-function cardioDose(exercise: Exercise, totalSeconds: number): Dose {
-  const sides = exercise.perSide ? 2 : 1;
-  if (exercise.pattern !== 'interval-cardio') return timed(exercise, 1, totalSeconds / sides);
-  const { seconds, restSeconds, mostRounds } = INTERVALS;
-  const rounds = Math.min(mostRounds, totalSeconds / (seconds + restSeconds));
-  return timed(exercise, Math.ceil(rounds / sides), seconds, restSeconds);
+function cardioDose(exercise: Exercise, minutes: number): Dose {
+  if (exercise.pattern === 'steady-cardio' && isContinuous(exercise)) {
+    return timed(exercise, 1, minutes * 60);
+  }
+  const { seconds, restSeconds, perMinute, most } =
+    ROUNDS[exercise.pattern === 'interval-cardio' ? 'hard' : 'easy'];
+  const rounds = Math.min(most, Math.round(minutes * perMinute));
+  const roundsPerSide = exercise.perSide ? Math.ceil(rounds / 2) : rounds;
+  return timed(exercise, roundsPerSide, seconds, rounds > 1 ? restSeconds : 0);
 }
 
-/** Sets, reps and rest for an exercise in that part of a day. Cardio fills `cardioSeconds`. */
+/** Sets, reps and rest for an exercise in that part of that kind of day. */
 export function prescribe(
   exercise: Exercise,
   part: PlanPart,
+  dayKind: DayKind,
   profile: Profile,
-  cardioSeconds: number,
 ): PlanItem {
   const place = { exerciseId: exercise.id, part };
   if (exercise.category === 'strength' || !logsTime(exercise.logging)) {
     return { ...place, ...liftDose(exercise, part, profile) };
   }
-  if (exercise.category === 'cardio') return { ...place, ...cardioDose(exercise, cardioSeconds) };
-  return { ...place, ...timed(exercise, 1, STRETCH_SECONDS) };
+  if (exercise.category === 'stretch') return { ...place, ...timed(exercise, 1, STRETCH_SECONDS) };
+  const minutes =
+    part === 'warm-up' ? WARM_UP_MINUTES : GOAL_DOSES[profile.goal].cardioMinutes[dayKind];
+  return { ...place, ...cardioDose(exercise, minutes) };
 }

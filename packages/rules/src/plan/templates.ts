@@ -1,20 +1,25 @@
 import type { Muscle, Pattern } from '@tokkun/contract';
 
+import type { DayKind } from './doses';
+
 /** One place in a day. Earlier patterns are preferred, and later ones cover for missing equipment. */
 export interface Slot {
   patterns: readonly Pattern[];
   /** The primary muscle has to be one of these. */
   muscles?: readonly Muscle[];
+  /** Only cardio that can be kept up without a break. */
+  continuous?: boolean;
 }
 
 export interface DayTemplate {
   name: string;
-  /** A light day has no main lifts, and more cardio and stretching. */
-  light: boolean;
+  kind: DayKind;
   /** What the warm-up loosens. */
   loosen: readonly Muscle[];
   /** On a lifting day, the first two are the main lifts. */
   lifts: readonly Slot[];
+  /** Its cardio is intervals, for those past their first months. A rest day follows it. */
+  intervals?: true;
   /** Stretched in this order, for as long as the cool-down lasts. */
   stretch: readonly Muscle[];
 }
@@ -47,7 +52,7 @@ const lowerBack: Slot = { patterns: ['back-extension'] };
 
 export const FULL_BODY_A: DayTemplate = {
   name: 'Full body A',
-  light: false,
+  kind: 'lifting',
   loosen: ['hip-flexors', 'shoulders'],
   lifts: [squat, chestPress, row, hinge, shoulders, brace],
   stretch: ['quads', 'chest', 'lower-back'],
@@ -55,7 +60,7 @@ export const FULL_BODY_A: DayTemplate = {
 
 export const FULL_BODY_B: DayTemplate = {
   name: 'Full body B',
-  light: false,
+  kind: 'lifting',
   loosen: ['lower-back', 'chest'],
   lifts: [hinge, overheadPress, pullDown, lunge, chestPress, twist],
   stretch: ['hamstrings', 'lats', 'hip-flexors'],
@@ -63,15 +68,16 @@ export const FULL_BODY_B: DayTemplate = {
 
 export const FULL_BODY_C: DayTemplate = {
   name: 'Full body C',
-  light: false,
+  kind: 'lifting',
   loosen: ['hip-flexors', 'chest'],
   lifts: [squat, row, chestPress, bridge, biceps, curlUp],
+  intervals: true,
   stretch: ['glutes', 'upper-back', 'chest'],
 };
 
 export const UPPER_A: DayTemplate = {
   name: 'Upper body A',
-  light: false,
+  kind: 'lifting',
   loosen: ['shoulders', 'chest'],
   lifts: [chestPress, row, overheadPress, pullDown, triceps, biceps],
   stretch: ['chest', 'lats', 'triceps'],
@@ -79,7 +85,7 @@ export const UPPER_A: DayTemplate = {
 
 export const UPPER_B: DayTemplate = {
   name: 'Upper body B',
-  light: false,
+  kind: 'lifting',
   loosen: ['shoulders', 'chest'],
   lifts: [overheadPress, pullDown, chestPress, row, sideDelts, biceps],
   stretch: ['shoulders', 'upper-back', 'chest'],
@@ -87,7 +93,7 @@ export const UPPER_B: DayTemplate = {
 
 export const LOWER_A: DayTemplate = {
   name: 'Lower body A',
-  light: false,
+  kind: 'lifting',
   loosen: ['hip-flexors', 'lower-back'],
   lifts: [squat, hinge, lunge, hamstrings, calves, brace],
   stretch: ['quads', 'hamstrings', 'calves'],
@@ -95,15 +101,16 @@ export const LOWER_A: DayTemplate = {
 
 export const LOWER_B: DayTemplate = {
   name: 'Lower body B',
-  light: false,
+  kind: 'lifting',
   loosen: ['hamstrings', 'lower-back'],
   lifts: [hinge, squat, bridge, quads, calves, curlUp],
+  intervals: true,
   stretch: ['glutes', 'hip-flexors', 'hamstrings'],
 };
 
 export const PUSH_A: DayTemplate = {
   name: 'Push A',
-  light: false,
+  kind: 'lifting',
   loosen: ['shoulders', 'chest'],
   lifts: [chestPress, overheadPress, moreChest, sideDelts, triceps, curlUp],
   stretch: ['chest', 'triceps', 'shoulders'],
@@ -111,7 +118,7 @@ export const PUSH_A: DayTemplate = {
 
 export const PUSH_B: DayTemplate = {
   name: 'Push B',
-  light: false,
+  kind: 'lifting',
   loosen: ['shoulders', 'chest'],
   lifts: [overheadPress, chestPress, moreChest, sideDelts, triceps, twist],
   stretch: ['shoulders', 'chest', 'triceps'],
@@ -119,7 +126,7 @@ export const PUSH_B: DayTemplate = {
 
 export const PULL_A: DayTemplate = {
   name: 'Pull A',
-  light: false,
+  kind: 'lifting',
   loosen: ['shoulders', 'lower-back'],
   lifts: [pullDown, row, moreBack, rearDelts, biceps, twist],
   stretch: ['lats', 'upper-back', 'biceps'],
@@ -127,7 +134,7 @@ export const PULL_A: DayTemplate = {
 
 export const PULL_B: DayTemplate = {
   name: 'Pull B',
-  light: false,
+  kind: 'lifting',
   loosen: ['shoulders', 'upper-back'],
   lifts: [row, pullDown, moreBack, rearDelts, biceps, lowerBack],
   stretch: ['upper-back', 'lats', 'traps'],
@@ -135,7 +142,7 @@ export const PULL_B: DayTemplate = {
 
 export const CARDIO_AND_CORE: DayTemplate = {
   name: 'Cardio and core',
-  light: true,
+  kind: 'light',
   loosen: ['hamstrings', 'obliques'],
   lifts: [outerHips, twist, lowerBack],
   stretch: ['calves', 'hip-flexors', 'obliques', 'lower-back', 'abs'],
@@ -143,7 +150,7 @@ export const CARDIO_AND_CORE: DayTemplate = {
 
 export const CARDIO_AND_MOBILITY: DayTemplate = {
   name: 'Cardio and mobility',
-  light: true,
+  kind: 'light',
   loosen: ['lower-back', 'upper-back', 'adductors', 'calves'],
   lifts: [sideBend, lowerBack],
   stretch: ['hamstrings', 'glutes', 'chest', 'adductors', 'lats'],
@@ -151,7 +158,7 @@ export const CARDIO_AND_MOBILITY: DayTemplate = {
 
 export const EASY_CARDIO: DayTemplate = {
   name: 'Easy cardio',
-  light: true,
+  kind: 'light',
   loosen: ['adductors', 'shoulders'],
   lifts: [calves, innerThighs, twist],
   stretch: ['quads', 'calves', 'shoulders', 'adductors', 'lower-back'],

@@ -25,3 +25,8 @@ export function resistanceOf({ equipment, logging }: Exercise): Resistance {
   if (equipment.includes('pull-up-bar') || equipment.includes('dip-bars')) return 'bars';
   return logging === 'bodyweight-reps' ? 'prop' : 'weights';
 }
+
+/** Cardio that can be kept up without a break: a walk, a run or a machine. */
+export function isContinuous({ logging, equipment }: Exercise): boolean {
+  return logging === 'time-distance' || equipment.includes('machine');
+}

@@ -1,0 +1,3 @@
+export { moveWorkout } from './moveWorkout';
+export { changeTrainingSettings, regenerate } from './rebuildPlan';
+export { swapPlanExercise } from './swapPlanExercise';
