@@ -21,6 +21,10 @@ export class Card {
     return this.root.getByRole('textbox', { name: label, exact: true });
   }
 
+  get recordMarks() {
+    return this.root.getByRole('img', { name: /record$/ });
+  }
+
   box(set: SetName) {
     return this.root.getByRole('checkbox', { name: `${nameOf(set)} done`, exact: true });
   }
@@ -63,6 +67,14 @@ export class Logger {
 
   get cards() {
     return this.app.page.getByRole('group').filter({ has: this.app.button('Add set') });
+  }
+
+  get names() {
+    return this.cards.getByRole('heading');
+  }
+
+  get rest() {
+    return this.app.page.getByRole('group', { name: 'Rest', exact: true }).getByRole('timer');
   }
 
   /** By the exercise's name, or by its place from 0. */

@@ -15,9 +15,10 @@ export const BARS: Record<Unit, readonly [number, ...number[]]> = {
   lb: [45, 35, 25, 15, 0],
 };
 
-/** The bar that the user chose, or the unit's standard one. */
+/** The bar that the user chose, or the standard one if that was chosen in the other unit. */
 export function barWeightKg({ unit, barKg }: { unit: Unit; barKg: number | null }): number {
-  return barKg ?? toKg(BARS[unit][0], unit);
+  const chosen = BARS[unit].find((bar) => barKg !== null && bar === fromKg(barKg, unit));
+  return toKg(chosen ?? BARS[unit][0], unit);
 }
 
 export interface PlateLoad {

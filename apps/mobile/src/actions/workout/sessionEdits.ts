@@ -1,16 +1,27 @@
-import { sessionStartAt, shiftRest, startsAfresh, type Rest } from '@tokkun/rules';
+import { sessionStartAt, shiftRest, startsAfresh, typeIntoSet, type Rest } from '@tokkun/rules';
 
 import type { Account } from '../../account/account';
 import { readActiveSession, readActiveSummary } from '../../db/sessionReadRepo';
 import { deleteActiveSession, saveRest, updateSession } from '../../db/sessionRepo';
+import { updateSet } from '../../db/setRepo';
 import { changeActiveSession, checkedName, checkedNote } from './activeSession';
 
-/** Call when the user comes back to the session: on another day with nothing ticked, it starts now. */
+/**
+ * Call when the user comes back to the session. On another day with nothing ticked, it starts now.
+ * A weight that was refused is read again, as the user may have been away changing the unit.
+ */
 export function resumeSession(account: Account): Promise<void> {
   return account.db.write(async (sql) => {
     const session = await readActiveSession(sql);
-    if (!session || !startsAfresh(session, account.now())) return;
-    await updateSession(sql, { ...session, ...sessionStartAt(account.now()) });
+    if (!session) return;
+    if (startsAfresh(session, account.now())) {
+      await updateSession(sql, { ...session, ...sessionStartAt(account.now()) });
+    }
+    const { unit } = account.settings.getState();
+    for (const set of session.exercises.flatMap(({ sets }) => sets)) {
+      const text = set.rejected.weightKg;
+      if (text) await updateSet(sql, typeIntoSet(set, 'weightKg', text, unit));
+    }
   });
 }
 

@@ -86,6 +86,14 @@ describe('sets', () => {
     });
   });
 
+  test('600 that was refused as kilograms is taken once the unit is pounds', async () => {
+    const [setId] = (await startPlanned(account)).squat.setIds;
+    await typeWeight(setId, '600');
+    await account.settings.update((settings) => ({ ...settings, unit: 'lb' }));
+    await workout.resumeSession(account);
+    expect((await workout.tickSet(account, setId))?.set.weightKg).toBeCloseTo(272.16);
+  });
+
   test('135 lb comes back from storage as 135', async () => {
     await account.settings.update((settings) => ({ ...settings, unit: 'lb' }));
     await logSquats(account, '135');
