@@ -11,11 +11,12 @@ export interface ExpoServer {
 const APP_FOLDER = path.join(__dirname, '../app');
 const STOP_GRACE = 3_000;
 
-/** Expo needs no network with these. The user's own values take precedence. */
+/** With these Expo needs no network and adds no files. The user's own values take precedence. */
 const EXPO_DEFAULTS = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
   BROWSER: 'none',
 };
 

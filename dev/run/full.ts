@@ -4,7 +4,7 @@ import { runCommand } from '../../apps/backend/src/commands/process';
 import { devDatabaseUrl, ensureDatabase } from '../server/databases';
 import { runWithApp } from './runWithApp';
 
-const CONNECT_TIMEOUT = 2_500;
+const CONNECT_TIMEOUT = 2_000;
 const ADJUSTABLE_SETTINGS = ['APP_RETURN_URLS', 'LOG_LEVEL', 'MEDIA_DIR', 'RATE_LIMIT_MULTIPLIER'];
 
 runCommand(async () => {

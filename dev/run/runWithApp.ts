@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { z } from 'zod';
 
 import { stopRequested } from '../../apps/backend/src/commands/process';
@@ -33,12 +35,19 @@ ${logins.join('\n')}
 `);
 }
 
+/** npm passes SIGTERM only to its shell, and Debian's shell then ends without passing it on. */
+async function parentEnded(): Promise<void> {
+  const parent = process.ppid;
+  while (process.ppid === parent) await sleep(250, undefined, { ref: false });
+}
+
 /** Runs an API and the app's dev server until a signal comes or the dev server ends. */
 export async function runWithApp(startApi: StartApi): Promise<void> {
   const { API_PORT, APP_PORT, EXPO_PUBLIC_API_URL } = parseEnvironment(
     environmentSchema,
     process.env,
   );
+  const orphaned = parentEnded();
   await requireFreePort(API_PORT, 'API_PORT');
   await requireFreePort(APP_PORT, 'APP_PORT');
 
@@ -49,7 +58,7 @@ export async function runWithApp(startApi: StartApi): Promise<void> {
   );
   const api = await startApi({ port: API_PORT, hostname, appOrigins });
 
-  const stopping = stopRequested();
+  const stopping = Promise.race([stopRequested(), orphaned]);
   const expo = startExpo(APP_PORT, apiUrl);
   printWelcome(`http://localhost:${APP_PORT}`, api.url);
 
