@@ -1,21 +1,32 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
-import type { TabProps } from '../navigation/types';
-import { IconButton, PageTitle, Screen } from '../ui';
+import { HistoryList } from '../features/history/HistoryList';
+import { Overview } from '../features/progress/Overview';
+import { RecordList } from '../features/progress/RecordList';
+import { PageTitle, Screen, Segmented } from '../ui';
+import { PinnedBar } from '../ui/PinnedBar';
 
-export function ProgressScreen({ navigation }: TabProps<'Progress'>): ReactNode {
+const SECTIONS = [
+  { value: 'overview', label: 'Overview' },
+  { value: 'records', label: 'Records' },
+  { value: 'history', label: 'History' },
+] as const;
+
+export function ProgressScreen(): ReactNode {
+  const [section, setSection] = useState<(typeof SECTIONS)[number]['value']>('overview');
   return (
-    <Screen>
-      <PageTitle
-        title="Progress"
-        right={
-          <IconButton
-            icon="settings-outline"
-            label="Settings"
-            onPress={() => navigation.navigate('Settings')}
-          />
-        }
-      />
+    <Screen
+      ownScroll={section !== 'overview'}
+      header={
+        <PinnedBar atTop>
+          <PageTitle title="Progress" />
+          <Segmented label="Progress" options={SECTIONS} value={section} onChange={setSection} />
+        </PinnedBar>
+      }
+    >
+      {section === 'overview' && <Overview />}
+      {section === 'records' && <RecordList />}
+      {section === 'history' && <HistoryList />}
     </Screen>
   );
 }

@@ -1,13 +1,12 @@
 import isEqual from 'lodash/isEqual';
-import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MAX_EXERCISE_NAME } from '../../actions/library';
-import type { StoredExercise } from '../../db/catalogRepo';
 import { space } from '../../theme/tokens';
 import { Button, IconButton, Notice, Row, Stack, Text, TextField } from '../../ui';
 import { formatCount } from '../../utils/format';
-import { ExerciseList } from './ExerciseList';
+import { ExerciseList, type RenderRow } from './ExerciseList';
 import { FilterBar } from './FilterBar';
 import { NO_FILTERS, searchExercises } from './search';
 import { useSearchIndex } from './useSearchIndex';
@@ -16,7 +15,7 @@ interface ExerciseBrowserProps {
   /** Leave out for the whole library. */
   exercises?: readonly { id: string }[];
   /** Must keep its identity, or every keystroke draws every row again. */
-  renderRow(exercise: StoredExercise): ReactElement;
+  renderRow: RenderRow;
   /** Is given what was searched for, as the new exercise's name. */
   onCreate(name: string): void;
 }

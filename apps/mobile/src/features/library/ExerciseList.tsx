@@ -4,9 +4,11 @@ import { FlatList, Platform, StyleSheet } from 'react-native';
 import type { StoredExercise } from '../../db/catalogRepo';
 import { colors, space } from '../../theme/tokens';
 
+export type RenderRow = (exercise: StoredExercise) => ReactElement;
+
 interface ExerciseListProps {
   exercises: StoredExercise[];
-  renderRow(exercise: StoredExercise): ReactElement;
+  renderRow: RenderRow;
 }
 
 export const ExerciseList = memo(function ExerciseList({

@@ -33,5 +33,11 @@ export function ExercisePoster({ exercise, size }: ExercisePosterProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden', borderRadius: radius.md, backgroundColor: colors.raised },
+  frame: {
+    overflow: 'hidden',
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
 });

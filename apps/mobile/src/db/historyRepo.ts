@@ -1,0 +1,80 @@
+import type { Instant, LocalDate, SessionHead } from '@tokkun/rules';
+
+import type { SqlValue } from '../services/sqlite';
+import type { Sql } from './database';
+
+/** Pages go on from a place, not an offset, so that the oldest costs no more than the newest. */
+export interface HistoryPlace {
+  startedAt: Instant;
+  sessionId: number;
+}
+
+export const END_OF_HISTORY: HistoryPlace = { startedAt: Number.MAX_SAFE_INTEGER, sessionId: 0 };
+
+export interface PastWorkout
+  extends HistoryPlace, Pick<SessionHead, 'kind' | 'name' | 'day' | 'endedAt'> {
+  setCount: number;
+  volumeKg: number;
+  /** Both null for an imported workout. */
+  xp: number | null;
+  damage: number | null;
+  /** How many of today's records it holds. */
+  recordCount: number;
+}
+
+function readWhere(sql: Sql, clauses: string, ...params: SqlValue[]): Promise<PastWorkout[]> {
+  return sql.all(
+    `SELECT sessions.id AS sessionId, kind, name, sessions.day, started_at AS startedAt,
+       ended_at AS endedAt, set_count AS setCount, volume_kg AS volumeKg, xp, damage,
+       (SELECT count(*) FROM records WHERE records.session_id = sessions.id) AS recordCount
+     FROM sessions LEFT JOIN session_credits credit ON credit.session_id = sessions.id
+     WHERE status = 'finished' AND ${clauses}`,
+    ...params,
+  );
+}
+
+/** Newest first. */
+export function readWorkoutsBefore(
+  sql: Sql,
+  before: HistoryPlace | null,
+  count: number,
+): Promise<PastWorkout[]> {
+  const { startedAt, sessionId } = before ?? END_OF_HISTORY;
+  return readWhere(
+    sql,
+    '(started_at, sessions.id) < (?, ?) ORDER BY started_at DESC, sessions.id DESC LIMIT ?',
+    startedAt,
+    sessionId,
+    count,
+  );
+}
+
+export function readWorkoutsOn(sql: Sql, day: LocalDate): Promise<PastWorkout[]> {
+  return readWhere(sql, 'sessions.day = ? ORDER BY started_at', day);
+}
+
+export async function readPastWorkout(sql: Sql, sessionId: number): Promise<PastWorkout | null> {
+  const [workout] = await readWhere(sql, 'sessions.id = ?', sessionId);
+  return workout ?? null;
+}
+
+export interface ExerciseSets {
+  exerciseId: string;
+  sets: number;
+}
+
+/** Both days are included. */
+export function readWorkingSetsBetween(
+  sql: Sql,
+  from: LocalDate,
+  to: LocalDate,
+): Promise<ExerciseSets[]> {
+  return sql.all(
+    `SELECT exercise_id AS exerciseId, sum(working_sets) AS sets
+     FROM sessions CROSS JOIN exercise_summaries summary ON summary.session_id = sessions.id
+     WHERE status = 'finished' AND sessions.day BETWEEN ? AND ? AND working_sets > 0
+     GROUP BY exercise_id`,
+    from,
+    to,
+  );
+}

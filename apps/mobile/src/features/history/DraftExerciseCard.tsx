@@ -1,0 +1,104 @@
+import { setNumbers, type SessionSet } from '@tokkun/rules';
+import { memo, useState, type ReactNode } from 'react';
+
+import { Button, Card, IconButton, Row, Text } from '../../ui';
+import { useCatalog, useUnit } from '../data';
+import { ExercisePoster } from '../library';
+import { SetColumns } from '../logger/SetColumns';
+import { SetMenu } from '../logger/SetMenu';
+import { SetRow } from '../logger/SetRow';
+import { withAnotherSet, withMarks, withoutSet, withTyped, type DraftExercise } from './draft';
+import { NoteField } from './NoteField';
+
+interface DraftExerciseCardProps {
+  draft: DraftExercise;
+  onChange(draft: DraftExercise): void;
+}
+
+export const DraftExerciseCard = memo(function DraftExerciseCard({
+  draft,
+  onChange,
+}: DraftExerciseCardProps): ReactNode {
+  const unit = useUnit();
+  const exercise = useCatalog().exercise(draft.exerciseId);
+  const [noting, setNoting] = useState(draft.note !== '');
+  const numbers = setNumbers(draft.sets);
+
+  return (
+    <Card role="group" aria-label={exercise.name} gap="sm" padding="md">
+      <Row gap="md">
+        <ExercisePoster exercise={exercise} size={44} />
+        <Text variant="subtitle" role="heading" grow>
+          {exercise.name}
+        </Text>
+        <IconButton
+          icon="trash-outline"
+          label={`Remove ${exercise.name}`}
+          tone="muted"
+          onPress={() => onChange({ ...draft, sets: [] })}
+        />
+      </Row>
+      <SetColumns logging={draft.logging} unit={unit} />
+      {draft.sets.map((set, index) => (
+        <DraftSetRow
+          key={set.id}
+          draft={draft}
+          set={set}
+          number={numbers[index] ?? 0}
+          onChange={onChange}
+        />
+      ))}
+      {noting && (
+        <NoteField
+          label="Exercise note"
+          note={draft.note}
+          onChange={(note) => onChange({ ...draft, note })}
+        />
+      )}
+      <Row gap="sm">
+        <Button
+          label="Add set"
+          icon="add"
+          variant="secondary"
+          small
+          grow
+          onPress={() => onChange(withAnotherSet(draft))}
+        />
+        {!noting && (
+          <Button label="Add note" variant="plain" small onPress={() => setNoting(true)} />
+        )}
+      </Row>
+    </Card>
+  );
+});
+
+interface DraftSetRowProps extends DraftExerciseCardProps {
+  set: SessionSet;
+  number: number;
+}
+
+function DraftSetRow({ draft, set, number, onChange }: DraftSetRowProps): ReactNode {
+  const unit = useUnit();
+  const [menuOpen, setMenuOpen] = useState(false);
+  return (
+    <>
+      <SetRow
+        set={set}
+        number={number}
+        logging={draft.logging}
+        unit={unit}
+        onType={(field, text) => onChange(withTyped(draft, set, { field, text, unit }))}
+        onMenu={() => setMenuOpen(true)}
+      />
+      {menuOpen && (
+        <SetMenu
+          set={set}
+          number={number}
+          onMark={(marks) => onChange(withMarks(draft, set, marks))}
+          onRemove={() => onChange(withoutSet(draft, set.id))}
+          onClose={() => setMenuOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { formatSet, setNumbers, type SessionExercise } from '@tokkun/rules';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { space } from '../../theme/tokens';
+import { Row, Stack, Text } from '../../ui';
+import { useUnit } from '../data';
+
+interface SetLinesProps {
+  exercise: Pick<SessionExercise, 'sets' | 'logging' | 'note'>;
+}
+
+/** The sets and the note of one exercise in a finished workout. */
+export function SetLines({ exercise: { sets, logging, note } }: SetLinesProps): ReactNode {
+  const unit = useUnit();
+  const numbers = setNumbers(sets);
+  return (
+    <Stack gap="xs">
+      {sets.map((set, index) => (
+        <Row key={set.id} gap="sm">
+          <Text tone={set.warmUp ? 'flame' : 'muted'} style={styles.number}>
+            {set.warmUp ? 'W' : numbers[index]}
+          </Text>
+          <Text grow>{formatSet(set, logging, unit)}</Text>
+          {set.warmUp && <Text variant="caption">Warm-up</Text>}
+          {set.effort !== null && <Text variant="caption">RPE {set.effort}</Text>}
+        </Row>
+      ))}
+      {note !== '' && <Text tone="muted">{note}</Text>}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ number: { minWidth: space.xl } });

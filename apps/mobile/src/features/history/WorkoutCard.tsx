@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatVolume } from '@tokkun/rules';
+import compact from 'lodash/compact';
+import { memo, type ReactNode } from 'react';
+
+import type { PastWorkout } from '../../db/historyRepo';
+import { Badge, Card, Row, Stack, Text } from '../../ui';
+import { formatCount, formatDate } from '../../utils/format';
+import { useUnit } from '../data';
+import { durationOf } from './durationOf';
+
+export const WorkoutCard = memo(function WorkoutCard({
+  workout,
+}: {
+  workout: PastWorkout;
+}): ReactNode {
+  const navigation = useNavigation();
+  const unit = useUnit();
+  const { sessionId, name, day, setCount, volumeKg, xp, recordCount } = workout;
+  const when = [formatDate(day, 'ddd D MMM'), durationOf(workout)];
+  const work = [formatCount(setCount, 'set'), volumeKg > 0 && formatVolume(volumeKg, unit)];
+
+  return (
+    <Card padding="md" onPress={() => navigation.navigate('SessionDetail', { sessionId })}>
+      <Row gap="sm" align="stretch">
+        <Stack grow>
+          <Text variant="figure" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="caption">{compact(when).join(' · ')}</Text>
+          <Text variant="caption">{compact(work).join(' · ')}</Text>
+        </Stack>
+        <Stack gap="xs" align="flex-end" justify="space-between">
+          {xp === null ? (
+            <Badge label="Imported" tone="muted" />
+          ) : (
+            <Text variant="figure" tone="accent">
+              +{xp} XP
+            </Text>
+          )}
+          {recordCount > 0 && (
+            <Badge icon="trophy" tone="gold" label={formatCount(recordCount, 'record')} />
+          )}
+        </Stack>
+      </Row>
+    </Card>
+  );
+});

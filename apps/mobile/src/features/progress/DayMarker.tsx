@@ -1,0 +1,39 @@
+import type { DayMark } from '@tokkun/rules';
+import upperFirst from 'lodash/upperFirst';
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon, Row, Stack, Text } from '../../ui';
+
+const SIZE = 18;
+
+/** Each mark has its own shape, so that none depends on colour. */
+const MARKS = {
+  trained: { name: 'flame', tone: 'flame', size: SIZE },
+  rest: { name: 'remove', tone: 'muted', size: 12 },
+  missed: { name: 'close', tone: 'danger', size: 16 },
+  planned: { name: 'ellipse-outline', tone: 'accent', size: 13 },
+} satisfies Partial<Record<DayMark, ComponentProps<typeof Icon>>>;
+
+export function DayMarker({ mark }: { mark: DayMark }): ReactNode {
+  return (
+    <Stack align="center" justify="center" style={styles.slot}>
+      {mark !== 'blank' && <Icon {...MARKS[mark]} />}
+    </Stack>
+  );
+}
+
+export function MarkLegend(): ReactNode {
+  return (
+    <Row aria-hidden wrap justify="space-between">
+      {(Object.keys(MARKS) as DayMark[]).map((mark) => (
+        <Row key={mark}>
+          <DayMarker mark={mark} />
+          <Text variant="caption">{upperFirst(mark)}</Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ slot: { width: SIZE + 2, height: SIZE + 2 } });

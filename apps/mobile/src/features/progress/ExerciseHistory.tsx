@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Exercise } from '@tokkun/contract';
+import type { ReactNode } from 'react';
+
+import { readPastSetsPage } from '../../queries/library/exerciseHistory';
+import { Card, Icon, Notice, Row, Stack, Text } from '../../ui';
+import { formatDate } from '../../utils/format';
+import { usePagedRead } from '../data';
+import { PagedList } from '../history/PagedList';
+import { SetLines } from '../history/SetLines';
+import { RecordTiles } from '../library/RecordTiles';
+import { TrendCard } from './TrendCard';
+
+/** One exercise's records, charts and past sets. */
+export function ExerciseHistory({ exercise }: { exercise: Exercise }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <PagedList
+      read={usePagedRead(readPastSetsPage, exercise.id)}
+      keyOf={({ id }) => id}
+      empty={
+        <Notice
+          icon="trending-up"
+          title="Nothing logged yet"
+          message="Log this exercise, and its records, charts and past sets will gather here."
+        />
+      }
+      header={
+        <Stack gap="lg">
+          <RecordTiles exerciseId={exercise.id} />
+          <TrendCard exercise={exercise} />
+          <Text variant="label" role="heading">
+            Past sets
+          </Text>
+        </Stack>
+      }
+    >
+      {(past) => (
+        <Card
+          gap="sm"
+          onPress={() => navigation.navigate('SessionDetail', { sessionId: past.sessionId })}
+        >
+          <Row gap="sm">
+            <Stack grow>
+              <Text variant="strong">{formatDate(past.day)}</Text>
+              <Text variant="caption">{past.workoutName}</Text>
+            </Stack>
+            <Icon name="chevron-forward" size={16} tone="muted" />
+          </Row>
+          <SetLines exercise={past} />
+        </Card>
+      )}
+    </PagedList>
+  );
+}

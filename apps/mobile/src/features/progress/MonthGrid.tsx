@@ -1,0 +1,68 @@
+import { WEEKDAYS, weekdayOf, type LocalDate, type MarkedDay } from '@tokkun/rules';
+import compact from 'lodash/compact';
+import times from 'lodash/times';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, layout, radius } from '../../theme/tokens';
+import { Row, Text, Touchable } from '../../ui';
+import { formatDate, shortWeekdayName } from '../../utils/format';
+import { DayMarker } from './DayMarker';
+
+interface MonthGridProps {
+  days: MarkedDay[];
+  today: LocalDate;
+  /** Called for a trained day. */
+  onOpen(day: LocalDate): void;
+}
+
+export function MonthGrid({ days, today, onOpen }: MonthGridProps): ReactNode {
+  return (
+    <Row wrap align="stretch">
+      {WEEKDAYS.map((weekday) => (
+        <Text key={weekday} variant="label" aria-hidden center style={styles.column}>
+          {shortWeekdayName(weekday).charAt(0)}
+        </Text>
+      ))}
+      {times(days[0] ? weekdayOf(days[0].day) : 0, (gap) => (
+        <View key={gap} style={styles.column} />
+      ))}
+      {days.map(({ day, mark }) => {
+        const isToday = day === today;
+        const cell = {
+          'aria-label': compact([
+            formatDate(day, 'dddd D MMMM'),
+            isToday && 'today',
+            mark !== 'blank' && mark,
+          ]).join(', '),
+          style: [styles.column, styles.day, isToday && styles.today],
+          children: (
+            <>
+              <Text variant="caption" tone={isToday || mark === 'trained' ? 'text' : 'muted'}>
+                {formatDate(day, 'D')}
+              </Text>
+              <DayMarker mark={mark} />
+            </>
+          ),
+        };
+        return mark === 'trained' ? (
+          <Touchable key={day} {...cell} onPress={() => onOpen(day)} />
+        ) : (
+          <View key={day} {...cell} accessible role="img" />
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A hair under a seventh, so that rounding never wraps Sunday.
+  column: { width: '14.28%' },
+  day: {
+    minHeight: layout.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.sm,
+  },
+  today: { backgroundColor: colors.control },
+});

@@ -1,0 +1,66 @@
+import type { LocalDate } from '@tokkun/rules';
+import moment from 'moment';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { readMonth } from '../../queries/progress/overview';
+import { space } from '../../theme/tokens';
+import { useTerms } from '../../theme/useTerms';
+import { Badge, Card, IconButton, Row, Stack, Text } from '../../ui';
+import { formatCount, formatDate } from '../../utils/format';
+import { Loaded, useRead } from '../data';
+import { DaySheet } from '../history/DaySheet';
+import { MarkLegend } from './DayMarker';
+import { MonthGrid } from './MonthGrid';
+
+export function StreakCard({ today }: { today: LocalDate }): ReactNode {
+  const { capitalTerm } = useTerms();
+  const [monthsBack, setMonthsBack] = useState(0);
+  const [openDay, setOpenDay] = useState<LocalDate | null>(null);
+  const first = moment.utc(today).subtract(monthsBack, 'months').format('YYYY-MM-01');
+
+  return (
+    <Card gap="xs">
+      <Loaded read={useRead(readMonth, today, first)}>
+        {({ streak, firstDay, days }) => (
+          <>
+            <Row gap="sm">
+              <Text variant="label" role="heading" grow>
+                {capitalTerm('streak')}
+              </Text>
+              <Badge
+                icon="flame"
+                tone={streak > 0 ? 'flame' : 'muted'}
+                label={`${formatCount(streak, 'day')} in a row`}
+              />
+            </Row>
+            <Stack style={styles.wide}>
+              <Row>
+                <IconButton
+                  icon="chevron-back"
+                  label="Previous month"
+                  disabled={first <= (firstDay ?? today)}
+                  onPress={() => setMonthsBack(monthsBack + 1)}
+                />
+                <Text variant="figure" aria-live="polite" center grow>
+                  {formatDate(first, 'MMMM YYYY')}
+                </Text>
+                <IconButton
+                  icon="chevron-forward"
+                  label="Next month"
+                  disabled={monthsBack === 0}
+                  onPress={() => setMonthsBack(monthsBack - 1)}
+                />
+              </Row>
+              <MonthGrid days={days} today={today} onOpen={setOpenDay} />
+            </Stack>
+            <MarkLegend />
+          </>
+        )}
+      </Loaded>
+      {openDay !== null && <DaySheet day={openDay} onClose={() => setOpenDay(null)} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ wide: { marginHorizontal: -space.md } });

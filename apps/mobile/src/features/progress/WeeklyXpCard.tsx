@@ -1,0 +1,60 @@
+import compact from 'lodash/compact';
+import { useState, type ReactNode } from 'react';
+import { BarChart } from 'react-native-chart-kit/v2';
+
+import type { WeekXp } from '../../db/xpRepo';
+import { useTerms } from '../../theme/useTerms';
+import { Card, Stack, Text } from '../../ui';
+import { formatDate, formatNumber } from '../../utils/format';
+import { ChartFrame } from './ChartFrame';
+
+/** Keeps the axis sensible before there is much to draw. */
+const LOWEST_CEILING = 200;
+
+export function WeeklyXpCard({ weeks }: { weeks: WeekXp[] }): ReactNode {
+  const { countedTerm, term } = useTerms();
+  const thisWeek = weeks.length - 1;
+  const [chosen, setChosen] = useState(thisWeek);
+  const bars = weeks.map((week) => ({ ...week, label: formatDate(week.weekStart, 'D MMM') }));
+  const most = Math.max(...weeks.map(({ xp }) => xp));
+  const week = bars[chosen];
+  if (!week) return null;
+
+  const sources = compact([
+    countedTerm(week.sessions, 'workout'),
+    week.rewardXp > 0 && `${formatNumber(week.rewardXp)} XP from rewards`,
+  ]);
+  return (
+    <Card gap="xs">
+      <Stack aria-live="polite">
+        <Text variant="label" role="heading">
+          Weekly XP · {chosen === thisWeek ? 'this week' : `from ${week.label}`}
+        </Text>
+        <Text variant="heading" tone="accent">
+          {formatNumber(week.xp)} XP
+        </Text>
+        <Text variant="caption">
+          {most > 0 ? sources.join(' · ') : `Your next ${term('workout')} starts this chart.`}
+        </Text>
+      </Stack>
+      <ChartFrame>
+        {(frame) => (
+          <BarChart
+            {...frame}
+            data={bars}
+            xKey="label"
+            yKey="xp"
+            yDomain={{ min: 0, max: Math.max(most, LOWEST_CEILING), nice: true }}
+            yTickCount={3}
+            formatYLabel={formatNumber}
+            barRadius={4}
+            selectedBar={{ dataIndex: chosen, seriesKey: 'xp' }}
+            selectionAnimation={false}
+            interaction={{ mode: 'tap', onSelect: ({ dataIndex }) => setChosen(dataIndex) }}
+            accessibilityLabel={`XP by week. ${bars.map(({ label, xp }) => `${label}: ${xp}`).join(', ')}`}
+          />
+        )}
+      </ChartFrame>
+    </Card>
+  );
+}

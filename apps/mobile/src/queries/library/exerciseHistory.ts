@@ -1,0 +1,45 @@
+import type { PersonalRecord } from '@tokkun/rules';
+
+import type { Account } from '../../account/account';
+import {
+  readPastSets,
+  readRecentTrend,
+  readSampledTrend,
+  type PastSets,
+  type TrendPoint,
+} from '../../db/exerciseHistoryRepo';
+import { readRecordsOf } from '../../db/recordRepo';
+import { byKind } from '../progress/records';
+
+export const RECENT_WORKOUTS = 24;
+const ALL_TIME_STEPS = 120;
+const WORKOUTS_PER_PAGE = 8;
+
+export type TrendRange = 'recent' | 'all';
+
+export function readExerciseRecords(
+  account: Account,
+  exerciseId: string,
+): Promise<PersonalRecord[]> {
+  return account.db.read((sql) => readRecordsOf(sql, [exerciseId])).then(byKind);
+}
+
+export function readExerciseTrend(
+  account: Account,
+  exerciseId: string,
+  range: TrendRange,
+): Promise<TrendPoint[]> {
+  return account.db.read((sql) =>
+    range === 'recent'
+      ? readRecentTrend(sql, exerciseId, RECENT_WORKOUTS)
+      : readSampledTrend(sql, exerciseId, ALL_TIME_STEPS),
+  );
+}
+
+export function readPastSetsPage(
+  account: Account,
+  last: PastSets | null,
+  exerciseId: string,
+): Promise<PastSets[]> {
+  return account.db.read((sql) => readPastSets(sql, exerciseId, last, WORKOUTS_PER_PAGE));
+}

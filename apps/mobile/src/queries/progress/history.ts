@@ -1,0 +1,51 @@
+import type { LocalDate, PersonalRecord, Session } from '@tokkun/rules';
+
+import type { Account } from '../../account/account';
+import {
+  readPastWorkout,
+  readWorkoutsBefore,
+  readWorkoutsOn,
+  type PastWorkout,
+} from '../../db/historyRepo';
+import { readRecordsOf } from '../../db/recordRepo';
+import { readFinishedSession } from '../../db/sessionReadRepo';
+import { byKind } from './records';
+
+const WORKOUTS_PER_PAGE = 30;
+
+export function readHistoryPage(
+  account: Account,
+  last: PastWorkout | null,
+): Promise<PastWorkout[]> {
+  return account.db.read((sql) => readWorkoutsBefore(sql, last, WORKOUTS_PER_PAGE));
+}
+
+export function readDay(account: Account, day: LocalDate): Promise<PastWorkout[]> {
+  return account.db.read((sql) => readWorkoutsOn(sql, day));
+}
+
+export interface SessionDetail extends Session, PastWorkout {
+  /** Those of today's records that it holds. */
+  records: PersonalRecord[];
+}
+
+/** Null once the workout has been deleted. */
+export function readSessionDetail(
+  account: Account,
+  sessionId: number,
+): Promise<SessionDetail | null> {
+  return account.db.read(async (sql) => {
+    const session = await readFinishedSession(sql, sessionId);
+    const totals = await readPastWorkout(sql, sessionId);
+    if (!session || !totals) return null;
+    const records = await readRecordsOf(
+      sql,
+      session.exercises.map(({ exerciseId }) => exerciseId),
+    );
+    return {
+      ...session,
+      ...totals,
+      records: byKind(records).filter((record) => record.sessionId === sessionId),
+    };
+  });
+}
