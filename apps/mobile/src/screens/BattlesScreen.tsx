@@ -1,21 +1,78 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { BossDetails } from '../features/boss/BossDetails';
+import { BossHero } from '../features/boss/BossHero';
+import { Loaded, useAccount, useRead } from '../features/data';
+import { AccessBanner } from '../features/home/Banners';
+import { QuestBoard } from '../features/quests/QuestBoard';
+import { StoryPath } from '../features/story/StoryPath';
 import type { TabProps } from '../navigation/types';
-import { IconButton, PageTitle, Screen } from '../ui';
+import { readBoss } from '../queries/game/readBoss';
+import { readQuests } from '../queries/game/readQuests';
+import { readStory } from '../queries/game/readStory';
+import { space } from '../theme/tokens';
+import { useTerms } from '../theme/useTerms';
+import { Hero, Screen, Segmented } from '../ui';
 
-export function BattlesScreen({ navigation }: TabProps<'Battles'>): ReactNode {
+const SECTIONS = ['boss', 'quests', 'story'] as const;
+const PAGES = { boss: BossPage, quests: QuestsPage, story: StoryPage };
+
+export function BattlesScreen({ navigation, route }: TabProps<'Battles'>): ReactNode {
+  const { capitalTerm } = useTerms();
+  const section = route.params?.section ?? 'boss';
+  const Page = PAGES[section];
   return (
-    <Screen>
-      <PageTitle
-        title="Battles"
-        right={
-          <IconButton
-            icon="settings-outline"
-            label="Settings"
-            onPress={() => navigation.navigate('Settings')}
+    <Page
+      header={
+        <View style={styles.header}>
+          <Segmented
+            label={capitalTerm('battles')}
+            options={SECTIONS.map((value) => ({ value, label: capitalTerm(value) }))}
+            value={section}
+            onChange={(value) => navigation.setParams({ section: value })}
           />
-        }
-      />
+        </View>
+      }
+    />
+  );
+}
+
+interface PageProps {
+  header: ReactNode;
+}
+
+function BossPage({ header }: PageProps): ReactNode {
+  const boss = useRead(readBoss);
+  const struckToday = boss.data?.damageLog[0]?.finishedOn === useAccount().today();
+  return (
+    <Screen
+      header={header}
+      hero={boss.data && <BossHero fight={boss.data.fight} struck={struckToday} />}
+    >
+      <Loaded read={boss}>{(view) => <BossDetails {...view} />}</Loaded>
     </Screen>
   );
 }
+
+function QuestsPage({ header }: PageProps): ReactNode {
+  return (
+    <Screen header={header}>
+      <AccessBanner />
+      <Loaded read={useRead(readQuests)}>{(lists) => <QuestBoard lists={lists} />}</Loaded>
+    </Screen>
+  );
+}
+
+function StoryPage({ header }: PageProps): ReactNode {
+  return (
+    <Screen header={header} hero={<Hero share={0.19} />}>
+      <AccessBanner />
+      <Loaded read={useRead(readStory)}>{(story) => <StoryPath story={story} />}</Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
+});

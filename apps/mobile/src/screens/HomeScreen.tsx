@@ -1,21 +1,32 @@
 import type { ReactNode } from 'react';
 
-import type { TabProps } from '../navigation/types';
-import { IconButton, PageTitle, Screen } from '../ui';
+import { CharacterCard } from '../features/character/CharacterCard';
+import { Loaded, useRead } from '../features/data';
+import { AccessBanner, ComeBackBanner, RewardsBanner } from '../features/home/Banners';
+import { BossCard } from '../features/home/BossCard';
+import { ChapterCard } from '../features/home/ChapterCard';
+import { QuestChips } from '../features/home/QuestChips';
+import { TodayCard } from '../features/home/TodayCard';
+import { readHome } from '../queries/game/readHome';
+import { Screen, Stack } from '../ui';
 
-export function HomeScreen({ navigation }: TabProps<'Home'>): ReactNode {
+export function HomeScreen(): ReactNode {
   return (
     <Screen>
-      <PageTitle
-        title="Home"
-        right={
-          <IconButton
-            icon="settings-outline"
-            label="Settings"
-            onPress={() => navigation.navigate('Settings')}
-          />
-        }
-      />
+      <Loaded read={useRead(readHome)}>
+        {(home) => (
+          <Stack gap="md">
+            <CharacterCard character={home.character} />
+            <TodayCard home={home} />
+            <AccessBanner />
+            {home.comeBackLine && <ComeBackBanner line={home.comeBackLine} />}
+            <RewardsBanner {...home.unclaimed} />
+            <BossCard fight={home.fight} />
+            <QuestChips quests={home.quests} />
+            {home.chapter && <ChapterCard chapter={home.chapter} />}
+          </Stack>
+        )}
+      </Loaded>
     </Screen>
   );
 }

@@ -1,9 +1,17 @@
 import type { ReactNode } from 'react';
 
+import { CharacterCard } from '../features/character/CharacterCard';
+import { ProfileLinks } from '../features/character/ProfileLinks';
+import { RankLadder } from '../features/character/RankLadder';
+import { STAT_SOURCES, StatList } from '../features/character/StatList';
+import { Loaded, useRead } from '../features/data';
+import { UnitChoice } from '../features/settings/UnitChoice';
 import type { TabProps } from '../navigation/types';
-import { IconButton, PageTitle, Screen } from '../ui';
+import { readProfile } from '../queries/game/readProfile';
+import { IconButton, PageTitle, Screen, Section } from '../ui';
 
 export function ProfileScreen({ navigation }: TabProps<'Profile'>): ReactNode {
+  const profile = useRead(readProfile);
   return (
     <Screen>
       <PageTitle
@@ -16,6 +24,21 @@ export function ProfileScreen({ navigation }: TabProps<'Profile'>): ReactNode {
           />
         }
       />
+      <Loaded read={profile}>
+        {(character) => (
+          <>
+            <CharacterCard character={character} />
+            <ProfileLinks title={character.title} />
+            <UnitChoice />
+            <Section title="Stats">
+              <StatList stats={character.stats} noteOf={({ stat }) => STAT_SOURCES[stat]} />
+            </Section>
+            <Section title="Ranks">
+              <RankLadder held={character.rank} />
+            </Section>
+          </>
+        )}
+      </Loaded>
     </Screen>
   );
 }

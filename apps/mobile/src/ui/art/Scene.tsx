@@ -11,7 +11,7 @@ import {
 import { colors } from '../../theme/tokens';
 import { useWorld } from '../../theme/WorldProvider';
 import { Drawing } from './Drawing';
-import { SceneBackdrop } from './SceneBackdrop';
+import { SceneBackdrop, type Shade } from './SceneBackdrop';
 
 const EMBLEM_SHARE_OF_SEAL = 0.66;
 
@@ -25,6 +25,7 @@ interface SceneProps {
   sealRight?: number;
   /** The near horizon's colour, which should match what lies below the scene. */
   ground?: string;
+  shade?: Shade;
   /** Stands inside the seal; the world's emblem unless given. */
   figure?: ReactNode;
   /** Laid out over the scene. */
@@ -40,6 +41,7 @@ export function Scene({
   sealTop,
   sealRight,
   ground = colors.page,
+  shade,
   figure,
   children,
   style,
@@ -68,6 +70,7 @@ export function Scene({
             accent={accent}
             glow={glow}
             ground={ground}
+            shade={shade}
           />
         </View>
       )}

@@ -12,18 +12,40 @@ export interface SceneFrame {
 /** Multiples of an irrational number scatter evenly, and the same way on every render. */
 const scatter = (index: number, step: number): number => ((index + 1) * step) % 1;
 
-export function speedLinesPath({ width, height, x, y, radius }: SceneFrame): string {
-  const reach = Math.hypot(width, height);
-  const count = 56;
-  const pointAt = (angle: number, distance: number): string =>
-    `${(x + Math.cos(angle) * distance).toFixed(1)} ${(y + Math.sin(angle) * distance).toFixed(1)}`;
+function pointAt({ x, y }: SceneFrame, angle: number, distance: number): string {
+  return `${(x + Math.cos(angle) * distance).toFixed(1)} ${(y + Math.sin(angle) * distance).toFixed(1)}`;
+}
 
+/** A thin triangle along a ray from the centre; `tip` and `base` are distances along it. */
+function sliver(
+  frame: SceneFrame,
+  turn: number,
+  tip: number,
+  base: number,
+  spread: number,
+): string {
+  const angle = turn * 2 * Math.PI;
+  return `M${pointAt(frame, angle, tip)}L${pointAt(frame, angle - spread, base)}L${pointAt(frame, angle + spread, base)}Z`;
+}
+
+export function speedLinesPath(frame: SceneFrame): string {
+  const reach = Math.hypot(frame.width, frame.height);
+  const count = 56;
   return range(count)
     .map((index) => {
-      const angle = ((index + scatter(index, Math.SQRT2)) / count) * 2 * Math.PI;
-      const spread = 0.003 + 0.012 * scatter(index, Math.E);
-      const start = radius * (1.12 + 0.7 * scatter(index, Math.LN2));
-      return `M${pointAt(angle, start)}L${pointAt(angle - spread, reach)}L${pointAt(angle + spread, reach)}Z`;
+      const turn = (index + scatter(index, Math.SQRT2)) / count;
+      const tip = frame.radius * (1.12 + 0.7 * scatter(index, Math.LN2));
+      return sliver(frame, turn, tip, reach, 0.003 + 0.012 * scatter(index, Math.E));
+    })
+    .join('');
+}
+
+export function starburstPath(frame: SceneFrame): string {
+  const count = 22;
+  return range(count)
+    .map((index) => {
+      const tip = frame.radius * (1.35 + 0.65 * scatter(index, Math.SQRT2));
+      return sliver(frame, index / count, tip, frame.radius * 1.06, 0.035);
     })
     .join('');
 }

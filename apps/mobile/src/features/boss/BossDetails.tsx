@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { readPastFights, type BossView } from '../../queries/game/readBoss';
+import { Card, ListGroup, ListRow, Section, Stack, Text } from '../../ui';
+import { useRead } from '../data';
+import { BossHeading } from './BossHeading';
+import { DamageLog } from './DamageLog';
+import { ForecastCard } from './ForecastCard';
+import { PastFightCard } from './PastFightCard';
+import { Spoils } from './Spoils';
+
+export function BossDetails({ fight, forecast, damageLog, unclaimed }: BossView): ReactNode {
+  const navigation = useNavigation();
+  const previous = useRead(readPastFights, null).data?.[0];
+
+  return (
+    <Stack gap="md">
+      <BossHeading fight={fight} />
+      {forecast ? <ForecastCard forecast={forecast} /> : <Spoils fight={fight} />}
+      {unclaimed.map((victory) => (
+        <PastFightCard key={victory.weekStart} fight={victory} />
+      ))}
+      <DamageLog hits={damageLog} />
+      <Card gap="sm">
+        <Text variant="label" role="heading">
+          What is known
+        </Text>
+        <Text>{fight.boss.lore}</Text>
+      </Card>
+      {forecast && <Spoils fight={fight} />}
+      {previous?.status === 'escaped' && (
+        <Section title="The one that got away">
+          <PastFightCard fight={previous} />
+        </Section>
+      )}
+      {previous && (
+        <ListGroup>
+          <ListRow
+            icon="time-outline"
+            title="Past fights"
+            onPress={() => navigation.navigate('PastFights')}
+          />
+        </ListGroup>
+      )}
+    </Stack>
+  );
+}

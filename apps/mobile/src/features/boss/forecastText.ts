@@ -1,0 +1,27 @@
+import type { Forecast } from '@tokkun/rules';
+
+import type { Terms } from '../../theme/useTerms';
+
+export function forecastText(
+  { outlook, workoutsLeft, planDamage, missions, missionsToday }: Forecast,
+  { term, countedTerm }: Pick<Terms, 'term' | 'countedTerm'>,
+): { title: string; message: string } {
+  if (outlook === 'out-of-reach') {
+    return {
+      title: 'Out of reach this week',
+      message: `No need to chase it. Every ${term('workout')} still earns its XP, and Monday brings a fresh fight.`,
+    };
+  }
+  const plan =
+    workoutsLeft > 0
+      ? `Your plan has ${countedTerm(workoutsLeft, 'workout')} left, worth about ${planDamage} damage.`
+      : 'Your plan has nothing more this week.';
+  if (outlook === 'plan') return { title: 'On course to win', message: `${plan} That is enough.` };
+
+  const rest =
+    missions === 1
+      ? `One light ${term('mission')} would finish the fight`
+      : `${missions} light ${term('missions')} would finish the fight`;
+  const today = missionsToday > 0 ? `try ${missionsToday} today` : 'you have done enough today';
+  return { title: 'Within reach', message: `${plan} ${rest}; ${today}.` };
+}

@@ -1,0 +1,29 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+
+import { space } from '../../theme/tokens';
+import { screenPadding } from '../../ui';
+import { Loaded } from '../data';
+
+interface PagedCardsProps<Item> extends Omit<FlatListProps<Item>, 'data'> {
+  read: UseInfiniteQueryResult<Item[]>;
+}
+
+/** A screen's list of cards, which reads its next page as the end comes near. */
+export function PagedCards<Item>({ read, ...list }: PagedCardsProps<Item>): ReactNode {
+  return (
+    <Loaded read={read}>
+      {(items) => (
+        <FlatList
+          data={items}
+          onEndReached={() => read.hasNextPage && read.fetchNextPage({ cancelRefetch: false })}
+          contentContainerStyle={[screenPadding, styles.content]}
+          {...list}
+        />
+      )}
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, gap: space.sm } });

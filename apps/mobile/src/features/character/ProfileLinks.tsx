@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { useWorld } from '../../theme/WorldProvider';
+import { ListGroup, ListRow } from '../../ui';
+
+export function ProfileLinks({ title }: { title: string | null }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <ListGroup>
+      <ListRow
+        icon="ribbon-outline"
+        title="Titles"
+        subtitle={title ?? 'None equipped'}
+        onPress={() => navigation.navigate('Titles')}
+      />
+      <ListRow
+        icon="planet-outline"
+        title="Change world"
+        subtitle={useWorld().name}
+        onPress={() => navigation.navigate('ChangeWorld')}
+      />
+      <ListRow
+        icon="settings-outline"
+        title="Settings"
+        subtitle="Reminder, subscription, data and account"
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+
+import { useTerms } from '../../theme/useTerms';
+import { IconButton, MenuSheet } from '../../ui';
+import { useAccess } from '../data';
+import { useStartSession } from './useStartSession';
+
+export function OtherWorkouts(): ReactNode {
+  const navigation = useNavigation();
+  const { term } = useTerms();
+  const start = useStartSession();
+  const locked = useAccess() === 'locked';
+  const [open, setOpen] = useState(false);
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label="Other ways to train"
+        onPress={() => (locked ? navigation.navigate('Paywall') : setOpen(true))}
+      />
+      {open && (
+        <MenuSheet
+          title="Other ways to train"
+          onClose={() => setOpen(false)}
+          items={[
+            {
+              label: `Light ${term('missions')}`,
+              detail: 'Guided mobility, easy cardio or core',
+              icon: 'leaf-outline',
+              onPress: () => navigation.navigate('Missions'),
+            },
+            {
+              label: `Empty ${term('workout')}`,
+              detail: 'Add your own exercises as you go',
+              icon: 'add-circle-outline',
+              onPress: () => start.run({ kind: 'empty' }),
+            },
+            {
+              label: 'Another day of your plan',
+              icon: 'calendar-outline',
+              onPress: () => navigation.navigate('Tabs', { screen: 'Plan' }),
+            },
+          ]}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+
+import type { SessionSource } from '../../actions/workout';
+import { Button, type ButtonProps } from '../../ui';
+import { useAccess } from '../data';
+import { useStartSession } from './useStartSession';
+
+interface StartButtonProps extends Pick<ButtonProps, 'variant' | 'small' | 'grow'> {
+  source: SessionSource;
+}
+
+export function StartButton({ source, ...look }: StartButtonProps): ReactNode {
+  const start = useStartSession();
+  return (
+    <Button
+      label="Start"
+      icon={useAccess() === 'active' ? 'play' : 'lock-closed'}
+      onPress={() => start.run(source)}
+      {...look}
+    />
+  );
+}

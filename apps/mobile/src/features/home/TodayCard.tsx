@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import { dayMinutes } from '@tokkun/rules';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { HomeView } from '../../queries/game/readHome';
+import type { TodayView } from '../../queries/game/todayView';
+import { colors, space } from '../../theme/tokens';
+import { useTerms } from '../../theme/useTerms';
+import { Button, Card, ProgressBar, Row, Stack, Text } from '../../ui';
+import { formatCount, weekdayName } from '../../utils/format';
+import { StreakBadge } from '../character/StreakBadge';
+import { useAccess } from '../data';
+import { OtherWorkouts } from './OtherWorkouts';
+import { StartButton } from './StartButton';
+import { playerOf } from './useStartSession';
+
+export function TodayCard({ home }: { home: HomeView }): ReactNode {
+  const { today, activeSession, streak } = home;
+  const { term, capitalTerm } = useTerms();
+  const headings = {
+    workout: `Today’s ${term('workout')}`,
+    rest: `${capitalTerm('restDay')} today`,
+    trained: 'Done for today',
+  };
+  const Offer = today.kind === 'workout' ? TrainingDay : DayOff;
+
+  return (
+    <Card tone="accent" gap="xs">
+      <Row gap="sm">
+        <Text variant="label" role="heading" grow>
+          {activeSession ? 'In progress' : headings[today.kind]}
+        </Text>
+        <StreakBadge days={streak} />
+      </Row>
+      {activeSession ? <Running session={activeSession} /> : <Offer today={today} />}
+    </Card>
+  );
+}
+
+function Running({ session }: { session: NonNullable<HomeView['activeSession']> }): ReactNode {
+  const navigation = useNavigation();
+  const { name, kind, tickedSets, totalSets } = session;
+  return (
+    <Stack gap="md">
+      <Stack gap="xs">
+        <Text variant="heading">{name}</Text>
+        <Text tone="muted">
+          {tickedSets} of {formatCount(totalSets, 'set')} done
+        </Text>
+        <ProgressBar fraction={tickedSets / Math.max(1, totalSets)} height={4} />
+      </Stack>
+      <Button label="Resume" icon="play" onPress={() => navigation.navigate(playerOf(kind))} />
+    </Stack>
+  );
+}
+
+function TrainingDay({ today: { workout } }: { today: TodayView }): ReactNode {
+  return (
+    <Stack gap="md">
+      <Stack>
+        <Text variant="heading">{workout.name}</Text>
+        <Text tone="muted">
+          {formatCount(workout.items.length, 'exercise')} · {dayMinutes(workout)} min · about{' '}
+          {workout.xp} XP
+        </Text>
+      </Stack>
+      <Row gap="xs">
+        <StartButton source={{ kind: 'planned', weekday: workout.weekday }} grow />
+        <OtherWorkouts />
+      </Row>
+    </Stack>
+  );
+}
+
+/** Leads with light work, since more lifting is not what a day off is for. */
+function DayOff({ today: { kind, restLine, workout } }: { today: TodayView }): ReactNode {
+  const navigation = useNavigation();
+  const { term } = useTerms();
+  const locked = useAccess() === 'locked';
+  return (
+    <Stack gap="md">
+      <Text>{kind === 'rest' ? restLine : 'Good work. You grow stronger while you rest.'}</Text>
+      <Row gap="xs">
+        <Button
+          label={`Light ${term('missions')}`}
+          icon={locked ? 'lock-closed' : 'leaf'}
+          grow
+          onPress={() => navigation.navigate(locked ? 'Paywall' : 'Missions')}
+        />
+        <OtherWorkouts />
+      </Row>
+      <Row gap="md" style={styles.next}>
+        <Stack grow>
+          <Text variant="figure">{workout.name}</Text>
+          <Text variant="caption">
+            Next up, on {weekdayName(workout.weekday)} · {dayMinutes(workout)} min
+          </Text>
+        </Stack>
+        <StartButton
+          source={{ kind: 'planned', weekday: workout.weekday }}
+          variant="secondary"
+          small
+        />
+      </Row>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  next: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.control },
+});

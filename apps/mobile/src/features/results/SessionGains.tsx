@@ -1,0 +1,44 @@
+import { formatDuration } from '@tokkun/rules';
+import type { ReactNode } from 'react';
+
+import type { SessionResult } from '../../actions/workout';
+import { readClaimed } from '../../queries/game/readClaimed';
+import { FigureTile, Row, Stack } from '../../ui';
+import { useRead } from '../data';
+import { CompletedQuests } from './CompletedQuests';
+import { FinishedChapterCard } from './FinishedChapterCard';
+import { HitCard } from './HitCard';
+import { Records } from './Records';
+import { StatGains } from './StatGains';
+import { XpCard } from './XpCard';
+
+export function SessionGains({ result }: { result: SessionResult }): ReactNode {
+  const { game, records } = result;
+  const { fight, hpBefore, questsCompleted } = game;
+  const questIds = questsCompleted.map(({ id }) => id);
+  const { data: claimed = { questIds: [], boss: false, progress: game.after } } = useRead(
+    readClaimed,
+    questIds,
+    fight.weekStart,
+  );
+
+  return (
+    <Stack gap="md">
+      <Row gap="sm" align="stretch">
+        <FigureTile label="XP earned" value={`+${game.xp.total}`} tone="accent" />
+        <FigureTile label="Damage" value={String(game.damage)} tone="danger" />
+        <FigureTile label="Time" value={formatDuration(result.durationSeconds)} />
+      </Row>
+      {hpBefore > 0 && <HitCard fight={{ ...fight, claimed: claimed.boss }} hpBefore={hpBefore} />}
+      {records.length > 0 && <Records records={records} />}
+      {game.chaptersFinished.map((chapter) => (
+        <FinishedChapterCard key={chapter.number} {...chapter} />
+      ))}
+      {questsCompleted.length > 0 && (
+        <CompletedQuests quests={questsCompleted} claimedIds={claimed.questIds} />
+      )}
+      <XpCard result={result} progress={claimed.progress} />
+      <StatGains gains={game.statGains} />
+    </Stack>
+  );
+}

@@ -1,0 +1,5 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+
+export function celebrate(): void {
+  void notificationAsync(NotificationFeedbackType.Success);
+}

@@ -1,0 +1,30 @@
+import { useState, type ReactNode } from 'react';
+
+import { WorldChange } from '../features/character/WorldChange';
+import { useCatalog } from '../features/data';
+import { WorldPicker } from '../features/onboarding/WorldPicker';
+import { WorldPreview } from '../features/onboarding/WorldPreview';
+import { useWorld, WorldProvider } from '../theme/WorldProvider';
+import { Header, Screen } from '../ui';
+
+export function ChangeWorldScreen(): ReactNode {
+  const current = useWorld();
+  const [chosenId, setChosenId] = useState(current.id);
+  const chosen = useCatalog().theme(chosenId);
+
+  return (
+    <WorldProvider world={chosen}>
+      <Screen
+        header={<Header title="Worlds" />}
+        footer={
+          <>
+            <WorldPreview />
+            <WorldChange from={current} to={chosen} />
+          </>
+        }
+      >
+        <WorldPicker value={chosenId} onChange={setChosenId} />
+      </Screen>
+    </WorldProvider>
+  );
+}

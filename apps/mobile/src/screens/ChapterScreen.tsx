@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+
+import { Loaded, useRead } from '../features/data';
+import { AccessBanner } from '../features/home/Banners';
+import { ChapterText } from '../features/story/ChapterText';
+import { ObjectiveCard } from '../features/story/ObjectiveCard';
+import { PageTurner } from '../features/story/PageTurner';
+import type { ScreenProps } from '../navigation/types';
+import { readStory } from '../queries/game/readStory';
+import { useTerms } from '../theme/useTerms';
+import { Glyph, Header, Hero, Notice, Screen } from '../ui';
+
+export function ChapterScreen({ navigation, route }: ScreenProps<'Chapter'>): ReactNode {
+  const { number } = route.params;
+  const { term, capitalTerm } = useTerms();
+  return (
+    <Screen
+      // A turned page starts at its top.
+      key={number}
+      header={<Header title={`${capitalTerm('chapter')} ${number}`} />}
+      hero={<Hero share={0.16} figure={(size) => <Glyph size={size * 0.42}>{number}</Glyph>} />}
+    >
+      <Loaded read={useRead(readStory)}>
+        {({ chapters }) => {
+          const chapter = chapters[number - 1];
+          return chapter && chapter.status !== 'locked' ? (
+            <>
+              <ChapterText chapter={chapter} />
+              <ObjectiveCard chapter={chapter} />
+              {chapter.status === 'active' && <AccessBanner />}
+              <PageTurner chapter={chapter} onTurn={(to) => navigation.setParams({ number: to })} />
+            </>
+          ) : (
+            <Notice
+              icon="lock-closed-outline"
+              title="Still locked"
+              message={`Complete the ${term('chapter')} before it to read on.`}
+            />
+          );
+        }}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+
+import type { GameOutcome } from '../actions/game/creditSession';
+import { BossHero } from '../features/boss/BossHero';
+import { termOfSession } from '../features/home/useStartSession';
+import { DoneButton } from '../features/results/DoneButton';
+import { Headline } from '../features/results/Headline';
+import { RankUpHero } from '../features/results/RankUpHero';
+import { SessionGains } from '../features/results/SessionGains';
+import { XpHero } from '../features/results/XpHero';
+import type { ScreenProps } from '../navigation/types';
+import { useTerms } from '../theme/useTerms';
+import { Screen } from '../ui';
+
+/** The biggest thing that happened takes the stage. */
+function highlightOf(game: GameOutcome): { hero: ReactNode; title?: string; line: string } {
+  const { rankUp, fight } = game;
+  if (rankUp)
+    return { hero: <RankUpHero rankUp={rankUp} />, title: rankUp.name, line: rankUp.line };
+  if (game.hpBefore > 0 && fight.status === 'defeated') {
+    return { hero: <BossHero fight={fight} struck />, title: 'Victory', line: fight.line };
+  }
+  return { hero: <XpHero xp={game.xp.total} tone="accent" />, line: game.line };
+}
+
+export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): ReactNode {
+  const { result } = route.params;
+  const complete = `${useTerms().capitalTerm(termOfSession(result.kind))} complete`;
+  const { hero, title = complete, line } = highlightOf(result.game);
+  return (
+    <Screen
+      hero={hero}
+      footer={<DoneButton onPress={() => navigation.popTo('Tabs', { screen: 'Home' })} />}
+    >
+      <Headline label={result.name} title={title} line={line} />
+      <SessionGains result={result} />
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import { XpBar } from '../features/character/XpBar';
+import { DoneButton } from '../features/results/DoneButton';
+import { Headline } from '../features/results/Headline';
+import { NewTitleCard } from '../features/results/NewTitleCard';
+import { RankUpHero } from '../features/results/RankUpHero';
+import { StatGains } from '../features/results/StatGains';
+import { XpHero } from '../features/results/XpHero';
+import type { ScreenProps } from '../navigation/types';
+import { Card, Screen } from '../ui';
+
+export function RewardScreen({ navigation, route }: ScreenProps<'Reward'>): ReactNode {
+  const { xp, title, rankUp, before, after, statGains } = route.params.claim;
+  return (
+    <Screen
+      hero={rankUp ? <RankUpHero rankUp={rankUp} /> : <XpHero xp={xp} tone="gold" />}
+      footer={<DoneButton onPress={() => navigation.goBack()} />}
+    >
+      <Headline
+        label={`${xp} XP claimed`}
+        title={rankUp?.name ?? 'The spoils are yours'}
+        line={rankUp?.line}
+      />
+      {title && <NewTitleCard {...title} />}
+      <Card>
+        <XpBar progress={after} before={before} />
+      </Card>
+      <StatGains gains={statGains} />
+    </Screen>
+  );
+}
