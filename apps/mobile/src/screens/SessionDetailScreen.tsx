@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { useRead } from '../features/data';
+import { useAccess, useRead } from '../features/data';
 import { DeleteSessionButton } from '../features/history/DeleteSessionButton';
 import { MissingSession } from '../features/history/MissingSession';
 import { SessionSummary } from '../features/history/SessionSummary';
+import { useStartSession } from '../features/home/useStartSession';
 import type { ScreenProps } from '../navigation/types';
 import { readSessionDetail } from '../queries/progress/history';
 import { Button, Header, Row, Screen } from '../ui';
@@ -14,6 +15,8 @@ export function SessionDetailScreen({
 }: ScreenProps<'SessionDetail'>): ReactNode {
   const { sessionId } = route.params;
   const read = useRead(readSessionDetail, sessionId);
+  const start = useStartSession();
+  const subscribed = useAccess() === 'active';
   const session = read.data;
   if (!session) return <MissingSession read={read} />;
 
@@ -33,6 +36,13 @@ export function SessionDetailScreen({
             variant="secondary"
             grow
             onPress={() => navigation.navigate('EditSession', { sessionId })}
+          />
+          <Button
+            label="Repeat"
+            icon={subscribed ? 'repeat' : 'lock-closed'}
+            grow
+            busy={start.busy}
+            onPress={() => start.run({ kind: 'repeat', sessionId })}
           />
         </Row>
       }

@@ -5,39 +5,43 @@ import type { PastWorkout } from '../../db/historyRepo';
 import { readHistoryPage } from '../../queries/progress/history';
 import { space } from '../../theme/tokens';
 import { useTerms } from '../../theme/useTerms';
-import { Notice, Text } from '../../ui';
+import { Notice, Stack, Text } from '../../ui';
 import { formatDate } from '../../utils/format';
+import { PagedCards } from '../character/PagedCards';
 import { usePagedRead } from '../data';
-import { PagedList } from './PagedList';
 import { WorkoutCard } from './WorkoutCard';
 
 const monthOf = ({ day }: PastWorkout): string => formatDate(day, 'MMMM YYYY');
 
 export function HistoryList(): ReactNode {
   const { term } = useTerms();
+  const history = usePagedRead(readHistoryPage);
   return (
-    <PagedList
-      read={usePagedRead(readHistoryPage)}
-      keyOf={({ sessionId }) => sessionId}
-      empty={
+    <PagedCards
+      read={history}
+      keyExtractor={({ sessionId }) => String(sessionId)}
+      windowSize={7}
+      renderItem={({ item: workout, index }) => {
+        const above = history.data?.[index - 1];
+        return (
+          <Stack gap="sm">
+            {(!above || monthOf(above) !== monthOf(workout)) && (
+              <Text variant="label" role="heading" style={above && styles.laterMonth}>
+                {monthOf(workout)}
+              </Text>
+            )}
+            <WorkoutCard workout={workout} />
+          </Stack>
+        );
+      }}
+      ListEmptyComponent={
         <Notice
           icon="time-outline"
           title={`No ${term('workouts')} yet`}
           message="Start one from Home. Everything you finish is kept here, to look back on, correct or repeat."
         />
       }
-    >
-      {(workout, above) => (
-        <>
-          {(!above || monthOf(above) !== monthOf(workout)) && (
-            <Text variant="label" role="heading" style={above && styles.laterMonth}>
-              {monthOf(workout)}
-            </Text>
-          )}
-          <WorkoutCard workout={workout} />
-        </>
-      )}
-    </PagedList>
+    />
   );
 }
 

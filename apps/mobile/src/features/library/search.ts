@@ -5,6 +5,8 @@ import {
   type Exercise,
   type Muscle,
 } from '@tokkun/contract';
+import compact from 'lodash/compact';
+import findKey from 'lodash/findKey';
 import sortBy from 'lodash/sortBy';
 
 import { keysOf, runsOf, stemOf, wordsOf } from './searchWords';
@@ -17,11 +19,21 @@ export interface ExerciseFilters {
 
 export const NO_FILTERS: ExerciseFilters = { category: null, muscle: null, equipment: null };
 
+/** What a beginner may type for an exercise's main muscle. */
+const REGIONS: Record<string, (Muscle | undefined)[]> = {
+  arms: ['biceps', 'triceps', 'forearms'],
+  back: ['lats', 'traps'],
+  core: ['abs', 'obliques', 'lower-back'],
+  legs: ['glutes', 'quads', 'hamstrings', 'adductors', 'abductors', 'calves', 'shins'],
+  shoulders: ['rear-delts'],
+};
+
 /** Each field lists its terms between spaces, so a match is one `includes`. */
 interface Entry<Item> {
   exercise: Item;
   nameKeys: string;
   aliasKeys: string;
+  shortNameKeys: string;
   name: string;
   nameAndAliases: string;
   everything: string;
@@ -39,13 +51,18 @@ export function indexExercises<Item extends Exercise>(
     const { category, equipment, muscles } = exercise;
     const nameWords = wordsOf(exercise.name);
     const aliases = exercise.aliases.map(wordsOf);
-    const traits = [category, ...muscles.slice(0, 1), equipment.join(' ') || 'bodyweight'];
+    // "Squat (Barbell)" marks it as one of the exercises that go by plain "squat".
+    const shortNames = exercise.aliases.map((alias) => wordsOf(alias.replace(/\(.*\)/, '')));
+    const [main] = muscles;
+    const region = findKey(REGIONS, (members) => members.includes(main));
+    const traits = compact([category, main, region, equipment.join(' ') || 'bodyweight']);
     const name = spaced(runsOf(nameWords));
     const nameAndAliases = name + spaced(aliases.flatMap(runsOf));
     return {
       exercise,
       nameKeys: spaced(keysOf(nameWords)),
       aliasKeys: spaced(aliases.flatMap(keysOf)),
+      shortNameKeys: spaced(shortNames.flatMap(keysOf)),
       name,
       nameAndAliases,
       everything: nameAndAliases + spaced(traits.map(wordsOf).flatMap(runsOf)),
@@ -69,6 +86,8 @@ export function searchExercises<Item extends Exercise>(
     closeness,
     onlyAssists,
     ({ exercise }) => PLAN_ROLES.indexOf(exercise.role),
+    // The best-known exercises go by the most names.
+    ({ exercise }) => -exercise.aliases.length,
     ({ exercise }) => exercise.name.length,
   ]).map(({ exercise }) => exercise);
 }
@@ -90,23 +109,28 @@ function matcherOf(words: string[]): Matcher {
   const keys = keysOf(words);
   // A word also counts when joined to its neighbour, as in "dead lift".
   const spellings = words.map((word, index) =>
-    [word, (words[index - 1] ?? '') + word, word + (words[index + 1] ?? '')].flatMap((form) => [
-      form,
-      stemOf(form),
-    ]),
+    [word, (words[index - 1] ?? '') + word, word + (words[index + 1] ?? '')].map((typed) => ({
+      start: ` ${typed}`,
+      whole: ` ${stemOf(typed)} `,
+    })),
   );
   const isPhraseIn = (terms: string): boolean => keys.some((key) => terms.includes(` ${key} `));
-  const areWordsIn = (terms: string, ending = ''): boolean =>
-    spellings.every((forms) => forms.some((form) => terms.includes(` ${form}${ending}`)));
+  const areWholeIn = (terms: string): boolean =>
+    spellings.every((forms) => forms.some(({ whole }) => terms.includes(whole)));
+  const areWordsIn = (terms: string): boolean =>
+    spellings.every((forms) =>
+      forms.some(({ start, whole }) => terms.includes(start) || terms.includes(whole)),
+    );
 
   return {
     matches: (entry) => areWordsIn(entry.everything),
     closeness(entry) {
       if (isPhraseIn(entry.nameKeys)) return 0;
       if (isPhraseIn(entry.aliasKeys)) return 1;
-      if (areWordsIn(entry.name, ' ')) return 2;
-      if (areWordsIn(entry.name)) return 3;
-      return areWordsIn(entry.nameAndAliases) ? 4 : 5;
+      if (isPhraseIn(entry.shortNameKeys)) return 2;
+      if (areWholeIn(entry.name)) return 3;
+      if (areWordsIn(entry.name)) return 4;
+      return areWordsIn(entry.nameAndAliases) ? 5 : 6;
     },
   };
 }

@@ -23,7 +23,11 @@ export function stemOf(word: string): string {
 
 /** Each word run together with those after it, so that "pushup" begins one of "Incline push-up". */
 export function runsOf(words: string[]): string[] {
-  return words.flatMap((word, index) => [stemOf(word), words.slice(index).join('')]);
+  return words.flatMap((word, index) => [
+    stemOf(word),
+    stemOf(word + (words[index + 1] ?? '')),
+    words.slice(index).join(''),
+  ]);
 }
 
 /** Two phrases that share a key differ only in word order, spacing or plurals. */

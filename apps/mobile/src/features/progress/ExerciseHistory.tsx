@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import { readPastSetsPage } from '../../queries/library/exerciseHistory';
 import { Card, Icon, Notice, Row, Stack, Text } from '../../ui';
 import { formatDate } from '../../utils/format';
+import { PagedCards } from '../character/PagedCards';
 import { usePagedRead } from '../data';
-import { PagedList } from '../history/PagedList';
 import { SetLines } from '../history/SetLines';
 import { RecordTiles } from '../library/RecordTiles';
 import { TrendCard } from './TrendCard';
@@ -14,18 +14,21 @@ import { TrendCard } from './TrendCard';
 /** One exercise's records, charts and past sets. */
 export function ExerciseHistory({ exercise }: { exercise: Exercise }): ReactNode {
   const navigation = useNavigation();
+  const pastSets = usePagedRead(readPastSetsPage, exercise.id);
+  if (pastSets.data?.length === 0) {
+    return (
+      <Notice
+        icon="trending-up"
+        title="Nothing logged yet"
+        message="Log this exercise, and its records, charts and past sets will gather here."
+      />
+    );
+  }
+
   return (
-    <PagedList
-      read={usePagedRead(readPastSetsPage, exercise.id)}
-      keyOf={({ id }) => id}
-      empty={
-        <Notice
-          icon="trending-up"
-          title="Nothing logged yet"
-          message="Log this exercise, and its records, charts and past sets will gather here."
-        />
-      }
-      header={
+    <PagedCards
+      read={pastSets}
+      ListHeaderComponent={
         <Stack gap="lg">
           <RecordTiles exerciseId={exercise.id} />
           <TrendCard exercise={exercise} />
@@ -34,8 +37,7 @@ export function ExerciseHistory({ exercise }: { exercise: Exercise }): ReactNode
           </Text>
         </Stack>
       }
-    >
-      {(past) => (
+      renderItem={({ item: past }) => (
         <Card
           gap="sm"
           onPress={() => navigation.navigate('SessionDetail', { sessionId: past.sessionId })}
@@ -50,6 +52,6 @@ export function ExerciseHistory({ exercise }: { exercise: Exercise }): ReactNode
           <SetLines exercise={past} />
         </Card>
       )}
-    </PagedList>
+    />
   );
 }

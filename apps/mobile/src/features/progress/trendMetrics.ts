@@ -10,7 +10,6 @@ import {
   type LocalDate,
   type Unit,
 } from '@tokkun/rules';
-import round from 'lodash/round';
 
 import type { TrendPoint } from '../../db/exerciseHistoryRepo';
 import { formatNumber } from '../../utils/format';
@@ -34,12 +33,7 @@ const whole = (format: (value: number) => string): Pick<Metric, 'plot' | 'format
 
 const METRICS: Record<MetricKey, Metric> = {
   bestWeightKg: { ...weighed, tab: 'Weight', title: 'Best weight' },
-  estimatedMaxKg: {
-    ...weighed,
-    tab: 'Est. 1RM',
-    title: 'Estimated one-rep max',
-    describe: (kg, unit) => `${formatNumber(round(fromKg(kg, unit), 1))} ${unit}`,
-  },
+  estimatedMaxKg: { ...weighed, tab: 'Est. 1RM', title: 'Estimated one-rep max' },
   volumeKg: { ...weighed, tab: 'Volume', title: 'Volume', describe: formatVolume },
   leastHelpKg: { ...weighed, tab: 'Help', title: 'Least help' },
   bestReps: {

@@ -1,0 +1,151 @@
+import { HOUR } from '@tokkun/rules';
+import range from 'lodash/range';
+
+import type { NodeAccount } from '../../../../../../dev/node/nodeAccount';
+import { scansIn } from '../../../__tests__/support/scansIn';
+import {
+  deleteSession,
+  insertFinishedSessions,
+  type FinishedSession,
+} from '../../../actions/workout';
+import {
+  importedSquats,
+  logSquats,
+  openLifter,
+  SQUAT,
+  startPlanned,
+} from '../../../actions/workout/__tests__/lifter';
+import type { PastSets } from '../../../db/exerciseHistoryRepo';
+import type { PastWorkout } from '../../../db/historyRepo';
+import {
+  readExerciseRecords,
+  readExerciseTrend,
+  readPastSetsPage,
+} from '../../library/exerciseHistory';
+import { readDay, readHistoryPage, readSessionDetail } from '../history';
+import { readMonth, readOverview } from '../overview';
+import { readRecordsByExercise } from '../records';
+
+const DAY = 24 * HOUR;
+
+const insert = (account: NodeAccount, sessions: FinishedSession[]) =>
+  account.db.write((sql) => insertFinishedSessions(sql, sessions));
+
+async function allPages<Item>(
+  readPage: (last: Item | null) => Promise<Item[]>,
+  last: Item | null = null,
+): Promise<Item[][]> {
+  const page = await readPage(last);
+  return page.length === 0 ? [] : [page, ...(await allPages(readPage, page.at(-1)))];
+}
+
+test('pages give each finished workout once, newest first, even where starts tie', async () => {
+  const account = await openLifter();
+  const ids = await insert(
+    account,
+    range(70).map((n) => importedSquats(account.now() + (Math.floor(n / 7) - 20) * DAY, 50)),
+  );
+  await startPlanned(account);
+
+  const history = await allPages<PastWorkout>((last) => readHistoryPage(account, last));
+  const pastSets = await allPages<PastSets>((last) => readPastSetsPage(account, last, SQUAT));
+  ids.reverse();
+  expect(history.map((page) => page.length)).toEqual([30, 30, 10]);
+  expect(history.flat().map(({ sessionId }) => sessionId)).toEqual(ids);
+  expect(pastSets.flat().map(({ sessionId }) => sessionId)).toEqual(ids);
+});
+
+test('an imported workout holds records but no XP', async () => {
+  const account = await openLifter();
+  const [importedId] = await insert(account, [importedSquats(account.now() - DAY, 100)]);
+  const { sessionId } = await logSquats(account, '60');
+
+  expect(await readHistoryPage(account, null)).toMatchObject([
+    { sessionId, xp: 58, damage: 29, setCount: 3, volumeKg: 1440, recordCount: 1 },
+    { sessionId: importedId, kind: 'imported', xp: null, damage: null, recordCount: 1 },
+  ]);
+  expect(await readDay(account, account.today())).toMatchObject([{ sessionId }]);
+  expect(await readRecordsByExercise(account)).toMatchObject([
+    {
+      exerciseId: SQUAT,
+      day: account.today(),
+      records: [
+        { kind: 'weight', value: 100 },
+        { kind: 'reps', value: 8 },
+      ],
+    },
+  ]);
+  expect((await readSessionDetail(account, sessionId))?.records).toMatchObject([{ kind: 'reps' }]);
+  await deleteSession(account, sessionId);
+  expect(await readSessionDetail(account, sessionId)).toBeNull();
+});
+
+test('the week’s muscles count working strength sets since Monday, and half for assisting', async () => {
+  const account = await openLifter();
+  const monday = importedSquats(account.now(), 60);
+  const squat = monday.exercises[0]!;
+  const set = squat.sets[0]!;
+  const stretch = { ...squat, exerciseId: 'standing-hamstring-stretch' };
+  await insert(account, [
+    importedSquats(account.now() - DAY, 60),
+    {
+      ...monday,
+      exercises: [{ ...squat, sets: [{ ...set, warmUp: true }, set, set, set] }, stretch],
+    },
+  ]);
+
+  const [main, ...assisting] = account.catalog.getState().exercise(SQUAT).muscles;
+  expect((await readOverview(account, '2026-03-08')).muscles).toEqual([
+    { muscle: main, sets: 3 },
+    ...assisting.sort().map((muscle) => ({ muscle, sets: 1.5 })),
+  ]);
+  expect((await readOverview(account, '2026-03-09')).muscles).toEqual([]);
+});
+
+test('a chart of a long history is a sample that keeps its first, last and best workouts', async () => {
+  const account = await openLifter();
+  expect(await readExerciseTrend(account, SQUAT, 'all')).toEqual([]);
+  const weights = range(601).map((n) => (n === 302 ? 400 : 20 + n / 4));
+  await insert(
+    account,
+    weights.map((kg, n) => importedSquats(account.now() + (n - 700) * DAY, kg)),
+  );
+  const weightsOf = async (span: 'recent' | 'all') =>
+    (await readExerciseTrend(account, SQUAT, span)).map(({ bestWeightKg }) => bestWeightKg);
+
+  expect(await weightsOf('recent')).toEqual(weights.slice(-24));
+  expect(await weightsOf('all')).toEqual(weights.filter((_, n) => n % 5 === 0 || n === 302));
+});
+
+type Reads = (account: NodeAccount, today: string) => Promise<unknown>[];
+
+test.each<[string, number, Reads]>([
+  [
+    'Progress with history',
+    8,
+    (account, today) => [
+      readOverview(account, today),
+      readMonth(account, today, today),
+      readDay(account, today),
+      readRecordsByExercise(account),
+      readHistoryPage(account, null),
+    ],
+  ],
+  [
+    'an exercise’s detail',
+    5,
+    (account) => [
+      readExerciseRecords(account, SQUAT),
+      readExerciseTrend(account, SQUAT, 'recent'),
+      readExerciseTrend(account, SQUAT, 'all'),
+      readPastSetsPage(account, null, SQUAT),
+    ],
+  ],
+  ['a workout’s detail', 3, (account) => [readSessionDetail(account, 1)]],
+])('%s takes %d statements at most, with no scan', async (_, budget, reads) => {
+  const account = await openLifter();
+  await logSquats(account, '60');
+  const statements = await account.watch(() => Promise.all(reads(account, account.today())));
+  expect(statements.length).toBeLessThanOrEqual(budget);
+  expect(await scansIn(account, statements)).toEqual([]);
+});
