@@ -1,0 +1,54 @@
+import memoize from 'lodash/memoize';
+import uniq from 'lodash/uniq';
+
+import type { CheckName } from './checks/check';
+import type { FormRule } from './checks/rules';
+import { looped, type Moment, type Motion, type Take } from './motion/take';
+import { solidsOf, type Prop, type Solid } from './props/solid';
+import type { View } from './render/camera';
+import type { Body } from './rig/body';
+
+/** How one exercise is shown. */
+export interface Demo {
+  view: View;
+  motion: Motion;
+  props?: readonly Prop[];
+  /** What good form is, as rules that the checks enforce. */
+  form?: readonly FormRule[];
+  /** The index of the key on the poster. Left out, it is the key furthest from the first. */
+  poster?: number;
+  /** Checks that do not apply, each with its reason. */
+  allow?: Partial<Record<CheckName, string>>;
+}
+
+/** By exercise id. */
+export type Demos = Record<string, Demo>;
+
+export interface Scene {
+  body: Body;
+  solids: Solid[];
+}
+
+export interface Performance extends Take {
+  sceneAt: (moment: Moment) => Scene;
+}
+
+export function perform({ motion, props = [] }: Demo): Performance {
+  const take = motion(false);
+  const sceneAt = memoize((moment: Moment) => {
+    const loop = {
+      start: looped(take.keys, 0)(),
+      keys: take.keys.map((key) => key()),
+      phase: take.frames.indexOf(moment) / take.frames.length,
+    };
+    return { body: moment(), solids: solidsOf(props, moment(), loop) };
+  });
+  return { ...take, sceneAt };
+}
+
+/** The keys, and one in `stride` of the distinct frames. */
+export function sampleScenes({ frames, keys, sceneAt }: Performance, stride: number): Scene[] {
+  return uniq([...keys, ...uniq(frames).filter((_, index) => index % stride === 0)]).map((moment) =>
+    sceneAt(moment),
+  );
+}

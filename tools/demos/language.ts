@@ -1,0 +1,21 @@
+/** Everything that a pose file needs. docs/demos.md is its reference. */
+export * from './checks/measures';
+export * from './checks/rules';
+export type { Demo, Demos } from './demo';
+export * from './library/holds';
+export * from './library/stances';
+export * from './library/views';
+export * from './motion/gait';
+export * from './motion/motions';
+export type { Motion } from './motion/take';
+export * from './props/cables';
+export * from './props/freeWeights';
+export * from './props/furniture';
+export * from './props/machineParts';
+export * from './props/shapes';
+export { backdrop, equipment, soft, type Prop } from './props/solid';
+export type { View } from './render/camera';
+export type { Body } from './rig/body';
+export { locate, type Landmark } from './rig/landmarks';
+export type { Arm, Leg, Pose } from './rig/pose';
+export * from './rig/space';

@@ -1,0 +1,58 @@
+import maxBy from 'lodash/maxBy';
+import memoize from 'lodash/memoize';
+import sum from 'lodash/sum';
+import times from 'lodash/times';
+
+import { perform, sampleScenes, type Performance, type Scene } from '../demo';
+import type { Figure } from '../figure/figure';
+import { frameCount, looped, type Moment } from '../motion/take';
+import { frameLoop } from '../render/camera';
+import { createRenderer } from '../render/renderer';
+import { volumesOf } from '../rig/volumes';
+import type { Subject } from '../subjects';
+import { encode } from './ffmpeg';
+import { clipFile, posterFile } from './files';
+
+const CLIP_SIZE = 540;
+const POSTER_SIZE = 256;
+/** Players hitch as they loop, so a quick movement is repeated to last at least this long. */
+const SHORTEST_SECONDS = 1.6;
+
+const H264 = [
+  '-vf scale=out_color_matrix=bt709:flags=area+accurate_rnd -pix_fmt yuv420p',
+  '-colorspace bt709 -color_primaries bt709 -color_trc iec61966-2-1 -color_range tv',
+  '-c:v libx264 -threads 1 -preset slow -tune animation -crf 27 -profile:v high -level 3.1',
+  '-an -movflags +faststart -fflags +bitexact',
+].flatMap((line) => line.split(' '));
+const WEBP = '-vf format=bgra -c:v libwebp -quality 80 -compression_level 6'.split(' ');
+
+/** Writes an exercise's clip and its poster. */
+export async function renderClip(figure: Figure, { demo, exercise }: Subject): Promise<void> {
+  const { muscles, videoId } = exercise;
+  const performance = perform(demo);
+  const camera = frameLoop(demo.view, sampleScenes(performance, 1));
+  const draw = memoize(createRenderer(figure, muscles, camera, CLIP_SIZE));
+  const pictures = performance.frames.map((moment) => draw(performance.sceneAt(moment)));
+  const repeats = Math.ceil(frameCount(SHORTEST_SECONDS) / pictures.length);
+  await encode(times(repeats, () => pictures).flat(), CLIP_SIZE, [...H264, clipFile(videoId)]);
+
+  const scene = posterScene(performance, demo.poster);
+  const poster = createRenderer(figure, muscles, frameLoop(demo.view, [scene]), POSTER_SIZE)(scene);
+  await encode([poster], POSTER_SIZE, [...WEBP, posterFile(videoId)]);
+}
+
+function posterScene({ keys, sceneAt }: Performance, chosen?: number): Scene {
+  if (chosen !== undefined) return sceneAt(looped(keys, chosen));
+  const start = volumesOf(looped(keys, 0)());
+  const travel = (key: Moment): number =>
+    // Rounded, so that the first of two mirrored keys wins.
+    Math.round(
+      100 *
+        sum(
+          volumesOf(key()).map(({ centre }, index) =>
+            centre.distanceTo(looped(start, index).centre),
+          ),
+        ),
+    );
+  return sceneAt(maxBy(keys, travel) as Moment);
+}

@@ -1,0 +1,60 @@
+import { createHash } from 'node:crypto';
+import { existsSync } from 'node:fs';
+
+import { perform, sampleScenes, type Scene } from '../demo';
+import type { Subject } from '../subjects';
+import { clipFile, posterFile, type Manifest } from './files';
+
+/** Raise this when the figure, the shading or the encoding changes. */
+const RENDERER_VERSION = 1;
+const STRIDE = 8;
+
+function shapeOf({ body, solids }: Scene): unknown {
+  const arms = Object.values(body.arms);
+  const frames = [
+    ...Object.values(body.trunk),
+    ...arms.flatMap(({ upper, end }) => [upper, end]),
+    ...Object.values(body.legs).flatMap(({ upper, end, toes }) => [upper, end, toes]),
+    ...solids.map(({ frame }) => frame),
+  ];
+  return [
+    frames.map(({ position, rotation }) => [...position, ...rotation]),
+    arms.map(({ shape }) => shape),
+    solids.map(({ shape, halfSize, material, backdrop = false }) => [
+      shape,
+      ...halfSize,
+      material,
+      backdrop,
+    ]),
+  ];
+}
+
+/** To thousandths. The odd offset keeps the round numbers that poses use away from a boundary. */
+function rounded(_: string, value: unknown): unknown {
+  return typeof value === 'number' ? Math.floor(value * 1000 + 0.381966) : value;
+}
+
+/** A hash of what a clip shows, whatever the code that describes it looks like. */
+export function fingerprintOf({ demo, exercise }: Subject): string {
+  const performance = perform(demo);
+  const order = performance.frames.map((moment) => performance.frames.indexOf(moment));
+  const shown = [
+    RENDERER_VERSION,
+    exercise.muscles,
+    demo.view,
+    demo.poster,
+    order,
+    sampleScenes(performance, STRIDE).map(shapeOf),
+  ];
+  return createHash('sha256').update(JSON.stringify(shown, rounded)).digest('hex').slice(0, 16);
+}
+
+/** Whether the clip and the poster exist, and show the demo as it is now. */
+export function isCurrent(subject: Subject, manifest: Manifest): boolean {
+  const { videoId } = subject.exercise;
+  return (
+    existsSync(clipFile(videoId)) &&
+    existsSync(posterFile(videoId)) &&
+    manifest[videoId] === fingerprintOf(subject)
+  );
+}
