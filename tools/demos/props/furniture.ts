@@ -81,11 +81,28 @@ export function inclineBench(back: number): Prop {
   return equipment('bench', seat({ back }));
 }
 
-/** Two uprights at `z`, with hooks at the height given. */
-export function rack({ z = -0.55, hooks = 1.35 } = {}): Prop {
+interface RackSetting {
+  z?: number;
+  /** The height of the hooks. */
+  hooks?: number;
+  /** The height of the safety bars, for a lift that uses them. */
+  safeties?: number;
+  /** How far the safety bars run from the uprights towards the origin. */
+  reach?: number;
+}
+
+/** Two uprights at `z`. */
+export function rack({ z = -0.55, hooks = 1.35, safeties, reach = 0.7 }: RackSetting = {}): Prop {
+  const tip = z - Math.sign(z) * reach;
+  const safetyBar = (x: number, y: number): Prop => [
+    rod([x, y, z], [x, y, tip], 0.018),
+    block([x, y - 0.03, z], [0.075, 0.14, 0.075], 'trim'),
+    block([x, y + 0.02, tip], [0.045, 0.08, 0.02], 'trim'),
+  ];
   const upright = (sign: number): Prop => [
     post([0.56 * sign, hooks + 0.2, z], 'along'),
     block([0.56 * sign, hooks - 0.03, z], [0.045, 0.03, 0.2], 'steel'),
+    safeties === undefined ? [] : safetyBar(0.56 * sign, safeties),
   ];
   return equipment('rack', backdrop(pair(upright)));
 }
