@@ -136,4 +136,9 @@ export class Logger {
     if (!complete) await this.app.tap('Finish', this.app.page.getByRole('dialog'));
     await expect(this.app.page.getByLabel('Workout options')).toHaveCount(0);
   }
+
+  async leaveResults() {
+    await this.app.tap('Done');
+    await expect(this.app.tab('Home')).toBeVisible();
+  }
 }

@@ -2,6 +2,7 @@ import type { Equipment, Exercise } from '@tokkun/contract';
 import times from 'lodash/times';
 
 import type { LocalDate } from '../calendar';
+import { canEquip } from '../plan/traits';
 import { nextLoadKg, shareOfLoadKg, stepDownKg, type Loading } from './loads';
 import { EMPTY_SET } from './model';
 import type { Advice, LoggedSet, Performance, Target, Unit } from './model';
@@ -25,6 +26,8 @@ export interface ProgressionInput {
   barKg: number;
   ownedEquipment: readonly Equipment[];
   catalog: readonly Exercise[];
+  /** Exercises that are part of the session, and so are not advised as another version. */
+  inSession: readonly string[];
 }
 
 export interface SuggestedSets {
@@ -138,14 +141,14 @@ function changeUnloaded(
 /** The nearest version in that direction that the user has the equipment for. */
 function otherVersion(
   direction: 'harder' | 'easier',
-  { exercise, catalog, ownedEquipment }: ProgressionInput,
+  { exercise, catalog, ownedEquipment, inSession }: ProgressionInput,
 ): Advice | null {
   const seen = new Set([exercise.id]);
   let id = exercise[direction];
   while (id !== null && !seen.has(id)) {
     seen.add(id);
     const version = catalog.find((candidate) => candidate.id === id);
-    if (version?.equipment.every((item) => ownedEquipment.includes(item))) {
+    if (version && canEquip(ownedEquipment, version) && !inSession.includes(id)) {
       return { kind: `${direction}-version`, exerciseId: id };
     }
     id = version?.[direction] ?? null;

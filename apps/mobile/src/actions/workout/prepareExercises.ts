@@ -50,6 +50,7 @@ export async function prepareExercises(
           barKg: barWeightKg(settings),
           ownedEquipment,
           catalog: catalog.exercises,
+          inSession: ids,
         });
     return {
       exerciseId,

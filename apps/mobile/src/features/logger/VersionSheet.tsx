@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { swapPlanExercise } from '../../actions/plan';
 import { swapSessionExercise } from '../../actions/workout';
 import type { LoggerExercise } from '../../queries/workout/readLogger';
 import { Button, Sheet } from '../../ui';
@@ -9,12 +10,24 @@ import { Instructions } from '../library/Instructions';
 import { useLogger } from './useLogger';
 
 /** Shows the harder or easier version that was advised, before the user takes it on. */
-export function VersionSheet({ entry: { id, advice } }: { entry: LoggerExercise }): ReactNode {
+export function VersionSheet({
+  entry: { id, exerciseId, advice },
+}: {
+  entry: LoggerExercise;
+}): ReactNode {
   const { choose, closeSheet } = useLogger();
   const catalog = useCatalog();
   if (!advice || !('exerciseId' in advice)) return null;
   const version = catalog.exercise(advice.exerciseId);
   const swap = { sessionExerciseId: id, exerciseId: version.id };
+
+  const fitsPlan = version.muscles[0] === catalog.exercise(exerciseId).muscles[0];
+
+  const swapForGood = (): unknown =>
+    choose(async (account) => {
+      await swapPlanExercise(account, { exerciseId, replacementId: version.id });
+      await swapSessionExercise(account, swap);
+    });
 
   return (
     <Sheet
@@ -22,6 +35,7 @@ export function VersionSheet({ entry: { id, advice } }: { entry: LoggerExercise 
       onClose={closeSheet}
       footer={
         <>
+          {fitsPlan && <Button label="Use it from now on" onPress={swapForGood} />}
           <Button
             small
             label="Just for today"

@@ -36,7 +36,7 @@ function did(
 
 function suggest(exercise: Exercise, history: Performance[], more: Partial<ProgressionInput> = {}) {
   const setting = { target, today, unit: 'kg', barKg: 20, ownedEquipment: [], catalog } as const;
-  const { sets, advice } = suggestSets({ exercise, history, ...setting, ...more });
+  const { sets, advice } = suggestSets({ exercise, history, inSession: [], ...setting, ...more });
   return { sets, advice, rows: sets.map((set) => `${set.weightKg}×${set.reps ?? set.seconds}`) };
 }
 
@@ -92,6 +92,7 @@ test('bodyweight work moves to the nearest version that the equipment allows', (
   expect(suggest(pushUp, topped, { ownedEquipment: ['bench'] }).advice).toMatchObject({
     exerciseId: 'decline',
   });
+  expect(suggest(pushUp, topped, { inSession: ['archer'] }).advice).toEqual({ kind: 'add-reps' });
   expect(suggest(pushUp, missed).advice).toEqual({ kind: 'easier-version', exerciseId: 'knee' });
   expect(suggest(pushUp, [did(2, 10, [12, 12, 12])]).rows[0]).toBe('12.5×8');
 });
