@@ -94,8 +94,9 @@ export class Logger {
     await expect(this.app.button('Workout options')).toBeVisible();
   }
 
-  startEmpty() {
-    return this.open(/empty/i);
+  async startEmpty() {
+    await this.app.tap('Other ways to train');
+    await this.open(/^Empty/);
   }
 
   resume() {

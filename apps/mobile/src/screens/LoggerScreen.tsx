@@ -12,7 +12,12 @@ export function LoggerScreen({ navigation }: ScreenProps<'Logger'>): ReactNode {
   const read = useOpenLogger();
 
   if (read.data) {
-    return <RunningWorkout logger={read.data} onFinished={() => navigation.goBack()} />;
+    return (
+      <RunningWorkout
+        logger={read.data}
+        onFinished={(result) => navigation.replace('Results', { result })}
+      />
+    );
   }
   return (
     <Screen header={<Header title="Workout" />}>
