@@ -23,8 +23,7 @@ const folder = mkdtempSync(path.join(tmpdir(), 'tokkun-dev-'));
 const options = { port: 0, appOrigins: [], quiet: true };
 let database: ScratchDatabase;
 
-const startBackend = () =>
-  startDevBackend({ ...options, databaseUrl: database.url, environment: { MEDIA_DIR: folder } });
+const startBackend = () => startDevBackend({ ...options, databaseUrl: database.url });
 const startStandIn = () =>
   startStandInApi({ ...options, accountsFile: path.join(folder, 'accounts.json') });
 
