@@ -37,7 +37,7 @@ function scenario(
 }
 
 const CIRCUIT = ['bodyweight-squat', 'push-up', 'glute-bridge', 'reverse-lunge', 'sumo-squat'];
-const REAL_LIFE: WeekKind[] = ['hunting', 'hunting', 'steady', 'busy', 'hunting', 'steady'];
+const REAL_LIFE: WeekKind[] = ['steady', 'hunting', 'steady', 'busy', 'hunting', 'steady'];
 
 /** Worth 50 XP, and 15 more for each round. */
 async function logCircuit(

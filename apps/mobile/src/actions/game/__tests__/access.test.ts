@@ -1,0 +1,68 @@
+import { openNodeAccount } from '../../../../../../dev/node/nodeAccount';
+import { readStory } from '../../../queries/game/readStory';
+import { SubscriptionRequiredError } from '../../errors';
+import { finishSession } from '../../workout';
+import { claimBoss, claimQuest } from '../claims';
+import { rollPeriods } from '../rollPeriods';
+import {
+  beginSquats,
+  defeatBoss,
+  editSets,
+  fightOf,
+  march,
+  openPlayer,
+  playMission,
+  statusesOf,
+  storedPeriods,
+  train,
+  visit,
+} from './player';
+
+test('there is nothing to roll before onboarding', async () => {
+  expect(await rollPeriods(await openNodeAccount())).toBe(false);
+});
+
+test('someone who never subscribed sees a preview, and starts on the day they subscribe', async () => {
+  const account = await openPlayer({ access: 'locked' });
+  expect((await fightOf(account)).hp).toBe(300);
+  expect(await visit(account, march(9))).toBe(true);
+  await account.setAccess('active');
+  await visit(account, march(14));
+  expect(await storedPeriods(account)).toEqual({ fights: [march(9)], days: [march(14)] });
+  await playMission(account);
+  expect(await statusesOf(account, 'weekly')).toEqual(['complete', 'complete', 'complete']);
+});
+
+test('claims wait for the subscription to come back', async () => {
+  const account = await openPlayer();
+  const [{ questsCompleted }] = await defeatBoss(account);
+  await account.setAccess('lapsed');
+  await expect(claimBoss(account, march(2))).rejects.toThrow(SubscriptionRequiredError);
+  await expect(claimQuest(account, questsCompleted[0].id)).rejects.toThrow(
+    SubscriptionRequiredError,
+  );
+  await account.setAccess('active');
+  expect((await claimBoss(account, march(2))).xp).toBe(300);
+});
+
+test('a session begun before the lapse earns its XP and damage, while the story stands still', async () => {
+  const account = await openPlayer();
+  await beginSquats(account);
+  await account.setAccess('lapsed');
+  const story = await readStory(account);
+  const { game } = await finishSession(account);
+  expect(game).toMatchObject({ xp: { total: 65 }, fight: { hp: 268 }, chaptersFinished: [] });
+  expect(await readStory(account)).toEqual({ ...story, paused: true });
+});
+
+test('a chapter met by a correction during a lapse completes when the subscription is back', async () => {
+  const account = await openPlayer();
+  const { sessionId } = await train(account);
+  await account.setAccess('lapsed');
+  await editSets(account, sessionId, (await readStory(account)).chapters[1].objective.target);
+  expect(await rollPeriods(account)).toBe(false);
+  expect((await readStory(account)).chaptersDone).toBe(1);
+  await account.setAccess('active');
+  expect(await rollPeriods(account)).toBe(true);
+  expect((await readStory(account)).chaptersDone).toBe(2);
+});

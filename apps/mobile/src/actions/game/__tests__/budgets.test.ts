@@ -1,0 +1,63 @@
+import { failEachStatement } from '../../../__tests__/support/faultSweep';
+import { tableScans } from '../../../__tests__/support/tableScans';
+import { readStreakCalendar, readWeeklyXp } from '../../../queries/game/progress';
+import { readBoss, readPastFights } from '../../../queries/game/readBoss';
+import { readHome } from '../../../queries/game/readHome';
+import { readQuests } from '../../../queries/game/readQuests';
+import { readStory } from '../../../queries/game/readStory';
+import { readTitles } from '../../../queries/game/readTitles';
+import { deleteSession, finishSession } from '../../workout';
+import { changeTheme } from '../changeTheme';
+import { claimBoss, claimQuest } from '../claims';
+import { rollPeriods } from '../rollPeriods';
+import { beginSquats, defeatBoss, march, openPlayer, trainOn } from './player';
+
+const GROWING = [
+  'rewards',
+  'fights',
+  'quests',
+  'sessions',
+  'session_credits',
+  'credit',
+  'trained_days',
+  'trained_months',
+];
+
+let account;
+let monday;
+beforeEach(async () => {
+  account = await openPlayer();
+  [monday] = await trainOn(account, [2, 4]);
+  await defeatBoss(account);
+  await beginSquats(account);
+});
+
+async function expectCheap(statements, budget) {
+  expect(statements.length).toBeLessThanOrEqual(budget);
+  expect(await tableScans(account, statements, GROWING)).toEqual([]);
+}
+
+test.each([
+  ['claiming a quest', 10, 4, () => claimQuest(account, `daily:${march(4)}:sessions`)],
+  ['claiming a boss in a new week', 13, 9, () => claimBoss(account, march(2))],
+  ['changing world', 9, 5, () => changeTheme(account, 'inkbound')],
+  ['rolling into a new week', 9, 9, () => rollPeriods(account)],
+  ['finishing in a new week', 30, 9, () => finishSession(account)],
+  ["deleting a streak's first day", 35, 9, () => deleteSession(account, monday.sessionId)],
+])('%s is all or nothing, in %i statements at most', async (_, budget, date, action) => {
+  account.setNow(`${march(date)}T20:00`);
+  await expectCheap(await failEachStatement(account, action), budget);
+});
+
+test.each([
+  ['Home', 10, () => readHome(account)],
+  ['the boss', 5, () => readBoss(account)],
+  ['past fights', 1, () => readPastFights(account, null)],
+  ['quests', 4, () => readQuests(account)],
+  ['the story', 2, () => readStory(account)],
+  ['titles', 2, () => readTitles(account, null)],
+  ['the XP chart', 1, () => account.db.read((sql) => readWeeklyXp(sql, march(4)))],
+  ['the calendar', 1, () => account.db.read((sql) => readStreakCalendar(sql, march(4), march(4)))],
+])('reading %s takes %i statements at most, and scans no history', async (_, budget, query) => {
+  await expectCheap(await account.watch(query), budget);
+});

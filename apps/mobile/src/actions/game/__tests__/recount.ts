@@ -1,0 +1,54 @@
+// The game worked out the slow way, from the logged sets. It shares no code with the rules.
+import { STATS } from '@tokkun/contract';
+import sumBy from 'lodash/sumBy';
+import moment from 'moment';
+
+import { select } from './player';
+
+export const weekOf = (day) => moment.utc(day).startOf('isoWeek').format('YYYY-MM-DD');
+const dayBefore = (day) => moment.utc(day).subtract(1, 'day').format('YYYY-MM-DD');
+
+/** `finishes` holds what the test saw at each Finish: the date, and the story that was running. */
+export async function recountSessions(account, finishes) {
+  const rows = await select(
+    account,
+    `SELECT sessions.id, day, count(*) AS sets, total(reps) AS reps, total(seconds) AS seconds,
+       ${STATS.map((stat) => `sum(stat = '${stat}') AS ${stat}`)}
+     FROM sessions JOIN session_exercises entry ON session_id = sessions.id
+       JOIN sets ON session_exercise_id = entry.id
+     WHERE status = 'finished' GROUP BY sessions.id`,
+  );
+  return rows.map((row) => {
+    const earned = 50 + 2 * row.sets + Math.floor(row.reps / 10) + Math.floor(row.seconds / 60);
+    const xp = Math.min(400, earned);
+    return { ...row, ...finishes.get(row.id), xp, damage: Math.floor(xp / 2) };
+  });
+}
+
+export function recountWork(sessions) {
+  return {
+    sessions: sessions.length,
+    sets: sumBy(sessions, 'sets'),
+    reps: sumBy(sessions, 'reps'),
+    seconds: sumBy(sessions, 'seconds'),
+    minutes: Math.floor(sumBy(sessions, 'seconds') / 60),
+    weeks: new Set(sessions.map(({ day }) => weekOf(day))).size,
+  };
+}
+
+export async function recountStreak(account, sessions) {
+  const schedules = await select(account, 'SELECT * FROM schedules ORDER BY since DESC');
+  const weekdaysOn = (day) =>
+    JSON.parse((schedules.find(({ since }) => since <= day) ?? schedules.at(-1)).weekdays);
+  let streak = 0;
+  for (let day = account.today(); ; day = dayBefore(day)) {
+    const weekday = moment.utc(day).isoWeekday() - 1;
+    const owed = [dayBefore(day), day].every((date) => weekdaysOn(date).includes(weekday));
+    if (sessions.some((session) => session.day === day)) streak += 1;
+    else if (owed && day !== account.today()) return streak;
+  }
+}
+
+export function rankOfXp(xp) {
+  return 'EDCBAS'[[1_000, 3_500, 8_000, 16_000, 30_000].filter((least) => xp >= least).length];
+}
