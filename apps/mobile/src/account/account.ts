@@ -20,6 +20,8 @@ export interface Account {
   entitlement: StoredValue<Entitlement | null>;
   /** Call after a transaction that wrote exercises or themes has ended. */
   reloadCatalog(): Promise<void>;
+  /** `db.write` for work that changes exercises or themes: `catalog` follows the commit. */
+  writeWithCatalog: Database['write'];
   now(): Instant;
   today(): LocalDate;
   access(): Access;
@@ -54,6 +56,14 @@ export async function openAccount(services: LocalServices, userId: string): Prom
       settings,
       entitlement,
       reloadCatalog: async () => catalog.setState(await db.read(readCatalog), true),
+      async writeWithCatalog(work) {
+        const { result, changed } = await db.write(async (sql) => ({
+          result: await work(sql),
+          changed: await readCatalog(sql),
+        }));
+        catalog.setState(changed, true);
+        return result;
+      },
       now: () => clock.now(),
       today: () => localDateOf(clock.now()),
       access: () => accessAt(entitlement.getState(), clock.now()),

@@ -41,12 +41,11 @@ export async function refreshCatalog(account: Account, api: Api): Promise<boolea
   const changes = downloads.flat();
   if (changes.length === 0) return false;
 
-  await account.db.write(async (sql) => {
+  await account.writeWithCatalog(async (sql) => {
     for (const { part, etag, items } of changes) {
       await replaceCatalogPart(sql, part, items);
       await saveCatalogEtag(sql, part, etag);
     }
   });
-  await account.reloadCatalog();
   return true;
 }

@@ -1,0 +1,80 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { createNodeSqlite } from '../../../../../dev/node/nodeSqlite';
+import { migrations } from '../migrations';
+import { NewerDatabaseError, openDatabase } from '../openDatabase';
+
+const folder = mkdtempSync(join(tmpdir(), 'tokkun-'));
+const files = createNodeSqlite(folder);
+afterAll(() => rmSync(folder, { recursive: true }));
+
+async function describeFile(name) {
+  const connection = await files.open(name);
+  const [{ user_version: version }] = await connection.query('PRAGMA user_version', []);
+  const schema = await connection.query('SELECT sql FROM sqlite_schema ORDER BY name', []);
+  await connection.close();
+  return { version, schema };
+}
+
+test('overlapping transactions take turns, and a failed one leaves the others alone', async () => {
+  const db = await openDatabase(createNodeSqlite(), 'queue');
+  await db.write((sql) => sql.script('CREATE TABLE counter (n); INSERT INTO counter VALUES (0)'));
+  const add = (fails) =>
+    db.write(async (sql) => {
+      const { n } = await sql.one('SELECT n FROM counter');
+      await sql.run('UPDATE counter SET n = ?', n + 1);
+      if (fails) throw new Error('Refused');
+    });
+
+  await Promise.allSettled([add(), add(true), add(), add()]);
+  expect(await db.read((sql) => sql.one('SELECT n FROM counter'))).toEqual({ n: 3 });
+});
+
+test('foreign keys are enforced', async () => {
+  const db = await openDatabase(createNodeSqlite(), 'keys');
+  expect(await db.read((sql) => sql.one('PRAGMA foreign_keys'))).toEqual({ foreign_keys: 1 });
+});
+
+test('a database from a newer version is refused and left as it was', async () => {
+  const db = await openDatabase(files, 'newer');
+  await db.write((sql) => sql.script('PRAGMA user_version = 999'));
+  await db.close();
+  const before = await describeFile('newer');
+
+  await expect(openDatabase(files, 'newer')).rejects.toThrow(NewerDatabaseError);
+  expect(await describeFile('newer')).toEqual(before);
+});
+
+test.each([...migrations.entries()])(
+  'migration %i, failed after any statement, leaves no trace',
+  async (done, migration) => {
+    const name = `migration-${done}`;
+    const openFailingAt = (position) =>
+      openDatabase(
+        {
+          async open() {
+            const connection = await files.open(name);
+            const broken = `${migration.slice(0, position)}\nSELECT * FROM no_such_table;`;
+            return {
+              ...connection,
+              exec: (script) => connection.exec(script.startsWith(migration) ? broken : script),
+            };
+          },
+        },
+        name,
+      );
+
+    await expect(openFailingAt(0)).rejects.toThrow('no_such_table');
+    const before = await describeFile(name);
+    expect(before.version).toBe(done);
+    for (const { index } of migration.matchAll(/;\n/g)) {
+      await expect(openFailingAt(index + 1)).rejects.toThrow();
+      expect(await describeFile(name)).toEqual(before);
+    }
+
+    await (await openDatabase(files, name)).close();
+    expect((await describeFile(name)).version).toBe(migrations.length);
+  },
+);
