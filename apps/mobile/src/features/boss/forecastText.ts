@@ -18,10 +18,7 @@ export function forecastText(
       : 'Your plan has nothing more this week.';
   if (outlook === 'plan') return { title: 'On course to win', message: `${plan} That is enough.` };
 
-  const rest =
-    missions === 1
-      ? `One light ${term('mission')} would finish the fight`
-      : `${missions} light ${term('missions')} would finish the fight`;
-  const today = missionsToday > 0 ? `try ${missionsToday} today` : 'you have done enough today';
-  return { title: 'Within reach', message: `${plan} ${rest}; ${today}.` };
+  const rest = `Add ${missions} light ${term(missions === 1 ? 'mission' : 'missions')} by Sunday to win.`;
+  const today = missionsToday > 0 ? `Try ${missionsToday} today.` : 'You have done enough today.';
+  return { title: 'Within reach', message: `${plan} ${rest} ${today}` };
 }

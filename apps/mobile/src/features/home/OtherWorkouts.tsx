@@ -32,7 +32,7 @@ export function OtherWorkouts(): ReactNode {
               onPress: () => navigation.navigate('Missions'),
             },
             {
-              label: `Empty ${term('workout')}`,
+              label: 'Empty workout',
               detail: 'Add your own exercises as you go',
               icon: 'add-circle-outline',
               onPress: () => start.run({ kind: 'empty' }),

@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, useWindowDimensions } from 'react-native';
 
 import type { MissionSet } from '../../queries/game/readMission';
-import { Badge, Row, Stack, Text } from '../../ui';
+import { Stack, Text } from '../../ui';
 import { DemoVideo } from '../library';
 import { Instructions } from '../library/Instructions';
 import type { Player } from './usePlayback';
@@ -18,20 +18,18 @@ export function CurrentSet({ set, player }: { set: MissionSet; player: Player })
 
   return (
     <Stack gap="md">
-      <DemoVideo exercise={exercise} height={height} />
-      <Row gap="sm" wrap>
+      <Stack>
         <Text variant="heading" role="heading">
           {exercise.name}
         </Text>
-        {side && (
-          <Badge
-            tone="gold"
-            icon={side === 'Left' ? 'arrow-back' : 'arrow-forward'}
-            label={`${side} side`}
-          />
-        )}
-        <Badge label={formatSeconds(seconds)} />
-      </Row>
+        <Text variant="figure" tone={side ? 'gold' : 'muted'}>
+          {side && `${side} side · `}
+          {formatSeconds(seconds)}
+        </Text>
+      </Stack>
+      {/* It plays on through a pause, which is when people study it. */}
+      <DemoVideo exercise={exercise} height={height} />
+
       <Instructions exercise={exercise} />
     </Stack>
   );

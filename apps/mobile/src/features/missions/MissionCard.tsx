@@ -1,14 +1,10 @@
-import type { Mission, MissionKind } from '@tokkun/contract';
-import { damageOf, formatDuration, missionWork, sessionXp } from '@tokkun/rules';
+import type { Mission } from '@tokkun/contract';
+import { damageOf, formatDuration, missionWork, sessionXp, takeTurn } from '@tokkun/rules';
 import type { ReactNode } from 'react';
 
-import { Badge, Card, Crest, Icon, Row, Stack, Text, type IconName } from '../../ui';
-
-const KIND_ICONS: Record<MissionKind, IconName> = {
-  mobility: 'leaf',
-  cardio: 'pulse',
-  core: 'shield-half',
-};
+import { Badge, Card, Icon, Row, Stack, Text } from '../../ui';
+import { useCatalog } from '../data';
+import { ExercisePoster } from '../library';
 
 export function MissionWorth({ mission }: { mission: Mission }): ReactNode {
   const work = missionWork(mission);
@@ -29,10 +25,12 @@ export function MissionCard({
   mission: Mission;
   onPress(): void;
 }): ReactNode {
+  // Missions open with much the same warm-up, so the middle step is the one that tells them apart.
+  const { exerciseId } = takeTurn(mission.steps, Math.floor(mission.steps.length / 2));
   return (
     <Card padding="md" onPress={onPress}>
       <Row gap="md">
-        <Crest icon={KIND_ICONS[mission.kind]} />
+        <ExercisePoster exercise={useCatalog().exercise(exerciseId)} size={60} />
         <Stack grow>
           <Text variant="figure">{mission.name}</Text>
           <Text variant="caption">{mission.summary}</Text>

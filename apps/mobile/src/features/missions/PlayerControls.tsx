@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { MissionSet } from '../../queries/game/readMission';
 import { fonts } from '../../theme/tokens';
-import { Button, Ring, Row, Text } from '../../ui';
+import { Button, Card, Ring, Row, Text } from '../../ui';
 import type { Player } from './usePlayback';
 
 const DIAL_SHARE = 0.16;
@@ -21,11 +21,12 @@ export function PlayerControls({ player, next }: { player: Player; next?: Missio
   const { secondsLeft, seconds, paused } = player;
   const { word, tone } = PHASES[player.phase];
   return (
-    <>
-      <Row gap="md">
+    <Card gap="sm" padding="sm">
+      <Row gap="sm">
         <Button
           label={paused ? 'Resume' : 'Pause'}
           variant={paused ? 'primary' : 'secondary'}
+          small
           grow
           onPress={paused ? player.resume : player.pause}
         />
@@ -42,12 +43,12 @@ export function PlayerControls({ player, next }: { player: Player; next?: Missio
             </Text>
           </Ring>
         </View>
-        <Button label="Skip" variant="secondary" grow onPress={player.skip} />
+        <Button label="Skip" variant="secondary" small grow onPress={player.skip} />
       </Row>
       <Text tone="muted" center numberOfLines={1}>
         {next ? `Next: ${nameOf(next)}` : 'This is the last set'}
       </Text>
-    </>
+    </Card>
   );
 }
 

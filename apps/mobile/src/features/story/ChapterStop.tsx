@@ -41,10 +41,7 @@ function Summary({ chapter }: { chapter: ChapterView }): ReactNode {
   const navigation = useNavigation();
   const { number, status, title, objective, progress, unit, reward } = chapter;
   const name = `${useTerms().capitalTerm('chapter')} ${number}`;
-  const control = {
-    'aria-label': `${name}, ${status}: ${title}`,
-    onPress: () => navigation.navigate('Chapter', { number }),
-  };
+  const read = (): void => navigation.navigate('Chapter', { number });
 
   if (status === 'locked') {
     return (
@@ -58,17 +55,17 @@ function Summary({ chapter }: { chapter: ChapterView }): ReactNode {
   }
   if (status === 'done') {
     return (
-      <Touchable {...control} style={styles.row}>
+      <Touchable onPress={read} style={styles.row}>
         <Stack grow>
           <Text variant="figure">{title}</Text>
-          <Text variant="caption">{rewardText(reward)}</Text>
+          <Text variant="caption">Done · {rewardText(reward)}</Text>
         </Stack>
         <Icon name="checkmark-circle" size={18} tone="done" />
       </Touchable>
     );
   }
   return (
-    <Card {...control} tone="accent" gap="sm">
+    <Card onPress={read} tone="accent" gap="sm">
       <Row gap="xs">
         <Text variant="label" grow>
           {name}

@@ -59,11 +59,12 @@ export const SceneBackdrop = memo(function SceneBackdrop({
         </LinearGradient>
         <LinearGradient id={haze} x1="0" y1="0" x2="0" y2="1">
           <Stop offset="0.35" stopColor={glow} stopOpacity={0} />
-          <Stop offset="1" stopColor={glow} stopOpacity={0.75} />
+          <Stop offset="0.72" stopColor={glow} stopOpacity={0.6} />
+          <Stop offset="1" stopColor={accent} stopOpacity={0.85} />
         </LinearGradient>
       </Defs>
       <Rect width={width} height={height} fill={`url(#${light})`} />
-      <Path d={speedLinesPath(frame)} fill={accent} opacity={0.13} />
+      <Path d={speedLinesPath(frame)} fill={accent} opacity={0.24} />
       {scatterParticles(frame).map((particle, index) => (
         <Path key={index} d={scenery.particle} fill={accent} {...particle} />
       ))}
@@ -82,8 +83,8 @@ export const SceneBackdrop = memo(function SceneBackdrop({
       <G
         transform={`translate(${width / 2} ${height + 1}) scale(${horizonScale}) translate(-200 -100)`}
       >
-        <Path d={scenery.farHorizon} fill={ground} opacity={0.75} />
-        <Path d={scenery.farHorizon} fill={accent} opacity={0.3} />
+        <Path d={scenery.farHorizon} fill={glow} />
+        <Path d={scenery.farHorizon} fill={ground} opacity={0.55} />
         <Path d={scenery.nearHorizon} fill={ground} />
       </G>
     </Svg>
