@@ -8,7 +8,7 @@ import { OwnPreview } from '../features/paywall/OwnPreview';
 import { usePurchases } from '../features/paywall/usePurchases';
 import type { ScreenProps } from '../navigation/types';
 import { useWorld } from '../theme/WorldProvider';
-import { Button, PageTitle, Row, Scene, Screen, Text } from '../ui';
+import { Button, PageTitle, Row, Scene, Screen, Stack, Text } from '../ui';
 
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode {
   const { name, classTitle } = useWorld();
@@ -29,7 +29,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
           {product && (
             <>
               <Text variant="caption" center>
-                {billedPrice(product)}. Renews automatically until you cancel.
+                {billedPrice(product)}. Renews until you cancel.
               </Text>
               <Button label="Subscribe" busy={buy.busy} onPress={() => buy.run(product.plan)} />
             </>
@@ -56,13 +56,15 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
             : `Your plan is ready, ${classTitle}.`
         }
       />
-      <OwnPreview />
       <Offer products={products} selected={product?.plan} onSelect={setPlan} />
-      <Text variant="caption" center>
-        Your app store account is charged when you confirm, and again for each new period unless you
-        cancel in the store at least 24 hours before it begins.
-      </Text>
-      <LegalLinks />
+      <OwnPreview />
+      <Stack>
+        <Text variant="caption" center>
+          Your app store account is charged when you confirm, and again for each new period unless
+          you cancel in the store at least 24 hours before it begins.
+        </Text>
+        <LegalLinks />
+      </Stack>
     </Screen>
   );
 }

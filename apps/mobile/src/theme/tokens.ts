@@ -24,7 +24,7 @@ export type Space = keyof typeof space;
 
 export const radius = { sm: 8, md: 12, lg: 16, xl: 20, round: 999 } as const;
 
-export const layout = { touch: 44, button: 52, tabBar: 64, column: 480 } as const;
+export const layout = { touch: 44, button: 52, column: 480 } as const;
 
 export const fonts = {
   display: 'ChakraPetch_700Bold',

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, space } from '../theme/tokens';
+import { colors, space, withAlpha } from '../theme/tokens';
 import { usePalette } from '../theme/WorldProvider';
 
 /** Room under a focused field for its error and the button after it. */
@@ -52,7 +52,12 @@ export function Screen({ children, header, hero, footer, ownScroll }: ScreenProp
           <View style={[screenPadding, styles.content]}>{children}</View>
         </KeyboardAwareScrollView>
       )}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? (
+        <View style={styles.footer}>
+          <LinearGradient colors={[withAlpha(colors.page, 0), colors.page]} style={styles.fade} />
+          {footer}
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -62,6 +67,7 @@ export const screenPadding = { padding: space.lg } as const;
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   backdrop: { position: 'absolute', top: 0, left: 0, right: 0, height: '60%' },
+  fade: { position: 'absolute', top: -space.md, left: 0, right: 0, height: space.md },
   fill: { flex: 1 },
   stretch: { flexGrow: 1 },
   content: { flexGrow: 1, gap: space.lg },

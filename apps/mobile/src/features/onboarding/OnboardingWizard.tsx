@@ -30,7 +30,7 @@ export function OnboardingWizard({ onDone }: { onDone(): void }): ReactNode {
     },
     {
       title: 'What is your goal?',
-      subtitle: 'It sets your reps, rest and cardio. You can change it later.',
+      subtitle: 'It sets your reps, rest and cardio.',
       answered: !!goal,
       content: <GoalChoice value={goal} onChange={answer('goal')} />,
     },

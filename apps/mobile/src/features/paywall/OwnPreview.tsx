@@ -21,9 +21,7 @@ export function OwnPreview(): ReactNode {
         <ListRow
           icon="calendar"
           title={`Your ${training.plan.days.length}-day ${GOAL_LABELS[training.profile.goal].toLowerCase()} plan`}
-          subtitle={training.plan.days
-            .map((day) => `${shortWeekdayName(day.weekday)}: ${day.name}`)
-            .join(' · ')}
+          subtitle={`Built for you: ${training.plan.days.map((day) => shortWeekdayName(day.weekday)).join(', ')}`}
         />
       )}
       <ListRow
