@@ -3,7 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { HistoryList } from '../features/history/HistoryList';
 import { Overview } from '../features/progress/Overview';
 import { RecordList } from '../features/progress/RecordList';
-import { PageTitle, Screen, Segmented } from '../ui';
+import type { TabProps } from '../navigation/types';
+import { IconButton, PageTitle, Screen, Segmented } from '../ui';
 import { PinnedBar } from '../ui/PinnedBar';
 
 const SECTIONS = [
@@ -12,14 +13,23 @@ const SECTIONS = [
   { value: 'history', label: 'History' },
 ] as const;
 
-export function ProgressScreen(): ReactNode {
+export function ProgressScreen({ navigation }: TabProps<'Progress'>): ReactNode {
   const [section, setSection] = useState<(typeof SECTIONS)[number]['value']>('overview');
   return (
     <Screen
       ownScroll={section !== 'overview'}
       header={
         <PinnedBar atTop>
-          <PageTitle title="Progress" />
+          <PageTitle
+            title="Progress"
+            right={
+              <IconButton
+                icon="search"
+                label="Find an exercise"
+                onPress={() => navigation.navigate('Library')}
+              />
+            }
+          />
           <Segmented label="Progress" options={SECTIONS} value={section} onChange={setSection} />
         </PinnedBar>
       }

@@ -13,7 +13,7 @@ interface PinnedBarProps {
 /** Lines up a title or tabs in a Screen's header with the content that scrolls under them. */
 export function PinnedBar({ atTop, children }: PinnedBarProps): ReactNode {
   return (
-    <Stack gap="md" style={[styles.bar, atTop && styles.atTop]}>
+    <Stack gap="sm" style={[styles.bar, atTop && styles.atTop]}>
       {children}
     </Stack>
   );
@@ -21,5 +21,5 @@ export function PinnedBar({ atTop, children }: PinnedBarProps): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: space.lg, paddingBottom: space.xs },
-  atTop: { paddingTop: space.lg },
+  atTop: { paddingTop: space.md },
 });

@@ -12,7 +12,7 @@ import type { Sql } from '../../db/database';
 import { requireUnlocked, UserError } from '../errors';
 import { buildCustomExercise, customExerciseId, type ExerciseDraft } from './customExercise';
 
-/** Stores many inside the caller's transaction; the caller reloads the catalog afterwards. */
+/** Stores many at once, inside the caller's `writeWithCatalog`. */
 export async function addCustomExercises(
   sql: Sql,
   drafts: readonly ExerciseDraft[],
@@ -43,14 +43,14 @@ export async function saveCustomExercise(
   if (isNameTaken(account.catalog.getState().exercises, draft.name, exerciseId)) {
     throw new UserError(NAME_TAKEN);
   }
-  const saved = await account.db.write(async (sql) => {
+  const saved = await account.writeWithCatalog(async (sql) => {
     const number = await readNextCustomNumber(sql);
     const exercise = buildCustomExercise(exerciseId ?? customExerciseId(number), draft);
     if (exerciseId) await updateCustomExercise(sql, exercise);
     else await insertCustomExercises(sql, [exercise], number);
     return exercise;
   });
-  await account.reloadCatalog();
+
   return account.catalog.getState().exercise(saved.id);
 }
 
@@ -58,8 +58,7 @@ export async function saveCustomExercise(
 export async function removeCustomExercise(account: Account, exerciseId: string): Promise<void> {
   requireUnlocked(account);
   requireCustom(account, exerciseId);
-  await account.db.write((sql) => retireCustomExercise(sql, exerciseId));
-  await account.reloadCatalog();
+  await account.writeWithCatalog((sql) => retireCustomExercise(sql, exerciseId));
 }
 
 function requireCustom(account: Account, exerciseId: string): void {

@@ -1,8 +1,10 @@
 import { formatVolume, supersetLetters } from '@tokkun/rules';
+import pickBy from 'lodash/pickBy';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { SessionDetail } from '../../queries/progress/history';
-import { Badge, Card, FigureTile, Row, Stack, Text } from '../../ui';
+import { Badge, Card, Row, Stack, Text } from '../../ui';
 import { formatDate, formatNumber } from '../../utils/format';
 import { useUnit } from '../data';
 import { durationOf } from './durationOf';
@@ -11,7 +13,11 @@ import { LoggedExerciseCard } from './LoggedExerciseCard';
 export function SessionSummary({ session }: { session: SessionDetail }): ReactNode {
   const unit = useUnit();
   const { day, startTime, xp, damage, setCount, volumeKg, note, exercises, records } = session;
-  const duration = durationOf(session);
+  const figures = {
+    Time: durationOf(session),
+    Sets: formatNumber(setCount),
+    Volume: volumeKg > 0 && formatVolume(volumeKg, unit),
+  };
   const letters = supersetLetters(exercises);
 
   return (
@@ -27,11 +33,16 @@ export function SessionSummary({ session }: { session: SessionDetail }): ReactNo
         )}
         {damage ? <Badge icon="flash" tone="danger" label={`${damage} damage`} /> : null}
       </Row>
-      <Row gap="sm" align="stretch" wrap>
-        {duration !== null && <FigureTile label="Time" value={duration} />}
-        <FigureTile label="Sets" value={formatNumber(setCount)} />
-        {volumeKg > 0 && <FigureTile label="Volume" value={formatVolume(volumeKg, unit)} />}
-      </Row>
+      <Card padding="md">
+        <Row gap="md" wrap>
+          {Object.entries(pickBy(figures)).map(([label, value]) => (
+            <Stack key={label} accessible style={styles.figure}>
+              <Text variant="label">{label}</Text>
+              <Text variant="heading">{value}</Text>
+            </Stack>
+          ))}
+        </Row>
+      </Card>
       {note !== '' && (
         <Card gap="xs" padding="md">
           <Text variant="label">Note</Text>
@@ -49,3 +60,5 @@ export function SessionSummary({ session }: { session: SessionDetail }): ReactNo
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ figure: { flexGrow: 1 } });

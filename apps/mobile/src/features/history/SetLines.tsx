@@ -2,7 +2,7 @@ import { formatSet, setNumbers, type SessionExercise } from '@tokkun/rules';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { space } from '../../theme/tokens';
+import { colors, layout, radius } from '../../theme/tokens';
 import { Row, Stack, Text } from '../../ui';
 import { useUnit } from '../data';
 
@@ -17,8 +17,8 @@ export function SetLines({ exercise: { sets, logging, note } }: SetLinesProps): 
   return (
     <Stack gap="xs">
       {sets.map((set, index) => (
-        <Row key={set.id} gap="sm">
-          <Text tone={set.warmUp ? 'flame' : 'muted'} style={styles.number}>
+        <Row key={set.id} gap="md">
+          <Text tone={set.warmUp ? 'flame' : 'muted'} center style={styles.number}>
             {set.warmUp ? 'W' : numbers[index]}
           </Text>
           <Text grow>{formatSet(set, logging, unit)}</Text>
@@ -31,4 +31,11 @@ export function SetLines({ exercise: { sets, logging, note } }: SetLinesProps): 
   );
 }
 
-const styles = StyleSheet.create({ number: { minWidth: space.xl } });
+const styles = StyleSheet.create({
+  number: {
+    minWidth: layout.touch,
+    overflow: 'hidden',
+    borderRadius: radius.sm,
+    backgroundColor: colors.raised,
+  },
+});

@@ -4,6 +4,7 @@ import compact from 'lodash/compact';
 import { memo, type ReactNode } from 'react';
 
 import type { PastWorkout } from '../../db/historyRepo';
+import { useTerms } from '../../theme/useTerms';
 import { Badge, Card, Row, Stack, Text } from '../../ui';
 import { formatCount, formatDate } from '../../utils/format';
 import { useUnit } from '../data';
@@ -16,9 +17,14 @@ export const WorkoutCard = memo(function WorkoutCard({
 }): ReactNode {
   const navigation = useNavigation();
   const unit = useUnit();
-  const { sessionId, name, day, setCount, volumeKg, xp, recordCount } = workout;
+  const { capitalTerm } = useTerms();
+  const { sessionId, kind, name, day, setCount, volumeKg, xp, recordCount } = workout;
   const when = [formatDate(day, 'ddd D MMM'), durationOf(workout)];
-  const work = [formatCount(setCount, 'set'), volumeKg > 0 && formatVolume(volumeKg, unit)];
+  const work = [
+    kind === 'mission' && capitalTerm('mission'),
+    formatCount(setCount, 'set'),
+    volumeKg > 0 && formatVolume(volumeKg, unit),
+  ];
 
   return (
     <Card padding="md" onPress={() => navigation.navigate('SessionDetail', { sessionId })}>

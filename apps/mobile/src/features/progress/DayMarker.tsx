@@ -5,13 +5,13 @@ import { StyleSheet } from 'react-native';
 
 import { Icon, Row, Stack, Text } from '../../ui';
 
-const SIZE = 18;
+const SIZE = 16;
 
 /** Each mark has its own shape, so that none depends on colour. */
 const MARKS = {
   trained: { name: 'flame', tone: 'flame', size: SIZE },
   rest: { name: 'remove', tone: 'muted', size: 12 },
-  missed: { name: 'close', tone: 'danger', size: 16 },
+  missed: { name: 'close', tone: 'danger', size: SIZE },
   planned: { name: 'ellipse-outline', tone: 'accent', size: 13 },
 } satisfies Partial<Record<DayMark, ComponentProps<typeof Icon>>>;
 

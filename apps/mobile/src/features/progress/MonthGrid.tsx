@@ -4,7 +4,7 @@ import times from 'lodash/times';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, layout, radius } from '../../theme/tokens';
+import { colors, layout, radius, withAlpha } from '../../theme/tokens';
 import { Row, Text, Touchable } from '../../ui';
 import { formatDate, shortWeekdayName } from '../../utils/format';
 import { DayMarker } from './DayMarker';
@@ -35,14 +35,16 @@ export function MonthGrid({ days, today, onOpen }: MonthGridProps): ReactNode {
             isToday && 'today',
             mark !== 'blank' && mark,
           ]).join(', '),
-          style: [styles.column, styles.day, isToday && styles.today],
+          style: [styles.column, styles.day],
           children: (
-            <>
+            <View
+              style={[styles.tile, mark === 'trained' && styles.trained, isToday && styles.today]}
+            >
               <Text variant="caption" tone={isToday || mark === 'trained' ? 'text' : 'muted'}>
                 {formatDate(day, 'D')}
               </Text>
               <DayMarker mark={mark} />
-            </>
+            </View>
           ),
         };
         return mark === 'trained' ? (
@@ -58,11 +60,16 @@ export function MonthGrid({ days, today, onOpen }: MonthGridProps): ReactNode {
 const styles = StyleSheet.create({
   // A hair under a seventh, so that rounding never wraps Sunday.
   column: { width: '14.28%' },
-  day: {
-    minHeight: layout.touch,
+  day: { minHeight: layout.touch, padding: 2 },
+  tile: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.sm,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    backgroundColor: colors.raised,
   },
-  today: { backgroundColor: colors.control },
+  trained: { backgroundColor: withAlpha(colors.flame, 0.14) },
+  today: { borderColor: colors.text },
 });

@@ -7,7 +7,7 @@ import { readMonth } from '../../queries/progress/overview';
 import { space } from '../../theme/tokens';
 import { useTerms } from '../../theme/useTerms';
 import { Badge, Card, IconButton, Row, Stack, Text } from '../../ui';
-import { formatCount, formatDate } from '../../utils/format';
+import { formatDate, formatNumber } from '../../utils/format';
 import { Loaded, useRead } from '../data';
 import { DaySheet } from '../history/DaySheet';
 import { MarkLegend } from './DayMarker';
@@ -31,7 +31,7 @@ export function StreakCard({ today }: { today: LocalDate }): ReactNode {
               <Badge
                 icon="flame"
                 tone={streak > 0 ? 'flame' : 'muted'}
-                label={`${formatCount(streak, 'day')} in a row`}
+                label={streak > 0 ? `${formatNumber(streak)}-day streak` : 'No streak now'}
               />
             </Row>
             <Stack style={styles.wide}>
@@ -63,4 +63,4 @@ export function StreakCard({ today }: { today: LocalDate }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ wide: { marginHorizontal: -space.md } });
+const styles = StyleSheet.create({ wide: { marginHorizontal: -space.sm, marginBottom: space.xs } });

@@ -1,8 +1,10 @@
 import compact from 'lodash/compact';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 
 import type { WeekXp } from '../../db/xpRepo';
+import { space } from '../../theme/tokens';
 import { useTerms } from '../../theme/useTerms';
 import { Card, Stack, Text } from '../../ui';
 import { formatDate, formatNumber } from '../../utils/format';
@@ -25,7 +27,7 @@ export function WeeklyXpCard({ weeks }: { weeks: WeekXp[] }): ReactNode {
     week.rewardXp > 0 && `${formatNumber(week.rewardXp)} XP from rewards`,
   ]);
   return (
-    <Card gap="xs">
+    <Card gap="xs" style={styles.card}>
       <Stack aria-live="polite">
         <Text variant="label" role="heading">
           Weekly XP · {chosen === thisWeek ? 'this week' : `from ${week.label}`}
@@ -48,6 +50,7 @@ export function WeeklyXpCard({ weeks }: { weeks: WeekXp[] }): ReactNode {
             yTickCount={3}
             formatYLabel={formatNumber}
             barRadius={4}
+            showHorizontalGridLines
             selectedBar={{ dataIndex: chosen, seriesKey: 'xp' }}
             selectionAnimation={false}
             interaction={{ mode: 'tap', onSelect: ({ dataIndex }) => setChosen(dataIndex) }}
@@ -58,3 +61,6 @@ export function WeeklyXpCard({ weeks }: { weeks: WeekXp[] }): ReactNode {
     </Card>
   );
 }
+
+// The chart keeps its own margin under the dates.
+const styles = StyleSheet.create({ card: { paddingBottom: space.xs } });

@@ -10,6 +10,7 @@ import {
   type ExerciseDraft,
 } from '..';
 import { openNodeAccount } from '../../../../../../dev/node/nodeAccount';
+import { failEachStatement } from '../../../__tests__/support/faultSweep';
 import { replaceCatalogPart } from '../../../db/catalogRepo';
 import { SubscriptionRequiredError } from '../../errors';
 
@@ -27,16 +28,18 @@ test('a custom exercise has an id that no catalog can use, and outlives a catalo
   const { id } = await saveCustomExercise(account, { ...SLED, name: '  Sled drag ' });
   expect(slugSchema.safeParse(id).success).toBe(false);
 
-  await account.db.write((sql) => replaceCatalogPart(sql, 'exercises', exercises.slice(1)));
-  await account.reloadCatalog();
+  await account.writeWithCatalog((sql) => replaceCatalogPart(sql, 'exercises', exercises.slice(1)));
+
   expect(account.catalog.getState().exercises.at(-1)).toMatchObject({ ...SLED, id, custom: true });
 });
 
 test('an edit keeps the id, and a removed exercise can be looked up but not chosen', async () => {
   const account = await openNodeAccount();
   const { id } = await saveCustomExercise(account, SLED);
-  await saveCustomExercise(account, { ...SLED, muscles: ['glutes'] }, id);
-  await removeCustomExercise(account, id);
+  await failEachStatement(account, () =>
+    saveCustomExercise(account, { ...SLED, muscles: ['glutes'] }, id),
+  );
+  await failEachStatement(account, () => removeCustomExercise(account, id));
 
   expect(account.catalog.getState().exercises).toHaveLength(exercises.length);
   expect(account.catalog.getState().exercise(id)).toMatchObject({
@@ -67,7 +70,6 @@ test('bad names, catalog exercises and locked accounts are refused', async () =>
   await account.setAccess('locked');
   await expect(named('Sled drag')).rejects.toThrow(SubscriptionRequiredError);
 
-  await account.reloadCatalog();
   expect(account.catalog.getState().exercises).toMatchObject(exercises);
 });
 
@@ -75,9 +77,9 @@ test('hundreds are added in as many statements as one', async () => {
   const account = await openNodeAccount();
   const add = (count: number) =>
     account.watch(() =>
-      account.db.write((sql) => addCustomExercises(sql, Array(count).fill(SLED))),
+      account.writeWithCatalog((sql) => addCustomExercises(sql, Array(count).fill(SLED))),
     );
   expect(await add(300)).toEqual(await add(1));
-  await account.reloadCatalog();
+
   expect(account.catalog.getState().exercises).toHaveLength(exercises.length + 301);
 });

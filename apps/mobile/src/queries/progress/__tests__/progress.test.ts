@@ -2,7 +2,7 @@ import { HOUR } from '@tokkun/rules';
 import range from 'lodash/range';
 
 import type { NodeAccount } from '../../../../../../dev/node/nodeAccount';
-import { scansIn } from '../../../__tests__/support/scansIn';
+import { tableScans } from '../../../__tests__/support/tableScans';
 import {
   deleteSession,
   insertFinishedSessions,
@@ -27,6 +27,16 @@ import { readMonth, readOverview } from '../overview';
 import { readRecordsByExercise } from '../records';
 
 const DAY = 24 * HOUR;
+const GROWING = [
+  'sessions',
+  'entry',
+  'sets',
+  'exercise_summaries',
+  'summary',
+  'session_credits',
+  'credit',
+  'rewards',
+];
 
 const insert = (account: NodeAccount, sessions: FinishedSession[]) =>
   account.db.write((sql) => insertFinishedSessions(sql, sessions));
@@ -147,5 +157,5 @@ test.each<[string, number, Reads]>([
   await logSquats(account, '60');
   const statements = await account.watch(() => Promise.all(reads(account, account.today())));
   expect(statements.length).toBeLessThanOrEqual(budget);
-  expect(await scansIn(account, statements)).toEqual([]);
+  expect(await tableScans(account, statements, GROWING)).toEqual([]);
 });
