@@ -38,10 +38,8 @@ export const QUESTS = {
   restMinutes: 5,
   /** A plan allows all four types, and these take turns to sit a period out. */
   leftOut: { daily: ['streak'], weekly: ['minutes', 'sessions', 'reps'] },
-  /** Each quest's reward, for each workout that the plan has left in its period. */
-  xpPerWorkout: { daily: 10, weekly: 7 },
-  /** Each quest's reward in a period with no planned workout. */
-  restXp: 20,
+  /** What each quest pays. A weekly one pays for the workouts that the plan has left. */
+  xp: { trainingDay: 10, restDay: 17, weeklyPerWorkout: 9, weeklyAtLeast: 20 },
 } as const;
 
 export const COME_BACK_AFTER_DAYS = 7;

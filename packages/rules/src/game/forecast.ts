@@ -1,8 +1,8 @@
 import type { Mission } from '@tokkun/contract';
-import clamp from 'lodash/clamp';
+import difference from 'lodash/difference';
 import sumBy from 'lodash/sumBy';
 
-import { WEEKDAYS, weekdayOf, type LocalDate } from '../calendar';
+import { WEEKDAYS, weekdayOf, type LocalDate, type Weekday } from '../calendar';
 import { BOSS } from './balance';
 import { damageOf } from './boss';
 import { missionWork, sessionXp, type WorkTotals } from './work';
@@ -23,11 +23,19 @@ interface ForecastInput {
   today: LocalDate;
   /** The planned workouts left this week. */
   workouts: readonly WorkTotals[];
+  trainingWeekdays: readonly Weekday[];
   missions: readonly Mission[];
   missionsDoneToday: number;
 }
 
 const damageOfWork = (work: WorkTotals): number => damageOf(sessionXp(work).total);
+
+/** Deals missions out evenly over the days, with the odd ones going to rest days first. */
+function firstDaysShare(missions: number, days: Weekday[], training: readonly Weekday[]): number {
+  const restDays = difference(days, training);
+  const servedEarlier = restDays[0] === days[0] ? 0 : restDays.length;
+  return Math.floor(missions / days.length) + Number(missions % days.length > servedEarlier);
+}
 
 export function forecastFight(input: ForecastInput): Forecast {
   const planDamage = sumBy(input.workouts, damageOfWork);
@@ -36,14 +44,15 @@ export function forecastFight(input: ForecastInput): Forecast {
   const missions = Math.ceil(Math.max(0, input.hp - planDamage) / missionDamage);
   const figures = { workoutsLeft: input.workouts.length, planDamage, missions };
 
-  const daysLeft = WEEKDAYS.length - weekdayOf(input.today);
+  const daysLeft = WEEKDAYS.slice(weekdayOf(input.today));
   const doneToday = Math.min(input.missionsDoneToday, BOSS.missionsPerDay);
-  const perDay = Math.ceil((missions + doneToday) / daysLeft);
-  if (perDay > BOSS.missionsPerDay)
+  if (missions + doneToday > daysLeft.length * BOSS.missionsPerDay) {
     return { ...figures, outlook: 'out-of-reach', missionsToday: 0 };
+  }
+  const share = firstDaysShare(missions + doneToday, daysLeft, input.trainingWeekdays);
   return {
     ...figures,
     outlook: missions > 0 ? 'missions' : 'plan',
-    missionsToday: clamp(perDay - doneToday, 0, missions),
+    missionsToday: Math.max(0, share - doneToday),
   };
 }

@@ -46,14 +46,19 @@ function planTargets(workouts: readonly WorkTotals[]): QuestCounts {
   };
 }
 
+function questXp(scope: QuestScope, workouts: number): number {
+  const { trainingDay, restDay, weeklyPerWorkout, weeklyAtLeast } = QUESTS.xp;
+  if (scope === 'weekly') return Math.max(weeklyAtLeast, weeklyPerWorkout * workouts);
+  return workouts > 0 ? trainingDay : restDay;
+}
+
 /** The quests of the period that holds today, sized to the planned workouts left in it. */
 export function newQuests(
   scope: QuestScope,
   today: LocalDate,
   workouts: readonly WorkTotals[],
 ): Quest[] {
-  const resting = workouts.length === 0;
-  const targets = resting ? ONE_MISSION : planTargets(workouts);
+  const targets = workouts.length === 0 ? ONE_MISSION : planTargets(workouts);
   const possible = QUEST_TYPES.filter((type) => targets[type] > 0);
   const leftOut = takeTurn(QUESTS.leftOut[scope], weekNumber(today));
   const types = possible.length > QUESTS.perPeriod ? without(possible, leftOut) : possible;
@@ -62,7 +67,7 @@ export function newQuests(
     periodStart: periodStartOf(scope, today),
     type,
     target: targets[type],
-    rewardXp: resting ? QUESTS.restXp : QUESTS.xpPerWorkout[scope] * workouts.length,
+    rewardXp: questXp(scope, workouts.length),
     claimed: false,
   }));
 }

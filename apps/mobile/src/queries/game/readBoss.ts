@@ -23,6 +23,7 @@ function forecastOf({ fight, today, upcoming, sessions }: GameState): Forecast {
     hp: fight.hp,
     today,
     workouts: workoutsLeft(upcoming, 'weekly', today).map(plannedWork),
+    trainingWeekdays: upcoming.map(({ weekday }) => weekday),
     missions,
     missionsDoneToday: doneToday.length,
   });

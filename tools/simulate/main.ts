@@ -1,0 +1,3 @@
+import { balanceReport } from './report';
+
+void balanceReport().then((report) => process.stdout.write(report));

@@ -1,0 +1,35 @@
+import { exercises, themes } from '@tokkun/content';
+import {
+  FIRST_CHOICE_SEED,
+  WEEKDAYS,
+  addDays,
+  atVolume,
+  generatePlan,
+  newCharacter,
+  takeTurn,
+  type Profile,
+} from '@tokkun/rules';
+
+import { playWeek, type Habit, type PlayedWeek } from './playWeek';
+
+const FIRST_MONDAY = '2026-01-05';
+const WEEKS_IN_YEAR = 52;
+
+/** Each trainee does every planned workout at its lowest targets, and claims every reward. */
+export const HABITS = {
+  'Plan only': () => 0,
+  'Rest-day missions': ({ resting }) => Number(resting),
+  'Follows the forecast': ({ forecast }) => forecast?.missionsToday ?? 0,
+} satisfies Record<string, Habit>;
+
+export function playYear(profile: Profile, habit: Habit): PlayedWeek[] {
+  const basePlan = generatePlan({ profile, exercises, now: 0, seed: FIRST_CHOICE_SEED });
+  const theme = takeTurn(themes, 0);
+  const weeks: PlayedWeek[] = [];
+  for (let week = 0; week < WEEKS_IN_YEAR; week += 1) {
+    const monday = addDays(FIRST_MONDAY, week * WEEKDAYS.length);
+    const character = weeks.at(-1)?.character ?? newCharacter(theme.id, monday);
+    weeks.push(playWeek({ monday, character, plan: atVolume(basePlan, week), theme, habit }));
+  }
+  return weeks;
+}
