@@ -1,56 +1,85 @@
 import {
-  ORIGIN,
   OVERHAND,
   bottoms,
   disc,
   elbowBend,
   equipment,
   frame,
-  held,
+  gap,
   lerp,
-  lever,
-  offset,
   onArc,
-  pair,
   reclined,
   seat,
+  staysStill,
   sweep,
   weightStack,
+  type Demo,
   type Demos,
   type Vec,
 } from '../../language';
+import { handLevers } from './shared';
 
-/** The levers hang from overhead, so the handles travel on an arc about this point. */
-const PIVOT: Vec = [0.3, 1.85, 0.3];
+interface LeverPress {
+  /** The backrest's angle from level. */
+  back: number;
+  /** The left handle travels on an arc about this point. */
+  pivot: Vec;
+  radius: number;
+  arc: readonly [from: number, to: number];
+  elbowTo: Vec;
+  /** Where the weight stack stands, behind the seat. */
+  stackZ: number;
+}
 
-const pressArms = pair((sign, side) => [
-  held(side, disc(ORIGIN, 0.017, 0.15)),
-  lever([0.46 * sign, PIVOT[1], PIVOT[2]], `${side}Hand`),
-]);
-
-export const pressMachines: Demos = {
-  'machine-chest-press': {
-    view: [34, 8],
-    motion: sweep((progress) => [
-      reclined(82),
-      {
-        arms: {
-          ...OVERHAND,
-          at: onArc(PIVOT, 0.9, lerp(-11, 16.4, progress)),
-          elbowTo: [0.8, -0.6, -0.5],
-        },
-      },
-    ]),
+function leverPress({ back, pivot, radius, arc, elbowTo, stackZ }: LeverPress): Demo {
+  const [x, y, z] = pivot;
+  const leverX = x + 0.18;
+  return {
+    view: [40, 8],
+    motion: sweep(
+      (progress) => [
+        reclined(back),
+        { arms: { ...OVERHAND, at: onArc(pivot, radius, lerp(...arc, progress)), elbowTo } },
+      ],
+      1.5,
+    ),
     props: [
       equipment(
         'machine',
-        seat({ back: 82 }),
-        pressArms,
-        frame([0, 1.4, -0.5], [0, PIVOT[1], -0.5], [0, PIVOT[1], PIVOT[2]]),
-        disc([0, PIVOT[1], PIVOT[2]], 0.025, 0.92, 'frame'),
-        weightStack([0, 0, -0.5], offset('z', 'hands')),
+        seat({ back }),
+        handLevers([leverX, y, z]),
+        frame([0, 1.3, stackZ], [0, y, stackZ], [0, y, z]),
+        disc([0, y, z], 0.025, 2 * leverX, 'frame'),
+        weightStack([0, 0, stackZ], gap('hands', 'shoulders'), { height: 1.3 }),
       ),
     ],
-    form: [bottoms('elbow bend', elbowBend(), [0, 30])],
-  },
+    form: [bottoms('elbow bend', elbowBend(), [10, 30]), staysStill('shoulders')],
+  };
+}
+
+export const pressMachines: Demos = {
+  'machine-chest-press': leverPress({
+    back: 82,
+    pivot: [0.3, 1.85, 0.3],
+    radius: 0.9,
+    arc: [-9, 16.4],
+    elbowTo: [0.8, -0.6, -0.5],
+    stackZ: -0.5,
+  }),
+  'incline-machine-chest-press': leverPress({
+    back: 60,
+    pivot: [0.31, 1.72, -0.63],
+    radius: 0.88,
+    arc: [40.5, 69.5],
+    elbowTo: [0.7, -0.8, -0.4],
+    stackZ: -0.8,
+  }),
+  'machine-shoulder-press': leverPress({
+    back: 82,
+    pivot: [0.36, 1.4, -0.55],
+    radius: 0.67,
+    arc: [70, 112.3],
+    elbowTo: [0.7, -0.7, 0.5],
+    stackZ: -0.65,
+  }),
 };
