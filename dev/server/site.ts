@@ -39,6 +39,7 @@ export async function openSite({ port, hostname = 'localhost' }: SiteOptions): P
       api.get('/dev/inbox', (c) => c.json(inbox.read(c.req.query('to'))));
       api.get('/dev/terms', (c) => c.text('Terms of use. A deployment sets TERMS_URL.'));
       api.get('/dev/privacy', (c) => c.text('Privacy policy. A deployment sets PRIVACY_URL.'));
+      api.get('/favicon.ico', (c) => c.body(null, 204));
       answer = api.fetch;
     },
   };
