@@ -107,7 +107,7 @@ const dipMachine = equipment(
   disc([0, DIP_PIVOT[1], DIP_PIVOT[2]], 0.025, 0.72, 'frame'),
   roller(THIGH_ROLLER, { width: 0.48 }),
   beam([0, 0, THIGH_ROLLER[2]], THIGH_ROLLER),
-  weightStack([0, 0, -0.62], gap('hands', 'shoulders')),
+  weightStack([0, 0, DIP_PIVOT[2]], gap('hands', 'shoulders')),
 );
 
 export const dips: Demos = {

@@ -22,25 +22,15 @@ import {
   stirrup,
   tube,
   weightStack,
-  type Arm,
   type Demo,
   type Demos,
   type Pose,
   type Prop,
   type Vec,
-  type View,
 } from '../../language';
-import { bandThrough, machineGrips, staggered, twinCables } from './shared';
+import { bandThrough, machineGrips, staggered, twinCables, type ArmMovement } from './shared';
 
-interface Fly {
-  view: View;
-  stance: Pose;
-  from: Arm;
-  to: Arm;
-  props: Prop[];
-}
-
-function fly({ view, stance, from, to, props }: Fly): Demo {
+function fly({ view, stance, from, to, props }: ArmMovement): Demo {
   return {
     view,
     motion: rep({

@@ -127,7 +127,7 @@ export const raises: Demos = {
           rightArm: { at: [-0.66, 1.25, 0.18], hand: 'grip', thumb: UP },
         },
       ],
-      from: { leftArm: { forward: 14, out: -6 } },
+      from: { leftArm: { forward: 20, out: -6 } },
       to: { leftArm: { forward: 0, out: 88 } },
     },
     [cable([-0.56, 0.16, 0.2], stirrup('left'), { tower: [-0.68, 0, 0] })],

@@ -12,11 +12,13 @@ import {
   rep,
   stirrup,
   tiedTo,
+  type Arm,
   type Motion,
   type Pose,
   type Prop,
   type Spot,
   type Vec,
+  type View,
 } from '../../language';
 
 /** Where the hands start, pass and finish, in the chest's axes. */
@@ -29,6 +31,15 @@ export function pressAlong(base: Pose, [start, middle, finish]: HandPath, pause?
     to: { arms: { at: finish } },
     pause,
   });
+}
+
+/** A rep in which the arms move and the stance does not. */
+export interface ArmMovement {
+  view: View;
+  stance: Pose;
+  from: Arm;
+  to: Arm;
+  props: Prop[];
 }
 
 export const FULL_PRESS = [locksOut('elbow'), peaks('elbow bend', elbowBend(), [90, 150])];

@@ -31,22 +31,13 @@ import {
   type Demo,
   type Demos,
   type Pose,
-  type Prop,
   type Vec,
   type View,
 } from '../../language';
-import { bandThrough, handLevers, staggered } from './shared';
+import { bandThrough, handLevers, staggered, type ArmMovement } from './shared';
 
-interface Extension {
-  view: View;
-  /** Sets the upper arms, which stay where they are. */
-  stance: Pose;
-  from: Arm;
-  to: Arm;
-  props: Prop[];
-}
-
-function extension({ view, stance, from, to, props }: Extension): Demo {
+/** The stance sets the upper arms, which stay where they are. */
+function extension({ view, stance, from, to, props }: ArmMovement): Demo {
   return {
     view,
     motion: rep({
