@@ -39,7 +39,7 @@ export const QUESTS = {
   /** A plan allows all four types, and these take turns to sit a period out. */
   leftOut: { daily: ['streak'], weekly: ['minutes', 'sessions', 'reps'] },
   /** What each quest pays. A weekly one pays for the workouts that the plan has left. */
-  xp: { trainingDay: 10, restDay: 17, weeklyPerWorkout: 9, weeklyAtLeast: 20 },
+  xp: { trainingDay: 10, restDay: 17, weeklyPerWorkout: 8, weeklyAtLeast: 20 },
 } as const;
 
 export const COME_BACK_AFTER_DAYS = 7;

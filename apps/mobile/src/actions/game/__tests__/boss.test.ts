@@ -156,8 +156,7 @@ test('a boss that leaves the catalog keeps its name and title, under the emblem 
   await defeatBoss(account);
   const bossPool = { ...riftfall.bossPool, E: otherBosses };
   const revised = { ...riftfall, bossPool, drawings: omit(riftfall.drawings, firstBoss.drawing) };
-  await account.db.write((sql) => replaceCatalogPart(sql, 'themes', [revised]));
-  await account.reloadCatalog();
+  await account.writeWithCatalog((sql) => replaceCatalogPart(sql, 'themes', [revised]));
   expect(await fightOf(account)).toMatchObject({
     boss: firstBoss,
     art: riftfall.drawings[riftfall.emblem],
