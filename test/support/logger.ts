@@ -57,8 +57,8 @@ export class Card {
     await this.app.tap(item);
   }
 
-  openSetMenu(set: SetName) {
-    return this.app.tap(new RegExp(`^${nameOf(set)} options`), this.root);
+  openSetMenu(set: number) {
+    return this.app.tap(new RegExp(`^Set ${set} .*options`), this.root);
   }
 }
 

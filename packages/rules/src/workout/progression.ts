@@ -37,6 +37,10 @@ export interface SuggestedSets {
 
 type Planned = ProgressionInput & { target: Target };
 
+/** A plan's warm-up and stretches stay the same, and are nothing to beat. */
+export const isRoutine = (target: Target | null): boolean =>
+  target?.part === 'warm-up' || target?.part === 'stretch';
+
 /** Today's prefilled sets. Their reps and seconds are never below the plan's target. */
 export function suggestSets(input: ProgressionInput): SuggestedSets {
   const { exercise, target, today } = input;
@@ -45,7 +49,7 @@ export function suggestSets(input: ProgressionInput): SuggestedSets {
   const history = input.history.filter(({ sets }) => sets.some(isWorkingSet));
   const last = comparablePerformances(history, target)[0]?.sets.filter(isWorkingSet);
   const asPlanned = times(target.sets, () => atTarget(EMPTY_SET, target));
-  if (target.part === 'warm-up' || target.part === 'stretch') {
+  if (isRoutine(target)) {
     return { sets: asPlanned, advice: null };
   }
   if (!last) return firstTime(asPlanned, input);

@@ -1,5 +1,3 @@
-import uniqBy from 'lodash/uniqBy';
-
 import { shareOfLoadKg, type Loading } from './loads';
 import { EMPTY_SET, type LoggedSet } from './model';
 
@@ -10,6 +8,9 @@ const RAMP = [
   { share: 0.8, reps: 3 },
 ];
 
+/** A smaller step than this share of the working weight is not worth a set. */
+const LEAST_STEP = 0.1;
+
 /** Loadable sets that climb to the working weight. A light one needs few, or none. */
 export function warmUpSets(workingKg: number, loading: Loading): LoggedSet[] {
   const ramp = loading.equipment.includes('barbell') ? [EMPTY_BAR, ...RAMP] : RAMP;
@@ -19,5 +20,8 @@ export function warmUpSets(workingKg: number, loading: Loading): LoggedSet[] {
     reps,
     weightKg: shareOfLoadKg(workingKg, share, loading),
   }));
-  return uniqBy(sets, 'weightKg').filter((set) => set.weightKg < workingKg);
+  return sets.filter(
+    ({ weightKg }, index) =>
+      weightKg < workingKg && weightKg - (sets[index - 1]?.weightKg ?? 0) >= workingKg * LEAST_STEP,
+  );
 }

@@ -60,7 +60,7 @@ export function ExerciseList(): ReactNode {
             <Notice
               icon="barbell-outline"
               title="No exercises yet"
-              message="Add the first one, and tick each set as you do it."
+              message="Add the first one to begin."
             />
           }
           ListFooterComponent={
@@ -68,7 +68,7 @@ export function ExerciseList(): ReactNode {
               <Button
                 label="Add exercise"
                 icon="add"
-                variant="secondary"
+                variant={order.length > 0 ? 'secondary' : 'primary'}
                 onPress={() => logger.show({ of: 'workout', name: 'add' })}
               />
               <Button

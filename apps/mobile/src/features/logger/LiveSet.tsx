@@ -1,4 +1,11 @@
-import { followersOf, liveRecords, logsTime, matchingSet, setNumbers } from '@tokkun/rules';
+import {
+  followersOf,
+  isRoutine,
+  liveRecords,
+  logsTime,
+  matchingSet,
+  setNumbers,
+} from '@tokkun/rules';
 import type { SetField } from '@tokkun/rules';
 import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
 import { memo, useRef, type ReactNode } from 'react';
@@ -38,7 +45,10 @@ export const LiveSet = memo(function LiveSet({
       number,
       logging,
       previous: matchingSet(exercise.previous, set.warmUp, number),
-      record: set.done ? liveRecords(sets, logging, exercise.records).get(setId) : undefined,
+      record:
+        set.done && !isRoutine(exercise.target)
+          ? liveRecords(sets, logging, exercise.records).get(setId)
+          : undefined,
       timer: session.rest?.timedSetId === setId ? session.rest : null,
     };
   });

@@ -62,6 +62,5 @@ const styles = StyleSheet.create({
     paddingTop: space.sm,
     borderTopWidth: 1,
     borderTopColor: colors.border,
-    backgroundColor: colors.card,
   },
 });

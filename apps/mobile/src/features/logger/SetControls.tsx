@@ -14,15 +14,16 @@ interface SetNumberProps {
 
 /** The set's number and effort, which open its menu. */
 export function SetNumber({ set, number, onPress }: SetNumberProps): ReactNode {
-  const effort = set.effort === null ? '' : `, effort ${set.effort}`;
+  const figure = `${set.warmUp ? 'W' : ''}${number}`;
+  const effort = set.effort === null ? '' : ` @${set.effort}`;
   return (
     <Touchable
-      aria-label={`${setName(set.warmUp, number)} options${effort}`}
+      aria-label={`${setName(set.warmUp, figure)}${effort} options`}
       onPress={() => onPress()}
       style={[columns.control, styles.number]}
     >
       <Text variant="strong" tone={set.warmUp ? 'flame' : 'text'}>
-        {set.warmUp ? 'W' : number}
+        {figure}
       </Text>
       {set.effort === null ? (
         <Icon name="ellipsis-horizontal" size={10} tone="muted" />

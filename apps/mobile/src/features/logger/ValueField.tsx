@@ -60,7 +60,7 @@ export function ValueField({
         ref={input}
         aria-label={label}
         value={shown}
-        placeholder="–"
+        placeholder={field === 'seconds' ? 'm:ss' : '–'}
         placeholderTextColor={colors.muted}
         keyboardType={KEYPADS[field]}
         keyboardAppearance="dark"

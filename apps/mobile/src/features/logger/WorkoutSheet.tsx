@@ -9,9 +9,17 @@ import { TextSheet } from './TextSheet';
 import { useLogger, useLoggerState } from './useLogger';
 
 export function WorkoutSheet({ name }: { name: WorkoutSheetName }): ReactNode {
-  const { edit, choose, show, closeSheet } = useLogger();
+  const { edit, choose, show, closeSheet, setState } = useLogger();
   const session = useLoggerState((state) => state.session);
   const open = (next: WorkoutSheetName) => () => show({ of: 'workout', name: next });
+
+  async function add(exerciseId: string): Promise<void> {
+    await choose(addExercises, [exerciseId]);
+    setState((state) => {
+      const [first] = state.session.exercises.at(-1)?.sets ?? [];
+      return { spotlight: first ? { setId: first.id } : null };
+    });
+  }
 
   switch (name) {
     case 'menu':
@@ -38,11 +46,7 @@ export function WorkoutSheet({ name }: { name: WorkoutSheetName }): ReactNode {
       );
     case 'add':
       return (
-        <ExercisePicker
-          title="Add exercise"
-          onPick={({ id }) => choose(addExercises, [id])}
-          onClose={closeSheet}
-        />
+        <ExercisePicker title="Add exercise" onPick={({ id }) => add(id)} onClose={closeSheet} />
       );
     case 'note':
       return (

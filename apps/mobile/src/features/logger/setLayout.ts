@@ -21,5 +21,5 @@ export function fieldName(field: SetField, logging: LoggingKind): string {
   return { reps: 'Reps', seconds: 'Time', distanceMeters: 'Distance' }[field];
 }
 
-export const setName = (warmUp: boolean, number: number): string =>
+export const setName = (warmUp: boolean, number: number | string): string =>
   `${warmUp ? 'Warm-up' : 'Set'} ${number}`;

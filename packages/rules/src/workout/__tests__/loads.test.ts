@@ -46,6 +46,7 @@ test('warm-ups climb from the empty bar, and a light weight gets few or none', (
     warmUpSets(kg, loadingOf(...loading)).map((set) => fromKg(set.weightKg!, loading[1] ?? 'kg'));
   expect(ramp(100, 'barbell')).toEqual([20, 40, 60, 80]);
   expect(ramp(toKg(225, 'lb'), 'barbell', 'lb')).toEqual([45, 90, 135, 180]);
+  expect(ramp(60, 'barbell')).toEqual([20, 35, 47.5]);
   expect(ramp(30, 'barbell')).toEqual([20, 25]);
   expect(ramp(20, 'barbell')).toEqual([]);
   expect(ramp(20, 'dumbbell')).toEqual([8, 12, 16]);
