@@ -103,7 +103,8 @@ export function cuppedDumbbell(hangs: 'trunk' | 'plumb' | 'beyond' = 'trunk'): P
   };
 }
 
-const KETTLEBELL = equipment(
+/** Hangs from a handle along X at the origin. */
+export const KETTLEBELL = equipment(
   'kettlebell',
   soft(
     tube(

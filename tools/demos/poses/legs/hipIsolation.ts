@@ -1,11 +1,18 @@
 import {
+  allFours,
+  always,
   ankleCuff,
   balanced,
   cable,
   flatBack,
+  gap,
   handsClasped,
+  handsOnHips,
+  locksOut,
   mat,
   miniBand,
+  offset,
+  peaks,
   rep,
   sideLying,
   stages,
@@ -27,6 +34,52 @@ export const hipIsolation: Demos = {
     }),
     props: [mat()],
     form: [staysStill('hips')],
+  },
+  clamshell: {
+    view: [-10, 14],
+    motion: rep({
+      base: [
+        sideLying,
+        {
+          legs: { forward: 48, knee: 96 },
+          leftLeg: { out: -2, across: 2, turn: 4 },
+          rightLeg: { out: -6 },
+          rightArm: handsOnHips,
+        },
+      ],
+      to: { rightLeg: { across: -48, out: -10 } },
+      pause: 0.25,
+    }),
+    props: [mat()],
+    form: [
+      staysStill('hips'),
+      always('gap between the heels', gap('leftHeel', 'rightHeel'), [0, 0.15]),
+    ],
+  },
+  'inner-thigh-lift': {
+    view: [-30, 26],
+    motion: rep({
+      base: [sideLying, { rightLeg: { at: [-0.42, 0, 0.36], toeOut: 40, kneeTo: [1, 0, 0.9] } }],
+      from: { leftLeg: { out: -8 } },
+      to: { leftLeg: { out: -21 } },
+      seconds: 1,
+      pause: 0.3,
+    }),
+    props: [mat()],
+    form: [
+      staysStill('hips'),
+      peaks('height of the lower ankle', offset('y', 'leftAnkle'), [0.2, 0.35]),
+    ],
+  },
+  'donkey-kick': {
+    view: [106, 14],
+    motion: rep({
+      base: [allFours, { leftLeg: { forward: -14, knee: 92, ankle: 20, plumb: true } }],
+      to: { leftLeg: { forward: -90, knee: 90, ankle: 0 } },
+      seconds: 1.1,
+    }),
+    props: [mat()],
+    form: [flatBack, staysStill('hips'), locksOut('hip')],
   },
   'band-lateral-walk': {
     view: [28, 8],
