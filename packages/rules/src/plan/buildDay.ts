@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 
 import { chooseExercise, type ChoiceContext } from './choose';
-import { GOAL_DOSES, STRETCH_SETS } from './doses';
+import { GOAL_DOSES, MINUTES_OF_ONE_LIFT, STRETCH_SETS } from './doses';
 import type { PlanItem, PlanPart, Profile } from './model';
 import { prescribe } from './prescribe';
 import type { DayTemplate, Slot } from './templates';
@@ -28,6 +28,11 @@ function liftPart(exercise: Exercise, position: number, template: DayTemplate): 
   return position < MAIN_LIFTS && template.kind === 'lifting' ? 'main' : 'accessory';
 }
 
+function liftSlots({ kind, lifts }: DayTemplate, { goal }: Profile): Slot[] {
+  const hasRoom = GOAL_DOSES[goal].cardioMinutes[kind] < MINUTES_OF_ONE_LIFT;
+  return lifts.filter(({ spare }) => hasRoom || !spare);
+}
+
 function cardioSlots({ kind, intervals }: DayTemplate, { goal, experience }: Profile): Slot[] {
   if (GOAL_DOSES[goal].cardioMinutes[kind] === 0) return [];
   if (intervals && experience !== 'beginner') return [{ patterns: ['interval-cardio'] }];
@@ -42,7 +47,7 @@ export function buildDay(template: DayTemplate, context: ChoiceContext): PlanIte
   const itemsOf = (slots: readonly Slot[], part: PlanPart): PlanItem[] =>
     fill(slots, context).map((exercise) => itemOf(exercise, part));
 
-  const lifts = sortBy(fill(template.lifts, context), (exercise) =>
+  const lifts = sortBy(fill(liftSlots(template, profile), context), (exercise) =>
     LIFT_ORDER.findIndex((group) => isInGroup(group, exercise)),
   );
   const stretches = itemsOf(template.stretch.map(stretching), 'stretch');

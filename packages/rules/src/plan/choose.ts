@@ -10,20 +10,22 @@ import { canEquip, isContinuous, isInGroup, levelsBelow, resistanceOf } from './
 // What counts against an exercise. The one with the least against it gets the slot.
 const COST = {
   laterPattern: 25,
-  variation: 10,
+  variation: 19,
   laterInCatalog: 1,
   /** The most that the seed adds: enough to reorder equals, too little to prefer a poor choice. */
   chance: 12,
 };
 const LIFT_COST = {
-  resistance: { weights: 0, bars: 0, kettlebell: 14, band: 24, prop: 38, floor: 52 },
+  resistance: { weights: 0, bars: 0, kettlebell: 16, band: 45, prop: 58, floor: 80 },
+  /** The floor is a good place for core work, even in a gym. */
+  coreOnFloor: 5,
   usedThisWeek: 18,
   /** An easy lift is made hard with more weight; an easy bodyweight move just stays easy. */
-  levelBelow: { loaded: 6, unloaded: 22 },
+  levelBelow: { loaded: 6, unloaded: 45 },
   /** A wall push-up is for those who cannot yet do it from the knees, not for variety. */
   steppingStone: 35,
 };
-const OTHER_COST = { ignoresOwnedEquipment: 25, usedThisWeek: 6 };
+const OTHER_COST = { ignoresOwnedEquipment: 25, usedThisWeek: 6, intervalLevelBelow: 15 };
 
 export interface ChoiceContext {
   profile: Profile;
@@ -60,22 +62,26 @@ function fills({ patterns, muscles, continuous }: Slot, exercise: Exercise): boo
 }
 
 function liftCost(exercise: Exercise, rivals: readonly Exercise[], context: ChoiceContext): number {
-  const loading = exercise.logging === 'bodyweight-reps' ? 'unloaded' : 'loaded';
+  const loading = ['bodyweight-reps', 'time'].includes(exercise.logging) ? 'unloaded' : 'loaded';
+  const resistance = LIFT_COST.resistance[resistanceOf(exercise)];
   const isSteppingStone =
     exercise.equipment.length === 0 &&
     rivals.some(
       ({ id, difficulty }) => id === exercise.harder && difficulty === exercise.difficulty,
     );
   return (
-    LIFT_COST.resistance[resistanceOf(exercise)] +
+    (isInGroup('core', exercise) ? Math.min(resistance, LIFT_COST.coreOnFloor) : resistance) +
     LIFT_COST.usedThisWeek * Number(context.usedThisWeek.includes(exercise.id)) +
     LIFT_COST.levelBelow[loading] * levelsBelow(context.profile.experience, exercise) +
     LIFT_COST.steppingStone * Number(isSteppingStone)
   );
 }
 
-function otherCost({ id, category, equipment }: Exercise, context: ChoiceContext): number {
+function otherCost(exercise: Exercise, context: ChoiceContext): number {
+  const { id, category, equipment, pattern } = exercise;
+  const levels = levelsBelow(context.profile.experience, exercise);
   return (
+    OTHER_COST.intervalLevelBelow * (pattern === 'interval-cardio' ? levels : 0) +
     OTHER_COST.ignoresOwnedEquipment * Number(category === 'cardio' && equipment.length === 0) +
     OTHER_COST.usedThisWeek * Number(context.usedThisWeek.includes(id))
   );

@@ -28,7 +28,7 @@ export const GOAL_DOSES: Record<Goal, GoalDose> = {
     cardioMinutes: { lifting: 0, light: 15 },
   },
   'fat-loss': {
-    heavy: { reps: [10, 15], restSeconds: 75 },
+    heavy: { reps: [8, 12], restSeconds: 75 },
     support: { reps: [10, 15], restSeconds: 45 },
     small: { reps: [12, 15], restSeconds: 45 },
     cardioMinutes: { lifting: 12, light: 25 },
@@ -57,6 +57,9 @@ export const EXPERIENCE_DOSES: Record<Experience, ExperienceDose> = {
 export const STANDARD_REPS: RepRange = [8, 12];
 /** Pull-ups, dips and the like, where the body is a heavy load whatever the goal. */
 export const HARD_BODYWEIGHT_REPS: RepRange = [5, 10];
+
+/** This much cardio after lifting takes the place of the day's spare lift. */
+export const MINUTES_OF_ONE_LIFT = 10;
 
 export const CORE_REST_SECONDS = 45;
 export const WARM_UP_MINUTES = 3;

@@ -38,11 +38,19 @@ function isHardBodyweight(exercise: Exercise): boolean {
   return resistanceOf(exercise) === 'bars' ? difficulty !== 'beginner' : difficulty === 'advanced';
 }
 
+/** Only the big barbell lifts are worth doing for fewer than six reps. */
+function heaviestRangeOf(exercise: Exercise): RepRange {
+  if (resistanceOf(exercise) !== 'weights') return STANDARD_REPS;
+  const isBigLift = exercise.equipment.includes('barbell') && exercise.difficulty !== 'beginner';
+  return GOAL_DOSES.strength[isBigLift ? 'heavy' : 'support'].reps;
+}
+
 function repRangeOf(exercise: Exercise, kind: LiftKind, { goal, experience }: Profile): RepRange {
   if (experience === 'beginner') return STANDARD_REPS;
   if (isHardBodyweight(exercise)) return HARD_BODYWEIGHT_REPS;
   const { reps } = GOAL_DOSES[goal][kind];
-  return resistanceOf(exercise) !== 'weights' && reps[0] < STANDARD_REPS[0] ? STANDARD_REPS : reps;
+  const heaviest = heaviestRangeOf(exercise);
+  return reps[0] < heaviest[0] ? heaviest : reps;
 }
 
 function liftDose(exercise: Exercise, part: PlanPart, profile: Profile): Dose {

@@ -9,6 +9,8 @@ export interface Slot {
   muscles?: readonly Muscle[];
   /** Only cardio that can be kept up without a break. */
   continuous?: boolean;
+  /** The week is complete without it. */
+  spare?: true;
 }
 
 export interface DayTemplate {
@@ -24,6 +26,8 @@ export interface DayTemplate {
   stretch: readonly Muscle[];
 }
 
+const spare = (slot: Slot): Slot => ({ ...slot, spare: true });
+
 const squat: Slot = { patterns: ['squat'] };
 const lunge: Slot = { patterns: ['lunge'] };
 const hinge: Slot = { patterns: ['hinge'] };
@@ -31,6 +35,7 @@ const bridge: Slot = { patterns: ['bridge'] };
 const chestPress: Slot = { patterns: ['horizontal-push'], muscles: ['chest'] };
 const overheadPress: Slot = { patterns: ['vertical-push'] };
 const row: Slot = { patterns: ['horizontal-pull'] };
+const anyPull: Slot = { patterns: ['horizontal-pull', 'vertical-pull'] };
 const pullDown: Slot = { patterns: ['vertical-pull', 'horizontal-pull'] };
 const moreChest: Slot = { patterns: ['chest-fly', 'horizontal-push'], muscles: ['chest'] };
 const moreBack: Slot = { patterns: ['pullover', 'horizontal-pull', 'vertical-pull'] };
@@ -70,7 +75,7 @@ export const FULL_BODY_C: DayTemplate = {
   name: 'Full body C',
   kind: 'lifting',
   loosen: ['hip-flexors', 'chest'],
-  lifts: [squat, row, chestPress, bridge, biceps, curlUp],
+  lifts: [squat, anyPull, chestPress, bridge, spare(biceps), curlUp],
   intervals: true,
   stretch: ['glutes', 'upper-back', 'chest'],
 };
@@ -79,7 +84,7 @@ export const UPPER_A: DayTemplate = {
   name: 'Upper body A',
   kind: 'lifting',
   loosen: ['shoulders', 'chest'],
-  lifts: [chestPress, row, overheadPress, pullDown, triceps, biceps],
+  lifts: [chestPress, row, overheadPress, pullDown, triceps, spare(biceps)],
   stretch: ['chest', 'lats', 'triceps'],
 };
 
@@ -87,7 +92,7 @@ export const UPPER_B: DayTemplate = {
   name: 'Upper body B',
   kind: 'lifting',
   loosen: ['shoulders', 'chest'],
-  lifts: [overheadPress, pullDown, chestPress, row, sideDelts, biceps],
+  lifts: [overheadPress, pullDown, chestPress, row, spare(sideDelts), biceps],
   stretch: ['shoulders', 'upper-back', 'chest'],
 };
 
@@ -95,7 +100,7 @@ export const LOWER_A: DayTemplate = {
   name: 'Lower body A',
   kind: 'lifting',
   loosen: ['hip-flexors', 'lower-back'],
-  lifts: [squat, hinge, lunge, hamstrings, calves, brace],
+  lifts: [squat, hinge, lunge, hamstrings, spare(calves), brace],
   stretch: ['quads', 'hamstrings', 'calves'],
 };
 
@@ -103,7 +108,7 @@ export const LOWER_B: DayTemplate = {
   name: 'Lower body B',
   kind: 'lifting',
   loosen: ['hamstrings', 'lower-back'],
-  lifts: [hinge, squat, bridge, quads, calves, curlUp],
+  lifts: [hinge, squat, bridge, spare(quads), calves, curlUp],
   intervals: true,
   stretch: ['glutes', 'hip-flexors', 'hamstrings'],
 };
@@ -112,7 +117,7 @@ export const PUSH_A: DayTemplate = {
   name: 'Push A',
   kind: 'lifting',
   loosen: ['shoulders', 'chest'],
-  lifts: [chestPress, overheadPress, moreChest, sideDelts, triceps, curlUp],
+  lifts: [chestPress, overheadPress, spare(moreChest), sideDelts, triceps, curlUp],
   stretch: ['chest', 'triceps', 'shoulders'],
 };
 
@@ -120,7 +125,7 @@ export const PUSH_B: DayTemplate = {
   name: 'Push B',
   kind: 'lifting',
   loosen: ['shoulders', 'chest'],
-  lifts: [overheadPress, chestPress, moreChest, sideDelts, triceps, twist],
+  lifts: [overheadPress, chestPress, spare(moreChest), sideDelts, triceps, twist],
   stretch: ['shoulders', 'chest', 'triceps'],
 };
 
@@ -128,7 +133,7 @@ export const PULL_A: DayTemplate = {
   name: 'Pull A',
   kind: 'lifting',
   loosen: ['shoulders', 'lower-back'],
-  lifts: [pullDown, row, moreBack, rearDelts, biceps, twist],
+  lifts: [pullDown, row, spare(moreBack), rearDelts, biceps, twist],
   stretch: ['lats', 'upper-back', 'biceps'],
 };
 
@@ -136,7 +141,7 @@ export const PULL_B: DayTemplate = {
   name: 'Pull B',
   kind: 'lifting',
   loosen: ['shoulders', 'upper-back'],
-  lifts: [row, pullDown, moreBack, rearDelts, biceps, lowerBack],
+  lifts: [row, pullDown, spare(moreBack), rearDelts, biceps, lowerBack],
   stretch: ['upper-back', 'lats', 'traps'],
 };
 
