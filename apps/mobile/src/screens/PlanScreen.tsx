@@ -1,21 +1,9 @@
 import type { ReactNode } from 'react';
 
-import type { TabProps } from '../navigation/types';
-import { IconButton, PageTitle, Screen } from '../ui';
+import { Loaded, useRead } from '../features/data';
+import { PlanWeek } from '../features/plan/PlanWeek';
+import { readPlan } from '../queries/plan/readPlan';
 
-export function PlanScreen({ navigation }: TabProps<'Plan'>): ReactNode {
-  return (
-    <Screen>
-      <PageTitle
-        title="Plan"
-        right={
-          <IconButton
-            icon="settings-outline"
-            label="Settings"
-            onPress={() => navigation.navigate('Settings')}
-          />
-        }
-      />
-    </Screen>
-  );
+export function PlanScreen(): ReactNode {
+  return <Loaded read={useRead(readPlan)}>{(view) => <PlanWeek view={view} />}</Loaded>;
 }

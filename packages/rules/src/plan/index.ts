@@ -1,6 +1,7 @@
 export * from './dayMinutes';
 export * from './generatePlan';
 export * from './model';
+export * from './planDay';
 export * from './plannedWork';
 export * from './recovery';
 export * from './regeneratePlan';

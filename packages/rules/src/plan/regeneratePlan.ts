@@ -4,7 +4,7 @@ import times from 'lodash/times';
 
 import { generatePlan, type PlanRequest } from './generatePlan';
 import type { Plan } from './model';
-import { hasExercise } from './swap';
+import { hasExercise } from './planDay';
 import { isLift } from './volume';
 
 const DRAWS = 4;

@@ -2,13 +2,11 @@ import type { Exercise } from '@tokkun/contract';
 import sortBy from 'lodash/sortBy';
 
 import type { PlanDay, Profile } from './model';
+import { dayKindOf, hasExercise } from './planDay';
 import { prescribe } from './prescribe';
 import { canEquip, levelsBelow } from './traits';
 
 export type SwapFault = 'other-muscle' | 'other-category' | 'missing-equipment' | 'in-day-already';
-
-export const hasExercise = ({ items }: PlanDay, id: string): boolean =>
-  items.some(({ exerciseId }) => exerciseId === id);
 
 /** A swap keeps the primary muscle and the category, and needs only what the trainee owns. */
 export function findSwapFault(
@@ -44,7 +42,7 @@ export function swapInDay(
   replacement: Exercise,
   profile: Profile,
 ): PlanDay {
-  const dayKind = day.items.some(({ part }) => part === 'main') ? 'lifting' : 'light';
+  const dayKind = dayKindOf(day);
   const items = day.items.map((item) =>
     item.exerciseId === current.id ? prescribe(replacement, item.part, dayKind, profile) : item,
   );

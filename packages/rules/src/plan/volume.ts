@@ -33,3 +33,11 @@ export function weeksToNextSet(trainedWeeks: number): number | null {
   if (trainedWeeks >= WEEKS_TO_FULL_VOLUME) return null;
   return VOLUME.weeksPerSet - (trainedWeeks % VOLUME.weeksPerSet);
 }
+
+export function setsPerLift({ days }: Plan): { least: number; most: number } {
+  const counts = days
+    .flatMap(({ items }) => items.filter(isLift))
+    .map(({ sets }) => sets)
+    .filter((sets) => sets <= VOLUME.mostSets);
+  return { least: Math.min(...counts), most: Math.max(...counts) };
+}

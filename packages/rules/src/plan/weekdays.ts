@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 
 import type { Weekday } from '../calendar';
 import type { ExerciseLookup, Plan, PlanDay } from './model';
-import { findClashes } from './recovery';
+import { findClashes, type Clash } from './recovery';
 
 function onWeekdays(
   plan: Plan,
@@ -19,6 +19,18 @@ function onWeekdays(
 export function moveDay(plan: Plan, from: Weekday, to: Weekday): Plan {
   const moves = { [from]: to, [to]: from };
   return onWeekdays(plan, ({ weekday }) => moves[weekday]);
+}
+
+/** The clashes that either weekday would be part of after the move. */
+export function clashesOfMove(
+  plan: Plan,
+  from: Weekday,
+  to: Weekday,
+  exerciseOf: ExerciseLookup,
+): Clash[] {
+  return findClashes(moveDay(plan, from, to), exerciseOf).filter(
+    ({ weekdays }) => weekdays.includes(from) || weekdays.includes(to),
+  );
 }
 
 /**

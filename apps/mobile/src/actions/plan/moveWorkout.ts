@@ -4,15 +4,19 @@ import type { Account } from '../../account/account';
 import { requireUnlocked, UserError } from '../errors';
 import { revise } from './revise';
 
-/** The workout goes by its name, so that a double tap cannot trade two days and trade them back. */
+/**
+ * Gives the workout's new weekday. It goes by name, so that a double tap cannot trade two days
+ * and then trade them back.
+ */
 export async function moveWorkout(
   account: Account,
   { name, to }: { name: string; to: Weekday },
-): Promise<void> {
+): Promise<Weekday> {
   requireUnlocked(account);
   await revise(account, ({ profile, plan }) => {
     const day = plan.days.find((candidate) => candidate.name === name);
     if (!day) throw new UserError(`${name} is no longer in your plan.`);
     return { profile, plan: moveDay(plan, day.weekday, to) };
   });
+  return to;
 }

@@ -1,5 +1,6 @@
+import { TrainingSettingsScreen } from '../../screens/TrainingSettingsScreen';
 import type { ScreensOf } from '../types';
 
-export type PlanParams = Record<never, never>;
+export type PlanParams = { TrainingSettings: undefined };
 
-export const planScreens: ScreensOf<PlanParams> = {};
+export const planScreens: ScreensOf<PlanParams> = { TrainingSettings: TrainingSettingsScreen };

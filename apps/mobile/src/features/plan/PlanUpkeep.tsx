@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { EQUIPMENT } from '@tokkun/contract';
+import type { Profile } from '@tokkun/rules';
+import { useState, type ReactNode } from 'react';
+
+import { regenerate } from '../../actions/plan';
+import { Button, ConfirmSheet, ListGroup, ListRow } from '../../ui';
+import { equipmentListLabel } from '../../utils/labels';
+import { useAction, useServices } from '../data';
+
+export function PlanUpkeep({ profile: { equipment } }: { profile: Profile }): ReactNode {
+  const navigation = useNavigation();
+  const { toast } = useServices();
+  const [confirming, setConfirming] = useState(false);
+  const rebuild = useAction(regenerate, () => {
+    setConfirming(false);
+    toast('Your new plan is ready.');
+  });
+  return (
+    <>
+      <ListGroup>
+        <ListRow
+          icon="options-outline"
+          title="Training settings"
+          subtitle={
+            equipment.length === EQUIPMENT.length ? 'Full gym' : equipmentListLabel(equipment)
+          }
+          onPress={() => navigation.navigate('TrainingSettings')}
+        />
+      </ListGroup>
+      <Button
+        label="Regenerate"
+        icon="refresh"
+        variant="secondary"
+        onPress={() => setConfirming(true)}
+      />
+      {confirming && (
+        <ConfirmSheet
+          title="Regenerate your plan?"
+          message="You get a fresh choice of exercises for the same settings, and your swaps are replaced. Your weekdays, number of sets, history and records stay."
+          confirmLabel="Regenerate"
+          busy={rebuild.busy}
+          onConfirm={rebuild.run}
+          onClose={() => setConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

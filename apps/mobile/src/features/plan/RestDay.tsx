@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { useTerms } from '../../theme/useTerms';
+import { Button, Card, Text } from '../../ui';
+
+export function RestDay(): ReactNode {
+  const navigation = useNavigation();
+  const { term, capitalTerm } = useTerms();
+  return (
+    <Card role="tabpanel" aria-label={capitalTerm('restDay')}>
+      <Text variant="heading" role="heading">
+        {capitalTerm('restDay')}
+      </Text>
+      <Text tone="muted">
+        Rest is part of the plan: this is when muscles rebuild, and your {term('streak')} is safe.
+        If you want to move, keep it easy.
+      </Text>
+      <Button
+        label={`Light ${term('missions')}`}
+        icon="leaf"
+        variant="secondary"
+        small
+        onPress={() => navigation.navigate('Missions')}
+      />
+    </Card>
+  );
+}

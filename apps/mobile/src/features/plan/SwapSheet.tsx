@@ -1,0 +1,52 @@
+import { swapCandidates, type PlanDay, type Profile } from '@tokkun/rules';
+import { useMemo, useState, type ReactNode } from 'react';
+
+import { swapPlanExercise } from '../../actions/plan';
+import { ConfirmSheet } from '../../ui';
+import { useAction, useCatalog } from '../data';
+import { ExercisePicker } from '../library';
+import { CustomExerciseSheet } from '../library/CustomExerciseSheet';
+
+interface SwapSheetProps {
+  day: PlanDay;
+  exerciseId: string;
+  profile: Profile;
+  onClose(): void;
+}
+
+export function SwapSheet({ day, exerciseId, profile, onClose }: SwapSheetProps): ReactNode {
+  const catalog = useCatalog();
+  const current = catalog.exercise(exerciseId);
+  const candidates = useMemo(
+    () => swapCandidates(day, current, catalog.exercises, profile),
+    [day, current, catalog, profile],
+  );
+  const [creating, setCreating] = useState(false);
+  const swap = useAction(swapPlanExercise, onClose);
+  const swapFor = ({ id }: { id: string }): Promise<void> =>
+    swap.run({ weekday: day.weekday, exerciseId, replacementId: id });
+  const title = `Swap ${current.name}`;
+
+  if (creating) {
+    const { category, logging, muscles } = current;
+    return (
+      <CustomExerciseSheet
+        start={{ name: '', category, logging, muscles: muscles.slice(0, 1) }}
+        onSaved={swapFor}
+        onClose={onClose}
+      />
+    );
+  }
+  return candidates.length > 0 ? (
+    <ExercisePicker title={title} exercises={candidates} onPick={swapFor} onClose={onClose} />
+  ) : (
+    <ConfirmSheet
+      title={title}
+      message="Nothing else in the library does the same job with your equipment. You can put an exercise of your own in its place."
+      confirmLabel="Create exercise"
+      cancelLabel="Keep it"
+      onConfirm={() => setCreating(true)}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+
+import { Loaded, useRead } from '../features/data';
+import { TrainingSettingsForm } from '../features/plan/TrainingSettingsForm';
+import { readCurrentTraining } from '../queries/settings/readCurrentTraining';
+import { Header, Screen } from '../ui';
+
+export function TrainingSettingsScreen(): ReactNode {
+  const read = useRead(readCurrentTraining);
+  if (read.data) return <TrainingSettingsForm profile={read.data.profile} />;
+  return (
+    <Screen header={<Header title="Training settings" />}>
+      <Loaded read={read}>{() => null}</Loaded>
+    </Screen>
+  );
+}
