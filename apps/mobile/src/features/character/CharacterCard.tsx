@@ -1,4 +1,5 @@
 import type { StatLevel } from '@tokkun/rules';
+import clamp from 'lodash/clamp';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -9,14 +10,15 @@ import { labelOf } from '../../utils/labels';
 import { XpBar } from './XpBar';
 
 const NARROW_SCREEN = 360;
-const SIZES = {
-  narrow: { ring: 48, seal: 96, horizon: 56 },
-  roomy: { ring: 60, seal: 128, horizon: 76 },
-};
+const SIZES = { narrow: { ring: 48, horizon: 60 }, roomy: { ring: 60, horizon: 80 } };
+/** What the margins, the ring and the longest word of a rank's name take from the screen. */
+const ROOM_BESIDE_SEAL = 262;
 
 export function CharacterCard({ character }: { character: CharacterView }): ReactNode {
-  const narrow = useWindowDimensions().width < NARROW_SCREEN;
-  const { ring, seal, horizon } = SIZES[narrow ? 'narrow' : 'roomy'];
+  const { width } = useWindowDimensions();
+const narrow = width < NARROW_SCREEN;
+const seal = clamp(width - ROOM_BESIDE_SEAL, 96, 132);
+const { ring, horizon } = SIZES[narrow ? 'narrow' : 'roomy'];
   const sealCentre = seal / 2 + space.sm;
 
   return (
@@ -28,7 +30,7 @@ export function CharacterCard({ character }: { character: CharacterView }): Reac
         sealTop={sealCentre}
         sealRight={sealCentre}
       >
-        <Row gap="md" style={[styles.identity, { marginRight: seal, marginBottom: horizon }]}>
+        <Row gap="md" style={[styles.identity, { marginRight: seal + space.sm, marginBottom: horizon }]}>
           <View accessible role="img" aria-label={`Rank ${character.rank}`}>
             <Ring size={ring} width={5} fraction={character.fraction}>
               <Text variant="heading" allowFontScaling={false} style={!narrow && styles.rank}>
@@ -42,8 +44,7 @@ export function CharacterCard({ character }: { character: CharacterView }): Reac
             </Text>
             <Text
               variant={narrow ? 'figure' : 'heading'}
-              role="heading"
-              maxFontSizeMultiplier={1.1}
+              role="heading" maxFontSizeMultiplier={1.1} style={!narrow && styles.large}
             >
               {character.rankName}
             </Text>
@@ -76,13 +77,8 @@ function StatTile({ stat, level }: StatLevel): ReactNode {
       align="center"
       style={styles.stat}
     >
-      <Row gap="xs" justify="center" wrap>
-        <StatIcon stat={stat} />
-        <Text variant="figure" maxFontSizeMultiplier={1.1}>
-          {level}
-        </Text>
-      </Row>
-      <Text variant="label">{stat.slice(0, 3)}</Text>
+      <Text variant="figure" maxFontSizeMultiplier={1.1} style={styles.large}>{level}</Text>
+<Row style={styles.statName}><StatIcon stat={stat} size={15} /><Text variant="label" maxFontSizeMultiplier={1.1}>{stat.slice(0, 3)}</Text></Row>
     </Stack>
   );
 }
@@ -91,6 +87,8 @@ const styles = StyleSheet.create({
   card: { overflow: 'hidden' },
   identity: { marginTop: space.lg, marginLeft: space.md },
   rank: { fontSize: 28, lineHeight: 34 },
+large: { fontSize: 20, lineHeight: 23 },
   figures: { padding: space.md, paddingTop: space.xs },
-  stat: { flex: 1, paddingVertical: 6, borderRadius: radius.md, backgroundColor: colors.page },
+  statName: { gap: 2 },
+stat: { flex: 1, paddingVertical: 6, borderRadius: radius.md, backgroundColor: colors.page },
 });

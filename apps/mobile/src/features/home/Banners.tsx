@@ -59,7 +59,7 @@ export function ComeBackBanner({ line }: { line: string }): ReactNode {
 }
 
 export function RewardsBanner({ bosses, quests }: HomeView['unclaimed']): ReactNode {
-  const { term, capitalTerm } = useTerms();
+  const { term } = useTerms();
   const open = useOpenBattles(bosses > 0 ? 'boss' : 'quests');
   if (bosses + quests === 0) return null;
   return (
@@ -69,7 +69,7 @@ export function RewardsBanner({ bosses, quests }: HomeView['unclaimed']): ReactN
       message={
         bosses > 0
           ? `A defeated ${term('boss')} owes you XP and a title.`
-          : `${capitalTerm('quest')} rewards expire, so collect them soon.`
+          : `Collect the XP from your ${term('quests')} before it expires.`
       }
       onPress={open}
     />

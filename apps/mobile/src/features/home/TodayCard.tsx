@@ -94,7 +94,7 @@ function DayOff({ today: { kind, restLine, workout } }: { today: TodayView }): R
         <Stack grow>
           <Text variant="figure">{workout.name}</Text>
           <Text variant="caption">
-            Next up, on {weekdayName(workout.weekday)} · {dayMinutes(workout)} min
+            Next: {weekdayName(workout.weekday)} · {dayMinutes(workout)} min
           </Text>
         </Stack>
         <StartButton

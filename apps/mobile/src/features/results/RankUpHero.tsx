@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 
@@ -6,6 +6,7 @@ import type { RankUp } from '../../actions/game/growth';
 import { colors } from '../../theme/tokens';
 import { usePalette } from '../../theme/WorldProvider';
 import { Burst, ENTRANCE_DELAY, Glyph, Hero, Slam, Stack, Text, useTimeline } from '../../ui';
+import { celebrate } from './celebrate';
 
 const CHARGE = 800;
 const IMPACT = ENTRANCE_DELAY + CHARGE;
@@ -13,6 +14,11 @@ const IMPACT = ENTRANCE_DELAY + CHARGE;
 /** The old rank trembles and gives way, and the new one lands in a double shock wave. */
 export function RankUpHero({ rankUp }: { rankUp: RankUp }): ReactNode {
   const { accent } = usePalette();
+useEffect(() => {
+const timer = setTimeout(celebrate, IMPACT);
+return () => clearTimeout(timer);
+}, []);
+
   return (
     <Hero
       share={0.32}
@@ -33,7 +39,7 @@ export function RankUpHero({ rankUp }: { rankUp: RankUp }): ReactNode {
             </Text>
           </Slam>
           <Slam delay={IMPACT} from={4}>
-            <Glyph size={size * 0.48}>{rankUp.to}</Glyph>
+            <Glyph size={size * 0.52}>{rankUp.to}</Glyph>
           </Slam>
         </Stack>
       )}

@@ -12,10 +12,10 @@ export function XpHero({ xp, tone }: { xp: number; tone: 'accent' | 'gold' }): R
         <>
           <Burst size={size * 1.8} color={color} delay={ENTRANCE_DELAY + 150} />
           <Slam>
-            <Glyph size={size * 0.26} glow={tone}>
+            <Glyph size={size * 0.27} glow={tone}>
               +{xp}
             </Glyph>
-            <Text variant="figure" tone={tone} center>
+            <Text variant="figure" center>
               XP
             </Text>
           </Slam>

@@ -34,8 +34,8 @@ export function speedLinesPath(frame: SceneFrame): string {
   return range(count)
     .map((index) => {
       const turn = (index + scatter(index, Math.SQRT2)) / count;
-      const tip = frame.radius * (1.12 + 0.7 * scatter(index, Math.LN2));
-      return sliver(frame, turn, tip, reach, 0.003 + 0.012 * scatter(index, Math.E));
+      const tip = frame.radius * (0.98 + 0.5 * scatter(index, Math.LN2));
+      return sliver(frame, turn, tip, reach, 0.004 + 0.016 * scatter(index, Math.E));
     })
     .join('');
 }

@@ -1,0 +1,89 @@
+import { expect, test } from '../support';
+import { Game } from '../support/game';
+
+test('tour: a new trainee’s game', async ({ app, page, inspect }) => {
+  const game = new Game(app);
+  await app.open('subscribed', { apiUrl: process.env.E2E_STAND_IN_URL });
+  await expect(app.button('Start')).toBeVisible();
+  await inspect('home');
+  await app.tap(/Your chronicle/);
+  await expect(game.heading('Objective')).toBeVisible();
+  await inspect('chapter');
+  await app.text('Title: Night Hire').scrollIntoViewIfNeeded();
+  await inspect('chapter-objective');
+  await app.tap('Back');
+  await game.open('boss');
+  await expect(game.heading('Within reach')).toBeVisible();
+  await inspect('boss');
+
+  await app.tap('Light stakeouts');
+  await inspect('missions');
+  await app.tap(/^Morning wake-up/);
+  await inspect('mission-preview');
+  await app.tap('Start');
+  await app.tap('Pause');
+  for (let skipped = 0; skipped < 3; skipped += 1) await app.tap('Skip');
+  await inspect('mission-player');
+  await app.tap('Abandon');
+  await app.tap('Abandon', page.getByRole('dialog'));
+  await expect(game.heading('Light stakeouts')).toBeVisible();
+  await app.tap('Back');
+
+  await app.setNow('2026-06-07T09:00-04:00');
+  await expect(game.heading('Out of reach this week')).toBeVisible();
+  await app.tab('Home').click();
+  await expect(game.heading('Stand-down today')).toBeVisible();
+  await inspect('home-rest-day');
+  await app.expireSubscription();
+  await expect(app.text('Your subscription has ended')).toBeVisible();
+  await inspect('home-lapsed');
+});
+
+test('tour: a victory and its rewards', async ({ app, inspect }) => {
+  const game = new Game(app);
+  await app.open('boss-20');
+  await game.train(5, 200);
+  await inspect('results-victory');
+  await game.heading('Stat gains').scrollIntoViewIfNeeded();
+  await inspect('results-gains');
+  await app.tap('Done');
+  await game.open('quests');
+  await app
+    .button(/^Claim/)
+    .first()
+    .click();
+  await expect(app.tab('Daily, 1 to claim')).toBeVisible();
+await inspect('quests');
+  await game.open('boss');
+  await expect(game.heading('Victory rewards')).toBeVisible();
+  await inspect('boss-defeated');
+  await app.tap(/^Claim rewards/);
+  await expect(app.button('Equip')).toBeVisible();
+  await inspect('reward-rank-up');
+});
+
+test('tour: a month in', async ({ app, inspect }) => {
+  const game = new Game(app);
+  await app.open('chapter-5');
+  await game.open('story');
+  await expect(game.heading('Riftfall')).toBeVisible();
+  await inspect('story');
+  await game.open('boss');
+  await app.button('Past fights').scrollIntoViewIfNeeded();
+  await inspect('boss-escaped');
+  await app.tap('Past fights');
+  await expect(app.text(/^Week of/)).toHaveCount(4);
+  await inspect('past-fights');
+  await app.tap('Back');
+
+  await app.tab('Profile').click();
+  await app.tap(/^Titles/);
+  await app.choose('Night Hire');
+  await inspect('titles');
+  await app.tap('Back');
+  await inspect('profile');
+  await app.text('Master Key').scrollIntoViewIfNeeded();
+  await inspect('profile-ranks');
+  await game.chooseWorld('Inkbound');
+  await inspect('change-world');
+});
