@@ -80,9 +80,9 @@ test('a running mission is resumed rather than replaced, until abandoned', async
   await app.tap('Back');
 
   await game.open('boss');
-await app.tap('Light stakeouts');
-await app.tap(/^Desk reset/);
-await app.tap('Start');
+  await app.tap('Light stakeouts');
+  await app.tap(/^Desk reset/);
+  await app.tap('Start');
   await expect(app.text('This stakeout is still running')).toBeVisible();
   await expect(game.heading('Morning wake-up')).toBeVisible();
   await app.tap('Abandon');
@@ -90,5 +90,5 @@ await app.tap('Start');
   await expect(game.heading('Light stakeouts')).toBeVisible();
   await app.tap('Back');
   await game.expectXpOnHome(0);
-await expect(app.button('Start')).toBeVisible();
+  await expect(app.button('Start')).toBeVisible();
 });

@@ -53,7 +53,7 @@ test('tour: a victory and its rewards', async ({ app, inspect }) => {
     .first()
     .click();
   await expect(app.tab('Daily, 1 to claim')).toBeVisible();
-await inspect('quests');
+  await inspect('quests');
   await game.open('boss');
   await expect(game.heading('Victory rewards')).toBeVisible();
   await inspect('boss-defeated');

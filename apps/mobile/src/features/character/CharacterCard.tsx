@@ -16,9 +16,9 @@ const ROOM_BESIDE_SEAL = 262;
 
 export function CharacterCard({ character }: { character: CharacterView }): ReactNode {
   const { width } = useWindowDimensions();
-const narrow = width < NARROW_SCREEN;
-const seal = clamp(width - ROOM_BESIDE_SEAL, 96, 132);
-const { ring, horizon } = SIZES[narrow ? 'narrow' : 'roomy'];
+  const narrow = width < NARROW_SCREEN;
+  const seal = clamp(width - ROOM_BESIDE_SEAL, 96, 132);
+  const { ring, horizon } = SIZES[narrow ? 'narrow' : 'roomy'];
   const sealCentre = seal / 2 + space.sm;
 
   return (
@@ -30,7 +30,10 @@ const { ring, horizon } = SIZES[narrow ? 'narrow' : 'roomy'];
         sealTop={sealCentre}
         sealRight={sealCentre}
       >
-        <Row gap="md" style={[styles.identity, { marginRight: seal + space.sm, marginBottom: horizon }]}>
+        <Row
+          gap="md"
+          style={[styles.identity, { marginRight: seal + space.sm, marginBottom: horizon }]}
+        >
           <View accessible role="img" aria-label={`Rank ${character.rank}`}>
             <Ring size={ring} width={5} fraction={character.fraction}>
               <Text variant="heading" allowFontScaling={false} style={!narrow && styles.rank}>
@@ -44,7 +47,9 @@ const { ring, horizon } = SIZES[narrow ? 'narrow' : 'roomy'];
             </Text>
             <Text
               variant={narrow ? 'figure' : 'heading'}
-              role="heading" maxFontSizeMultiplier={1.1} style={!narrow && styles.large}
+              role="heading"
+              maxFontSizeMultiplier={1.1}
+              style={!narrow && styles.large}
             >
               {character.rankName}
             </Text>
@@ -77,8 +82,15 @@ function StatTile({ stat, level }: StatLevel): ReactNode {
       align="center"
       style={styles.stat}
     >
-      <Text variant="figure" maxFontSizeMultiplier={1.1} style={styles.large}>{level}</Text>
-<Row style={styles.statName}><StatIcon stat={stat} size={15} /><Text variant="label" maxFontSizeMultiplier={1.1}>{stat.slice(0, 3)}</Text></Row>
+      <Text variant="figure" maxFontSizeMultiplier={1.1} style={styles.large}>
+        {level}
+      </Text>
+      <Row style={styles.statName}>
+        <StatIcon stat={stat} size={15} />
+        <Text variant="label" maxFontSizeMultiplier={1.1}>
+          {stat.slice(0, 3)}
+        </Text>
+      </Row>
     </Stack>
   );
 }
@@ -87,8 +99,8 @@ const styles = StyleSheet.create({
   card: { overflow: 'hidden' },
   identity: { marginTop: space.lg, marginLeft: space.md },
   rank: { fontSize: 28, lineHeight: 34 },
-large: { fontSize: 20, lineHeight: 23 },
+  large: { fontSize: 20, lineHeight: 23 },
   figures: { padding: space.md, paddingTop: space.xs },
   statName: { gap: 2 },
-stat: { flex: 1, paddingVertical: 6, borderRadius: radius.md, backgroundColor: colors.page },
+  stat: { flex: 1, paddingVertical: 6, borderRadius: radius.md, backgroundColor: colors.page },
 });

@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useWorld } from '../../theme/WorldProvider';
-import { ListGroup, ListRow } from '../../ui';
+import { Icon, ListGroup, ListRow } from '../../ui';
+import { useAccess } from '../data';
 
 export function ProfileLinks({ title }: { title: string | null }): ReactNode {
   const navigation = useNavigation();
+  const locked = useAccess() === 'locked';
   return (
     <ListGroup>
       <ListRow
@@ -19,6 +21,13 @@ export function ProfileLinks({ title }: { title: string | null }): ReactNode {
         title="Change world"
         subtitle={useWorld().name}
         onPress={() => navigation.navigate('ChangeWorld')}
+      />
+      <ListRow
+        icon="barbell-outline"
+        title="Training settings"
+        subtitle="Goal, experience, days and equipment"
+        right={locked ? <Icon name="lock-closed" size={16} tone="gold" /> : undefined}
+        onPress={() => navigation.navigate(locked ? 'Paywall' : 'TrainingSettings')}
       />
       <ListRow
         icon="settings-outline"

@@ -14,10 +14,10 @@ const IMPACT = ENTRANCE_DELAY + CHARGE;
 /** The old rank trembles and gives way, and the new one lands in a double shock wave. */
 export function RankUpHero({ rankUp }: { rankUp: RankUp }): ReactNode {
   const { accent } = usePalette();
-useEffect(() => {
-const timer = setTimeout(celebrate, IMPACT);
-return () => clearTimeout(timer);
-}, []);
+  useEffect(() => {
+    const timer = setTimeout(celebrate, IMPACT);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <Hero

@@ -13,7 +13,7 @@ interface SceneBackdropProps extends SceneFrame, Landscape {
 }
 
 export const SceneBackdrop = memo(function SceneBackdrop(props: SceneBackdropProps): ReactNode {
-const { scenery, accent, glow, ground, shade, ...frame } = props;
+  const { scenery, accent, glow, ground, shade, ...frame } = props;
   const { width, height, x, y, radius } = frame;
   const light = useId();
   const dusk = useId();
