@@ -1,0 +1,194 @@
+import type { Route } from '@playwright/test';
+
+import { expect, test } from './support';
+import { Library } from './support/library';
+import { Logger } from './support/logger';
+import { openProgress, pastWorkouts, SQUAT } from './support/progress';
+
+test('library: search and filters narrow 337 exercises', async ({ app }) => {
+  const library = new Library(app);
+  const rows = app.button(/ · /);
+  await app.open('subscribed');
+  await library.open();
+  await expect(app.text(/^337 exercises$/)).toBeVisible();
+  expect(await rows.count()).toBeLessThan(60);
+
+  const firstFor = {
+    pushup: /^Push-up/,
+    rdl: /^Romanian deadlift/,
+    'db bench': /^Dumbbell bench press/,
+  };
+  for (const [query, name] of Object.entries(firstFor)) {
+    await app.field('Search exercises').fill(query);
+    await expect(rows.first()).toHaveAccessibleName(name);
+  }
+
+  await app.tap('Clear search');
+  await library.select('Category', 'Stretch');
+  await library.select('Muscle', 'Hamstrings');
+  await library.select('Equipment', 'No equipment');
+  await expect(library.row('Standing hamstring stretch')).toBeVisible();
+  await expect(rows.first()).toContainText('Hamstrings · No equipment');
+  await library.select('Equipment', 'Barbell');
+  await expect(app.text('No exercise matches')).toBeVisible();
+  await app.tap('Clear filters');
+  await expect(app.text(/^337 exercises$/)).toBeVisible();
+});
+
+test('library: a clip from the real backend loops muted, and pauses when covered', async ({
+  app,
+  page,
+}) => {
+  const library = new Library(app);
+  await app.open('subscribed');
+  await library.open();
+  await library.show(SQUAT);
+  await library.expectPlaying();
+  await expect(library.video).toHaveAttribute(
+    'src',
+    new RegExp(`^${app.apiUrl}.*barbell-back-squat`),
+  );
+  await expect(library.video).toHaveJSProperty('muted', true);
+  await expect(library.video).toHaveJSProperty('loop', true);
+
+  await app.tap('Freeze the video');
+  await expect(library.video).toHaveJSProperty('paused', true);
+  await app.tap('Play the video');
+  await app.setControls({ offline: true });
+  await library.expectPlaying();
+
+  await library.row('Goblet squat').click();
+  await expect(page.getByRole('heading', { name: 'Goblet squat' })).toBeVisible();
+  await expect(library.video).toHaveJSProperty('paused', true);
+  await app.tap('Back');
+  await library.expectPlaying();
+});
+
+test('library: a refused, broken or slow video leaves the instructions and Retry', async ({
+  app,
+  page,
+  allowErrors,
+}) => {
+  allowErrors();
+  const library = new Library(app);
+  const once = (url: RegExp, answer: (route: Route) => unknown) =>
+    page.route(url, answer, { times: 1 });
+  const link = /\/catalog\/videos\//;
+  const clip = /\.mp4/;
+  async function expectPlaceholder(message: string) {
+    await expect(app.text(message)).toBeVisible();
+    await expect(app.text('Watch out')).toBeVisible();
+  }
+  await app.open('subscribed');
+  await library.open();
+
+  await once(link, (route) =>
+    route.fulfill({ status: 403, json: { code: 'forbidden', message: 'No.' } }),
+  );
+  await library.show(SQUAT);
+  await expectPlaceholder('Video unavailable');
+
+  await once(clip, () => 'never answered');
+  await app.tap('Retry');
+  await expectPlaceholder('The video is slow');
+
+  await page.route(clip, (route) => route.fulfill({ status: 403 }));
+  await app.tap('Retry');
+  await expectPlaceholder('Video unavailable');
+
+  await page.unroute(clip);
+  await app.tap('Retry');
+  await library.expectPlaying();
+  await expect(app.button('Retry')).toBeHidden();
+});
+
+test('acceptance 8: offline, a session is saved and the video shows its placeholder', async ({
+  app,
+  page,
+  context,
+  allowErrors,
+}) => {
+  // A phone carries the posters in its bundle, but a browser fetches them.
+  allowErrors(/INTERNET_DISCONNECTED.*\/posters\//);
+  const library = new Library(app);
+  const logger = new Logger(app);
+  const openDemo = () =>
+    app
+      .button(/^How to do /)
+      .first()
+      .click();
+  await app.open('subscribed', { apiUrl: process.env.E2E_STAND_IN_URL });
+  await logger.open();
+  await openDemo();
+  await library.expectPlaying();
+  await expect(library.video).toHaveAttribute('src', /sample/);
+  await app.tap('Close');
+
+  await context.setOffline(true);
+  await openDemo();
+  await expect(app.text('You’re offline')).toBeVisible();
+  await expect(app.text('Watch out')).toBeVisible();
+  await expect(library.video).toHaveCount(0);
+  await app.tap('Close');
+  await logger.card(0).log(1);
+  await logger.finish();
+  await app.tap('Done');
+  await openProgress(app, 'History');
+  await expect(pastWorkouts(app)).toContainText(['1 set']);
+
+  await library.open();
+  await library.show('Push-up');
+  await expect(app.text('You’re offline')).toBeVisible();
+  await context.setOffline(false);
+  await library.expectPlaying();
+
+  await page.reload();
+  await openProgress(app, 'History');
+  await expect(pastWorkouts(app)).toHaveCount(1);
+});
+
+test('logger: Custom exercises are created, logged, edited, and kept in history once removed', async ({
+  app,
+  page,
+}) => {
+  const library = new Library(app);
+  const logger = new Logger(app);
+  await app.open('subscribed');
+  await logger.startEmpty();
+  await app.tap('Add exercise');
+  await app.field('Search exercises').fill('plank');
+  await app.tap('Create exercise');
+  await app.tap('Save exercise');
+  await expect(page.getByRole('alert')).toContainText([
+    'already in your library',
+    'Choose the muscle',
+  ]);
+  await app.field('Name').fill('Tyre flip');
+  await library.select('Main muscle', 'Glutes');
+  await app.tap('Close', page.getByRole('dialog', { name: 'New exercise' }));
+  await app.tap('Keep editing');
+  await app.tap('Save exercise');
+  await logger.card('Tyre flip').log(1, { Weight: 120, Reps: 6 });
+  await logger.finish();
+  await app.tap('Done');
+
+  await page.reload();
+  await library.open();
+  await library.show('Tyre flip');
+  await expect(page.getByRole('group', { name: 'Your records' })).toContainText('120 kg');
+  await app.tap('Edit or remove');
+  await app.tap('Edit exercise');
+  await app.field('Name').fill('Tractor tyre flip');
+  await app.field('Instructions (optional)').fill('Chest against the tread.');
+  await app.tap('Save exercise');
+  await expect(page.getByRole('heading', { name: 'Tractor tyre flip' })).toBeVisible();
+  await expect(app.text('Chest against the tread.')).toBeVisible();
+
+  await app.tap('Edit or remove');
+  await app.tap('Remove from library');
+  await app.tap('Remove');
+  await expect(app.text('No exercise matches')).toBeVisible();
+  await app.tap('Back');
+  await openProgress(app, 'Records');
+  await expect(library.row('Tractor tyre flip')).toContainText('120 kg');
+});
