@@ -18,8 +18,6 @@ export interface Account {
   catalog: ReadableStore<Catalog>;
   settings: StoredValue<Settings>;
   entitlement: StoredValue<Entitlement | null>;
-  /** Call after a transaction that wrote exercises or themes has ended. */
-  reloadCatalog(): Promise<void>;
   /** `db.write` for work that changes exercises or themes: `catalog` follows the commit. */
   writeWithCatalog: Database['write'];
   now(): Instant;
@@ -55,7 +53,6 @@ export async function openAccount(services: LocalServices, userId: string): Prom
       catalog,
       settings,
       entitlement,
-      reloadCatalog: async () => catalog.setState(await db.read(readCatalog), true),
       async writeWithCatalog(work) {
         const { result, changed } = await db.write(async (sql) => ({
           result: await work(sql),

@@ -24,6 +24,15 @@ export function insertCustomExercises(
   });
 }
 
+export async function isLoggedOrPlanned(sql: Sql, exerciseId: string): Promise<boolean> {
+  const use = await sql.get(
+    `SELECT 1 FROM session_exercises WHERE exercise_id = ?1
+     UNION ALL SELECT 1 FROM plan_items WHERE exercise_id = ?1 LIMIT 1`,
+    exerciseId,
+  );
+  return use !== null;
+}
+
 export function updateCustomExercise(sql: Sql, exercise: Exercise): Promise<void> {
   return sql.run(
     'UPDATE exercises SET data = ? WHERE id = ?',

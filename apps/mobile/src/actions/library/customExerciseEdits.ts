@@ -1,9 +1,12 @@
 import type { Exercise } from '@tokkun/contract';
+import { LOGGED_FIELDS } from '@tokkun/rules';
+import isEqual from 'lodash/isEqual';
 
 import type { Account } from '../../account/account';
 import type { StoredExercise } from '../../db/catalogRepo';
 import {
   insertCustomExercises,
+  isLoggedOrPlanned,
   readNextCustomNumber,
   retireCustomExercise,
   updateCustomExercise,
@@ -32,26 +35,35 @@ export function isNameTaken(exercises: readonly Exercise[], name: string, ownId?
 
 export const NAME_TAKEN = 'An exercise with this name is already in your library';
 
-/** Creates an exercise, or with `exerciseId` rewrites one. Logged sets keep their old meaning. */
+/** Creates an exercise, or with `exerciseId` rewrites one. */
 export async function saveCustomExercise(
   account: Account,
   draft: ExerciseDraft,
   exerciseId?: string,
 ): Promise<StoredExercise> {
   requireUnlocked(account);
-  if (exerciseId) requireCustom(account, exerciseId);
+  const original = exerciseId ? requireCustom(account, exerciseId) : null;
   if (isNameTaken(account.catalog.getState().exercises, draft.name, exerciseId)) {
     throw new UserError(NAME_TAKEN);
   }
   const saved = await account.writeWithCatalog(async (sql) => {
     const number = await readNextCustomNumber(sql);
     const exercise = buildCustomExercise(exerciseId ?? customExerciseId(number), draft);
-    if (exerciseId) await updateCustomExercise(sql, exercise);
+    if (original) await rewrite(sql, original, exercise);
     else await insertCustomExercises(sql, [exercise], number);
     return exercise;
   });
 
   return account.catalog.getState().exercise(saved.id);
+}
+
+/** Past sets and the plan's targets fill in the next workout, so they must keep their fields. */
+async function rewrite(sql: Sql, original: Exercise, changed: Exercise): Promise<void> {
+  const sameFields = isEqual(LOGGED_FIELDS[original.logging], LOGGED_FIELDS[changed.logging]);
+  if (!sameFields && (await isLoggedOrPlanned(sql, original.id))) {
+    throw new UserError('It is already in use. To log it another way, create a new exercise.');
+  }
+  await updateCustomExercise(sql, changed);
 }
 
 /** Takes it out of the library. History and records still show it. */
@@ -61,8 +73,8 @@ export async function removeCustomExercise(account: Account, exerciseId: string)
   await account.writeWithCatalog((sql) => retireCustomExercise(sql, exerciseId));
 }
 
-function requireCustom(account: Account, exerciseId: string): void {
-  if (!account.catalog.getState().exercise(exerciseId).custom) {
-    throw new UserError('Only your own exercises can be changed.');
-  }
+function requireCustom(account: Account, exerciseId: string): Exercise {
+  const exercise = account.catalog.getState().exercise(exerciseId);
+  if (!exercise.custom) throw new UserError('Only your own exercises can be changed.');
+  return exercise;
 }

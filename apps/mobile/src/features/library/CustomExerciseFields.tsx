@@ -1,5 +1,6 @@
 import type { Category, LoggingKind } from '@tokkun/contract';
 import compact from 'lodash/compact';
+import union from 'lodash/union';
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 
@@ -69,7 +70,7 @@ export function CustomExerciseFields({ control }: { control: Control<ExerciseDra
       )}
       <DropdownField
         label="Logged as"
-        options={WAYS_TO_LOG[category.value].map((value) => ({
+        options={union(WAYS_TO_LOG[category.value], [logging.value]).map((value) => ({
           value,
           label: LOGGING_LABELS[value],
         }))}

@@ -6,7 +6,7 @@ import { Image, StyleSheet } from 'react-native';
 import { colors, radius } from '../../theme/tokens';
 import { Icon, Stack, type IconName } from '../../ui';
 
-const ICONS: Record<Category, IconName> = {
+export const CATEGORY_ICONS: Record<Category, IconName> = {
   strength: 'barbell-outline',
   cardio: 'heart-outline',
   stretch: 'body-outline',
@@ -26,7 +26,7 @@ export function ExercisePoster({ exercise, size }: ExercisePosterProps): ReactNo
       {poster ? (
         <Image source={poster} fadeDuration={0} style={square} />
       ) : (
-        <Icon name={ICONS[exercise.category]} size={size * 0.45} tone="accent" />
+        <Icon name={CATEGORY_ICONS[exercise.category]} size={size * 0.45} tone="accent" />
       )}
     </Stack>
   );

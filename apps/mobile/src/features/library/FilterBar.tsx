@@ -12,7 +12,7 @@ interface FilterBarProps {
 
 export const FilterBar = memo(function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
   return (
-    <Row gap="sm">
+    <Row gap="sm" wrap>
       <DropdownFilter
         label="Category"
         options={[{ value: null, label: 'All categories' }, ...CATEGORY_OPTIONS]}

@@ -22,7 +22,10 @@ export function LoopingClip({ url, ready, paused, onStatus }: LoopingClipProps):
     created.keepScreenOnWhilePlaying = false;
   });
   const { status } = useEvent(player, 'statusChange', { status: player.status });
-  useEffect(() => onStatus(status), [status, onStatus]);
+  useEffect(() => {
+    // A player reports loading again at the turn of a loop, which must not bring the still back.
+    if (status === 'readyToPlay' || status === 'error') onStatus(status);
+  }, [status, onStatus]);
 
   useEffect(() => {
     if (!ready) return;

@@ -40,7 +40,7 @@ export function RecordTiles({ exerciseId }: { exerciseId: string }): ReactNode {
             <Row gap="md">
               <Icon name="trophy-outline" tone="muted" />
               <Text tone="muted" grow>
-                No record yet. Your first set will be one.
+                Log a set for your first record.
               </Text>
             </Row>
           )}

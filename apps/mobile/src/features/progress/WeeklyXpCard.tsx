@@ -50,8 +50,8 @@ export function WeeklyXpCard({ weeks }: { weeks: WeekXp[] }): ReactNode {
             yTickCount={3}
             formatYLabel={formatNumber}
             barRadius={4}
-            showHorizontalGridLines
-            selectedBar={{ dataIndex: chosen, seriesKey: 'xp' }}
+
+            selectedBar={most > 0 ? { dataIndex: chosen, seriesKey: 'xp' } : undefined}
             selectionAnimation={false}
             interaction={{ mode: 'tap', onSelect: ({ dataIndex }) => setChosen(dataIndex) }}
             accessibilityLabel={`XP by week. ${bars.map(({ label, xp }) => `${label}: ${xp}`).join(', ')}`}

@@ -13,6 +13,8 @@ import { openNodeAccount } from '../../../../../../dev/node/nodeAccount';
 import { failEachStatement } from '../../../__tests__/support/faultSweep';
 import { replaceCatalogPart } from '../../../db/catalogRepo';
 import { SubscriptionRequiredError } from '../../errors';
+import { addExercises, startSession } from '../../workout';
+import { openLifter } from '../../workout/__tests__/lifter';
 
 const SLED: ExerciseDraft = {
   name: 'Sled drag',
@@ -47,6 +49,19 @@ test('an edit keeps the id, and a removed exercise can be looked up but not chos
     retired: true,
   });
   expect((await saveCustomExercise(account, SLED)).id).not.toBe(id);
+});
+
+test('once in use, an exercise keeps the fields of its sets', async () => {
+  const account = await openLifter();
+  const { id } = await saveCustomExercise(account, { ...SLED, logging: 'time' });
+  const loggedAs = (logging: ExerciseDraft['logging']) =>
+    saveCustomExercise(account, { ...SLED, logging }, id);
+  await loggedAs('weight-reps');
+  await startSession(account, { kind: 'empty' });
+  await addExercises(account, [id]);
+
+  await expect(loggedAs('time')).rejects.toThrow('already in use');
+  expect((await loggedAs('assisted-reps')).logging).toBe('assisted-reps');
 });
 
 test.each<[Partial<ExerciseDraft>, string]>([
