@@ -1,6 +1,7 @@
 import { memo, useId, type ReactNode } from 'react';
 import Svg, { Defs, LinearGradient, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
 
+import { Horizon, type Landscape } from './Horizon';
 import { scatterParticles, speedLinesPath, type SceneFrame } from './sceneGeometry';
 
 /** The edge that sinks into the ground colour: to meet the page above, or to carry text. */
