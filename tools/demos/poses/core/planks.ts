@@ -1,23 +1,33 @@
 import {
   AB_WHEEL_RADIUS,
+  BACK,
   ELBOW_HEIGHT,
+  HIP_DEPTH,
   KNEE_HEIGHT,
   abWheel,
+  alternate,
   always,
   atTheEnd,
   barHanging,
   flatBack,
   forearmPlank,
-  handsOnHips,
+  highPlank,
   hold,
   kneeling,
   mat,
   offset,
   rep,
+  staysStill,
   straightBody,
   type Demo,
   type Demos,
 } from '../../language';
+
+const ELBOWS_UNDER_SHOULDERS = always(
+  'the shoulders ahead of the elbows',
+  offset('z', 'shoulders', 'elbows'),
+  [-0.06, 0.06],
+);
 
 const plank: Demo = {
   view: [58, 10],
@@ -27,33 +37,52 @@ const plank: Demo = {
     to: { legs: { knee: 5 } },
   }),
   props: [mat()],
-  form: [
-    atTheEnd(straightBody()),
-    always('the shoulders ahead of the elbows', offset('z', 'shoulders', 'elbows'), [-0.06, 0.06]),
-  ],
+  form: [atTheEnd(straightBody()), ELBOWS_UNDER_SHOULDERS],
 };
 
-const sidePlank: Demo = {
-  view: [18, 14],
+const kneePlank: Demo = {
+  view: [70, 6],
   motion: hold({
-    base: {
-      roll: 72,
-      solve: ['roll'],
-      near: [0, 0.35, 0],
-      leftLeg: { at: [-0.9, 0.02, 0.13], bank: 76, knee: 5 },
-      rightLeg: { at: [-0.92, 0.115, 0.13], bank: -76 },
-      leftArm: { elbowAt: [0.5, ELBOW_HEIGHT, 0], hand: 'grip' },
-      rightArm: handsOnHips,
-    },
-    from: { bend: -26, place: { hips: { y: 0.17 } }, leftLeg: { knee: undefined } },
+    base: [
+      kneeling,
+      {
+        pitch: 74,
+        nod: -6,
+        solve: ['pitch'],
+        near: [0, 0.2, 0.4],
+        arms: { elbowAt: [0.17, ELBOW_HEIGHT, 0.9], forearmTo: [-0.2, 0, 1], hand: 'grip' },
+      },
+    ],
+    from: { curl: -22, place: { hips: { y: HIP_DEPTH } } },
     to: { straight: true },
   }),
   props: [mat()],
-  form: [atTheEnd(straightBody())],
+  form: [atTheEnd(straightBody('knees')), ELBOWS_UNDER_SHOULDERS],
+};
+
+const shoulderTap: Demo = {
+  view: [36, 10],
+  motion: alternate(
+    rep({
+      base: [highPlank, { legs: { at: [0.24, 0, -0.77] }, arms: { at: [0.19, 0, 0.56] } }],
+      to: {
+        leftArm: {
+          on: 'chest',
+          at: [-0.12, -0.01, 0.11],
+          palmTo: BACK,
+          fingersTo: [-1, 0.4, 0],
+          elbowTo: [0.4, -0.8, 0.6],
+        },
+      },
+      seconds: 0.7,
+    }),
+  ),
+  props: [mat()],
+  form: [straightBody(), staysStill('hips', 0.02)],
 };
 
 const rollout: Demo = {
-  view: [66, 10],
+  view: [70, 6],
   motion: rep({
     base: [
       kneeling,
@@ -72,4 +101,9 @@ const rollout: Demo = {
   form: [flatBack],
 };
 
-export const planks: Demos = { plank, 'ab-wheel-rollout': rollout, 'side-plank': sidePlank };
+export const planks: Demos = {
+  plank,
+  'ab-wheel-rollout': rollout,
+  'knee-plank': kneePlank,
+  'plank-shoulder-tap': shoulderTap,
+};

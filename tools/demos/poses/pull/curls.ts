@@ -1,6 +1,8 @@
 import {
   VIEW,
   band,
+  barbell,
+  cable,
   dumbbells,
   ezBar,
   locksOut,
@@ -9,15 +11,17 @@ import {
   standing,
   staysStill,
   stirrup,
+  straightBar,
   type Arm,
   type Demo,
   type Demos,
   type Prop,
+  type View,
 } from '../../language';
 
-function standingCurl(grip: Arm, props: Prop[]): Demo {
+function standingCurl(grip: Arm, props: Prop[], view: View = VIEW.threeQuarter): Demo {
   return {
-    view: VIEW.threeQuarter,
+    view,
     motion: rep({
       base: [standing(), { arms: { hand: 'grip', palm: 90, ...grip } }],
       from: { arms: { forward: 6, elbow: 10 } },
@@ -32,6 +36,9 @@ function standingCurl(grip: Arm, props: Prop[]): Demo {
 
 export const curls: Demos = {
   'dumbbell-curl': standingCurl({ turn: 8 }, [dumbbells()]),
-  'ez-bar-curl': standingCurl({ palm: 65, width: 0.21 }, [ezBar()]),
+  'hammer-curl': standingCurl({ palm: 0 }, [dumbbells()]),
+  'barbell-curl': standingCurl({ width: 0.23 }, [barbell({ plate: 0.13 })], [32, 8]),
+  'ez-bar-curl': standingCurl({ palm: 65, width: 0.21 }, [ezBar()], [32, 8]),
+  'cable-curl': standingCurl({ width: 0.19 }, [cable([0, 0.15, 0.7], straightBar())], [62, 8]),
   'band-curl': standingCurl({}, [pair((_, side) => band(`${side}Foot`, stirrup(side)))]),
 };
