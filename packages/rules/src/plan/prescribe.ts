@@ -28,8 +28,8 @@ function timed({ perSide }: Exercise, rounds: number, seconds: number, restSecon
 
 function liftKindOf(exercise: Exercise, part: PlanPart): LiftKind {
   if (!isInGroup('multiJoint', exercise)) return 'small';
-  const takesHeavyLoads = resistanceOf(exercise) === 'weights' && !exercise.perSide;
-  return part === 'main' && (takesHeavyLoads || isHardBodyweight(exercise)) ? 'heavy' : 'support';
+  const isHeavy = ['weights', 'bars'].includes(resistanceOf(exercise)) && !exercise.perSide;
+  return part === 'main' && isHeavy ? 'heavy' : 'support';
 }
 
 function isHardBodyweight(exercise: Exercise): boolean {

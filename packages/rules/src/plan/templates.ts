@@ -42,17 +42,18 @@ const moreBack: Slot = { patterns: ['pullover', 'horizontal-pull', 'vertical-pul
 const shoulders: Slot = { patterns: ['shoulder-raise', 'vertical-push'] };
 const sideDelts: Slot = { patterns: ['shoulder-raise'] };
 const rearDelts: Slot = { patterns: ['rear-fly'] };
-const biceps: Slot = { patterns: ['elbow-flexion', 'rear-fly', 'back-extension'] };
+const biceps: Slot = { patterns: ['elbow-flexion', 'rear-fly'] };
+const bicepsOrBack: Slot = { patterns: [...biceps.patterns, 'back-extension'] };
 const triceps: Slot = { patterns: ['elbow-extension'] };
 const quads: Slot = { patterns: ['knee-extension', 'hip-abduction'] };
 const hamstrings: Slot = { patterns: ['knee-flexion', 'bridge'] };
-const outerHips: Slot = { patterns: ['hip-abduction'] };
+const outerHips: Slot = { patterns: ['hip-abduction', 'hip-adduction', 'ankle'] };
 const innerThighs: Slot = { patterns: ['hip-adduction'] };
 const calves: Slot = { patterns: ['ankle'], muscles: ['calves'] };
 const brace: Slot = { patterns: ['core-brace', 'core-rotation'] };
 const curlUp: Slot = { patterns: ['core-flexion', 'core-rotation'] };
 const twist: Slot = { patterns: ['core-rotation', 'core-brace'] };
-const sideBend: Slot = { patterns: ['core-side'] };
+const sideBend: Slot = { patterns: ['core-side', 'core-flexion'] };
 const lowerBack: Slot = { patterns: ['back-extension'] };
 
 export const FULL_BODY_A: DayTemplate = {
@@ -133,7 +134,7 @@ export const PULL_A: DayTemplate = {
   name: 'Pull A',
   kind: 'lifting',
   loosen: ['shoulders', 'lower-back'],
-  lifts: [pullDown, row, spare(moreBack), rearDelts, biceps, twist],
+  lifts: [pullDown, row, spare(moreBack), rearDelts, bicepsOrBack, twist],
   stretch: ['lats', 'upper-back', 'biceps'],
 };
 
@@ -141,7 +142,7 @@ export const PULL_B: DayTemplate = {
   name: 'Pull B',
   kind: 'lifting',
   loosen: ['shoulders', 'upper-back'],
-  lifts: [row, pullDown, spare(moreBack), rearDelts, biceps, lowerBack],
+  lifts: [row, pullDown, spare(moreBack), rearDelts, bicepsOrBack, lowerBack],
   stretch: ['upper-back', 'lats', 'traps'],
 };
 

@@ -18,7 +18,7 @@ interface MoveSheetProps {
 
 export function MoveSheet({ view, day, onMoved, onClose }: MoveSheetProps): ReactNode {
   const { exercise } = useCatalog();
-  const { term, capitalTerm } = useTerms();
+  const { capitalTerm } = useTerms();
   const [doubted, setDoubted] = useState<Weekday | null>(null);
   const move = useAction(moveWorkout, onMoved);
   const moveTo = (to: Weekday): Promise<void> => move.run({ name: day.name, to });
@@ -41,7 +41,7 @@ export function MoveSheet({ view, day, onMoved, onClose }: MoveSheetProps): Reac
   return (
     <Sheet title={`Move ${day.name}`} onClose={onClose}>
       <Text tone="muted">
-        From today on, your {term('streak')} expects it on the new day, this week too.
+        It moves for every week. If the new day is still ahead, it is due this week too.
       </Text>
       <ListGroup>
         {view.week

@@ -25,9 +25,9 @@ export function VolumeCard({
         <Stack gap="sm">
           <ProgressBar fraction={1 - weeksToGo / VOLUME.weeksPerSet} />
           <Text tone="muted">
-            Train in {formatCount(weeksToGo, 'more week')} to add a set. Your body gets{' '}
-            {VOLUME.weeksPerSet} weeks to adapt to each step, up to {VOLUME.mostSets} sets. A week
-            counts once it is over, if you finished a day of this plan in it.
+            {formatCount(weeksToGo, 'more week')} of training until you add a set. Your body gets{' '}
+            {VOLUME.weeksPerSet} weeks to adapt to each step, up to {VOLUME.mostSets} sets. Any week
+            in which you finish a day of your plan counts when it ends.
           </Text>
         </Stack>
       )}

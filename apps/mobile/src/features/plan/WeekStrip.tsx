@@ -4,14 +4,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { WeekDayView } from '../../queries/plan/readPlan';
-import { radius, space } from '../../theme/tokens';
+import { layout, radius, space } from '../../theme/tokens';
 import { useTerms } from '../../theme/useTerms';
 import type { Tone } from '../../theme/useTone';
 import { Icon, Row, Stack, Text, Touchable, useSurface, type IconName } from '../../ui';
-import { formatDate, shortWeekdayName, weekdayName } from '../../utils/format';
+import { formatDate, shortWeekdayName } from '../../utils/format';
 
 /** Seven columns have no room for more. */
 const MAX_DAY_SCALE = 1.15;
+const HALF_GAP = space.xs / 2;
 
 interface WeekStripProps {
   week: WeekDayView[];
@@ -51,7 +52,7 @@ function DayTab({ day, selected, onPress }: DayTabProps): ReactNode {
   const surface = useSurface(selected ? 'accent' : undefined);
   const { weekday, date, workout, isToday, done } = day;
   const facts = [
-    weekdayName(weekday),
+    formatDate(date, 'ddd D'),
     workout?.name ?? term('restDay'),
     isToday && 'today',
     done && 'done',
@@ -86,9 +87,9 @@ function DayTab({ day, selected, onPress }: DayTabProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // Reaches into the page's margin, so that each day is a thumb wide on the smallest phone.
-  strip: { marginHorizontal: -10 },
-  tab: { flex: 1, paddingHorizontal: 2 },
+  strip: { marginHorizontal: -HALF_GAP, justifyContent: 'center' },
+  // On the smallest phone the days reach into the page's margin, to stay a thumb wide.
+  tab: { flex: 1, minWidth: layout.touch, paddingHorizontal: HALF_GAP },
   tile: { paddingVertical: space.sm, borderWidth: 1, borderColor: 'transparent' },
   corners: { borderRadius: radius.md },
 });

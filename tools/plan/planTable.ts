@@ -1,0 +1,40 @@
+import type { Exercise } from '@tokkun/contract';
+import { describeDose } from '@tokkun/mobile/src/features/plan/wording';
+import { weekdayName } from '@tokkun/mobile/src/utils/format';
+import { dayMinutes, lookupIn, plannedWork, sessionXp } from '@tokkun/rules';
+import type { Plan, PlanDay, PlanItem } from '@tokkun/rules';
+
+const COLUMNS = { Part: 9, Exercise: 36, Sets: 19, Rest: 5, Muscle: 11, Equipment: 0 };
+
+function line(cells: readonly string[]): string {
+  const widths = Object.values(COLUMNS);
+  return `  ${cells.map((cell, column) => cell.padEnd(widths[column] ?? 0)).join('  ')}`.trimEnd();
+}
+
+function itemLine(item: PlanItem, exercise: Exercise): string {
+  const rest = item.restSeconds > 0 ? `${item.restSeconds} s` : '';
+  const [muscle = ''] = exercise.muscles;
+  return line([
+    item.part,
+    exercise.name,
+    describeDose(item, exercise),
+    rest,
+    muscle,
+    exercise.equipment.join(', '),
+  ]);
+}
+
+function heading(day: PlanDay): string {
+  const xp = sessionXp(plannedWork(day)).total;
+  return `${weekdayName(day.weekday)}: ${day.name} (${dayMinutes(day)} min, ${xp} XP)`;
+}
+
+export function planTable({ days }: Plan, exercises: readonly Exercise[]): string {
+  const exerciseOf = lookupIn(exercises);
+  const blocks = days.map((day) => [
+    heading(day),
+    line(Object.keys(COLUMNS)),
+    ...day.items.map((item) => itemLine(item, exerciseOf(item.exerciseId))),
+  ]);
+  return blocks.map((lines) => lines.join('\n')).join('\n\n');
+}
