@@ -3,3 +3,4 @@ export * from './calendar';
 export * from './game';
 export * from './plan';
 export * from './workout';
+export * from './exerciseWords';

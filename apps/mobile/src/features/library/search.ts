@@ -5,11 +5,10 @@ import {
   type Exercise,
   type Muscle,
 } from '@tokkun/contract';
+import { keysOf, runsOf, stemOf, wordsOf } from '@tokkun/rules';
 import compact from 'lodash/compact';
 import findKey from 'lodash/findKey';
 import sortBy from 'lodash/sortBy';
-
-import { keysOf, runsOf, stemOf, wordsOf } from './searchWords';
 
 export interface ExerciseFilters {
   category: Category | null;
