@@ -4,13 +4,11 @@ import {
   block,
   dumbbells,
   flatBench,
-  frame,
   inclineBench,
   midpoint,
   pair,
   rack,
   reclined,
-  roller,
   smithMachine,
   staysStill,
   type Demo,
@@ -20,6 +18,7 @@ import {
   type Vec,
   type View,
 } from '../../language';
+import { HEAD_DOWN, declineBench } from '../stations/declineBench';
 import { FULL_PRESS, pressAlong, type HandPath } from './shared';
 
 interface BenchPress {
@@ -61,16 +60,6 @@ function barPath(width: number, top: BarSpot, bottom: BarSpot): HandPath {
 function benchInRack(safeties: number): Prop {
   return [flatBench(), rack({ z: -0.78, hooks: 1.02, safeties })];
 }
-
-const HEAD_DOWN: Pose = [reclined(-15, 0.62), { legs: { forward: 10, out: 5, knee: 85 } }];
-const KNEE_ROLLER: Vec = [0, 0.755, 0.345];
-const ANKLE_ROLLER: Vec = [0, 0.635, 0.64];
-
-const declineBench = [
-  flatBench([0, 0.523, -0.35], { pitch: -15 }),
-  frame([0, 0.6, 0.12], KNEE_ROLLER, ANKLE_ROLLER),
-  [KNEE_ROLLER, ANKLE_ROLLER].map((at) => roller(at, { width: 0.48 })),
-];
 
 const smithStops = pair((sign) => block([0.6 * sign, 0.63, -0.395], [0.07, 0.06, 0.07], 'trim'));
 

@@ -1,24 +1,18 @@
 import {
   BENCH_TOP,
   DIP_BARS,
-  KNEE_HEIGHT,
   beam,
-  block,
   bottoms,
   dipBars,
   disc,
   elbowBend,
   equipment,
   flatBench,
-  frame,
   gap,
   lerp,
-  locate,
   locksOut,
   offset,
   onArc,
-  pad,
-  pair,
   palmOnFloor,
   peaks,
   rep,
@@ -27,7 +21,6 @@ import {
   seated,
   shifted,
   sweep,
-  tube,
   weightStack,
   type Arm,
   type Demo,
@@ -37,6 +30,7 @@ import {
   type Vec,
   type View,
 } from '../../language';
+import { ASSIST_TOWER_Z, assistMachine } from '../stations/assistMachine';
 import { handLevers } from './shared';
 
 const ELBOWS_BACK: Arm = { hand: 'grip', elbowTo: [0.15, 0, -1] };
@@ -66,35 +60,10 @@ function dip(lean: number, legs: Leg, support: Prop, view: View): Demo {
   };
 }
 
-const TOWER_Z = 0.68;
-
-/** The knee pad rides up and down the tower, and the counterweight rises as it sinks. */
-const assistMachine = equipment(
-  'machine',
-  weightStack([0, 0, TOWER_Z], (body) => -locate(body, 'knees').y, { height: 2 }),
-  pair((sign) => {
-    const [x, y] = [DIP_BARS.x * sign, DIP_BARS.height];
-    const step: Vec = [0.36 * sign, 0.3, 0.2];
-    return [
-      tube(
-        [
-          [x, y, -0.12],
-          [x, y, TOWER_Z - 0.1],
-          [0.18 * sign, y, TOWER_Z],
-        ],
-        0.02,
-      ),
-      block(step, [0.2, 0.03, 0.28], 'iron'),
-      frame(step, [step[0], 0.03, step[2]], [step[0], 0.03, TOWER_Z], [0, 0.03, TOWER_Z]),
-    ];
-  }),
-  (body) => {
-    const { y, z } = shifted(locate(body, 'knees'), [0, -KNEE_HEIGHT, -0.12]);
-    return [
-      pad([0, y, z], { width: 0.42, length: 0.4 }),
-      pair((sign) => beam([0.18 * sign, y - 0.08, z], [0.18 * sign, 0.55, TOWER_Z], 0.04)),
-    ];
-  },
+const lowHandledMachine = assistMachine(
+  [DIP_BARS.x, DIP_BARS.height, -0.12],
+  [DIP_BARS.x, DIP_BARS.height, ASSIST_TOWER_Z - 0.1],
+  [0.18, DIP_BARS.height, ASSIST_TOWER_Z],
 );
 
 const DIP_PIVOT: Vec = [0.3, 0.56, -0.55];
@@ -113,7 +82,7 @@ const dipMachine = equipment(
 export const dips: Demos = {
   'triceps-dip': dip(4, { forward: 6, knee: 20, ankle: 30 }, dipBars(), [105, 8]),
   'chest-dip': dip(24, { forward: 14, knee: 85, ankle: 30 }, dipBars(), [58, 6]),
-  'assisted-dip': dip(10, { forward: 4, knee: 94, ankle: 45 }, assistMachine, [60, 8]),
+  'assisted-dip': dip(10, { forward: 4, knee: 94, ankle: 45 }, lowHandledMachine, [60, 8]),
   'machine-dip': {
     view: [98, 10],
     motion: sweep((progress) => [
