@@ -3,12 +3,12 @@ import { formatClock, formatTarget, logsTime, type Guidance } from '@tokkun/rule
 import compact from 'lodash/compact';
 import upperFirst from 'lodash/upperFirst';
 import type { ReactNode } from 'react';
-import { StyleSheet, type ViewStyle } from 'react-native';
-import { useReorderableDrag } from 'react-native-reorderable-list';
+import { StyleSheet } from 'react-native';
 
 import { colors, layout, radius, space } from '../../theme/tokens';
 import { Icon, IconButton, Row, Stack, Text, Touchable } from '../../ui';
 import { ExercisePoster } from '../library';
+import { DragHandle } from './DragHandle';
 import { useLogger } from './useLogger';
 
 interface ExerciseHeadingProps extends Omit<Guidance, 'advice'> {
@@ -23,7 +23,6 @@ export function ExerciseHeading({
   restSeconds,
 }: ExerciseHeadingProps): ReactNode {
   const logger = useLogger();
-  const drag = useReorderableDrag();
   const facts = compact([
     target && formatTarget(target),
     exercise.perSide && (logsTime(exercise.logging) ? 'a set for each side' : 'each side'),
@@ -53,20 +52,10 @@ export function ExerciseHeading({
         label={`${exercise.name} options`}
         onPress={() => logger.show({ of: 'exercise', name: 'menu', id })}
       />
-      <IconButton
-        icon="reorder-three"
-        tone="muted"
-        label={`Drag ${exercise.name}`}
-        accessibilityHint="To reorder without dragging, use the exercise's options"
-        onPressIn={drag}
-        style={HANDLE}
-      />
+      <DragHandle name={exercise.name} />
     </Row>
   );
 }
-
-// In a browser, a touch on the handle would otherwise scroll the page.
-const HANDLE = { touchAction: 'none' } as ViewStyle;
 
 const styles = StyleSheet.create({
   row: { marginRight: -space.xs },

@@ -10,10 +10,16 @@ import { space } from '../../theme/tokens';
 import { Button, Notice, Stack } from '../../ui';
 import { NoteLine } from './CardLines';
 import { ExerciseCard } from './ExerciseCard';
+import { PartHeading } from './PartHeading';
 import { useLogger, useLoggerState } from './useLogger';
 import { RowViewsContext, useSpotlight } from './useSpotlight';
 
-const renderCard = ({ item }: { item: number }): ReactElement => <ExerciseCard id={item} />;
+const renderCard = ({ item }: { item: number }): ReactElement => (
+  <>
+    <PartHeading id={item} />
+    <ExerciseCard id={item} />
+  </>
+);
 
 export function ExerciseList(): ReactNode {
   const logger = useLogger();

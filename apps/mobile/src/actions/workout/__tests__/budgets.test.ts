@@ -1,28 +1,12 @@
 import * as workout from '..';
 import type { NodeAccount } from '../../../../../../dev/node/nodeAccount';
 import { failEachStatement } from '../../../__tests__/support/faultSweep';
+import { tableScans } from '../../../__tests__/support/tableScans';
 import { readLogger } from '../../../queries/workout/readLogger';
 import { editOf, logSquats, openLifter, startPlanned } from './lifter';
 
 const GROWING =
-  /^SCAN (sessions|session_exercises|entry|own|partner|sets|other|exercise_summaries|summary)\b|AUTOMATIC/;
-
-async function scansIn(account: NodeAccount, statements: string[]) {
-  const scans = [];
-  for (const statement of statements) {
-    const marks = statement.match(/\?\d*/g) ?? [];
-    const params = Array(marks[0] === '?' ? marks.length : new Set(marks).size).fill(null);
-    const steps = await account.db.read((sql) =>
-      sql.all<{ detail: string }>(`EXPLAIN QUERY PLAN ${statement}`, ...params),
-    );
-    scans.push(
-      ...steps
-        .filter(({ detail }) => GROWING.test(detail))
-        .map(({ detail }) => ({ detail, statement })),
-    );
-  }
-  return scans;
-}
+  'sessions session_exercises entry own partner sets other exercise_summaries summary'.split(' ');
 
 type Prepare = (account: NodeAccount, oldestId: number) => Promise<() => Promise<unknown>>;
 
@@ -74,7 +58,7 @@ test.each(operations)(
     await logSquats(account, '60');
     const statements = await failEachStatement(account, await prepare(account, sessionId));
     expect(statements.length).toBeLessThanOrEqual(budget);
-    expect(await scansIn(account, statements)).toEqual([]);
+    expect(await tableScans(account, statements, GROWING)).toEqual([]);
   },
 );
 
@@ -83,5 +67,5 @@ test('the logger reads with no scan', async () => {
   await startPlanned(account);
   const statements = await account.watch(() => readLogger(account));
   expect(statements).toHaveLength(3);
-  expect(await scansIn(account, statements)).toEqual([]);
+  expect(await tableScans(account, statements, GROWING)).toEqual([]);
 });

@@ -1,0 +1,38 @@
+import type { PlanPart } from '@tokkun/rules';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { space } from '../../theme/tokens';
+import { Text } from '../../ui';
+import { useLoggerState } from './useLogger';
+
+const HEADINGS: Record<PlanPart, string> = {
+  'warm-up': 'Warm-up',
+  main: 'Strength',
+  accessory: 'Strength',
+  core: 'Core',
+  cardio: 'Cardio',
+  stretch: 'Cool-down',
+};
+
+/** Names a part of a planned workout above its first exercise. */
+export function PartHeading({ id }: { id: number }): ReactNode {
+  const heading = useLoggerState(({ session: { exercises } }) => {
+    const index = exercises.findIndex((exercise) => exercise.id === id);
+    const [above, own] = [exercises[index - 1], exercises[index]].map(
+      (exercise) => exercise?.target && HEADINGS[exercise.target.part],
+    );
+    return own === above ? null : own;
+  });
+  return (
+    heading && (
+      <Text variant="label" tone="accent" role="heading" style={styles.heading}>
+        {heading}
+      </Text>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+});
