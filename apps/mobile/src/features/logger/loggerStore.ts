@@ -35,6 +35,7 @@ export interface Logger extends StoreApi<LoggerState> {
   remove(setId: number): Promise<void>;
   /** Waits for every change that is under way. */
   settled(): Promise<unknown>;
+  /** Waits its turn, so that the sheet opens on what was just typed. */
   show(sheet: OpenSheet): void;
   closeSheet(): void;
 }
@@ -104,7 +105,7 @@ export async function openLogger(
       if (removed) store.setState({ removed });
     },
     settled: () => queue.waitForUnlock(),
-    show: (sheet) => store.setState({ sheet, spotlight: null }),
+    show: (sheet) => void queue.runExclusive(() => store.setState({ sheet, spotlight: null })),
     closeSheet: () => store.setState({ sheet: null }),
   };
 }
