@@ -4,6 +4,7 @@ import { useServices } from '../features/data';
 import { AccountSection } from '../features/settings/AccountSection';
 import { ReminderSection } from '../features/settings/ReminderSection';
 import { SubscriptionSection } from '../features/settings/SubscriptionSection';
+import { DataSection } from '../features/transfer/DataSection';
 import type { ScreenProps } from '../navigation/types';
 import { Header, ListGroup, ListRow, Screen } from '../ui';
 
@@ -12,6 +13,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
   return (
     <Screen header={<Header title="Settings" />}>
       <ReminderSection />
+      <DataSection />
       <SubscriptionSection />
       <AccountSection />
       <ListGroup>

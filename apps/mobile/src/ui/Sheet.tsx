@@ -15,7 +15,8 @@ import { useBackButton } from './useBackButton';
 
 export interface SheetProps {
   title: string;
-  onClose(): void;
+  /** Leave out for a sheet that the user has to wait for. */
+  onClose?(): void;
   children: ReactNode;
   footer?: ReactNode;
   /** Fills the screen and leaves scrolling and padding to the content, for a long list. */
@@ -39,7 +40,7 @@ function SheetPanel({ title, onClose, children, footer, ownScroll }: SheetProps)
   const offset = useSharedValue(48);
   const rise = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withTiming(0, { duration: 160 })), [offset]);
-  useBackButton(onClose);
+  useBackButton(() => onClose?.());
   useCoverApp();
 
   return (
@@ -53,7 +54,7 @@ function SheetPanel({ title, onClose, children, footer, ownScroll }: SheetProps)
       <Pressable
         accessible={false}
         tabIndex={-1}
-        onPress={() => onClose()}
+        onPress={() => onClose?.()}
         style={StyleSheet.absoluteFill}
       />
       <KeyboardAvoidingView
@@ -67,7 +68,9 @@ function SheetPanel({ title, onClose, children, footer, ownScroll }: SheetProps)
             <Text variant="heading" role="heading" grow>
               {title}
             </Text>
-            <IconButton icon="close" label="Close" tone="muted" onPress={() => onClose()} />
+            {onClose && (
+              <IconButton icon="close" label="Close" tone="muted" onPress={() => onClose()} />
+            )}
           </Row>
           {ownScroll ? (
             <View style={styles.fill}>{children}</View>

@@ -2,10 +2,11 @@ export const sessionTables = `
   CREATE TABLE imports (
     id INTEGER PRIMARY KEY AUTOINCREMENT,
     imported_at INTEGER NOT NULL,
-    source TEXT NOT NULL,
+    source TEXT NOT NULL CHECK (source IN ('strong', 'hevy', 'fitnotes', 'tokkun')),
     file_name TEXT NOT NULL,
-    workouts INTEGER NOT NULL,
-    created_exercise_ids TEXT NOT NULL
+    created_exercise_ids TEXT NOT NULL CHECK (json_type(created_exercise_ids) = 'array'),
+    -- The user's own matches, as [name, exercise id] pairs, which later imports start from.
+    matches TEXT NOT NULL CHECK (json_type(matches) = 'array')
   ) STRICT;
 
   CREATE TABLE sessions (

@@ -2,18 +2,22 @@ import type { ReactNode } from 'react';
 
 import { Button, Notice, Screen } from '../../ui';
 import { useBackend, useTask } from '../data';
+import { RestoreSheet } from '../transfer/RestoreSheet';
+import { useRestore } from '../transfer/useRestore';
 
 interface WelcomeBackProps {
   onRestored(): void;
   onStartAfresh(): void;
 }
 
-export function WelcomeBack({ onStartAfresh }: WelcomeBackProps): ReactNode {
+export function WelcomeBack({ onRestored, onStartAfresh }: WelcomeBackProps): ReactNode {
   const signOut = useTask(useBackend().auth.signOut);
+  const restore = useRestore(onRestored);
   return (
     <Screen
       footer={
         <>
+          <Button label="Restore a backup" onPress={restore.pickFile} />
           <Button label="Set up a new plan" variant="secondary" onPress={onStartAfresh} />
           <Button label="Sign out" variant="plain" small onPress={signOut.run} />
         </>
@@ -24,6 +28,7 @@ export function WelcomeBack({ onStartAfresh }: WelcomeBackProps): ReactNode {
         title="Welcome back"
         message="Your training is kept on your phone, and this one has none yet. If you made a backup, restore it to carry on where you left off."
       />
+      <RestoreSheet restore={restore} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
+import { ImportScreen } from '../../screens/ImportScreen';
 import type { ScreensOf } from '../types';
 
-export type TransferParams = Record<never, never>;
+export type TransferParams = { Import: undefined };
 
-export const transferScreens: ScreensOf<TransferParams> = {};
+export const transferScreens: ScreensOf<TransferParams> = { Import: ImportScreen };

@@ -1,0 +1,20 @@
+import type { Answers } from '@tokkun/transfer';
+
+import { importWorkouts, openBackup, openImport, previewImport, restoreBackup } from '..';
+import type { Account } from '../../../account/account';
+
+export const picked = (text: string) => ({
+  name: 'picked.csv',
+  size: Buffer.byteLength(text),
+  // Through bytes, as a real file goes.
+  text: async () => Buffer.from(text).toString(),
+});
+
+export const preview = async (account: Account, text: string, answers: Answers = { unit: 'kg' }) =>
+  previewImport(account, await openImport(picked(text)), answers);
+
+export const importText = async (account: Account, text: string, matches?: [string, string][]) =>
+  importWorkouts(account, await preview(account, text), matches && new Map(matches));
+
+export const restore = async (account: Account, text: string) =>
+  restoreBackup(account, (await openBackup(account, picked(text))).backup);

@@ -1,0 +1,147 @@
+import omit from 'lodash/omit';
+
+import { exportCsv, importWorkouts, undoImport } from '..';
+import type { NodeAccount } from '../../../../../../dev/node/nodeAccount';
+import { fixture, RIGHT_RESULTS } from '../../../../../../packages/transfer/src/__tests__/reading';
+import { dumpTables, failEachStatement } from '../../../__tests__/support/faultSweep';
+import { readHome } from '../../../queries/game/readHome';
+import { readStory } from '../../../queries/game/readStory';
+import { readHistoryPage } from '../../../queries/progress/history';
+import { readPastImports } from '../../../queries/transfer/readPastImports';
+import { SubscriptionRequiredError } from '../../errors';
+import { deleteSession, editSession } from '../../workout';
+import {
+  editOf,
+  exerciseAt,
+  finished,
+  logSquats,
+  openLifter,
+  SQUAT,
+  squatRecord,
+  startPlanned,
+} from '../../workout/__tests__/lifter';
+import { importText, preview } from './files';
+
+const log = (...rows: string[]) => ['Date,Exercise Name,Weight,Reps,Seconds', ...rows].join('\n');
+const SQUATS = '2026-02-27 18:00:30,Squat (Barbell),100,5,0';
+const ODD_LIFT = '2026-02-28 18:00:00,Kniebeuge,110,3,0';
+
+let account: NodeAccount;
+beforeEach(async () => {
+  account = await openLifter();
+});
+const customExercises = () => account.catalog.getState().exercises.filter(({ custom }) => custom);
+
+test.each(Object.entries(RIGHT_RESULTS))('%s is stored once', async (name, expected) => {
+  const [, workouts, sets, , volumeKg] = expected;
+  expect(await importText(account, fixture(name))).toBe(workouts);
+  const history = await readHistoryPage(account, null);
+  expect(history.reduce((sum, past) => sum + past.setCount, 0)).toBe(sets);
+  expect(history.reduce((sum, past) => sum + past.volumeKg, 0)).toBeCloseTo(volumeKg, 6);
+
+  const before = await dumpTables(account);
+  expect(await importText(account, fixture(name))).toBe(0);
+  expect(await importText(account, (await exportCsv(account)).text)).toBe(0);
+  expect(await dumpTables(account)).toEqual(before);
+});
+
+test('imported workouts feed records and previous values, and nothing of the game', async () => {
+  const game = () => Promise.all([readHome(account), readStory(account)]);
+  const before = await game();
+  await importText(account, log(SQUATS, '2026-03-02 07:00:00,Squat (Barbell),90,8,0'));
+  expect(await game()).toEqual(before);
+  expect(await squatRecord(account)).toMatchObject({ value: 100, day: '2026-02-27' });
+  await startPlanned(account);
+  expect((await exerciseAt(account, 0)).previous).toMatchObject([{ weightKg: 90, reps: 8 }]);
+});
+
+test.each([
+  ['saved without seconds', '27/02/2026 18:00,Squat (Barbell),100,5,0', 0],
+  ['converted to pounds', '2026-02-27 18:00:30,Squat (Barbell),220.46 lb,5,0', 0],
+  ['read in the wrong unit', '2026-02-27 18:00:30,Squat (Barbell),100 lb,5,0', 0],
+  ['in another language', '2026-02-27 18:00:30,Sentadilla,100,5,0', 0],
+  ['with another weight', '2026-02-27 18:00:30,Squat (Barbell),100.5,5,0', 1],
+  ['with another lift', '2026-02-27 18:00:30,Deadlift,100,5,0', 1],
+  ['at another time', '2026-02-27 07:00:00,Squat (Barbell),100,5,0', 1],
+  ['followed by a later one', `${SQUATS}\n${ODD_LIFT}`, 1],
+])('a known workout %s', async (_, rows, added) => {
+  await importText(account, log(SQUATS));
+  expect(await importText(account, log(rows))).toBe(added);
+});
+
+test('a corrected workout is not imported again, and a deleted one is', async () => {
+  await importText(account, log(SQUATS));
+  await editSession(account, await editOf(account, 1, { weightKg: 10, reps: 6 }));
+  expect(await importText(account, log(SQUATS))).toBe(0);
+  expect(await importText(account, (await exportCsv(account)).text)).toBe(0);
+  await deleteSession(account, 1);
+  expect(await importText(account, log(SQUATS))).toBe(1);
+});
+
+test('one preview confirmed twice counts once', async () => {
+  const previewed = await preview(account, log(ODD_LIFT));
+  const confirm = () => importWorkouts(account, previewed);
+  expect(await Promise.all([confirm(), confirm()])).toEqual([1, 0]);
+  expect(await readPastImports(account)).toMatchObject([{ source: 'strong', workouts: 1 }]);
+});
+
+test('unknown names become custom exercises, which a later import reuses', async () => {
+  await importText(account, fixture('fitnotes-unit-column'));
+  await importText(account, log('2026-02-01,svend  PRESS,5,9,0', '2026-02-01,__proto__,0,9,0'));
+  expect(customExercises()).toMatchObject([
+    { name: 'Svend Press', logging: 'weight-reps', muscles: ['chest'] },
+    { name: 'Swimming', logging: 'time-distance', category: 'cardio' },
+    { name: '__proto__', logging: 'bodyweight-reps' },
+  ]);
+});
+
+test('a name that the user matched joins that exercise, and is offered so next time', async () => {
+  expect((await preview(account, log(SQUATS, ODD_LIFT))).unmatched).toEqual([
+    { name: 'Kniebeuge', key: 'kniebeuge', sets: 1 },
+  ]);
+  await importText(account, log(ODD_LIFT), [['kniebeuge', SQUAT]]);
+  expect((await squatRecord(account))?.value).toBe(110);
+  expect(customExercises()).toEqual([]);
+
+  const later = await preview(account, log(ODD_LIFT, '2026-03-01,Kniebeuge,115,1,0'));
+  expect([later.workouts.length, ...later.pastMatches]).toEqual([1, ['kniebeuge', SQUAT]]);
+});
+
+test('sets that do not fit their exercise keep their values, and can be corrected', async () => {
+  await importText(account, log('2026-02-01,Plank,10,0,60', '2026-02-01,Plank,0,12,0'));
+  expect((await finished(account, 1)).exercises).toMatchObject([
+    { exerciseId: 'plank', logging: 'weight-time', sets: [{ weightKg: 10, seconds: 60 }] },
+    { exerciseId: 'plank', logging: 'bodyweight-reps', sets: [{ reps: 12 }] },
+  ]);
+  await expect(editSession(account, await editOf(account, 1, {}))).resolves.toBeUndefined();
+});
+
+test('import and undo are whole or nothing, and together leave no trace', async () => {
+  await logSquats(account, '60');
+  const before = omit(await dumpTables(account), 'sqlite_sequence');
+  const previewed = await preview(account, log(SQUATS, ODD_LIFT));
+  await failEachStatement(account, () => {
+    expect(customExercises()).toEqual([]);
+    return importWorkouts(account, previewed);
+  });
+  expect((await squatRecord(account))?.value).toBe(100);
+
+  await failEachStatement(account, () => undoImport(account, 1));
+  expect(omit(await dumpTables(account), 'sqlite_sequence')).toEqual(before);
+  expect(customExercises()).toEqual([]);
+});
+
+test('undo keeps another import, and an exercise that it has used since', async () => {
+  await importText(account, log(ODD_LIFT));
+  await importText(account, log('2026-03-01,Kniebeuge,115,1,0'));
+  await undoImport(account, 1);
+  expect(await readHistoryPage(account, null)).toMatchObject([{ day: '2026-03-01' }]);
+  expect(customExercises()).toMatchObject([{ name: 'Kniebeuge' }]);
+});
+
+test('a lapsed subscriber can import; someone who never subscribed cannot', async () => {
+  await account.setAccess('locked');
+  await expect(importText(account, log(SQUATS))).rejects.toThrow(SubscriptionRequiredError);
+  await account.setAccess('lapsed');
+  expect(await importText(account, log(SQUATS))).toBe(1);
+});

@@ -1,0 +1,101 @@
+import type { Instant } from '@tokkun/rules';
+import { FileError, type Pace } from '@tokkun/transfer';
+import attempt from 'lodash/attempt';
+import isError from 'lodash/isError';
+import mapValues from 'lodash/mapValues';
+import { z } from 'zod';
+
+import { settingsSchema, type Settings } from '../../account/settings';
+import type { Columns } from '../../db/backupRepo';
+import { checksumOf } from './checksum';
+import { packColumn, packedColumnSchema, unpackColumn } from './packedColumn';
+
+/** Raise it whenever a migration changes a table; docs/data-formats.md has the steps. */
+export const BACKUP_FORMAT = 1;
+
+export interface BackupHead {
+  createdAt: Instant;
+  settings: Settings;
+}
+
+export interface Block {
+  table: string;
+  columns: Columns;
+}
+
+export interface Backup extends BackupHead {
+  blocks: Block[];
+}
+
+export function damaged(how: string): FileError {
+  return new FileError(`This backup is damaged: ${how}. Choose another copy of it.`);
+}
+
+interface BackupWriter {
+  add(block: Block): void;
+  finish(): string;
+}
+
+/** Writes a block at a time, so that only the finished text is ever held whole. */
+export function createBackupWriter({ createdAt, settings }: BackupHead): BackupWriter {
+  const head = JSON.stringify({ app: 'tokkun', format: BACKUP_FORMAT, createdAt, settings });
+  const lines: string[] = [];
+  let checksum = checksumOf(head);
+  return {
+    add({ table, columns }) {
+      const line = JSON.stringify({ table, columns: mapValues(columns, packColumn) });
+      lines.push(line);
+      checksum = checksumOf(line, checksum);
+    },
+    finish: () =>
+      `${head.slice(0, -1)},"blocks":[\n${lines.join(',\n')}\n],"checksum":${checksum}}\n`,
+  };
+}
+
+const OPENING = /^\{\s*"app"\s*:\s*"tokkun"\s*,\s*"format"\s*:\s*(\d+)/;
+
+const fileSchema = z.object({
+  format: z.literal(BACKUP_FORMAT),
+  createdAt: z.number().nonnegative(),
+  settings: settingsSchema,
+  blocks: z.array(
+    z.object({ table: z.string(), columns: z.record(z.string(), packedColumnSchema) }),
+  ),
+  checksum: z.number(),
+});
+
+function checkFormat(text: string): void {
+  const format = OPENING.exec(text)?.[1];
+  if (text === '') throw new FileError('This file is empty. Choose another copy of your backup.');
+  if (format === undefined) {
+    throw new FileError(
+      'This is not a Tokkun backup. A backup’s name begins with “tokkun-backup”; a CSV file goes to “Import workouts” in Settings.',
+    );
+  }
+  if (Number(format) > BACKUP_FORMAT) {
+    throw new FileError('This backup was made by a newer version of Tokkun. Update the app first.');
+  }
+}
+
+export async function parseBackup(fileText: string, pace: Pace): Promise<Backup> {
+  const text = fileText.trimStart();
+  checkFormat(text);
+  const json = attempt((): Record<string, unknown> => JSON.parse(text));
+  if (isError(json)) {
+    const hasEnding = /"checksum"\s*:\s*\d+\s*\}/.test(text);
+    throw damaged(hasEnding ? 'part of it is garbled' : 'it is incomplete, as its end is cut off');
+  }
+  const { data } = fileSchema.safeParse(json);
+  if (!data) throw damaged('a part of it is missing or was changed');
+
+  const { blocks: _blocks, checksum: _checksum, ...head } = json;
+  const blocks: Block[] = [];
+  let checksum = checksumOf(JSON.stringify(head));
+  for (const [index, block] of data.blocks.entries()) {
+    checksum = checksumOf(JSON.stringify(block), checksum);
+    blocks.push({ table: block.table, columns: mapValues(block.columns, unpackColumn) });
+    await pace(index / data.blocks.length);
+  }
+  if (checksum !== data.checksum) throw damaged('it was changed after Tokkun made it');
+  return { createdAt: data.createdAt, settings: data.settings, blocks };
+}

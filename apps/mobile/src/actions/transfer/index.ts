@@ -1,0 +1,12 @@
+export { createBackup, shareBackup } from './createBackup';
+export { exportCsv } from './exportCsv';
+export { importWorkouts, undoImport } from './importWorkouts';
+export { openBackup, type RestorePreview } from './openBackup';
+export {
+  openImport,
+  previewImport,
+  type ImportPreview,
+  type OpenedImport,
+  type UnmatchedName,
+} from './previewImport';
+export { restoreBackup } from './restoreBackup';

@@ -1,0 +1,55 @@
+import { EQUIPMENT, exerciseSchema, themeSchema } from '@tokkun/contract';
+import { SET_FIELDS, type Advice, type Target } from '@tokkun/rules';
+import type { Fingerprint } from '@tokkun/transfer';
+import { z, type ZodType } from 'zod';
+
+import { customExerciseSchema } from '../library';
+
+const count = z.int().nonnegative();
+
+const targetSchema: ZodType<Target> = z.object({
+  part: z.enum(['warm-up', 'main', 'accessory', 'core', 'cardio', 'stretch']),
+  sets: count,
+  targetReps: count.nullable(),
+  maxReps: count.nullable(),
+  targetSeconds: count.nullable(),
+});
+
+/** What each kind of advice holds besides its kind. */
+const ADVICE_FIELDS: Record<Advice['kind'], z.ZodRawShape> = {
+  'first-weight': {},
+  'first-bar': {},
+  'first-band': {},
+  'first-help': {},
+  'add-reps': {},
+  'reach-top': { reps: count },
+  heavier: { byKg: z.number() },
+  'less-help': { byKg: z.number() },
+  longer: { bySeconds: z.number() },
+  eased: { after: z.enum(['misses', 'break']) },
+  'harder-version': { exerciseId: z.string() },
+  'easier-version': { exerciseId: z.string() },
+};
+
+const fingerprintSchema: ZodType<Fingerprint> = z.tuple(
+  [z.string(), count, count, count, z.number()],
+  z.string(),
+);
+
+/** What each column of JSON text must hold. SQLite's own constraints see only its outside. */
+export const JSON_COLUMNS: Record<string, ZodType> = {
+  'exercises.data': z.union([exerciseSchema, customExerciseSchema]),
+  'themes.data': themeSchema,
+  'training.equipment': z.array(z.enum(EQUIPMENT)),
+  'schedules.weekdays': z.array(count.max(6)),
+  'imports.created_exercise_ids': z.array(z.string()),
+  'imports.matches': z.array(z.tuple([z.string(), z.string()])),
+  'sessions.import_key': fingerprintSchema,
+  'session_exercises.target': targetSchema,
+  'session_exercises.advice': z.union(
+    Object.entries(ADVICE_FIELDS).map(([kind, fields]) =>
+      z.object({ kind: z.literal(kind), ...fields }),
+    ),
+  ),
+  'sets.rejected': z.partialRecord(z.enum(SET_FIELDS), z.string()),
+};

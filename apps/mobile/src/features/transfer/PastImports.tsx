@@ -1,0 +1,64 @@
+import { SOURCE_NAMES } from '@tokkun/transfer';
+import { useState, type ReactNode } from 'react';
+
+import { undoImport } from '../../actions/transfer';
+import type { PastImport } from '../../db/importRepo';
+import { readPastImports } from '../../queries/transfer/readPastImports';
+import { Button, ConfirmSheet, ListGroup, ListRow, Section } from '../../ui';
+import { formatCount } from '../../utils/format';
+import { Loaded, useAction, useRead } from '../data';
+import { formatMoment } from './formatMoment';
+import { useProgress } from './useProgress';
+import { WorkingSheet } from './WorkingSheet';
+
+const describe = ({ workouts, source }: PastImport): string =>
+  `${formatCount(workouts, 'workout')} from ${SOURCE_NAMES[source]}`;
+
+export function PastImports({ onUndone }: { onUndone?(): void }): ReactNode {
+  const imports = useRead(readPastImports);
+  const progress = useProgress();
+  const [chosen, setChosen] = useState<PastImport | null>(null);
+  const undo = useAction(undoImport, () => {
+    setChosen(null);
+    onUndone?.();
+  });
+  if (imports.data?.length === 0) return null;
+
+  return (
+    <Section title="Your imports">
+      <Loaded read={imports}>
+        {(list) => (
+          <ListGroup>
+            {list.map((past) => (
+              <ListRow
+                key={past.id}
+                title={describe(past)}
+                subtitle={`${past.fileName} · ${formatMoment(past.importedAt)}`}
+                right={
+                  <Button
+                    label="Undo"
+                    spokenLabel={`Undo the import of ${past.fileName}`}
+                    variant="plainDanger"
+                    small
+                    onPress={() => setChosen(past)}
+                  />
+                }
+              />
+            ))}
+          </ListGroup>
+        )}
+      </Loaded>
+      {undo.busy && <WorkingSheet title="Undoing the import" progress={progress} />}
+      {chosen && !undo.busy && (
+        <ConfirmSheet
+          danger
+          title="Undo this import?"
+          message={`This removes ${describe(chosen)}, with any corrections you have made since, and works out your records again.`}
+          confirmLabel="Undo import"
+          onConfirm={() => undo.run(chosen.id, progress.begin())}
+          onClose={() => setChosen(null)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,79 @@
+import compact from 'lodash/compact';
+import type { ReactNode } from 'react';
+
+import type { Holdings } from '../../db/backupRepo';
+import { ConfirmSheet, ListGroup, ListRow } from '../../ui';
+import { formatCount, formatDate, formatNumber } from '../../utils/format';
+import { formatMoment } from './formatMoment';
+import { RefusalSheet } from './RefusalSheet';
+import type { Restore } from './useRestore';
+import { WorkingSheet } from './WorkingSheet';
+
+function describe({ workouts, xp, lastDay }: Holdings): string {
+  return compact([
+    formatCount(workouts, 'workout'),
+    `${formatNumber(xp ?? 0)} XP`,
+    lastDay && `last trained ${formatDate(lastDay, 'D MMM YYYY')}`,
+  ]).join(' · ');
+}
+
+/** Draws nothing until a file has been picked. */
+export function RestoreSheet({ restore }: { restore: Restore }): ReactNode {
+  const { preview, refusal, busy, progress, pickFile, confirm, close } = restore;
+  if (busy) {
+    return <WorkingSheet title={preview ? 'Restoring' : 'Checking the file'} progress={progress} />;
+  }
+  if (refusal) {
+    return (
+      <RefusalSheet
+        title="Not restored"
+        reason={refusal}
+        onPickAnother={pickFile}
+        onClose={close}
+      />
+    );
+  }
+  if (!preview) return null;
+
+  const { backup, inBackup, onPhone } = preview;
+  const replaces = onPhone.xp !== null;
+  return (
+    <ConfirmSheet
+      title="Restore this backup?"
+      message={
+        replaces
+          ? 'It replaces the plan, history, character, own exercises and settings on this phone. This cannot be undone.'
+          : 'It brings back your plan, history, character, own exercises and settings.'
+      }
+      confirmLabel="Restore"
+      danger={replaces}
+      onConfirm={() => confirm(preview)}
+      onClose={close}
+    >
+      <ListGroup>
+        <ListRow
+          icon="archive-outline"
+          title={`Backup of ${formatMoment(backup.createdAt)}`}
+          subtitle={describe(inBackup)}
+        />
+        {replaces && (
+          <ListRow
+            icon="phone-portrait-outline"
+            title="On this phone now"
+            subtitle={describe(onPhone)}
+          />
+        )}
+        {onPhone.inProgress && (
+          <ListRow
+            icon="warning-outline"
+            tone="danger"
+            title="Your workout in progress is discarded"
+          />
+        )}
+        {inBackup.inProgress && (
+          <ListRow icon="play-outline" title="The backup has a workout to resume" />
+        )}
+      </ListGroup>
+    </ConfirmSheet>
+  );
+}

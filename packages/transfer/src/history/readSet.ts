@@ -1,0 +1,96 @@
+import {
+  formatDistance,
+  formatWeight,
+  isValidEffort,
+  isWithinLimit,
+  SET_FIELDS,
+  SET_LIMITS,
+  type LoggedSet,
+  type SetField,
+  type SetValues,
+  type Unit,
+} from '@tokkun/rules';
+
+import { quoted, RowError } from '../errors';
+import type { Field } from '../table/columns';
+import type { Row } from '../table/csv';
+import { readDuration } from '../values/durations';
+import { readNumber } from '../values/numbers';
+import { keywordOf } from '../values/text';
+import { usualUnit, type Measure } from '../values/units';
+import type { OpenedFile } from './openFile';
+import { amountIn } from './surveyNumbers';
+
+const WARM_UP = /^(w|warmup(set)?)\d*$/;
+const SET_TAG = /\d|^(.?|(warmup|normal|working|drop|failure)(set)?)$/;
+
+const CELL_OF: Record<SetField, Field> = {
+  weightKg: 'weight',
+  reps: 'reps',
+  seconds: 'seconds',
+  distanceMeters: 'distance',
+};
+
+function expectationOf(field: SetField, unit: Unit): string {
+  const most = SET_LIMITS[field];
+  return {
+    weightKg: `a weight from 0 to ${formatWeight(most, unit)}`,
+    reps: `a whole number of reps from 0 to ${most}`,
+    seconds: `a time from 0 to ${most / 3600} hours`,
+    distanceMeters: `a distance from 0 to ${formatDistance(most, unit)}`,
+  }[field];
+}
+
+function readValues({ table, numbers }: OpenedFile, row: Row, system: Unit): SetValues {
+  // Other apps write 0 in a column that a set does not use. In our own files, 0 was typed.
+  const used = (value: number): number | null =>
+    value === 0 && table.source !== 'tokkun' ? null : value;
+
+  function measured(measure: Measure): number | null {
+    if (table.cell(row, measure) === '') return null;
+    const { number, unit, unitName } = amountIn(table, row, measure);
+    const amount = readNumber(number, numbers.decimalMark);
+    if (amount && unitName && !unit) {
+      throw new RowError(`${quoted(unitName)} is not a ${measure} unit that Tokkun knows`);
+    }
+    return used(amount * (unit ?? usualUnit(measure, system)).size);
+  }
+
+  const reps = table.cell(row, 'reps');
+  const time = table.cell(row, 'seconds');
+  return {
+    weightKg: measured('weight'),
+    distanceMeters: measured('distance'),
+    reps: reps ? used(readNumber(reps, numbers.decimalMark)) : null,
+    seconds: time ? used(Math.round(readDuration(time, 'm:ss', numbers.decimalMark))) : null,
+  };
+}
+
+/** Null for a row that is no set, such as a rest timer or a note. Throws for a set it must skip. */
+export function readSet(file: OpenedFile, row: Row, system: Unit): LoggedSet | null {
+  const { table } = file;
+  const values = readValues(file, row, system);
+  const { weightKg, reps, seconds, distanceMeters } = values;
+  const order = keywordOf(table.cell(row, 'setOrder'));
+  // Strong marks those rows with a word in the phone's language, in place of the set's number.
+  const marked = table.source === 'strong' && !SET_TAG.test(order);
+  if (marked && !reps && !weightKg && !distanceMeters) return null;
+
+  const invalid = SET_FIELDS.find((field) => !isWithinLimit(field, values[field] ?? 0));
+  if (invalid) {
+    const text = quoted(table.cell(row, CELL_OF[invalid]));
+    throw new RowError(`${text} is not ${expectationOf(invalid, system)}`);
+  }
+  if (reps === null && seconds === null) throw new RowError('Neither reps nor time');
+
+  const effort = readNumber(table.cell(row, 'effort'), '.');
+  return {
+    weightKg,
+    reps,
+    seconds,
+    distanceMeters,
+    done: true,
+    warmUp: WARM_UP.test(order) || WARM_UP.test(keywordOf(table.cell(row, 'setType'))),
+    effort: isValidEffort(effort) ? effort : null,
+  };
+}

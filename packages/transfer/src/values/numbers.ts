@@ -1,0 +1,36 @@
+import { quoted, RowError } from '../errors';
+import { plainText } from './text';
+
+export type DecimalMark = '.' | ',';
+
+const USUAL = /^\d+(\.\d\d?)?$/;
+const PLAIN = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i;
+const GROUPED = /^[1-9]\d{0,2}([.,'’\s])\d{3}(\1\d{3})*((?!\1)[.,]\d+)?$/;
+
+/** The decimal mark that this number proves. "1,200" proves none. */
+export function decimalMarkOf(text: string): DecimalMark | null {
+  const mark = /([.,])\d+$/.exec(text)?.[1];
+  return mark && GROUPED.exec(text)?.[1] !== mark ? (mark as DecimalMark) : null;
+}
+
+/** NaN for text that is no number. The file's decimal mark settles only a number like "1,200". */
+export function readNumber(cell: string, decimalMark: DecimalMark | null): number {
+  if (USUAL.test(cell)) return Number(cell);
+  const text = plainText(cell);
+  const asDecimal = PLAIN.test(text) ? Number(text.replace(',', '.')) : NaN;
+  const groupMark = GROUPED.exec(text)?.[1];
+  if (groupMark === undefined) return asDecimal;
+
+  const asGrouped = Number(text.split(groupMark).join('').replace(',', '.'));
+  if (Number.isNaN(asDecimal)) return asGrouped;
+  if (decimalMark === null) {
+    throw new RowError(`${quoted(text)} could be ${asDecimal} or ${asGrouped}; write one of those`);
+  }
+  return groupMark === decimalMark ? asDecimal : asGrouped;
+}
+
+/** Parts "62.5 kg" into its number and its unit. */
+export function splitUnit(text: string): [number: string, unit: string] {
+  const [, number = text, unit = ''] = /^(.*\d)\s*([^\d\s.,]\D*)$/.exec(text) ?? [];
+  return [number, unit];
+}

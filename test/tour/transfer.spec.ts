@@ -1,0 +1,45 @@
+import { expect, PASSWORD, test } from '../support';
+import { csvFixture, Transfer } from '../support/transfer';
+
+test('tour: import, backup and restore', async ({ app, inspect }) => {
+  const transfer = new Transfer(app);
+  await app.open('squat-60');
+  await app.openSettings();
+  const backup = await transfer.save(/^Back up now/);
+  await app.tap(/^Import workouts/);
+  await inspect('import');
+  await transfer.pick('Choose a file', { name: 'shopping.csv', text: 'Item,Price\nChalk,4' });
+  await expect(app.text('Not imported')).toBeVisible();
+  await inspect('import-refused');
+
+  const { name, text } = csvFixture('strong-no-unit');
+  const resaved = text.replace(/(\d{4})-(\d\d)-(\d\d)/g, '$3/$2/$1');
+  await transfer.pick('Choose another file', { name, text: resaved });
+  await app.choose('Kilograms');
+  await inspect('import-questions');
+  await transfer.answer('4 March 2024');
+  await transfer.expectFigures('Sets: 8');
+  await inspect('import-preview');
+  await transfer.confirmImport('2 workouts');
+  await inspect('import-done');
+  await app.tap(/^Undo the import/);
+  await inspect('import-undo');
+  await app.tap('Cancel');
+
+  await app.tap('Back');
+  await transfer.pick(/^Restore a backup/, backup);
+  await expect(app.text('On this phone now')).toBeVisible();
+  await inspect('restore');
+});
+
+test('tour: a returning account on a new phone', async ({ app, page, inspect }) => {
+  const data = { email: app.email, password: PASSWORD };
+  await page.request.post(`${app.apiUrl}/auth/signup`, { data });
+  await app.install();
+  await app.signIn();
+  await expect(app.button('Restore a backup')).toBeVisible();
+  await inspect('welcome-back');
+  await new Transfer(app).pick('Restore a backup', csvFixture('hevy-pounds'));
+  await expect(app.text(/This is not a Tokkun backup/)).toBeVisible();
+  await inspect('restore-refused');
+});

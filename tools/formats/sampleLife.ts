@@ -1,0 +1,58 @@
+import { changeSettings } from '@tokkun/mobile/src/actions/changeSettings';
+import { claimBoss } from '@tokkun/mobile/src/actions/game/claims';
+import { equipTitle } from '@tokkun/mobile/src/actions/game/equipTitle';
+import { rollPeriods } from '@tokkun/mobile/src/actions/game/rollPeriods';
+import { importWorkouts, openImport, previewImport } from '@tokkun/mobile/src/actions/transfer';
+import * as workout from '@tokkun/mobile/src/actions/workout';
+import { readLogger } from '@tokkun/mobile/src/queries/workout/readLogger';
+import { HOUR, mondayOf, toKg } from '@tokkun/rules';
+
+import { GYM_BEGINNER, onboard } from '../../dev/scenarios/onboarding';
+import { exerciseOf, logSession, type Trainee } from '../../dev/scenarios/sessions';
+
+export const SAMPLE_IMPORT = `Date,Exercise,Category,Weight (kg),Reps,Time,Comment
+2025-11-20,Zercher carry,Legs,42.5,,0:00:40,"Träge, 重い 💪"`;
+
+async function importSample(trainee: Trainee): Promise<void> {
+  const file = { name: 'old-log.csv', size: SAMPLE_IMPORT.length, text: async () => SAMPLE_IMPORT };
+  await importWorkouts(trainee, await previewImport(trainee, await openImport(file)));
+}
+
+/** Four workouts of 170 XP deal 340 damage, to a boss with 300 HP. */
+async function beatBoss(trainee: Trainee): Promise<void> {
+  for (const pounds of [95, 115, 135, 125]) {
+    const from = trainee.now() + 23 * HOUR;
+    const values = { weightKg: toKg(pounds, 'lb'), reps: 100 };
+    await logSession(trainee, {
+      source: { kind: 'empty' },
+      perform: () => [exerciseOf(trainee, 'barbell-back-squat', 10, values)],
+      from,
+      until: from + HOUR / 2,
+    });
+  }
+  const claim = await claimBoss(trainee, mondayOf(trainee.today()));
+  await equipTitle(trainee, claim?.title?.id ?? null);
+}
+
+async function leaveWorkoutRunning(trainee: Trainee): Promise<void> {
+  await workout.startSession(trainee, { kind: 'planned', weekday: 0 });
+  await workout.addExercises(trainee, ['barbell-shrug']);
+  const shrug = (await readLogger(trainee))?.exercises.at(-1);
+  const [first, second] = shrug?.sets ?? [];
+  if (!shrug || !first || !second) throw new Error('A new lift should come with sets');
+
+  await workout.setExerciseRest(trainee, { sessionExerciseId: shrug.id, restSeconds: 75 });
+  await workout.typeSetValue(trainee, { setId: first.id, field: 'reps', text: '11' });
+  await workout.typeSetValue(trainee, { setId: second.id, field: 'reps', text: '8.5' });
+  await workout.tickSet(trainee, first.id);
+}
+
+/** From a Monday morning, a few days that leave something in every table. */
+export async function liveSampleLife(trainee: Trainee): Promise<void> {
+  await onboard(trainee, GYM_BEGINNER);
+  await changeSettings(trainee, { unit: 'lb', reminderTime: '07:30' });
+  await importSample(trainee);
+  await beatBoss(trainee);
+  await rollPeriods(trainee);
+  await leaveWorkoutRunning(trainee);
+}
