@@ -34,6 +34,8 @@ describe.each(GOALS)('a beginner whose goal is %s', (goal) => {
       expect(chapterWeeks(firstSession, theme)).toEqual([1]);
       const endedIn = chapterWeeks(weeks, theme);
       expect([4, 5, 6]).toContain(endedIn[4]);
+      // No two of the last six chapters end in the same week.
+      expect(new Set(endedIn.slice(9)).size).toBe(6);
       expect([8, 9]).toContain(Math.ceil((endedIn[14] * 12) / 52));
     }
   });

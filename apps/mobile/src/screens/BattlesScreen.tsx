@@ -68,7 +68,7 @@ function StoryPage({ header }: PageProps): ReactNode {
   return (
     <Screen header={header} hero={<Hero share={0.19} />}>
       <AccessBanner />
-      <Loaded read={useRead(readStory)}>{(story) => <StoryPath story={story} />}</Loaded>
+      <Loaded read={useRead(readStory)}>{(story) => <StoryPath {...story} />}</Loaded>
     </Screen>
   );
 }

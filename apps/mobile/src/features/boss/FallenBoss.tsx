@@ -6,7 +6,7 @@ import { colors } from '../../theme/tokens';
 import { Drawing, ENTRANCE_DELAY, useTimeline } from '../../ui';
 
 const ABOVE_THE_CUT = 'M-12 -12H524V137L-12 375Z';
-const BELOW_THE_CUT = 'M-12 524H524V137L-12 375Z';
+const BELOW_THE_CUT = 'M-12 524H524V133L-12 371Z';
 
 /** A boss turned to stone and cut in two; the upper half slides down the cut. */
 export function FallenBoss({ art, size }: { art: string | undefined; size: number }): ReactNode {

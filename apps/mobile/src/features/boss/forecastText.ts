@@ -19,6 +19,7 @@ export function forecastText(
   if (outlook === 'plan') return { title: 'On course to win', message: `${plan} That is enough.` };
 
   const rest = `Add ${missions} light ${term(missions === 1 ? 'mission' : 'missions')} by Sunday to win.`;
-  const today = missionsToday > 0 ? `Try ${missionsToday} today.` : 'You have done enough today.';
+  const today =
+    missionsToday > 0 ? `Try ${missionsToday} today.` : 'Nothing extra is needed today.';
   return { title: 'Within reach', message: `${plan} ${rest} ${today}` };
 }

@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useWorld } from '../../theme/WorldProvider';
-import { Icon, ListGroup, ListRow } from '../../ui';
-import { useAccess } from '../data';
+import { ListGroup, ListRow } from '../../ui';
 
 export function ProfileLinks({ title }: { title: string | null }): ReactNode {
   const navigation = useNavigation();
-  const locked = useAccess() === 'locked';
+
   return (
     <ListGroup>
       <ListRow
@@ -26,8 +25,8 @@ export function ProfileLinks({ title }: { title: string | null }): ReactNode {
         icon="barbell-outline"
         title="Training settings"
         subtitle="Goal, experience, days and equipment"
-        right={locked ? <Icon name="lock-closed" size={16} tone="gold" /> : undefined}
-        onPress={() => navigation.navigate(locked ? 'Paywall' : 'TrainingSettings')}
+
+        onPress={() => navigation.navigate('TrainingSettings')}
       />
       <ListRow
         icon="settings-outline"

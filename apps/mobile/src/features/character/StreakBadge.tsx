@@ -4,11 +4,12 @@ import { useTerms } from '../../theme/useTerms';
 import { Badge } from '../../ui';
 import { formatNumber } from '../../utils/format';
 
-export function StreakBadge({ days }: { days: number }): ReactNode {
+/** Its icon fills in once today counts. */
+export function StreakBadge({ days, trained }: { days: number; trained: boolean }): ReactNode {
   const { term } = useTerms();
   return (
     <Badge
-      icon={days > 0 ? 'flame' : 'flame-outline'}
+      icon={trained ? 'flame' : 'flame-outline'}
       tone={days > 0 ? 'flame' : 'muted'}
       label={`${formatNumber(days)}-day ${term('streak')}`}
     />

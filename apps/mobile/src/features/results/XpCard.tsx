@@ -29,7 +29,7 @@ export function XpCard({ result: { game, setCount }, progress }: XpCardProps): R
         <Text variant="label" role="heading" grow>
           Experience
         </Text>
-        <StreakBadge days={game.streak.days} />
+        {game.streak.extended && <StreakBadge days={game.streak.days} trained />}
       </Row>
       <Stack gap="xs">
         {parts.map(({ name, xp }) => (

@@ -6,13 +6,13 @@ import { useWorld } from '../../theme/WorldProvider';
 import { Stack, Text } from '../../ui';
 import { ChapterStop } from './ChapterStop';
 
-export function StoryPath({ story: { chapters, chaptersDone } }: { story: StoryView }): ReactNode {
+export function StoryPath({ chapters, chaptersDone, paused }: StoryView): ReactNode {
   const { name, premise } = useWorld();
   return (
     <>
       <Stack gap="xs">
         <Text variant="label" tone="accent">
-          {chaptersDone} of {chapters.length} complete
+          {chaptersDone} of {chapters.length} complete{paused && ' · paused'}
         </Text>
         <Text variant="title">{name}</Text>
         <Text tone="muted">{premise}</Text>
