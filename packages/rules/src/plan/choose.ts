@@ -5,7 +5,14 @@ import { logsTime } from '../workout/setLimits';
 import type { Profile } from './model';
 import { hardMuscles } from './recovery';
 import type { Slot } from './templates';
-import { canEquip, isContinuous, isInGroup, levelsBelow, resistanceOf } from './traits';
+import {
+  canEquip,
+  isBigBarbellLift,
+  isContinuous,
+  isInGroup,
+  levelsBelow,
+  resistanceOf,
+} from './traits';
 
 // What counts against an exercise. The one with the least against it gets the slot.
 const COST = {
@@ -24,6 +31,8 @@ const LIFT_COST = {
   levelBelow: { loaded: 6, unloaded: 45 },
   /** A wall push-up is for those who cannot yet do it from the knees, not for variety. */
   steppingStone: 35,
+  /** Outweighs chance, so that no strength plan loses its squat to a machine. */
+  barbellForStrength: -12,
 };
 const OTHER_COST = { ignoresOwnedEquipment: 25, usedThisWeek: 6, intervalLevelBelow: 15 };
 
@@ -73,7 +82,9 @@ function liftCost(exercise: Exercise, rivals: readonly Exercise[], context: Choi
     (isInGroup('core', exercise) ? Math.min(resistance, LIFT_COST.coreOnFloor) : resistance) +
     LIFT_COST.usedThisWeek * Number(context.usedThisWeek.includes(exercise.id)) +
     LIFT_COST.levelBelow[loading] * levelsBelow(context.profile.experience, exercise) +
-    LIFT_COST.steppingStone * Number(isSteppingStone)
+    LIFT_COST.steppingStone * Number(isSteppingStone) +
+    LIFT_COST.barbellForStrength *
+      Number(context.profile.goal === 'strength' && isBigBarbellLift(exercise))
   );
 }
 

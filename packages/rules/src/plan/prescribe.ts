@@ -15,7 +15,7 @@ import {
   type RepRange,
 } from './doses';
 import type { PlanItem, PlanPart, Profile } from './model';
-import { isContinuous, isInGroup, resistanceOf } from './traits';
+import { isBigBarbellLift, isContinuous, isInGroup, resistanceOf } from './traits';
 import { VOLUME } from './volume';
 
 type Dose = Omit<PlanItem, 'exerciseId' | 'part'>;
@@ -41,8 +41,7 @@ function isHardBodyweight(exercise: Exercise): boolean {
 /** Only the big barbell lifts are worth doing for fewer than six reps. */
 function heaviestRangeOf(exercise: Exercise): RepRange {
   if (resistanceOf(exercise) !== 'weights') return STANDARD_REPS;
-  const isBigLift = exercise.equipment.includes('barbell') && exercise.difficulty !== 'beginner';
-  return GOAL_DOSES.strength[isBigLift ? 'heavy' : 'support'].reps;
+  return GOAL_DOSES.strength[isBigBarbellLift(exercise) ? 'heavy' : 'support'].reps;
 }
 
 function repRangeOf(exercise: Exercise, kind: LiftKind, { goal, experience }: Profile): RepRange {

@@ -30,3 +30,11 @@ export function resistanceOf({ equipment, logging }: Exercise): Resistance {
 export function isContinuous({ logging, equipment }: Exercise): boolean {
   return logging === 'time-distance' || equipment.includes('machine');
 }
+
+/** The squat, the bench press, the deadlift and their kin. */
+export function isBigBarbellLift(exercise: Exercise): boolean {
+  const { equipment, difficulty } = exercise;
+  return (
+    equipment.includes('barbell') && difficulty !== 'beginner' && isInGroup('multiJoint', exercise)
+  );
+}

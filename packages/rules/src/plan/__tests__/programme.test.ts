@@ -55,6 +55,22 @@ test.each([0, 1e6, 2e6, 3e6])('a gym member does only core work on the floor (se
   }
 });
 
+test('whatever the seed, a strength plan in a gym squats, benches and deadlifts with the bar', () => {
+  for (let seed = 1e9; seed < 1e9 + 20_000; seed += 1_000) {
+    const plan = planFor(
+      { goal: 'strength', experience: 'intermediate', equipment: FULL_GYM },
+      seed,
+    );
+    expect(liftIds(plan)).toEqual(
+      expect.arrayContaining([
+        'barbell-back-squat',
+        'barbell-bench-press',
+        expect.stringMatching(/^(barbell|romanian)-deadlift$/),
+      ]),
+    );
+  }
+});
+
 test('a beginner repeats a basic rather than stepping down for variety', () => {
   const pushUps = liftIds(planFor()).filter((id) => /^(knee|wall)-push-up$/.test(id));
   expect(pushUps).toEqual(['knee-push-up', 'knee-push-up', 'knee-push-up']);
