@@ -86,6 +86,7 @@ export function gait(
       twist: swing / 4,
       look: -swing / 4,
       place: { soles: { y: ground + looped(style.flight, phase) } },
+      legs: { ground },
       leftLeg: legAt(style, phase),
       rightLeg: legAt(style, phase + phases),
       arms: { elbow: style.elbow, turn: -12, hand: style.elbow > 45 ? 'grip' : 'open' },

@@ -142,7 +142,7 @@ export function jumpRope(turns = 1): Prop {
     const points = times(25, (index) => {
       const along = (Math.PI * index) / 24;
       const point = vector(
-        onArc(centre.toArray(), 1.02 * Math.sin(along) ** 1.3, 180 - 360 * turns * phase),
+        onArc(centre.toArray(), 1.1 * Math.sin(along), 180 - 360 * turns * phase),
       );
       point.addScaledVector(direction(body.trunk.hips.rotation, OUT), halfWidth * Math.cos(along));
       return point.setY(Math.max(0.008, point.y));

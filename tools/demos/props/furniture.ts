@@ -20,9 +20,13 @@ export function mat(): Prop {
 }
 
 /** A wall whose face is at the given z, or x, and which lies beyond it as seen from the origin. */
-export function wall(face: { z: number } | { x: number }): Prop {
+export function wall(face: { z: number } | { x: number }, height = 2.3): Prop {
   const [distance, yaw] = 'z' in face ? [face.z, 0] : [face.x, 90];
-  const panel = block([0, 1.15, distance + Math.sign(distance) * 0.03], [1.2, 2.3, 0.06], 'wall');
+  const panel = block(
+    [0, height / 2, distance + Math.sign(distance) * 0.03],
+    [1.2, height, 0.06],
+    'wall',
+  );
   return backdrop(within(frameAt([0, 0, 0], 0, yaw), panel));
 }
 

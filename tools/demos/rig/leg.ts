@@ -46,7 +46,7 @@ export function buildLeg(hips: Frame, yaw: number, leg: Leg, side: Side): LegBon
         leg.knee ?? 3,
       );
   bones.end.rotation = turned(bones.lower.rotation, leg.ankle);
-  return withToes(bones, 0, leg.toes);
+  return withToes(bones, leg.ground ?? 0, leg.toes);
 }
 
 function plantFoot(hips: Frame, root: Vector3, pin: Vector3, leg: Leg, side: Side): LimbBones {

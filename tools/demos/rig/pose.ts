@@ -79,6 +79,8 @@ export interface Leg extends LimbAngles {
   bank?: number;
   /** Bends the toes up. Left out, they bend as the ground makes them. */
   toes?: number;
+  /** The height of the ground under an unpinned foot, where that is not the floor. */
+  ground?: number;
   /** Where a pinned foot's knee points, in the hips' axes. Left out, it tracks the toes. */
   kneeTo?: Vec;
   /** Pins the knee to the world; the shin then lies along `shinTo`. */

@@ -44,3 +44,12 @@ test('a walk always has a foot down, and a run leaves the ground', () => {
   expect(Math.max(...heights(gait(WALK), 'soles'))).toBeCloseTo(0, 3);
   expect(Math.max(...heights(gait(RUN), 'soles'))).toBeGreaterThan(0.05);
 });
+
+test('toes bend on raised ground as they do on the floor', () => {
+  const toeBends = (ground) =>
+    bodies(gait(RUN, { ground })).map(({ legs: { left } }) =>
+      left.toes.rotation.angleTo(left.end.rotation),
+    );
+  expect(Math.max(...toeBends(0))).toBeGreaterThan(0.5);
+  expect(toeBends(0.2)).toEqual(toeBends(0).map((bend) => expect.closeTo(bend)));
+});

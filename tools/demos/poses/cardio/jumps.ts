@@ -1,14 +1,18 @@
 import {
   VIEW,
-  highPlank,
+  always,
+  armRaise,
   jumpRope,
-  palmOnFloor,
+  kneesTrackToes,
+  offset,
+  peaks,
   stages,
   standing,
   type Demo,
   type Demos,
   type Pose,
 } from '../../language';
+import { hipsAt, landsSoftly, staysTall } from './footwork';
 
 const airborneJack: Pose = {
   legs: { at: [0.25, 0.07, 0.13], tilt: 28 },
@@ -33,78 +37,81 @@ const jumpingJacks: Demo = {
       { pose: airborneJack, seconds: 0.27, flows: true },
     ],
   ),
+  form: [landsSoftly, staysTall],
 };
+
+const holdingRope: Pose = [
+  standing({ width: 0.08, toeOut: 3 }),
+  { arms: { forward: -6, out: 13, turn: 38, elbow: 58, palm: 60, hand: 'grip' } },
+];
+const rebound: Pose = { legs: { tilt: 12, knee: 30 }, arms: { wrist: 14 } };
+const elbowsClose = always('arm raise', armRaise(), [0, 25]);
+
+function aloft(height: number, wrist: number): Pose {
+  return { legs: { at: [0.08, height, 0.13], tilt: 32 }, arms: { wrist } };
+}
 
 const skipping: Demo = {
   view: VIEW.threeQuarter,
   motion: stages(
-    [
-      standing({ width: 0.08, toeOut: 3 }),
-      { arms: { out: 16, turn: 42, elbow: 62, palm: 60, hand: 'grip' } },
-    ],
-    [
-      { pose: { legs: { tilt: 12, knee: 30 } }, seconds: 0.29 },
-      { pose: { legs: { at: [0.08, 0.07, 0.13], tilt: 32 } }, seconds: 0.29 },
-    ],
+    holdingRope,
+    [rebound, aloft(0.06, -14)].map((pose) => ({ pose, seconds: 0.29 })),
   ),
   props: [jumpRope()],
+  form: [landsSoftly, elbowsClose],
   poster: 0,
 };
 
-const FEET = standing({ width: 0.18, toeOut: 10 });
-const handsDown: Pose = { arms: palmOnFloor([0.25, 0, 0.56]) };
-const dip: Pose = [
-  FEET,
-  { pitch: 38, nod: -15, legs: { knee: 80 }, arms: { forward: 50 }, place: { hips: { z: -0.14 } } },
-];
-const crouch: Pose = [
-  handsDown,
-  {
-    pitch: 74,
-    curl: 18,
-    nod: -25,
-    solve: ['pitch'],
-    near: [0, 0.5, 0],
-    legs: { at: [0.18, 0, 0.13], tilt: 28, knee: 128 },
-    arms: { elbow: 8 },
-    place: { hips: { z: -0.08 } },
-  },
-];
-const kick: Pose = [
-  handsDown,
-  {
-    pitch: 102,
-    nod: -20,
-    near: [0, 0.7, 0],
-    legs: { at: [0.13, 0.16, -0.36], tilt: 70 },
-    arms: { elbow: 8 },
-    place: { shoulders: { z: 0.5 } },
-  },
-];
-const chestDown: Pose = [highPlank, { arms: { elbow: 136 }, legs: { tilt: 86 } }];
-const takeOff: Pose = [FEET, { pitch: 6, legs: { tilt: 25 }, arms: { forward: 125 } }];
-const leap: Pose = [
-  FEET,
-  { legs: { at: [0.16, 0.2, 0.11], tilt: 45 }, arms: { forward: 168, out: 14 } },
-];
-
-const burpee: Demo = {
-  view: [62, 9],
-  motion: stages({}, [
-    { pose: dip, seconds: 0.35, flows: true },
-    { pose: crouch, seconds: 0.22 },
-    { pose: kick, seconds: 0.22, flows: true },
-    { pose: highPlank, seconds: 0.45 },
-    { pose: chestDown, seconds: 0.45 },
-    { pose: highPlank, seconds: 0.22 },
-    { pose: kick, seconds: 0.22, flows: true },
-    { pose: crouch, seconds: 0.3 },
-    { pose: dip, seconds: 0.17, flows: true },
-    { pose: takeOff, seconds: 0.2, flows: true },
-    { pose: leap, seconds: 0.2 },
-    { pose: takeOff, seconds: 0.25, flows: true },
-  ]),
+const doubleUnders: Demo = {
+  view: [32, 8],
+  motion: stages(
+    holdingRope,
+    [rebound, aloft(0.12, -14), aloft(0.23, 14), aloft(0.12, -14)].map((pose) => ({
+      pose,
+      seconds: 0.17,
+      flows: true,
+    })),
+  ),
+  props: [jumpRope(2)],
+  form: [landsSoftly, elbowsClose],
   poster: 2,
 };
 
-export const jumps: Demos = { 'jumping-jacks': jumpingJacks, 'jump-rope': skipping, burpee };
+const loaded: Pose = [hipsAt([0, 0.7, -0.16]), { pitch: 34, nod: -18 }];
+const onTiptoe: Pose = [
+  hipsAt([0, 0.975, 0.02]),
+  { pitch: 6, legs: { tilt: 30 }, arms: { forward: 50, elbow: 55 } },
+];
+const tucked: Pose = [
+  hipsAt([0, 1.36, -0.05]),
+  {
+    pitch: 8,
+    curl: 8,
+    legs: { at: [0.12, 0.97, 0.27], tilt: 32 },
+    arms: { forward: 62, out: 22, elbow: 50 },
+  },
+];
+
+const tuckJumps: Demo = {
+  view: [58, 8],
+  motion: stages(standing({ width: 0.12 }), [
+    { pose: hipsAt([0, 0.925, 0]), pause: 0.15, seconds: 0.42 },
+    { pose: [loaded, { arms: { forward: -35 } }], seconds: 0.21 },
+    { pose: onTiptoe, seconds: 0.29, flows: true },
+    { pose: tucked, seconds: 0.29 },
+    { pose: onTiptoe, seconds: 0.21, flows: true },
+    { pose: [loaded, { arms: { forward: 60, elbow: 40 } }], seconds: 0.46 },
+  ]),
+  form: [
+    kneesTrackToes,
+    peaks('height of the knees over the hips', offset('y', 'knees', 'hips'), [0.05, 0.3]),
+  ],
+  poster: 3,
+};
+
+export const jumps: Demos = {
+  'jumping-jacks': jumpingJacks,
+  'jump-rope': skipping,
+  'double-unders': doubleUnders,
+  'tuck-jumps': tuckJumps,
+};
