@@ -3,12 +3,13 @@ import { maybeCompleteAuthSession } from 'expo-web-browser';
 
 import { controls } from './controls';
 import { DevRoot } from './DevRoot';
+import { installDatabase } from './installDatabase';
 import { quietSvgPropWarnings } from './quietSvgPropWarnings';
 import { expireSubscription } from './standIns/billing';
 import { scheduled } from './standIns/notifications';
 
-// The browser tests' handle on what the dev panel does.
-Object.assign(globalThis, { tokkunDev: { controls, scheduled, expireSubscription } });
+// The handle through which the browser tests and the benchmark steer the stand-ins.
+Object.assign(globalThis, { tokkunDev: { controls, scheduled, expireSubscription, installDatabase } });
 quietSvgPropWarnings();
 
 // In a browser, the sign-in popup comes back to this page only to hand over its answer.
