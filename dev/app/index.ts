@@ -9,7 +9,9 @@ import { expireSubscription } from './standIns/billing';
 import { scheduled } from './standIns/notifications';
 
 // The handle through which the browser tests and the benchmark steer the stand-ins.
-Object.assign(globalThis, { tokkunDev: { controls, scheduled, expireSubscription, installDatabase } });
+Object.assign(globalThis, {
+  tokkunDev: { controls, scheduled, expireSubscription, installDatabase },
+});
 quietSvgPropWarnings();
 
 // In a browser, the sign-in popup comes back to this page only to hand over its answer.
