@@ -1,13 +1,20 @@
 import which from 'which';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first because it starts no browser UI processes for each context.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** Playwright's options for the browser at CHROMIUM_PATH or on PATH; it downloads none. */
-export function chromiumLaunchOptions(): { executablePath: string } {
+export function chromiumLaunchOptions(): { executablePath: string; args: string[] } {
   const executablePath =
     process.env.CHROMIUM_PATH ??
-    NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+    EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (!executablePath)
     throw new Error('Chromium was not found. Put it on PATH, or set CHROMIUM_PATH.');
-  return { executablePath };
+  // Without a GPU, software compositing uses less CPU than Chromium's GPU emulation.
+  return { executablePath, args: ['--disable-gpu'] };
 }
