@@ -20,8 +20,14 @@ async function startNextWorkout() {
 }
 
 test('logger: Add or swap or remove an exercise, and repeat a past workout', async ({ app }) => {
-  const bench = await logger.add('Barbell bench press');
-  const walk = await logger.add('Brisk walk');
+  await app.tap('Add exercise');
+  for (const name of ['Barbell bench press', 'Brisk walk']) {
+    await app.field('Search exercises').fill(name);
+    await app.page.getByRole('checkbox', { name: `Select ${name}`, exact: true }).click();
+  }
+  await app.tap('Add 2 exercises');
+  const bench = logger.card('Barbell bench press');
+  const walk = logger.card('Brisk walk');
   await squat.log(1);
 
   await bench.menu('Swap exercise');
@@ -138,7 +144,9 @@ test("logger: Plate calculator in kg and lb, with the bar's weight", async ({ ap
   await expect(app.text('Each side: 45 + 45 lb')).toBeVisible();
 });
 
-test('logger: Assisted exercises count help, and weighted ones added load', async () => {
+test('logger: Assisted exercises chart less help as progress, and weighted ones count added load', async ({
+  page,
+}) => {
   const assisted = await logger.add('Assisted pull-up');
   await assisted.log(1, { Help: 30, Reps: 8 });
   await assisted.log(2, { Help: 40, Reps: 8 });
@@ -148,8 +156,10 @@ test('logger: Assisted exercises count help, and weighted ones added load', asyn
   await expect(weighted.recordMarks).toHaveAccessibleName('New weight record');
 
   await startNextWorkout();
-  await expect((await logger.add('Assisted pull-up')).root).toContainText('−30 × 8');
   await expect((await logger.add('Pull-up')).root).toContainText('+10 × 5');
+  await expect((await logger.add('Assisted pull-up')).root).toContainText('−30 × 8');
+  await assisted.menu('Your history');
+  await expect(page.getByRole('dialog')).toContainText(/Least help\s*30 kg/);
 });
 
 test('logger: Rest time is set for an exercise and remembered', async ({ app }) => {

@@ -1,4 +1,5 @@
 import type { Instant, LocalDate, SessionHead } from '@tokkun/rules';
+import uniq from 'lodash/uniq';
 
 import type { SqlValue } from '../services/sqlite';
 import type { Sql } from './database';
@@ -20,17 +21,26 @@ export interface PastWorkout
   damage: number | null;
   /** How many of today's records it holds. */
   recordCount: number;
+  /** In session order, with a plan's warm-up and stretches last. */
+  exerciseIds: string[];
 }
 
-function readWhere(sql: Sql, clauses: string, ...params: SqlValue[]): Promise<PastWorkout[]> {
-  return sql.all(
+const IS_ROUTINE_ENTRY = `coalesce(entry.target ->> 'part', '') IN ('warm-up', 'stretch')`;
+
+type WorkoutRow = Omit<PastWorkout, 'exerciseIds'> & { exerciseIds: string };
+
+async function readWhere(sql: Sql, clauses: string, ...params: SqlValue[]): Promise<PastWorkout[]> {
+  const rows = await sql.all<WorkoutRow>(
     `SELECT sessions.id AS sessionId, kind, name, sessions.day, started_at AS startedAt,
        ended_at AS endedAt, set_count AS setCount, volume_kg AS volumeKg, xp, damage,
-       (SELECT count(*) FROM records WHERE records.session_id = sessions.id) AS recordCount
+       (SELECT count(*) FROM records WHERE records.session_id = sessions.id) AS recordCount,
+       (SELECT json_group_array(exercise_id ORDER BY ${IS_ROUTINE_ENTRY}, position)
+        FROM session_exercises entry WHERE entry.session_id = sessions.id) AS exerciseIds
      FROM sessions LEFT JOIN session_credits credit ON credit.session_id = sessions.id
      WHERE status = 'finished' AND ${clauses}`,
     ...params,
   );
+  return rows.map((row) => ({ ...row, exerciseIds: uniq<string>(JSON.parse(row.exerciseIds)) }));
 }
 
 /** Newest first. */
@@ -56,6 +66,19 @@ export function readWorkoutsOn(sql: Sql, day: LocalDate): Promise<PastWorkout[]>
 export async function readPastWorkout(sql: Sql, sessionId: number): Promise<PastWorkout | null> {
   const [workout] = await readWhere(sql, 'sessions.id = ?', sessionId);
   return workout ?? null;
+}
+
+/** Newest first, without missions or a plan's warm-up and stretches. */
+export async function readLatestExerciseIds(sql: Sql, workoutCount: number): Promise<string[]> {
+  const rows = await sql.all<{ exerciseId: string }>(
+    `SELECT exercise_id AS exerciseId
+     FROM (SELECT id, started_at FROM sessions WHERE status = 'finished' AND kind <> 'mission'
+       ORDER BY started_at DESC LIMIT ?) latest
+     CROSS JOIN session_exercises entry ON entry.session_id = latest.id
+     WHERE NOT ${IS_ROUTINE_ENTRY} ORDER BY started_at DESC, position`,
+    workoutCount,
+  );
+  return uniq(rows.map(({ exerciseId }) => exerciseId));
 }
 
 export interface ExerciseSets {

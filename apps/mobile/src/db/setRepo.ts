@@ -109,10 +109,14 @@ export async function saveTick(
        SELECT json_object(
          'logging', own.logging,
          'restSeconds', own.rest_seconds,
-         'round', (SELECT count(other.ticked_at) + 1 ${workingSetsOf('own')} AND other.id <> ?1),
+         'progress', json((
+           SELECT json_object('position', own.position,
+             'ticked', count(other.ticked_at) + 1, 'total', count(*) + 1)
+           ${workingSetsOf('own')} AND other.id <> ?1)),
          'partners', json((
            SELECT json_group_array(json((
-             SELECT json_object('ticked', count(other.ticked_at), 'total', count(*))
+             SELECT json_object('position', partner.position,
+               'ticked', count(other.ticked_at), 'total', count(*))
              ${workingSetsOf('partner')})))
            FROM session_exercises partner
            WHERE partner.session_id = own.session_id AND partner.superset = own.superset

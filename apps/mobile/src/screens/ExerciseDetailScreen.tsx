@@ -46,7 +46,10 @@ export function ExerciseDetailScreen({
           onOpen={({ id }) => navigation.push('ExerciseDetail', { exerciseId: id })}
         />
       ) : (
-        <ExerciseHistory exercise={exercise} />
+        <ExerciseHistory
+          exercise={exercise}
+          onOpenSession={(sessionId) => navigation.navigate('SessionDetail', { sessionId })}
+        />
       )}
     </Screen>
   );

@@ -1,3 +1,4 @@
+import type { Equipment } from '@tokkun/contract';
 import round from 'lodash/round';
 
 import type { Unit } from './model';
@@ -19,6 +20,17 @@ export const BARS: Record<Unit, readonly [number, ...number[]]> = {
 export function barWeightKg({ unit, barKg }: { unit: Unit; barKg: number | null }): number {
   const chosen = BARS[unit].find((bar) => barKg !== null && bar === fromKg(barKg, unit));
   return toKg(chosen ?? BARS[unit][0], unit);
+}
+
+const EZ_BAR: Record<Unit, number> = { kg: 10, lb: 25 };
+
+/** The bar that the plate calculator starts with. A plate-loaded machine has none. */
+export function getInitialBarKg(
+  equipment: readonly Equipment[],
+  settings: { unit: Unit; barKg: number | null },
+): number {
+  if (equipment.includes('barbell')) return barWeightKg(settings);
+  return equipment.includes('ez-bar') ? toKg(EZ_BAR[settings.unit], settings.unit) : 0;
 }
 
 export interface PlateLoad {

@@ -4,7 +4,7 @@ import sortBy from 'lodash/sortBy';
 
 import type { Instant, LocalDate } from '../calendar';
 import { formatSeconds, formatWeight } from './format';
-import type { LoggedSet, SessionSet, Unit } from './model';
+import type { LoggedExercise, LoggedSet, SessionSet, Unit } from './model';
 import { isWorkingSet, liftedKg } from './summary';
 
 export const RECORD_KINDS = ['weight', 'reps', 'seconds'] as const;
@@ -59,6 +59,20 @@ export type RecordValues = Partial<Record<RecordKind, number>>;
 
 function recordValueOf(set: LoggedSet, logging: LoggingKind, kind: RecordKind): number {
   return kind === 'weight' ? liftedKg(set, logging) : (set[kind] ?? 0);
+}
+
+/** The first of a session's exercises with a working set that reached `record`. */
+export function findRecordHolder<Entry extends LoggedExercise>(
+  exercises: readonly Entry[],
+  { exerciseId, kind, value }: PersonalRecord,
+): Entry | undefined {
+  return exercises.find(
+    (entry) =>
+      entry.exerciseId === exerciseId &&
+      entry.sets.some(
+        (set) => isWorkingSet(set) && !beats(value, recordValueOf(set, entry.logging, kind)),
+      ),
+  );
 }
 
 /** The ticked sets of one exercise that beat its records and every set before them, by set id. */

@@ -7,13 +7,16 @@ import { isWithinLimit } from './setLimits';
 import { fromMeters, shownWeight, toKg, toMeters } from './units';
 
 const DECIMAL = /^(\d+[.,]?\d*|[.,]\d+)$/;
+/** A comma separates thousands only before a decimal point, as in the limit "1,102.3". */
+const THOUSANDS_SEPARATOR = /^(\d),(?=\d{3}\.)/;
 const CLOCK = /^\d+(:[0-5]\d){1,2}$/;
 
 function readNumber(field: SetField, text: string, unit: Unit): number {
   if (field === 'seconds' && CLOCK.test(text)) {
     return text.split(':').reduce((total, part) => total * 60 + Number(part), 0);
   }
-  const typed = DECIMAL.test(text) ? Number(text.replace(',', '.')) : NaN;
+  const ungrouped = text.replace(THOUSANDS_SEPARATOR, '$1');
+  const typed = DECIMAL.test(ungrouped) ? Number(ungrouped.replace(',', '.')) : NaN;
   if (field === 'weightKg') return toKg(typed, unit);
   return field === 'distanceMeters' ? toMeters(typed, unit) : typed;
 }

@@ -1,11 +1,11 @@
-import minBy from 'lodash/minBy';
 import uniq from 'lodash/uniq';
 
 import type { LoggedExercise, SessionExercise, SessionSet } from './model';
-import { isWorkingSet } from './summary';
 
 /** How far one exercise has come, in working sets. */
 export interface RoundProgress {
+  /** The exercise's sort position in the session. */
+  position: number;
   ticked: number;
   total: number;
 }
@@ -15,17 +15,27 @@ const LONGEST_WARM_UP_REST = 60;
 export interface TickedInRound {
   warmUp: boolean;
   restSeconds: number;
-  /** The exercise's ticked working sets, this one included. */
-  round: number;
+  /** The ticked set's exercise, with that set counted. */
+  progress: RoundProgress;
   /** The other exercises of its superset. */
   partners: readonly RoundProgress[];
 }
 
+/**
+ * Exercises with equal set counts may be done in any order. Otherwise, as after a swap part-way
+ * through, tick counts do not identify the round, so the list order decides.
+ */
+function isTurnPending(partner: RoundProgress, current: RoundProgress): boolean {
+  if (partner.ticked === partner.total) return false;
+  return partner.total === current.total
+    ? partner.ticked < current.ticked
+    : partner.position > current.position;
+}
+
 /** The rest that a tick earns. In a superset there is none until every partner has had its turn. */
-export function restAfterSet({ warmUp, restSeconds, round, partners }: TickedInRound): number {
+export function restAfterSet({ warmUp, restSeconds, progress, partners }: TickedInRound): number {
   if (warmUp) return Math.min(restSeconds, LONGEST_WARM_UP_REST);
-  const waiting = partners.some(({ ticked, total }) => ticked < Math.min(round, total));
-  return waiting ? 0 : restSeconds;
+  return partners.some((partner) => isTurnPending(partner, progress)) ? 0 : restSeconds;
 }
 
 /** "A", "B"… for each exercise in a superset, and null for one that has no partner. */
@@ -41,19 +51,20 @@ export function supersetLetters(
   );
 }
 
-/** The set to do after this one: in a superset, that of the exercise which is furthest behind. */
-export function setAfter(
+/** The unticked set that follows `setId`. A superset rotates after each working set. */
+export function findNextSet(
   exercises: readonly Pick<SessionExercise, 'superset' | 'sets'>[],
   setId: number,
 ): SessionSet | null {
-  const index = exercises.findIndex(({ sets }) => sets.some((set) => set.id === setId));
-  const superset = exercises[index]?.superset ?? null;
-  const round = exercises.filter(
-    (other) =>
-      superset !== null && other.superset === superset && other.sets.some((set) => !set.done),
+  const sets = exercises.flatMap((exercise) => exercise.sets);
+  const setIndex = sets.findIndex(({ id }) => id === setId);
+  const exerciseIndex = exercises.findIndex((exercise) =>
+    exercise.sets.some(({ id }) => id === setId),
   );
-  const behind = minBy(round, ({ sets }) => sets.filter(isWorkingSet).length);
-  const onward = exercises.slice(index).flatMap(({ sets }) => sets);
-  const candidates = behind?.sets ?? onward.slice(onward.findIndex((set) => set.id === setId));
-  return candidates.find((set) => !set.done) ?? null;
+  const superset = exercises[exerciseIndex]?.superset ?? null;
+  const rotationStart = sets[setIndex]?.warmUp ? exerciseIndex : exerciseIndex + 1;
+  const supersetSets = [...exercises.slice(rotationStart), ...exercises.slice(0, rotationStart)]
+    .filter((exercise) => superset !== null && exercise.superset === superset)
+    .flatMap((exercise) => exercise.sets);
+  return [...supersetSets, ...sets.slice(setIndex)].find((set) => !set.done) ?? null;
 }

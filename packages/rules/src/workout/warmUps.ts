@@ -1,5 +1,6 @@
 import { shareOfLoadKg, type Loading } from './loads';
 import { EMPTY_SET, type LoggedSet } from './model';
+import { repeatSet } from './previous';
 
 const EMPTY_BAR = { share: 0, reps: 10 };
 const RAMP = [
@@ -24,4 +25,11 @@ export function warmUpSets(workingKg: number, loading: Loading): LoggedSet[] {
     ({ weightKg }, index) =>
       weightKg < workingKg && weightKg - (sets[index - 1]?.weightKg ?? 0) >= workingKg * LEAST_STEP,
   );
+}
+
+/** Unticked copies of the warm-ups in `previous` that are lighter than `workingKg`. */
+export function repeatWarmUps(previous: readonly LoggedSet[], workingKg: number): LoggedSet[] {
+  return previous
+    .filter((set) => set.warmUp && (set.weightKg ?? 0) < workingKg)
+    .map((set) => repeatSet(set, 'weight-reps'));
 }

@@ -1,3 +1,4 @@
+import type { Exercise } from '@tokkun/contract';
 import { logsTime, type Session, type SessionExercise, type Target } from '@tokkun/rules';
 import partition from 'lodash/partition';
 import without from 'lodash/without';
@@ -34,11 +35,21 @@ export function addExercises(account: Account, exerciseIds: readonly string[]): 
   );
 }
 
-/** What is left of the plan's target, if the replacement is counted in the same way. */
-function inheritedTarget(old: SessionExercise, timed: boolean): Target | null {
-  if (!old.target || logsTime(old.logging) !== timed) return null;
-  const left = old.sets.filter((set) => !set.done && !set.warmUp).length;
-  return { ...old.target, sets: Math.max(1, left) };
+/** False where the target would mislead, such as a 20-minute walk's on a plank or on sprints. */
+function canShareTarget(original: Exercise, replacement: Exercise): boolean {
+  return (
+    original.category === replacement.category &&
+    logsTime(original.logging) === logsTime(replacement.logging) &&
+    (original.category !== 'cardio' || original.pattern === replacement.pattern)
+  );
+}
+
+/** The plan's target, less the ticked sets. A timed one-sided exercise needs a set for each side. */
+function getRemainingTarget(old: SessionExercise, replacement: Exercise): Target | null {
+  if (!old.target) return null;
+  const remainingCount = Math.max(1, old.sets.filter((set) => !set.done && !set.warmUp).length);
+  const setsPerRound = replacement.perSide && logsTime(replacement.logging) ? 2 : 1;
+  return { ...old.target, sets: Math.ceil(remainingCount / setsPerRound) * setsPerRound };
 }
 
 /**
@@ -50,8 +61,11 @@ export function swapSessionExercise(
   { sessionExerciseId, exerciseId }: { sessionExerciseId: number; exerciseId: string },
 ): Promise<void> {
   return changeActiveExercise(account, sessionExerciseId, async (sql, old, session) => {
-    const { logging } = account.catalog.getState().exercise(exerciseId);
-    const target = inheritedTarget(old, logsTime(logging));
+    const catalog = account.catalog.getState();
+    const replacement = catalog.exercise(exerciseId);
+    const target = canShareTarget(catalog.exercise(old.exerciseId), replacement)
+      ? getRemainingTarget(old, replacement)
+      : null;
     const restSeconds = target ? old.restSeconds : undefined;
     await insertExercisesAt(sql, account, session, session.exercises.indexOf(old) + 1, [
       { exerciseId, target, restSeconds, superset: old.superset },

@@ -2,6 +2,8 @@ import type { Equipment } from '@tokkun/contract';
 import {
   DEFAULT_REST_SECONDS,
   barWeightKg,
+  comparablePerformances,
+  repeatWarmUps,
   suggestSets,
   type LoggedSet,
   type Target,
@@ -39,12 +41,13 @@ export async function prepareExercises(
   return wanted.map(({ exerciseId, target = null, restSeconds, superset = null, sets }) => {
     const exercise = catalog.exercise(exerciseId);
     const preference = preferences.get(exerciseId);
+    const history = histories.get(exerciseId) ?? [];
     const suggested = sets
       ? { sets }
       : suggestSets({
           exercise,
           target,
-          history: histories.get(exerciseId) ?? [],
+          history,
           today: account.today(),
           unit: settings.unit,
           barKg: barWeightKg(settings),
@@ -52,6 +55,14 @@ export async function prepareExercises(
           catalog: catalog.exercises,
           inSession: ids,
         });
+    // A planned lift's suggestion holds working sets only.
+    const warmUps =
+      target && exercise.logging === 'weight-reps'
+        ? repeatWarmUps(
+            comparablePerformances(history, target)[0]?.sets ?? [],
+            suggested.sets[0]?.weightKg ?? 0,
+          )
+        : [];
     return {
       exerciseId,
       stat: exercise.stat,
@@ -62,6 +73,7 @@ export async function prepareExercises(
       superset,
       target,
       ...suggested,
+      sets: [...warmUps, ...suggested.sets],
     };
   });
 }

@@ -21,17 +21,27 @@ export interface Tick {
   rest: Rest | null;
 }
 
-/** Ticks a set and starts the rest that follows it. Null if it is ticked already, or gone. */
-export function tickSet(account: Account, setId: number): Promise<Tick | null> {
+/**
+ * Ticks a set and starts the rest that follows it. Null if it is ticked already, or gone.
+ * `timer` is the session's stored timer. An expired countdown of this set dates the tick at its
+ * deadline, and a countdown of another set keeps running.
+ */
+export function tickSet(
+  account: Account,
+  setId: number,
+  timer: Rest | null = null,
+): Promise<Tick | null> {
   return account.db.write(async (sql) => {
     const now = account.now();
-    const ticked = await saveTick(sql, setId, now);
+    const tickedAt = timer?.timedSetId === setId ? Math.min(timer.endsAt, now) : now;
+    const ticked = await saveTick(sql, setId, tickedAt);
     if (!ticked) return null;
     const { set, logging, ...round } = ticked;
     const fault = findSetFault(set, logging, account.settings.getState().unit);
     // Throwing rolls the tick back.
     if (fault) throw new UserError(fault.message);
-    const rest = startRest(restAfterSet({ ...round, warmUp: set.warmUp }), now);
+    if (timer?.timedSetId && timer.timedSetId !== setId) return { set, rest: timer };
+    const rest = startRest(restAfterSet({ ...round, warmUp: set.warmUp }), tickedAt);
     await saveRest(sql, rest);
     return { set, rest };
   });

@@ -8,6 +8,7 @@ import {
   type SessionSet,
 } from '@tokkun/rules';
 import partition from 'lodash/partition';
+import takeWhile from 'lodash/takeWhile';
 
 import type { Account } from '../../account/account';
 import type { Sql } from '../../db/database';
@@ -21,31 +22,31 @@ async function insertSetsAt(
   account: Account,
   exercise: SessionExercise,
   index: number,
-  sets: readonly LoggedSet[],
+  sets: readonly (LoggedSet & { id: number })[],
 ): Promise<void> {
   const placement = { sessionExerciseId: exercise.id, position: index, tickedAt: account.now() };
-  const added = await withNewIds(
+  await insertSets(
     sql,
-    'sets',
-    sets.map((set) => ({ ...placement, set })),
+    sets.map((set) => ({ ...placement, id: set.id, set })),
   );
-  await insertSets(sql, added);
   const order = idsOf(exercise.sets);
-  order.splice(index, 0, ...idsOf(added));
+  order.splice(index, 0, ...idsOf(sets));
   await saveOrder(sql, 'sets', order);
 }
 
 /** The new set starts as a copy of the last one. */
 export function addSet(account: Account, sessionExerciseId: number): Promise<void> {
-  return changeActiveExercise(account, sessionExerciseId, (sql, exercise) => {
+  return changeActiveExercise(account, sessionExerciseId, async (sql, exercise) => {
     const copy = repeatSet(exercise.sets.at(-1) ?? EMPTY_SET, exercise.logging);
-    return insertSetsAt(sql, account, exercise, exercise.sets.length, [{ ...copy, warmUp: false }]);
+    const added = await withNewIds(sql, 'sets', [{ ...copy, warmUp: false }]);
+    await insertSetsAt(sql, account, exercise, exercise.sets.length, added);
   });
 }
 
 export interface RemovedSet {
   sessionExerciseId: number;
-  index: number;
+  /** Locates the set's position even after other sets are added or removed. */
+  followingSetIds: number[];
   set: SessionSet;
 }
 
@@ -53,20 +54,28 @@ export interface RemovedSet {
 export function removeSet(account: Account, setId: number): Promise<RemovedSet | null> {
   return changeActiveSession(account, async (sql, session) => {
     const removed = session.exercises
-      .flatMap(({ id, sets }) => sets.map((set, index) => ({ sessionExerciseId: id, index, set })))
+      .flatMap(({ id, sets }) =>
+        sets.map((set, index) => ({
+          sessionExerciseId: id,
+          followingSetIds: idsOf(sets.slice(index + 1)),
+          set,
+        })),
+      )
       .find(({ set }) => set.id === setId);
     if (removed) await deleteSets(sql, [setId]);
     return removed ?? null;
   });
 }
 
+/** Reinserts the set under its original id. */
 export function restoreSet(
   account: Account,
-  { sessionExerciseId, index, set }: RemovedSet,
+  { sessionExerciseId, followingSetIds, set }: RemovedSet,
 ): Promise<void> {
-  return changeActiveExercise(account, sessionExerciseId, (sql, exercise) =>
-    insertSetsAt(sql, account, exercise, index, [set]),
-  );
+  return changeActiveExercise(account, sessionExerciseId, (sql, exercise) => {
+    const precedingSets = takeWhile(exercise.sets, ({ id }) => !followingSetIds.includes(id));
+    return insertSetsAt(sql, account, exercise, precedingSets.length, [set]);
+  });
 }
 
 /** Builds warm-ups for the first working weight, in place of any that are still unticked. */
@@ -84,6 +93,12 @@ export function addWarmUps(account: Account, sessionExerciseId: number): Promise
     });
     if (warmUps.length === 0) throw new UserError('This weight is light enough to start with.');
     await deleteSets(sql, idsOf(replaced));
-    await insertSetsAt(sql, account, { ...exercise, sets }, index, warmUps);
+    await insertSetsAt(
+      sql,
+      account,
+      { ...exercise, sets },
+      index,
+      await withNewIds(sql, 'sets', warmUps),
+    );
   });
 }

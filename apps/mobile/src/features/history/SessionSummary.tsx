@@ -1,4 +1,4 @@
-import { formatVolume, supersetLetters } from '@tokkun/rules';
+import { findRecordHolder, formatVolume, supersetLetters } from '@tokkun/rules';
 import pickBy from 'lodash/pickBy';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -54,7 +54,7 @@ export function SessionSummary({ session }: { session: SessionDetail }): ReactNo
           key={logged.id}
           logged={logged}
           superset={letters[index]}
-          records={records.filter(({ exerciseId }) => exerciseId === logged.exerciseId)}
+          records={records.filter((record) => findRecordHolder(exercises, record) === logged)}
         />
       ))}
     </Stack>

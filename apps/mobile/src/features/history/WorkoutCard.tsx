@@ -7,7 +7,7 @@ import type { PastWorkout } from '../../db/historyRepo';
 import { useTerms } from '../../theme/useTerms';
 import { Badge, Card, Row, Stack, Text } from '../../ui';
 import { formatCount, formatDate } from '../../utils/format';
-import { useUnit } from '../data';
+import { useCatalog, useUnit } from '../data';
 import { durationOf } from './durationOf';
 
 export const WorkoutCard = memo(function WorkoutCard({
@@ -17,6 +17,7 @@ export const WorkoutCard = memo(function WorkoutCard({
 }): ReactNode {
   const navigation = useNavigation();
   const unit = useUnit();
+  const catalog = useCatalog();
   const { capitalTerm } = useTerms();
   const { sessionId, kind, name, day, setCount, volumeKg, xp, recordCount } = workout;
   const when = [formatDate(day, 'ddd D MMM'), durationOf(workout)];
@@ -27,7 +28,7 @@ export const WorkoutCard = memo(function WorkoutCard({
   ];
 
   return (
-    <Card padding="md" onPress={() => navigation.navigate('SessionDetail', { sessionId })}>
+    <Card gap="xs" padding="md" onPress={() => navigation.navigate('SessionDetail', { sessionId })}>
       <Row gap="sm" align="stretch">
         <Stack grow>
           <Text variant="figure" numberOfLines={2}>
@@ -49,6 +50,9 @@ export const WorkoutCard = memo(function WorkoutCard({
           )}
         </Stack>
       </Row>
+      <Text numberOfLines={2}>
+        {workout.exerciseIds.map((id) => catalog.exercise(id).name).join(', ')}
+      </Text>
     </Card>
   );
 });

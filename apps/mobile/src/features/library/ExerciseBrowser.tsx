@@ -14,6 +14,8 @@ import { useSearchIndex } from './useSearchIndex';
 interface ExerciseBrowserProps {
   /** Leave out for the whole library. */
   exercises?: readonly { id: string }[];
+  /** Listed first in the whole library, in this order. */
+  firstIds?: readonly string[];
   /** Must keep its identity, or every keystroke draws every row again. */
   renderRow: RenderRow;
   /** Is given what was searched for, as the new exercise's name. */
@@ -22,10 +24,11 @@ interface ExerciseBrowserProps {
 
 export function ExerciseBrowser({
   exercises,
+  firstIds,
   renderRow,
   onCreate,
 }: ExerciseBrowserProps): ReactNode {
-  const index = useSearchIndex(exercises);
+  const index = useSearchIndex(exercises, firstIds);
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
   // The typed letter is painted first, and the list follows.

@@ -1,77 +1,93 @@
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import pick from 'lodash/pick';
+import xor from 'lodash/xor';
+import { useCallback, useState, type ReactNode } from 'react';
 
 import type { StoredExercise } from '../../db/catalogRepo';
-import { space } from '../../theme/tokens';
-import { IconButton, Row, Sheet, Stack } from '../../ui';
-import { useCatalog } from '../data';
-import { byLikeness } from './byLikeness';
+import { Button, Sheet, Stack } from '../../ui';
+import { formatCount } from '../../utils/format';
 import { CustomExerciseSheet } from './CustomExerciseSheet';
 import { DemoSheet } from './DemoSheet';
 import { ExerciseBrowser } from './ExerciseBrowser';
-import { ExerciseRow } from './ExerciseRow';
+import { PickerRow } from './PickerRow';
 
 interface ExercisePickerProps {
   title: string;
   /** Offers only these, in this order. Leave out for the whole library. */
   exercises?: readonly { id: string }[];
-  /** An exercise's id. Those that could stand in for it come first. */
-  similarTo?: string;
+  /** Listed first in the whole library, and labelled as recent. */
+  recentIds?: readonly string[];
+  /** The exercise being swapped out. A new custom exercise starts with its traits. */
+  replacing?: StoredExercise;
   /** The caller closes the picker. */
   onPick(exercise: StoredExercise): void;
+  /** Enables multiple selection. `exerciseIds` is in selection order. */
+  onPickMany?(exerciseIds: string[]): void;
   onClose(): void;
 }
 
 export function ExercisePicker({
   title,
   exercises,
-  similarTo,
+  recentIds,
+  replacing,
   onPick,
+  onPickMany,
   onClose,
 }: ExercisePickerProps): ReactNode {
-  const catalog = useCatalog();
-  const offered = useMemo(
-    () =>
-      exercises ??
-      (similarTo ? byLikeness(catalog.exercises, catalog.exercise(similarTo)) : undefined),
-    [catalog, exercises, similarTo],
-  );
   const [previewed, setPreviewed] = useState<StoredExercise | null>(null);
   const [newName, setNewName] = useState<string | null>(null);
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const toggleSelection = useCallback(
+    ({ id }: StoredExercise) => setSelectedIds((ids) => xor(ids, [id])),
+    [],
+  );
+  const hasSelection = selectedIds.length > 0;
+  const onPress = hasSelection ? toggleSelection : onPick;
+  const onToggle = onPickMany && toggleSelection;
   const renderRow = useCallback(
     (exercise: StoredExercise) => (
-      <Row style={styles.row}>
-        <Stack grow>
-          <ExerciseRow exercise={exercise} right={null} onPress={onPick} />
-        </Stack>
-        <IconButton
-          icon="play-circle-outline"
-          label={`Preview ${exercise.name}`}
-          tone="muted"
-          onPress={() => setPreviewed(exercise)}
-        />
-      </Row>
+      <PickerRow
+        exercise={exercise}
+        recent={recentIds?.includes(exercise.id) ?? false}
+        selected={selectedIds.includes(exercise.id)}
+        onPress={onPress}
+        onPreview={setPreviewed}
+        onToggle={onToggle}
+      />
     ),
-    [onPick],
+    [recentIds, selectedIds, onPress, onToggle],
+  );
+  const footer = hasSelection && (
+    <Button
+      label={`Add ${formatCount(selectedIds.length, 'exercise')}`}
+      onPress={() => onPickMany?.(selectedIds)}
+    />
   );
 
   return (
     <>
-      <Sheet title={title} onClose={onClose} ownScroll>
+      <Sheet title={title} onClose={onClose} footer={footer} ownScroll>
         <Stack grow aria-hidden={previewed !== null || newName !== null}>
-          <ExerciseBrowser exercises={offered} renderRow={renderRow} onCreate={setNewName} />
+          <ExerciseBrowser
+            exercises={exercises}
+            firstIds={recentIds}
+            renderRow={renderRow}
+            onCreate={setNewName}
+          />
         </Stack>
       </Sheet>
       {previewed && <DemoSheet exercise={previewed} onClose={() => setPreviewed(null)} />}
       {newName !== null && (
         <CustomExerciseSheet
-          start={{ name: newName }}
-          onSaved={onPick}
+          start={{
+            ...pick(replacing, 'category', 'logging'),
+            name: newName,
+            muscles: replacing?.muscles.slice(0, 1) ?? [],
+          }}
+          onSaved={onPress}
           onClose={() => setNewName(null)}
         />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({ row: { paddingRight: space.xs } });

@@ -6,28 +6,26 @@ import { ListRow } from '../../ui';
 import { equipmentListLabel, labelOf } from '../../utils/labels';
 import { ExercisePoster } from './ExercisePoster';
 
+/** "Custom · Chest · Barbell, bench" */
+export function describeExercise({ category, muscles, equipment, custom }: StoredExercise): string {
+  const focus = category === 'cardio' ? category : (muscles[0] ?? category);
+  return compact([custom && 'Custom', labelOf(focus), equipmentListLabel(equipment)]).join(' · ');
+}
+
 interface ExerciseRowProps {
   exercise: StoredExercise;
-  /** Takes the chevron's place. */
-  right?: ReactNode;
   onPress(exercise: StoredExercise): void;
 }
 
 export const ExerciseRow = memo(function ExerciseRow({
   exercise,
-  right,
   onPress,
 }: ExerciseRowProps): ReactNode {
-  const { category, muscles, equipment, custom } = exercise;
-  const focus = category === 'cardio' ? category : (muscles[0] ?? category);
   return (
     <ListRow
       title={exercise.name}
-      subtitle={compact([custom && 'Custom', labelOf(focus), equipmentListLabel(equipment)]).join(
-        ' · ',
-      )}
+      subtitle={describeExercise(exercise)}
       left={<ExercisePoster exercise={exercise} size={52} />}
-      right={right}
       onPress={() => onPress(exercise)}
     />
   );

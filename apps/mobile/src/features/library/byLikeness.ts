@@ -1,13 +1,18 @@
-import { PLAN_ROLES, type Exercise } from '@tokkun/contract';
+import { PLAN_ROLES, type Equipment, type Exercise } from '@tokkun/contract';
 import sortBy from 'lodash/sortBy';
 
 /** Every other exercise, beginning with the closest stand-ins for `original`. */
-export function byLikeness(exercises: readonly Exercise[], original: Exercise): Exercise[] {
+export function byLikeness(
+  exercises: readonly Exercise[],
+  original: Exercise,
+  ownedEquipment: readonly Equipment[],
+): Exercise[] {
   return sortBy(
     exercises.filter(({ id }) => id !== original.id),
     [
       ({ category }) => category !== original.category,
       ({ muscles }) => muscles[0] !== original.muscles[0],
+      ({ equipment }) => !equipment.every((item) => ownedEquipment.includes(item)),
       ({ pattern }) => pattern !== original.pattern,
       ({ role }) => PLAN_ROLES.indexOf(role),
       'name',

@@ -1,3 +1,4 @@
+export { DemoButton } from './DemoButton';
 export { DemoSheet } from './DemoSheet';
 export { DemoVideo } from './DemoVideo';
 export { ExercisePicker } from './ExercisePicker';

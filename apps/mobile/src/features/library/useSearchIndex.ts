@@ -1,4 +1,5 @@
 import sortBy from 'lodash/sortBy';
+import union from 'lodash/union';
 import { useMemo } from 'react';
 
 import type { Catalog } from '../../account/catalog';
@@ -18,12 +19,18 @@ function indexOf(catalog: Catalog): SearchIndex<StoredExercise> {
   return index;
 }
 
-/** The user's own exercises and then the catalog's by name, or else `only` these in their order. */
-export function useSearchIndex(only?: readonly { id: string }[]): SearchIndex<StoredExercise> {
+/** `firstIds`, the user's own exercises and then the catalog's by name; or else `only`, in order. */
+export function useSearchIndex(
+  only?: readonly { id: string }[],
+  firstIds?: readonly string[],
+): SearchIndex<StoredExercise> {
   const index = indexOf(useCatalog());
   return useMemo(() => {
-    if (!only) return index;
     const entries = new Map(index.map((entry) => [entry.exercise.id, entry]));
-    return only.flatMap(({ id }) => entries.get(id) ?? []);
-  }, [index, only]);
+    if (only) return only.flatMap(({ id }) => entries.get(id) ?? []);
+    return union(
+      firstIds?.flatMap((id) => entries.get(id) ?? []),
+      index,
+    );
+  }, [index, only, firstIds]);
 }

@@ -5,9 +5,9 @@ import upperFirst from 'lodash/upperFirst';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { colors, layout, radius, space } from '../../theme/tokens';
-import { Icon, IconButton, Row, Stack, Text, Touchable } from '../../ui';
-import { ExercisePoster } from '../library';
+import { space } from '../../theme/tokens';
+import { IconButton, Row, Stack, Text } from '../../ui';
+import { DemoButton } from '../library';
 import { DragHandle } from './DragHandle';
 import { useLogger } from './useLogger';
 
@@ -31,15 +31,11 @@ export function ExerciseHeading({
 
   return (
     <Row style={styles.row}>
-      <Touchable
-        aria-label={`How to do ${exercise.name}`}
+      <DemoButton
+        exercise={exercise}
+        label={`How to do ${exercise.name}`}
         onPress={() => logger.show({ of: 'exercise', name: 'demo', id })}
-      >
-        <ExercisePoster exercise={exercise} size={layout.touch} />
-        <Stack style={styles.play}>
-          <Icon name="play-circle" size={18} tone="accent" />
-        </Stack>
-      </Touchable>
+      />
       <Stack grow style={styles.name}>
         <Text variant="subtitle" role="heading">
           {exercise.name}
@@ -59,12 +55,5 @@ export function ExerciseHeading({
 
 const styles = StyleSheet.create({
   row: { marginRight: -space.xs },
-  play: {
-    position: 'absolute',
-    right: -4,
-    bottom: -4,
-    borderRadius: radius.round,
-    backgroundColor: colors.card,
-  },
   name: { paddingLeft: space.md },
 });

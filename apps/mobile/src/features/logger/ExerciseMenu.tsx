@@ -30,6 +30,7 @@ export function ExerciseMenu({ entry }: { entry: LoggerExercise }): ReactNode {
       onClose={closeSheet}
       items={[
         { label: 'Swap exercise', icon: 'swap-horizontal', onPress: open('swap') },
+        { label: 'Your history', icon: 'trending-up', onPress: open('history') },
         {
           label: entry.note ? 'Edit note' : 'Add note',
           icon: 'create-outline',

@@ -1,18 +1,14 @@
 import type { ReactNode } from 'react';
 
-import {
-  joinSuperset,
-  noteExercise,
-  removeExercise,
-  setExerciseRest,
-  swapSessionExercise,
-} from '../../actions/workout';
+import { joinSuperset, noteExercise, removeExercise, setExerciseRest } from '../../actions/workout';
 import type { LoggerExercise } from '../../queries/workout/readLogger';
 import { ConfirmSheet, MenuSheet, Sheet, Text } from '../../ui';
 import { useCatalog } from '../data';
-import { DemoSheet, ExercisePicker } from '../library';
+import { DemoSheet } from '../library';
+import { ExerciseHistory } from '../progress/ExerciseHistory';
 import { ChoiceGrid } from './ChoiceGrid';
 import { ExerciseMenu, restLabel } from './ExerciseMenu';
+import { SwapPicker } from './ExercisePickers';
 import { possiblePartners, type ExerciseSheetName } from './loggerState';
 import { PlatesSheet } from './PlatesSheet';
 import { TextSheet } from './TextSheet';
@@ -40,17 +36,14 @@ export function ExerciseSheet({ name, id }: { name: ExerciseSheetName; id: numbe
       return <VersionSheet entry={entry} />;
     case 'demo':
       return <DemoSheet exercise={exercise} onClose={closeSheet} />;
-    case 'swap':
+    case 'history':
       return (
-        <ExercisePicker
-          title="Swap exercise"
-          similarTo={entry.exerciseId}
-          onPick={(picked) =>
-            choose(swapSessionExercise, { sessionExerciseId, exerciseId: picked.id })
-          }
-          onClose={closeSheet}
-        />
+        <Sheet title={exercise.name} onClose={closeSheet} ownScroll>
+          <ExerciseHistory exercise={exercise} />
+        </Sheet>
       );
+    case 'swap':
+      return <SwapPicker entry={entry} />;
     case 'note':
       return (
         <TextSheet
@@ -64,7 +57,13 @@ export function ExerciseSheet({ name, id }: { name: ExerciseSheetName; id: numbe
       );
     case 'plates': {
       const nextSet = entry.sets.find((set) => !set.done) ?? entry.sets.at(-1);
-      return <PlatesSheet weightKg={nextSet?.weightKg ?? null} onClose={closeSheet} />;
+      return (
+        <PlatesSheet
+          exercise={exercise}
+          weightKg={nextSet?.weightKg ?? null}
+          onClose={closeSheet}
+        />
+      );
     }
     case 'remove':
       return (

@@ -1,11 +1,4 @@
-import {
-  followersOf,
-  isRoutine,
-  liveRecords,
-  logsTime,
-  matchingSet,
-  setNumbers,
-} from '@tokkun/rules';
+import { followersOf, logsTime, matchingSet, setNumbers } from '@tokkun/rules';
 import type { SetField } from '@tokkun/rules';
 import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
 import { memo, useRef, type ReactNode } from 'react';
@@ -13,7 +6,7 @@ import { Keyboard, View } from 'react-native';
 
 import { skipRest, startCountdown } from '../../actions/workout';
 import { useUnit } from '../data';
-import { findSet } from './loggerState';
+import { findLiveRecord, findSet } from './loggerState';
 import { SetRow } from './SetRow';
 import { TimeLeft } from './TimeLeft';
 import { useLogger, useLoggerState } from './useLogger';
@@ -45,10 +38,7 @@ export const LiveSet = memo(function LiveSet({
       number,
       logging,
       previous: matchingSet(exercise.previous, set.warmUp, number),
-      record:
-        set.done && !isRoutine(exercise.target)
-          ? liveRecords(sets, logging, exercise.records).get(setId)
-          : undefined,
+      record: set.done ? findLiveRecord(session, exercise, setId) : undefined,
       timer: session.rest?.timedSetId === setId ? session.rest : null,
     };
   });

@@ -1,4 +1,5 @@
 import type { PlanPart } from '@tokkun/rules';
+import findLast from 'lodash/findLast';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -19,7 +20,11 @@ const HEADINGS: Record<PlanPart, string> = {
 export function PartHeading({ id }: { id: number }): ReactNode {
   const heading = useLoggerState(({ session: { exercises } }) => {
     const index = exercises.findIndex((exercise) => exercise.id === id);
-    const [above, own] = [exercises[index - 1], exercises[index]].map(
+    const plannedAbove = findLast(
+      exercises.slice(0, index),
+      (exercise) => exercise.target !== null,
+    );
+    const [above, own] = [plannedAbove, exercises[index]].map(
       (exercise) => exercise?.target && HEADINGS[exercise.target.part],
     );
     return own === above ? null : own;

@@ -1,7 +1,8 @@
+import type { Exercise } from '@tokkun/contract';
 import {
   BARS,
-  barWeightKg,
   formatWeight,
+  getInitialBarKg,
   limitMessage,
   parseField,
   platesFor,
@@ -14,31 +15,38 @@ import { Segmented, Sheet, Stack, Text, TextField } from '../../ui';
 import { useAccount, useSettings, useTask } from '../data';
 import { LoadedBar } from './LoadedBar';
 
-export function PlatesSheet({
-  weightKg,
-  onClose,
-}: {
+interface PlateCalculatorProps {
+  exercise: Exercise;
   weightKg: number | null;
-  onClose(): void;
-}): ReactNode {
+}
+
+export function PlatesSheet({
+  onClose,
+  ...calculator
+}: PlateCalculatorProps & { onClose(): void }): ReactNode {
   return (
     <Sheet title="Plate calculator" onClose={onClose}>
-      <PlateCalculator weightKg={weightKg} />
+      <PlateCalculator {...calculator} />
     </Sheet>
   );
 }
 
-function PlateCalculator({ weightKg }: { weightKg: number | null }): ReactNode {
+function PlateCalculator({ exercise: { equipment }, weightKg }: PlateCalculatorProps): ReactNode {
   const account = useAccount();
   const settings = useSettings();
   const { unit } = settings;
-  const barKg = barWeightKg(settings);
+  const [barKg, setBarKg] = useState(() => getInitialBarKg(equipment, settings));
   const [text, setText] = useState(String(shownWeight(weightKg ?? barKg, unit)));
   const totalKg = parseField('weightKg', text, unit);
   const { perSide, shortKg } = platesFor(totalKg ?? barKg, barKg, unit);
-  const chooseBar = useTask((bar: number) =>
-    account.settings.update((current) => ({ ...current, barKg: toKg(bar, unit) })),
-  );
+  const chooseBar = useTask(async (bar: number) => {
+    const chosenKg = toKg(bar, unit);
+    setBarKg(chosenKg);
+    // The saved bar also sets the first weight and the warm-ups of every barbell lift.
+    if (equipment.includes('barbell') && chosenKg > 0) {
+      await account.settings.update((current) => ({ ...current, barKg: chosenKg }));
+    }
+  });
 
   return (
     <>

@@ -15,7 +15,10 @@ export function SetSheet({ name, id }: { name: 'menu' | 'plates'; id: number }):
   const place = useLoggerState(({ session }) => findSet(session, id));
   if (!place) return null;
   const { set, exercise } = place;
-  if (name === 'plates') return <PlatesSheet weightKg={set.weightKg} onClose={closeSheet} />;
+  const catalogExercise = catalog.exercise(exercise.exerciseId);
+  if (name === 'plates') {
+    return <PlatesSheet exercise={catalogExercise} weightKg={set.weightKg} onClose={closeSheet} />;
+  }
 
   return (
     <SetMenu
@@ -23,9 +26,7 @@ export function SetSheet({ name, id }: { name: 'menu' | 'plates'; id: number }):
       number={setNumbers(exercise.sets)[exercise.sets.indexOf(set)] ?? 1}
       onMark={(marks) => edit(markSet, { setId: id, ...marks })}
       onPlates={
-        takesPlates(catalog.exercise(exercise.exerciseId))
-          ? () => show({ of: 'set', name: 'plates', id })
-          : undefined
+        takesPlates(catalogExercise) ? () => show({ of: 'set', name: 'plates', id }) : undefined
       }
       onRemove={() => remove(id)}
       onClose={closeSheet}

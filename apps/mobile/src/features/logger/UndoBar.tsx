@@ -1,36 +1,27 @@
 import { SECOND } from '@tokkun/rules';
 import { useEffect, type ReactNode } from 'react';
 
-import { restoreSet } from '../../actions/workout';
 import { Button, Row, Text } from '../../ui';
 import { useLogger, useLoggerState } from './useLogger';
 
-const SHOWN_FOR = 10 * SECOND;
+const UNDO_TIMEOUT = 10 * SECOND;
 
 export function UndoBar(): ReactNode {
   const logger = useLogger();
-  const removed = useLoggerState((state) => state.removed);
+  const removedCount = useLoggerState((state) => state.removedSets.length);
   useEffect(() => {
-    if (!removed) return;
-    const timer = setTimeout(() => logger.setState({ removed: null }), SHOWN_FOR);
+    if (removedCount === 0) return;
+    const timer = setTimeout(() => logger.setState({ removedSets: [] }), UNDO_TIMEOUT);
     return () => clearTimeout(timer);
-  }, [logger, removed]);
-  if (!removed) return null;
+  }, [logger, removedCount]);
+  if (removedCount === 0) return null;
 
   return (
     <Row>
       <Text role="alert" aria-live="polite" grow>
-        Set removed
+        {removedCount === 1 ? 'Set removed' : `${removedCount} sets removed`}
       </Text>
-      <Button
-        small
-        label="Undo"
-        variant="secondary"
-        onPress={() => {
-          logger.setState({ removed: null });
-          void logger.edit(restoreSet, removed);
-        }}
-      />
+      <Button small label="Undo" variant="secondary" onPress={logger.undoRemoval} />
     </Row>
   );
 }

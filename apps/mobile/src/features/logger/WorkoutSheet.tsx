@@ -1,25 +1,17 @@
 import type { ReactNode } from 'react';
 
-import { addExercises, noteSession, renameSession } from '../../actions/workout';
+import { noteSession, renameSession } from '../../actions/workout';
 import { MenuSheet } from '../../ui';
-import { ExercisePicker } from '../library';
 import { AbandonSheet } from './AbandonSheet';
+import { AddPicker } from './ExercisePickers';
 import type { WorkoutSheetName } from './loggerState';
 import { TextSheet } from './TextSheet';
 import { useLogger, useLoggerState } from './useLogger';
 
 export function WorkoutSheet({ name }: { name: WorkoutSheetName }): ReactNode {
-  const { edit, choose, show, closeSheet, setState } = useLogger();
+  const { edit, show, closeSheet } = useLogger();
   const session = useLoggerState((state) => state.session);
   const open = (next: WorkoutSheetName) => () => show({ of: 'workout', name: next });
-
-  async function add(exerciseId: string): Promise<void> {
-    await choose(addExercises, [exerciseId]);
-    setState((state) => {
-      const [first] = state.session.exercises.at(-1)?.sets ?? [];
-      return { spotlight: first ? { setId: first.id } : null };
-    });
-  }
 
   switch (name) {
     case 'menu':
@@ -45,9 +37,7 @@ export function WorkoutSheet({ name }: { name: WorkoutSheetName }): ReactNode {
         />
       );
     case 'add':
-      return (
-        <ExercisePicker title="Add exercise" onPick={({ id }) => add(id)} onClose={closeSheet} />
-      );
+      return <AddPicker />;
     case 'note':
       return (
         <TextSheet

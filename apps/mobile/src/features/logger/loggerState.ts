@@ -1,4 +1,4 @@
-import type { SessionSet } from '@tokkun/rules';
+import { isRoutine, liveRecords, type RecordKind, type SessionSet } from '@tokkun/rules';
 import uniqBy from 'lodash/uniqBy';
 
 import type { RemovedSet } from '../../actions/workout';
@@ -6,7 +6,16 @@ import type { LoggerExercise, LoggerSession } from '../../queries/workout/readLo
 
 export type WorkoutSheetName = 'menu' | 'add' | 'note' | 'name' | 'abandon';
 export type ExerciseSheetName =
-  'menu' | 'demo' | 'swap' | 'version' | 'note' | 'rest' | 'superset' | 'plates' | 'remove';
+  | 'menu'
+  | 'demo'
+  | 'history'
+  | 'swap'
+  | 'version'
+  | 'note'
+  | 'rest'
+  | 'superset'
+  | 'plates'
+  | 'remove';
 
 export type OpenSheet =
   | { of: 'workout'; name: WorkoutSheetName }
@@ -17,8 +26,8 @@ export interface LoggerState {
   /** Only ever what is stored. */
   session: LoggerSession;
   sheet: OpenSheet | null;
-  /** The set that Undo would bring back. */
-  removed: RemovedSet | null;
+  /** The undo stack, oldest first. */
+  removedSets: RemovedSet[];
   /** The set to keep in view: the one being typed in, or the one that comes next. */
   spotlight: { setId: number } | null;
 }
@@ -45,6 +54,19 @@ export function findSet(session: LoggerSession, setId: number): SetPlace | null 
     if (set) return { exercise, set };
   }
   return null;
+}
+
+/** The record that a set takes. An exercise that is in the session twice is compared as one. */
+export function findLiveRecord(
+  session: LoggerSession,
+  { exerciseId, logging, records, target }: LoggerExercise,
+  setId: number,
+): RecordKind | undefined {
+  if (isRoutine(target)) return undefined;
+  const sets = session.exercises
+    .filter((exercise) => exercise.exerciseId === exerciseId)
+    .flatMap((exercise) => exercise.sets);
+  return liveRecords(sets, logging, records).get(setId);
 }
 
 export function countSets(session: LoggerSession): { ticked: number; total: number } {

@@ -1,17 +1,19 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { findSetFault, restSecondsLeft, setAfter, type SessionSet } from '@tokkun/rules';
+import { findNextSet, findSetFault, restSecondsLeft, type SessionSet } from '@tokkun/rules';
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Account } from '../../account/account';
 import {
   removeSet,
+  restoreSet,
   tickSet,
   typeSetValue,
   untickSet,
+  type RemovedSet,
   type TypedValue,
 } from '../../actions/workout';
-import { readLogger } from '../../queries/workout/readLogger';
+import { readLogger, type LoggerSession } from '../../queries/workout/readLogger';
 import { findSet, withSets, type LoggerState, type OpenSheet } from './loggerState';
 
 /**
@@ -33,6 +35,8 @@ export interface Logger extends StoreApi<LoggerState> {
   untick(setId: number): Promise<unknown>;
   /** Removes a set, and offers to undo it. */
   remove(setId: number): Promise<void>;
+  /** Restores the most recently removed set. */
+  undoRemoval(): Promise<void>;
   /** Waits for every change that is under way. */
   settled(): Promise<unknown>;
   /** Waits its turn, so that the sheet opens on what was just typed. */
@@ -50,7 +54,7 @@ export async function openLogger(
   const store = createStore<LoggerState>(() => ({
     session,
     sheet: null,
-    removed: null,
+    removedSets: [],
     spotlight: null,
   }));
   const queue = new Mutex();
@@ -63,6 +67,15 @@ export async function openLogger(
     store.setState((state) => ({ session: withSets(state.session, sets) }));
   }
 
+  function showSession(stored: LoggerSession): void {
+    const isRestorable = (removed: RemovedSet): boolean =>
+      stored.exercises.some(({ id }) => id === removed.sessionExerciseId);
+    store.setState((state) => ({
+      session: replaceEqualDeep(state.session, stored),
+      removedSets: state.removedSets.filter(isRestorable),
+    }));
+  }
+
   async function tick(setId: number): Promise<boolean> {
     const before = store.getState().session;
     const place = findSet(before, setId);
@@ -73,10 +86,10 @@ export async function openLogger(
       const held = before.rest.seconds - restSecondsLeft(before.rest, account.now());
       showSets(await typeSetValue(account, { setId, field: 'seconds', text: String(held) }));
     }
-    const ticked = await tickSet(account, setId);
+    const ticked = await tickSet(account, setId, before.rest);
     if (!ticked) return false;
     const after = { ...withSets(before, [ticked.set]), rest: ticked.rest };
-    const next = setAfter(after.exercises, setId);
+    const next = findNextSet(after.exercises, setId);
     store.setState({ session: after, spotlight: next && { setId: next.id } });
     return true;
   }
@@ -85,7 +98,7 @@ export async function openLogger(
     inTurn(async () => {
       const result = await action(account, ...args);
       const stored = await readLogger(account);
-      if (stored) store.setState((state) => ({ session: replaceEqualDeep(state.session, stored) }));
+      if (stored) showSession(stored);
       return result;
     });
 
@@ -102,7 +115,13 @@ export async function openLogger(
     untick: (setId) => inTurn(() => untickSet(account, setId).then(showSets)),
     async remove(setId) {
       const removed = await edit(removeSet, setId);
-      if (removed) store.setState({ removed });
+      if (removed) store.setState((state) => ({ removedSets: [...state.removedSets, removed] }));
+    },
+    async undoRemoval() {
+      const { removedSets } = store.getState();
+      const removed = removedSets.at(-1);
+      store.setState({ removedSets: removedSets.slice(0, -1) });
+      if (removed) await edit(restoreSet, removed);
     },
     settled: () => queue.waitForUnlock(),
     show: (sheet) => void queue.runExclusive(() => store.setState({ sheet, spotlight: null })),

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Exercise } from '@tokkun/contract';
 import type { ReactNode } from 'react';
 
@@ -11,9 +10,14 @@ import { SetLines } from '../history/SetLines';
 import { RecordTiles } from '../library/RecordTiles';
 import { TrendCard } from './TrendCard';
 
+interface ExerciseHistoryProps {
+  exercise: Exercise;
+  /** Makes each past workout's card tappable. */
+  onOpenSession?(sessionId: number): void;
+}
+
 /** One exercise's records, charts and past sets. */
-export function ExerciseHistory({ exercise }: { exercise: Exercise }): ReactNode {
-  const navigation = useNavigation();
+export function ExerciseHistory({ exercise, onOpenSession }: ExerciseHistoryProps): ReactNode {
   const pastSets = usePagedRead(readPastSetsPage, exercise.id);
   if (pastSets.data?.length === 0) {
     return (
@@ -38,16 +42,13 @@ export function ExerciseHistory({ exercise }: { exercise: Exercise }): ReactNode
         </Stack>
       }
       renderItem={({ item: past }) => (
-        <Card
-          gap="sm"
-          onPress={() => navigation.navigate('SessionDetail', { sessionId: past.sessionId })}
-        >
+        <Card gap="sm" onPress={onOpenSession && (() => onOpenSession(past.sessionId))}>
           <Row gap="sm">
             <Stack grow>
               <Text variant="strong">{formatDate(past.day)}</Text>
               <Text variant="caption">{past.workoutName}</Text>
             </Stack>
-            <Icon name="chevron-forward" size={16} tone="muted" />
+            {onOpenSession && <Icon name="chevron-forward" size={16} tone="muted" />}
           </Row>
           <SetLines exercise={past} />
         </Card>

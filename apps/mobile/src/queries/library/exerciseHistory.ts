@@ -8,12 +8,15 @@ import {
   type PastSets,
   type TrendPoint,
 } from '../../db/exerciseHistoryRepo';
+import { readLatestExerciseIds } from '../../db/historyRepo';
 import { readRecordsOf } from '../../db/recordRepo';
 import { byKind } from '../progress/records';
 
 export const RECENT_WORKOUTS = 24;
 const ALL_TIME_STEPS = 120;
 const WORKOUTS_PER_PAGE = 8;
+/** One full week of the longest split. */
+const RECENT_EXERCISE_WORKOUT_COUNT = 6;
 
 export type TrendRange = 'recent' | 'all';
 
@@ -42,4 +45,8 @@ export function readPastSetsPage(
   exerciseId: string,
 ): Promise<PastSets[]> {
   return account.db.read((sql) => readPastSets(sql, exerciseId, last, WORKOUTS_PER_PAGE));
+}
+
+export function readRecentExerciseIds(account: Account): Promise<string[]> {
+  return account.db.read((sql) => readLatestExerciseIds(sql, RECENT_EXERCISE_WORKOUT_COUNT));
 }

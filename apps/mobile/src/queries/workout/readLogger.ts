@@ -2,6 +2,7 @@ import {
   comparablePerformances,
   type LoggedSet,
   type RecordValues,
+  type Rest,
   type Session,
   type SessionExercise,
 } from '@tokkun/rules';
@@ -22,6 +23,12 @@ export interface LoggerSession extends Session {
   exercises: LoggerExercise[];
 }
 
+/** Hides a countdown whose set has been removed. It resumes if the removal is undone. */
+function getRunningTimer({ rest, exercises }: Session): Rest | null {
+  if (!rest?.timedSetId) return rest;
+  return exercises.some(({ sets }) => sets.some(({ id }) => id === rest.timedSetId)) ? rest : null;
+}
+
 /** The session in progress, or null when there is none. */
 export function readLogger(account: Account): Promise<LoggerSession | null> {
   return account.db.read(async (sql) => {
@@ -39,6 +46,6 @@ export function readLogger(account: Account): Promise<LoggerSession | null> {
         records: Object.fromEntries(own.map(({ kind, value }) => [kind, value])),
       };
     });
-    return { ...session, exercises };
+    return { ...session, exercises, rest: getRunningTimer(session) };
   });
 }

@@ -1,5 +1,5 @@
 import { estimateMax, liveRecords, newRecords, standingRecords, summarizeExercises } from '..';
-import { toKg, workOf, type PersonalRecord } from '..';
+import { findRecordHolder, toKg, workOf, type PersonalRecord } from '..';
 import { aSet, anEntry, lifted } from './builders';
 
 function best(value: number, sessionId = 1): PersonalRecord {
@@ -63,4 +63,10 @@ test('65 kg three times over a best of 60 is marked once', () => {
     [sets[0]!.id, 'weight'],
     [sets[3]!.id, 'reps'],
   ]);
+});
+
+test('a record belongs to the first entry that reached it in a working set', () => {
+  const lighter = anEntry([lifted(60, 5), lifted(65, 1, { warmUp: true })]);
+  const holder = anEntry([lifted(65, 5)]);
+  expect(findRecordHolder([lighter, holder, anEntry([lifted(65, 5)])], best(65))).toBe(holder);
 });

@@ -21,6 +21,9 @@ describe('typing a value', () => {
     ['500', 'kg', undefined],
     ['600', 'kg', 'Enter 0 to 500 kg'],
     ['1102.3', 'lb', undefined],
+    ['1,102.3', 'lb', undefined],
+    ['1,102.4', 'lb', 'Enter 0 to 1,102.3 lb'],
+    ['1,10.2', 'lb', 'Enter 0 to 1,102.3 lb'],
     ['1102.4', 'lb', 'Enter 0 to 1,102.3 lb'],
   ] as const)('%s %s gives the error %p', (text, unit, message) => {
     const set = typeIntoSet(aSet({ reps: 5 }), 'weightKg', text, unit);

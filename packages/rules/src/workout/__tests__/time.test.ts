@@ -21,16 +21,22 @@ describe('rest', () => {
     expect(shiftRest(rest, 15, 95 * SECOND)).toBeNull();
   });
 
-  test('a superset rests after the round, also when one exercise has fewer sets', () => {
-    const after = (round: number, ticked: number, total: number) =>
-      restAfterSet({ warmUp: false, restSeconds: 90, round, partners: [{ ticked, total }] });
-    expect([after(1, 0, 3), after(1, 1, 3), after(2, 1, 3), after(3, 2, 2)]).toEqual([
-      0, 90, 0, 90,
-    ]);
+  test.each([
+    ['waits for a partner that is behind', { position: 0, ticked: 1, total: 3 }, 0],
+    ['rests once a later partner is level', { position: 2, ticked: 2, total: 3 }, 90],
+    ['rests when a shorter partner has no sets left', { position: 2, ticked: 1, total: 1 }, 90],
+    ['waits for a later partner of another length', { position: 2, ticked: 2, total: 4 }, 0],
+    ['rests after an earlier partner of another length', { position: 0, ticked: 1, total: 2 }, 90],
+  ])('the second of three sets in a superset %s', (_, partner, expectedSeconds) => {
+    const progress = { position: 1, ticked: 2, total: 3 };
+    expect(restAfterSet({ warmUp: false, restSeconds: 90, progress, partners: [partner] })).toBe(
+      expectedSeconds,
+    );
   });
 
   test('a warm-up set rests a minute at most', () => {
-    expect(restAfterSet({ warmUp: true, restSeconds: 180, round: 1, partners: [] })).toBe(60);
+    const progress = { position: 0, ticked: 0, total: 3 };
+    expect(restAfterSet({ warmUp: true, restSeconds: 180, progress, partners: [] })).toBe(60);
   });
 
   test('supersets are lettered in order, and one exercise alone is none', () => {

@@ -147,6 +147,16 @@ describe('sets', () => {
     }
     expect(await weights()).toEqual([20, 40, 60, 80, 100, 100, 100]);
   });
+
+  test('ticked warm-ups are prefilled in the next planned workout', async () => {
+    const { squat } = await startPlanned(account);
+    await typeWeight(squat.setIds[0], '100', squat.setIds);
+    await workout.addWarmUps(account, squat.id);
+    for (const { id } of (await exerciseAt(account, 0)).sets) await workout.tickSet(account, id);
+    await workout.finishSession(account);
+    await startPlanned(account);
+    expect(await weights()).toEqual([20, 40, 60, 80, 100, 100, 100]);
+  });
 });
 
 describe('exercises', () => {
@@ -166,6 +176,19 @@ describe('exercises', () => {
     await workout.abandonSession(account);
     await startPlanned(account);
     expect(await order()).toEqual([SQUAT, BENCH, 'plank']);
+  });
+
+  test("a swap to another category drops the plan's target", async () => {
+    const sessionExerciseId = (await startPlanned(account)).plank.id;
+    await workout.swapSessionExercise(account, { sessionExerciseId, exerciseId: 'brisk-walk' });
+    expect((await exerciseAt(account, 2)).target).toBeNull();
+  });
+
+  test('a swap to a one-sided hold leaves a set for each side', async () => {
+    const { id: sessionExerciseId, setIds } = (await startPlanned(account)).plank;
+    await workout.tickSet(account, setIds[0]);
+    await workout.swapSessionExercise(account, { sessionExerciseId, exerciseId: 'side-plank' });
+    expect((await exerciseAt(account, 3)).sets).toHaveLength(2);
   });
 
   test('adding, moving and removing', async () => {

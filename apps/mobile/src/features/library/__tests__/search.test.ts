@@ -79,7 +79,13 @@ test('filters combine, and list a muscle’s own exercises before those that it 
 
 test('the stand-ins for a squat begin with other squats', () => {
   const squat = exercises.find(({ id }) => id === 'barbell-back-squat')!;
-  const offered = byLikeness(exercises, squat);
+  const offered = byLikeness(exercises, squat, ['barbell', 'rack', 'dumbbell', 'machine']);
   expect(offered).not.toContain(squat);
   expect(offered.slice(0, 5).map(({ pattern }) => pattern)).toEqual(Array(5).fill('squat'));
+});
+
+test('the stand-ins for a push-up at home begin with those that need no equipment', () => {
+  const pushUp = exercises.find(({ id }) => id === 'push-up')!;
+  const firstOffered = byLikeness(exercises, pushUp, []).slice(0, 3);
+  expect(firstOffered.map(({ equipment }) => equipment)).toEqual([[], [], []]);
 });

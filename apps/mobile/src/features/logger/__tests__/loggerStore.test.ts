@@ -1,7 +1,17 @@
-import { SECOND } from '@tokkun/rules';
+import { HOUR, SECOND } from '@tokkun/rules';
 
-import { addSet, joinSuperset, startCountdown } from '../../../actions/workout';
-import { active, openLifter, startPlanned } from '../../../actions/workout/__tests__/lifter';
+import {
+  addExercises,
+  addSet,
+  addWarmUps,
+  finishSession,
+  joinSuperset,
+  removeExercise,
+  startCountdown,
+  swapSessionExercise,
+} from '../../../actions/workout';
+import { SQUAT, active, openLifter, startPlanned } from '../../../actions/workout/__tests__/lifter';
+import { findLiveRecord } from '../loggerState';
 import { openLogger } from '../loggerStore';
 
 async function open() {
@@ -73,4 +83,91 @@ test('the next set takes turns in a superset, then moves on', async () => {
     ...[0, 1, 2].flatMap((round) => [squat.setIds[round], bench.setIds[round]]),
     ...plank.setIds,
   ]);
+});
+
+test('a superset keeps its rounds when its first exercise is swapped after one round', async () => {
+  const { logger, squat, bench } = await open();
+  await logger.edit(joinSuperset, { sessionExerciseId: squat.id, partnerId: bench.id });
+  await logger.tick(squat.setIds[0]);
+  await logger.tick(bench.setIds[0]);
+  await logger.edit(swapSessionExercise, { sessionExerciseId: squat.id, exerciseId: 'leg-press' });
+  const legPressSets = logger.getState().session.exercises[1]!.sets;
+
+  await logger.tick(legPressSets[0]!.id);
+  expect(logger.getState()).toMatchObject({
+    session: { rest: null },
+    spotlight: { setId: bench.setIds[1] },
+  });
+  await logger.tick(bench.setIds[1]);
+  expect(logger.getState()).toMatchObject({
+    session: { rest: { seconds: 120 } },
+    spotlight: { setId: legPressSets[1]!.id },
+  });
+});
+
+test('an exercise that is in the workout twice marks a tied record once', async () => {
+  const { logger, squat } = await open();
+  await logger.edit(addExercises, [SQUAT]);
+  const repeatedSetId = logger.getState().session.exercises[3]!.sets[0]!.id;
+  await logger.type({ setId: repeatedSetId, field: 'reps', text: '8' });
+  await logger.tick(squat.setIds[0]);
+  await logger.tick(repeatedSetId);
+
+  const { session } = logger.getState();
+  expect(findLiveRecord(session, session.exercises[0]!, squat.setIds[0])).toBe('weight');
+  expect(findLiveRecord(session, session.exercises[3]!, repeatedSetId)).toBeUndefined();
+});
+
+describe('a countdown', () => {
+  test('keeps running when another set is ticked', async () => {
+    const { account, logger, plank } = await open();
+    await logger.edit(startCountdown, plank.setIds[1]);
+    await logger.tick(plank.setIds[0]);
+    expect(logger.getState().session.rest).toMatchObject({ timedSetId: plank.setIds[1] });
+    expect((await active(account)).rest).toEqual(logger.getState().session.rest);
+  });
+
+  test('stops when its exercise is removed', async () => {
+    const { logger, plank } = await open();
+    await logger.edit(startCountdown, plank.setIds[0]);
+    await logger.edit(removeExercise, plank.id);
+    expect(logger.getState().session.rest).toBeNull();
+  });
+
+  test('that expired while the app was closed ends the workout at its deadline', async () => {
+    const { account, logger, plank } = await open();
+    await logger.edit(startCountdown, plank.setIds[0]);
+    account.setNow(account.now() + 20 * HOUR);
+    await logger.tick(plank.setIds[0]);
+    expect(await finishSession(account)).toMatchObject({ durationSeconds: 30 });
+  });
+});
+
+describe('undo', () => {
+  test('restores several removed sets in their original order', async () => {
+    const { logger, sets, squat } = await open();
+    await logger.tick(squat.setIds[1]);
+    const expectedSets = sets();
+    await logger.remove(squat.setIds[0]);
+    await logger.remove(squat.setIds[1]);
+    await logger.undoRemoval();
+    await logger.undoRemoval();
+    expect(sets()).toEqual(expectedSets);
+  });
+
+  test('restores a working set below warm-ups that were added since', async () => {
+    const { logger, sets, squat } = await open();
+    await logger.type({ setId: squat.setIds[1], field: 'weightKg', text: '100' });
+    await logger.remove(squat.setIds[0]);
+    await logger.edit(addWarmUps, squat.id);
+    await logger.undoRemoval();
+    expect(sets().slice(4, 7)).toMatchObject(squat.setIds.map((id) => ({ id })));
+  });
+
+  test('is withdrawn when the exercise is removed', async () => {
+    const { logger, squat } = await open();
+    await logger.remove(squat.setIds[0]);
+    await logger.edit(removeExercise, squat.id);
+    expect(logger.getState().removedSets).toEqual([]);
+  });
 });

@@ -21,6 +21,7 @@ import {
   readExerciseRecords,
   readExerciseTrend,
   readPastSetsPage,
+  readRecentExerciseIds,
 } from '../../library/exerciseHistory';
 import { readDay, readHistoryPage, readSessionDetail } from '../history';
 import { readMonth, readOverview } from '../overview';
@@ -125,6 +126,33 @@ test('a chart of a long history is a sample that keeps its first, last and best 
 
   expect(await weightsOf('recent')).toEqual(weights.slice(-24));
   expect(await weightsOf('all')).toEqual(weights.filter((_, n) => n % 5 === 0 || n === 302));
+});
+
+describe('a workout with a planned warm-up', () => {
+  async function logWalkThenSquats() {
+    const account = await openLifter();
+    const session = importedSquats(account.now() - DAY, 50);
+    const squat = session.exercises[0]!;
+    const target = {
+      part: 'warm-up',
+      sets: 1,
+      targetReps: null,
+      maxReps: null,
+      targetSeconds: 60,
+    } as const;
+    const walk = { ...squat, exerciseId: 'brisk-walk', target };
+    await insert(account, [{ ...session, exercises: [walk, squat, squat] }]);
+    return account;
+  }
+
+  test('lists each exercise once in history, with the warm-up last', async () => {
+    const [workout] = await readHistoryPage(await logWalkThenSquats(), null);
+    expect(workout?.exerciseIds).toEqual([SQUAT, 'brisk-walk']);
+  });
+
+  test('leaves the warm-up out of the recent exercises', async () => {
+    expect(await readRecentExerciseIds(await logWalkThenSquats())).toEqual([SQUAT]);
+  });
 });
 
 type Reads = (account: NodeAccount, today: string) => Promise<unknown>[];

@@ -1,0 +1,60 @@
+import { useMemo, type ReactNode } from 'react';
+
+import { addExercises, swapSessionExercise } from '../../actions/workout';
+import { readRecentExerciseIds } from '../../queries/library/exerciseHistory';
+import { readCurrentTraining } from '../../queries/settings/readCurrentTraining';
+import type { LoggerExercise } from '../../queries/workout/readLogger';
+import { useCatalog, useRead } from '../data';
+import { ExercisePicker } from '../library';
+import { byLikeness } from '../library/byLikeness';
+import { useLogger } from './useLogger';
+
+// Each picker waits for its read, so that rows never reorder under a tap. The reads only sort the
+// list, so a failed one still opens the picker.
+
+export function AddPicker(): ReactNode {
+  const logger = useLogger();
+  const recentIds = useRead(readRecentExerciseIds);
+  if (recentIds.isPending) return null;
+
+  async function addAndReveal(exerciseIds: string[]): Promise<void> {
+    await logger.choose(addExercises, exerciseIds);
+    const [firstSet] = logger.getState().session.exercises.at(-exerciseIds.length)?.sets ?? [];
+    if (firstSet) logger.setState({ spotlight: { setId: firstSet.id } });
+  }
+
+  return (
+    <ExercisePicker
+      title="Add exercise"
+      recentIds={recentIds.data}
+      onPick={({ id }) => addAndReveal([id])}
+      onPickMany={addAndReveal}
+      onClose={logger.closeSheet}
+    />
+  );
+}
+
+export function SwapPicker({ entry }: { entry: LoggerExercise }): ReactNode {
+  const { choose, closeSheet } = useLogger();
+  const catalog = useCatalog();
+  const training = useRead(readCurrentTraining);
+  const original = catalog.exercise(entry.exerciseId);
+  const ownedEquipment = training.data?.profile.equipment;
+  const candidates = useMemo(
+    () => byLikeness(catalog.exercises, original, ownedEquipment ?? []),
+    [catalog, original, ownedEquipment],
+  );
+  if (training.isPending) return null;
+
+  return (
+    <ExercisePicker
+      title="Swap exercise"
+      exercises={candidates}
+      replacing={original}
+      onPick={({ id }) =>
+        choose(swapSessionExercise, { sessionExerciseId: entry.id, exerciseId: id })
+      }
+      onClose={closeSheet}
+    />
+  );
+}
