@@ -7,7 +7,7 @@ import type { Row } from '../table/csv';
 import { keywordOf, nameKeyOf, shortened } from '../values/text';
 import type { Answers, FileEntry, FileExercise, FileWorkout } from './model';
 import type { OpenedFile } from './openFile';
-import { readExercise, readLogging, readStart, readWorkoutHead, textIn } from './readDetails';
+import { readExercise, readLogging, readNote, readStart, readWorkoutHead } from './readDetails';
 import { readSet } from './readSet';
 
 interface OpenWorkout {
@@ -77,8 +77,8 @@ export function createGatherer(file: OpenedFile, { unit, dateOrder }: Required<A
         latest: new Map(),
       }));
       const entry = entryFor(open, exercise, row);
-      open.workout.note = withNote(open.workout.note, textIn(table, row, 'workoutNote'));
-      entry.note = withNote(entry.note, textIn(table, row, 'exerciseNote'));
+      open.workout.note = withNote(open.workout.note, readNote(table, row, 'workoutNote'));
+      entry.note = withNote(entry.note, readNote(table, row, 'exerciseNote'));
       if (set) entry.sets.push(set);
     },
 

@@ -22,6 +22,12 @@ export function textIn(table: Table, row: Row, field: Field): string {
   return table.source === 'tokkun' ? unescapeFormula(cell) : cell;
 }
 
+/** Strong and Hevy write a line break in a note as a backslash followed by "n". */
+export function readNote(table: Table, row: Row, field: 'workoutNote' | 'exerciseNote'): string {
+  const note = textIn(table, row, field);
+  return table.source === 'tokkun' ? note : note.replace(/\\n/g, '\n').trim();
+}
+
 function knownWords<Word extends string>(vocabulary: readonly Word[], list: string): Word[] {
   if (list === '') return [];
   return list

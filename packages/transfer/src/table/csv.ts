@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 
 import { FileError } from '../errors';
 import type { Pace } from '../pace';
+import { normalizeQuotes } from './quotes';
 
 export interface Row {
   /** Where the row begins in the file, from 1. A note can make a row span several lines. */
@@ -10,22 +11,28 @@ export interface Row {
   cells: string[];
 }
 
-const CHARACTERS_PER_STEP = 256 * 1024;
+const MIN_CHUNK_LENGTH = 256 * 1024;
+/**
+ * Papa Parse takes a substring of the remaining text after each chunk, and Hermes copies
+ * substrings. Limiting the chunk count keeps that copying linear in the file's length.
+ */
+const MAX_CHUNK_COUNT = 32;
 
 /** A lone cell is a title or a remark, unless it is a whole row written with another separator. */
 function isTableRow(cells: readonly string[]): boolean {
   return cells.filter(Boolean).length > 1 || /^\d.*[,;\t]/.test(cells[0] ?? '');
 }
 
-const trimAll = (cells: string[]): string[] => cells.map((cell) => cell.trim());
+/** Most cells equal the one above. Reusing that string keeps one copy of it in memory. */
+function trimCells(record: readonly string[], previousCells: readonly string[] = []): string[] {
+  return record.map((cell, index) => {
+    const previousCell = previousCells[index];
+    return cell === previousCell ? previousCell : cell.trim();
+  });
+}
+
 const lineBreaksIn = (cell: string): number =>
   cell.includes('\n') ? cell.split('\n').length - 1 : 0;
-
-/** People type a space after a separator, where a parser would no longer see an opening quote. */
-function closeUpQuotes(text: string, delimiter: string): string {
-  if (!text.includes(`${delimiter} "`)) return text;
-  return text.replace(new RegExp(`(^|[\n${delimiter}]) *((?:"[^"]*")+)`, 'g'), '$1$2');
-}
 
 /** Gives each row its line, over any number of chunks. */
 function rowCollector(): { rows: Row[]; add(records: string[][]): void; lastLine(): number } {
@@ -39,7 +46,7 @@ function rowCollector(): { rows: Row[]; add(records: string[][]): void; lastLine
       for (const record of records) {
         line = nextLine;
         nextLine += 1 + sumBy(record, lineBreaksIn);
-        const cells = trimAll(record);
+        const cells = trimCells(record, rows.at(-1)?.cells);
         if (isTableRow(cells)) rows.push({ line, cells });
       }
     },
@@ -48,7 +55,7 @@ function rowCollector(): { rows: Row[]; add(records: string[][]): void; lastLine
 
 export function parseFirstRows(text: string, delimiter: string, count: number): Row[] {
   const { rows, add } = rowCollector();
-  const opening = closeUpQuotes(text.slice(0, CHARACTERS_PER_STEP), delimiter);
+  const opening = normalizeQuotes(text.slice(0, MIN_CHUNK_LENGTH), delimiter);
   add(Papa.parse<string[]>(opening, { delimiter, newline: '\n', preview: count }).data);
   return rows;
 }
@@ -56,10 +63,10 @@ export function parseFirstRows(text: string, delimiter: string, count: number): 
 export function parseRows(text: string, delimiter: string, pace: Pace): Promise<Row[]> {
   const { rows, add, lastLine } = rowCollector();
   return new Promise((resolve, reject) => {
-    Papa.parse<string[]>(closeUpQuotes(text, delimiter), {
+    Papa.parse<string[]>(normalizeQuotes(text, delimiter), {
       delimiter,
       newline: '\n',
-      chunkSize: CHARACTERS_PER_STEP,
+      chunkSize: Math.max(MIN_CHUNK_LENGTH, Math.ceil(text.length / MAX_CHUNK_COUNT)),
       chunk({ data, errors, meta }: Papa.ParseResult<string[]>, parser: Papa.Parser) {
         add(data);
         parser.pause();

@@ -29,6 +29,8 @@ const WRONG_FILES: [opening: RegExp, message: string][] = [
   [/^[^]{0,4}\0[^]\0/, 'This file is not UTF-8 text. Save it as “CSV UTF-8”.'],
 ];
 
+const GROUPED_HOURS = /^\d{1,2},\d{3}h\b/;
+
 export async function readTable(fileText: string, pace: Pace): Promise<Table> {
   const [, refusal] = WRONG_FILES.find(([opening]) => opening.test(fileText)) ?? [];
   if (refusal) throw new FileError(refusal);
@@ -38,7 +40,7 @@ export async function readTable(fileText: string, pace: Pace): Promise<Table> {
   const below = (await parseRows(text, header.delimiter, pace)).filter(
     (row) => row.line > header.line && !repeats(header, row),
   );
-  const { columns, rows } = takeUnitsRow(header.columns, below);
+  const { columns, rows } = takeUnitsRow(header.columns, joinSplitDurations(header, below));
   if (rows.length === 0) throw new FileError('This file has a header but no sets below it.');
 
   const columnsByField = groupBy(columns, 'field');
@@ -62,6 +64,18 @@ export async function readTable(fileText: string, pace: Pace): Promise<Table> {
 
 function repeats(header: Header, row: Row): boolean {
   return header.columns.every(({ index }) => row.cells[index] === header.cells[index]);
+}
+
+/** Strong writes a duration such as 1,223h 29m without quotes, so it parses as two cells. */
+function joinSplitDurations({ columns }: Header, rows: Row[]): Row[] {
+  const index = columns.find(({ field }) => field === 'duration')?.index;
+  if (index === undefined) return rows;
+  return rows.map((row) => {
+    const duration = `${row.cells[index]},${row.cells[index + 1]}`;
+    if (!GROUPED_HOURS.test(duration)) return row;
+    const cells = [...row.cells.slice(0, index), duration, ...row.cells.slice(index + 2)];
+    return { ...row, cells };
+  });
 }
 
 /** A row of units under the header states them as a heading would. */

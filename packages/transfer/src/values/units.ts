@@ -17,11 +17,13 @@ export function usualUnit(measure: Measure, system: Unit): MeasureUnit {
 }
 
 const SPELLINGS: Record<string, MeasureUnit> = {
-  'kg kgs kilo kilos kilogram kilograms кг': usualUnit('weight', 'kg'),
-  'lb lbs pound pounds': usualUnit('weight', 'lb'),
+  'kg kgs kilo kilos kilogram kilograms кг 公斤 千克': usualUnit('weight', 'kg'),
+  'lb lbs pound pounds libras livres libbre фунт фунты 磅': usualUnit('weight', 'lb'),
   'km kms kilometers kilometres км': usualUnit('distance', 'kg'),
   'mi mile miles': usualUnit('distance', 'lb'),
   'm meter meters metre metres metros metri м': { measure: 'distance', system: 'kg', size: 1 },
+  cm: { measure: 'distance', system: 'kg', size: 0.01 },
+  'in inch inches': { measure: 'distance', system: 'lb', size: 0.0254 },
   'yd yds yard yards': { measure: 'distance', system: 'lb', size: 0.9144 },
   'ft foot feet': { measure: 'distance', system: 'lb', size: 0.3048 },
 };

@@ -21,6 +21,7 @@ const AWKWARD = [
   '@home',
   '"a", b; c',
   'one\ntwo',
+  'left\\neutral',
   "it's",
   '重い 💪',
   '007',
