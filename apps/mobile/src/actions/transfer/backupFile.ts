@@ -52,7 +52,7 @@ export function createBackupWriter({ createdAt, settings }: BackupHead): BackupW
   };
 }
 
-const OPENING = /^\{\s*"app"\s*:\s*"tokkun"\s*,\s*"format"\s*:\s*(\d+)/;
+const OPENING = /^\{\s*"app"\s*:\s*"tokkun"(?:\s*,\s*"format"\s*:\s*(\d+))?/;
 
 const fileSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
@@ -65,9 +65,9 @@ const fileSchema = z.object({
 });
 
 function checkFormat(text: string): void {
-  const format = OPENING.exec(text)?.[1];
+  const [opening, format] = OPENING.exec(text) ?? [];
   if (text === '') throw new FileError('This file is empty. Choose another copy of your backup.');
-  if (format === undefined) {
+  if (opening === undefined) {
     throw new FileError(
       'This is not a Tokkun backup. A backup’s name begins with “tokkun-backup”; a CSV file goes to “Import workouts” in Settings.',
     );

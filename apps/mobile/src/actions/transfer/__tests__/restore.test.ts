@@ -119,6 +119,7 @@ describe('a bad file names its cause and changes nothing', () => {
   test.each<[string, () => string | Promise<string>, RegExp]>([
     ['empty', () => '', /empty/],
     ['cut short', () => text.slice(0, -200), /cut off/],
+    ['truncated in its first line', () => text.slice(0, 20), /cut off/],
     ['garbled', () => text.replace('"blocks":[', '"blocks":'), /garbled/],
     ['another app’s', () => '{"app":"other","format":1}', /not a Tokkun backup/],
     ['a CSV', () => 'Date,Exercise', /not a Tokkun backup/],
