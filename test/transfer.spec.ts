@@ -135,6 +135,22 @@ test('an import asks the unit, matches a name, adds nothing twice, and is undone
   await expect(app.text('There are no sets to export yet.')).toBeVisible();
 });
 
+test('leaving the preview asks before it discards a match', async ({ app }) => {
+  const transfer = new Transfer(app);
+  await app.open('subscribed');
+  await transfer.openImport();
+  await transfer.pick('Choose a file', csvFixture('fitnotes-unit-column'));
+  await app.tap('Match Svend Press');
+  await app.field('Search exercises').fill('landmine chest');
+  await app.tap(/^Landmine chest press/);
+  await app.tap('Back');
+  await app.tap('Keep editing');
+  await expect(app.text('2 sets · joins Landmine chest press')).toBeVisible();
+  await app.tap('Back');
+  await app.tap('Discard');
+  await expect(app.button(/^Back up now/)).toBeVisible();
+});
+
 test('every digit of a weight survives the app’s own build of SQLite', async ({ app }) => {
   const transfer = new Transfer(app);
   const pounds = Array.from({ length: 3000 }, (_, index) => (index * 36 + 1) / 100);

@@ -1,8 +1,11 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import isEqual from 'lodash/isEqual';
 import { useState, type ReactNode } from 'react';
 
 import type { ImportPreview } from '../../actions/transfer';
 import type { Matches } from '../../db/importRepo';
 import { Button, ListRow, Section } from '../../ui';
+import { DiscardSheet } from '../../ui/DiscardSheet';
 import { formatCount } from '../../utils/format';
 import { ImportPage } from './ImportPage';
 import { ImportSummary } from './ImportSummary';
@@ -18,6 +21,18 @@ interface ImportReviewProps {
 export function ImportReview({ preview, onConfirm, onCancel }: ImportReviewProps): ReactNode {
   const { workouts, unmatched, skipped } = preview;
   const [matches, setMatches] = useState(preview.pastMatches);
+  const [pendingExit, setPendingExit] = useState<{ leave(): void } | null>(null);
+  const navigation = useNavigation();
+  const hasUnsavedMatches = !isEqual(matches, preview.pastMatches);
+
+  usePreventRemove(hasUnsavedMatches, ({ data }) =>
+    setPendingExit({ leave: () => navigation.dispatch(data.action) }),
+  );
+
+  function cancelImport(): void {
+    if (hasUnsavedMatches) setPendingExit({ leave: onCancel });
+    else onCancel();
+  }
 
   return (
     <ImportPage
@@ -30,7 +45,7 @@ export function ImportReview({ preview, onConfirm, onCancel }: ImportReviewProps
               label={`Import ${formatCount(workouts.length, 'workout')}`}
               onPress={() => onConfirm(preview, matches)}
             />
-            <Button label="Cancel" variant="plain" small onPress={onCancel} />
+            <Button label="Cancel" variant="plain" small onPress={cancelImport} />
           </>
         )
       }
@@ -49,6 +64,9 @@ export function ImportReview({ preview, onConfirm, onCancel }: ImportReviewProps
             )}
           />
         </Section>
+      )}
+      {pendingExit && (
+        <DiscardSheet onDiscard={pendingExit.leave} onClose={() => setPendingExit(null)} />
       )}
     </ImportPage>
   );

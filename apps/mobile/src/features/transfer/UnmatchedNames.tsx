@@ -43,7 +43,7 @@ export function UnmatchedNames({ names, matches, onChange }: UnmatchedNamesProps
   }
 
   return (
-    <Section title={`${formatCount(names.length, 'name')} not in the library`}>
+    <Section title={`${formatCount(names.length, 'name')} not matched`}>
       <Text tone="muted">
         Each becomes an exercise of your own, unless you match it to one that is the same movement.
       </Text>
