@@ -6,7 +6,7 @@ import { exercises } from '@tokkun/content';
 import { UNITS } from '@tokkun/rules';
 import {
   checkFileSize,
-  createMatcher,
+  createFileMatcher,
   DATE_ORDERS,
   openFile,
   readHistory,
@@ -42,7 +42,8 @@ export async function checkFile(args: string[], folder: string): Promise<Report>
   checkFileSize((await stat(path)).size);
   const file = await openFile(await readFile(path, 'utf8'));
   const history = await readHistory(file, { unit: data.values.unit, dateOrder: data.values.dates });
-  const { workouts, sets, ...rest } = summarize(history.workouts, createMatcher(exercises));
+  const match = createFileMatcher(exercises, history.workouts);
+  const { workouts, sets, ...rest } = summarize(history.workouts, match);
   return {
     source: history.source,
     workouts,

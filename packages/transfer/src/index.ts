@@ -2,6 +2,7 @@ export { checkFileSize, FileError, MAX_FILE_BYTES, MAX_FILE_MEGABYTES } from './
 export * from './history/identity';
 export * from './history/logging';
 export * from './history/matchExercises';
+export * from './history/matchFileExercises';
 export * from './history/model';
 export * from './history/openFile';
 export * from './history/readHistory';

@@ -1,5 +1,10 @@
 import type { Instant, LocalDate } from '@tokkun/rules';
-import { startMinuteOf, type Fingerprint, type Source } from '@tokkun/transfer';
+import {
+  startMinuteOf,
+  type Fingerprint,
+  type Source,
+  type StoredFingerprints,
+} from '@tokkun/transfer';
 
 import type { Sql } from './database';
 
@@ -55,7 +60,7 @@ export async function readPastMatches(sql: Sql): Promise<Matches> {
 export async function readFingerprints(
   sql: Sql,
   days: readonly LocalDate[],
-): Promise<[Fingerprint, ...Fingerprint[]][]> {
+): Promise<StoredFingerprints[]> {
   const rows = await sql.all<{
     day: LocalDate;
     startTime: string;

@@ -1,5 +1,7 @@
 import { toKg, type SessionStart } from '@tokkun/rules';
 import groupBy from 'lodash/groupBy';
+import maxBy from 'lodash/maxBy';
+import remove from 'lodash/remove';
 import round from 'lodash/round';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
@@ -55,22 +57,48 @@ function haveSameContent(one: Fingerprint, other: Fingerprint): boolean {
   );
 }
 
+/** The fingerprint of a stored workout as it stands and, if it was imported, as it was then. */
+export type StoredFingerprints = [Fingerprint, ...Fingerprint[]];
+
+/** `workout` with only its sets from index `start` up to `end`, counted across its entries. */
+function sliceSets(workout: FileWorkout, start: number, end = Infinity): FileWorkout {
+  const keptSets = new Set(workout.entries.flatMap(({ sets }) => sets).slice(start, end));
+  const entries = workout.entries.map((entry) => ({
+    ...entry,
+    sets: entry.sets.filter((set) => keptSets.has(set)),
+  }));
+  return { ...workout, entries: entries.filter(({ sets }) => sets.length > 0) };
+}
+
 /**
- * The workouts that are not stored yet. A stored workout has a fingerprint as it stands and, if it
- * was imported, another as it came. Each accounts for one workout of the file at most.
+ * Removes from `workout` the leading sets that equal a stored workout, longest first, as often as
+ * one does. Each match is removed from `candidates`, so it accounts for one workout at most.
  */
-export function newWorkouts(
+function dropStoredSets(
+  workout: FileWorkout,
+  candidates: StoredFingerprints[],
+  match: Matcher,
+): FileWorkout {
+  const getSetCount = ([, setCount]: Fingerprint): number => setCount;
+  const isPrefix = (stored: Fingerprint): boolean =>
+    haveSameContent(stored, fingerprintOf(sliceSets(workout, 0, getSetCount(stored)), match));
+  const prefix = maxBy(candidates.flat().filter(isPrefix), getSetCount);
+  if (!prefix) return workout;
+  remove(candidates, (fingerprints) => fingerprints.includes(prefix));
+  return dropStoredSets(sliceSets(workout, getSetCount(prefix)), candidates, match);
+}
+
+/**
+ * The parts of `workouts` that are not stored yet. A workout that was extended after an earlier
+ * export, as a FitNotes day is by a second visit to the gym, keeps only its added sets.
+ */
+export function findNewWorkouts(
   workouts: readonly FileWorkout[],
-  stored: readonly [Fingerprint, ...Fingerprint[]][],
+  stored: readonly StoredFingerprints[],
   match: Matcher,
 ): FileWorkout[] {
-  const unclaimed = groupBy(stored, ([[startMinute]]) => startMinute);
-  return workouts.filter((workout) => {
-    const sameStart = unclaimed[startMinuteOf(workout)];
-    if (!sameStart) return true;
-    const own = fingerprintOf(workout, match);
-    const index = sameStart.findIndex((known) => known.some((one) => haveSameContent(one, own)));
-    if (index >= 0) sameStart.splice(index, 1);
-    return index < 0;
-  });
+  const storedByStart = groupBy(stored, ([[startMinute]]) => startMinute);
+  return workouts
+    .map((workout) => dropStoredSets(workout, storedByStart[startMinuteOf(workout)] ?? [], match))
+    .filter(({ entries }) => entries.length > 0);
 }

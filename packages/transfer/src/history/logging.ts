@@ -4,7 +4,8 @@ import partition from 'lodash/partition';
 
 import type { FileEntry } from './model';
 
-const ASSISTED = /as+ist|unterst(ü|u)tz/i;
+/** Hevy translates exercise names, so this has the word in several languages. */
+const ASSISTED = /as+[iy]st|unterst[üu]tz|destekli|поддержк|гравитрон|[辅輔]助|アシスト|어시스트/i;
 
 /** How these sets were logged, for an exercise that the library cannot speak for. */
 export function loggingOfSets(name: string, sets: readonly SetValues[]): LoggingKind {
@@ -26,7 +27,9 @@ export function splitByLogging(
   exercise: Exercise | null,
 ): Pick<LoggedExercise, 'logging' | 'sets'>[] {
   const { name } = entry.exercise;
-  const usual = entry.logging ?? exercise?.logging ?? loggingOfSets(name, entry.sets);
+  // An assisted set's weight is not a load, even if the user matches it to the unassisted exercise.
+  const libraryLogging = ASSISTED.test(name) ? undefined : exercise?.logging;
+  const usual = entry.logging ?? libraryLogging ?? loggingOfSets(name, entry.sets);
   const needed = logsTime(usual) ? 'seconds' : 'reps';
   const [fitting, others] = partition(entry.sets, (set) => set[needed] !== null);
   // Plain time has no column for a load or a distance that came with it.

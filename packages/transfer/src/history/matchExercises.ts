@@ -9,7 +9,7 @@ import type { FileExercise } from './model';
 
 export type Matcher = (exercise: FileExercise) => Exercise | null;
 
-type LibraryExercise = Exercise & { custom?: boolean };
+export type LibraryExercise = Exercise & { custom?: boolean };
 
 const IMPLEMENTS = ['barbell', 'dumbbell', 'kettlebell', 'cable', 'machine', 'band'];
 /** Apps put these before a name or after it. Other words keep their order: "low to high". */
@@ -26,9 +26,16 @@ function spellingKeyOf(name: string): string {
 
 /** The name with what goes without saying: "Arnold press (dumbbell)", "Pull-up (weighted)". */
 function impliedNames({ name, equipment, logging }: Exercise): string[] {
+  // "Back Extension (Machine)" has a weight stack, unlike the bodyweight exercise on a bench.
+  if (logging === 'bodyweight-reps') return [`${name} bodyweight`, `${name} weighted`];
   const used = equipment.filter((item) => IMPLEMENTS.includes(item));
-  if (used.length === 1) return [`${name} ${used[0]}`];
-  return logging === 'bodyweight-reps' ? [`${name} bodyweight`, `${name} weighted`] : [];
+  return used.length === 1 ? [`${name} ${used[0]}`] : [];
+}
+
+/** True if `name` spells the name of `exercise` itself, as opposed to one of its aliases. */
+export function isOwnSpelling(name: string, exercise: Exercise): boolean {
+  const ownKeys = [exercise.name, ...impliedNames(exercise)].map(spellingKeyOf);
+  return ownKeys.includes(spellingKeyOf(name));
 }
 
 /** A spelling that two exercises share names neither. */

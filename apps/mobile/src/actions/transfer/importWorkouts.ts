@@ -1,6 +1,7 @@
 import type { Exercise } from '@tokkun/contract';
 import type { LoggedExercise } from '@tokkun/rules';
 import {
+  createFileMatcher,
   fingerprintOf,
   inBatches,
   nameKeyOf,
@@ -23,7 +24,7 @@ import {
 import { requireUnlocked } from '../errors';
 import { addCustomExercises } from '../library';
 import { deleteFinishedSessions, insertFinishedSessions } from '../workout';
-import { libraryMatcher, withoutKnown, type ImportPreview } from './previewImport';
+import { withoutKnown, type ImportPreview } from './previewImport';
 import { draftOf, findUnmatched } from './unmatched';
 
 const WORKOUTS_PER_STEP = 200;
@@ -56,9 +57,9 @@ export function importWorkouts(
 ): Promise<number> {
   return account.writeWithCatalog(async (sql) => {
     requireUnlocked(account);
-    const byLibrary = libraryMatcher(account);
+    const byLibrary = createFileMatcher(account.catalog.getState().exercises, preview.fileWorkouts);
     // Asked again, so that one preview confirmed twice counts once.
-    const workouts = await withoutKnown(sql, preview.workouts, byLibrary);
+    const workouts = await withoutKnown(sql, preview.fileWorkouts, byLibrary);
     if (workouts.length === 0) return 0;
 
     const match = withUserMatches(account, byLibrary, matches);

@@ -1,7 +1,7 @@
 import {
-  createMatcher,
+  createFileMatcher,
+  findNewWorkouts,
   nameKeyOf,
-  newWorkouts,
   openFile,
   partOf,
   readHistory,
@@ -34,6 +34,8 @@ export interface UnmatchedName {
 /** Its workouts are only those that the history does not hold yet. */
 export interface ImportPreview extends FileHistory {
   fileName: string;
+  /** Every workout in the file, stored or not. */
+  fileWorkouts: FileWorkout[];
   summary: HistorySummary;
   knownWorkouts: number;
   /** Those with the most sets first. */
@@ -50,16 +52,13 @@ export async function openImport(file: PickedFile, pace: Pace = unpaced): Promis
   return { ...(await openFile(await readPickedFile(file), pace)), fileName: file.name };
 }
 
-export const libraryMatcher = (account: Account): Matcher =>
-  createMatcher(account.catalog.getState().exercises);
-
 export async function withoutKnown(
   sql: Sql,
   workouts: readonly FileWorkout[],
   match: Matcher,
 ): Promise<FileWorkout[]> {
   const stored = await readFingerprints(sql, uniq(workouts.map(({ day }) => day)));
-  return newWorkouts(workouts, stored, match);
+  return findNewWorkouts(workouts, stored, match);
 }
 
 /** What importing the file would add. Changes nothing. */
@@ -70,7 +69,7 @@ export async function previewImport(
   pace: Pace = unpaced,
 ): Promise<ImportPreview> {
   const history = await readHistory(file, answers, partOf(pace, 0, 0.9));
-  const match = libraryMatcher(account);
+  const match = createFileMatcher(account.catalog.getState().exercises, history.workouts);
   const workouts = await account.db.read((sql) => withoutKnown(sql, history.workouts, match));
   const unmatched = findUnmatched(workouts, match).map(({ exercise: { name }, sets }) => ({
     name,
@@ -84,6 +83,7 @@ export async function previewImport(
     ...history,
     workouts,
     fileName: file.fileName,
+    fileWorkouts: history.workouts,
     summary: summarize(workouts, match),
     knownWorkouts: history.workouts.length - workouts.length,
     unmatched: orderBy(unmatched, 'sets', 'desc'),

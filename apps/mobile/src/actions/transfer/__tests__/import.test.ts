@@ -69,6 +69,23 @@ test.each([
   expect(await importText(account, log(rows))).toBe(added);
 });
 
+describe('a later export in which a known workout has more sets', () => {
+  const extendedLog = log(SQUATS, SQUATS, '2026-02-27 18:00:30,Deadlift,140,3,0');
+
+  beforeEach(async () => {
+    await importText(account, log(SQUATS));
+    await importText(account, extendedLog);
+  });
+
+  test('adds only those sets', async () => {
+    expect(await readHistoryPage(account, null)).toMatchObject([{ setCount: 2 }, { setCount: 1 }]);
+  });
+
+  test('adds nothing when it is imported again', async () => {
+    expect(await importText(account, extendedLog)).toBe(0);
+  });
+});
+
 test('a corrected workout is not imported again, and a deleted one is', async () => {
   await importText(account, log(SQUATS));
   await editSession(account, await editOf(account, 1, { weightKg: 10, reps: 6 }));
@@ -105,6 +122,20 @@ test('a name that the user matched joins that exercise, and is offered so next t
 
   const later = await preview(account, log(ODD_LIFT, '2026-03-01,Kniebeuge,115,1,0'));
   expect([later.workouts.length, ...later.pastMatches]).toEqual([1, ['kniebeuge', SQUAT]]);
+});
+
+test('assistance sets no weight record when matched to an unassisted exercise', async () => {
+  await importText(account, log('2026-02-01,Assisted Squat,30,8,0'), [['assisted squat', SQUAT]]);
+  expect((await finished(account, 1)).exercises).toMatchObject([
+    { exerciseId: SQUAT, logging: 'assisted-reps' },
+  ]);
+  expect(await squatRecord(account)).toBeUndefined();
+});
+
+test('an alias that the file logs at other weights becomes a custom exercise', async () => {
+  const superset = ['2026-02-01,Chest Fly,30,10,0', '2026-02-01,Pec Deck (Machine),65,10,0'];
+  await importText(account, log(...superset, ...superset, ...superset));
+  expect(customExercises()).toMatchObject([{ name: 'Pec Deck (Machine)' }]);
 });
 
 test('sets that do not fit their exercise keep their values, and can be corrected', async () => {
