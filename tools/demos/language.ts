@@ -4,6 +4,7 @@ export * from './checks/rules';
 export type { Demo, Demos } from './demo';
 export * from './library/holds';
 export * from './library/stances';
+export * from './library/tempo';
 export * from './library/views';
 export * from './motion/gait';
 export * from './motion/motions';

@@ -20,11 +20,12 @@ function shapeOf({ body, solids }: Scene): unknown {
   return [
     frames.map(({ position, rotation }) => [...position, ...rotation]),
     arms.map(({ shape }) => shape),
-    solids.map(({ shape, halfSize, material, backdrop = false }) => [
+    solids.map(({ shape, halfSize, material, backdrop = false, translucent = false }) => [
       shape,
       ...halfSize,
       material,
       backdrop,
+      translucent,
     ]),
   ];
 }

@@ -1,9 +1,10 @@
 import { Box3, Vector3 } from 'three';
 
+import type { Material } from '../render/palette';
 import { frameAt, toWorld, type Vec } from '../rig/space';
 import { volumesOf } from '../rig/volumes';
 import { beam, block, disc, pair, rod, within } from './shapes';
-import { backdrop, equipment, soft, type Prop } from './solid';
+import { backdrop, equipment, makeTranslucent, soft, type Prop } from './solid';
 
 export const BENCH_TOP = 0.44;
 export const PULL_UP_BAR = 2.25;
@@ -20,14 +21,23 @@ export function mat(): Prop {
 }
 
 /** A wall whose face is at the given z, or x, and which lies beyond it as seen from the origin. */
-export function wall(face: { z: number } | { x: number }, height = 2.3): Prop {
+export function wall(
+  face: { z: number } | { x: number },
+  height = 2.3,
+  material: Material = 'wall',
+): Prop {
   const [distance, yaw] = 'z' in face ? [face.z, 0] : [face.x, 90];
   const panel = block(
     [0, height / 2, distance + Math.sign(distance) * 0.03],
     [1.2, height, 0.06],
-    'wall',
+    material,
   );
   return backdrop(within(frameAt([0, 0, 0], 0, yaw), panel));
+}
+
+/** A wall at `z` for views from its far side. Its material is lighter, so it stays visible when blended. */
+export function createTranslucentWall(z: number): Prop {
+  return makeTranslucent(wall({ z }, undefined, 'iron'));
 }
 
 /** `at` is the middle of its top. */

@@ -25,6 +25,8 @@ export interface Traits {
   soft?: boolean;
   /** May run out of the picture. */
   backdrop?: boolean;
+  /** Drawn partly transparent, so that the camera can look through it. */
+  translucent?: boolean;
   /** Held in both hands, which must then not slide along it. */
   twoHanded?: boolean;
 }
@@ -66,6 +68,7 @@ export const equipment = (name: Equipment, ...parts: Prop[]): Prop =>
   withTraits({ equipment: [name] }, parts);
 export const soft = (...parts: Prop[]): Prop => withTraits({ soft: true }, parts);
 export const backdrop = (...parts: Prop[]): Prop => withTraits({ backdrop: true }, parts);
+export const makeTranslucent = (...parts: Prop[]): Prop => withTraits({ translucent: true }, parts);
 export const twoHanded = (...parts: Prop[]): Prop => withTraits({ twoHanded: true }, parts);
 
 /** Negative inside. */

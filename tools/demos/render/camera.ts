@@ -5,8 +5,11 @@ import { outlineOf } from '../props/solid';
 import { rotation } from '../rig/space';
 import { volumesOf } from '../rig/volumes';
 
-/** Degrees round from the figure's front towards its left, and degrees above the floor. */
-export type View = readonly [around: number, above: number];
+/**
+ * `around` is degrees from the figure's front towards its left, and `above` is degrees of elevation.
+ * `cropHeight` makes a close-up: points below that world y, in metres, are excluded from framing.
+ */
+export type View = readonly [around: number, above: number, cropHeight?: number];
 
 export interface Camera {
   /** From the world's axes to the camera's. */
@@ -25,17 +28,21 @@ const CLOSEST_SPAN = 1.25;
 const FRINGE = 0.07;
 
 /** An orthographic camera that holds the whole loop as large as it can. */
-export function frameLoop([around, above]: View, scenes: Scene[]): Camera {
+export function frameLoop([around, above, cropHeight = -Infinity]: View, scenes: Scene[]): Camera {
   const turn = rotation(-above, around).invert();
   const [seen, floor] = [new Box3(), new Box3()];
   for (const { body, solids } of scenes) {
     for (const { centre, radius } of volumesOf(body)) {
       floor.expandByPoint(centre);
+      if (centre.y < cropHeight) continue;
       seen.union(
         new Box3().expandByPoint(centre.applyQuaternion(turn)).expandByScalar(radius + FRINGE),
       );
     }
-    const corners = solids.filter((solid) => !solid.backdrop).flatMap(outlineOf);
+    const corners = solids
+      .filter((solid) => !solid.backdrop)
+      .flatMap(outlineOf)
+      .filter((corner) => corner.y >= cropHeight);
     for (const corner of corners) seen.expandByPoint(corner.applyQuaternion(turn));
   }
   const size = seen.getSize(new Vector3());

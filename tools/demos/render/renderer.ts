@@ -10,10 +10,12 @@ import type { Camera } from './camera';
 import { clearCanvas, createCanvas } from './canvas';
 import { castShadow, edgeFade, paintStage } from './floor';
 import { finishPicture } from './ink';
+import { mixPixels } from './palette';
 import { rasterise } from './rasterise';
 import { figureTones, propTones } from './tones';
 
 const INK_METRES = 0.0038;
+const TRANSLUCENT_OPACITY = 0.3;
 
 function meshOf(geometry: BufferGeometry): Mesh {
   const [positions, normals] = [geometry.getAttribute('position'), geometry.getAttribute('normal')];
@@ -49,7 +51,7 @@ export function createRenderer(
     patches.map((patch) => figureTones(patch, muscles)),
   );
 
-  return ({ body, solids }) => {
+  const drawOpaque = ({ body, solids }: Scene): Int32Array => {
     clearCanvas(canvas);
     for (const { mesh, frame } of poseFigure(figure, body)) {
       rasterise(canvas, camera, { mesh, frame, tones: tonesOf(mesh.patches) });
@@ -60,5 +62,15 @@ export function createRenderer(
     }
     castShadow(backdrop.shadow, camera, body);
     return finishPicture(canvas, backdrop, pen);
+  };
+
+  return ({ body, solids }) => {
+    const picture = drawOpaque({ body, solids });
+    const opaqueSolids = solids.filter((solid) => !solid.translucent);
+    if (opaqueSolids.length === solids.length) return picture;
+    // The rasteriser has no alpha channel, so this blends a second pass without the translucent solids.
+    return drawOpaque({ body, solids: opaqueSolids }).map((pixel, index) =>
+      mixPixels(pixel, picture[index] as number, TRANSLUCENT_OPACITY),
+    );
   };
 }
