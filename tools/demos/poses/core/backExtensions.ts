@@ -4,6 +4,7 @@ import {
   beam,
   block,
   bottoms,
+  createTempoRep,
   equipment,
   flatBack,
   frame,
@@ -53,13 +54,14 @@ export const backExtensions: Demos = {
     poster: 0,
   },
   superman: {
-    view: [62, 18],
-    motion: rep({
-      base: [prone, { nod: 0, arms: { forward: 170, out: 10 } }],
-      to: { curl: -16, arms: { forward: 174 }, legs: { forward: -12 } },
-      seconds: 0.9,
-      pause: 1.2,
-    }),
+    view: [66, 28],
+    motion: createTempoRep(
+      {
+        base: [prone, { nod: 0, arms: { forward: 170, out: 10 } }],
+        to: { curl: -16, arms: { forward: 174 }, legs: { forward: -12 } },
+      },
+      { moveSeconds: 0.9, holdSeconds: 2, returnSeconds: 1.1 },
+    ),
     props: [mat()],
     form: [flatBack, staysStill('hips')],
   },

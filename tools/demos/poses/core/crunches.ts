@@ -75,7 +75,7 @@ export const crunches: Demos = {
           },
         },
       ],
-      to: { curl: 32, twist: 38, nod: 16, look: 10 },
+      to: { curl: 42, twist: 38, nod: 14, look: 10, rightArm: { elbowTo: [0.6, -0.5, 1] } },
       seconds: 1.1,
     },
     [mat()],

@@ -29,7 +29,7 @@ const ARMS_OVERHEAD: Pose = { arms: { forward: 178, out: 6, elbow: 4, palm: 0 } 
 const STEADY_TRUNK = [flatBack, staysStill('hips', 0.01), staysStill('shoulders', 0.01)];
 
 function onMat(motion: Motion, form: FormRule[]): Demo {
-  return { view: [74, 16], motion, props: [mat()], form };
+  return { view: [74, 26], motion, props: [mat()], form };
 }
 
 export const lyingLegRaises: Demos = {

@@ -30,7 +30,7 @@ const ELBOWS_UNDER_SHOULDERS = always(
 );
 
 const plank: Demo = {
-  view: [58, 10],
+  view: [58, 4],
   motion: hold({
     base: forearmPlank,
     from: { straight: false, place: { knees: { y: KNEE_HEIGHT + 0.01 }, shoulders: { z: 0.54 } } },
@@ -41,7 +41,7 @@ const plank: Demo = {
 };
 
 const kneePlank: Demo = {
-  view: [70, 6],
+  view: [60, 4],
   motion: hold({
     base: [
       kneeling,
@@ -61,7 +61,7 @@ const kneePlank: Demo = {
 };
 
 const shoulderTap: Demo = {
-  view: [36, 10],
+  view: [40, 3],
   motion: alternate(
     rep({
       base: [highPlank, { legs: { at: [0.24, 0, -0.77] }, arms: { at: [0.19, 0, 0.56] } }],
@@ -82,7 +82,7 @@ const shoulderTap: Demo = {
 };
 
 const rollout: Demo = {
-  view: [70, 6],
+  view: [56, 4],
   motion: rep({
     base: [
       kneeling,

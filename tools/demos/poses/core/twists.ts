@@ -4,6 +4,7 @@ import {
   balanced,
   bothSides,
   cable,
+  createTempoRep,
   elbowBend,
   flatBack,
   handsBehindHead,
@@ -23,7 +24,7 @@ import {
 import { TABLETOP } from './lyingLegRaises';
 
 const windshieldWiper: Demo = {
-  view: [28, 34],
+  view: [146, 20],
   motion: alternate(
     rep({
       base: [
@@ -41,15 +42,16 @@ const windshieldWiper: Demo = {
 
 const pallofPress: Demo = {
   view: [-42, 12],
-  motion: rep({
-    base: [
-      standing({ width: 0.22 }),
-      { pitch: 3, legs: { knee: 22 }, arms: { ...handsClasped, at: [0.015, -0.13, 0.19] } },
-    ],
-    to: { arms: { at: [0.015, -0.1, 0.625] } },
-    seconds: 1,
-    pause: 1.2,
-  }),
+  motion: createTempoRep(
+    {
+      base: [
+        standing({ width: 0.22 }),
+        { pitch: 3, legs: { knee: 22 }, arms: { ...handsClasped, at: [0.015, -0.13, 0.19] } },
+      ],
+      to: { arms: { at: [0.015, -0.1, 0.625] } },
+    },
+    { moveSeconds: 1, holdSeconds: 2, returnSeconds: 1 },
+  ),
   props: [cable([-1.05, 1.3, 0.35], stirrup('right'))],
   form: [
     locksOut('elbow'),

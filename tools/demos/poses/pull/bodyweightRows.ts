@@ -2,6 +2,7 @@ import {
   ELBOW_HEIGHT,
   UP,
   barbell,
+  createTranslucentWall,
   flatBack,
   kneesUp,
   mat,
@@ -11,7 +12,6 @@ import {
   staysStill,
   straightBody,
   supine,
-  wall,
   type Demo,
   type Demos,
 } from '../../language';
@@ -20,7 +20,7 @@ import { ELBOWS_WIDE, FULL_PULL, SQUEEZED } from './rowing';
 const [BAR_Y, BAR_Z] = [0.95, -0.5];
 
 const invertedRow: Demo = {
-  view: [122, 8],
+  view: [140, 2],
   motion: rep({
     base: {
       pitch: -70,
@@ -39,7 +39,7 @@ const invertedRow: Demo = {
 const WALL_Z = -0.36;
 
 const wallElbowRow: Demo = {
-  view: [80, 12],
+  view: [116, 8],
   motion: rep({
     base: [
       standing(),
@@ -57,17 +57,17 @@ const wallElbowRow: Demo = {
     seconds: 1,
     pause: 0.4,
   }),
-  props: [wall({ z: WALL_Z })],
+  props: [createTranslucentWall(WALL_Z)],
   form: [straightBody()],
 };
 
 const reverseElbowPushUp: Demo = {
-  view: [104, 9],
+  view: [126, 6],
   motion: rep({
     base: [
       supine,
       kneesUp,
-      { arms: { elbowAt: [0.33, ELBOW_HEIGHT, -0.25], forearmTo: UP, hand: 'grip' } },
+      { nod: 14, arms: { elbowAt: [0.33, ELBOW_HEIGHT, -0.25], forearmTo: UP, hand: 'grip' } },
     ],
     to: { pitch: -66, curl: -12, arms: { ...SQUEEZED, shrug: -4 } },
     seconds: 1,

@@ -37,11 +37,20 @@ interface BracedCurl {
   /** How the upper arm lies, measured from gravity. */
   arm: Arm;
   bend: readonly [least: number, most: number];
+  loweringSeconds?: number;
   props: Prop[];
   view: View;
 }
 
-function bracedCurl({ stance, limb = 'arms', arm, bend, props, view }: BracedCurl): Demo {
+function bracedCurl({
+  stance,
+  limb = 'arms',
+  arm,
+  bend,
+  loweringSeconds = 2.2,
+  props,
+  view,
+}: BracedCurl): Demo {
   const [least, most] = bend;
   return {
     view,
@@ -49,7 +58,7 @@ function bracedCurl({ stance, limb = 'arms', arm, bend, props, view }: BracedCur
       [stance, { [limb]: { hand: 'grip', palm: 90, plumb: true, ...arm } }],
       [
         { pose: { [limb]: { elbow: least } }, pause: 0.15, seconds: 1.1 },
-        { pose: { [limb]: { elbow: most } }, pause: 0.3, seconds: 2.2 },
+        { pose: { [limb]: { elbow: most } }, pause: 0.3, seconds: loweringSeconds },
       ],
     ),
     props,
@@ -87,6 +96,7 @@ export const bracedCurls: Demos = {
     stance: AT_PREACHER_PAD,
     arm: { forward: 48, out: 0, palm: 65, width: 0.2 },
     bend: [16, 118],
+    loweringSeconds: 3,
     props: [ezBar(), preacherBench],
     view: [42, 14],
   }),

@@ -2,6 +2,7 @@ import {
   UNDERHAND,
   VIEW,
   always,
+  createTempoRep,
   elbowBend,
   hanging,
   hold,
@@ -36,7 +37,10 @@ const LONG_ARMS = always('elbow bend', elbowBend(), [0, 15]);
 function pullUp(hang: Pose, support: Prop, view: View, top: Pose = {}): Demo {
   return {
     view,
-    motion: rep({ base: hang, to: [CHIN_OVER_BAR, top], seconds: 1.5 }),
+    motion: createTempoRep(
+      { base: hang, to: [CHIN_OVER_BAR, top] },
+      { moveSeconds: 1.3, returnSeconds: 2 },
+    ),
     props: [support],
     form: FULL_PULL_UP,
   };
@@ -81,7 +85,7 @@ const negativePullUp: Demo = {
 };
 
 const scapularPullUp: Demo = {
-  view: [166, 6],
+  view: [166, 6, 1],
   motion: rep({
     base: hanging(),
     from: { arms: { shrug: 16 } },

@@ -53,7 +53,7 @@ export const wristCurls: Demos = {
     90,
     [-50, 60],
     [dumbbells(), bench],
-    [62, 12],
+    [58, 12, 0.4],
   ),
   'barbell-wrist-extension': wristCurl(
     FOREARMS_ON_THIGHS,
@@ -67,6 +67,6 @@ export const wristCurls: Demos = {
     -90,
     [-5, 70],
     [barbell({ plate: 0.11 }), rack({ z: -0.45, hooks: 0.66 })],
-    [106, 22],
+    [112, 16, 0.6],
   ),
 };

@@ -2,6 +2,7 @@ import {
   always,
   beam,
   cable,
+  createTempoRep,
   dumbbells,
   elbowBend,
   equipment,
@@ -12,7 +13,6 @@ import {
   pair,
   post,
   reclined,
-  rep,
   rod,
   seat,
   seated,
@@ -26,19 +26,31 @@ import {
   type Demos,
   type Pose,
   type Prop,
+  type Tempo,
   type Vec,
 } from '../../language';
 import { bandThrough, machineGrips, staggered, twinCables, type ArmMovement } from './shared';
 
-function fly({ view, stance, from, to, props }: ArmMovement): Demo {
+const SLOW_RETURN: Tempo = { moveSeconds: 1.1, returnSeconds: 2.2 };
+
+function fly({
+  view,
+  stance,
+  from,
+  to,
+  props,
+  tempo = SLOW_RETURN,
+}: ArmMovement & { tempo?: Tempo }): Demo {
   return {
     view,
-    motion: rep({
-      base: [{ arms: { out: 82, elbow: 18, palm: 85, hand: 'grip' } }, stance],
-      from: { arms: from },
-      to: { arms: to },
-      seconds: 1.5,
-    }),
+    motion: createTempoRep(
+      {
+        base: [{ arms: { out: 82, elbow: 18, palm: 85, hand: 'grip' } }, stance],
+        from: { arms: from },
+        to: { arms: to },
+      },
+      tempo,
+    ),
     props,
     form: [flatBack, staysStill('shoulders'), always('elbow bend', elbowBend(), [5, 30])],
   };
@@ -91,6 +103,7 @@ export const flys: Demos = {
     stance: reclined(0),
     from: { across: 82 },
     to: { across: -2, elbow: 25 },
+    tempo: { moveSeconds: 2, returnSeconds: 1.3 },
     props: [dumbbells(), flatBench()],
   }),
   'machine-chest-fly': fly({
@@ -108,7 +121,7 @@ export const flys: Demos = {
     props: [twinCables([1.02, 2, -0.25])],
   }),
   'dumbbell-reverse-fly': fly({
-    view: [36, 30],
+    view: [52, 24],
     stance: BENT_OVER,
     from: { across: 78 },
     to: { across: -6, out: 86 },
@@ -131,11 +144,15 @@ export const flys: Demos = {
     to: { across: -6 },
     props: [crossedCables],
   }),
-  'band-pull-apart': fly({
-    view: [32, 12],
-    stance: [standing(), { arms: { palm: 0, elbow: 8, out: 84 } }],
-    from: { across: 84 },
-    to: { across: 7 },
-    props: [bandThrough('leftHand', 'rightHand')],
-  }),
+  'band-pull-apart': {
+    ...fly({
+      view: [126, 22, 0.8],
+      stance: [standing(), { arms: { palm: 0, elbow: 8, out: 84 } }],
+      from: { across: 84 },
+      to: { across: 7 },
+      props: [bandThrough('leftHand', 'rightHand')],
+    }),
+    // The trunk occludes the band at the last key.
+    poster: 0,
+  },
 };

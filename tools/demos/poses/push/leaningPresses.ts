@@ -1,5 +1,6 @@
 import {
   bottoms,
+  createTranslucentWall,
   highPlank,
   locksOut,
   mat,
@@ -15,6 +16,7 @@ import {
 } from '../../language';
 
 const ELBOWS_TUCKED: Vec = [0.05, -1, 0.2];
+const PUSH_UP_WALL_Z = 0.74;
 const RIGID_BODY = [straightBody(), locksOut('elbow')];
 
 /** Leans on a wall ahead, turning at the ankles until the elbows have the given bend. */
@@ -41,7 +43,11 @@ function wallPress(palm: Vec, elbowTo: Vec, elbow: number): Demo {
 }
 
 export const leaningPresses: Demos = {
-  'wall-push-up': wallPress([0.28, 1.33, 0.74], [0.6, -1, -0.2], 122),
+  'wall-push-up': {
+    ...wallPress([0.28, 1.33, PUSH_UP_WALL_Z], [0.6, -1, -0.2], 122),
+    view: [64, 4],
+    props: [createTranslucentWall(PUSH_UP_WALL_Z)],
+  },
   'wall-triceps-extension': wallPress([0.18, 1.6, 0.84], ELBOWS_TUCKED, 92),
   'sphinx-push-up': {
     view: [72, 12],

@@ -41,7 +41,7 @@ function leverPress({ back, pivot, radius, arc, elbowTo, stackZ }: LeverPress): 
         reclined(back),
         { arms: { ...OVERHAND, at: onArc(pivot, radius, lerp(...arc, progress)), elbowTo } },
       ],
-      1.5,
+      2,
     ),
     props: [
       equipment(

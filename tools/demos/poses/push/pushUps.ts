@@ -84,7 +84,7 @@ export const pushUps: Demos = {
     },
     bottom: { legs: { tilt: 92 }, arms: { elbow: 120 } },
     props: [flatBench([0, BENCH_TOP, -0.8], { yaw: 90 })],
-    view: [58, 9],
+    view: [58, 3],
     depth: 0.22,
   }),
   'diamond-push-up': pushUp({

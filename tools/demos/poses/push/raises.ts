@@ -6,6 +6,7 @@ import {
   always,
   armRaise,
   cable,
+  createTempoRep,
   dumbbells,
   elbowBend,
   equipment,
@@ -15,7 +16,6 @@ import {
   pair,
   peaks,
   prone,
-  rep,
   rod,
   seat,
   seated,
@@ -41,7 +41,7 @@ import { bandThrough, machineGrips } from './shared';
 function raise(path: Path, props: Prop[], view: View = VIEW.front): Demo {
   return {
     view,
-    motion: rep({ seconds: 1.5, ...path }),
+    motion: createTempoRep(path, { moveSeconds: 1.2, returnSeconds: 2 }),
     props,
     form: [flatBack, staysStill('shoulders'), peaks('arm raise', armRaise(), [80, 100])],
   };
@@ -89,12 +89,13 @@ const bandUnderOneFoot = bandThrough(
 function proneRaise(from: Arm, to: Arm, view: View): Demo {
   return {
     view,
-    motion: rep({
-      base: [prone, { nod: 0, arms: { elbow: 4, thumb: BACK, ...from } }],
-      to: { arms: to },
-      seconds: 1,
-      pause: 0.5,
-    }),
+    motion: createTempoRep(
+      {
+        base: [prone, { nod: 0, arms: { elbow: 4, thumb: BACK, ...from } }],
+        to: { arms: to },
+      },
+      { moveSeconds: 1, holdSeconds: 1, returnSeconds: 1 },
+    ),
     props: [mat()],
     form: [staysStill('chest', 0.01), always('elbow bend', elbowBend(), [0, 10])],
   };
@@ -139,9 +140,9 @@ export const raises: Demos = {
       to: { arms: { forward: 99 } },
     },
     [dumbbells()],
-    [58, 8],
+    [70, 12],
   ),
-  'prone-y-raise': proneRaise({ forward: 168, out: 38 }, { forward: 193 }, [14, 26]),
+  'prone-y-raise': proneRaise({ forward: 168, out: 38 }, { forward: 193 }, [164, 32]),
   'prone-t-raise': proneRaise(
     { forward: 0, out: 88, turn: 80, across: 6 },
     { across: -17, protract: -10 },

@@ -62,7 +62,7 @@ export const shoulderPulls: Demos = {
     ],
   },
   'band-external-rotation': {
-    view: [16, 24],
+    view: [56, 26, 0.7],
     motion: rep({
       base: [standing(), { arms: { out: 6, elbow: 90, palm: 85, hand: 'grip' } }],
       from: { arms: { turn: -12 } },

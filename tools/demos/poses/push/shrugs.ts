@@ -1,12 +1,11 @@
 import {
-  VIEW,
   always,
   barHanging,
   barbell,
+  createTempoRep,
   dumbbells,
   elbowBend,
   flatBack,
-  rep,
   standing,
   staysStill,
   weightsAtSides,
@@ -20,19 +19,20 @@ import {
 function shrug(arms: Arm, weight: Prop, view: View): Demo {
   return {
     view,
-    motion: rep({
-      base: [standing(), { arms }],
-      from: { arms: { shrug: -6 } },
-      to: { arms: { shrug: 28 } },
-      seconds: 0.9,
-      pause: 0.6,
-    }),
+    motion: createTempoRep(
+      {
+        base: [standing(), { arms }],
+        from: { arms: { shrug: -6 } },
+        to: { arms: { shrug: 28 } },
+      },
+      { moveSeconds: 0.9, holdSeconds: 1, returnSeconds: 1.1 },
+    ),
     props: [weight],
     form: [flatBack, staysStill('head'), always('elbow bend', elbowBend(), [0, 10])],
   };
 }
 
 export const shrugs: Demos = {
-  'dumbbell-shrug': shrug(weightsAtSides, dumbbells(), VIEW.rear),
-  'barbell-shrug': shrug(barHanging(), barbell(), [26, 16]),
+  'dumbbell-shrug': shrug(weightsAtSides, dumbbells(), [155, 8, 0.55]),
+  'barbell-shrug': shrug(barHanging(), barbell(), [142, 14, 0.55]),
 };

@@ -11,6 +11,7 @@ import {
   type Pose,
   type Prop,
   type Spot,
+  type View,
 } from '../../language';
 import {
   FULL_PRESS,
@@ -21,9 +22,14 @@ import {
   type HandPath,
 } from './shared';
 
-function standingPress(stance: Pose, path: HandPath, resistance: Prop): Demo {
+function standingPress(
+  stance: Pose,
+  path: HandPath,
+  resistance: Prop,
+  view: View = [54, 10],
+): Demo {
   return {
-    view: [54, 10],
+    view,
     motion: pressAlong([stance, { arms: { ...OVERHAND, elbowTo: [0.8, -0.6, -0.5] } }], path),
     props: [resistance],
     form: [
@@ -61,5 +67,6 @@ export const standingChestPresses: Demos = {
       [0.18, -0.09, 0.638],
     ],
     bandRoundBack,
+    [62, 6, 0.75],
   ),
 };

@@ -102,15 +102,15 @@ const bandUpTheBack = bandThrough(
 );
 
 export const triceps: Demos = {
-  'triceps-pushdown': pushdown({ ...OVERHAND, width: 0.19 }, {}, straightBar(), [116, 8]),
+  'triceps-pushdown': pushdown({ ...OVERHAND, width: 0.19 }, {}, straightBar(), [116, 8, 0.6]),
   'rope-pushdown': pushdown(
     { turn: -30 },
     { forward: 6, out: 12, turn: -10, palm: -35 },
     ropeHandle,
-    [66, 8],
+    [104, 10, 0.6],
   ),
   'dumbbell-overhead-triceps-extension': extension({
-    view: [60, 8],
+    view: [66, 8, 0.85],
     stance: [standing({ width: 0.16 }), BESIDE_THE_EARS],
     from: { elbow: 14 },
     to: { elbow: 122 },
