@@ -12,9 +12,11 @@ import type {
 const { AndroidImportance, SchedulableTriggerInputTypes } = Notifications;
 const CHANNELS = {
   reminders: { name: 'Training reminders', importance: AndroidImportance.DEFAULT },
-  rest: { name: 'Rest timer', importance: AndroidImportance.HIGH },
+  rest: { name: 'Rest timer', importance: AndroidImportance.HIGH, enableVibrate: true },
 };
 const REST_ALERT_ID = 'rest-over';
+/** Lets an open logger, which signals the deadline itself, cancel the alert before it fires. */
+const REST_ALERT_DELAY_SECONDS = 1;
 const reminderIdOf = (weekday: number): string => `reminder-${weekday}`;
 
 // Without it, a quick Skip could cancel an alert before it had been scheduled.
@@ -33,12 +35,27 @@ async function getPermission(): Promise<NotificationPermission> {
   return canAskAgain && !refusedThisRun ? 'unasked' : 'refused';
 }
 
+/** Cancelling alone would leave an already delivered notification in the tray. */
+async function removeNotification(identifier: string): Promise<void> {
+  await Notifications.cancelScheduledNotificationAsync(identifier);
+  await Notifications.dismissNotificationAsync(identifier);
+}
+
 async function cancelReminders(): Promise<void> {
-  await Promise.all(
-    WEEKDAYS.map((weekday) =>
-      Notifications.cancelScheduledNotificationAsync(reminderIdOf(weekday)),
-    ),
-  );
+  await Promise.all(WEEKDAYS.map(reminderIdOf).map(removeNotification));
+}
+
+/** A rest can end while the user is on another screen. A reminder is pointless in an open app. */
+async function getForegroundBehavior({
+  request,
+}: Notifications.Notification): Promise<Notifications.NotificationBehavior> {
+  const isRestAlert = request.identifier === REST_ALERT_ID;
+  return {
+    shouldShowBanner: isRestAlert,
+    shouldShowList: isRestAlert,
+    shouldPlaySound: isRestAlert,
+    shouldSetBadge: false,
+  };
 }
 
 export const deviceReminders: ReminderService = {
@@ -73,22 +90,21 @@ export const deviceReminders: ReminderService = {
   cancel: () => queue.runExclusive(cancelReminders),
 };
 
-/** No notification handler is set, so the alert stays silent while the timer is on screen. */
 export const deviceRestAlert: RestAlertService = {
   schedule: (inSeconds, text) =>
     queue.runExclusive(async () => {
       if ((await getPermission()) !== 'granted') return;
       await createChannel('rest');
+      Notifications.setNotificationHandler({ handleNotification: getForegroundBehavior });
       await Notifications.scheduleNotificationAsync({
         identifier: REST_ALERT_ID,
         content: { ...text, sound: true },
         trigger: {
           type: SchedulableTriggerInputTypes.TIME_INTERVAL,
           channelId: 'rest',
-          seconds: Math.max(1, Math.round(inSeconds)),
+          seconds: inSeconds + REST_ALERT_DELAY_SECONDS,
         },
       });
     }),
-  cancel: () =>
-    queue.runExclusive(() => Notifications.cancelScheduledNotificationAsync(REST_ALERT_ID)),
+  cancel: () => queue.runExclusive(() => removeNotification(REST_ALERT_ID)),
 };

@@ -8,6 +8,8 @@ import { TimeSheet } from './TimeSheet';
 import { useNotificationPermission } from './useNotificationPermission';
 
 const FIRST_REMINDER_TIME = '18:00';
+/** From Android 14 (API level 34), notifications are delayed until the user allows exact alarms. */
+const NEEDS_EXACT_ALARM_OPT_IN = Platform.OS === 'android' && Platform.Version >= 34;
 
 export function ReminderSection(): ReactNode {
   const account = useAccount();
@@ -19,6 +21,9 @@ export function ReminderSection(): ReactNode {
     if (time && permission !== 'granted' && (await request()) !== 'granted') return;
     await changeSettings(account, { reminderTime: time });
   });
+  const openExactAlarmSettings = useTask(() =>
+    Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM'),
+  );
   const refused = permission === 'refused';
   const time = permission === 'granted' ? reminderTime : null;
 
@@ -50,6 +55,14 @@ export function ReminderSection(): ReactNode {
             title="Reminder time"
             right={<Text variant="figure">{time}</Text>}
             onPress={() => setChoosingTime(true)}
+          />
+        )}
+        {NEEDS_EXACT_ALARM_OPT_IN && permission === 'granted' && (
+          <ListRow
+            icon="alarm-outline"
+            title="Get alerts on time"
+            subtitle="Allow Tokkun under Alarms & reminders, or rest alerts can come late"
+            onPress={openExactAlarmSettings.run}
           />
         )}
       </ListGroup>
