@@ -13,4 +13,6 @@ export const browserFiles: FileService = {
     link.click();
     URL.revokeObjectURL(link.href);
   },
+  // A browser makes no copies.
+  deleteCachedCopies() {},
 };

@@ -15,4 +15,6 @@ export interface FileService {
   /** Gives null when the user picks nothing. */
   pick(): Promise<PickedFile | null>;
   share(file: OutgoingFile): Promise<void>;
+  /** Deletes the app's own copies of picked and shared files. */
+  deleteCachedCopies(): void;
 }
