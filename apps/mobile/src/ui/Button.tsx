@@ -44,7 +44,7 @@ export function Button({
   const fillColor = useTone(fill ?? 'page');
   const inkColor = useTone(ink);
   const leading = busy ? (
-    <ActivityIndicator aria-label="Working" color={inkColor} />
+    <ActivityIndicator accessibilityLabel="Working" color={inkColor} />
   ) : (
     icon && <Icon name={icon} size={18} tone={disabled ? 'muted' : ink} />
   );

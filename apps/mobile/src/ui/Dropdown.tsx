@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import SelectDropdown from 'react-native-select-dropdown';
 
 import { colors, layout, radius, space } from '../theme/tokens';
@@ -8,6 +9,9 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 import { FieldError } from './TextField';
 import { useSurface } from './useSurface';
+
+/** The library's own limit on a menu's height, as a fraction of the window's. */
+const MAX_MENU_HEIGHT_RATIO = 0.4;
 
 export interface DropdownOption<Value> {
   value: Value;
@@ -34,7 +38,7 @@ export function DropdownField<Value>({
       </Text>
       <Menu {...props}>
         <View
-          role="button"
+          accessibilityRole="button"
           aria-label={`${props.label}: ${chosen ?? 'Choose'}`}
           style={[styles.row, styles.field, !!error && styles.invalid]}
         >
@@ -55,7 +59,7 @@ export function DropdownFilter<Value>(props: DropdownProps<Value | null>): React
   return (
     <Menu {...props}>
       <View
-        role="button"
+        accessibilityRole="button"
         aria-label={`${props.label}: ${chosenLabel(props)}`}
         style={[useSurface(tone), styles.row, styles.filter]}
       >
@@ -72,7 +76,10 @@ function chosenLabel<Value>({ options, value }: DropdownProps<Value>): string | 
   return options.find((option) => option.value === value)?.label;
 }
 
-/** The library moves the props of the button's and each item's View onto a touchable of its own. */
+/**
+ * The library moves the props of the button's and each item's View onto a TouchableOpacity, which
+ * forwards `accessibilityRole` but not `role`.
+ */
 function Menu<Value>({
   options,
   value,
@@ -80,8 +87,13 @@ function Menu<Value>({
   children,
 }: DropdownProps<Value> & { children: ReactNode }): ReactNode {
   const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   // A menu is as wide as its button by default, which is too narrow under a filter.
   const width = Math.min(window.width, layout.column) - 2 * space.lg;
+  // The library opens a menu upwards only if `height` does not fit below the button. Without a
+  // height it assumes a quarter of the window, and the last options can fall off the screen.
+  const contentHeight = options.length * layout.touch + 2 * menuStyle.borderWidth;
+  const height = Math.min(contentHeight, window.height * MAX_MENU_HEIGHT_RATIO + insets.bottom);
   return (
     <SelectDropdown
       data={options}
@@ -89,10 +101,10 @@ function Menu<Value>({
       onFocus={Keyboard.dismiss}
       statusBarTranslucent
       disableAutoScroll
-      dropdownStyle={{ ...menuStyle, width, left: (window.width - width) / 2 }}
+      dropdownStyle={{ ...menuStyle, width, height, left: (window.width - width) / 2 }}
       renderButton={() => children}
       renderItem={(option: DropdownOption<Value>) => (
-        <View role="button" style={[styles.row, styles.option]}>
+        <View accessibilityRole="button" style={[styles.row, styles.option]}>
           <Text variant="strong" tone={option.value === value ? 'accent' : 'text'} grow>
             {option.label}
           </Text>

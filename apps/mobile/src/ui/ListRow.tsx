@@ -11,7 +11,7 @@ import { useSurface } from './useSurface';
 
 export interface ListRowProps extends Pick<
   TouchableProps,
-  'role' | 'aria-checked' | 'aria-label' | 'disabled'
+  'role' | 'accessibilityHint' | 'aria-checked' | 'aria-label' | 'disabled'
 > {
   title: string;
   subtitle?: string;

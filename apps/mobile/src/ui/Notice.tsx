@@ -39,7 +39,7 @@ export function Notice({ icon, title, message, children }: NoticeProps): ReactNo
 export function Spinner(): ReactNode {
   return (
     <Stack align="center" justify="center" style={styles.area}>
-      <ActivityIndicator aria-label="Loading" color={usePalette().accent} />
+      <ActivityIndicator accessible accessibilityLabel="Loading" color={usePalette().accent} />
     </Stack>
   );
 }

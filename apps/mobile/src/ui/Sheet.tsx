@@ -8,7 +8,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radius, space } from '../theme/tokens';
 import { IconButton } from './IconButton';
-import { useCoverApp } from './SheetHost';
+import { useScreenReaderFocus } from './screenReader';
+import { useSheetStackEntry } from './SheetHost';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { useBackButton } from './useBackButton';
@@ -41,12 +42,14 @@ function SheetPanel({ title, onClose, children, footer, ownScroll }: SheetProps)
   const rise = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withTiming(0, { duration: 160 })), [offset]);
   useBackButton(() => onClose?.());
-  useCoverApp();
+  const { isCovered } = useSheetStackEntry();
+  const titleRef = useScreenReaderFocus(!isCovered);
 
   return (
     <View
       role="dialog"
       aria-modal
+      aria-hidden={isCovered}
       aria-label={title}
       onAccessibilityEscape={onClose}
       style={styles.layer}
@@ -59,13 +62,15 @@ function SheetPanel({ title, onClose, children, footer, ownScroll }: SheetProps)
       />
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the bottom inset, which the panel already has as padding.
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.dock, { marginTop: insets.top + space.xxl }]}
       >
         <Animated.View
           style={[styles.panel, ownScroll && styles.fill, { paddingBottom: insets.bottom }, rise]}
         >
           <Row style={styles.heading}>
-            <Text variant="heading" role="heading" grow>
+            <Text ref={titleRef} variant="heading" role="heading" grow>
               {title}
             </Text>
             {onClose && (

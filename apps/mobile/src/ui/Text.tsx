@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { typography } from '../theme/tokens';
@@ -13,6 +13,7 @@ interface TextProps extends NativeTextProps {
   center?: boolean;
   /** Takes the free width of a row, and wraps inside it. */
   grow?: boolean;
+  ref?: Ref<NativeText>;
 }
 
 export function Text({
@@ -28,6 +29,8 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       role={variant === 'title' ? 'heading' : undefined}
+      // React Native maps aria-live on a View, but not on a Text.
+      accessibilityLiveRegion={props['aria-live'] === 'off' ? 'none' : props['aria-live']}
       style={[
         typography[variant],
         { color },

@@ -3,6 +3,7 @@ import { StyleSheet, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
 import { colors, layout, radius, space } from '../theme/tokens';
+import { useAnnouncement } from './screenReader';
 import { Stack } from './Stack';
 import { MAX_FONT_SCALE, Text } from './Text';
 
@@ -37,6 +38,7 @@ export function TextField({
         <TextInput
           mode="outlined"
           aria-label={label}
+          accessibilityHint={error ?? hint}
           error={!!error}
           keyboardAppearance="dark"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -58,8 +60,9 @@ export function TextField({
 }
 
 export function FieldError({ children }: { children: string }): ReactNode {
+  useAnnouncement(children);
   return (
-    <Text variant="caption" tone="danger" role="alert" aria-live="polite">
+    <Text variant="caption" tone="danger" role="alert">
       {children}
     </Text>
   );

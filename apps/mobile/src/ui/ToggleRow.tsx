@@ -19,6 +19,7 @@ export function ToggleRow({ value, onChange, ...row }: ToggleRowProps): ReactNod
       {...row}
       role="switch"
       aria-label={row.title}
+      accessibilityHint={row.subtitle}
       aria-checked={value}
       onPress={() => onChange(!value)}
       right={

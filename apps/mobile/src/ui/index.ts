@@ -24,6 +24,7 @@ export * from './Notice';
 export * from './ProgressBar';
 export * from './Ring';
 export * from './Screen';
+export * from './screenReader';
 export * from './Section';
 export * from './Segmented';
 export * from './Sheet';

@@ -25,6 +25,8 @@ export function Glyph({ size, glow = 'accent', children }: GlyphProps): ReactNod
         padding: blur,
         margin: -blur,
         textShadowColor: withAlpha(useTone(glow), 0.8),
+        // iOS draws no shadow unless an offset is set.
+        textShadowOffset: { width: 0, height: 0 },
         textShadowRadius: blur,
       }}
     >
