@@ -38,6 +38,23 @@ export default defineConfig(
         { name: 'lodash', message: 'Import each method by its path; Metro drops no dead code.' },
         { name: '@expo/vector-icons', message: 'Use ui/Icon; the root bundles every icon font.' },
       ],
+      'no-restricted-globals': [
+        'error',
+        ...['crypto', 'document', 'localStorage', 'location', 'navigator', 'window'].map(
+          (name) => ({
+            name,
+            message: 'This browser API is missing or incomplete in React Native.',
+          }),
+        ),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "MemberExpression[object.name='Intl'][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]",
+          message: 'Hermes implements only Intl.Collator, DateTimeFormat and NumberFormat.',
+        },
+      ],
     },
   },
   {
