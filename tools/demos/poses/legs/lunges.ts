@@ -34,17 +34,14 @@ const FEET_TOGETHER: Pose = [
 /** For a split stance: the back knee hovers just off the floor. */
 export const KNEE_DOWN: Pose = { rightLeg: { tilt: 72 }, place: { hips: { y: 0.52 } } };
 
+export const LUNGE_FORM = [
+  flatBack,
+  kneesTrackToes,
+  bottoms('height of the back knee', offset('y', 'rightKnee'), [0.05, 0.15]),
+];
+
 export function lunge(motion: Motion, ...props: Prop[]): Demo {
-  return {
-    view: [62, 8],
-    motion,
-    props,
-    form: [
-      flatBack,
-      kneesTrackToes,
-      bottoms('height of the back knee', offset('y', 'rightKnee'), [0.05, 0.15]),
-    ],
-  };
+  return { view: [62, 8], motion, props, form: LUNGE_FORM };
 }
 
 function splitSquat(arms: Arm, seconds?: number): Motion {
