@@ -24,28 +24,52 @@ const BOUNCE: Gait['leg'] = [
   [11, 16, 12],
 ];
 
-const JOG: Gait = {
-  ...RUN,
-  leg: [...BOUNCE, [16, 30, 14], [28, 56, 4], [36, 72, -2], [29, 56, 2], [17, 28, 12]],
-  flight: [0, 0, 0, 0.03],
-  armSwing: [-14, -22, -14, 0],
-  lean: 3,
-};
+/** A run on the spot. `swingPhases` follow `BOUNCE`, and `armSwing` is the peak angle in degrees. */
+function createStationaryRun(
+  swingPhases: Gait['leg'],
+  { flightHeight, armSwing, lean = 3 }: { flightHeight: number; armSwing: number; lean?: number },
+): Gait {
+  return {
+    ...RUN,
+    leg: [...BOUNCE, ...swingPhases],
+    flight: [0, 0, 0, flightHeight],
+    armSwing: [-0.65 * armSwing, -armSwing, -0.65 * armSwing, 0],
+    lean,
+  };
+}
 
-const BUTT_KICKS: Gait = {
-  ...JOG,
-  leg: [...BOUNCE, [10, 40, 18], [7, 96, 24], [10, 138, 26], [15, 96, 20], [16, 40, 12]],
-  flight: [0, 0, 0, 0.05],
-  armSwing: [-20, -32, -20, 0],
-  lean: 6,
-};
+const JOG = createStationaryRun(
+  [
+    [18, 36, 14],
+    [36, 76, 6],
+    [46, 94, 4],
+    [38, 72, 2],
+    [19, 30, 12],
+  ],
+  { flightHeight: 0.04, armSwing: 30 },
+);
 
-const HIGH_KNEES: Gait = {
-  ...JOG,
-  leg: [...BOUNCE, [30, 50, 14], [72, 92, 10], [98, 104, 6], [72, 80, 8], [30, 40, 14]],
-  flight: [0, 0, 0, 0.08],
-  armSwing: [-34, -52, -34, 0],
-};
+const BUTT_KICKS = createStationaryRun(
+  [
+    [10, 40, 18],
+    [7, 96, 24],
+    [10, 138, 26],
+    [15, 96, 20],
+    [16, 40, 12],
+  ],
+  { flightHeight: 0.05, armSwing: 32, lean: 6 },
+);
+
+const HIGH_KNEES = createStationaryRun(
+  [
+    [30, 50, 14],
+    [72, 92, 10],
+    [98, 104, 6],
+    [72, 80, 8],
+    [30, 40, 14],
+  ],
+  { flightHeight: 0.08, armSwing: 52 },
+);
 
 function onTheSpot(style: Gait, view: View, ...form: FormRule[]): Demo {
   return { view, motion: gait(style), form: [staysTall, ...form], poster: 5 };
