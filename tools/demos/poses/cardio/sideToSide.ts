@@ -35,7 +35,7 @@ function gliding(x: number): Pose {
 }
 
 const skaterSteps: Demo = {
-  view: [172, 10],
+  view: [156, 10],
   motion: counts(
     crouched,
     [
@@ -61,7 +61,7 @@ const inFlight: Pose = [
 ];
 
 const skaterHops: Demo = {
-  view: [14, 8],
+  view: [162, 9],
   motion: stages(
     [crouched, { legs: { toeOut: 6 } }],
     bothSides([

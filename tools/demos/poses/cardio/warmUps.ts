@@ -28,7 +28,7 @@ function eachSide(view: View, path: Path): Demo {
 
 const feetUnderHips: Pose = [standing({ width: 0.1 }), lightFeet, hipsAt([0, 0.915, 0])];
 
-const stepJacks = eachSide(VIEW.front, {
+const stepJacks = eachSide([32, 7], {
   base: [feetUnderHips, standing({ width: 0.08 }), { arms: { across: 8, elbow: 12 } }],
   to: [
     foot('left', [0.5, 0, 0], 32),

@@ -69,7 +69,7 @@ const bandOverHips = pair((sign, side) => {
 });
 
 const frogPump: Demo = {
-  view: [108, 22],
+  view: [50, 14],
   motion: rep({
     base: [ON_SHOULDERS, { legs: { at: [0.03, 0.02, 0.5], bank: 58, toeOut: 0 } }],
     to: hipsUp(0.25),
@@ -143,7 +143,7 @@ export const bridges: Demos = {
   },
   'barbell-glute-bridge': {
     ...bridge({ arms: barOnHips(0.48) }, { arms: barOnHips(0.48, -0.03) }, paddedBarbell),
-    view: [40, 32],
+    view: [42, 12],
   },
   'frog-pump': frogPump,
   'glute-bridge-march': march,

@@ -124,7 +124,7 @@ export const deadlifts: Demos = {
       finish: 0.13,
     },
     barbell({ plate: FULL_PLATE }),
-    [42, 10],
+    [138, 12],
   ),
   'trap-bar-deadlift': deadlift(
     {
@@ -146,6 +146,6 @@ export const deadlifts: Demos = {
       finish: 0.135,
     },
     kettlebell('both', 'plumb'),
-    [54, 8],
+    [78, 5],
   ),
 };

@@ -22,12 +22,12 @@ import {
   type Pose,
 } from '../../language';
 
-const wide: Pose = { leftLeg: { at: [0.42, 0, 0.13] }, place: { hips: { x: 0.13 } } };
-const across: Pose = [wide, { rightLeg: { at: [0.1, 0, 0.13] }, place: { hips: { x: 0.26 } } }];
+const wide: Pose = { leftLeg: { at: [0.48, 0, 0.13] }, place: { hips: { x: 0.16 } } };
+const across: Pose = [wide, { rightLeg: { at: [0.16, 0, 0.13] }, place: { hips: { x: 0.32 } } }];
 
 export const hipIsolation: Demos = {
   'side-lying-leg-raise': {
-    view: [-22, 26],
+    view: [-148, 28],
     motion: rep({
       base: [sideLying, { leftLeg: { forward: 30, knee: 65 } }],
       to: { rightLeg: { out: 42 } },
@@ -36,7 +36,7 @@ export const hipIsolation: Demos = {
     form: [staysStill('hips')],
   },
   clamshell: {
-    view: [-10, 14],
+    view: [-144, 32],
     motion: rep({
       base: [
         sideLying,
@@ -57,7 +57,7 @@ export const hipIsolation: Demos = {
     ],
   },
   'inner-thigh-lift': {
-    view: [-30, 26],
+    view: [-54, 34],
     motion: rep({
       base: [sideLying, { rightLeg: { at: [-0.42, 0, 0.36], toeOut: 40, kneeTo: [1, 0, 0.9] } }],
       from: { leftLeg: { out: -8 } },
@@ -82,7 +82,7 @@ export const hipIsolation: Demos = {
     form: [flatBack, staysStill('hips'), locksOut('hip')],
   },
   'band-lateral-walk': {
-    view: [28, 8],
+    view: [160, 9],
     motion: stages(
       [
         standing({ width: 0.16, toeOut: 4 }),

@@ -39,7 +39,7 @@ function hipMachine(push: 1 | -1, from: number, to: number): Demo {
       ];
     };
   return {
-    view: push > 0 ? [38, 18] : [16, 20],
+    view: push > 0 ? [-50, 26] : [16, 20],
     motion: rep({
       base: [
         reclined(76, 0.52),
@@ -55,7 +55,7 @@ function hipMachine(push: 1 | -1, from: number, to: number): Demo {
         seat({ back: 76, height: 0.52 }),
         sideHandles,
         pair(swingingArm),
-        weightStack([-0.62, 0, -0.25], (body) => push * kneeGap(body)),
+        weightStack([0.62 * push, 0, -0.25], (body) => push * kneeGap(body)),
       ),
     ],
     form: [staysStill('hips'), peaks('gap between the knees', kneeGap, [0.6, 0.85])],

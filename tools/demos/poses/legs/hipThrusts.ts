@@ -107,7 +107,7 @@ const thrustMachine = equipment(
 export const hipThrusts: Demos = {
   'barbell-hip-thrust': hipThrust(
     barOnHips(0.36, 0.05),
-    [42, 16],
+    [50, 24],
     paddedBarbell,
     flatBench([0, EDGE[1], EDGE[2] - 0.14], { yaw: 90 }),
   ),

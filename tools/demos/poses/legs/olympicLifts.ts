@@ -70,7 +70,8 @@ function olympicLift(
   const turning: Pose = [handsAt(0.17), { legs: { knee: 14 }, arms: { ...longArms, ...turnover } }];
   const standingTall: Pose = { arms: received, legs: { knee: 6 }, place: { hips: { z: 0.01 } } };
   return {
-    view: [42, 8],
+    // A rear view shows more of the glutes, but hides the elbows and the bar position in the catch.
+    view: [54, 9],
     motion: stages(
       [standing({ width: 0.18, toeOut: 14 }), { arms: barHanging(grip) }],
       [

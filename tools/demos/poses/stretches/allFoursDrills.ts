@@ -44,7 +44,7 @@ export const allFoursDrills: Demos = {
     form: [flatBack, straightElbow(), straightElbow('right')],
   },
   'adductor-rock-back': {
-    view: [140, 18],
+    view: [-24, 12],
     motion: rep({
       base: [
         allFours,

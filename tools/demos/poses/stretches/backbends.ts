@@ -27,7 +27,7 @@ const PALMS_BY_CHEST: Pose = {
 
 export const backbends: Demos = {
   'sphinx-pose': {
-    view: [56, 12],
+    view: [40, 8],
     motion: hold({
       base: { solve: ['curl'] },
       from: [arched(5, 18), ON_FOREARMS, { nod: 16, arms: { protract: -22, shrug: 14 } }],
@@ -41,7 +41,7 @@ export const backbends: Demos = {
     ],
   },
   'cobra-stretch': {
-    view: [56, 12],
+    view: [40, 8],
     motion: hold({
       from: [arched(0, 4), PALMS_BY_CHEST],
       to: [arched(20, 44), PALMS_BY_CHEST],

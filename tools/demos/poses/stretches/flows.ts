@@ -118,7 +118,7 @@ export const flows: Demos = {
     form: [flatBack, straightElbow(), peaks('arm raise', armRaise(), [160, 180])],
   },
   'worlds-greatest-stretch': {
-    view: [44, 12],
+    view: [68, 10],
     motion: stages(lowLunge, [
       { pose: {}, seconds: 1, pause: 0.2 },
       {

@@ -22,7 +22,7 @@ const KNEES_WIDE: Pose = { legs: { kneeAt: [0.41, KNEE_HEIGHT, 0], ankle: 45 } }
 
 export const hipOpeners: Demos = {
   'pigeon-pose': {
-    view: [-48, 20],
+    view: [60, 20],
     motion: hold({
       base: [allFours, { arms: { at: [0.27, 0, 0.54], step: 0.04 } }],
       via: [
@@ -50,7 +50,7 @@ export const hipOpeners: Demos = {
     ],
   },
   'frog-stretch': {
-    view: [130, 20],
+    view: [148, 18],
     motion: hold({
       base: [
         allFours,

@@ -68,9 +68,12 @@ export const kneelingStretches: Demos = {
     ],
   },
   'kneeling-hip-flexor-stretch': {
-    view: [66, 10],
+    view: [58, 10],
     motion: hold({
-      base: [halfKneeling, { arms: handsOnHips }],
+      base: [
+        halfKneeling,
+        { leftArm: { forward: -14, out: 12, plumb: true }, rightArm: handsOnThighs },
+      ],
       from: { pitch: 5, curl: -4, place: { hips: { z: -0.01 } } },
       to: { pitch: -7, curl: 7, place: { hips: { z: 0.13 } } },
       seconds: 1.5,
