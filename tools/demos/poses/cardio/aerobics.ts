@@ -29,7 +29,7 @@ const sideStepTouch: Demo = {
     tapAt(0.34),
   ]),
   form: [neverJumps, softKnees, staysTall],
-  poster: 1,
+  poster: 0,
 };
 
 const crossedBehind = foot('right', [0.12, 0, -0.25], 24);

@@ -68,7 +68,7 @@ const burpee: Demo = {
     { pose: takeOff, seconds: 0.25, flows: true },
   ]),
   form: [neverSags],
-  poster: 2,
+  poster: 10,
 };
 
 /** Halfway between the crouch and the plank, with the left leg back. */

@@ -76,7 +76,7 @@ const skaterHops: Demo = {
     ]),
   ),
   form: [flatBack, peaks('height of the lower foot', offset('y', 'soles'), [0.1, 0.3])],
-  poster: 1,
+  poster: 5,
 };
 
 const SKIP = 0.36;

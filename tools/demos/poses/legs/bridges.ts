@@ -121,6 +121,7 @@ const walkout: Demo = {
     always('height of the hips', offset('y', 'hips'), [0.15, 0.35]),
     bottoms('knee bend', kneeBend(), [10, 40]),
   ],
+  poster: 2,
 };
 
 export const bridges: Demos = {

@@ -76,7 +76,7 @@ const pushPress: Demo = {
     locksOut('elbow'),
     always('lean of the trunk', trunkLean, [0, 5]),
   ],
-  poster: 3,
+  poster: 4,
 };
 
 export const legDrivenPresses: Demos = { 'dumbbell-thruster': thruster, 'push-press': pushPress };

@@ -23,6 +23,7 @@ const KNEES_WIDE: Pose = { legs: { kneeAt: [0.41, KNEE_HEIGHT, 0], ankle: 45 } }
 export const hipOpeners: Demos = {
   'pigeon-pose': {
     view: [60, 20],
+    poster: 2,
     motion: hold({
       base: [allFours, { arms: { at: [0.27, 0, 0.54], step: 0.04 } }],
       via: [
