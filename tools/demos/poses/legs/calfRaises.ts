@@ -5,6 +5,7 @@ import {
   beam,
   block,
   bottoms,
+  createTempoRep,
   disc,
   dumbbells,
   equipment,
@@ -27,22 +28,32 @@ import {
   type Demos,
   type Pose,
   type Prop,
+  type Tempo,
+  type View,
 } from '../../language';
 import { holdingShoulderRests, shoulderRests } from './machineGrips';
 
 export const FULL_POINT = peaks('point of the ankle', anklePoint(), [25, 50]);
 export const LONG_LEGS = always('knee bend', kneeBend(), [0, 25]);
 
-function standingRaise(setUp: Pose, top: Pose, ...props: Prop[]): Demo {
+const STANDING_FORM = [FULL_POINT, LONG_LEGS, always('lean of the trunk', trunkLean, [0, 8])];
+const CALF_VIEW: View = [112, 7];
+const STANCE = standing({ width: 0.11, toeOut: 2 });
+const HEELS_RAISED: Pose = { legs: { tilt: 42 } };
+const DEFAULT_TEMPO: Tempo = { moveSeconds: 1, holdSeconds: 0.5, returnSeconds: 2 };
+
+function standingRaise(setUp: Pose, top: Pose, prop: Prop, tempo = DEFAULT_TEMPO): Demo {
   return {
-    view: [112, 7],
-    motion: rep({
-      base: [standing({ width: 0.11, toeOut: 2 }), setUp],
-      to: [{ legs: { tilt: 42 } }, top],
-      pause: 0.5,
-    }),
-    props,
-    form: [FULL_POINT, LONG_LEGS, always('lean of the trunk', trunkLean, [0, 8])],
+    view: CALF_VIEW,
+    motion: createTempoRep(
+      {
+        base: [STANCE, setUp],
+        to: [HEELS_RAISED, top],
+      },
+      tempo,
+    ),
+    props: [prop],
+    form: STANDING_FORM,
   };
 }
 
@@ -80,6 +91,19 @@ const tibialisRaise: Demo = {
   form: [LONG_LEGS, bottoms('point of the ankle', anklePoint(), [-30, -15])],
 };
 
+const ON_MACHINE: Pose = [
+  STANCE,
+  OVER_ARCHES,
+  { arms: holdingShoulderRests, legs: { at: [0.11, STEP, 0.13], tilt: -20 } },
+];
+
+const machineRaise: Demo = {
+  view: CALF_VIEW,
+  motion: rep({ base: ON_MACHINE, to: [HEELS_RAISED, OVER_TOES], pause: 1 }),
+  props: [standingMachine],
+  form: STANDING_FORM,
+};
+
 export const calfRaises: Demos = {
   'calf-raise': standingRaise(
     [OVER_ARCHES, { arms: palmOnWall([0.22, 1.36, WALL]) }],
@@ -103,15 +127,12 @@ export const calfRaises: Demos = {
     [OVER_ARCHES, { arms: weightsAtSides }],
     OVER_TOES,
     dumbbells(),
+    { moveSeconds: 1, holdSeconds: 2, returnSeconds: 1.25 },
   ),
   'smith-machine-calf-raise': {
     ...standingRaise({ pitch: 4, arms: barOnBack, place: { hands: { z: 0 } } }, {}, smithMachine()),
     view: [138, 8],
   },
-  'machine-standing-calf-raise': standingRaise(
-    [OVER_ARCHES, { arms: holdingShoulderRests, legs: { at: [0.11, STEP, 0.13], tilt: -20 } }],
-    OVER_TOES,
-    standingMachine,
-  ),
+  'machine-standing-calf-raise': machineRaise,
   'tibialis-raise': tibialisRaise,
 };

@@ -1,4 +1,5 @@
 import {
+  createTempoRep,
   equipment,
   frame,
   kneeBend,
@@ -60,12 +61,10 @@ const chair = [seat({ back: 78, height: 0.52 }), sideHandles];
 
 const legExtension: Demo = {
   view: [58, 12],
-  motion: rep({
-    base: SEATED,
-    from: { legs: { knee: 95 } },
-    to: { legs: { knee: 5 } },
-    pause: 0.35,
-  }),
+  motion: createTempoRep(
+    { base: SEATED, from: { legs: { knee: 95 } }, to: { legs: { knee: 5 } } },
+    { moveSeconds: 1.1, holdSeconds: 1, returnSeconds: 1.8 },
+  ),
   props: [
     equipment(
       'machine',

@@ -14,7 +14,7 @@ import {
   type Demos,
   type Pose,
 } from '../../language';
-import { staysUpright, straightElbow } from './shared';
+import { HIP_CROP_HEIGHT, staysUpright, straightElbow } from './shared';
 
 const FINGERS_LACED: Arm = {
   on: 'chest',
@@ -64,7 +64,7 @@ export const armStretches: Demos = {
     form: [balanced],
   },
   'cross-body-shoulder-stretch': {
-    view: [24, 12],
+    view: [24, 12, HIP_CROP_HEIGHT],
     motion: hold({
       base: [
         standing(),
@@ -81,7 +81,7 @@ export const armStretches: Demos = {
     form: [staysUpright, straightElbow()],
   },
   'overhead-triceps-stretch': {
-    view: [158, 8],
+    view: [158, 8, HIP_CROP_HEIGHT],
     motion: hold({
       base: [standing(), { leftArm: { shrug: 10, palm: 60 } }],
       from: { leftArm: { forward: 168, out: 6, elbow: 6 }, rightArm: { forward: 20, elbow: 50 } },
@@ -106,7 +106,7 @@ export const armStretches: Demos = {
     form: [staysUpright, peaks('arm raise', armRaise(), [165, 180])],
   },
   'chest-opener': {
-    view: [66, 8],
+    view: [66, 8, HIP_CROP_HEIGHT],
     motion: hold({
       base: [standing(), { arms: { on: 'hips', hand: 'grip', elbowTo: [1, 0, -0.7] } }],
       from: { arms: { at: [0.015, 0.04, -0.16] } },
@@ -116,7 +116,7 @@ export const armStretches: Demos = {
     form: [staysUpright, atTheEnd(straightElbow())],
   },
   'eagle-arms': {
-    view: [26, 8],
+    view: [26, 8, HIP_CROP_HEIGHT],
     motion: hold({
       base: standing(),
       from: ARMS_AHEAD,
@@ -130,7 +130,7 @@ export const armStretches: Demos = {
     ],
   },
   'wrist-flexor-stretch': {
-    view: [68, 8],
+    view: [68, 8, HIP_CROP_HEIGHT],
     motion: hold({
       base: [standing(), { leftArm: { forward: 86, out: -14, elbow: 3, palm: -90, protract: -8 } }],
       from: { leftArm: { wrist: -55 }, rightArm: { forward: 10, elbow: 30 } },

@@ -1,9 +1,9 @@
 import { hold, standing, staysStill, type Demos } from '../../language';
-import { staysUpright } from './shared';
+import { HIP_CROP_HEIGHT, staysUpright } from './shared';
 
 export const neckStretches: Demos = {
   'upper-trap-stretch': {
-    view: [14, 12],
+    view: [14, 12, HIP_CROP_HEIGHT],
     motion: hold({
       base: standing(),
       via: [{ headTilt: -4, leftArm: { out: 17, shrug: -6, elbow: 3 } }],
@@ -13,7 +13,7 @@ export const neckStretches: Demos = {
     form: [staysUpright],
   },
   'neck-rotation-stretch': {
-    view: [0, 10],
+    view: [0, 10, HIP_CROP_HEIGHT],
     motion: hold({ base: [standing(), { arms: { shrug: -4 } }], to: { look: 70 }, seconds: 1.6 }),
     form: [staysUpright, staysStill('leftShoulder')],
   },

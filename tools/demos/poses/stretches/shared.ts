@@ -11,6 +11,9 @@ import {
   type Vec,
 } from '../../language';
 
+/** The `cropHeight` of an upper-body close-up, in metres. */
+export const HIP_CROP_HEIGHT = 0.85;
+
 /** For the right hand, on a wall to the figure's right, where the wall hides nothing. */
 export function palmOnSideWall(at: Vec): Arm {
   return { ...palmOnWall(at), palmTo: [-1, 0, 0], elbowTo: [0, -1, -0.4] };

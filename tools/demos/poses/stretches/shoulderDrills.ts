@@ -18,7 +18,7 @@ import {
   type Demos,
   type Pose,
 } from '../../language';
-import { staysUpright, straightElbow } from './shared';
+import { HIP_CROP_HEIGHT, staysUpright, straightElbow } from './shared';
 
 /** Circles that grow. Played backward, they are the change of direction. */
 function armCircles(progress: number): Pose {
@@ -89,7 +89,7 @@ export const shoulderDrills: Demos = {
     form: [staysUpright],
   },
   'shoulder-rolls': {
-    view: [140, 10],
+    view: [140, 10, HIP_CROP_HEIGHT],
     motion: cycle(shoulderRoll, 3),
     poster: 1,
     form: [staysUpright, straightElbow()],
