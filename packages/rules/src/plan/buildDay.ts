@@ -1,18 +1,23 @@
 import type { Exercise, Muscle } from '@tokkun/contract';
+import compact from 'lodash/compact';
 import sortBy from 'lodash/sortBy';
-import sumBy from 'lodash/sumBy';
 
 import { chooseExercise, type ChoiceContext } from './choose';
-import { GOAL_DOSES, MINUTES_OF_ONE_LIFT, STRETCH_SETS } from './doses';
+import { GOAL_DOSES, MINUTES_OF_ONE_LIFT } from './doses';
 import type { PlanItem, PlanPart, Profile } from './model';
 import { prescribe } from './prescribe';
 import type { DayTemplate, Slot } from './templates';
-import { isInGroup } from './traits';
+import { isInGroup, resistanceOf } from './traits';
 
 const MAIN_LIFTS = 2;
 const LIFT_ORDER = ['multiJoint', 'singleJoint', 'core'] as const;
 
-const PULSE_RAISER: Slot = { patterns: ['warm-up'] };
+const PULSE_RAISER: Slot = {
+  patterns: ['steady-cardio'],
+  continuous: true,
+  machineOnly: true,
+  fallback: { patterns: ['warm-up'] },
+};
 const loosening = (muscle: Muscle): Slot => ({ patterns: ['dynamic-stretch'], muscles: [muscle] });
 const stretching = (muscle: Muscle): Slot => ({ patterns: ['static-stretch'], muscles: [muscle] });
 
@@ -23,9 +28,18 @@ function fill(slots: readonly Slot[], context: ChoiceContext): Exercise[] {
   }, []);
 }
 
-function liftPart(exercise: Exercise, position: number, template: DayTemplate): PlanPart {
+function liftPart(exercise: Exercise, position: number): PlanPart {
   if (isInGroup('core', exercise)) return 'core';
-  return position < MAIN_LIFTS && template.kind === 'lifting' ? 'main' : 'accessory';
+  return position < MAIN_LIFTS && isInGroup('multiJoint', exercise) ? 'main' : 'accessory';
+}
+
+/** Loaded multi-joint lifts precede unloaded ones, so a pull-up leads a day and a floor row does not. */
+function sortLifts(lifts: readonly Exercise[]): Exercise[] {
+  return sortBy(
+    lifts,
+    (lift) => LIFT_ORDER.findIndex((group) => isInGroup(group, lift)),
+    (lift) => isInGroup('multiJoint', lift) && ['prop', 'floor'].includes(resistanceOf(lift)),
+  );
 }
 
 function liftSlots({ kind, lifts }: DayTemplate, { goal }: Profile): Slot[] {
@@ -44,19 +58,18 @@ export function buildDay(template: DayTemplate, context: ChoiceContext): PlanIte
   const { profile } = context;
   const itemOf = (exercise: Exercise, part: PlanPart): PlanItem =>
     prescribe(exercise, part, template.kind, profile);
-  const itemsOf = (slots: readonly Slot[], part: PlanPart): PlanItem[] =>
-    fill(slots, context).map((exercise) => itemOf(exercise, part));
 
-  const lifts = sortBy(fill(liftSlots(template, profile), context), (exercise) =>
-    LIFT_ORDER.findIndex((group) => isInGroup(group, exercise)),
-  );
-  const stretches = itemsOf(template.stretch.map(stretching), 'stretch');
+  const lifts = sortLifts(fill(liftSlots(template, profile), context));
+  const cardio = fill(cardioSlots(template, profile), context);
+  const warmUps = compact([
+    chooseExercise(PULSE_RAISER, cardio, context),
+    ...fill(template.loosen.map(loosening), context),
+  ]);
+  const stretches = fill(template.stretch.map(stretching), context);
   return [
-    ...itemsOf([PULSE_RAISER, ...template.loosen.map(loosening)], 'warm-up'),
-    ...lifts.map((exercise, position) => itemOf(exercise, liftPart(exercise, position, template))),
-    ...itemsOf(cardioSlots(template, profile), 'cardio'),
-    ...stretches.filter(
-      (_, position) => sumBy(stretches.slice(0, position), 'sets') < STRETCH_SETS[template.kind],
-    ),
+    ...warmUps.map((exercise) => itemOf(exercise, 'warm-up')),
+    ...lifts.map((exercise, position) => itemOf(exercise, liftPart(exercise, position))),
+    ...cardio.map((exercise) => itemOf(exercise, 'cardio')),
+    ...stretches.map((exercise) => itemOf(exercise, 'stretch')),
   ];
 }

@@ -1,4 +1,5 @@
 import type { Exercise, Muscle } from '@tokkun/contract';
+import isEqual from 'lodash/isEqual';
 import minBy from 'lodash/minBy';
 
 import { logsTime } from '../workout/setLimits';
@@ -62,12 +63,34 @@ function suits({ equipment, experience }: Profile, exercise: Exercise): boolean 
   );
 }
 
-function fills({ patterns, muscles, continuous }: Slot, exercise: Exercise): boolean {
+function fills({ patterns, muscles, continuous, machineOnly }: Slot, exercise: Exercise): boolean {
   return (
     patterns.includes(exercise.pattern) &&
     (!muscles || muscles.some((muscle) => muscle === exercise.muscles[0])) &&
-    (!continuous || isContinuous(exercise))
+    (!continuous || isContinuous(exercise)) &&
+    (!machineOnly || (hasEquipment(exercise) && !exercise.highImpact))
   );
+}
+
+const hasEquipment = ({ equipment }: Exercise): boolean => equipment.length > 0;
+
+/** True for a pull-up and a chin-up, or two loaded rows. False for a flat and an incline press. */
+function isNearDuplicate(first: Exercise, second: Exercise): boolean {
+  if (first.category !== 'strength') return first === second;
+  return (
+    first.pattern === second.pattern &&
+    hasEquipment(first) === hasEquipment(second) &&
+    isEqual(hardMuscles(first), hardMuscles(second))
+  );
+}
+
+/** A beginner gains strength by practising a few multi-joint lifts, so repeating one costs nothing. */
+function getRepeatCost(exercise: Exercise, { profile, usedThisWeek }: ChoiceContext): number {
+  const isPractice =
+    profile.goal === 'strength' &&
+    profile.experience === 'beginner' &&
+    isInGroup('multiJoint', exercise);
+  return !isPractice && usedThisWeek.includes(exercise.id) ? LIFT_COST.usedThisWeek : 0;
 }
 
 function liftCost(exercise: Exercise, rivals: readonly Exercise[], context: ChoiceContext): number {
@@ -75,12 +98,13 @@ function liftCost(exercise: Exercise, rivals: readonly Exercise[], context: Choi
   const resistance = LIFT_COST.resistance[resistanceOf(exercise)];
   const isSteppingStone =
     exercise.equipment.length === 0 &&
+    !isInGroup('core', exercise) &&
     rivals.some(
       ({ id, difficulty }) => id === exercise.harder && difficulty === exercise.difficulty,
     );
   return (
     (isInGroup('core', exercise) ? Math.min(resistance, LIFT_COST.coreOnFloor) : resistance) +
-    LIFT_COST.usedThisWeek * Number(context.usedThisWeek.includes(exercise.id)) +
+    getRepeatCost(exercise, context) +
     LIFT_COST.levelBelow[loading] * levelsBelow(context.profile.experience, exercise) +
     LIFT_COST.steppingStone * Number(isSteppingStone) +
     LIFT_COST.barbellForStrength *
@@ -98,7 +122,7 @@ function otherCost(exercise: Exercise, context: ChoiceContext): number {
   );
 }
 
-/** The best exercise for a slot that is not `taken` already, if the catalog has any. */
+/** The best exercise for a slot that duplicates nothing in `taken`, if the catalog has any. */
 export function chooseExercise(
   slot: Slot,
   taken: readonly Exercise[],
@@ -108,9 +132,11 @@ export function chooseExercise(
     (exercise) =>
       fills(slot, exercise) &&
       suits(context.profile, exercise) &&
-      !taken.includes(exercise) &&
+      !taken.some((other) => isNearDuplicate(exercise, other)) &&
       !hardMuscles(exercise).some((muscle) => context.resting.includes(muscle)),
   );
+  if (candidates.length === 0 && slot.fallback)
+    return chooseExercise(slot.fallback, taken, context);
   return minBy(candidates, (exercise) => {
     const rivals = candidates.filter(({ pattern }) => pattern === exercise.pattern);
     return (

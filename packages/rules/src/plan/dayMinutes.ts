@@ -1,16 +1,23 @@
+import type { Exercise } from '@tokkun/contract';
 import sumBy from 'lodash/sumBy';
 
-import type { PlanDay, PlanItem } from './model';
+import type { ExerciseLookup, PlanDay, PlanItem } from './model';
 
 const SECONDS_PER_REP = 3;
-const SECONDS_TO_GET_SET = 5;
+const SETUP_SECONDS = 5;
 
-function setSeconds({ targetSeconds, targetReps, maxReps, restSeconds }: PlanItem): number {
-  const middleReps = ((targetReps ?? 0) + (maxReps ?? 0)) / 2;
-  return SECONDS_TO_GET_SET + (targetSeconds ?? middleReps * SECONDS_PER_REP) + restSeconds;
+function estimateSetSeconds(item: PlanItem, { perSide }: Exercise): number {
+  const meanReps = ((item.targetReps ?? 0) + (item.maxReps ?? 0)) / 2;
+  const sideCount = perSide ? 2 : 1;
+  const workSeconds = item.targetSeconds ?? meanReps * sideCount * SECONDS_PER_REP;
+  return SETUP_SECONDS + workSeconds + item.restSeconds;
 }
 
-/** An estimate. The rest after an exercise's last set stands for the walk to the next one. */
-export function dayMinutes({ items }: PlanDay): number {
-  return Math.round(sumBy(items, (item) => item.sets * setSeconds(item)) / 60);
+/** An estimate. The rest after an exercise's last set covers the transition to the next one. */
+export function dayMinutes({ items }: PlanDay, exerciseOf: ExerciseLookup): number {
+  const seconds = sumBy(
+    items,
+    (item) => item.sets * estimateSetSeconds(item, exerciseOf(item.exerciseId)),
+  );
+  return Math.round(seconds / 60);
 }

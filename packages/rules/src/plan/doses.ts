@@ -31,7 +31,7 @@ export const GOAL_DOSES: Record<Goal, GoalDose> = {
     heavy: { reps: [8, 12], restSeconds: 75 },
     support: { reps: [10, 15], restSeconds: 45 },
     small: { reps: [12, 15], restSeconds: 45 },
-    cardioMinutes: { lifting: 12, light: 25 },
+    cardioMinutes: { lifting: 10, light: 25 },
   },
   general: {
     heavy: { reps: [8, 12], restSeconds: 90 },
@@ -44,31 +44,39 @@ export const GOAL_DOSES: Record<Goal, GoalDose> = {
 interface ExperienceDose {
   mainSets: number;
   holdSeconds: number;
-  longestRestSeconds: number;
 }
 
 export const EXPERIENCE_DOSES: Record<Experience, ExperienceDose> = {
-  beginner: { mainSets: VOLUME.firstSets, holdSeconds: 20, longestRestSeconds: 120 },
-  intermediate: { mainSets: 4, holdSeconds: 30, longestRestSeconds: Infinity },
-  advanced: { mainSets: 4, holdSeconds: 45, longestRestSeconds: Infinity },
+  beginner: { mainSets: VOLUME.firstSets, holdSeconds: 20 },
+  intermediate: { mainSets: 4, holdSeconds: 30 },
+  advanced: { mainSets: 4, holdSeconds: 45 },
 };
 
 /** Every lift of a beginner, and the fewest reps for anything that cannot be loaded heavily. */
 export const STANDARD_REPS: RepRange = [8, 12];
 /** Pull-ups, dips and the like, where the body is a heavy load whatever the goal. */
 export const HARD_BODYWEIGHT_REPS: RepRange = [5, 10];
+/** The highest range for a barbell hinge, where form fails before the muscles do. */
+export const BARBELL_HINGE_REPS: RepRange = [6, 8];
 
 /** This much cardio after lifting takes the place of the day's spare lift. */
 export const MINUTES_OF_ONE_LIFT = 10;
 
-export const CORE_REST_SECONDS = 45;
+/** Lower bounds on the goal's rest. */
+export const MIN_REST_SECONDS = { demandingLift: 90, loadedMultiJoint: 60 } as const;
+/** Upper bounds, which take precedence. In a per-side lift, one side recovers while the other works. */
+export const MAX_REST_SECONDS = {
+  ordinaryLift: 120,
+  core: 45,
+  perSideMultiJoint: 60,
+  perSideOther: 30,
+} as const;
+
 export const WARM_UP_MINUTES = 3;
 export const STRETCH_SECONDS = 30;
-/** The cool-down takes stretches until it has this many sets. */
-export const STRETCH_SETS: Record<DayKind, number> = { lifting: 4, light: 8 };
 
 /** For cardio that is not continuous: intervals are hard; skipping and shadow boxing are easy. */
 export const ROUNDS = {
-  hard: { seconds: 30, restSeconds: 60, perMinute: 2 / 3, most: 6 },
-  easy: { seconds: 180, restSeconds: 30, perMinute: 1 / 3, most: 8 },
+  hard: { seconds: 30, restSeconds: 60, most: 6 },
+  easy: { seconds: 180, restSeconds: 30, most: 8 },
 } as const;

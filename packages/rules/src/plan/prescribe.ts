@@ -2,10 +2,12 @@ import type { Exercise } from '@tokkun/contract';
 
 import { logsTime } from '../workout/setLimits';
 import {
-  CORE_REST_SECONDS,
+  BARBELL_HINGE_REPS,
   EXPERIENCE_DOSES,
   GOAL_DOSES,
   HARD_BODYWEIGHT_REPS,
+  MAX_REST_SECONDS,
+  MIN_REST_SECONDS,
   ROUNDS,
   STANDARD_REPS,
   STRETCH_SECONDS,
@@ -28,8 +30,8 @@ function timed({ perSide }: Exercise, rounds: number, seconds: number, restSecon
 
 function liftKindOf(exercise: Exercise, part: PlanPart): LiftKind {
   if (!isInGroup('multiJoint', exercise)) return 'small';
-  const isHeavy = ['weights', 'bars'].includes(resistanceOf(exercise)) && !exercise.perSide;
-  return part === 'main' && isHeavy ? 'heavy' : 'support';
+  const isHeavy = resistanceOf(exercise) === 'weights' || isHardBodyweight(exercise);
+  return part === 'main' && isHeavy && !exercise.perSide ? 'heavy' : 'support';
 }
 
 function isHardBodyweight(exercise: Exercise): boolean {
@@ -44,22 +46,54 @@ function heaviestRangeOf(exercise: Exercise): RepRange {
   return GOAL_DOSES.strength[isBigBarbellLift(exercise) ? 'heavy' : 'support'].reps;
 }
 
+/** The highest rep range at which form holds. Null when any goal's range suits the exercise. */
+function getLightestRange(exercise: Exercise): RepRange | null {
+  if (exercise.pattern === 'hinge' && isBigBarbellLift(exercise)) return BARBELL_HINGE_REPS;
+  const isAdvancedCore = isInGroup('core', exercise) && exercise.difficulty === 'advanced';
+  const isPerSideMultiJoint = isInGroup('multiJoint', exercise) && exercise.perSide;
+  return isAdvancedCore || isPerSideMultiJoint ? STANDARD_REPS : null;
+}
+
 function repRangeOf(exercise: Exercise, kind: LiftKind, { goal, experience }: Profile): RepRange {
   if (experience === 'beginner') return STANDARD_REPS;
   if (isHardBodyweight(exercise)) return HARD_BODYWEIGHT_REPS;
   const { reps } = GOAL_DOSES[goal][kind];
+  const lightest = getLightestRange(exercise);
+  if (lightest && reps[1] > lightest[1]) return lightest;
   const heaviest = heaviestRangeOf(exercise);
   return reps[0] < heaviest[0] ? heaviest : reps;
 }
 
+function getMinRestSeconds(exercise: Exercise, part: PlanPart): number {
+  if (isHardBodyweight(exercise) || (part === 'main' && isBigBarbellLift(exercise))) {
+    return MIN_REST_SECONDS.demandingLift;
+  }
+  const isLoaded = resistanceOf(exercise) === 'weights';
+  return isLoaded && isInGroup('multiJoint', exercise) ? MIN_REST_SECONDS.loadedMultiJoint : 0;
+}
+
+function getMaxRestSeconds(exercise: Exercise): number {
+  if (exercise.perSide)
+    return MAX_REST_SECONDS[
+      isInGroup('multiJoint', exercise) ? 'perSideMultiJoint' : 'perSideOther'
+    ];
+  if (isInGroup('core', exercise)) return MAX_REST_SECONDS.core;
+  return isBigBarbellLift(exercise) ? Infinity : MAX_REST_SECONDS.ordinaryLift;
+}
+
+function getRestSeconds(exercise: Exercise, part: PlanPart, { goal }: Profile): number {
+  const { restSeconds } = GOAL_DOSES[goal][liftKindOf(exercise, part)];
+  return Math.min(
+    Math.max(restSeconds, getMinRestSeconds(exercise, part)),
+    getMaxRestSeconds(exercise),
+  );
+}
+
 function liftDose(exercise: Exercise, part: PlanPart, profile: Profile): Dose {
-  const { mainSets, holdSeconds, longestRestSeconds } = EXPERIENCE_DOSES[profile.experience];
+  const { mainSets, holdSeconds } = EXPERIENCE_DOSES[profile.experience];
   const kind = liftKindOf(exercise, part);
   const sets = part === 'main' ? mainSets : VOLUME.firstSets;
-  const restSeconds =
-    part === 'core'
-      ? CORE_REST_SECONDS
-      : Math.min(GOAL_DOSES[profile.goal][kind].restSeconds, longestRestSeconds);
+  const restSeconds = getRestSeconds(exercise, part, profile);
   if (logsTime(exercise.logging)) {
     return timed(exercise, exercise.perSide ? VOLUME.firstSets : sets, holdSeconds, restSeconds);
   }
@@ -71,9 +105,9 @@ function cardioDose(exercise: Exercise, minutes: number): Dose {
   if (exercise.pattern === 'steady-cardio' && isContinuous(exercise)) {
     return timed(exercise, 1, minutes * 60);
   }
-  const { seconds, restSeconds, perMinute, most } =
+  const { seconds, restSeconds, most } =
     ROUNDS[exercise.pattern === 'interval-cardio' ? 'hard' : 'easy'];
-  const rounds = Math.min(most, Math.round(minutes * perMinute));
+  const rounds = Math.min(most, Math.round((minutes * 60) / (seconds + restSeconds)));
   const roundsPerSide = exercise.perSide ? Math.ceil(rounds / 2) : rounds;
   return timed(exercise, roundsPerSide, seconds, rounds > 1 ? restSeconds : 0);
 }

@@ -6,6 +6,7 @@ import {
   EASY_CARDIO,
   FULL_BODY_A,
   FULL_BODY_B,
+  FULL_BODY_B_WITH_CHEST,
   FULL_BODY_C,
   LOWER_A,
   LOWER_B,
@@ -26,7 +27,7 @@ type Week = readonly (DayTemplate | typeof REST)[];
 const named = (name: string, template: DayTemplate): DayTemplate => ({ ...template, name });
 
 const FULL_BODY_WEEKS: Record<number, Week> = {
-  2: [FULL_BODY_A, REST, REST, FULL_BODY_B],
+  2: [FULL_BODY_A, REST, REST, FULL_BODY_B_WITH_CHEST],
   3: [FULL_BODY_A, REST, FULL_BODY_B, REST, FULL_BODY_C],
 };
 

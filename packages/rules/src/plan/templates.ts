@@ -9,6 +9,10 @@ export interface Slot {
   muscles?: readonly Muscle[];
   /** Only cardio that can be kept up without a break. */
   continuous?: boolean;
+  /** Only low-impact exercises that use equipment. */
+  machineOnly?: true;
+  /** Used only when no exercise fits this slot. */
+  fallback?: Slot;
   /** The week is complete without it. */
   spare?: true;
 }
@@ -22,7 +26,7 @@ export interface DayTemplate {
   lifts: readonly Slot[];
   /** Its cardio is intervals, for those past their first months. A rest day follows it. */
   intervals?: true;
-  /** Stretched in this order, for as long as the cool-down lasts. */
+  /** The primary muscles of the cool-down's stretches, in order. */
   stretch: readonly Muscle[];
 }
 
@@ -31,19 +35,19 @@ const spare = (slot: Slot): Slot => ({ ...slot, spare: true });
 const squat: Slot = { patterns: ['squat'] };
 const lunge: Slot = { patterns: ['lunge'] };
 const hinge: Slot = { patterns: ['hinge'] };
+const hingeOrLegCurl: Slot = { patterns: ['hinge', 'knee-flexion'] };
 const bridge: Slot = { patterns: ['bridge'] };
 const chestPress: Slot = { patterns: ['horizontal-push'], muscles: ['chest'] };
 const overheadPress: Slot = { patterns: ['vertical-push'] };
 const row: Slot = { patterns: ['horizontal-pull'] };
-const anyPull: Slot = { patterns: ['horizontal-pull', 'vertical-pull'] };
-const pullDown: Slot = { patterns: ['vertical-pull', 'horizontal-pull'] };
+const anyPull: Slot = { patterns: ['horizontal-pull', 'vertical-pull', 'pullover'] };
+const pullDown: Slot = { patterns: ['vertical-pull', 'pullover'] };
+const pullDownOrRow: Slot = { patterns: ['vertical-pull', 'horizontal-pull'] };
 const moreChest: Slot = { patterns: ['chest-fly', 'horizontal-push'], muscles: ['chest'] };
-const moreBack: Slot = { patterns: ['pullover', 'horizontal-pull', 'vertical-pull'] };
-const shoulders: Slot = { patterns: ['shoulder-raise', 'vertical-push'] };
+const moreBack: Slot = { patterns: ['pullover', 'shrug'] };
 const sideDelts: Slot = { patterns: ['shoulder-raise'] };
 const rearDelts: Slot = { patterns: ['rear-fly'] };
-const biceps: Slot = { patterns: ['elbow-flexion', 'rear-fly'] };
-const bicepsOrBack: Slot = { patterns: [...biceps.patterns, 'back-extension'] };
+const biceps: Slot = { patterns: ['elbow-flexion'], fallback: rearDelts };
 const triceps: Slot = { patterns: ['elbow-extension'] };
 const quads: Slot = { patterns: ['knee-extension', 'hip-abduction'] };
 const hamstrings: Slot = { patterns: ['knee-flexion', 'bridge'] };
@@ -55,21 +59,29 @@ const curlUp: Slot = { patterns: ['core-flexion', 'core-rotation'] };
 const twist: Slot = { patterns: ['core-rotation', 'core-brace'] };
 const sideBend: Slot = { patterns: ['core-side', 'core-flexion'] };
 const lowerBack: Slot = { patterns: ['back-extension'] };
+const bicepsOrBack: Slot = { ...biceps, fallback: lowerBack };
+const bicepsOrBrace: Slot = { ...biceps, fallback: brace };
 
 export const FULL_BODY_A: DayTemplate = {
   name: 'Full body A',
   kind: 'lifting',
   loosen: ['hip-flexors', 'shoulders'],
-  lifts: [squat, chestPress, row, hinge, shoulders, brace],
+  lifts: [squat, chestPress, row, hingeOrLegCurl, sideDelts, brace],
   stretch: ['quads', 'chest', 'lower-back'],
 };
 
 export const FULL_BODY_B: DayTemplate = {
   name: 'Full body B',
   kind: 'lifting',
-  loosen: ['lower-back', 'chest'],
-  lifts: [hinge, overheadPress, pullDown, lunge, chestPress, twist],
-  stretch: ['hamstrings', 'lats', 'hip-flexors'],
+  loosen: ['hamstrings', 'shoulders'],
+  lifts: [hinge, overheadPress, pullDownOrRow, lunge, spare(rearDelts), twist],
+  stretch: ['lats', 'hip-flexors', 'hamstrings'],
+};
+
+/** A two-day week has no day C, so its second chest press is on day B. */
+export const FULL_BODY_B_WITH_CHEST: DayTemplate = {
+  ...FULL_BODY_B,
+  lifts: [hinge, overheadPress, pullDownOrRow, lunge, chestPress, spare(twist)],
 };
 
 export const FULL_BODY_C: DayTemplate = {
@@ -93,14 +105,14 @@ export const UPPER_B: DayTemplate = {
   name: 'Upper body B',
   kind: 'lifting',
   loosen: ['shoulders', 'chest'],
-  lifts: [overheadPress, pullDown, chestPress, row, spare(sideDelts), biceps],
+  lifts: [overheadPress, pullDownOrRow, chestPress, anyPull, spare(sideDelts), biceps],
   stretch: ['shoulders', 'upper-back', 'chest'],
 };
 
 export const LOWER_A: DayTemplate = {
   name: 'Lower body A',
   kind: 'lifting',
-  loosen: ['hip-flexors', 'lower-back'],
+  loosen: ['hip-flexors', 'hamstrings'],
   lifts: [squat, hinge, lunge, hamstrings, spare(calves), brace],
   stretch: ['quads', 'hamstrings', 'calves'],
 };
@@ -142,7 +154,7 @@ export const PULL_B: DayTemplate = {
   name: 'Pull B',
   kind: 'lifting',
   loosen: ['shoulders', 'upper-back'],
-  lifts: [row, pullDown, spare(moreBack), rearDelts, bicepsOrBack, lowerBack],
+  lifts: [row, pullDown, spare(moreBack), rearDelts, bicepsOrBrace, lowerBack],
   stretch: ['upper-back', 'lats', 'traps'],
 };
 
@@ -151,7 +163,7 @@ export const CARDIO_AND_CORE: DayTemplate = {
   kind: 'light',
   loosen: ['hamstrings', 'obliques'],
   lifts: [outerHips, twist, lowerBack],
-  stretch: ['calves', 'hip-flexors', 'obliques', 'lower-back', 'abs'],
+  stretch: ['calves', 'hip-flexors', 'obliques', 'abs', 'lower-back'],
 };
 
 export const CARDIO_AND_MOBILITY: DayTemplate = {

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Button, ListGroup, Row, Section, Stack, Text } from '../../ui';
 import { formatCount } from '../../utils/format';
+import { useCatalog } from '../data';
 import { PlanItemRow } from './PlanItemRow';
 import { SwapSheet } from './SwapSheet';
 
@@ -25,6 +26,7 @@ interface WorkoutDayProps {
 
 export function WorkoutDay({ day, profile, onMove }: WorkoutDayProps): ReactNode {
   const [swapping, setSwapping] = useState<string | null>(null);
+  const minutes = dayMinutes(day, useCatalog().exercise);
   const sections = groupBy(day.items, ({ part }) => SECTION_OF[part]);
   return (
     <Stack role="tabpanel" aria-label={day.name} gap="lg">
@@ -36,7 +38,7 @@ export function WorkoutDay({ day, profile, onMove }: WorkoutDayProps): ReactNode
           <Button label="Move" icon="calendar-outline" variant="plain" small onPress={onMove} />
         </Row>
         <Text tone="muted">
-          {formatCount(day.items.length, 'exercise')} · {dayMinutes(day)} min · about{' '}
+          {formatCount(day.items.length, 'exercise')} · {minutes} min · about{' '}
           {sessionXp(plannedWork(day)).total} XP
         </Text>
       </Stack>

@@ -2,7 +2,7 @@ import { exercises } from '@tokkun/content';
 import { EQUIPMENT, EXPERIENCES, GOALS } from '@tokkun/contract';
 import memoize from 'lodash/memoize';
 
-import { DAYS_PER_WEEK, FIRST_CHOICE_SEED, generatePlan, isLift, lookupIn } from '..';
+import { DAYS_PER_WEEK, FIRST_CHOICE_SEED, generatePlan, lookupIn } from '..';
 import type { Plan, PlanDay, Profile } from '..';
 
 export const exerciseOf = lookupIn(exercises);
@@ -26,5 +26,7 @@ export function planFor(change: Partial<Profile> = {}, seed = FIRST_CHOICE_SEED)
 export const itemsOf = memoize((day: PlanDay) =>
   day.items.map((item) => Object.assign({}, exerciseOf(item.exerciseId), item)),
 );
-export const liftsOf = memoize((day: PlanDay) => itemsOf(day).filter(isLift));
+export const liftsOf = memoize((day: PlanDay) =>
+  itemsOf(day).filter(({ category }) => category === 'strength'),
+);
 export const weekOf = (plan: Plan) => plan.days.map(({ weekday, name }) => `${weekday} ${name}`);
