@@ -13,8 +13,8 @@ export function RestDay(): ReactNode {
         {capitalTerm('restDay')}
       </Text>
       <Text tone="muted">
-        Rest is part of the plan: this is when muscles rebuild, and your {term('streak')} is safe.
-        If you want to move, keep it easy.
+        Muscles rebuild on rest days, and a rest day never breaks your streak. If you want to move,
+        keep it easy.
       </Text>
       <Button
         label={`Light ${term('missions')}`}

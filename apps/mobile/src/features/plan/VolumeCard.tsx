@@ -25,9 +25,8 @@ export function VolumeCard({
         <Stack gap="sm">
           <ProgressBar fraction={1 - weeksToGo / VOLUME.weeksPerSet} />
           <Text tone="muted">
-            {formatCount(weeksToGo, 'more week')} of training until you add a set. Your body gets{' '}
-            {VOLUME.weeksPerSet} weeks to adapt to each step, up to {VOLUME.mostSets} sets. Any week
-            in which you finish a day of your plan counts when it ends.
+            {formatCount(weeksToGo, 'more week')} of training until you add a set, up to{' '}
+            {VOLUME.mostSets}. A week counts if you finish at least one planned day in it.
           </Text>
         </Stack>
       )}
