@@ -14,6 +14,10 @@ export function describeAdvice(advice: Advice, unit: Unit): string {
       return 'First time: start with plenty of help, enough that you could do 3 more reps.';
     case 'reach-top':
       return `Reach ${advice.reps} reps in every set to move up.`;
+    case 'reach-time':
+      return `Hold every set for ${advice.seconds} s to move up.`;
+    case 'new-range':
+      return 'More reps than last time, so the weight is adjusted to match.';
     case 'heavier':
       return `Up ${formatWeight(advice.byKg, unit)}: you topped every set last time.`;
     case 'less-help':
@@ -22,6 +26,14 @@ export function describeAdvice(advice: Advice, unit: Unit): string {
       return `Up ${advice.bySeconds} s: you held every set last time.`;
     case 'add-reps':
       return 'You topped every set last time. Add a rep, or lower more slowly.';
+    case 'add-weight':
+      return 'You topped every set last time. Go a little heavier, and enter the weight.';
+    case 'stronger-band':
+      return 'You topped every set last time. Use a stronger band, or grip this one shorter.';
+    case 'lighter-band':
+      return 'The last two times fell short. Use a lighter band, or leave more slack.';
+    case 'swap-exercise':
+      return 'The last two times fell short. Do what you can with good form, or swap this exercise.';
     case 'harder-version':
       return 'You topped every set last time, so you are ready for a harder version.';
     case 'easier-version':

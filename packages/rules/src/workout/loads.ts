@@ -14,13 +14,14 @@ export interface Loading {
 const LEAST_INCREASE = 1.02;
 
 /** The gap between one loadable weight and the next around `weight`, both in the unit. */
-function stepAt(weight: number, { equipment, unit }: Loading): number {
+function stepAt(weight: number, { equipment, unit }: Loading, knownWeight = weight): number {
   if (equipment.includes('kettlebell')) return unit === 'kg' ? 2 : 5;
   if (!equipment.includes('dumbbell')) return unit === 'kg' ? 2.5 : 5;
   if (unit === 'lb') return weight < 25 ? 2.5 : 5;
-  if (weight < 10) return 1;
-  // Metric racks rise by 2 or by 2.5, and the weight in hand tells which this is.
-  return weight % 2.5 === 0 && weight % 2 !== 0 ? 2.5 : 2;
+  // Metric racks rise by 2 or by 2.5, and `knownWeight` identifies which.
+  const isFractionalRack = knownWeight > 5 && knownWeight % 2.5 === 0 && knownWeight % 2 !== 0;
+  if (isFractionalRack) return 2.5;
+  return weight < 10 ? 1 : 2;
 }
 
 function lightestLoad(loading: Loading): number {
@@ -49,7 +50,7 @@ export function stepDownKg(kg: number, loading: Loading): number {
 /** The loadable weight nearest to a share of `kg`. It is lighter, unless nothing lighter exists. */
 export function shareOfLoadKg(kg: number, share: number, loading: Loading): number {
   const weight = fromKg(kg, loading.unit);
-  const step = stepAt(weight * share, loading);
+  const step = stepAt(weight * share, loading, weight);
   const steps = Math.min(Math.round((weight * share) / step), Math.ceil(weight / step) - 1);
   return Math.min(kg, toKg(Math.max(steps * step, lightestLoad(loading)), loading.unit));
 }

@@ -41,7 +41,9 @@ export type Target = Omit<PlanItem, 'exerciseId' | 'restSeconds'>;
 /** Why today's values differ from last time's, or what would make them. */
 export type Advice =
   | { kind: 'first-weight' | 'first-bar' | 'first-band' | 'first-help' | 'add-reps' }
+  | { kind: 'new-range' | 'add-weight' | 'stronger-band' | 'lighter-band' | 'swap-exercise' }
   | { kind: 'reach-top'; reps: number }
+  | { kind: 'reach-time'; seconds: number }
   | { kind: 'heavier' | 'less-help'; byKg: number }
   | { kind: 'longer'; bySeconds: number }
   | { kind: 'eased'; after: 'misses' | 'break' }

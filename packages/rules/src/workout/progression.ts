@@ -1,22 +1,21 @@
-import type { Equipment, Exercise } from '@tokkun/contract';
 import times from 'lodash/times';
 
-import type { LocalDate } from '../calendar';
-import { canEquip } from '../plan/traits';
+import { daysBetween, type LocalDate } from '../calendar';
 import { nextLoadKg, shareOfLoadKg, stepDownKg, type Loading } from './loads';
 import { EMPTY_SET } from './model';
 import type { Advice, LoggedSet, Performance, Target, Unit } from './model';
 import { comparablePerformances, repeatSet } from './previous';
 import { logsTime } from './setLimits';
-import { isWorkingSet } from './summary';
+import { estimateMax, isWorkingSet } from './summary';
 import { hardestLoadKg, judgeProgress, type Verdict } from './verdict';
+import { adviseEasier, adviseHarder, type VersionInput } from './versionAdvice';
 
 const EASED_SHARE = 0.9;
+const LONG_BREAK = { days: 56, share: 0.75 };
 const HOLD = { stepSeconds: 5, longestSeconds: 60 };
 const UNPLANNED_SETS = 3;
 
-export interface ProgressionInput {
-  exercise: Exercise;
+export interface ProgressionInput extends VersionInput {
   /** Null for an exercise that is not from the plan. */
   target: Target | null;
   /** Newest first. */
@@ -24,10 +23,6 @@ export interface ProgressionInput {
   today: LocalDate;
   unit: Unit;
   barKg: number;
-  ownedEquipment: readonly Equipment[];
-  catalog: readonly Exercise[];
-  /** Exercises that are part of the session, and so are not advised as another version. */
-  inSession: readonly string[];
 }
 
 export interface SuggestedSets {
@@ -46,24 +41,32 @@ export function suggestSets(input: ProgressionInput): SuggestedSets {
   const { exercise, target, today } = input;
   if (!target) return repeatLastTime(input);
   const planned = { ...input, target };
-  const history = input.history.filter(({ sets }) => sets.some(isWorkingSet));
-  const last = comparablePerformances(history, target)[0]?.sets.filter(isWorkingSet);
+  const performed = input.history.filter(({ sets }) => sets.some(isWorkingSet));
+  const history = comparablePerformances(performed, target);
   const asPlanned = times(target.sets, () => atTarget(EMPTY_SET, target));
-  if (isRoutine(target)) {
+  // One cardio exercise is planned for different durations on different days.
+  if (isRoutine(target) || exercise.category !== 'strength')
     return { sets: asPlanned, advice: null };
-  }
+  const [last] = history;
   if (!last) return firstTime(asPlanned, input);
 
-  const sets = asPlanned.map((fallback, index) =>
-    atLeastTarget(repeatSet(last[index] ?? last.at(-1) ?? fallback, exercise.logging), target),
+  const workingSets = last.sets.filter(isWorkingSet);
+  const lastSets = asPlanned.map((fallback, index) =>
+    repeatSet(workingSets[index] ?? workingSets.at(-1) ?? fallback, exercise.logging),
   );
-  if (exercise.category !== 'strength') return { sets, advice: null };
+  const sets = lastSets.map((set) => atLeastTarget(set, target));
   const verdict = judgeProgress(history, target, exercise.logging, today);
-  if (verdict === 'steady') {
-    return { sets, advice: target.maxReps ? { kind: 'reach-top', reps: target.maxReps } : null };
+  const easedShare =
+    daysBetween(last.day, today) >= LONG_BREAK.days ? LONG_BREAK.share : EASED_SHARE;
+  if (isFromLowerRange(last, planned)) {
+    return convertToRange(lastSets, verdict === 'break' ? easedShare : 1, planned);
   }
-  const loaded = sets.some((set) => set.weightKg);
-  return loaded ? changeLoad(sets, verdict, planned) : changeUnloaded(sets, verdict, planned);
+  if (verdict === 'steady' || (verdict === 'topped' && hasShortenedHold(sets))) {
+    return keepLoad(sets, target);
+  }
+  return sets.some((set) => set.weightKg)
+    ? changeLoad(sets, verdict, easedShare, planned)
+    : changeUnloaded(sets, verdict, planned);
 }
 
 function atTarget(set: LoggedSet, target: Target): LoggedSet {
@@ -95,16 +98,61 @@ function firstTime(sets: LoggedSet[], { exercise, barKg }: ProgressionInput): Su
   return { sets: sets.map((set) => ({ ...set, weightKg: barKg })), advice: { kind: 'first-bar' } };
 }
 
+function getLoading({ exercise, unit, barKg }: ProgressionInput): Loading {
+  return { equipment: exercise.equipment, unit, barKg };
+}
+
+/** True when `last` was loaded for fewer reps than the target: another goal, a free workout or an import. */
+function isFromLowerRange(last: Performance, { exercise, target }: Planned): boolean {
+  return (
+    exercise.logging === 'weight-reps' &&
+    last.targetReps !== target.targetReps &&
+    last.sets
+      .filter(isWorkingSet)
+      .every((set) => set.weightKg && (set.reps ?? 0) < (target.targetReps ?? 0))
+  );
+}
+
+/** Keeps each set's estimated one-rep max, times `share`, at the target's reps. */
+function convertToRange(lastSets: LoggedSet[], share: number, input: Planned): SuggestedSets {
+  const { target } = input;
+  const sets = lastSets.map((set) => {
+    const repsShare = getMaxRatio(set.reps) / getMaxRatio(target.targetReps);
+    const weightKg = shareOfLoadKg(set.weightKg ?? 0, share * repsShare, getLoading(input));
+    return { ...atTarget(set, target), weightKg };
+  });
+  return { sets, advice: { kind: 'new-range' } };
+}
+
+const getMaxRatio = (reps: number | null): number => estimateMax(1, reps ?? 0) ?? 1;
+
+/** True when a later hold was shorter than the first. */
+function hasShortenedHold([first, ...later]: LoggedSet[]): boolean {
+  return later.some((set) => (set.seconds ?? 0) < (first?.seconds ?? 0));
+}
+
+function keepLoad(sets: LoggedSet[], { maxReps, targetSeconds }: Target): SuggestedSets {
+  if (!targetSeconds)
+    return { sets, advice: maxReps ? { kind: 'reach-top', reps: maxReps } : null };
+  const seconds = sets[0]?.seconds ?? targetSeconds;
+  return {
+    sets: sets.map((set) => ({ ...set, seconds })),
+    advice: { kind: 'reach-time', seconds },
+  };
+}
+
 function changeLoad(
   lastSets: LoggedSet[],
   verdict: Exclude<Verdict, 'steady'>,
-  { exercise, target, unit, barKg }: Planned,
+  easedShare: number,
+  input: Planned,
 ): SuggestedSets {
-  const loading: Loading = { equipment: exercise.equipment, unit, barKg };
+  const { exercise, target } = input;
+  const loading = getLoading(input);
   const assisted = exercise.logging === 'assisted-reps';
   const move = (kg: number): number => {
     if (verdict === 'topped') return assisted ? stepDownKg(kg, loading) : nextLoadKg(kg, loading);
-    return assisted ? nextLoadKg(kg, loading) : shareOfLoadKg(kg, EASED_SHARE, loading);
+    return assisted ? nextLoadKg(kg, loading) : shareOfLoadKg(kg, easedShare, loading);
   };
   const sets = lastSets.map((set) => ({
     ...atTarget(set, target),
@@ -115,9 +163,13 @@ function changeLoad(
     exercise.logging,
   );
   const byKg = Math.abs(move(fromKg) - fromKg);
-  if (verdict === 'topped')
-    return { sets, advice: { kind: assisted ? 'less-help' : 'heavier', byKg } };
-  return { sets, advice: byKg > 0 ? { kind: 'eased', after: verdict } : null };
+  if (verdict !== 'topped') {
+    // At the lightest load, such as the empty bar, only the reps or the exercise can change.
+    if (byKg === 0) return changeUnloaded(lastSets, verdict, input);
+    return { sets, advice: { kind: 'eased', after: verdict } };
+  }
+  if (byKg === 0) return { sets: lastSets, advice: { kind: 'add-reps' } };
+  return { sets, advice: { kind: assisted ? 'less-help' : 'heavier', byKg } };
 }
 
 function changeUnloaded(
@@ -125,37 +177,17 @@ function changeUnloaded(
   verdict: Exclude<Verdict, 'steady'>,
   input: Planned,
 ): SuggestedSets {
-  if (verdict === 'misses') return { sets, advice: otherVersion('easier', input) };
+  if (verdict === 'misses') return { sets, advice: adviseEasier(input) };
   if (verdict === 'break') {
     const eased = sets.map((set) => atTarget(set, input.target));
     return { sets: eased, advice: { kind: 'eased', after: 'break' } };
   }
-  if (!logsTime(input.exercise.logging)) {
-    return { sets, advice: otherVersion('harder', input) ?? { kind: 'add-reps' } };
-  }
-  if (sets.some((set) => (set.seconds ?? 0) >= HOLD.longestSeconds)) {
-    return { sets, advice: otherVersion('harder', input) };
-  }
+  if (!logsTime(input.exercise.logging))
+    return { sets, advice: adviseHarder(sets, input) ?? { kind: 'add-reps' } };
+  const heldSeconds = Math.min(...sets.map((set) => set.seconds ?? 0));
+  if (heldSeconds >= HOLD.longestSeconds) return { sets, advice: adviseHarder(sets, input) };
   return {
-    sets: sets.map((set) => ({ ...set, seconds: (set.seconds ?? 0) + HOLD.stepSeconds })),
+    sets: sets.map((set) => ({ ...set, seconds: heldSeconds + HOLD.stepSeconds })),
     advice: { kind: 'longer', bySeconds: HOLD.stepSeconds },
   };
-}
-
-/** The nearest version in that direction that the user has the equipment for. */
-function otherVersion(
-  direction: 'harder' | 'easier',
-  { exercise, catalog, ownedEquipment, inSession }: ProgressionInput,
-): Advice | null {
-  const seen = new Set([exercise.id]);
-  let id = exercise[direction];
-  while (id !== null && !seen.has(id)) {
-    seen.add(id);
-    const version = catalog.find((candidate) => candidate.id === id);
-    if (version && canEquip(ownedEquipment, version) && !inSession.includes(id)) {
-      return { kind: `${direction}-version`, exerciseId: id };
-    }
-    id = version?.[direction] ?? null;
-  }
-  return null;
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import sum from 'lodash/sum';
 
-import { fromKg, nextLoadKg, platesFor, toKg, warmUpSets } from '..';
+import { fromKg, nextLoadKg, platesFor, shareOfLoadKg, toKg, warmUpSets } from '..';
 import { loadingOf } from './builders';
 
 test.each([
@@ -10,6 +10,7 @@ test.each([
   ['barbell', 'lb', 120, 125],
   ['barbell', 'lb', 121.25, 125],
   ['dumbbell', 'kg', 6, 7],
+  ['dumbbell', 'kg', 7.5, 10],
   ['dumbbell', 'kg', 12, 14],
   ['dumbbell', 'kg', 12.5, 15],
   ['dumbbell', 'lb', 50, 55],
@@ -32,6 +33,13 @@ test('the next barbell weight is 2–10% more, and the plates make it up exactly
     }),
     { seed: 1 },
   );
+});
+
+test.each([
+  [17.5, 15],
+  [18, 16],
+])('easing a %d kg dumbbell gives %d kg from the same rack', (weightKg, expected) => {
+  expect(shareOfLoadKg(weightKg, 0.9, loadingOf('dumbbell'))).toBe(expected);
 });
 
 test('plates for one side', () => {

@@ -108,6 +108,77 @@ test('a heavy day does not set the weight of a light day', () => {
   expect(suggest(squat, [did(2, 90, [4, 4, 4], 3), did(5, 60, [9, 9, 9])]).rows[0]).toBe('60×9');
 });
 
+test('a weight lifted for fewer reps is converted to the planned range', () => {
+  expect(suggest(squat, [did(2, 102.5, [4, 4, 4], 4)])).toMatchObject({
+    rows: ['92.5×8', '92.5×8', '92.5×8'],
+    advice: { kind: 'new-range' },
+  });
+});
+
+test('eight weeks away take a quarter off', () => {
+  expect(suggest(squat, [did(55, 100, [9, 9, 9])]).rows[0]).toBe('90×8');
+  expect(suggest(squat, [did(56, 100, [9, 9, 9])]).rows[0]).toBe('75×8');
+});
+
+test('a break eases the light day even after the heavy day has resumed', () => {
+  const history = [did(2, 80, [4, 4, 4], 4), did(30, 60, [12, 12, 12])];
+  expect(suggest(squat, history).rows[0]).toBe('55×8');
+});
+
+test('two misses with the empty bar advise another exercise', () => {
+  const history = [did(2, 20, [6, 5, 5]), did(4, 20, [6, 6, 4])];
+  expect(suggest(squat, history).advice).toEqual({ kind: 'swap-exercise' });
+  expect(suggest({ ...squat, easier: 'knee' }, history).advice).toEqual({
+    kind: 'easier-version',
+    exerciseId: 'knee',
+  });
+});
+
+test.each([
+  ['band', 12, 'stronger-band'],
+  ['band', 6, 'lighter-band'],
+  ['dumbbell', 12, 'add-weight'],
+] as const)(
+  'a %s lift logged twice at %i reps with no weight advises %s',
+  (equipment, reps, kind) => {
+    const exercise = anExercise('row', {
+      logging: 'weight-reps',
+      equipment: [equipment],
+      harder: 'archer',
+    });
+    const history = [2, 4].map((daysAgo) => did(daysAgo, null, [reps, reps, reps]));
+    expect(suggest(exercise, history).advice).toEqual({ kind });
+  },
+);
+
+test.each([
+  [12, 'add-reps'],
+  [20, 'harder-version'],
+])('%i reps before an advanced one-sided version advise %s', (reps, expected) => {
+  const archer = anExercise('archer', { difficulty: 'advanced', perSide: true });
+  const history = [did(2, null, [reps, reps, reps])];
+  const { advice } = suggest({ ...pushUp, harder: 'archer' }, history, { catalog: [archer] });
+  expect(advice?.kind).toBe(expected);
+});
+
+function buildTimedHistory(durations: number[]): Performance[] {
+  const sets = durations.map((seconds) => aSet({ seconds, done: true }));
+  return [{ day: today, targetReps: null, sets }];
+}
+
+test('a hold that shortened from set to set does not grow', () => {
+  expect(suggest(plank, buildTimedHistory([40, 35, 30]), { target: hold })).toMatchObject({
+    rows: ['null×40', 'null×40', 'null×40'],
+    advice: { kind: 'reach-time', seconds: 40 },
+  });
+});
+
+test('a long cardio session does not lengthen a shorter planned one', () => {
+  const walk = anExercise('walk', { category: 'cardio', logging: 'time-distance' });
+  const finisher: Target = { ...hold, part: 'cardio', sets: 1, targetSeconds: 360 };
+  expect(suggest(walk, buildTimedHistory([1200]), { target: finisher }).rows).toEqual(['null×360']);
+});
+
 test('outside the plan, last time is repeated as it was', () => {
   expect(suggest(squat, [did(30, 60, [12, 5])], { target: null })).toMatchObject({
     rows: ['60×12', '60×5'],
