@@ -38,7 +38,13 @@ export function SwapSheet({ day, exerciseId, profile, onClose }: SwapSheetProps)
     );
   }
   return candidates.length > 0 ? (
-    <ExercisePicker title={title} exercises={candidates} onPick={swapFor} onClose={onClose} />
+    <ExercisePicker
+      title={title}
+      exercises={candidates}
+      replacing={current}
+      onPick={swapFor}
+      onClose={onClose}
+    />
   ) : (
     <ConfirmSheet
       title={title}
