@@ -80,7 +80,7 @@ function isNearDuplicate(first: Exercise, second: Exercise): boolean {
   return (
     first.pattern === second.pattern &&
     hasEquipment(first) === hasEquipment(second) &&
-    isEqual(hardMuscles(first), hardMuscles(second))
+    (first.pattern !== 'horizontal-push' || isEqual(hardMuscles(first), hardMuscles(second)))
   );
 }
 
