@@ -12,14 +12,13 @@ import {
   readHistory,
   summarize,
   UnansweredError,
-  type Answers,
   type HistorySummary,
   type Source,
 } from '@tokkun/transfer';
 import round from 'lodash/round';
 import { z } from 'zod';
 
-const FLAGS: Record<keyof Answers, string> = {
+const FLAGS: Record<UnansweredError['question'], string> = {
   unit: `--unit ${UNITS.join('|')}`,
   dateOrder: `--dates ${DATE_ORDERS.join('|')}`,
 };

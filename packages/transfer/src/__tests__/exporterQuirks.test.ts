@@ -41,6 +41,25 @@ test('an unquoted thousands separator in a duration shifts no column', async () 
   ]);
 });
 
+test('a row in which the file is truncated is skipped', async () => {
+  const truncatedRow = '2024-01-15 10:00:00,"Legs",45m,"Step-up",2,12,1';
+  const text = [STRONG_HEADER, createStrongRow('""'), truncatedRow].join('\n');
+  const { skipped } = await read(text, { unit: 'kg' });
+  expect(skipped).toEqual([{ line: 3, reason: 'The file ends in the middle of this row' }]);
+});
+
+test('rows that omit their trailing empty cells are not truncated', async () => {
+  const shortRow = '2024-01-15,Dip,10,8';
+  const [entry] = await readEntries('Date,Exercise,kg,Reps,Comment', shortRow, shortRow);
+  expect(entry?.sets).toHaveLength(2);
+});
+
+test('a file with no units can have weights in kg and distances in miles', async () => {
+  const text = 'Date,Exercise Name,Weight,Reps,Distance,Seconds\n2024-01-15,Ruck,10,0,2,1800';
+  const { workouts } = await read(text, { unit: 'kg', distanceSystem: 'lb' });
+  expect(workouts[0]?.entries[0]?.sets).toMatchObject([{ weightKg: 10, distanceMeters: 3218.688 }]);
+});
+
 test('FitNotes for iOS has a weight column for each unit', async () => {
   const [entry] = await readEntries(
     'Date,Exercise,Category,Weight (kg),Weight (lbs),Reps,Distance,Distance Unit,Time,Notes,Kind',

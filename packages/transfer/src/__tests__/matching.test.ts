@@ -19,6 +19,8 @@ test.each([
   ['Squat (Smith Machine)', 'Smith machine squat'],
   ['Romanian Deadlift (Dumbbell)', 'Dumbbell Romanian deadlift'],
   ['Pull Up (Assisted)', 'Assisted pull-up'],
+  ['Bench Press (Dambıl)', 'Dumbbell bench press'],
+  ['Hip Thrust (Langhantel)', 'Barbell hip thrust'],
   ['pullups', 'Pull-up'],
   ['DB shrugs', 'Dumbbell shrug'],
   ['Crunch (Weighted)', 'Crunch'],

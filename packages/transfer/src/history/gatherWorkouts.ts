@@ -38,8 +38,10 @@ const countIn = (cell: string): number | null =>
   /^\d{1,9}([.,]0+)?$/.test(cell) ? parseInt(cell, 10) : null;
 
 /** Gathers rows, in any order, into workouts. Rows that repeat each other are separate sets. */
-export function createGatherer(file: OpenedFile, { unit, dateOrder }: Required<Answers>): Gatherer {
+export function createGatherer(file: OpenedFile, answers: Required<Answers>): Gatherer {
   const { table } = file;
+  const { dateOrder } = answers;
+  const systems = { weight: answers.unit, distance: answers.distanceSystem };
   const opened = new Map<string, OpenWorkout>();
   const exercises = new Map<string, FileExercise>();
   const keyOf = memoize(nameKeyOf);
@@ -66,8 +68,9 @@ export function createGatherer(file: OpenedFile, { unit, dateOrder }: Required<A
       const isFooter = name === '' && !/\d/.test(table.cell(row, 'date'));
       if (isFooter) return;
       if (table.overflows(row)) throw new RowError('More cells than the header has columns');
+      if (table.isTruncated(row)) throw new RowError('The file ends in the middle of this row');
       const { startedAt } = readStart(file, row, dateOrder);
-      const set = readSet(file, row, unit);
+      const set = readSet(file, row, systems);
       if (!set && name === '') return;
       const exercise = obtain(exercises, name, () => readExercise(table, row));
 

@@ -4,6 +4,7 @@ import memoize from 'lodash/memoize';
 import partition from 'lodash/partition';
 import uniq from 'lodash/uniq';
 
+import { translateEquipmentSuffix } from '../values/equipmentNames';
 import { nameKeyOf, plainText } from '../values/text';
 import type { FileExercise } from './model';
 
@@ -19,7 +20,7 @@ const MOVABLE_WORDS = new Set(
 
 /** What "Bench Press (Barbell)" and "barbell bench-presses" share. */
 function spellingKeyOf(name: string): string {
-  const stems = wordsOf(plainText(name)).map(stemOf);
+  const stems = wordsOf(plainText(translateEquipmentSuffix(name))).map(stemOf);
   const [movable, fixed] = partition(stems, (stem) => MOVABLE_WORDS.has(stem));
   return [fixed.join(''), ...uniq(movable).sort()].join(' ');
 }

@@ -46,5 +46,7 @@ export interface FileHistory {
 /** What the user says where the file leaves it open. What the file states always wins. */
 export interface Answers {
   unit?: Unit;
+  /** Kilometres for 'kg' and miles for 'lb'. Defaults to the weights' unit. */
+  distanceSystem?: Unit;
   dateOrder?: DateOrder;
 }

@@ -9,7 +9,7 @@ const ROWS_PER_STEP = 2000;
 /** The file can be read two ways, and nobody has said which. */
 export class UnansweredError extends FileError {
   constructor(
-    readonly question: keyof Answers,
+    readonly question: 'unit' | 'dateOrder',
     message: string,
   ) {
     super(message);
@@ -25,8 +25,10 @@ function settle({ dates, numbers }: OpenedFile, answers: Answers): Required<Answ
     const message = `The date ${quoted(text)} on line ${line} could be ${dayFirst} or ${monthFirst}.`;
     throw new UnansweredError('dateOrder', message);
   }
+  const unit = numbers.system ?? answers.unit ?? 'kg';
   return {
-    unit: numbers.system ?? answers.unit ?? 'kg',
+    unit,
+    distanceSystem: answers.distanceSystem ?? unit,
     dateOrder: dates.order ?? answers.dateOrder ?? 'day-first',
   };
 }

@@ -21,6 +21,9 @@ import { usualUnit, type Measure } from '../values/units';
 import type { OpenedFile } from './openFile';
 import { amountIn } from './surveyNumbers';
 
+/** The unit system of the values that state no unit. */
+type UnitSystems = Record<Measure, Unit>;
+
 const WARM_UP = /^(w|warmup(set)?)\d*$/;
 const SET_TAG = /\d|^(.?|(warmup|normal|working|drop|failure)(set)?)$/;
 
@@ -31,17 +34,17 @@ const CELL_OF: Record<SetField, Field> = {
   distanceMeters: 'distance',
 };
 
-function expectationOf(field: SetField, unit: Unit): string {
+function expectationOf(field: SetField, systems: UnitSystems): string {
   const most = SET_LIMITS[field];
   return {
-    weightKg: `a weight from 0 to ${formatWeight(most, unit)}`,
+    weightKg: `a weight from 0 to ${formatWeight(most, systems.weight)}`,
     reps: `a whole number of reps from 0 to ${most}`,
     seconds: `a time from 0 to ${most / 3600} hours`,
-    distanceMeters: `a distance from 0 to ${formatDistance(most, unit)}`,
+    distanceMeters: `a distance from 0 to ${formatDistance(most, systems.distance)}`,
   }[field];
 }
 
-function readValues({ table, numbers }: OpenedFile, row: Row, system: Unit): SetValues {
+function readValues({ table, numbers }: OpenedFile, row: Row, systems: UnitSystems): SetValues {
   // Other apps write 0 in a column that a set does not use. In our own files, 0 was typed.
   const used = (value: number): number | null =>
     value === 0 && table.source !== 'tokkun' ? null : value;
@@ -53,7 +56,7 @@ function readValues({ table, numbers }: OpenedFile, row: Row, system: Unit): Set
     if (amount && unitName && !unit) {
       throw new RowError(`${quoted(unitName)} is not a ${measure} unit that Tokkun knows`);
     }
-    return used(amount * (unit ?? usualUnit(measure, system)).size);
+    return used(amount * (unit ?? usualUnit(measure, systems[measure])).size);
   }
 
   const reps = table.cell(row, 'reps');
@@ -67,9 +70,9 @@ function readValues({ table, numbers }: OpenedFile, row: Row, system: Unit): Set
 }
 
 /** Null for a row that is no set, such as a rest timer or a note. Throws for a set it must skip. */
-export function readSet(file: OpenedFile, row: Row, system: Unit): LoggedSet | null {
+export function readSet(file: OpenedFile, row: Row, systems: UnitSystems): LoggedSet | null {
   const { table } = file;
-  const values = readValues(file, row, system);
+  const values = readValues(file, row, systems);
   const { weightKg, reps, seconds, distanceMeters } = values;
   const order = keywordOf(table.cell(row, 'setOrder'));
   // Strong marks those rows with a word in the phone's language, in place of the set's number.
@@ -79,7 +82,7 @@ export function readSet(file: OpenedFile, row: Row, system: Unit): LoggedSet | n
   const invalid = SET_FIELDS.find((field) => !isWithinLimit(field, values[field] ?? 0));
   if (invalid) {
     const text = quoted(table.cell(row, CELL_OF[invalid]));
-    throw new RowError(`${text} is not ${expectationOf(invalid, system)}`);
+    throw new RowError(`${text} is not ${expectationOf(invalid, systems)}`);
   }
   if (reps === null && seconds === null) throw new RowError('Neither reps nor time');
 

@@ -10,6 +10,7 @@ export interface NumberSurvey {
   /** The system of every weight that states its unit. Values that state none follow it. */
   system: Unit | null;
   needsUnit: boolean;
+  hasUnitlessDistance: boolean;
 }
 
 const NUMBER_FIELDS = ['weight', 'distance', 'reps', 'seconds', 'effort'] as const;
@@ -42,15 +43,20 @@ function findDecimalMark(table: Table): DecimalMark | null {
 
 export function surveyNumbers(table: Table): NumberSurvey {
   const systems = new Set<Unit>();
-  let unstated = false;
+  const unitlessMeasures = new Set<Measure>();
   for (const row of table.rows) {
     for (const measure of ['weight', 'distance'] as const) {
       if (!/[1-9]/.test(table.cell(row, measure))) continue;
       const { unit, unitName } = amountIn(table, row, measure);
       if (unit && measure === 'weight') systems.add(unit.system);
-      unstated ||= !unit && !unitName;
+      if (!unit && !unitName) unitlessMeasures.add(measure);
     }
   }
   const [system = null] = systems.size === 1 ? systems : [];
-  return { decimalMark: findDecimalMark(table), system, needsUnit: unstated && !system };
+  return {
+    decimalMark: findDecimalMark(table),
+    system,
+    needsUnit: unitlessMeasures.size > 0 && !system,
+    hasUnitlessDistance: unitlessMeasures.has('distance'),
+  };
 }

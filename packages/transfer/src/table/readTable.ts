@@ -19,6 +19,8 @@ export interface Table {
   cell(row: Row, field: Field): string;
   /** True where a stray separator has pushed the row's values into the wrong columns. */
   overflows(row: Row): boolean;
+  /** True if the file ends inside `row`, so that its last value may have lost digits. */
+  isTruncated(row: Row): boolean;
 }
 
 const WRONG_FILES: [opening: RegExp, message: string][] = [
@@ -49,6 +51,7 @@ export async function readTable(fileText: string, pace: Pace): Promise<Table> {
   const width = header.cells.length;
   // Some programs end every row but the header with a separator.
   const usualWidth = Math.max(width, minBy(rows, ({ cells }) => cells.length)?.cells.length ?? 0);
+  const truncatedRow = findTruncatedRow(text, rows, width);
   return {
     source: header.source,
     delimiter: header.delimiter,
@@ -59,7 +62,15 @@ export async function readTable(fileText: string, pace: Pace): Promise<Table> {
       return (filled && row.cells[filled.index]) ?? '';
     },
     overflows: ({ cells }) => cells.length > usualWidth || Boolean(cells[width]),
+    isTruncated: (row) => row === truncatedRow,
   };
+}
+
+/** Some programs omit trailing empty cells, so the last row counts only if no other is short. */
+function findTruncatedRow(text: string, rows: Row[], columnCount: number): Row | undefined {
+  if (text.endsWith('\n') || rows.length === 1) return undefined;
+  const firstShortRow = rows.find(({ cells }) => cells.length < columnCount);
+  return firstShortRow === rows.at(-1) ? firstShortRow : undefined;
 }
 
 function repeats(header: Header, row: Row): boolean {

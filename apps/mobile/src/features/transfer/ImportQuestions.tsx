@@ -14,8 +14,13 @@ interface Option<Value> {
 }
 
 const UNIT_OPTIONS: Option<Unit>[] = [
-  { value: 'kg', title: 'Kilograms (kg)', description: 'Distances in kilometres' },
-  { value: 'lb', title: 'Pounds (lb)', description: 'Distances in miles' },
+  { value: 'kg', title: 'Kilograms (kg)', description: 'A standard bar is 20' },
+  { value: 'lb', title: 'Pounds (lb)', description: 'A standard bar is 45' },
+];
+
+const DISTANCE_OPTIONS: Option<Unit>[] = [
+  { value: 'kg', title: 'Kilometres (km)', description: 'A marathon is 42.2' },
+  { value: 'lb', title: 'Miles (mi)', description: 'A marathon is 26.2' },
 ];
 
 const ORDER_NAMES: Record<DateOrder, string> = {
@@ -29,11 +34,12 @@ interface ImportQuestionsProps {
   onCancel(): void;
 }
 
-/** Nothing is chosen beforehand, since a wrong answer would pass unnoticed. */
+/** `unit` and `dateOrder` have no default, because a wrong value would go unnoticed. */
 export function ImportQuestions({ file, onAnswer, onCancel }: ImportQuestionsProps): ReactNode {
   const [unit, setUnit] = useState<Unit>();
+  const [distanceSystem, setDistanceSystem] = useState<Unit>();
   const [dateOrder, setDateOrder] = useState<DateOrder>();
-  const { needsUnit } = file.numbers;
+  const { needsUnit, hasUnitlessDistance } = file.numbers;
   const date = file.dates.question;
 
   return (
@@ -43,7 +49,7 @@ export function ImportQuestions({ file, onAnswer, onCancel }: ImportQuestionsPro
           <Button
             label="Next"
             disabled={(needsUnit && !unit) || (date !== null && !dateOrder)}
-            onPress={() => onAnswer(file, { unit, dateOrder })}
+            onPress={() => onAnswer(file, { unit, distanceSystem, dateOrder })}
           />
           <Button label="Cancel" variant="plain" small onPress={onCancel} />
         </>
@@ -56,6 +62,15 @@ export function ImportQuestions({ file, onAnswer, onCancel }: ImportQuestionsPro
           options={UNIT_OPTIONS}
           value={unit}
           onChange={setUnit}
+        />
+      )}
+      {unit && hasUnitlessDistance && (
+        <Question
+          title="And for distances?"
+          detail="Your app may have its own setting for these."
+          options={DISTANCE_OPTIONS}
+          value={distanceSystem ?? unit}
+          onChange={setDistanceSystem}
         />
       )}
       {date && (
