@@ -33,7 +33,7 @@ export async function createBackup(account: Account, pace: Pace = unpaced): Prom
   const text = writer.finish();
   if (text.length > MAX_FILE_BYTES) {
     throw new UserError(
-      `A backup would be over ${MAX_FILE_MEGABYTES} MB, too large to restore. Export a CSV, then undo a large import.`,
+      `A backup would be over the ${MAX_FILE_MEGABYTES} MB limit. Export a CSV instead.`,
     );
   }
   return { name: `tokkun-backup-${account.today()}.json`, mimeType: 'application/json', text };

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { exportCsv, shareBackup } from '../../actions/transfer';
-import { ListGroup, ListRow, Section } from '../../ui';
+import { ListGroup, ListRow, Section, Text } from '../../ui';
 import { useAccess, useAccount, useServices, useSettings, useTask } from '../data';
 import { formatMoment } from './formatMoment';
 import { RestoreSheet } from './RestoreSheet';
@@ -53,6 +53,9 @@ export function DataSection(): ReactNode {
           onPress={() => navigation.navigate(locked ? 'Paywall' : 'Import')}
         />
       </ListGroup>
+      <Text variant="caption">
+        Tokkun keeps no copy of a backup. Save the file somewhere other than this phone.
+      </Text>
       {backUp.busy && <WorkingSheet title="Backing up" progress={progress} />}
       {exportSets.busy && <WorkingSheet title="Exporting" progress={progress} />}
       <RestoreSheet restore={restore} />

@@ -1,19 +1,18 @@
-import { formatVolume } from '@tokkun/rules';
 import { SOURCE_NAMES } from '@tokkun/transfer';
 import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
 import type { ReactNode } from 'react';
 
 import type { ImportPreview } from '../../actions/transfer';
-import { Badge, Card, FigureTile, Row, Text } from '../../ui';
-import { formatCount, formatDate, formatNumber } from '../../utils/format';
-import { useUnit } from '../data';
+import { Badge, Card, Row, Text } from '../../ui';
+import { formatCount } from '../../utils/format';
+import { formatNonBreakingDate } from './formatNonBreakingDate';
+import { ImportFigures } from './ImportFigures';
 
 export function ImportSummary({ preview }: { preview: ImportPreview }): ReactNode {
   const { source, fileName, knownWorkouts, summary } = preview;
-  const unit = useUnit();
   const span = uniq(compact([summary.firstDate, summary.lastDate]))
-    .map((day) => formatDate(day, 'D MMM YYYY'))
+    .map(formatNonBreakingDate)
     .join(' to ');
 
   return (
@@ -33,13 +32,7 @@ export function ImportSummary({ preview }: { preview: ImportPreview }): ReactNod
           <Text tone="muted">Imported workouts count for records and charts, and earn no XP.</Text>
         )}
       </Card>
-      {summary.workouts > 0 && (
-        <Row gap="sm" align="stretch" wrap>
-          <FigureTile label="Workouts" value={formatNumber(summary.workouts)} tone="accent" />
-          <FigureTile label="Sets" value={formatNumber(summary.sets)} />
-          <FigureTile label="Volume" value={formatVolume(summary.volumeKg, unit)} />
-        </Row>
-      )}
+      {summary.workouts > 0 && <ImportFigures summary={summary} />}
     </>
   );
 }

@@ -33,7 +33,7 @@ export function PastImports({ onUndone }: { onUndone?(): void }): ReactNode {
               <ListRow
                 key={past.id}
                 title={describe(past)}
-                subtitle={`${past.fileName} · ${formatMoment(past.importedAt)}`}
+                subtitle={`${past.fileName}\n${formatMoment(past.importedAt)}`}
                 right={
                   <Button
                     label="Undo"

@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 
 import type { Holdings } from '../../db/backupRepo';
 import { ConfirmSheet, ListGroup, ListRow } from '../../ui';
-import { formatCount, formatDate, formatNumber } from '../../utils/format';
+import { formatCount, formatNumber } from '../../utils/format';
 import { formatMoment } from './formatMoment';
+import { formatNonBreakingDate } from './formatNonBreakingDate';
 import { RefusalSheet } from './RefusalSheet';
 import type { Restore } from './useRestore';
 import { WorkingSheet } from './WorkingSheet';
@@ -13,7 +14,7 @@ function describe({ workouts, xp, lastDay }: Holdings): string {
   return compact([
     formatCount(workouts, 'workout'),
     `${formatNumber(xp ?? 0)} XP`,
-    lastDay && `last trained ${formatDate(lastDay, 'D MMM YYYY')}`,
+    lastDay && `last trained ${formatNonBreakingDate(lastDay)}`,
   ]).join(' · ');
 }
 

@@ -1,4 +1,4 @@
-import { partOf, type Answers, type Pace } from '@tokkun/transfer';
+import { partOf, type Answers, type HistorySummary, type Pace } from '@tokkun/transfer';
 import { useState } from 'react';
 
 import {
@@ -18,7 +18,7 @@ type Step =
   | { name: 'start' }
   | { name: 'questions'; file: OpenedImport }
   | { name: 'preview'; preview: ImportPreview }
-  | { name: 'done'; imported: number };
+  | { name: 'done'; summary: HistorySummary };
 
 interface Import {
   step: Step;
@@ -60,9 +60,9 @@ export function useImport(): Import {
     answer: (file, answers) => run(() => showPreview(file, answers, progress.begin())),
     confirm: (preview, matches) =>
       run(async () => {
-        const imported = await importWorkouts(account, preview, matches, progress.begin());
+        await importWorkouts(account, preview, matches, progress.begin());
         await rereadAll();
-        setStep({ name: 'done', imported });
+        setStep({ name: 'done', summary: preview.summary });
       }),
     startOver: () => setStep({ name: 'start' }),
   };

@@ -40,7 +40,7 @@ export function useRestore(onRestored?: () => void): Restore {
     toast(
       settingsApplied
         ? 'Your backup is restored.'
-        : 'Your training is restored, but its unit and reminder were not saved. Set them again.',
+        : 'Your training is restored. Set your unit and reminder again.',
     );
     onRestored?.();
   }
