@@ -10,7 +10,7 @@ import { useTerms } from '../../theme/useTerms';
 import { Button, Card, ProgressBar, Row, Stack, Text } from '../../ui';
 import { formatCount, weekdayName } from '../../utils/format';
 import { StreakBadge } from '../character/StreakBadge';
-import { useAccess } from '../data';
+import { useAccess, useCatalog } from '../data';
 import { OtherWorkouts } from './OtherWorkouts';
 import { StartButton } from './StartButton';
 import { playerOf } from './useStartSession';
@@ -56,13 +56,13 @@ function Running({ session }: { session: NonNullable<HomeView['activeSession']> 
 }
 
 function TrainingDay({ today: { workout } }: { today: TodayView }): ReactNode {
+  const minutes = dayMinutes(workout, useCatalog().exercise);
   return (
     <Stack gap="md">
       <Stack>
         <Text variant="heading">{workout.name}</Text>
         <Text tone="muted">
-          {formatCount(workout.items.length, 'exercise')} · {dayMinutes(workout)} min · about{' '}
-          {workout.xp} XP
+          {formatCount(workout.items.length, 'exercise')} · {minutes} min · about {workout.xp} XP
         </Text>
       </Stack>
       <Row gap="xs">
@@ -78,6 +78,7 @@ function DayOff({ today: { kind, restLine, workout } }: { today: TodayView }): R
   const navigation = useNavigation();
   const { term } = useTerms();
   const locked = useAccess() === 'locked';
+  const minutes = dayMinutes(workout, useCatalog().exercise);
   return (
     <Stack gap="md">
       <Text>{kind === 'rest' ? restLine : 'Good work. You grow stronger while you rest.'}</Text>
@@ -94,7 +95,7 @@ function DayOff({ today: { kind, restLine, workout } }: { today: TodayView }): R
         <Stack grow>
           <Text variant="figure">{workout.name}</Text>
           <Text variant="caption">
-            Next: {weekdayName(workout.weekday)} · {dayMinutes(workout)} min
+            Next: {weekdayName(workout.weekday)} · {minutes} min
           </Text>
         </Stack>
         <StartButton
