@@ -1,6 +1,7 @@
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { createStatementCache, type PreparedStatement } from '@tokkun/mobile/src/db/statementCache';
 import type { SqliteConnection, SqliteFiles, SqlValue } from '@tokkun/mobile/src/services/sqlite';
 import BetterSqlite from 'better-sqlite3';
 
@@ -15,17 +16,28 @@ export function createNodeSqlite(folder?: string): SqliteFiles {
 }
 
 function connect(database: BetterSqlite.Database): SqliteConnection {
+  const statements = createStatementCache((sqlText) =>
+    withPlainErrors(() => prepareStatement(database, sqlText)),
+  );
   return {
     exec: (script) => withPlainErrors(() => void database.exec(script)),
-    query: <Row>(text: string, params: SqlValue[]) =>
+    query: statements.query,
+    close: () => withPlainErrors(() => void database.close()),
+  };
+}
+
+function prepareStatement(database: BetterSqlite.Database, sqlText: string): PreparedStatement {
+  const statement = database.prepare(sqlText);
+  return {
+    execute: <Row>(params: SqlValue[]) =>
       withPlainErrors(() => {
-        const statement = database.prepare<unknown[], Row>(text);
-        const bound = bind(text, params);
-        if (statement.reader) return statement.all(bound);
+        const bound = bind(sqlText, params);
+        if (statement.reader) return statement.all(bound) as Row[];
         statement.run(bound);
         return [];
       }),
-    close: () => withPlainErrors(() => void database.close()),
+    // better-sqlite3 finalizes a statement on garbage collection, or when the database closes.
+    finalize: () => Promise.resolve(),
   };
 }
 
