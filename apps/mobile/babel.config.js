@@ -1,5 +1,9 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Bundles only the Paper components that are imported.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  env: {
+    production: {
+      // Both rewrite imports to single modules. react-native-select-dropdown imports all of lodash.
+      plugins: ['react-native-paper/babel', '@sigmacomputing/babel-plugin-lodash'],
+    },
+  },
 };

@@ -1,20 +1,23 @@
-import { configureFonts, MD3DarkTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { colors, fonts } from './tokens';
 
 export function paperThemeOf(accent: string): MD3Theme {
   return {
-    ...MD3DarkTheme,
+    // Paper's Babel plugin has no mapping for MD3DarkTheme, so importing it bundles all of Paper.
+    ...DefaultTheme,
+    dark: true,
     // Android falls back to the system face when a custom one is also given a weight.
     fonts: configureFonts({
       config: { fontFamily: fonts.regular, fontWeight: 'normal', letterSpacing: 0 },
     }),
     colors: {
-      ...MD3DarkTheme.colors,
+      ...DefaultTheme.colors,
       primary: accent,
       onPrimary: colors.onBright,
       background: colors.page,
       surface: colors.card,
+      surfaceVariant: colors.raised,
       onSurface: colors.text,
       onSurfaceVariant: colors.muted,
       surfaceDisabled: colors.raised,
