@@ -1,9 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import {
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
   useQueryClient,
+  type Query,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -25,6 +26,26 @@ const localOptions = {
   retry: false,
 } as const;
 
+/**
+ * Returns an `enabled` callback that is true while the screen is focused, and refetches stale
+ * queries on focus. `useIsFocused` would re-render both screens in full on every navigation.
+ */
+function useFocusGate(): () => boolean {
+  const client = useQueryClient();
+  const navigation = useNavigation();
+  useFocusEffect(
+    useCallback(() => {
+      // The `stale` filter reads a flag that observers keep false while they are disabled.
+      const predicate = (query: Query): boolean => query.isStaleByTime(localOptions.staleTime);
+      void client.refetchQueries(
+        { queryKey: [LOCAL], type: 'active', predicate },
+        { cancelRefetch: false },
+      );
+    }, [client]),
+  );
+  return () => navigation.isFocused();
+}
+
 /** Reads local data, and again after any action. A covered screen waits until it is shown. */
 export function useRead<Args extends unknown[], View>(
   query: (account: Account, ...args: Args) => Promise<View>,
@@ -35,7 +56,7 @@ export function useRead<Args extends unknown[], View>(
     ...localOptions,
     queryKey: [LOCAL, idOf(query), args],
     queryFn: () => query(account, ...args),
-    enabled: useIsFocused(),
+    enabled: useFocusGate(),
     placeholderData: keepPreviousData,
   });
 }
@@ -64,7 +85,7 @@ export function usePagedRead<Args extends unknown[], Item>(
     initialPageParam: null as Item | null,
     getNextPageParam: (page: Item[]) => page.at(-1),
     select: joinPages,
-    enabled: useIsFocused(),
+    enabled: useFocusGate(),
   });
 }
 
