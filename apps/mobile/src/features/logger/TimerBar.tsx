@@ -1,6 +1,6 @@
 import { REST_STEP_SECONDS, formatClock, type Rest } from '@tokkun/rules';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
-import { useEffect, type ReactNode } from 'react';
+import { memo, useDeferredValue, useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { adjustRest, skipRest } from '../../actions/workout';
@@ -12,7 +12,9 @@ import { timerAlertText } from './useTimerAlert';
 
 export function TimerBar(): ReactNode {
   const timer = useLoggerState(({ session }) => session.rest);
-  return timer && <RunningTimer timer={timer} />;
+  // The bar mounts in a deferred render, so that the tick that starts the timer is painted first.
+  const isVisible = useDeferredValue(timer !== null);
+  return timer && isVisible && <RunningTimer timer={timer} />;
 }
 
 async function endTimer(logger: Logger, timer: Rest): Promise<void> {
@@ -32,7 +34,24 @@ function RunningTimer({ timer }: { timer: Rest }): ReactNode {
     if (over) void endTimer(logger, timer);
   }, [over, logger, timer]);
 
-  const step = (sign: 1 | -1): ReactNode => (
+  return (
+    <Row gap="sm" role="group" aria-label={resting ? 'Rest' : 'Countdown'}>
+      <Ring size={36} width={5} fraction={left / timer.seconds} />
+      <Stack grow>
+        <Text variant="label">{resting ? 'Rest' : 'Keep going'}</Text>
+        <Text role="timer" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1}>
+          {formatClock(left)}
+        </Text>
+      </Stack>
+      <TimerControls resting={resting} />
+    </Row>
+  );
+}
+
+/** Memoized, because its parent renders every second. */
+const TimerControls = memo(function TimerControls({ resting }: { resting: boolean }): ReactNode {
+  const logger = useLogger();
+  const renderStepButton = (sign: 1 | -1): ReactNode => (
     <Button
       small
       variant="secondary"
@@ -43,24 +62,15 @@ function RunningTimer({ timer }: { timer: Rest }): ReactNode {
   );
 
   return (
-    <Row gap="sm" role="group" aria-label={resting ? 'Rest' : 'Countdown'}>
-      <Ring size={36} width={5} fraction={left / timer.seconds} />
-      <Stack grow>
-        <Text variant="label">{resting ? 'Rest' : 'Keep going'}</Text>
-        <Text role="timer" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1}>
-          {formatClock(left)}
-        </Text>
-      </Stack>
-      <Row gap="xs">
-        {resting && step(-1)}
-        {resting && step(1)}
-        <Button
-          small
-          variant="secondary"
-          label={resting ? 'Skip' : 'Stop'}
-          onPress={() => logger.edit(skipRest)}
-        />
-      </Row>
+    <Row gap="xs">
+      {resting && renderStepButton(-1)}
+      {resting && renderStepButton(1)}
+      <Button
+        small
+        variant="secondary"
+        label={resting ? 'Skip' : 'Stop'}
+        onPress={() => logger.edit(skipRest)}
+      />
     </Row>
   );
-}
+});
