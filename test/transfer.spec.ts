@@ -35,7 +35,9 @@ async function contentsOf({ page }: App) {
 }
 
 test('six months move to a new phone, where every screen is the same', async ({ app, browser }) => {
-  await app.open('six-months');
+  // The clock keeps running and countdowns change on the hour, so start well inside an hour.
+  const now = '2026-06-01T09:10-04:00';
+  await app.open('six-months', { now });
   const screens = new Map<string, string[]>();
   await visitEveryScreen(app, async (name) => void screens.set(name, await contentsOf(app)));
   await app.openSettings();
@@ -43,11 +45,11 @@ test('six months move to a new phone, where every screen is the same', async ({ 
   const backup = await new Transfer(app).save(/^Back up now/);
   const sets = await new Transfer(app).save(/^Export CSV/);
   expect(backup.name).toBe('tokkun-backup-2026-06-01.json');
-  await expect(app.text(/^Last backup: 1 Jun 2026, 09:0\d$/)).toBeVisible();
+  await expect(app.text(/^Last backup: 1 Jun 2026, 09:1\d$/)).toBeVisible();
 
   const phone = new App(await (await browser.newContext()).newPage());
   phone.email = app.email;
-  await phone.install();
+  await phone.install({ now });
   await phone.signIn();
   await new Transfer(phone).pick('Restore a backup', backup);
   await phone.tap('Restore');
