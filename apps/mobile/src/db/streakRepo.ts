@@ -17,7 +17,7 @@ const inMonthOf = (date: string): string =>
 export interface StreakFacts {
   schedules: Schedule[];
   run: StreakRun;
-  /** The first day with a subscription, or an earlier trained day. */
+  /** The first subscription date or, if that is after today, the first trained day. */
   firstDay: LocalDate | null;
   /** Those of the month asked for. */
   trainedDays: LocalDate[];
@@ -42,8 +42,9 @@ export async function readStreakFacts(
            - (SELECT count(*) FROM trained_days WHERE ${inMonthOf('start')} AND day < start)
            - (SELECT count(*) FROM trained_days
               WHERE ${inMonthOf('?1')} AND day > ?1 AND start IS NOT NULL)),
-       'firstDay', (SELECT min(day) FROM (
-         SELECT min(day) AS day FROM trained_days UNION ALL SELECT subscribed_on FROM character)),
+       'firstDay', coalesce(
+         (SELECT subscribed_on FROM character WHERE subscribed_on <= ?1),
+         (SELECT min(day) FROM trained_days)),
        'trainedDays', json(${listDays(inMonthOf('?2'))})) AS json
      FROM run`,
     today,
@@ -94,4 +95,14 @@ export function recountMonthOf(sql: Sql, day: LocalDate): Promise<void> {
      SELECT date(?1, 'start of month'), count(*) FROM trained_days WHERE ${inMonthOf('?1')}`,
     day,
   );
+}
+
+/** Moves the schedule dated `since` to the earlier `newSince`, deleting the schedules in between. */
+export async function backdateSchedule(
+  sql: Sql,
+  since: LocalDate,
+  newSince: LocalDate,
+): Promise<void> {
+  await sql.run('DELETE FROM schedules WHERE since >= ? AND since < ?', newSince, since);
+  await sql.run('UPDATE schedules SET since = ? WHERE since = ?', newSince, since);
 }

@@ -90,12 +90,10 @@ async function replaceDays(sql: Sql, { days }: Plan): Promise<void> {
 
 /** Adds a row only when the weekdays change, since Home reads every schedule. */
 async function saveSchedule(sql: Sql, { since, weekdays }: Schedule): Promise<void> {
-  // Schedules dated after today were saved under a wrong clock.
-  await sql.run('DELETE FROM schedules WHERE since >= ?', since);
-  await sql.run(
-    `INSERT INTO schedules SELECT ?1, ?2
-     WHERE ?2 IS NOT (SELECT weekdays FROM schedules ORDER BY since DESC LIMIT 1)`,
-    since,
-    JSON.stringify(weekdays),
-  );
+  const parameters = [since, JSON.stringify(weekdays)];
+  const differsFromNewest =
+    '?2 IS NOT (SELECT weekdays FROM schedules ORDER BY since DESC LIMIT 1)';
+  // New weekdays replace schedules dated after `since`, which exist only after a clock change.
+  await sql.run(`DELETE FROM schedules WHERE since >= ?1 AND ${differsFromNewest}`, ...parameters);
+  await sql.run(`INSERT INTO schedules SELECT ?1, ?2 WHERE ${differsFromNewest}`, ...parameters);
 }

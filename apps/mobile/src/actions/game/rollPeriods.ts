@@ -8,6 +8,7 @@ import { saveFight } from '../../db/fightRepo';
 import { insertQuests } from '../../db/questRepo';
 import { readGameState, type GameState } from '../../queries/game/gameState';
 import { advanceStory } from './advanceStory';
+import { applyFutureSchedule } from './trainedDays';
 
 /** Freezes this week's fight and the current quests. The caller saves the state's character. */
 export async function openPeriods(
@@ -29,8 +30,9 @@ export async function catchUp(
   before: Character,
 ): Promise<{ character: Character; opened: boolean }> {
   const rolled = { ...before, rolledOn: account.today() };
-  // Nothing is frozen for someone who cannot train yet, so their first quests fit the day they can.
-  if (account.access() === 'locked') return { character: rolled, opened: false };
+  if (rolled.rolledOn < before.rolledOn) await applyFutureSchedule(sql, rolled.rolledOn);
+  // Periods are stored only with active access, so that targets fit the date of a (re)subscription.
+  if (account.access() !== 'active') return { character: rolled, opened: false };
 
   const state = await openPeriods(sql, account, rolled);
   const { character } = await advanceStory(sql, account, state.character);

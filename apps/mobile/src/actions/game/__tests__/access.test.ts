@@ -1,4 +1,5 @@
 import { openNodeAccount } from '../../../../../../dev/node/nodeAccount';
+import { readPastFights } from '../../../queries/game/readBoss';
 import { readStory } from '../../../queries/game/readStory';
 import { SubscriptionRequiredError } from '../../errors';
 import { finishSession } from '../../workout';
@@ -31,6 +32,24 @@ test('someone who never subscribed sees a preview, and starts on the day they su
   expect(await storedPeriods(account)).toEqual({ fights: [march(9)], days: [march(14)] });
   await playMission(account);
   expect(await statusesOf(account, 'weekly')).toEqual(['complete', 'complete', 'complete']);
+});
+
+test('a Saturday resubscription gets weekly quests that can be met', async () => {
+  const account = await openPlayer();
+  await account.setAccess('lapsed');
+  await visit(account, march(9));
+  await visit(account, march(14));
+  await account.setAccess('active');
+  await rollPeriods(account);
+  await playMission(account);
+  expect(await statusesOf(account, 'weekly')).toEqual(['complete', 'complete', 'complete']);
+});
+
+test('opening the app during a lapse adds no escaped boss to the history', async () => {
+  const account = await openPlayer();
+  await account.setAccess('lapsed');
+  for (const date of [9, 16, 23]) await visit(account, march(date));
+  expect(await readPastFights(account, null)).toMatchObject([{ weekStart: march(2) }]);
 });
 
 test('claims wait for the subscription to come back', async () => {

@@ -1,9 +1,11 @@
 import { readHome } from '../../../queries/game/readHome';
+import { moveWorkout, regenerate } from '../../plan';
 import { deleteSession, finishSession } from '../../workout';
 import {
   beginSquats,
   changeDays,
   firstWeekMarks,
+  followPlan,
   march,
   openPlayer,
   streakOf,
@@ -90,4 +92,35 @@ test('a plan made under a clock that ran ahead still has days to miss', async ()
   await trainOn(account, [2, 5]);
   expect(await streakOf(account)).toBe(1);
   expect(await firstWeekMarks(account)).toBe('trained rest missed trained planned rest rest');
+});
+
+test('a schedule saved while the clock was in 2030 applies once the clock is corrected', async () => {
+  const account = await openPlayer();
+  await followPlan(account);
+  const wednesdayWorkout = (await readHome(account)).today.workout;
+  await visit(account, '2030-01-07');
+  await moveWorkout(account, { name: wednesdayWorkout.name, to: 3 });
+  await visit(account, march(3));
+  await trainOn(account, [5]);
+  expect(await streakOf(account)).toBe(2);
+  expect(await firstWeekMarks(account)).toBe('trained rest rest trained planned rest rest');
+});
+
+test('regenerating the plan while the clock is set back keeps the schedule history', async () => {
+  const account = await openPlayer();
+  await trainOn(account, [2, 4, 6]);
+  await changeDays(account, 6);
+  await visit(account, '2020-01-06');
+  await regenerate(account);
+  await visit(account, march(7));
+  expect(await streakOf(account)).toBe(3);
+  expect(await firstWeekMarks(account)).toBe('trained rest trained rest trained planned rest');
+});
+
+test('a session logged while the clock is set back marks no day before the subscription as missed', async () => {
+  const account = await openPlayer({ now: march(5) });
+  await visit(account, '2020-01-06');
+  await train(account);
+  await visit(account, march(7));
+  expect(await firstWeekMarks(account)).toBe('blank blank blank rest missed rest rest');
 });
