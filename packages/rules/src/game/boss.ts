@@ -44,7 +44,9 @@ export function currentFight(latest: Fight | null, setting: FightSetting): Fight
   const weekStart = mondayOf(today);
   if (latest?.weekStart === weekStart) {
     if (latest.themeId === theme.id) return latest;
-    return { ...latest, ...cast(theme, latest.rank, latest.turn) };
+    const { themeId, boss } = cast(theme, latest.rank, latest.turn);
+    const title = latest.claimed ? latest.boss.title : boss.title;
+    return { ...latest, themeId, boss: { ...boss, title } };
   }
   const turn = latest ? latest.turn + 1 : 0;
   const maxHp = bossHp(daysPerWeek, rank);

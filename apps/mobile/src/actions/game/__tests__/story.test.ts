@@ -7,7 +7,8 @@ import { readStory } from '../../../queries/game/readStory';
 import { readTitles } from '../../../queries/game/readTitles';
 import { deleteSession } from '../../workout';
 import { changeTheme } from '../changeTheme';
-import { openPlayer, train } from './player';
+import { claimBoss } from '../claims';
+import { defeatBoss, fightOf, march, openPlayer, train } from './player';
 
 const [riftfall, wilds] = themes;
 
@@ -46,6 +47,14 @@ test('another world restarts the story and renames the rest; XP, stats, titles a
     expect(wilds.quests[type]).toContainEqual({ name, line });
   expect(await readTitles(account, null)).toEqual(titles);
   expect((await readStory(account)).chapters[0]).toMatchObject({ status: 'active', progress: 0 });
+});
+
+test('a claimed fight shows the title that it granted after a change of world', async () => {
+  const account = await openPlayer();
+  await defeatBoss(account);
+  const { title } = await claimBoss(account, march(2));
+  await changeTheme(account, wilds.id);
+  expect((await fightOf(account)).boss).toEqual({ ...wilds.bossPool.E[0], title: title.name });
 });
 
 test('a chapter pays once in each world, and an earlier story leaves this one alone', async () => {
