@@ -34,9 +34,15 @@ describe.each(GOALS)('a beginner whose goal is %s', (goal) => {
       expect(chapterWeeks(firstSession, theme)).toEqual([1]);
       const endedIn = chapterWeeks(weeks, theme);
       expect([4, 5, 6]).toContain(endedIn[4]);
-      // No two of the last six chapters end in the same week.
-      expect(new Set(endedIn.slice(9)).size).toBe(6);
       expect([8, 9]).toContain(Math.ceil((endedIn[14] * 12) / 52));
+    }
+  });
+
+  test('at three days ends each of chapters 3 to 15 in a different week, in every world', () => {
+    const weeks = year(3, HABITS['Plan only']);
+    for (const theme of themes) {
+      const completionWeeks = chapterWeeks(weeks, theme).slice(2);
+      expect(completionWeeks).toEqual([...new Set(completionWeeks)]);
     }
   });
 });
