@@ -1,5 +1,5 @@
 import { missions } from '@tokkun/content';
-import type { Rank, Theme } from '@tokkun/contract';
+import type { Theme } from '@tokkun/contract';
 import {
   NO_WORK,
   WEEKDAYS,
@@ -8,6 +8,7 @@ import {
   currentFight,
   damageOf,
   forecastFight,
+  getHpDefeatedLastWeek,
   missionWork,
   newQuests,
   plannedWork,
@@ -16,10 +17,12 @@ import {
   sessionXp,
   takeTurn,
   upcomingWorkouts,
+  withDamage,
   withReward,
   withWork,
   workoutsLeft,
   type Character,
+  type Fight,
   type Forecast,
   type LocalDate,
   type Plan,
@@ -38,6 +41,7 @@ interface WeekSetting {
   plan: Plan;
   theme: Theme;
   habit: Habit;
+  previousFight: Fight | null;
 }
 
 export interface PlayedWeek {
@@ -45,13 +49,15 @@ export interface PlayedWeek {
   character: Character;
   sessions: QuestWork[];
   questXp: number;
-  bossRank: Rank;
+  /** At the week's end. */
+  fight: Fight;
   /** As it stood on Monday morning. */
   forecast: Forecast | null;
   won: boolean;
 }
 
-export function playWeek({ monday, character, plan, theme, habit }: WeekSetting): PlayedWeek {
+export function playWeek(setting: WeekSetting): PlayedWeek {
+  const { monday, character, plan, theme, habit, previousFight } = setting;
   const { rank } = character;
   const fight = currentFight(null, { today: monday, theme, rank, daysPerWeek: plan.days.length });
   const trainingWeekdays = plan.days.map(({ weekday }) => weekday);
@@ -62,15 +68,21 @@ export function playWeek({ monday, character, plan, theme, habit }: WeekSetting)
     return workoutsLeft(upcomingWorkouts(plan, today, doneDays), scope, today).map(plannedWork);
   }
 
+  function getDamagedFight(): Fight {
+    const totalDamage = sumBy(sessions, (session) => damageOf(sessionXp(session).total));
+    return withDamage(fight, totalDamage, monday);
+  }
+
   function forecastOn(today: LocalDate): Forecast | null {
-    const hp = fight.maxHp - sumBy(sessions, (session) => damageOf(sessionXp(session).total));
-    if (hp <= 0) return null;
+    const { hp } = getDamagedFight();
+    if (hp === 0) return null;
     const workouts = planLeft('weekly', today);
     return forecastFight({ hp, today, workouts, trainingWeekdays, missions, missionsDoneToday: 0 });
   }
 
   const forecast = forecastOn(monday);
-  const quests = newQuests('weekly', monday, planLeft('weekly', monday));
+  const defeatedHp = getHpDefeatedLastWeek(previousFight, monday);
+  const quests = newQuests('weekly', monday, planLeft('weekly', monday), defeatedHp);
   for (const day of WEEKDAYS.map((weekday) => addDays(monday, weekday))) {
     const finish = (work: WorkTotals): number => sessions.push({ ...work, day, finishedOn: day });
     const workouts = planLeft('daily', day);
@@ -96,7 +108,7 @@ export function playWeek({ monday, character, plan, theme, habit }: WeekSetting)
     character: rewards.reduce(withReward, worked),
     sessions,
     questXp: sumBy(questRewards, 'xp'),
-    bossRank: rank,
+    fight: getDamagedFight(),
     forecast,
     won,
   };

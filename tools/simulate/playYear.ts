@@ -29,7 +29,9 @@ export function playYear(profile: Profile, habit: Habit): PlayedWeek[] {
   for (let week = 0; week < WEEKS_IN_YEAR; week += 1) {
     const monday = addDays(FIRST_MONDAY, week * WEEKDAYS.length);
     const character = weeks.at(-1)?.character ?? newCharacter(theme.id, monday);
-    weeks.push(playWeek({ monday, character, plan: atVolume(basePlan, week), theme, habit }));
+    const previousFight = weeks.at(-1)?.fight ?? null;
+    const plan = atVolume(basePlan, week);
+    weeks.push(playWeek({ monday, character, plan, theme, habit, previousFight }));
   }
   return weeks;
 }

@@ -1,6 +1,7 @@
 import { themes } from '@tokkun/content';
 import { CHAPTER_COUNT, RANKS } from '@tokkun/contract';
-import { DAYS_PER_WEEK } from '@tokkun/rules';
+import { DAYS_PER_WEEK, sessionXp } from '@tokkun/rules';
+import meanBy from 'lodash/meanBy';
 import range from 'lodash/range';
 import { format } from 'prettier';
 
@@ -39,11 +40,27 @@ function ranksSection(): string {
   return section('Week in which each rank is reached', columns, rows);
 }
 
+function formatPlanDamageSection(): string {
+  const rows = DAYS_PER_WEEK.map((days) => {
+    const weeks = beginnersYear(days, HABITS['Plan only']);
+    const cells = RANKS.map((rank) => {
+      const week = weeks.find(({ fight }) => fight.rank === rank);
+      if (!week) return null;
+      const meanXp = meanBy(week.sessions, (session) => sessionXp(session).total);
+      const damagePercent = 100 * (1 - week.fight.hp / week.fight.maxHp);
+      return `${Math.round(meanXp)}, ${Math.round(damagePercent)}%`;
+    });
+    return [days, ...cells];
+  });
+  const heading = "Mean XP of a planned session, and the plan's damage to each rank's first boss";
+  return section(heading, ['Days a week', ...RANKS], rows);
+}
+
 function missionsSection(): string {
   const rows = DAYS_PER_WEEK.map((days) => {
     const weeks = beginnersYear(days, HABITS['Follows the forecast']);
     const needed = RANKS.map((rank) => {
-      const forecast = weeks.find(({ bossRank }) => bossRank === rank)?.forecast;
+      const forecast = weeks.find(({ fight }) => fight.rank === rank)?.forecast;
       if (!forecast) return null;
       return `${forecast.missions}${forecast.outlook === 'out-of-reach' ? ', out of reach' : ''}`;
     });
@@ -63,6 +80,11 @@ function chaptersSection(): string {
 
 /** Markdown, as it stands at the end of docs/product-rules.md. */
 export function balanceReport(): Promise<string> {
-  const sections = [ranksSection(), missionsSection(), chaptersSection()];
+  const sections = [
+    ranksSection(),
+    formatPlanDamageSection(),
+    missionsSection(),
+    chaptersSection(),
+  ];
   return format(sections.join('\n'), { parser: 'markdown' });
 }

@@ -19,8 +19,12 @@ describe.each(GOALS)('a beginner whose goal is %s', (goal) => {
     },
   );
 
+  test.each(DAYS_PER_WEEK)('at %i days defeats no boss with the plan alone', (days) => {
+    expect(year(days, HABITS['Plan only']).filter(({ won }) => won)).toHaveLength(0);
+  });
+
   test.each(DAYS_PER_WEEK)('at %i days gets 20 to 30 percent of all XP from quests', (days) => {
-    for (const habit of [HABITS['Plan only'], HABITS['Rest-day missions']]) {
+    for (const habit of Object.values(HABITS)) {
       const share = questShare(year(days, habit));
       expect(share).toBeGreaterThanOrEqual(0.2);
       expect(share).toBeLessThanOrEqual(0.3);

@@ -39,7 +39,12 @@ export const QUESTS = {
   /** A plan allows all four types, and these take turns to sit a period out. */
   leftOut: { daily: ['streak'], weekly: ['minutes', 'sessions', 'reps'] },
   /** What each quest pays. A weekly one pays for the workouts that the plan has left. */
-  xp: { trainingDay: 10, restDay: 17, weeklyPerWorkout: 8, weeklyAtLeast: 20 },
+  xp: { trainingDay: 10, restDay: 16, weeklyPerWorkout: 8, weeklyAtLeast: 20 },
+  /**
+   * The minimum XP of each weekly quest in the week after a victory, per HP of the defeated boss.
+   * It keeps quests at 20% of all XP or more for a trainee who adds missions to win every fight.
+   */
+  xpPerDefeatedHp: 1 / 8,
 } as const;
 
 export const COME_BACK_AFTER_DAYS = 7;

@@ -1,6 +1,6 @@
 import type { BossTemplate, Rank, Theme } from '@tokkun/contract';
 
-import { mondayOf, type LocalDate } from '../calendar';
+import { WEEKDAYS, addDays, mondayOf, type LocalDate } from '../calendar';
 import { BOSS } from './balance';
 import { takeTurn } from './turns';
 
@@ -63,4 +63,10 @@ export function withDamage(fight: Fight, totalDamage: number, today: LocalDate):
   if (fight.claimed) return fight;
   const leastHp = fightStatus(fight, today) === 'escaped' ? 1 : 0;
   return { ...fight, hp: Math.max(leastHp, fight.maxHp - totalDamage) };
+}
+
+/** Returns `fight.maxHp` if `fight` is a victory in the week before `today`, and 0 otherwise. */
+export function getHpDefeatedLastWeek(fight: Fight | null, today: LocalDate): number {
+  const lastWeekStart = addDays(mondayOf(today), -WEEKDAYS.length);
+  return fight?.weekStart === lastWeekStart && fight.hp === 0 ? fight.maxHp : 0;
 }

@@ -46,17 +46,22 @@ function planTargets(workouts: readonly WorkTotals[]): QuestCounts {
   };
 }
 
-function questXp(scope: QuestScope, workouts: number): number {
+function questXp(scope: QuestScope, workouts: number, defeatedHp: number): number {
   const { trainingDay, restDay, weeklyPerWorkout, weeklyAtLeast } = QUESTS.xp;
-  if (scope === 'weekly') return Math.max(weeklyAtLeast, weeklyPerWorkout * workouts);
-  return workouts > 0 ? trainingDay : restDay;
+  if (scope === 'daily') return workouts > 0 ? trainingDay : restDay;
+  const victoryXp = Math.floor(defeatedHp * QUESTS.xpPerDefeatedHp);
+  return Math.max(weeklyAtLeast, weeklyPerWorkout * workouts, victoryXp);
 }
 
-/** The quests of the period that holds today, sized to the planned workouts left in it. */
+/**
+ * The quests of the period that holds today, sized to the planned workouts left in it.
+ * `defeatedHp` is the maximum HP of last week's boss if it was defeated.
+ */
 export function newQuests(
   scope: QuestScope,
   today: LocalDate,
   workouts: readonly WorkTotals[],
+  defeatedHp = 0,
 ): Quest[] {
   const targets = workouts.length === 0 ? ONE_MISSION : planTargets(workouts);
   const possible = QUEST_TYPES.filter((type) => targets[type] > 0);
@@ -67,7 +72,7 @@ export function newQuests(
     periodStart: periodStartOf(scope, today),
     type,
     target: targets[type],
-    rewardXp: questXp(scope, workouts.length),
+    rewardXp: questXp(scope, workouts.length, defeatedHp),
     claimed: false,
   }));
 }

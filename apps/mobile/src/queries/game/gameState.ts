@@ -2,6 +2,7 @@ import { QUEST_TYPES, type Theme } from '@tokkun/contract';
 import {
   QUEST_SCOPES,
   currentFight,
+  getHpDefeatedLastWeek,
   newQuests,
   plannedWork,
   upcomingWorkouts,
@@ -49,10 +50,12 @@ export async function readGameState(
   const upcoming = upcomingWorkouts(plan, today, doneDays);
   const { daysPerWeek } = profile;
   const fight = currentFight(latestFight, { today, theme, rank: character.rank, daysPerWeek });
+  // Weekly quests are stored with the week's fight, so `latestFight` is an earlier one until then.
+  const defeatedHp = getHpDefeatedLastWeek(latestFight, today);
   const unsavedQuests = QUEST_SCOPES.filter((scope) =>
     quests.every((quest) => quest.scope !== scope),
   ).flatMap((scope) =>
-    newQuests(scope, today, workoutsLeft(upcoming, scope, today).map(plannedWork)),
+    newQuests(scope, today, workoutsLeft(upcoming, scope, today).map(plannedWork), defeatedHp),
   );
 
   return {

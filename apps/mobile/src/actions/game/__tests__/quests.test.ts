@@ -8,6 +8,7 @@ import { claimQuest } from '../claims';
 import {
   changeDays,
   characterOf,
+  defeatBoss,
   fightOf,
   followPlan,
   march,
@@ -95,4 +96,16 @@ test('targets stay as they were created when the plan changes', async () => {
   await changeDays(account, 6);
   await visit(account, march(3));
   expect(await questsOf(account, 'weekly')).toEqual(before);
+});
+
+test.each([
+  ['in the week after a victory over 300 HP', { isDefeated: true, date: 9, expectedXp: 37 }],
+  ['two weeks after a victory', { isDefeated: true, date: 16, expectedXp: 24 }],
+  ['in the week after an escape', { isDefeated: false, date: 9, expectedXp: 24 }],
+])('weekly quest rewards %s', async (_, { isDefeated, date, expectedXp }) => {
+  const account = await openPlayer();
+  if (isDefeated) await defeatBoss(account);
+  await visit(account, march(date));
+  const quests = await questsOf(account, 'weekly');
+  expect(quests.map(({ rewardXp }) => rewardXp)).toEqual([expectedXp, expectedXp, expectedXp]);
 });
