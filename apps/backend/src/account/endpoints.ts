@@ -19,7 +19,7 @@ export const remove = createRoute({
   summary: 'Delete the account and everything stored about it',
   security: NEEDS_ACCESS_TOKEN,
   responses: {
-    204: { description: 'Deleted' },
+    204: { description: 'Deleted, now or earlier' },
     ...failures('access_token_invalid', 'sign_in_ended'),
   },
 });

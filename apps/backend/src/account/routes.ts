@@ -1,4 +1,4 @@
-import { authenticate } from '../auth/authenticate';
+import { authenticate, isCallerDeleted } from '../auth/authenticate';
 import type { Api } from '../http/shell';
 import type { Services } from '../services';
 import { describeAccount } from './accounts';
@@ -13,6 +13,8 @@ export function addAccountRoutes(api: Api, services: Services): void {
   });
 
   api.openapi(endpoints.remove, async (c) => {
+    // Idempotent: the app erases its local data only on a 204, and retries if the response is lost.
+    if (await isCallerDeleted(services, c)) return c.body(null, 204);
     const { user } = await authenticate(services, c);
     await deleteAccount(services, user.id);
     return c.body(null, 204);

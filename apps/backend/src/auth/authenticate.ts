@@ -1,6 +1,8 @@
+import { eq } from 'drizzle-orm';
 import type { Context } from 'hono';
 
-import type { Account } from '../account/accounts';
+import { findAccount, type Account } from '../account/accounts';
+import { users } from '../db/schema';
 import { ApiError } from '../http/errors';
 import type { Services } from '../services';
 import { readAccessToken } from './accessTokens';
@@ -13,8 +15,14 @@ export function bearerToken(c: Context): string {
 
 /** Asks the database each time, so that an ended sign-in loses access before its token expires. */
 export async function authenticate({ keys, signIns, now }: Services, c: Context): Promise<Account> {
-  const signInId = await readAccessToken(keys, bearerToken(c), now());
+  const { signInId } = await readAccessToken(keys, bearerToken(c), now());
   const account = await signIns.findSignedInAccount(signInId, now());
   if (!account) throw new ApiError('sign_in_ended');
   return account;
+}
+
+/** Returns true if the request's access token is valid and its user no longer exists. */
+export async function isCallerDeleted({ db, keys, now }: Services, c: Context): Promise<boolean> {
+  const { userId } = await readAccessToken(keys, bearerToken(c), now());
+  return (await findAccount(db, eq(users.id, userId))) === undefined;
 }

@@ -28,7 +28,7 @@ async function reply(
   signInId: string,
   refreshToken: string,
 ): Promise<AuthReply> {
-  const accessToken = await signAccessToken(keys, signInId, now());
+  const accessToken = await signAccessToken(keys, { signInId, userId: account.user.id }, now());
   return { accessToken, refreshToken, ...describeAccount(account, now()) };
 }
 

@@ -73,6 +73,21 @@ test('logout ends access at once, can be repeated, and spares other phones', asy
   expect((await backend.account(otherPhone)).status).toBe(200);
 });
 
+test('an access token cannot delete the account after logout', async () => {
+  const signIn = await backend.signUp();
+  await backend.post('/auth/logout', { refreshToken: signIn.refreshToken });
+  expect(await backend.deleteAccount(signIn)).toMatchObject(failure('sign_in_ended'));
+  expect((await backend.logIn(signIn.user.email)).status).toBe(200);
+});
+
+test('a repeated deletion succeeds and spares a new account with the same address', async () => {
+  const deletedSignIn = await backend.signUp();
+  await backend.deleteAccount(deletedSignIn);
+  const newSignIn = await backend.signUp(deletedSignIn.user.email);
+  expect((await backend.deleteAccount(deletedSignIn)).status).toBe(204);
+  expect((await backend.account(newSignIn)).status).toBe(200);
+});
+
 test('a missing, altered or unsigned access token asks for a refresh, not a sign-in', async () => {
   const signIn = await backend.signUp();
   const [header, payload] = signIn.accessToken.split('.');
