@@ -2,8 +2,24 @@ import type { Entitlement } from '@tokkun/contract';
 import { mergeEntitlement } from '@tokkun/rules';
 
 import type { Account } from '../account/account';
+import type { BillingService } from '../services/billing';
 
-/** Caches what the billing service said. Nothing else may write the entitlement. */
+/** Caches what the billing service said. Only this module may write the entitlement. */
 export function recordEntitlement(account: Account, checked: Entitlement): Promise<void> {
   return account.entitlement.update((lastKnown) => mergeEntitlement(lastKnown, checked));
+}
+
+/**
+ * Fetches the entitlement and caches it. The response is discarded if the cache changed during the
+ * request, so that a check sent before a purchase cannot overwrite that purchase.
+ */
+export async function refreshEntitlement(
+  account: Account,
+  billing: Pick<BillingService, 'getEntitlement'>,
+): Promise<void> {
+  const cachedAtRequest = account.entitlement.getState();
+  const checked = await billing.getEntitlement();
+  await account.entitlement.update((cached) =>
+    cached === cachedAtRequest ? mergeEntitlement(cached, checked) : cached,
+  );
 }

@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 import { useStore } from 'zustand';
 
 import { rollPeriods } from '../../actions/game/rollPeriods';
-import { recordEntitlement } from '../../actions/recordEntitlement';
+import { refreshEntitlement } from '../../actions/recordEntitlement';
 import { refreshCatalog } from '../../actions/refreshCatalog';
 import {
   useAccess,
@@ -50,8 +50,7 @@ function useCheckedEntitlement(): void {
   const overdue = useClock(
     (now) => !!lastKnown?.active && !!lastKnown.expiresAt && Date.parse(lastKnown.expiresAt) < now,
   );
-  const check = async (): Promise<void> =>
-    recordEntitlement(account, await billing.getEntitlement());
+  const check = (): Promise<void> => refreshEntitlement(account, billing);
 
   useWhenActive(check, { enabled: online, every: overdue ? MINUTE : HOUR });
 }
