@@ -62,7 +62,7 @@ export function Button({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[styles.button, grow && styles.grow]}
       contentStyle={small ? styles.smallContent : styles.content}
-      labelStyle={small ? typography.strong : typography.subtitle}
+      labelStyle={[small ? typography.strong : typography.subtitle, styles.label]}
     >
       {label}
     </PaperButton>
@@ -72,6 +72,8 @@ export function Button({
 const styles = StyleSheet.create({
   button: { borderRadius: radius.md },
   grow: { flex: 1 },
+  // Native text does not shrink by default, so a long label would push the icon out of the button.
+  label: { flexShrink: 1 },
   content: { minHeight: layout.button, paddingHorizontal: space.sm },
   smallContent: { minHeight: layout.touch, minWidth: layout.touch, paddingHorizontal: 6 },
 });

@@ -8,6 +8,9 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useSurface } from './useSurface';
 
+/** Above this scale, a long word breaks in a checkbox that is half the screen's width. */
+const MAX_LABEL_SCALE = 1.25;
+
 interface CheckboxProps {
   label: string;
   checked: boolean;
@@ -26,7 +29,7 @@ export function Checkbox({ label, checked, onChange }: CheckboxProps): ReactNode
         color={checked ? glow : colors.text}
         style={[styles.box, !checked && styles.empty]}
       />
-      <Text variant="strong" grow>
+      <Text variant="strong" grow maxFontSizeMultiplier={MAX_LABEL_SCALE}>
         {label}
       </Text>
     </>

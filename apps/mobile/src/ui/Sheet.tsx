@@ -70,7 +70,7 @@ function SheetPanel({ title, onClose, children, footer, ownScroll }: SheetProps)
           style={[styles.panel, ownScroll && styles.fill, { paddingBottom: insets.bottom }, rise]}
         >
           <Row style={styles.heading}>
-            <Text ref={titleRef} variant="heading" role="heading" grow>
+            <Text ref={titleRef} variant="heading" role="heading" grow numberOfLines={2}>
               {title}
             </Text>
             {onClose && (

@@ -28,7 +28,9 @@ export function SetNumber({ set, number, onPress }: SetNumberProps): ReactNode {
       {set.effort === null ? (
         <Icon name="ellipsis-horizontal" size={10} tone="muted" />
       ) : (
-        <Text variant="caption">@{set.effort}</Text>
+        <Text variant="caption" maxFontSizeMultiplier={1.2}>
+          @{set.effort}
+        </Text>
       )}
     </Touchable>
   );
