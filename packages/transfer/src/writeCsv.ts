@@ -58,17 +58,15 @@ export const csvHeader = (): string => `\uFEFF${toLines([Object.keys(COLUMNS)])}
 
 /** A line for each set. Workouts are numbered from `firstNumber`. */
 export function csvLines(workouts: readonly FileWorkout[], firstNumber: number): string {
+  // Papa Parse concatenates cell by cell. `join` copies the result into one flat string, which
+  // takes a fraction of the memory of the concatenation tree.
+  return workouts.map((workout, index) => formatWorkout(workout, firstNumber + index)).join('');
+}
+
+function formatWorkout(workout: FileWorkout, workoutNumber: number): string {
   const cells = Object.values(COLUMNS);
-  const places = workouts.flatMap((workout, index) =>
-    workout.entries.flatMap((entry) =>
-      entry.sets.map((set, setIndex) => ({
-        workout,
-        workoutNumber: firstNumber + index,
-        entry,
-        set,
-        setNumber: setIndex + 1,
-      })),
-    ),
+  const sets = workout.entries.flatMap((entry) =>
+    entry.sets.map((set, index) => ({ workout, workoutNumber, entry, set, setNumber: index + 1 })),
   );
-  return toLines(places.map((place) => cells.map((cell) => cell(place))));
+  return toLines(sets.map((set) => cells.map((cell) => cell(set))));
 }
