@@ -1,9 +1,17 @@
-import { useOptimistic, startTransition, type ReactElement, type ReactNode } from 'react';
+import {
+  startTransition,
+  useCallback,
+  useOptimistic,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReorderableList, {
   reorderItems,
   type ReorderableListReorderEvent,
 } from 'react-native-reorderable-list';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { moveExercise } from '../../actions/workout';
 import { space } from '../../theme/tokens';
@@ -13,6 +21,9 @@ import { ExerciseCard } from './ExerciseCard';
 import { PartHeading } from './PartHeading';
 import { useLogger, useLoggerState } from './useLogger';
 import { RowViewsContext, useSpotlight } from './useSpotlight';
+
+/** The mounted region, in screen heights. A dragged card must stay mounted as the list scrolls. */
+const WINDOW_SIZE = { idle: 5, reordering: 41 };
 
 const renderCard = ({ item }: { item: number }): ReactElement => (
   <>
@@ -30,12 +41,19 @@ export function ExerciseList(): ReactNode {
     useLoggerState(({ session }) => session.exercises.map(({ id }) => id)),
   );
 
+  const [isReordering, setIsReordering] = useState(false);
+  const handleDragStart = useCallback(() => {
+    'worklet';
+    scheduleOnRN(setIsReordering, true);
+  }, []);
+
   function reorder({ from, to }: ReorderableListReorderEvent): void {
     const sessionExerciseId = order[from];
     if (sessionExerciseId === undefined) return;
     startTransition(async () => {
       showOrder(reorderItems(order, from, to));
       await logger.edit(moveExercise, { sessionExerciseId, toIndex: to });
+      setIsReordering(false);
     });
   }
 
@@ -47,9 +65,14 @@ export function ExerciseList(): ReactNode {
           data={order}
           keyExtractor={String}
           renderItem={renderCard}
+          onDragStart={handleDragStart}
           onReorder={reorder}
           onScrollBeginDrag={() => logger.setState({ spotlight: null })}
+          onScrollToIndexFailed={({ index, averageItemLength }) =>
+            list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false })
+          }
           initialNumToRender={4}
+          windowSize={isReordering ? WINDOW_SIZE.reordering : WINDOW_SIZE.idle}
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
           ListHeaderComponent={

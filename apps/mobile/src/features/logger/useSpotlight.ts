@@ -5,6 +5,7 @@ import type { FlatList, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useProvided } from '../../utils/useProvided';
+import { findSet } from './loggerState';
 import { useLogger } from './useLogger';
 
 /** Room around a row for its error line. */
@@ -48,12 +49,19 @@ export function useSpotlight(): Spotlight {
   const frame = useRef<View>(null);
   const origin = useRef<View>(null);
 
-  const reveal = useMemo(
+  const reveal: () => void = useMemo(
     () =>
       debounce(async () => {
-        const { spotlight } = logger.getState();
-        const view = spotlight && rows.get(spotlight.setId);
-        if (!view || !frame.current || !origin.current) return;
+        const { spotlight, session } = logger.getState();
+        const target = spotlight && findSet(session, spotlight.setId);
+        if (!target || !frame.current || !origin.current) return;
+        const view = rows.get(target.set.id);
+        if (!view) {
+          // The row is outside the list's mounted window. Scroll to its card, then measure again.
+          list.current?.scrollToItem({ item: target.exercise.id, animated: false });
+          reveal();
+          return;
+        }
         const [row, visible, content] = await Promise.all([
           spanOf(view),
           spanOf(frame.current),
