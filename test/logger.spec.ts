@@ -53,6 +53,26 @@ test('logger: last time is prefilled, a weight is typed once, and removing a set
   await expect(squat.field('Weight', 4)).toHaveValue('57.5');
 });
 
+test('logger: retyping the reps of a ticked set keeps its tick, and leaving them empty removes it', async ({
+  app,
+  page,
+}) => {
+  const logger = new Logger(app);
+  await app.open('squat-60');
+  await logger.startEmpty();
+  const squat = await logger.add(SQUAT);
+  await squat.log(1);
+
+  await squat.field('Reps', 1).clear();
+  await page.keyboard.type('10');
+  await expect(app.text('53 XP')).toBeVisible();
+  await expect(squat.box(1)).toBeChecked();
+
+  await squat.field('Reps', 1).clear();
+  await squat.field('Reps', 1).blur();
+  await expect(squat.box(1)).not.toBeChecked();
+});
+
 test('logger: the rest timer is a stored deadline, and its alert follows it', async ({
   app,
   page,
@@ -62,16 +82,17 @@ test('logger: the rest timer is a stored deadline, and its alert follows it', as
   await app.open('squat-60', { permission: 'granted' });
   await logger.startEmpty();
   const squat = await logger.add(SQUAT);
+  await page.clock.setFixedTime(Date.now());
   await squat.log(1);
   await alert().toBe(90);
 
   await app.advanceClock(60_000);
   await page.reload();
   await logger.resume();
-  await expect(logger.rest).toHaveText(/^0:(30|2\d|1\d)$/);
-  for (const step of ['+15', '+15', '+15', '+15', '+15', '−15']) await app.tap(`${step} seconds`);
-  await expect(logger.rest).toHaveText(/^1:(30|[012]\d)$/);
-  await alert().toBeGreaterThan(60);
+  await expect(logger.rest).toHaveText('0:30');
+  for (const step of ['+15', '+15', '−15']) await app.tap(`${step} seconds`);
+  await expect(logger.rest).toHaveText('0:45');
+  await alert().toBe(45);
   await app.tap('Skip');
   await expect(logger.rest).toBeHidden();
   await alert().toBe(0);

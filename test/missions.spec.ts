@@ -48,7 +48,8 @@ test('the player ticks only what was seen, and survives a reload', async ({ app,
   await app.advanceClock(HOUR);
   await setVisibility(page, 'visible');
   expect(await game.timer.innerText()).toBe(held);
-  for (let skipped = 0; skipped < 3; skipped += 1) await app.tap('Skip');
+  for (let skipped = 0; skipped < 4; skipped += 1) await app.tap('Skip');
+  await app.tap('Undo skip');
   await expect(app.text(/^Left side/)).toBeVisible();
   await expect(app.text(/^Next: .*, right side/)).toBeVisible();
   await expect(app.text('0 of 20 sets done')).toBeVisible();

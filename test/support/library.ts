@@ -20,7 +20,10 @@ export class Library {
 
   async show(name: string) {
     await this.app.field('Search exercises').fill(name);
-    await this.row(name).click();
+    // Rows are recycled by index, so a match in the previous results may change before the click.
+    const firstRow = this.app.button(/ · /).first();
+    await expect(firstRow).toHaveAccessibleName(new RegExp(`^${name}`));
+    await firstRow.click();
   }
 
   /** In a filter or in a form's dropdown. */

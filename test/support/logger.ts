@@ -1,6 +1,7 @@
 import { expect, type Locator } from '@playwright/test';
 
 import type { App } from './app';
+import { Library } from './library';
 
 type FieldName = 'Weight' | 'Help' | 'Reps' | 'Time' | 'Distance';
 type Values = Partial<Record<FieldName, string | number>>;
@@ -105,11 +106,7 @@ export class Logger {
 
   /** Chooses in the open exercise picker. */
   async pick(name: string) {
-    await this.app.field('Search exercises').fill(name);
-    await this.app
-      .button(new RegExp(`^${name}`))
-      .first()
-      .click();
+    await new Library(this.app).show(name);
     await expect(this.card(name).root).toBeVisible();
     return this.card(name);
   }

@@ -10,6 +10,9 @@ const DECIMAL = /^(\d+[.,]?\d*|[.,]\d+)$/;
 /** A comma separates thousands only before a decimal point, as in the limit "1,102.3". */
 const THOUSANDS_SEPARATOR = /^(\d),(?=\d{3}\.)/;
 const CLOCK = /^\d+(:[0-5]\d){1,2}$/;
+const CLOCK_PREFIX = /^\d+(:[0-5]\d)?:[0-5]?$/;
+
+const isRequired = (field: SetField): boolean => field === 'reps' || field === 'seconds';
 
 function readNumber(field: SetField, text: string, unit: Unit): number {
   if (field === 'seconds' && CLOCK.test(text)) {
@@ -38,6 +41,16 @@ export function fieldText(set: DraftSet, field: SetField, unit: Unit): string {
   return field === 'seconds' ? formatClock(value) : String(value);
 }
 
+/**
+ * True for an intermediate state of valid input: "1:" before "1:30", "," before ",5", or a ticked
+ * set's required field cleared before retyping. Storing it would show an error or remove the tick.
+ */
+export function isPartialInput(set: DraftSet, field: SetField, text: string): boolean {
+  if (text === '') return set.done && isRequired(field);
+  if (field === 'seconds') return CLOCK_PREFIX.test(text);
+  return field !== 'reps' && (text === '.' || text === ',');
+}
+
 /** The set after typing in one field. Text that would block a tick takes the tick away. */
 export function typeIntoSet<Set extends DraftSet>(
   set: Set,
@@ -49,7 +62,7 @@ export function typeIntoSet<Set extends DraftSet>(
   if (value === undefined) {
     return { ...set, done: false, rejected: { ...set.rejected, [field]: text } };
   }
-  const nowMissing = value === null && (field === 'reps' || field === 'seconds');
+  const nowMissing = value === null && isRequired(field);
   return {
     ...set,
     [field]: value,

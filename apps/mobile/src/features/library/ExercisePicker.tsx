@@ -3,7 +3,7 @@ import xor from 'lodash/xor';
 import { useCallback, useState, type ReactNode } from 'react';
 
 import type { StoredExercise } from '../../db/catalogRepo';
-import { Button, Sheet, Stack } from '../../ui';
+import { Button, Sheet } from '../../ui';
 import { formatCount } from '../../utils/format';
 import { CustomExerciseSheet } from './CustomExerciseSheet';
 import { DemoSheet } from './DemoSheet';
@@ -67,14 +67,12 @@ export function ExercisePicker({
   return (
     <>
       <Sheet title={title} onClose={onClose} footer={footer} ownScroll>
-        <Stack grow aria-hidden={previewed !== null || newName !== null}>
-          <ExerciseBrowser
-            exercises={exercises}
-            firstIds={recentIds}
-            renderRow={renderRow}
-            onCreate={setNewName}
-          />
-        </Stack>
+        <ExerciseBrowser
+          exercises={exercises}
+          firstIds={recentIds}
+          renderRow={renderRow}
+          onCreate={setNewName}
+        />
       </Sheet>
       {previewed && <DemoSheet exercise={previewed} onClose={() => setPreviewed(null)} />}
       {newName !== null && (

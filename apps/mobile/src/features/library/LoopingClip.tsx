@@ -39,7 +39,7 @@ export function LoopingClip({ url, ready, paused, onStatus }: LoopingClipProps):
   }, [player, ready, paused]);
 
   return (
-    <View aria-hidden style={[fillStage, { opacity: ready ? 1 : 0 }]}>
+    <View aria-hidden collapsable={false} style={[fillStage, { opacity: ready ? 1 : 0 }]}>
       <VideoView
         player={player}
         nativeControls={false}

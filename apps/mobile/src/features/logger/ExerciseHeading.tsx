@@ -37,7 +37,7 @@ export function ExerciseHeading({
         onPress={() => logger.show({ of: 'exercise', name: 'demo', id })}
       />
       <Stack grow style={styles.name}>
-        <Text variant="subtitle" role="heading">
+        <Text variant="subtitle" role="heading" numberOfLines={3}>
           {exercise.name}
         </Text>
         {facts.length > 0 && <Text variant="caption">{upperFirst(facts.join(' · '))}</Text>}

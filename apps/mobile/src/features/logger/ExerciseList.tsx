@@ -34,7 +34,7 @@ const renderCard = ({ item }: { item: number }): ReactElement => (
 
 export function ExerciseList(): ReactNode {
   const logger = useLogger();
-  const { rows, list, frame, origin, reveal } = useSpotlight();
+  const { rows, list, frame, origin, revealAboveKeyboard } = useSpotlight();
   const note = useLoggerState(({ session }) => session.note);
   // A dropped card stays where it fell while the new order is being stored.
   const [order, showOrder] = useOptimistic(
@@ -59,7 +59,7 @@ export function ExerciseList(): ReactNode {
 
   return (
     <RowViewsContext value={rows}>
-      <View ref={frame} onLayout={reveal} style={styles.frame}>
+      <View ref={frame} onLayout={revealAboveKeyboard} style={styles.frame}>
         <ReorderableList
           ref={list}
           data={order}

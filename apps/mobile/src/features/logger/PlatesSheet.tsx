@@ -68,6 +68,7 @@ function PlateCalculator({ exercise: { equipment }, weightKg }: PlateCalculatorP
         value={text}
         onChangeText={setText}
         keyboardType="decimal-pad"
+        returnKeyType="done"
         selectTextOnFocus
         error={totalKg === undefined ? limitMessage('weightKg', unit) : null}
       />

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { resumeSession, type SessionResult } from '../../actions/workout';
 import { colors, space } from '../../theme/tokens';
@@ -26,6 +27,7 @@ interface RunningWorkoutProps {
 
 export function RunningWorkout({ logger, onFinished }: RunningWorkoutProps): ReactNode {
   const rereadAll = useRereadAll();
+  const insets = useSafeAreaInsets();
   useTimerAlert(logger);
   useWhenActive(() => logger.edit(resumeSession), { enabled: useIsFocused() });
   // Other screens read again once, on leaving, and not after every tick.
@@ -33,7 +35,11 @@ export function RunningWorkout({ logger, onFinished }: RunningWorkoutProps): Rea
 
   return (
     <LoggerContext value={logger}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.fill}
+      >
         <Screen ownScroll header={<LoggerHeader />}>
           <ExerciseList />
           <Stack gap="sm" style={styles.dock}>

@@ -1,5 +1,5 @@
 import type { LoggingKind } from '@tokkun/contract';
-import { LOGGED_FIELDS, fieldText, findSetFault, formatSet } from '@tokkun/rules';
+import { LOGGED_FIELDS, fieldText, findSetFault, formatSet, isPartialInput } from '@tokkun/rules';
 import type { DraftSet, RecordKind, SetField, SetValues, Unit } from '@tokkun/rules';
 import isEmpty from 'lodash/isEmpty';
 import { useState, type ReactNode } from 'react';
@@ -73,6 +73,7 @@ export function SetRow({
                 text={fieldText(set, field, unit)}
                 invalid={fault?.field === field || set.rejected[field] !== undefined}
                 quiet={ticked}
+                isPartial={(text) => isPartialInput(set, field, text)}
                 onType={(text) => onType(field, text)}
                 onFocus={() => onFocus?.(field)}
               />

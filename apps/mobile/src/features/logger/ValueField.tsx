@@ -21,6 +21,8 @@ interface ValueFieldProps {
   invalid: boolean;
   /** Drops the box, as in a ticked row. */
   quiet: boolean;
+  /** Text for which this is true is passed to `onType` only on blur. */
+  isPartial(text: string): boolean;
   /** May give a promise that settles once `text` has caught up. */
   onType(text: string): unknown;
   onFocus(): void;
@@ -32,19 +34,29 @@ export function ValueField({
   text,
   invalid,
   quiet,
+  isPartial,
   onType,
   onFocus,
 }: ValueFieldProps): ReactNode {
   const { accent } = usePalette();
   const input = useRef<TextInput>(null);
   const saving = useRef<unknown>(null);
+  const partialText = useRef<string | null>(null);
   const [focused, setFocused] = useState(false);
   // "62," must stay as typed until the user leaves the field, though it is stored as 62.
   const [typed, setTyped] = useState<string | null>(null);
   const shown = typed ?? text;
 
-  async function leave(): Promise<void> {
+  function handleChange(nextText: string): void {
+    setTyped(nextText);
+    partialText.current = isPartial(nextText) ? nextText : null;
+    if (partialText.current === null) saving.current = onType(nextText);
+  }
+
+  async function handleBlur(): Promise<void> {
     setFocused(false);
+    if (partialText.current !== null) saving.current = onType(partialText.current);
+    partialText.current = null;
     await saving.current;
     if (!input.current?.isFocused()) setTyped(null);
   }
@@ -69,15 +81,12 @@ export function ValueField({
         selectTextOnFocus
         maxLength={12}
         maxFontSizeMultiplier={1.2}
-        onChangeText={(next) => {
-          setTyped(next);
-          saving.current = onType(next);
-        }}
+        onChangeText={handleChange}
         onFocus={() => {
           setFocused(true);
           onFocus();
         }}
-        onBlur={leave}
+        onBlur={handleBlur}
         style={[
           styles.input,
           shown.length > 5 && styles.long,

@@ -2,6 +2,7 @@ import debounce from 'lodash/debounce';
 import { createContext, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import type { RefCallback, RefObject } from 'react';
 import type { FlatList, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useProvided } from '../../utils/useProvided';
@@ -37,7 +38,8 @@ interface Spotlight {
   frame: RefObject<View | null>;
   /** A mark at the very top of the list's content. */
   origin: RefObject<View | null>;
-  reveal(): void;
+  /** Does nothing without a keyboard, so a bar that comes or goes never moves the list. */
+  revealAboveKeyboard(): void;
 }
 
 /** Scrolls no further than needed to show the set in the spotlight. */
@@ -81,5 +83,11 @@ export function useSpotlight(): Spotlight {
     [logger, reveal],
   );
 
-  return { rows, list, frame, origin, reveal };
+  const keyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const revealAboveKeyboard = useCallback(() => {
+    if (keyboardVisible) void reveal();
+  }, [keyboardVisible, reveal]);
+  useEffect(revealAboveKeyboard, [revealAboveKeyboard]);
+
+  return { rows, list, frame, origin, revealAboveKeyboard };
 }

@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, useWindowDimensions } from 'react-native';
 
 import type { MissionSet } from '../../queries/game/readMission';
-import { Stack, Text } from '../../ui';
+import { IconButton, Row, Stack, Text } from '../../ui';
 import { DemoVideo } from '../library';
 import { Instructions } from '../library/Instructions';
 import type { Player } from './usePlayback';
@@ -18,15 +18,25 @@ export function CurrentSet({ set, player }: { set: MissionSet; player: Player })
 
   return (
     <Stack gap="md">
-      <Stack>
-        <Text variant="heading" role="heading">
-          {exercise.name}
-        </Text>
-        <Text variant="figure" tone={side ? 'gold' : 'muted'}>
-          {side && `${side} side · `}
-          {formatSeconds(seconds)}
-        </Text>
-      </Stack>
+      <Row>
+        <Stack grow>
+          <Text variant="heading" role="heading">
+            {exercise.name}
+          </Text>
+          <Text variant="figure" tone={side ? 'gold' : 'muted'}>
+            {side && `${side} side · `}
+            {formatSeconds(seconds)}
+          </Text>
+        </Stack>
+        {player.skipCount > 0 && (
+          <IconButton
+            icon="arrow-undo-outline"
+            label="Undo skip"
+            tone="accent"
+            onPress={player.undoSkip}
+          />
+        )}
+      </Row>
       {/* It plays on through a pause, which is when people study it. */}
       <DemoVideo exercise={exercise} height={height} />
 

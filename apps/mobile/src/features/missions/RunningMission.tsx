@@ -68,6 +68,9 @@ export function RunningMission({ mission, onFinished }: RunningMissionProps): Re
               : 'You skipped them all, so there is nothing to count.'
           }
         >
+          {player.skipCount > 0 && (
+            <Button label="Undo skip" variant="secondary" onPress={player.undoSkip} />
+          )}
           {ticked === 0 && <Button label="Start again" onPress={player.restart} />}
         </Notice>
       )}

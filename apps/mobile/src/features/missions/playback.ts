@@ -15,6 +15,8 @@ export interface Playback {
   played: number;
   /** Null while paused. */
   runningSince: Instant | null;
+  /** Consecutive sets skipped directly before `index`. */
+  skipCount: number;
 }
 
 type Sets = readonly MissionSet[];
@@ -22,7 +24,7 @@ type Sets = readonly MissionSet[];
 function getReady(sets: Sets, index: number, runningSince: Instant | null): Playback {
   const same = sets[index]?.exercise.id === sets[index - 1]?.exercise.id;
   const seconds = READY_SECONDS[same ? 'sameExercise' : 'newExercise'];
-  return { index, phase: 'ready', seconds, played: 0, runningSince };
+  return { index, phase: 'ready', seconds, played: 0, runningSince, skipCount: 0 };
 }
 
 /** Starts after the last ticked set, so that what was skipped before it stays skipped. */
@@ -51,10 +53,28 @@ export function nextSet(playback: Playback, now: Instant, sets: Sets): Playback 
   return getReady(sets, playback.index + 1, playback.runningSince === null ? null : now);
 }
 
+export function skipSet(playback: Playback, now: Instant, sets: Sets): Playback {
+  return { ...nextSet(playback, now, sets), skipCount: playback.skipCount + 1 };
+}
+
+/** Returns to the most recently skipped set. Does nothing when `skipCount` is 0. */
+export function undoSkip(playback: Playback, now: Instant, sets: Sets): Playback {
+  const { index, skipCount, runningSince } = playback;
+  if (skipCount === 0) return playback;
+  const previous = getReady(sets, index - 1, runningSince === null ? null : now);
+  return { ...previous, skipCount: skipCount - 1 };
+}
+
 /** Each phase counts from the moment it is shown, so a jump of the clock never plays through sets. */
 export function nextPhase(playback: Playback, now: Instant, sets: Sets): Playback {
   const next = nextSet(playback, now, sets);
   const set = sets[playback.index];
   if (playback.phase === 'work' || !set) return next;
-  return { ...next, index: playback.index, phase: 'work', seconds: set.seconds };
+  return {
+    ...playback,
+    phase: 'work',
+    seconds: set.seconds,
+    played: 0,
+    runningSince: next.runningSince,
+  };
 }

@@ -7,22 +7,24 @@ import { useAccount, useClock, useRereadAll, useTask } from '../data';
 import { celebrate } from '../results/celebrate';
 import {
   nextPhase,
-  nextSet,
   pause,
   resume,
   secondsLeft,
+  skipSet,
   startPlayback,
+  undoSkip,
   type Playback,
 } from './playback';
 
 const CHECK_PERIOD = 200;
 
-export interface Player extends Pick<Playback, 'index' | 'phase' | 'seconds'> {
+export interface Player extends Pick<Playback, 'index' | 'phase' | 'seconds' | 'skipCount'> {
   secondsLeft: number;
   paused: boolean;
   pause(): void;
   resume(): void;
   skip(): void;
+  undoSkip(): void;
   restart(): void;
 }
 
@@ -32,7 +34,7 @@ export function usePlayback(sets: MissionSet[], onEnd: () => Promise<void>): Pla
   const rereadAll = useRereadAll();
   const [playback, setPlayback] = useState(() => startPlayback(sets, account.now()));
   const left = useClock((now) => secondsLeft(playback, now), CHECK_PERIOD);
-  const { index, phase, seconds, runningSince } = playback;
+  const { index, phase, seconds, runningSince, skipCount } = playback;
   const set = sets[index];
 
   function move(step: typeof nextPhase): void {
@@ -68,11 +70,13 @@ export function usePlayback(sets: MissionSet[], onEnd: () => Promise<void>): Pla
     index,
     phase,
     seconds,
+    skipCount,
     secondsLeft: left,
     paused: runningSince === null,
     pause: () => move(pause),
     resume: () => move(resume),
-    skip: () => move(nextSet),
+    skip: () => move(skipSet),
+    undoSkip: () => move(undoSkip),
     restart: () => setPlayback(startPlayback(sets, account.now())),
   };
 }

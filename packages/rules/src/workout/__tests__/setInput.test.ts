@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { fieldText, findSetFault, followersOf, formatWeight, parseField, typeIntoSet } from '..';
+import { isPartialInput } from '../setInput';
 import { aSet, lifted } from './builders';
 
 describe('typing a value', () => {
@@ -59,6 +60,27 @@ describe('typing a value', () => {
     ['reps', '9', true],
   ] as const)('a ticked set whose %s becomes %p stays ticked: %p', (field, text, done) => {
     expect(typeIntoSet(lifted(60, 8), field, text, 'kg').done).toBe(done);
+  });
+});
+
+describe('partial input', () => {
+  test.each([
+    ['seconds', '1:', true],
+    ['seconds', '1:3', true],
+    ['seconds', '1:05:', true],
+    ['weightKg', ',', true],
+    ['reps', '', true],
+    ['seconds', '1:30', false],
+    ['seconds', '1:7', false],
+    ['weightKg', '', false],
+    ['weightKg', '600', false],
+    ['reps', '.', false],
+  ] as const)('in a ticked set, %s %p is partial: %p', (field, text, expected) => {
+    expect(isPartialInput(lifted(60, 8), field, text)).toBe(expected);
+  });
+
+  test('clearing an unticked set is complete input', () => {
+    expect(isPartialInput(aSet({ reps: 8 }), 'reps', '')).toBe(false);
   });
 });
 

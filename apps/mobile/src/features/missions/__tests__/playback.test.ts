@@ -1,7 +1,16 @@
 import { exercises } from '@tokkun/content';
 import { HOUR, SECOND } from '@tokkun/rules';
 
-import { nextPhase, nextSet, pause, resume, secondsLeft, startPlayback } from '../playback';
+import {
+  nextPhase,
+  nextSet,
+  pause,
+  resume,
+  secondsLeft,
+  skipSet,
+  startPlayback,
+  undoSkip,
+} from '../playback';
 
 /** Two sets of one exercise, then one of another. */
 function setsWith(...doneIndexes: number[]) {
@@ -45,4 +54,15 @@ test('skipping while paused stays paused', () => {
 
 test('a resumed mission goes on after its last tick, leaving skipped sets behind', () => {
   expect(startPlayback(setsWith(1), 0)).toMatchObject({ index: 2, phase: 'ready' });
+});
+
+test('skips are undone one at a time', () => {
+  const skippedTwice = skipSet(skipSet(working, 0, sets), 0, sets);
+  expect(undoSkip(skippedTwice, 0, sets)).toMatchObject({ index: 1, phase: 'ready', skipCount: 1 });
+});
+
+test('a skip cannot be undone after the next set is completed', () => {
+  const secondSet = nextPhase(skipSet(working, 0, sets), 0, sets);
+  expect(secondSet.skipCount).toBe(1);
+  expect(undoSkip(nextPhase(secondSet, 0, sets), 0, sets).index).toBe(2);
 });
