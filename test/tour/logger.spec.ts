@@ -61,13 +61,13 @@ test("tour: a beginner's workout at home, and the harder version next time", asy
     .first()
     .getByRole('heading')
     .innerText();
-  for (const set of [1, 2, 3]) await logger.card(name).type(set, { Reps: 12 });
-  await logger.tickAll();
-  await inspect('logger-complete');
+  for (const set of [1, 2, 3]) await logger.card(name).log(set, { Reps: 12 });
   await logger.finish();
   await logger.leaveResults();
 
-  await app.setNow('2026-06-05T09:00-04:00');
+  await expect(app.text('Done for today')).toBeVisible();
+  await app.setNow('2026-06-08T09:00-04:00');
+  await expect(app.text('Done for today')).toBeHidden();
   await logger.open();
   const offer = app.button(/^Try /, logger.card(name).root);
   await offer.scrollIntoViewIfNeeded();

@@ -1,8 +1,10 @@
 import { expect, test } from '../support';
 import { openProgress, pastWorkouts } from '../support/progress';
 
-test('tour: Progress after six months', async ({ app, page, inspect }) => {
-  await app.open('six-months', { now: '2026-06-25T20:00-04:00' });
+test('tour: Progress after two months', async ({ app, page, inspect }) => {
+  // `lapsed` is the cheapest scenario with months of gym history. Its last workout is on 24 June.
+  await app.open('lapsed', { now: '2026-07-04T20:00-04:00' });
+  await app.setNow('2026-06-25T09:00-04:00');
   await openProgress(app, 'Overview');
   await expect(app.text('June 2026')).toBeVisible();
   await inspect('progress');
@@ -40,6 +42,6 @@ test('tour: Progress after six months', async ({ app, page, inspect }) => {
   await workout.hover();
   await expect(async () => {
     await page.mouse.wheel(0, 1500);
-    expect(await app.text('December 2025').count()).toBe(1);
-  }, 'history pages back to the first month').toPass({ intervals: [100] });
+    expect(await app.text('Mon 20 Apr').count()).toBe(1);
+  }, 'history pages back to the first workout').toPass({ intervals: [100] });
 });
