@@ -6,7 +6,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, radius, space } from '../theme/tokens';
+import { colors, layout, radius, space } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { useScreenReaderFocus } from './screenReader';
 import { useSheetStackEntry } from './SheetHost';
@@ -108,7 +108,12 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
   },
   fill: { flex: 1 },
-  heading: { paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: space.sm },
+  heading: {
+    minHeight: layout.touch + 2 * space.sm,
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    paddingVertical: space.sm,
+  },
   content: { gap: space.md, padding: space.lg, paddingTop: 0 },
   footer: { gap: space.sm, padding: space.lg, paddingTop: space.xs },
 });
