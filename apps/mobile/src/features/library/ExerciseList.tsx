@@ -32,8 +32,8 @@ export const ExerciseList = memo(function ExerciseList({
       ref={list}
       data={exercises}
       renderItem={renderItem}
-      // Keyed by place, so that a keystroke refills the rows instead of building new ones.
-      keyExtractor={(_, place) => String(place)}
+      // With index keys, a row could change to another exercise between press-in and release.
+      keyExtractor={({ id }) => id}
       windowSize={3}
       keyboardShouldPersistTaps="handled"
       // A browser takes any scroll for a drag, including the one above.
