@@ -41,10 +41,10 @@ export const QUESTS = {
   /** What each quest pays. A weekly one pays for the workouts that the plan has left. */
   xp: { trainingDay: 10, restDay: 16, weeklyPerWorkout: 8, weeklyAtLeast: 20 },
   /**
-   * The minimum XP of each weekly quest in the week after a victory, per HP of the defeated boss.
+   * In the week after a victory, each weekly quest pays at least the boss's HP divided by this.
    * It keeps quests at 20% of all XP or more for a trainee who adds missions to win every fight.
    */
-  xpPerDefeatedHp: 1 / 8,
+  defeatedHpPerXp: 7.5,
 } as const;
 
 export const COME_BACK_AFTER_DAYS = 7;

@@ -49,7 +49,7 @@ function planTargets(workouts: readonly WorkTotals[]): QuestCounts {
 function questXp(scope: QuestScope, workouts: number, defeatedHp: number): number {
   const { trainingDay, restDay, weeklyPerWorkout, weeklyAtLeast } = QUESTS.xp;
   if (scope === 'daily') return workouts > 0 ? trainingDay : restDay;
-  const victoryXp = Math.floor(defeatedHp * QUESTS.xpPerDefeatedHp);
+  const victoryXp = Math.floor(defeatedHp / QUESTS.defeatedHpPerXp);
   return Math.max(weeklyAtLeast, weeklyPerWorkout * workouts, victoryXp);
 }
 

@@ -99,7 +99,7 @@ test('targets stay as they were created when the plan changes', async () => {
 });
 
 test.each([
-  ['in the week after a victory over 300 HP', { isDefeated: true, date: 9, expectedXp: 37 }],
+  ['in the week after a victory over 300 HP', { isDefeated: true, date: 9, expectedXp: 40 }],
   ['two weeks after a victory', { isDefeated: true, date: 16, expectedXp: 24 }],
   ['in the week after an escape', { isDefeated: false, date: 9, expectedXp: 24 }],
 ])('weekly quest rewards %s', async (_, { isDefeated, date, expectedXp }) => {
