@@ -1,6 +1,7 @@
 import {
   RECORD_KINDS,
   SECOND,
+  isRoutine,
   sessionEndAt,
   tickedOnly,
   workOf,
@@ -26,7 +27,7 @@ export interface SessionResult extends SessionTotals {
   kind: SessionKind;
   name: string;
   durationSeconds: number;
-  /** In the order of the session's exercises. */
+  /** In the order of the session's exercises, with a plan's warm-up and stretches last. */
   records: NewRecord[];
   game: GameOutcome;
 }
@@ -47,6 +48,7 @@ export function finishSession(account: Account): Promise<SessionResult | null> {
     await updateSession(sql, { ...session, ...totals, status: 'finished', endedAt, rest: null });
     const records = await deriveFromSessions(sql, [{ ...session, exercises }]);
 
+    const recordOrder = sortBy(exercises, ({ target }) => isRoutine(target));
     const { id: sessionId, kind, name, day } = session;
     return {
       sessionId,
@@ -56,7 +58,7 @@ export function finishSession(account: Account): Promise<SessionResult | null> {
       durationSeconds: Math.round((endedAt - session.startedAt) / SECOND),
       records: sortBy(
         records,
-        (record) => exercises.findIndex(({ exerciseId }) => exerciseId === record.exerciseId),
+        (record) => recordOrder.findIndex(({ exerciseId }) => exerciseId === record.exerciseId),
         (record) => RECORD_KINDS.indexOf(record.kind),
       ),
       game: await creditSession(sql, account, { sessionId, day, work: workOf(exercises) }),

@@ -219,3 +219,17 @@ describe('exercises', () => {
     expect(await exerciseAt(account, 0)).toMatchObject({ note: 'Pins at 7', restSeconds: 180 });
   });
 });
+
+test("a lift's records are listed before those of the plan's warm-up", async () => {
+  const { squat, bench } = await startPlanned(account);
+  await account.db.write((sql) =>
+    sql.run(
+      "UPDATE session_exercises SET target = json_set(target, '$.part', 'warm-up') WHERE id = ?",
+      squat.id,
+    ),
+  );
+  await workout.tickSet(account, squat.setIds[0]);
+  await workout.tickSet(account, bench.setIds[0]);
+  const result = await workout.finishSession(account);
+  expect(result?.records.map(({ exerciseId }) => exerciseId)).toEqual([BENCH, BENCH, SQUAT, SQUAT]);
+});

@@ -89,3 +89,8 @@ test('the stand-ins for a push-up at home begin with those that need no equipmen
   const firstOffered = byLikeness(exercises, pushUp, []).slice(0, 3);
   expect(firstOffered.map(({ equipment }) => equipment)).toEqual([[], [], []]);
 });
+
+test("a beginner's exercise is first offered a stand-in that is no harder", () => {
+  const kneePushUp = exercises.find(({ id }) => id === 'knee-push-up')!;
+  expect(byLikeness(exercises, kneePushUp, [])[0]?.difficulty).toBe('beginner');
+});
