@@ -20,7 +20,7 @@ export class Library {
 
   async show(name: string) {
     await this.app.field('Search exercises').fill(name);
-    // Rows are recycled by index, so a match in the previous results may change before the click.
+    // Results are deferred, so wait until the exact match leads the list.
     const firstRow = this.app.button(/ · /).first();
     await expect(firstRow).toHaveAccessibleName(new RegExp(`^${name}`));
     await firstRow.click();
