@@ -25,17 +25,18 @@ export interface TickedInRound {
  * Exercises with equal set counts may be done in any order. Otherwise, as after a swap part-way
  * through, tick counts do not identify the round, so the list order decides.
  */
-function isTurnPending(partner: RoundProgress, current: RoundProgress): boolean {
-  if (partner.ticked === partner.total) return false;
-  return partner.total === current.total
-    ? partner.ticked < current.ticked
-    : partner.position > current.position;
+function hasPendingTurn(partners: readonly RoundProgress[], current: RoundProgress): boolean {
+  const hasEqualSetCounts = partners.every((partner) => partner.total === current.total);
+  const unfinishedPartners = partners.filter((partner) => partner.ticked < partner.total);
+  return unfinishedPartners.some((partner) =>
+    hasEqualSetCounts ? partner.ticked < current.ticked : partner.position > current.position,
+  );
 }
 
 /** The rest that a tick earns. In a superset there is none until every partner has had its turn. */
 export function restAfterSet({ warmUp, restSeconds, progress, partners }: TickedInRound): number {
   if (warmUp) return Math.min(restSeconds, LONGEST_WARM_UP_REST);
-  return partners.some((partner) => isTurnPending(partner, progress)) ? 0 : restSeconds;
+  return hasPendingTurn(partners, progress) ? 0 : restSeconds;
 }
 
 /** "A", "B"… for each exercise in a superset, and null for one that has no partner. */

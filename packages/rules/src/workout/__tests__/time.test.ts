@@ -34,6 +34,14 @@ describe('rest', () => {
     );
   });
 
+  test('a swapped-in exercise waits for a later partner with the same set count', () => {
+    const swappedOut = { position: 0, ticked: 1, total: 1 };
+    const progress = { position: 1, ticked: 1, total: 3 };
+    const laterPartner = { position: 2, ticked: 1, total: 3 };
+    const partners = [swappedOut, laterPartner];
+    expect(restAfterSet({ warmUp: false, restSeconds: 90, progress, partners })).toBe(0);
+  });
+
   test('a warm-up set rests a minute at most', () => {
     const progress = { position: 0, ticked: 0, total: 3 };
     expect(restAfterSet({ warmUp: true, restSeconds: 180, progress, partners: [] })).toBe(60);
