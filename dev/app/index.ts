@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 
+import { configureListScheduling } from './configureListScheduling';
 import { controls } from './controls';
 import { DevRoot } from './DevRoot';
 import { installDatabase } from './installDatabase';
@@ -13,6 +14,7 @@ Object.assign(globalThis, {
   tokkunDev: { controls, scheduled, expireSubscription, installDatabase },
 });
 quietSvgPropWarnings();
+configureListScheduling();
 
 // In a browser, the sign-in popup comes back to this page only to hand over its answer.
 if (maybeCompleteAuthSession().type !== 'success') registerRootComponent(DevRoot);

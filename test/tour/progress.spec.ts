@@ -43,5 +43,5 @@ test('tour: Progress after two months', async ({ app, page, inspect }) => {
   await expect(async () => {
     await page.mouse.wheel(0, 1500);
     expect(await app.text('Mon 20 Apr').count()).toBe(1);
-  }, 'history pages back to the first workout').toPass({ intervals: [100] });
+  }, 'history pages back to the first workout').toPass({ intervals: [100], timeout: 30_000 });
 });

@@ -1,6 +1,6 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 
 import { space } from '../../theme/tokens';
 import { screenPadding } from '../../ui';
@@ -8,6 +8,11 @@ import { Loaded } from '../data';
 
 interface PagedCardsProps<Item> extends Omit<FlatListProps<Item>, 'data'> {
   read: UseInfiniteQueryResult<Item[]>;
+}
+
+/** Used in place of `gap`, because FlatList computes its render window from contiguous cells. */
+function CardSeparator(): ReactNode {
+  return <View style={styles.spacing} />;
 }
 
 /** A screen's list of cards, which reads its next page as the end comes near. */
@@ -18,6 +23,8 @@ export function PagedCards<Item>({ read, ...list }: PagedCardsProps<Item>): Reac
         <FlatList
           data={items}
           onEndReached={() => read.hasNextPage && read.fetchNextPage({ cancelRefetch: false })}
+          ItemSeparatorComponent={CardSeparator}
+          ListHeaderComponentStyle={styles.spacing}
           contentContainerStyle={[screenPadding, styles.content]}
           {...list}
         />
@@ -26,4 +33,7 @@ export function PagedCards<Item>({ read, ...list }: PagedCardsProps<Item>): Reac
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, gap: space.sm } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  spacing: { paddingBottom: space.sm },
+});
