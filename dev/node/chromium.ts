@@ -8,6 +8,13 @@ const EXECUTABLE_NAMES = [
   'google-chrome',
 ];
 
+const LAUNCH_ARGUMENTS = [
+  // Software compositing uses less CPU than Chromium's GPU emulation.
+  '--disable-gpu',
+  // Hinting rounds glyph widths to whole pixels, which a phone does not do.
+  '--font-render-hinting=none',
+];
+
 /** Playwright's options for the browser at CHROMIUM_PATH or on PATH; it downloads none. */
 export function chromiumLaunchOptions(): { executablePath: string; args: string[] } {
   const executablePath =
@@ -15,6 +22,5 @@ export function chromiumLaunchOptions(): { executablePath: string; args: string[
     EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (!executablePath)
     throw new Error('Chromium was not found. Put it on PATH, or set CHROMIUM_PATH.');
-  // Without a GPU, software compositing uses less CPU than Chromium's GPU emulation.
-  return { executablePath, args: ['--disable-gpu'] };
+  return { executablePath, args: LAUNCH_ARGUMENTS };
 }

@@ -12,6 +12,7 @@ export async function inspectScreen(page: Page, name: string, photograph: boolea
   for (const size of photograph ? [usual, LARGEST, SMALLEST] : [SMALLEST]) {
     await resize(page, size);
     expect.soft(await textOffScreen(page), `${name}: clipped at ${size.width}`).toEqual([]);
+    expect.soft(await findSplitWords(page), `${name}: split at ${size.width}`).toEqual([]);
     if (photograph) await page.screenshot({ path: `screenshots/${size.width}/${name}.png` });
   }
   await resize(page, usual);
@@ -54,4 +55,23 @@ function textOffScreen(page: Page) {
       })
       .map((element) => element.textContent),
   );
+}
+
+/** Returns the words that wrap onto a second line because their container is too narrow. */
+function findSplitWords(page: Page) {
+  return page.evaluate(() => {
+    const splitWords: string[] = [];
+    const range = document.createRange();
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    while (walker.nextNode()) {
+      const node = walker.currentNode;
+      for (const match of node.textContent!.matchAll(/\p{L}{4,}/gu)) {
+        range.setStart(node, match.index);
+        range.setEnd(node, match.index + match[0].length);
+        const lineTops = new Set([...range.getClientRects()].map((rect) => rect.top));
+        if (lineTops.size > 1) splitWords.push(match[0]);
+      }
+    }
+    return splitWords;
+  });
 }

@@ -10,7 +10,7 @@ export function StreakBadge({ days, trained }: { days: number; trained: boolean 
   return (
     <Badge
       icon={trained ? 'flame' : 'flame-outline'}
-      tone={days > 0 ? 'flame' : 'muted'}
+      tone="flame"
       label={`${formatNumber(days)}-day ${term('streak')}`}
     />
   );

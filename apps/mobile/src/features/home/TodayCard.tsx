@@ -31,7 +31,7 @@ export function TodayCard({ home }: { home: HomeView }): ReactNode {
         <Text variant="label" role="heading" grow>
           {activeSession ? 'In progress' : headings[today.kind]}
         </Text>
-        <StreakBadge days={streak} trained={today.trained} />
+        {streak > 0 && <StreakBadge days={streak} trained={today.trained} />}
       </Row>
       {activeSession ? <Running session={activeSession} /> : <Offer today={today} />}
     </Card>

@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
   caption: {
     flexGrow: 1,
     justifyContent: 'flex-end',
-    paddingHorizontal: space.sm,
+    paddingLeft: space.sm,
     paddingBottom: space.sm,
     paddingTop: 2,
   },
