@@ -9,6 +9,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 import ReorderableList, {
   reorderItems,
+  type ReorderableListDragEndEvent,
   type ReorderableListReorderEvent,
 } from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -46,6 +47,11 @@ export function ExerciseList(): ReactNode {
     'worklet';
     scheduleOnRN(setIsReordering, true);
   }, []);
+  // A card dropped at its original index causes no `onReorder` call.
+  const handleDragEnd = useCallback(({ from, to }: ReorderableListDragEndEvent) => {
+    'worklet';
+    if (from === to) scheduleOnRN(setIsReordering, false);
+  }, []);
 
   function reorder({ from, to }: ReorderableListReorderEvent): void {
     const sessionExerciseId = order[from];
@@ -66,6 +72,7 @@ export function ExerciseList(): ReactNode {
           keyExtractor={String}
           renderItem={renderCard}
           onDragStart={handleDragStart}
+          onDragEnd={handleDragEnd}
           onReorder={reorder}
           onScrollBeginDrag={() => logger.setState({ spotlight: null })}
           onScrollToIndexFailed={({ index, averageItemLength }) =>
