@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ESM_ONLY = [
   'jose',
   'openid-client',
@@ -12,5 +14,9 @@ module.exports = {
   modulePathIgnorePatterns: ['<rootDir>/apps/[^/]+/dist', '<rootDir>/.cache'],
   transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   transformIgnorePatterns: [`/node_modules/(?!(.*/)?(${ESM_ONLY.join('|')})/)`],
+  // three's CommonJS entry is deprecated and prints a warning for each test file.
+  moduleNameMapper: { '^three$': 'three/src/Three.js' },
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: Math.min(4, availableParallelism()),
   testTimeout: 60_000,
 };

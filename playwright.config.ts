@@ -2,6 +2,10 @@ import { defineConfig } from '@playwright/test';
 
 import { chromiumLaunchOptions } from './dev/node/chromium';
 
+// Test pages are too short-lived to gain from V8's optimizing compilers, which cost CPU time.
+const DISABLE_OPTIMIZERS = '--js-flags=--no-opt --no-maglev --liftoff-only';
+const { executablePath, args } = chromiumLaunchOptions();
+
 export default defineConfig({
   testDir: 'test',
   globalSetup: './test/support/startServers.ts',
@@ -12,7 +16,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    launchOptions: chromiumLaunchOptions(),
+    launchOptions: { executablePath, args: [...args, DISABLE_OPTIMIZERS] },
     viewport: { width: 390, height: 844 },
     timezoneId: 'America/New_York',
     locale: 'en-US',

@@ -15,7 +15,7 @@ function setVisibility(page: Page, value: DocumentVisibilityState) {
 
 test('a mission plays itself to Results, and completes a rest day’s quests', async ({ app }) => {
   const game = new Game(app);
-  await app.open('subscribed', { now: TUESDAY, apiUrl: process.env.E2E_STAND_IN_URL });
+  await app.open('subscribed', { now: TUESDAY });
   await game.startMission(/^Morning wake-up/);
   for (let done = 0; done < 20; done += 1) {
     await expect(app.text(`${done} of 20 sets done`)).toBeVisible();
@@ -37,7 +37,7 @@ test('a mission plays itself to Results, and completes a rest day’s quests', a
 
 test('the player ticks only what was seen, and survives a reload', async ({ app, page }) => {
   const game = new Game(app);
-  await app.open('subscribed', { apiUrl: process.env.E2E_STAND_IN_URL });
+  await app.open('subscribed');
   await game.startMission(/^Morning wake-up/);
   await app.advanceClock(HOUR);
   await expect(game.timer).toContainText('Go');
@@ -75,7 +75,7 @@ test('a running mission is resumed rather than replaced, until abandoned', async
   page,
 }) => {
   const game = new Game(app);
-  await app.open('subscribed', { apiUrl: process.env.E2E_STAND_IN_URL });
+  await app.open('subscribed');
   await game.startMission(/^Morning wake-up/);
   await expect(app.button('Finish')).toBeDisabled();
   await app.tap('Back');

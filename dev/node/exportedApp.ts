@@ -1,25 +1,37 @@
 import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
+import { availableParallelism } from 'node:os';
 import { promisify } from 'node:util';
 
 import { serve } from '@hono/node-server';
 import { serveStatic } from '@hono/node-server/serve-static';
-import { Hono } from 'hono';
+import { Hono, type MiddlewareHandler } from 'hono';
 
 const DEV_APP = 'dev/app';
 
 /** Bundles the dev entry for a browser, as a release would be: minified, with no dev tools. */
 export async function exportDevApp(): Promise<void> {
-  await promisify(execFile)('npx', ['expo', 'export', '--platform', 'web'], {
+  const args = ['export', '--platform', 'web', '--max-workers', String(availableParallelism())];
+  await promisify(execFile)('npx', ['expo', ...args], {
     cwd: DEV_APP,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
 }
 
+/** For files that have a content hash in their name. */
+const cacheForever: MiddlewareHandler = (c, next) => {
+  c.header('Cache-Control', 'max-age=31536000, immutable');
+  return next();
+};
+
 export async function serveDevApp(): Promise<{ url: string; stop(): void }> {
   const root = `${DEV_APP}/dist`;
-  const app = new Hono().use(serveStatic({ root })).use(serveStatic({ root, path: 'index.html' }));
+  const app = new Hono()
+    .use('/_expo/*', cacheForever)
+    .use('/assets/*', cacheForever)
+    .use(serveStatic({ root }))
+    .use(serveStatic({ root, path: 'index.html' }));
   const server = serve({ fetch: app.fetch, hostname: '127.0.0.1', port: 0 });
   await once(server, 'listening');
   return {

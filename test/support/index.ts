@@ -1,4 +1,6 @@
-import { test as base, expect } from '@playwright/test';
+import { join } from 'node:path';
+
+import { test as base, expect, type BrowserContext } from '@playwright/test';
 
 import { App } from './app';
 import { inspectScreen } from './inspectScreen';
@@ -14,7 +16,28 @@ interface Fixtures {
   inspect(name: string): Promise<void>;
 }
 
+async function clearAppStorage(context: BrowserContext) {
+  const devTools = await context.newCDPSession(context.pages()[0]);
+  await devTools.send('Storage.clearDataForOrigin', {
+    origin: process.env.E2E_APP_URL!,
+    storageTypes: 'local_storage,file_systems',
+  });
+  await devTools.detach();
+}
+
 export const test = base.extend<Fixtures>({
+  // Each worker reuses one profile directory, which keeps the bundle's compiled code between tests.
+  context: async ({ playwright }, use, testInfo) => {
+    const profileDirectory = join(
+      process.env.E2E_TEMP_DIRECTORY!,
+      `profile-${testInfo.workerIndex}`,
+    );
+    const context = await playwright.chromium.launchPersistentContext(profileDirectory);
+    await clearAppStorage(context);
+    await use(context);
+    await context.close();
+  },
+  page: ({ context }, use) => use(context.pages()[0]),
   app: ({ page }, use) => use(new App(page)),
   inspect: ({ page }, use, info) =>
     use((name) => inspectScreen(page, name, info.project.name === 'screenshots')),

@@ -11,23 +11,27 @@ export default async function startServers() {
   if (!process.env.E2E_REUSE_EXPORT) await exportDevApp();
   const app = await serveDevApp();
   const database = await createScratchDatabase();
-  const folder = mkdtempSync(join(tmpdir(), 'tokkun-'));
+  const tempDirectory = mkdtempSync(join(tmpdir(), 'tokkun-'));
   const shared = { port: 0, appOrigins: [app.url], quiet: true };
   const backend = await startDevBackend({
     ...shared,
     databaseUrl: database.url,
     rateLimitMultiplier: 10_000,
   });
-  const standIn = await startStandInApi({ ...shared, accountsFile: join(folder, 'accounts.json') });
+  const standIn = await startStandInApi({
+    ...shared,
+    accountsFile: join(tempDirectory, 'accounts.json'),
+  });
   Object.assign(process.env, {
     E2E_APP_URL: app.url,
     E2E_BACKEND_URL: backend.url,
     E2E_STAND_IN_URL: standIn.url,
+    E2E_TEMP_DIRECTORY: tempDirectory,
   });
 
   return async () => {
     await Promise.all([app.stop(), backend.stop(), standIn.stop()]);
     await database.drop();
-    rmSync(folder, { recursive: true });
+    rmSync(tempDirectory, { recursive: true });
   };
 }

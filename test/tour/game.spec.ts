@@ -3,7 +3,7 @@ import { Game } from '../support/game';
 
 test('tour: a new trainee’s game', async ({ app, page, inspect }) => {
   const game = new Game(app);
-  await app.open('subscribed', { apiUrl: process.env.E2E_STAND_IN_URL });
+  await app.open('subscribed');
   await expect(app.button('Start')).toBeVisible();
   await inspect('home');
   await app.tap(/Your chronicle/);

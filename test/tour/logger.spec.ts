@@ -53,7 +53,7 @@ test("tour: a beginner's workout at home, and the harder version next time", asy
   inspect,
 }) => {
   const logger = new Logger(app);
-  await app.open('subscribed', { apiUrl: process.env.E2E_STAND_IN_URL });
+  await app.open('subscribed');
   await logger.open();
   await inspect('logger-planned');
   const name = await logger.cards
