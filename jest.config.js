@@ -18,5 +18,7 @@ module.exports = {
   moduleNameMapper: { '^three$': 'three/src/Three.js' },
   // The default leaves one core idle, which is half of a two-core machine.
   maxWorkers: Math.min(4, availableParallelism()),
+  // Global lookups are slow in Jest's sandbox, and the geometry tests call Math in inner loops.
+  sandboxInjectedGlobals: ['Math'],
   testTimeout: 60_000,
 };

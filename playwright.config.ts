@@ -1,10 +1,10 @@
 import { defineConfig } from '@playwright/test';
 
-import { chromiumLaunchOptions } from './dev/node/chromium';
+import { getChromiumLaunchOptions } from './dev/node/chromium';
 
 // Test pages are too short-lived to gain from V8's optimizing compilers, which cost CPU time.
 const DISABLE_OPTIMIZERS = '--js-flags=--no-opt --no-maglev --liftoff-only';
-const { executablePath, args } = chromiumLaunchOptions();
+const { executablePath, args } = getChromiumLaunchOptions();
 
 export default defineConfig({
   testDir: 'test',

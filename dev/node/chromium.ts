@@ -16,7 +16,7 @@ const LAUNCH_ARGUMENTS = [
 ];
 
 /** Playwright's options for the browser at CHROMIUM_PATH or on PATH; it downloads none. */
-export function chromiumLaunchOptions(): { executablePath: string; args: string[] } {
+export function getChromiumLaunchOptions(): { executablePath: string; args: string[] } {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);

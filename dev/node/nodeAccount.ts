@@ -19,7 +19,7 @@ export interface NodeAccount extends Account {
 interface NodeAccountOptions {
   now?: Instant | string;
   access?: Access;
-  folder?: string;
+  directory?: string;
   userId?: string;
 }
 
@@ -40,7 +40,9 @@ export async function openNodeAccount(options: NodeAccountOptions = {}): Promise
   const services: LocalServices = {
     appVersion: '1.0.0',
     clock: { now: () => now },
-    sqlite: watchSqlite(createNodeSqlite(options.folder), (statement) => onStatement?.(statement)),
+    sqlite: watchSqlite(createNodeSqlite(options.directory), (statement) =>
+      onStatement?.(statement),
+    ),
     storage: createMemoryStorage(),
   };
   const account: NodeAccount = {

@@ -5,12 +5,12 @@ import { createStatementCache, type PreparedStatement } from '@tokkun/mobile/src
 import type { SqliteConnection, SqliteFiles, SqlValue } from '@tokkun/mobile/src/services/sqlite';
 import BetterSqlite from 'better-sqlite3';
 
-/** The app's SQLite interface on better-sqlite3: files in `folder`, or in memory without one. */
-export function createNodeSqlite(folder?: string): SqliteFiles {
+/** The app's SQLite interface on better-sqlite3: files in `directory`, or in memory without one. */
+export function createNodeSqlite(directory?: string): SqliteFiles {
   return {
-    open: async (name) => connect(new BetterSqlite(folder ? join(folder, name) : ':memory:')),
+    open: async (name) => connect(new BetterSqlite(directory ? join(directory, name) : ':memory:')),
     async remove(name) {
-      if (folder) rmSync(join(folder, name));
+      if (directory) rmSync(join(directory, name));
     },
   };
 }

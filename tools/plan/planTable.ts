@@ -1,7 +1,7 @@
 import type { Exercise } from '@tokkun/contract';
 import { describeDose } from '@tokkun/mobile/src/features/plan/wording';
 import { weekdayName } from '@tokkun/mobile/src/utils/format';
-import { dayMinutes, lookupIn, plannedWork, sessionXp } from '@tokkun/rules';
+import { estimateDayMinutes, lookupIn, plannedWork, sessionXp } from '@tokkun/rules';
 import type { ExerciseLookup, Plan, PlanDay, PlanItem } from '@tokkun/rules';
 
 const COLUMNS = { Part: 9, Exercise: 36, Sets: 19, Rest: 5, Muscle: 11, Equipment: 0 };
@@ -26,7 +26,7 @@ function itemLine(item: PlanItem, exercise: Exercise): string {
 
 function formatHeading(day: PlanDay, exerciseOf: ExerciseLookup): string {
   const xp = sessionXp(plannedWork(day)).total;
-  return `${weekdayName(day.weekday)}: ${day.name} (${dayMinutes(day, exerciseOf)} min, ${xp} XP)`;
+  return `${weekdayName(day.weekday)}: ${day.name} (${estimateDayMinutes(day, exerciseOf)} min, ${xp} XP)`;
 }
 
 export function planTable({ days }: Plan, exercises: readonly Exercise[]): string {

@@ -105,15 +105,6 @@ export function band(anchor: Spot, attachment: Attachment): Prop {
   });
 }
 
-/** A pole for a band to be tied to at the point given. */
-export function anchorPost([x, y, z]: Vec): Prop {
-  const pole = [
-    rod([x, 0, z], [x, Math.max(1.9, y + 0.1), z], 0.03, 'frame'),
-    rod([x, 0, z], [x, 0.03, z], 0.16, 'frame'),
-  ];
-  return [backdrop(pole), rod([x, y - 0.02, z], [x, y + 0.02, z], 0.038, 'rubber')];
-}
-
 const LOOP_PLACES = {
   thighs: { bone: 'upper', down: 0.34, radius: 0.07 },
   ankles: { bone: 'lower', down: 0.33, radius: 0.04 },

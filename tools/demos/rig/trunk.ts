@@ -2,9 +2,6 @@ import type { Trunk } from './body';
 import type { TrunkAngles } from './pose';
 import { direction, rotation, toWorld, turned, vector, type Vec } from './space';
 
-/** From the hip joints up to the shoulder joints. */
-export const TRUNK_LENGTH = 0.505;
-
 export function buildTrunk(position: Vec, angles: TrunkAngles): Trunk {
   const spineJoint = rotation(angles.curl / 2, 0, -angles.bend / 2).multiply(
     rotation(0, angles.twist / 2),

@@ -46,7 +46,7 @@ function planTargets(workouts: readonly WorkTotals[]): QuestCounts {
   };
 }
 
-function questXp(scope: QuestScope, workouts: number, defeatedHp: number): number {
+function getQuestXp(scope: QuestScope, workouts: number, defeatedHp: number): number {
   const { trainingDay, restDay, weeklyPerWorkout, weeklyAtLeast } = QUESTS.xp;
   if (scope === 'daily') return workouts > 0 ? trainingDay : restDay;
   const victoryXp = Math.floor(defeatedHp / QUESTS.defeatedHpPerXp);
@@ -72,7 +72,7 @@ export function newQuests(
     periodStart: periodStartOf(scope, today),
     type,
     target: targets[type],
-    rewardXp: questXp(scope, workouts.length, defeatedHp),
+    rewardXp: getQuestXp(scope, workouts.length, defeatedHp),
     claimed: false,
   }));
 }

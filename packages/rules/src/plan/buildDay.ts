@@ -28,7 +28,7 @@ function fill(slots: readonly Slot[], context: ChoiceContext): Exercise[] {
   }, []);
 }
 
-function liftPart(exercise: Exercise, position: number): PlanPart {
+function getLiftPart(exercise: Exercise, position: number): PlanPart {
   if (isInGroup('core', exercise)) return 'core';
   return position < MAIN_LIFTS && isInGroup('multiJoint', exercise) ? 'main' : 'accessory';
 }
@@ -68,7 +68,7 @@ export function buildDay(template: DayTemplate, context: ChoiceContext): PlanIte
   const stretches = fill(template.stretch.map(stretching), context);
   return [
     ...warmUps.map((exercise) => itemOf(exercise, 'warm-up')),
-    ...lifts.map((exercise, position) => itemOf(exercise, liftPart(exercise, position))),
+    ...lifts.map((exercise, position) => itemOf(exercise, getLiftPart(exercise, position))),
     ...cardio.map((exercise) => itemOf(exercise, 'cardio')),
     ...stretches.map((exercise) => itemOf(exercise, 'stretch')),
   ];

@@ -63,7 +63,10 @@ function suits({ equipment, experience }: Profile, exercise: Exercise): boolean 
   );
 }
 
-function fills({ patterns, muscles, continuous, machineOnly }: Slot, exercise: Exercise): boolean {
+function matchesSlot(
+  { patterns, muscles, continuous, machineOnly }: Slot,
+  exercise: Exercise,
+): boolean {
   return (
     patterns.includes(exercise.pattern) &&
     (!muscles || muscles.some((muscle) => muscle === exercise.muscles[0])) &&
@@ -130,7 +133,7 @@ export function chooseExercise(
 ): Exercise | undefined {
   const candidates = context.exercises.filter(
     (exercise) =>
-      fills(slot, exercise) &&
+      matchesSlot(slot, exercise) &&
       suits(context.profile, exercise) &&
       !taken.some((other) => isNearDuplicate(exercise, other)) &&
       !hardMuscles(exercise).some((muscle) => context.resting.includes(muscle)),

@@ -1,4 +1,4 @@
-export * from './dayMinutes';
+export * from './estimateDayMinutes';
 export * from './generatePlan';
 export * from './model';
 export * from './planDay';

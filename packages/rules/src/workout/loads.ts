@@ -14,7 +14,7 @@ export interface Loading {
 const LEAST_INCREASE = 1.02;
 
 /** The gap between one loadable weight and the next around `weight`, both in the unit. */
-function stepAt(weight: number, { equipment, unit }: Loading, knownWeight = weight): number {
+function getWeightStep(weight: number, { equipment, unit }: Loading, knownWeight = weight): number {
   if (equipment.includes('kettlebell')) return unit === 'kg' ? 2 : 5;
   if (!equipment.includes('dumbbell')) return unit === 'kg' ? 2.5 : 5;
   if (unit === 'lb') return weight < 25 ? 2.5 : 5;
@@ -26,13 +26,13 @@ function stepAt(weight: number, { equipment, unit }: Loading, knownWeight = weig
 
 function lightestLoad(loading: Loading): number {
   const bar = loading.equipment.includes('barbell') ? fromKg(loading.barKg, loading.unit) : 0;
-  return bar || stepAt(0, loading);
+  return bar || getWeightStep(0, loading);
 }
 
 /** The lightest loadable weight that is at least 2% heavier. */
 export function nextLoadKg(kg: number, loading: Loading): number {
   const weight = fromKg(kg, loading.unit);
-  const step = stepAt(weight, loading);
+  const step = getWeightStep(weight, loading);
   const nextKg = toKg(
     Math.max(1, Math.ceil((weight * LEAST_INCREASE) / step)) * step,
     loading.unit,
@@ -43,14 +43,14 @@ export function nextLoadKg(kg: number, loading: Loading): number {
 /** One loadable step lighter, down to nothing. */
 export function stepDownKg(kg: number, loading: Loading): number {
   const weight = fromKg(kg, loading.unit);
-  const step = stepAt(weight, loading);
+  const step = getWeightStep(weight, loading);
   return toKg(Math.max(0, Math.round(weight / step) - 1) * step, loading.unit);
 }
 
 /** The loadable weight nearest to a share of `kg`. It is lighter, unless nothing lighter exists. */
 export function shareOfLoadKg(kg: number, share: number, loading: Loading): number {
   const weight = fromKg(kg, loading.unit);
-  const step = stepAt(weight * share, loading, weight);
+  const step = getWeightStep(weight * share, loading, weight);
   const steps = Math.min(Math.round((weight * share) / step), Math.ceil(weight / step) - 1);
   return Math.min(kg, toKg(Math.max(steps * step, lightestLoad(loading)), loading.unit));
 }

@@ -34,7 +34,12 @@ function hasPendingTurn(partners: readonly RoundProgress[], current: RoundProgre
 }
 
 /** The rest that a tick earns. In a superset there is none until every partner has had its turn. */
-export function restAfterSet({ warmUp, restSeconds, progress, partners }: TickedInRound): number {
+export function getRestSecondsAfterSet({
+  warmUp,
+  restSeconds,
+  progress,
+  partners,
+}: TickedInRound): number {
   if (warmUp) return Math.min(restSeconds, LONGEST_WARM_UP_REST);
   return hasPendingTurn(partners, progress) ? 0 : restSeconds;
 }

@@ -34,7 +34,7 @@ const CELL_OF: Record<SetField, Field> = {
   distanceMeters: 'distance',
 };
 
-function expectationOf(field: SetField, systems: UnitSystems): string {
+function describeExpectedValue(field: SetField, systems: UnitSystems): string {
   const most = SET_LIMITS[field];
   return {
     weightKg: `a weight from 0 to ${formatWeight(most, systems.weight)}`,
@@ -82,7 +82,7 @@ export function readSet(file: OpenedFile, row: Row, systems: UnitSystems): Logge
   const invalid = SET_FIELDS.find((field) => !isWithinLimit(field, values[field] ?? 0));
   if (invalid) {
     const text = quoted(table.cell(row, CELL_OF[invalid]));
-    throw new RowError(`${text} is not ${expectationOf(invalid, systems)}`);
+    throw new RowError(`${text} is not ${describeExpectedValue(invalid, systems)}`);
   }
   if (reps === null && seconds === null) throw new RowError('Neither reps nor time');
 

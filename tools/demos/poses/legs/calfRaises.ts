@@ -42,7 +42,7 @@ const STANCE = standing({ width: 0.11, toeOut: 2 });
 const HEELS_RAISED: Pose = { legs: { tilt: 42 } };
 const DEFAULT_TEMPO: Tempo = { moveSeconds: 1, holdSeconds: 0.5, returnSeconds: 2 };
 
-function standingRaise(setUp: Pose, top: Pose, prop: Prop, tempo = DEFAULT_TEMPO): Demo {
+function createStandingRaise(setUp: Pose, top: Pose, prop: Prop, tempo = DEFAULT_TEMPO): Demo {
   return {
     view: CALF_VIEW,
     motion: createTempoRep(
@@ -105,12 +105,12 @@ const machineRaise: Demo = {
 };
 
 export const calfRaises: Demos = {
-  'calf-raise': standingRaise(
+  'calf-raise': createStandingRaise(
     [OVER_ARCHES, { arms: palmOnWall([0.22, 1.36, WALL]) }],
     OVER_TOES,
     wall({ z: WALL }),
   ),
-  'single-leg-calf-raise': standingRaise(
+  'single-leg-calf-raise': createStandingRaise(
     [
       OVER_ARCHES,
       {
@@ -123,14 +123,18 @@ export const calfRaises: Demos = {
     OVER_TOES,
     wall({ z: WALL }),
   ),
-  'dumbbell-calf-raise': standingRaise(
+  'dumbbell-calf-raise': createStandingRaise(
     [OVER_ARCHES, { arms: weightsAtSides }],
     OVER_TOES,
     dumbbells(),
     { moveSeconds: 1, holdSeconds: 2, returnSeconds: 1.25 },
   ),
   'smith-machine-calf-raise': {
-    ...standingRaise({ pitch: 4, arms: barOnBack, place: { hands: { z: 0 } } }, {}, smithMachine()),
+    ...createStandingRaise(
+      { pitch: 4, arms: barOnBack, place: { hands: { z: 0 } } },
+      {},
+      smithMachine(),
+    ),
     view: [138, 8],
   },
   'machine-standing-calf-raise': machineRaise,

@@ -42,7 +42,7 @@ interface BracedCurl {
   view: View;
 }
 
-function bracedCurl({
+function createBracedCurl({
   stance,
   limb = 'arms',
   arm,
@@ -85,14 +85,14 @@ const preacherMachine = [
 ];
 
 export const bracedCurls: Demos = {
-  'incline-dumbbell-curl': bracedCurl({
+  'incline-dumbbell-curl': createBracedCurl({
     stance: [reclined(60), { legs: { at: [0.16, 0, 0.56], toeOut: 6 } }],
     arm: { forward: 0, out: 12, turn: 14 },
     bend: [6, 130],
     props: [dumbbells(), inclineBench(60)],
     view: [62, 10],
   }),
-  'barbell-preacher-curl': bracedCurl({
+  'barbell-preacher-curl': createBracedCurl({
     stance: AT_PREACHER_PAD,
     arm: { forward: 48, out: 0, palm: 65, width: 0.2 },
     bend: [16, 118],
@@ -100,14 +100,14 @@ export const bracedCurls: Demos = {
     props: [ezBar(), preacherBench],
     view: [42, 14],
   }),
-  'machine-preacher-curl': bracedCurl({
+  'machine-preacher-curl': createBracedCurl({
     stance: AT_PREACHER_PAD,
     arm: { forward: 48, out: 0, width: 0.2 },
     bend: [16, 126],
     props: preacherMachine,
     view: [54, 14],
   }),
-  'dumbbell-preacher-curl': bracedCurl({
+  'dumbbell-preacher-curl': createBracedCurl({
     stance: [
       staggered,
       {
@@ -123,7 +123,7 @@ export const bracedCurls: Demos = {
     props: [dumbbell('left'), within(frameAt([0.24, 0, 0.8]), inclineBench(50))],
     view: [64, 14],
   }),
-  'concentration-curl': bracedCurl({
+  'concentration-curl': createBracedCurl({
     stance: [
       seated(),
       {

@@ -33,7 +33,7 @@ import { bandThrough, machineGrips, staggered, twinCables, type ArmMovement } fr
 
 const SLOW_RETURN: Tempo = { moveSeconds: 1.1, returnSeconds: 2.2 };
 
-function fly({
+function createFly({
   view,
   stance,
   from,
@@ -98,7 +98,7 @@ const BENT_OVER: Pose = [
 ];
 
 export const flys: Demos = {
-  'dumbbell-fly': fly({
+  'dumbbell-fly': createFly({
     view: [28, 28],
     stance: reclined(0),
     from: { across: 82 },
@@ -106,35 +106,35 @@ export const flys: Demos = {
     tempo: { moveSeconds: 2, returnSeconds: 1.3 },
     props: [dumbbells(), flatBench()],
   }),
-  'machine-chest-fly': fly({
+  'machine-chest-fly': createFly({
     view: [26, 10],
     stance: reclined(86),
     from: { across: -8, out: 76 },
     to: { across: 88, out: 74 },
     props: [flyMachine(-0.04, -0.5, seat({ back: 86 }))],
   }),
-  'cable-crossover': fly({
+  'cable-crossover': createFly({
     view: [18, 8],
     stance: [staggered, { pitch: 14 }],
     from: { across: -6, out: 88 },
     to: { across: 88, out: 78 },
     props: [twinCables([1.02, 2, -0.25])],
   }),
-  'dumbbell-reverse-fly': fly({
+  'dumbbell-reverse-fly': createFly({
     view: [52, 24],
     stance: BENT_OVER,
     from: { across: 78 },
     to: { across: -6, out: 86 },
     props: [dumbbells()],
   }),
-  'machine-reverse-fly': fly({
+  'machine-reverse-fly': createFly({
     view: [148, 14],
     stance: [seated(), { pitch: 4, arms: { out: 90, elbow: 12 } }],
     from: { across: 84 },
     to: { across: -6 },
     props: [flyMachine(0.03, 0.9, seatWithChestPad)],
   }),
-  'cable-reverse-fly': fly({
+  'cable-reverse-fly': createFly({
     view: [162, 18],
     stance: [
       standing({ width: 0.16 }),
@@ -145,7 +145,7 @@ export const flys: Demos = {
     props: [crossedCables],
   }),
   'band-pull-apart': {
-    ...fly({
+    ...createFly({
       view: [126, 22, 0.8],
       stance: [standing(), { arms: { palm: 0, elbow: 8, out: 84 } }],
       from: { across: 84 },

@@ -22,7 +22,7 @@ import {
   type HandPath,
 } from './shared';
 
-function standingPress(
+function createStandingPress(
   stance: Pose,
   path: HandPath,
   resistance: Prop,
@@ -50,7 +50,7 @@ const bandRoundBack = pair((sign, side) => {
 });
 
 export const standingChestPresses: Demos = {
-  'cable-chest-press': standingPress(
+  'cable-chest-press': createStandingPress(
     [staggered, { pitch: 10 }],
     [
       [0.34, -0.08, 0.28],
@@ -59,7 +59,7 @@ export const standingChestPresses: Demos = {
     ],
     twinCables([0.62, 1.28, -0.6]),
   ),
-  'band-chest-press': standingPress(
+  'band-chest-press': createStandingPress(
     standing({ width: 0.16 }),
     [
       [0.28, -0.13, 0.19],

@@ -73,12 +73,12 @@ test.each(fixtures('backup'))('%s restores', async (name) => {
 });
 
 test.each(fixtures('database'))('%s opens', async (name) => {
-  const folder = mkdtempSync(join(tmpdir(), 'tokkun-'));
+  const directory = mkdtempSync(join(tmpdir(), 'tokkun-'));
   try {
-    writeFileSync(join(folder, databaseNameOf('sample')), contentsOf(name));
-    const account = await openNodeAccount({ now, folder, userId: 'sample' });
+    writeFileSync(join(directory, databaseNameOf('sample')), contentsOf(name));
+    const account = await openNodeAccount({ now, directory, userId: 'sample' });
     await expectSampleLife(account).finally(account.db.close);
   } finally {
-    rmSync(folder, { recursive: true });
+    rmSync(directory, { recursive: true });
   }
 });

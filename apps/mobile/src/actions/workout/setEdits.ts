@@ -1,7 +1,7 @@
 import {
   findSetFault,
   isValidEffort,
-  restAfterSet,
+  getRestSecondsAfterSet,
   startRest,
   typeIntoSet,
   type Rest,
@@ -41,7 +41,7 @@ export function tickSet(
     // Throwing rolls the tick back.
     if (fault) throw new UserError(fault.message);
     if (timer?.timedSetId && timer.timedSetId !== setId) return { set, rest: timer };
-    const rest = startRest(restAfterSet({ ...round, warmUp: set.warmUp }), tickedAt);
+    const rest = startRest(getRestSecondsAfterSet({ ...round, warmUp: set.warmUp }), tickedAt);
     await saveRest(sql, rest);
     return { set, rest };
   });

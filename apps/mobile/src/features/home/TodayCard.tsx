@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { dayMinutes } from '@tokkun/rules';
+import { estimateDayMinutes } from '@tokkun/rules';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -56,7 +56,7 @@ function Running({ session }: { session: NonNullable<HomeView['activeSession']> 
 }
 
 function TrainingDay({ today: { workout } }: { today: TodayView }): ReactNode {
-  const minutes = dayMinutes(workout, useCatalog().exercise);
+  const minutes = estimateDayMinutes(workout, useCatalog().exercise);
   return (
     <Stack gap="md">
       <Stack>
@@ -78,7 +78,7 @@ function DayOff({ today: { kind, restLine, workout } }: { today: TodayView }): R
   const navigation = useNavigation();
   const { term } = useTerms();
   const locked = useAccess() === 'locked';
-  const minutes = dayMinutes(workout, useCatalog().exercise);
+  const minutes = estimateDayMinutes(workout, useCatalog().exercise);
   return (
     <Stack gap="md">
       <Text>{kind === 'rest' ? restLine : 'Good work. You grow stronger while you rest.'}</Text>

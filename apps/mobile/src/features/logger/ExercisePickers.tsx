@@ -6,7 +6,7 @@ import { readCurrentTraining } from '../../queries/settings/readCurrentTraining'
 import type { LoggerExercise } from '../../queries/workout/readLogger';
 import { useCatalog, useRead } from '../data';
 import { ExercisePicker } from '../library';
-import { byLikeness } from '../library/byLikeness';
+import { sortBySimilarity } from '../library/sortBySimilarity';
 import { useLogger } from './useLogger';
 
 // Each picker waits for its read, so that rows never reorder under a tap. The reads only sort the
@@ -41,7 +41,7 @@ export function SwapPicker({ entry }: { entry: LoggerExercise }): ReactNode {
   const original = catalog.exercise(entry.exerciseId);
   const ownedEquipment = training.data?.profile.equipment;
   const candidates = useMemo(
-    () => byLikeness(catalog.exercises, original, ownedEquipment ?? []),
+    () => sortBySimilarity(catalog.exercises, original, ownedEquipment ?? []),
     [catalog, original, ownedEquipment],
   );
   if (training.isPending) return null;

@@ -1,4 +1,4 @@
-import { dayMinutes, plannedWork, sessionXp } from '@tokkun/rules';
+import { estimateDayMinutes, plannedWork, sessionXp } from '@tokkun/rules';
 import type { PlanDay, PlanPart, Profile } from '@tokkun/rules';
 import groupBy from 'lodash/groupBy';
 import { useState, type ReactNode } from 'react';
@@ -26,7 +26,7 @@ interface WorkoutDayProps {
 
 export function WorkoutDay({ day, profile, onMove }: WorkoutDayProps): ReactNode {
   const [swapping, setSwapping] = useState<string | null>(null);
-  const minutes = dayMinutes(day, useCatalog().exercise);
+  const minutes = estimateDayMinutes(day, useCatalog().exercise);
   const sections = groupBy(day.items, ({ part }) => SECTION_OF[part]);
   return (
     <Stack role="tabpanel" aria-label={day.name} gap="lg">

@@ -19,7 +19,7 @@ const MAIN_MUSCLES = [/chest/, /lats|upper-back/, /shoulders/, /quads/, /hamstri
 const CARDIO_MACHINES: Equipment[] = ['treadmill', 'bike', 'rower', 'machine'];
 export const LOADS: Equipment[] = ['dumbbell', 'barbell', 'cable', 'machine', 'kettlebell', 'band'];
 
-const within = (value: number, least: number, most: number) => value >= least && value <= most;
+const isInRange = (value: number, min: number, max: number) => value >= min && value <= max;
 
 const isMultiJoint = ({ pattern }: Exercise) =>
   /^(squat|lunge|hinge|bridge)$|-(push|pull)$/.test(pattern);
@@ -87,7 +87,7 @@ export const RULES: Record<string, Rule> = {
     }),
 
   'takes 30 to 75 minutes a day': ({ days }) =>
-    days.every((day) => within(estimateMinutes(day), 30, 75)),
+    days.every((day) => isInRange(estimateMinutes(day), 30, 75)),
 
   'has squat, hinge, push, pull and core work': ({ days }) =>
     MOVEMENTS.every((movement) =>
@@ -148,7 +148,7 @@ export const RULES: Record<string, Rule> = {
     days
       .map(liftsOf)
       .every((lifts) =>
-        lifts[0]?.part === 'main' ? within(lifts.length, 5, 6) : within(lifts.length, 2, 3),
+        lifts[0]?.part === 'main' ? isInRange(lifts.length, 5, 6) : isInRange(lifts.length, 2, 3),
       ),
 
   'feeds all five stats': ({ days }) =>
@@ -183,7 +183,9 @@ export const RULES: Record<string, Rule> = {
   },
 
   'earns 115 to 155 XP a day at first, and at most 185 at five sets': ({ days }, _, trainedWeeks) =>
-    days.every((day) => within(sessionXp(plannedWork(day)).total, 115, trainedWeeks ? 185 : 155)),
+    days.every((day) =>
+      isInRange(sessionXp(plannedWork(day)).total, 115, trainedWeeks ? 185 : 155),
+    ),
 
   'beats the first boss with one mission a day, and never alone': ({ days }) => {
     const forecast = forecastFight({
@@ -193,6 +195,6 @@ export const RULES: Record<string, Rule> = {
       missions,
       missionsDoneToday: 0,
     });
-    return within(forecast.missions, 1, 7);
+    return isInRange(forecast.missions, 1, 7);
   },
 };

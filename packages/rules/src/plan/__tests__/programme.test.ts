@@ -1,7 +1,14 @@
 import { exercises } from '@tokkun/content';
 import sumBy from 'lodash/sumBy';
 
-import { atVolume, dayMinutes, regeneratePlan, setsPerLift, weeksToNextSet, type Plan } from '..';
+import {
+  atVolume,
+  estimateDayMinutes,
+  regeneratePlan,
+  setsPerLift,
+  weeksToNextSet,
+  type Plan,
+} from '..';
 import { FULL_GYM, exerciseOf, itemsOf, liftsOf, planFor, profileOf, weekOf } from './plans';
 
 const liftIds = ({ days }: Plan) => days.flatMap(liftsOf).map(({ id }) => id);
@@ -106,7 +113,7 @@ test.each([
 ])('four sets of the %s are estimated at %i minutes', (exerciseId, expected) => {
   const dose = { sets: 4, targetReps: 8, maxReps: 12, targetSeconds: null, restSeconds: 55 };
   const items = [{ exerciseId, part: 'main' as const, ...dose }];
-  expect(dayMinutes({ weekday: 0, name: 'Legs', items }, exerciseOf)).toBe(expected);
+  expect(estimateDayMinutes({ weekday: 0, name: 'Legs', items }, exerciseOf)).toBe(expected);
 });
 
 test('a beginner repeats a basic rather than stepping down for variety', () => {

@@ -1,6 +1,6 @@
 import moment from 'moment';
 
-import { restAfterSet, restSecondsLeft, shiftRest, startRest, supersetLetters } from '..';
+import { getRestSecondsAfterSet, restSecondsLeft, shiftRest, startRest, supersetLetters } from '..';
 import { sessionEndAt, sessionStartAt, startsAfresh } from '..';
 import { SECOND } from '../../calendar';
 
@@ -29,9 +29,9 @@ describe('rest', () => {
     ['rests after an earlier partner of another length', { position: 0, ticked: 1, total: 2 }, 90],
   ])('the second of three sets in a superset %s', (_, partner, expectedSeconds) => {
     const progress = { position: 1, ticked: 2, total: 3 };
-    expect(restAfterSet({ warmUp: false, restSeconds: 90, progress, partners: [partner] })).toBe(
-      expectedSeconds,
-    );
+    expect(
+      getRestSecondsAfterSet({ warmUp: false, restSeconds: 90, progress, partners: [partner] }),
+    ).toBe(expectedSeconds);
   });
 
   test('a swapped-in exercise waits for a later partner with the same set count', () => {
@@ -39,12 +39,14 @@ describe('rest', () => {
     const progress = { position: 1, ticked: 1, total: 3 };
     const laterPartner = { position: 2, ticked: 1, total: 3 };
     const partners = [swappedOut, laterPartner];
-    expect(restAfterSet({ warmUp: false, restSeconds: 90, progress, partners })).toBe(0);
+    expect(getRestSecondsAfterSet({ warmUp: false, restSeconds: 90, progress, partners })).toBe(0);
   });
 
   test('a warm-up set rests a minute at most', () => {
     const progress = { position: 0, ticked: 0, total: 3 };
-    expect(restAfterSet({ warmUp: true, restSeconds: 180, progress, partners: [] })).toBe(60);
+    expect(getRestSecondsAfterSet({ warmUp: true, restSeconds: 180, progress, partners: [] })).toBe(
+      60,
+    );
   });
 
   test('supersets are lettered in order, and one exercise alone is none', () => {

@@ -1,7 +1,7 @@
 import { exercises } from '@tokkun/content';
 
 import { buildCustomExercise } from '../../../actions/library';
-import { byLikeness } from '../byLikeness';
+import { sortBySimilarity } from '../sortBySimilarity';
 import { indexExercises, NO_FILTERS, searchExercises, type ExerciseFilters } from '../search';
 
 const index = indexExercises(exercises);
@@ -79,18 +79,18 @@ test('filters combine, and list a muscle’s own exercises before those that it 
 
 test('the stand-ins for a squat begin with other squats', () => {
   const squat = exercises.find(({ id }) => id === 'barbell-back-squat')!;
-  const offered = byLikeness(exercises, squat, ['barbell', 'rack', 'dumbbell', 'machine']);
+  const offered = sortBySimilarity(exercises, squat, ['barbell', 'rack', 'dumbbell', 'machine']);
   expect(offered).not.toContain(squat);
   expect(offered.slice(0, 5).map(({ pattern }) => pattern)).toEqual(Array(5).fill('squat'));
 });
 
 test('the stand-ins for a push-up at home begin with those that need no equipment', () => {
   const pushUp = exercises.find(({ id }) => id === 'push-up')!;
-  const firstOffered = byLikeness(exercises, pushUp, []).slice(0, 3);
+  const firstOffered = sortBySimilarity(exercises, pushUp, []).slice(0, 3);
   expect(firstOffered.map(({ equipment }) => equipment)).toEqual([[], [], []]);
 });
 
 test("a beginner's exercise is first offered a stand-in that is no harder", () => {
   const kneePushUp = exercises.find(({ id }) => id === 'knee-push-up')!;
-  expect(byLikeness(exercises, kneePushUp, [])[0]?.difficulty).toBe('beginner');
+  expect(sortBySimilarity(exercises, kneePushUp, [])[0]?.difficulty).toBe('beginner');
 });

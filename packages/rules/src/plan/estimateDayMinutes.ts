@@ -14,7 +14,7 @@ function estimateSetSeconds(item: PlanItem, { perSide }: Exercise): number {
 }
 
 /** An estimate. The rest after an exercise's last set covers the transition to the next one. */
-export function dayMinutes({ items }: PlanDay, exerciseOf: ExerciseLookup): number {
+export function estimateDayMinutes({ items }: PlanDay, exerciseOf: ExerciseLookup): number {
   const seconds = sumBy(
     items,
     (item) => item.sets * estimateSetSeconds(item, exerciseOf(item.exerciseId)),

@@ -2,7 +2,7 @@ import { EXPERIENCES, PLAN_ROLES, type Equipment, type Exercise } from '@tokkun/
 import sortBy from 'lodash/sortBy';
 
 /** Every other exercise, beginning with the closest stand-ins for `original`. */
-export function byLikeness(
+export function sortBySimilarity(
   exercises: readonly Exercise[],
   original: Exercise,
   ownedEquipment: readonly Equipment[],
