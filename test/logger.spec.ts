@@ -38,8 +38,7 @@ test('logger: last time is prefilled, a weight is typed once, and removing a set
   await expect(squat.root.getByText('60 × 8')).toHaveCount(3);
 
   await squat.log(2);
-  await squat.field('Weight', 1).click();
-  await expect(squat.field('Weight', 1)).toHaveJSProperty('selectionStart', 0);
+  await squat.focusField('Weight', 1);
   await page.keyboard.type('57.5');
   await expect(squat.field('Weight', 3)).toHaveValue('57.5');
   await expect(squat.field('Weight', 2)).toHaveValue('60');
@@ -63,7 +62,8 @@ test('logger: retyping the reps of a ticked set keeps its tick, and leaving them
   const squat = await logger.add(SQUAT);
   await squat.log(1);
 
-  await squat.field('Reps', 1).clear();
+  await squat.focusField('Reps', 1);
+  await page.keyboard.press('Backspace');
   await page.keyboard.type('10');
   await expect(app.text('53 XP')).toBeVisible();
   await expect(squat.box(1)).toBeChecked();

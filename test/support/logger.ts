@@ -30,6 +30,14 @@ export class Card {
     return this.root.getByRole('checkbox', { name: `${nameOf(set)} done`, exact: true });
   }
 
+  /** react-native-web selects the text in a timer, which would select characters typed before it. */
+  async focusField(name: FieldName, set: SetName) {
+    const field = this.field(name, set);
+    await field.click();
+    await this.app.page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
+    await expect(field).toHaveJSProperty('selectionStart', 0);
+  }
+
   async type(set: SetName, values: Values) {
     for (const [name, value] of Object.entries(values)) {
       await this.field(name as FieldName, set).fill(String(value));
