@@ -1,4 +1,4 @@
-import type { Instant, LocalDate, SessionHead } from '@tokkun/rules';
+import { ROUTINE_PARTS, type Instant, type LocalDate, type SessionHead } from '@tokkun/rules';
 import uniq from 'lodash/uniq';
 
 import type { SqlValue } from '../services/sqlite';
@@ -25,7 +25,8 @@ export interface PastWorkout
   exerciseIds: string[];
 }
 
-const IS_ROUTINE_ENTRY = `coalesce(entry.target ->> 'part', '') IN ('warm-up', 'stretch')`;
+const ROUTINE_PARTS_SQL = ROUTINE_PARTS.map((part) => `'${part}'`).join(', ');
+const IS_ROUTINE_ENTRY = `coalesce(entry.target ->> 'part', '') IN (${ROUTINE_PARTS_SQL})`;
 
 type WorkoutRow = Omit<PastWorkout, 'exerciseIds'> & { exerciseIds: string };
 

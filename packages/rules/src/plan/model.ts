@@ -11,7 +11,8 @@ export interface Profile {
   daysPerWeek: number;
 }
 
-export type PlanPart = 'warm-up' | 'main' | 'accessory' | 'core' | 'cardio' | 'stretch';
+export const PLAN_PARTS = ['warm-up', 'main', 'accessory', 'core', 'cardio', 'stretch'] as const;
+export type PlanPart = (typeof PLAN_PARTS)[number];
 
 export interface PlanItem {
   exerciseId: string;

@@ -33,8 +33,10 @@ export interface SuggestedSets {
 type Planned = ProgressionInput & { target: Target };
 
 /** A plan's warm-up and stretches stay the same, and are nothing to beat. */
+export const ROUTINE_PARTS: readonly Target['part'][] = ['warm-up', 'stretch'];
+
 export const isRoutine = (target: Target | null): boolean =>
-  target?.part === 'warm-up' || target?.part === 'stretch';
+  !!target && ROUTINE_PARTS.includes(target.part);
 
 /** Today's prefilled sets. Their reps and seconds are never below the plan's target. */
 export function suggestSets(input: ProgressionInput): SuggestedSets {

@@ -1,5 +1,5 @@
 import { EQUIPMENT, exerciseSchema, themeSchema } from '@tokkun/contract';
-import { SET_FIELDS, type Advice, type Target } from '@tokkun/rules';
+import { PLAN_PARTS, SET_FIELDS, type Advice, type Target } from '@tokkun/rules';
 import type { Fingerprint } from '@tokkun/transfer';
 import { z, type ZodType } from 'zod';
 
@@ -8,7 +8,7 @@ import { customExerciseSchema } from '../library';
 const count = z.int().nonnegative();
 
 const targetSchema: ZodType<Target> = z.object({
-  part: z.enum(['warm-up', 'main', 'accessory', 'core', 'cardio', 'stretch']),
+  part: z.enum(PLAN_PARTS),
   sets: count,
   targetReps: count.nullable(),
   maxReps: count.nullable(),
