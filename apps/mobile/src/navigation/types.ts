@@ -3,13 +3,13 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
-import type { AccountParams } from './routes/account';
-import type { GameParams } from './routes/game';
-import type { LibraryParams } from './routes/library';
-import type { PlanParams } from './routes/plan';
-import type { ProgressParams } from './routes/progress';
-import type { TransferParams } from './routes/transfer';
-import type { WorkoutParams } from './routes/workout';
+import type { AccountParams } from './params/account';
+import type { GameParams } from './params/game';
+import type { LibraryParams } from './params/library';
+import type { PlanParams } from './params/plan';
+import type { ProgressParams } from './params/progress';
+import type { TransferParams } from './params/transfer';
+import type { WorkoutParams } from './params/workout';
 
 export type SignedOutParams = {
   Welcome: undefined;

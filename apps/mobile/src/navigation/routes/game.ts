@@ -1,5 +1,3 @@
-import type { Claim } from '../../actions/game/claims';
-import type { SessionResult } from '../../actions/workout';
 import { ChangeWorldScreen } from '../../screens/ChangeWorldScreen';
 import { ChapterScreen } from '../../screens/ChapterScreen';
 import { MissionPlayerScreen } from '../../screens/MissionPlayerScreen';
@@ -8,18 +6,8 @@ import { PastFightsScreen } from '../../screens/PastFightsScreen';
 import { ResultsScreen } from '../../screens/ResultsScreen';
 import { RewardScreen } from '../../screens/RewardScreen';
 import { TitlesScreen } from '../../screens/TitlesScreen';
+import type { GameParams } from '../params/game';
 import type { ScreensOf } from '../types';
-
-export type GameParams = {
-  Results: { result: SessionResult };
-  Reward: { claim: Claim };
-  Missions: undefined;
-  MissionPlayer: undefined;
-  PastFights: undefined;
-  Chapter: { number: number };
-  Titles: undefined;
-  ChangeWorld: undefined;
-};
 
 export const gameScreens: ScreensOf<GameParams> = {
   Results: ResultsScreen,

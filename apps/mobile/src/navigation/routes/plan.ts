@@ -1,6 +1,5 @@
 import { TrainingSettingsScreen } from '../../screens/TrainingSettingsScreen';
+import type { PlanParams } from '../params/plan';
 import type { ScreensOf } from '../types';
-
-export type PlanParams = { TrainingSettings: undefined };
 
 export const planScreens: ScreensOf<PlanParams> = { TrainingSettings: TrainingSettingsScreen };

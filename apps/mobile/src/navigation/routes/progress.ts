@@ -1,11 +1,7 @@
 import { EditSessionScreen } from '../../screens/EditSessionScreen';
 import { SessionDetailScreen } from '../../screens/SessionDetailScreen';
+import type { ProgressParams } from '../params/progress';
 import type { ScreensOf } from '../types';
-
-export type ProgressParams = {
-  SessionDetail: { sessionId: number };
-  EditSession: { sessionId: number };
-};
 
 export const progressScreens: ScreensOf<ProgressParams> = {
   SessionDetail: SessionDetailScreen,

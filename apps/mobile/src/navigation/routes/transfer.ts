@@ -1,6 +1,5 @@
 import { ImportScreen } from '../../screens/ImportScreen';
+import type { TransferParams } from '../params/transfer';
 import type { ScreensOf } from '../types';
-
-export type TransferParams = { Import: undefined };
 
 export const transferScreens: ScreensOf<TransferParams> = { Import: ImportScreen };

@@ -1,6 +1,5 @@
 import { LoggerScreen } from '../../screens/LoggerScreen';
+import type { WorkoutParams } from '../params/workout';
 import type { ScreensOf } from '../types';
-
-export type WorkoutParams = { Logger: undefined };
 
 export const workoutScreens: ScreensOf<WorkoutParams> = { Logger: LoggerScreen };

@@ -1,0 +1,6 @@
+export type AccountParams = {
+  Onboarding: undefined;
+  Paywall: undefined;
+  Settings: undefined;
+  Credits: undefined;
+};

@@ -1,0 +1,13 @@
+import type { Claim } from '../../actions/game/claims';
+import type { SessionResult } from '../../actions/workout';
+
+export type GameParams = {
+  Results: { result: SessionResult };
+  Reward: { claim: Claim };
+  Missions: undefined;
+  MissionPlayer: undefined;
+  PastFights: undefined;
+  Chapter: { number: number };
+  Titles: undefined;
+  ChangeWorld: undefined;
+};

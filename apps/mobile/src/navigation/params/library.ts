@@ -1,0 +1,4 @@
+export type LibraryParams = {
+  Library: undefined;
+  ExerciseDetail: { exerciseId: string; section?: 'guide' | 'history' };
+};

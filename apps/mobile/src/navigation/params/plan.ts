@@ -1,0 +1,1 @@
+export type PlanParams = { TrainingSettings: undefined };

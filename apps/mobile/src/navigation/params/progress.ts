@@ -1,0 +1,4 @@
+export type ProgressParams = {
+  SessionDetail: { sessionId: number };
+  EditSession: { sessionId: number };
+};
