@@ -1,7 +1,13 @@
+import type { Migration } from '../migrate';
 import { catalogTables } from './001_catalog';
 import { planTables } from './002_plans';
 import { sessionTables } from './003_sessions';
 import { gameTables } from './004_game';
 
 /** A database's format version is how many of these it has run. Never edit a released one. */
-export const migrations: readonly string[] = [catalogTables, planTables, sessionTables, gameTables];
+export const migrations: readonly Migration[] = [
+  catalogTables,
+  planTables,
+  sessionTables,
+  gameTables,
+];

@@ -42,7 +42,7 @@ export function ReminderSection(): ReactNode {
           disabled={refused}
           onChange={(on) => setTime.run(on ? (reminderTime ?? FIRST_REMINDER_TIME) : null)}
         />
-        {refused && Platform.OS !== 'web' && (
+        {refused && (
           <ListRow
             icon="settings-outline"
             title="Open phone settings"

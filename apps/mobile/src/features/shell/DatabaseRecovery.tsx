@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { Platform } from 'react-native';
 
 import { databaseNameOf } from '../../account/account';
-import { NewerDatabaseError } from '../../db/openDatabase';
+import { NewerDatabaseError } from '../../db/migrate';
 import { Button, ConfirmSheet } from '../../ui';
 import { useBackend, useServices, useTask } from '../data';
 import { Recovery } from './Recovery';
@@ -16,9 +15,7 @@ interface DatabaseRecoveryProps {
 function adviceFor(error: unknown): string {
   if (error instanceof NewerDatabaseError)
     return 'A newer version of Tokkun saved it. Update the app to carry on.';
-  return Platform.OS === 'web'
-    ? 'If Tokkun is open in another tab, close that tab and reload this page.'
-    : 'Check that your phone has free storage, then try again.';
+  return 'Close Tokkun wherever it is open, then start it again.';
 }
 
 export function DatabaseRecovery({ userId, error, onRetry }: DatabaseRecoveryProps): ReactNode {
