@@ -1,8 +1,6 @@
-import { writeFileSync } from 'node:fs';
-
 import camelCase from 'lodash/camelCase';
-import { format, resolveConfig } from 'prettier';
 
+import { writeFormattedFile } from '../../writeFormattedFile';
 import { POSTER_INDEX } from './files';
 
 /** Metro bundles only what is imported by a literal path, so each poster needs its own line. */
@@ -15,8 +13,5 @@ export async function writePosterIndex(videoIds: string[]): Promise<void> {
     export const posters: Record<string, number> = {
       ${posters.map(({ id, name }) => `'${id}': ${name},`).join('\n')}
     };`;
-  writeFileSync(
-    POSTER_INDEX,
-    await format(source, { ...(await resolveConfig(POSTER_INDEX)), filepath: POSTER_INDEX }),
-  );
+  await writeFormattedFile(POSTER_INDEX, source);
 }

@@ -1,4 +1,5 @@
 export * from './exercise';
 export * from './mission';
+export * from './script';
 export * from './theme';
 export * from './vocabulary';

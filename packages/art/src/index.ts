@@ -1,0 +1,6 @@
+export * from './color';
+export * from './curves';
+export * from './drawing';
+export * from './paths';
+export * from './shading';
+export * from './svg';
