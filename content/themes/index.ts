@@ -1,4 +1,4 @@
-import type { Theme } from '@tokkun/contract';
+import { addChapterTexts, type Theme, type ThemeSource } from '@tokkun/contract';
 
 import { beaconCity } from './beacon-city';
 import { inkbound } from './inkbound';
@@ -12,8 +12,7 @@ import { veiledPeaks } from './veiled-peaks';
 
 // JSON imports widen literals and tuples, hence the cast. `npm run catalog:check` validates these
 // files, so the app does not spend its launch parsing them again.
-/** The worlds, in the order in which the picker shows them. */
-export const themes = [
+const sources = [
   riftfall,
   unchartedWilds,
   starforgeArena,
@@ -23,4 +22,7 @@ export const themes = [
   thousandTides,
   inkbound,
   ironFront,
-] as unknown as Theme[];
+] as unknown as ThemeSource[];
+
+/** The worlds, in the order in which the picker shows them. */
+export const themes: Theme[] = sources.map(addChapterTexts);

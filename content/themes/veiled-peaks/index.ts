@@ -1,6 +1,8 @@
 import bossPool from './bosses.json';
+import cast from './cast.json';
 import drawings from './drawings.json';
+import scenes from './scenes.json';
 import chapters from './story.json';
 import world from './world.json';
 
-export const veiledPeaks = { ...world, chapters, bossPool, drawings };
+export const veiledPeaks = { ...world, ...cast, ...scenes, chapters, bossPool, drawings };

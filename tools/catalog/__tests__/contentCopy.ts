@@ -1,4 +1,4 @@
-import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -14,8 +14,13 @@ export function contentCopy() {
   let folder: string;
   beforeEach(() => {
     folder = mkdtempSync(join(tmpdir(), 'tokkun-content-'));
+    // The copied index files import the contract.
+    symlinkSync(join(CONTENT_FOLDER, '../node_modules'), join(folder, 'node_modules'));
     for (const part of ['exercises', 'missions', 'themes']) {
-      cpSync(join(CONTENT_FOLDER, part), join(folder, part), { recursive: true });
+      cpSync(join(CONTENT_FOLDER, part), join(folder, part), {
+        recursive: true,
+        filter: (source) => !source.endsWith('.webp'),
+      });
     }
   });
   afterEach(() => rmSync(folder, { recursive: true }));

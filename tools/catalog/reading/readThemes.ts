@@ -1,56 +1,67 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { themeSchema } from '@tokkun/contract';
-import type { Theme } from '@tokkun/contract';
+import { addChapterTexts, CHAPTER_COUNT, chapterSchema, themeSchema } from '@tokkun/contract';
+import type { Theme, ThemeSource } from '@tokkun/contract';
 import difference from 'lodash/difference';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { placeOf } from '../entry';
-import type { Fault, Locate } from '../entry';
+import type { Locate } from '../entry';
 import { combine, jsonFilesIn, parseEntry, readJson } from './reading';
 import type { Reading } from './reading';
 
-const worldSchema = themeSchema.omit({ chapters: true, bossPool: true, drawings: true });
+const CAST_FIELDS = { cast: true, reactions: true } as const;
+const SCENE_FIELDS = { prologue: true, interludes: true, finale: true } as const;
 
-function readPart<T>(file: string, schema: z.ZodType<T>): { value?: T; faults: Fault[] } {
-  const { json, faults } = readJson(file);
-  if (faults.length > 0) return { faults };
-  const reading = parseEntry(json, schema, (...path) => placeOf(file, path));
-  return { value: reading.entries[0]?.value, faults: reading.faults };
+const worldSchema = themeSchema.omit({
+  ...CAST_FIELDS,
+  ...SCENE_FIELDS,
+  chapters: true,
+  bossPool: true,
+  drawings: true,
+});
+const storySchema = z.array(chapterSchema.omit({ text: true })).length(CHAPTER_COUNT);
+
+interface ThemeFile {
+  name: string;
+  schema: z.ZodType<object>;
+  /** The one field that the whole file is. Without it, the file is an object of several fields. */
+  field?: keyof Theme;
 }
 
-function readTheme(folder: string): Reading<Theme> {
-  const files = {
-    world: join(folder, 'world.json'),
-    chapters: join(folder, 'story.json'),
-    bossPool: join(folder, 'bosses.json'),
-    drawings: join(folder, 'drawings.json'),
-  };
-  const world = readPart(files.world, worldSchema);
-  const chapters = readPart(files.chapters, themeSchema.shape.chapters);
-  const bossPool = readPart(files.bossPool, themeSchema.shape.bossPool);
-  const drawings = readPart(files.drawings, themeSchema.shape.drawings);
-  const strayFiles = difference(jsonFilesIn(folder), Object.values(files));
-  const faults = [
-    ...[world, chapters, bossPool, drawings].flatMap((part) => part.faults),
-    ...strayFiles.map((file) => `${file}: Is not one of a theme's four files`),
-  ];
-  if (!world.value || !chapters.value || !bossPool.value || !drawings.value) {
-    return { entries: [], faults };
-  }
+const THEME_FILES: ThemeFile[] = [
+  { name: 'world.json', schema: worldSchema },
+  { name: 'cast.json', schema: themeSchema.pick(CAST_FIELDS) },
+  { name: 'scenes.json', schema: themeSchema.pick(SCENE_FIELDS) },
+  { name: 'story.json', schema: storySchema, field: 'chapters' },
+  { name: 'bosses.json', schema: themeSchema.shape.bossPool, field: 'bossPool' },
+  { name: 'drawings.json', schema: themeSchema.shape.drawings, field: 'drawings' },
+];
 
-  const value = {
-    ...world.value,
-    chapters: chapters.value,
-    bossPool: bossPool.value,
-    drawings: drawings.value,
+/** The entry's value is the fields of the theme that this file holds. */
+function readThemeFile(directory: string, { name, schema, field }: ThemeFile): Reading<object> {
+  const file = join(directory, name);
+  const { json, faults } = readJson(file);
+  if (faults.length > 0) return { entries: [], faults };
+  if (!field) return parseEntry(json, schema, (...path) => placeOf(file, path));
+  const locate: Locate = (_field, ...path) => placeOf(file, path);
+  return parseEntry({ [field]: json }, z.object({ [field]: schema }), locate);
+}
+
+function readTheme(directory: string): Reading<Theme> {
+  const parts = combine(THEME_FILES.map((file) => readThemeFile(directory, file)));
+  const expectedFiles = THEME_FILES.map(({ name }) => join(directory, name));
+  const strayFiles = difference(jsonFilesIn(directory), expectedFiles);
+  const faults = [...parts.faults, ...strayFiles.map((file) => `${file}: Is not a theme's file`)];
+  if (parts.entries.length < THEME_FILES.length) return { entries: [], faults };
+
+  const source: ThemeSource = Object.assign({}, ...parts.entries.map(({ value }) => value));
+  const at: Locate = (field, ...path) => {
+    const part = parts.entries.find(({ value }) => Object.hasOwn(value, field));
+    return part?.at(field, ...path) ?? directory;
   };
-  const at: Locate = (field, ...path) =>
-    field === 'chapters' || field === 'bossPool' || field === 'drawings'
-      ? placeOf(files[field], path)
-      : placeOf(files.world, [field, ...path]);
-  return { entries: [{ value, at }], faults };
+  return { entries: [{ value: addChapterTexts(source), at }], faults };
 }
 
 /** Reads a folder in which every subfolder is one theme. */

@@ -1,17 +1,14 @@
 import { RANKS } from '@tokkun/contract';
-import type { BossTemplate, ObjectiveType, Theme } from '@tokkun/contract';
+import type { ObjectiveType, Theme } from '@tokkun/contract';
 
 import { faultIf } from '../entry';
 import type { Entry, Fault } from '../entry';
 import { checkContrast } from './contrast';
-import { countWords, findSharedSentences } from './prose';
-import { checkRange } from './range';
 import { findRepeatedField, findRepeats } from './repeats';
 import type { Use } from './repeats';
+import { checkScripts } from './scripts';
 
-const CHAPTER_LENGTH = { min: 150, max: 250, unit: 'words' };
-
-function bossFields({ value, at }: Entry<Theme>, field: keyof BossTemplate): Use[] {
+function bossFields({ value, at }: Entry<Theme>, field: 'id' | 'title' | 'drawing'): Use[] {
   return RANKS.flatMap((rank) =>
     value.bossPool[rank].map((boss, index) => ({
       text: boss[field],
@@ -31,10 +28,6 @@ function earnableTitles(theme: Entry<Theme>): Use[] {
       : [],
   );
   return [...storyTitles, ...bossFields(theme, 'title')];
-}
-
-function chapterTexts({ value, at }: Entry<Theme>): Use[] {
-  return value.chapters.map(({ text }, index) => ({ text, place: at('chapters', index, 'text') }));
 }
 
 function checkDrawingsExist(theme: Entry<Theme>): Fault[] {
@@ -58,7 +51,6 @@ function checkTargetsRise({ value, at }: Entry<Theme>): Fault[] {
 }
 
 export function checkThemes(themes: Entry<Theme>[]): Fault[] {
-  const chapters = themes.flatMap(chapterTexts);
   return [
     ...findRepeatedField(themes, 'id'),
     ...findRepeatedField(themes, 'name'),
@@ -66,8 +58,7 @@ export function checkThemes(themes: Entry<Theme>[]): Fault[] {
     ...findRepeats(themes.flatMap(earnableTitles)),
     ...findRepeats(themes.flatMap(drawingNames)),
     ...themes.flatMap(checkDrawingsExist),
-    ...chapters.flatMap(({ text, place }) => checkRange(countWords(text), CHAPTER_LENGTH, place)),
-    ...findSharedSentences(chapters),
+    ...checkScripts(themes),
     ...themes.flatMap(checkTargetsRise),
     ...checkContrast(themes),
   ];

@@ -1,3 +1,5 @@
+export * from './cast';
+export * from './chapterText';
 export * from './exercise';
 export * from './mission';
 export * from './script';

@@ -24,3 +24,13 @@ export const beatSchema = z.object({
 export type Beat = z.infer<typeof beatSchema>;
 
 export const scriptSchema = z.array(beatSchema).min(1);
+
+/** One paragraph for each beat. `speakerNames` maps each `speaker` to the name that is shown. */
+export function formatScript(script: Beat[], speakerNames: ReadonlyMap<string, string>): string {
+  return script
+    .map(({ speaker, voice, text }) => {
+      const name = voice ?? (speaker && speakerNames.get(speaker));
+      return name ? `${name}: “${text}”` : text;
+    })
+    .join('\n\n');
+}

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { castMemberSchema, reactionSchema, SITUATIONS } from './cast';
+import { scriptSchema } from './script';
 import { QUEST_TYPES, RANKS, STATS, slugSchema, textSchema } from './vocabulary';
 
 export const CLASS_TITLES = [
@@ -12,6 +14,8 @@ export const CLASS_TITLES = [
   'Soldier',
 ] as const;
 export const CHAPTER_COUNT = 15;
+export const INTERLUDE_COUNT = 45;
+export const TECHNIQUES_PER_STAT = 3;
 
 /** Each is written as it would stand in the middle of a sentence. `battles` names the third tab. */
 export const TERMS = [
@@ -53,7 +57,8 @@ const svgPathSchema = z
 
 export const chapterSchema = z.object({
   title: textSchema,
-  /** Paragraphs are separated by an empty line. */
+  script: scriptSchema,
+  /** Derived from `script`. Paragraphs are separated by an empty line. */
   text: textSchema,
   objective: z.object({
     type: z.enum(OBJECTIVE_TYPES),
@@ -69,11 +74,25 @@ export const chapterSchema = z.object({
 });
 export type Chapter = z.infer<typeof chapterSchema>;
 
+export const interludeSchema = z.object({
+  title: textSchema,
+  /** The number of the chapter whose scene this one follows. */
+  afterChapter: z.int().min(1).max(CHAPTER_COUNT),
+  script: scriptSchema,
+});
+export type Interlude = z.infer<typeof interludeSchema>;
+
+const techniqueSchema = z.object({ name: textSchema.max(26), description: textSchema });
+export type Technique = z.infer<typeof techniqueSchema>;
+
 export const bossTemplateSchema = z.object({
   id: slugSchema,
   name: textSchema,
   lore: textSchema,
   taunt: textSchema,
+  /** Said below half of its HP. */
+  rage: textSchema.optional(),
+  lastWords: textSchema.optional(),
   title: textSchema,
   drawing: slugSchema,
 });
@@ -107,7 +126,22 @@ export const themeSchema = z.object({
     /** Filled and scattered through the air, in a 10 × 10 box. */
     particle: svgPathSchema,
   }),
+  backdrops: z
+    .array(z.object({ id: slugSchema, description: textSchema }))
+    .min(4)
+    .optional(),
+  /** The attack that the hero starts with. */
+  basicTechnique: techniqueSchema.optional(),
+  /** In the order in which each stat unlocks them. */
+  techniques: z
+    .record(z.enum(STATS), z.array(techniqueSchema).length(TECHNIQUES_PER_STAT))
+    .optional(),
+  cast: z.array(castMemberSchema).min(4).optional(),
+  reactions: z.record(z.enum(SITUATIONS), z.array(reactionSchema).min(2)).optional(),
+  prologue: scriptSchema.optional(),
   chapters: z.array(chapterSchema).length(CHAPTER_COUNT),
+  interludes: z.array(interludeSchema).length(INTERLUDE_COUNT).optional(),
+  finale: scriptSchema.optional(),
   bossPool: z.record(z.enum(RANKS), z.array(bossTemplateSchema).min(2)),
   /** The emblem and the bosses by name, each in a 512 × 512 box. */
   drawings: z.record(slugSchema, svgPathSchema),
