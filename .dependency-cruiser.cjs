@@ -26,14 +26,19 @@ module.exports = {
     forbid(
       'ui-knows-no-feature',
       { path: `${APP}/(ui|theme)/` },
-      { path: `${APP}/(screens|features|actions|db)/` },
+      { path: `${APP}/(screens|features|actions|queries|db)/` },
     ),
     forbid(
-      'actions-draw-nothing',
-      { path: `${APP}/(actions|db|api)/` },
+      'data-layer-has-no-ui',
+      { path: `${APP}/(actions|queries|account|db|api)/` },
       { path: `${APP}/(screens|features|ui|navigation)/|node_modules/react(-native)?/` },
     ),
-    forbid('db-knows-no-action', { path: `${APP}/db/` }, { path: `${APP}/actions/` }),
+    forbid(
+      'queries-import-no-action',
+      { path: `${APP}/queries/` },
+      { path: `${APP}/(actions|api)/` },
+    ),
+    forbid('db-imports-no-caller', { path: `${APP}/db/` }, { path: `${APP}/(actions|queries)/` }),
   ],
   options: {
     doNotFollow: { path: 'node_modules' },

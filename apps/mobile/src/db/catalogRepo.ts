@@ -1,20 +1,15 @@
 import type { Exercise, Theme } from '@tokkun/contract';
 
 import type { Sql } from './database';
-import { insertRows } from './insertRows';
+import { selectRow, upsertRows } from './rows';
+import { catalogVersionTable, exercisesTable, themesTable, type CatalogVersion } from './tables';
 
 export type CatalogPart = 'exercises' | 'themes';
 export type StoredExercise = Exercise & { custom: boolean; retired: boolean };
 export type StoredTheme = Theme & { retired: boolean };
 
-export interface CatalogVersion extends Record<CatalogPart, string | null> {
-  appVersion: string;
-}
-
 export function readCatalogVersion(sql: Sql): Promise<CatalogVersion | null> {
-  return sql.get(
-    'SELECT app_version AS appVersion, exercises_etag AS exercises, themes_etag AS themes FROM catalog_version',
-  );
+  return selectRow(sql, catalogVersionTable);
 }
 
 export function markBundledCatalog(sql: Sql, appVersion: string): Promise<void> {
@@ -31,17 +26,15 @@ export async function replaceCatalogPart(
   items: readonly { id: string }[],
 ): Promise<void> {
   await sql.run(`UPDATE ${part} SET retired = 1 ${part === 'exercises' ? 'WHERE NOT custom' : ''}`);
-  await insertRows(
-    sql,
-    part,
-    [...items.entries()],
-    {
-      id: ([, item]) => item.id,
-      position: ([position]) => position,
-      data: ([, item]) => JSON.stringify(item),
-    },
-    'ON CONFLICT DO UPDATE SET position = excluded.position, data = excluded.data, retired = 0',
-  );
+  const rows = items.map((item, position) => ({
+    id: item.id,
+    position,
+    retired: false,
+    data: JSON.stringify(item),
+  }));
+  await (part === 'themes'
+    ? upsertRows(sql, themesTable, rows)
+    : upsertRows(sql, exercisesTable, rows));
 }
 
 export async function readExercises(sql: Sql): Promise<StoredExercise[]> {

@@ -1,8 +1,8 @@
 import type { Character } from '@tokkun/rules';
 
 import type { Sql } from './database';
-import { statColumns, statsAsJson } from './statColumns';
-import { upsertRows } from './upsertRows';
+import { selectRow, upsertRows } from './rows';
+import { characterTable } from './tables';
 
 /** Null until onboarding is finished. */
 export async function readThemeId(sql: Sql): Promise<string | null> {
@@ -12,17 +12,7 @@ export async function readThemeId(sql: Sql): Promise<string | null> {
 
 /** Null until onboarding is finished. */
 export async function findCharacter(sql: Sql): Promise<Character | null> {
-  const row = await sql.get<{ json: string }>(
-    `SELECT json_object(
-       'themeId', theme_id, 'xpTotal', xp_total, 'rank', rank,
-       'statPoints', ${statsAsJson('points')}, 'statBonuses', ${statsAsJson('bonus')},
-       'story', json_object(
-         'number', story_number, 'sessions', story_sessions, 'sets', story_sets, 'reps', story_reps,
-         'seconds', story_seconds, 'weeks', story_weeks, 'chaptersDone', chapters_done),
-       'subscribedOn', subscribed_on, 'rolledOn', rolled_on) AS json
-     FROM character`,
-  );
-  return row && JSON.parse(row.json);
+  return (await selectRow(sql, characterTable))?.character ?? null;
 }
 
 export async function readCharacter(sql: Sql): Promise<Character> {
@@ -32,21 +22,5 @@ export async function readCharacter(sql: Sql): Promise<Character> {
 }
 
 export function saveCharacter(sql: Sql, character: Character): Promise<void> {
-  return upsertRows(sql, 'character', [character], {
-    id: () => 1,
-    theme_id: ({ themeId }) => themeId,
-    xp_total: ({ xpTotal }) => xpTotal,
-    rank: ({ rank }) => rank,
-    ...statColumns<Character>('points', ({ statPoints }) => statPoints),
-    ...statColumns<Character>('bonus', ({ statBonuses }) => statBonuses),
-    story_number: ({ story }) => story.number,
-    story_sessions: ({ story }) => story.sessions,
-    story_sets: ({ story }) => story.sets,
-    story_reps: ({ story }) => story.reps,
-    story_seconds: ({ story }) => story.seconds,
-    story_weeks: ({ story }) => story.weeks,
-    chapters_done: ({ story }) => story.chaptersDone,
-    subscribed_on: ({ subscribedOn }) => subscribedOn,
-    rolled_on: ({ rolledOn }) => rolledOn,
-  });
+  return upsertRows(sql, characterTable, [{ id: 1, character }]);
 }

@@ -1,44 +1,20 @@
-import { damageOf, mondayOf, sessionXp, sundayOf, type LocalDate, type Work } from '@tokkun/rules';
+import { damageOf, mondayOf, sessionXp, sundayOf } from '@tokkun/rules';
 
 import type { Sql } from './database';
-import { statColumns, statsAsJson } from './statColumns';
-import { upsertRows } from './upsertRows';
+import { selectRow, upsertRows } from './rows';
+import { sessionCreditsTable, type Credit } from './tables';
 
-/** What a finished session gave the game. All but its work is frozen at Finish. */
-export interface Credit {
-  sessionId: number;
-  day: LocalDate;
-  finishedOn: LocalDate;
-  storyNumber: number | null;
-  work: Work;
-}
+export type { Credit };
 
 export async function findCredit(sql: Sql, sessionId: number): Promise<Credit | null> {
-  const row = await sql.get<Omit<Credit, 'work'> & { work: string }>(
-    `SELECT session_id AS sessionId, day, finished_on AS finishedOn, story_number AS storyNumber,
-       json_object('sets', sets, 'reps', reps, 'seconds', seconds,
-         'statPoints', ${statsAsJson('points')}) AS work
-     FROM session_credits WHERE session_id = ?`,
-    sessionId,
-  );
-  return row && { ...row, work: JSON.parse(row.work) };
+  const row = await selectRow(sql, sessionCreditsTable, 'WHERE session_id = ?', sessionId);
+  return row?.credit ?? null;
 }
 
 export function saveCredit(sql: Sql, credit: Credit): Promise<void> {
   const xp = sessionXp(credit.work).total;
-  return upsertRows(sql, 'session_credits', [credit], {
-    session_id: ({ sessionId }) => sessionId,
-    day: ({ day }) => day,
-    finished_on: ({ finishedOn }) => finishedOn,
-    fight_week: ({ finishedOn }) => mondayOf(finishedOn),
-    story_number: ({ storyNumber }) => storyNumber,
-    sets: ({ work }) => work.sets,
-    reps: ({ work }) => work.reps,
-    seconds: ({ work }) => work.seconds,
-    ...statColumns<Credit>('points', ({ work }) => work.statPoints),
-    xp: () => xp,
-    damage: () => damageOf(xp),
-  });
+  const row = { credit, fightWeek: mondayOf(credit.finishedOn), xp, damage: damageOf(xp) };
+  return upsertRows(sql, sessionCreditsTable, [row]);
 }
 
 export function deleteCredit(sql: Sql, sessionId: number): Promise<void> {

@@ -1,7 +1,8 @@
 import type { Exercise } from '@tokkun/contract';
 
 import type { Sql } from './database';
-import { insertRows } from './insertRows';
+import { insertRows } from './rows';
+import { exercisesTable } from './tables';
 
 /** Custom exercises are numbered from 1 in the order of their creation. */
 export async function readNextCustomNumber(sql: Sql): Promise<number> {
@@ -16,12 +17,13 @@ export function insertCustomExercises(
   exercises: readonly Exercise[],
   firstNumber: number,
 ): Promise<void> {
-  return insertRows(sql, 'exercises', [...exercises.entries()], {
-    id: ([, exercise]) => exercise.id,
-    position: ([index]) => firstNumber + index,
-    custom: () => true,
-    data: ([, exercise]) => JSON.stringify(exercise),
-  });
+  const rows = exercises.map((exercise, index) => ({
+    id: exercise.id,
+    position: firstNumber + index,
+    custom: true,
+    data: JSON.stringify(exercise),
+  }));
+  return insertRows(sql, exercisesTable, rows);
 }
 
 export async function isLoggedOrPlanned(sql: Sql, exerciseId: string): Promise<boolean> {

@@ -1,19 +1,15 @@
 import type { Sql } from './database';
-
-/** What the user set for an exercise, kept for the next time it comes up. */
-export interface ExercisePreference {
-  exerciseId: string;
-  note: string;
-  restSeconds: number | null;
-}
+import { IN_LIST, selectRows, upsertRows } from './rows';
+import { exercisePreferencesTable, type ExercisePreference } from './tables';
 
 export async function readPreferences(
   sql: Sql,
   exerciseIds: readonly string[],
 ): Promise<Map<string, ExercisePreference>> {
-  const rows = await sql.all<ExercisePreference>(
-    `SELECT exercise_id AS exerciseId, note, rest_seconds AS restSeconds FROM exercise_preferences
-     WHERE exercise_id IN (SELECT value FROM json_each(?))`,
+  const rows = await selectRows(
+    sql,
+    exercisePreferencesTable,
+    `WHERE exercise_id ${IN_LIST}`,
     JSON.stringify(exerciseIds),
   );
   return new Map(rows.map((row) => [row.exerciseId, row]));
@@ -22,13 +18,7 @@ export async function readPreferences(
 export function savePreference(
   sql: Sql,
   exerciseId: string,
-  { note, restSeconds }: { note?: string; restSeconds?: number },
+  changes: Partial<Omit<ExercisePreference, 'exerciseId'>>,
 ): Promise<void> {
-  return sql.run(
-    `INSERT INTO exercise_preferences VALUES (?1, coalesce(?2, ''), ?3)
-     ON CONFLICT DO UPDATE SET note = coalesce(?2, note), rest_seconds = coalesce(?3, rest_seconds)`,
-    exerciseId,
-    note ?? null,
-    restSeconds ?? null,
-  );
+  return upsertRows(sql, exercisePreferencesTable, [{ ...changes, exerciseId }]);
 }

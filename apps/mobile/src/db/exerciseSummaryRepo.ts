@@ -7,42 +7,38 @@ import {
 } from '@tokkun/rules';
 
 import type { Sql } from './database';
-import { insertRows } from './insertRows';
-import { SET_COLUMNS, setOfRow, type SetRow } from './setRepo';
+import type { RawRow } from './defineTable';
+import { IN_LIST, insertRows } from './rows';
+import { decodeSet } from './setRepo';
+import { exerciseSummariesTable, setsTable } from './tables';
 
 export type SummarizedSession = Pick<SessionHead, 'id' | 'kind' | 'startedAt' | 'day'>;
 
 export function insertSummaries(
   sql: Sql,
-  rows: readonly { session: SummarizedSession; summary: ExerciseSummary }[],
+  summaries: readonly { session: SummarizedSession; summary: ExerciseSummary }[],
 ): Promise<void> {
-  return insertRows(sql, 'exercise_summaries', rows, {
-    session_id: ({ session }) => session.id,
-    exercise_id: ({ summary }) => summary.exerciseId,
-    started_at: ({ session }) => session.startedAt,
-    day: ({ session }) => session.day,
-    in_mission: ({ session }) => session.kind === 'mission',
-    best_weight_kg: ({ summary }) => summary.bestWeightKg,
-    best_reps: ({ summary }) => summary.bestReps,
-    best_seconds: ({ summary }) => summary.bestSeconds,
-    estimated_max_kg: ({ summary }) => summary.estimatedMaxKg,
-    least_help_kg: ({ summary }) => summary.leastHelpKg,
-    volume_kg: ({ summary }) => summary.volumeKg,
-    working_sets: ({ summary }) => summary.workingSets,
-  });
+  const rows = summaries.map(({ session, summary }) => ({
+    sessionId: session.id,
+    startedAt: session.startedAt,
+    day: session.day,
+    inMission: session.kind === 'mission',
+    summary,
+  }));
+  return insertRows(sql, exerciseSummariesTable, rows);
 }
 
 /** Gives the exercises that those sessions held. */
 export async function deleteSummaries(sql: Sql, sessionIds: readonly number[]): Promise<string[]> {
   const rows = await sql.all<{ exerciseId: string }>(
-    `DELETE FROM exercise_summaries WHERE session_id IN (SELECT value FROM json_each(?))
+    `DELETE FROM exercise_summaries WHERE session_id ${IN_LIST}
      RETURNING exercise_id AS exerciseId`,
     JSON.stringify(sessionIds),
   );
   return rows.map((row) => row.exerciseId);
 }
 
-type PerformanceRow = SetRow & Omit<Performance, 'sets'> & { exerciseId: string; entryId: number };
+type PerformanceRow = RawRow & Omit<Performance, 'sets'> & { exerciseId: string; entryId: number };
 
 /**
  * Each exercise's last few sessions up to `until`, newest first. Light missions are left out,
@@ -55,11 +51,11 @@ export async function readPerformances(
 ): Promise<Map<string, Performance[]>> {
   const rows = await sql.all<PerformanceRow>(
     `SELECT entry.exercise_id AS exerciseId, entry.id AS entryId, summary.day,
-       target ->> 'targetReps' AS targetReps, ${SET_COLUMNS}
-     FROM json_each(?) wanted
+       target ->> 'targetReps' AS targetReps, ${setsTable.columns}
+     FROM json_each(?) requested
      CROSS JOIN exercise_summaries summary ON summary.rowid IN (
        SELECT rowid FROM exercise_summaries INDEXED BY summaries_outside_missions
-       WHERE exercise_id = wanted.value AND in_mission = 0 AND started_at <= ?
+       WHERE exercise_id = requested.value AND in_mission = 0 AND started_at <= ?
        ORDER BY started_at DESC, session_id DESC LIMIT ?)
      CROSS JOIN session_exercises entry USING (exercise_id, session_id)
      CROSS JOIN sets ON sets.session_exercise_id = entry.id
@@ -75,7 +71,7 @@ export async function readPerformances(
     if (row.entryId !== rows[index - 1]?.entryId) {
       history.push({ day: row.day, targetReps: row.targetReps, sets: [] });
     }
-    history.at(-1)?.sets.push(setOfRow(row));
+    history.at(-1)?.sets.push(decodeSet(row));
   });
   return histories;
 }

@@ -1,44 +1,18 @@
-import type { LoggedExercise, SessionHead } from '@tokkun/rules';
+import type { Session } from '@tokkun/rules';
 
 import type { Sql } from './database';
-import { exactReal } from './exactJson';
+import { IN_LIST } from './rows';
+import { readSessions } from './sessionReadRepo';
 
-type ExportedHead = Omit<SessionHead, 'id' | 'status' | 'kind' | 'planWeekday' | 'missionId'>;
+const OLDEST_FIRST = 'ORDER BY started_at, id';
 
-export interface ExportedSession extends ExportedHead {
-  exercises: Omit<LoggedExercise, 'stat'>[];
-}
-
-const SETS = `SELECT json_group_array(json_object(
-    'reps', reps, 'weightKg', ${exactReal('weight_kg')}, 'seconds', seconds,
-    'distanceMeters', ${exactReal('distance_meters')}, 'effort', effort,
-    'warmUp', json(iif(warm_up, 'true', 'false')), 'done', json('true')) ORDER BY position)
-  FROM sets WHERE session_exercise_id = entry.id`;
-
-const EXERCISES = `SELECT json_group_array(json_object(
-    'exerciseId', exercise_id, 'logging', logging, 'note', note, 'superset', superset,
-    'sets', json((${SETS}))) ORDER BY position)
-  FROM session_exercises entry WHERE session_id = sessions.id`;
-
-/** Oldest first. */
 export async function readFinishedSessionIds(sql: Sql): Promise<number[]> {
-  const { ids } = await sql.one<{ ids: string }>(
-    `SELECT json_group_array(id ORDER BY started_at, id) AS ids
-     FROM sessions WHERE status = 'finished'`,
+  const rows = await sql.all<{ id: number }>(
+    `SELECT id FROM sessions WHERE status = 'finished' ${OLDEST_FIRST}`,
   );
-  return JSON.parse(ids);
+  return rows.map(({ id }) => id);
 }
 
-export async function readExportedSessions(
-  sql: Sql,
-  ids: readonly number[],
-): Promise<ExportedSession[]> {
-  const rows = await sql.all<ExportedHead & { exercises: string }>(
-    `SELECT name, note, started_at AS startedAt, ended_at AS endedAt, day, start_time AS startTime,
-       (${EXERCISES}) AS exercises
-     FROM json_each(?) wanted CROSS JOIN sessions ON sessions.id = wanted.value
-     ORDER BY wanted.key`,
-    JSON.stringify(ids),
-  );
-  return rows.map((row) => ({ ...row, exercises: JSON.parse(row.exercises) }));
+export function readExportedSessions(sql: Sql, ids: readonly number[]): Promise<Session[]> {
+  return readSessions(sql, `WHERE id ${IN_LIST} ${OLDEST_FIRST}`, JSON.stringify(ids));
 }

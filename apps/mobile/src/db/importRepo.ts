@@ -1,21 +1,12 @@
-import type { Instant, LocalDate } from '@tokkun/rules';
-import {
-  startMinuteOf,
-  type Fingerprint,
-  type Source,
-  type StoredFingerprints,
-} from '@tokkun/transfer';
+import type { LocalDate } from '@tokkun/rules';
+import { startMinuteOf, type Fingerprint, type StoredFingerprints } from '@tokkun/transfer';
 
 import type { Sql } from './database';
+import { insertRows, selectRows } from './rows';
+import { importsTable, type ImportHead } from './tables';
 
 /** Exercise ids by the key of the name that a file gave. */
 export type Matches = ReadonlyMap<string, string>;
-
-interface ImportHead {
-  importedAt: Instant;
-  source: Source;
-  fileName: string;
-}
 
 export interface PastImport extends ImportHead {
   id: number;
@@ -29,15 +20,8 @@ export async function insertImport(
   createdExerciseIds: readonly string[],
   matches: Matches,
 ): Promise<number> {
-  const { id } = await sql.one<{ id: number }>(
-    `INSERT INTO imports (imported_at, source, file_name, created_exercise_ids, matches)
-     VALUES (?, ?, ?, ?, ?) RETURNING id`,
-    head.importedAt,
-    head.source,
-    head.fileName,
-    JSON.stringify(createdExerciseIds),
-    JSON.stringify([...matches]),
-  );
+  await insertRows(sql, importsTable, [{ head, createdExerciseIds, matches: [...matches] }]);
+  const { id } = await sql.one<{ id: number }>('SELECT last_insert_rowid() AS id');
   return id;
 }
 
@@ -52,8 +36,8 @@ export function readImports(sql: Sql): Promise<PastImport[]> {
 
 /** Where two imports matched one name, the later one counts. */
 export async function readPastMatches(sql: Sql): Promise<Matches> {
-  const rows = await sql.all<{ matches: string }>('SELECT matches FROM imports ORDER BY id');
-  return new Map(rows.flatMap(({ matches }): [string, string][] => JSON.parse(matches)));
+  const rows = await selectRows(sql, importsTable, 'ORDER BY id');
+  return new Map(rows.flatMap(({ matches }) => matches));
 }
 
 /** For each finished session of those days: as it stands, and as it was imported if it was. */
@@ -64,13 +48,16 @@ export async function readFingerprints(
   const rows = await sql.all<{
     day: LocalDate;
     startTime: string;
-    totals: string;
+    setCount: number;
+    reps: number;
+    seconds: number;
+    weightKg: number;
     exerciseIds: string;
     importKey: string | null;
   }>(
     `SELECT day, start_time AS startTime, import_key AS importKey,
-       json_array(count(*), total(reps), total(seconds), total(weight_kg)) AS totals,
-       json_group_array(DISTINCT exercise_id) AS exerciseIds
+       count(*) AS setCount, total(reps) AS reps, total(seconds) AS seconds,
+       total(weight_kg) AS weightKg, json_group_array(DISTINCT exercise_id) AS exerciseIds
      FROM sessions INDEXED BY sessions_by_day
      CROSS JOIN session_exercises entry ON entry.session_id = sessions.id
      CROSS JOIN sets ON sets.session_exercise_id = entry.id
@@ -79,7 +66,7 @@ export async function readFingerprints(
     JSON.stringify(days),
   );
   return rows.map((row) => {
-    const totals: [number, number, number, number] = JSON.parse(row.totals);
+    const totals = [row.setCount, row.reps, row.seconds, row.weightKg] as const;
     const current: Fingerprint = [startMinuteOf(row), ...totals, ...JSON.parse(row.exerciseIds)];
     return row.importKey === null ? [current] : [current, JSON.parse(row.importKey)];
   });

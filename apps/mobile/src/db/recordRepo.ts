@@ -1,11 +1,9 @@
 import { RECORD_KINDS, RECORD_MARGIN, type PersonalRecord, type RecordKind } from '@tokkun/rules';
 
 import type { Sql } from './database';
-import { insertRows } from './insertRows';
-
-const SOURCE_COLUMNS = 'session_id AS sessionId, started_at AS startedAt, day';
-const RECORD_COLUMNS = `exercise_id AS exerciseId, kind, value, ${SOURCE_COLUMNS}`;
-const OF_EXERCISES = 'exercise_id IN (SELECT wanted.value FROM json_each(?) wanted)';
+import type { RawRow } from './defineTable';
+import { IN_LIST, insertRows, selectRows } from './rows';
+import { recordsTable } from './tables';
 
 const BEST_COLUMNS: Record<RecordKind, string> = {
   weight: 'best_weight_kg',
@@ -27,7 +25,8 @@ function topValues(kind: RecordKind): string {
 }
 
 function firstToReach(kind: RecordKind): string {
-  return `SELECT top.id AS exerciseId, '${kind}' AS kind, top.value, ${SOURCE_COLUMNS}
+  return `SELECT top.id AS exerciseId, '${kind}' AS kind, top.value,
+      session_id AS sessionId, started_at AS startedAt, day
     FROM top_${kind} top CROSS JOIN exercise_summaries summary ON summary.rowid = (
       SELECT rowid FROM exercise_summaries
       WHERE exercise_id = top.id AND ${BEST_COLUMNS[kind]} = top.value
@@ -54,31 +53,19 @@ export async function replaceRecords(
   exerciseIds: readonly string[],
   records: readonly PersonalRecord[],
 ): Promise<PersonalRecord[]> {
-  const replaced = await sql.all<PersonalRecord>(
-    `DELETE FROM records WHERE ${OF_EXERCISES} RETURNING ${RECORD_COLUMNS}`,
+  const replaced = await sql.all<RawRow>(
+    `DELETE FROM records WHERE exercise_id ${IN_LIST} RETURNING ${recordsTable.columns}`,
     JSON.stringify(exerciseIds),
   );
-  await insertRows(sql, 'records', records, {
-    exercise_id: (record) => record.exerciseId,
-    kind: (record) => record.kind,
-    value: (record) => record.value,
-    session_id: (record) => record.sessionId,
-    started_at: (record) => record.startedAt,
-    day: (record) => record.day,
-  });
-  return replaced;
+  await insertRows(sql, recordsTable, records);
+  return replaced.map(recordsTable.decode);
 }
 
 export function readRecordsOf(sql: Sql, exerciseIds: readonly string[]): Promise<PersonalRecord[]> {
-  return sql.all(
-    `SELECT ${RECORD_COLUMNS} FROM records WHERE ${OF_EXERCISES}`,
-    JSON.stringify(exerciseIds),
-  );
+  return selectRows(sql, recordsTable, `WHERE exercise_id ${IN_LIST}`, JSON.stringify(exerciseIds));
 }
 
 /** Newest first; at most three for each exercise. */
 export function readAllRecords(sql: Sql): Promise<PersonalRecord[]> {
-  return sql.all(
-    `SELECT ${RECORD_COLUMNS} FROM records ORDER BY started_at DESC, exercise_id, kind`,
-  );
+  return selectRows(sql, recordsTable, 'ORDER BY started_at DESC, exercise_id, kind');
 }

@@ -1,7 +1,9 @@
-import { STATS } from '@tokkun/contract';
 import type { LocalDate, Reward } from '@tokkun/rules';
+import sortBy from 'lodash/sortBy';
 
 import type { Sql } from './database';
+import { IN_LIST, insertMissingRows } from './rows';
+import { rewardsTable } from './tables';
 
 export type PaidReward = Reward & { id: number };
 
@@ -11,21 +13,9 @@ export async function insertRewards(
   rewards: readonly Reward[],
   day: LocalDate,
 ): Promise<PaidReward[]> {
-  const entered = await sql.all<Pick<PaidReward, 'id' | 'source' | 'key'>>(
-    `INSERT INTO rewards (theme_id, day, source, key, xp, title, title_number,
-       ${STATS.map((stat) => `${stat}_bonus`).join()})
-     SELECT value ->> 'themeId', ?, value ->> 'source', value ->> 'key', value ->> 'xp',
-       value ->> '$.title.name', value ->> '$.title.number',
-       ${STATS.map((stat) => `value ->> '$.statBonuses.${stat}'`).join()}
-     FROM json_each(?) WHERE true
-     ON CONFLICT DO NOTHING RETURNING id, source, key`,
-    day,
-    JSON.stringify(rewards),
-  );
-  return rewards.flatMap((reward) => {
-    const row = entered.find(({ source, key }) => source === reward.source && key === reward.key);
-    return row ? [{ ...reward, id: row.id }] : [];
-  });
+  const rows = rewards.map((reward) => ({ day, reward }));
+  const inserted = await insertMissingRows(sql, rewardsTable, rows);
+  return sortBy(inserted, 'id').map(({ id, reward }) => ({ ...reward, id }));
 }
 
 /** Those of `keys` that have been paid. */
@@ -35,7 +25,7 @@ export async function readPaidKeys(
   keys: readonly string[],
 ): Promise<string[]> {
   const rows = await sql.all<{ key: string }>(
-    'SELECT key FROM rewards WHERE source = ? AND key IN (SELECT value FROM json_each(?))',
+    `SELECT key FROM rewards WHERE source = ? AND key ${IN_LIST}`,
     source,
     JSON.stringify(keys),
   );

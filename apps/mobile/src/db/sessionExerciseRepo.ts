@@ -1,9 +1,10 @@
 import type { Guidance, Instant, LoggedExercise, SessionExercise } from '@tokkun/rules';
 
 import type { Sql } from './database';
-import { insertRows } from './insertRows';
 import { withNewIds } from './rowOrder';
+import { deleteRowsById, insertRows, updateRows } from './rows';
 import { insertSets } from './setRepo';
+import { sessionExercisesTable } from './tables';
 
 export type NewExercise = LoggedExercise & Partial<Guidance>;
 
@@ -13,7 +14,7 @@ export interface SessionContents {
   exercises: readonly NewExercise[];
 }
 
-const jsonOrNull = (value?: object | null): string | null => (value ? JSON.stringify(value) : null);
+const NO_GUIDANCE: Guidance = { restSeconds: 0, target: null, advice: null };
 
 /** Inserts the exercises and sets of any number of sessions, and gives the exercises' row ids. */
 export async function insertSessionExercises(
@@ -27,19 +28,13 @@ export async function insertSessionExercises(
       session.exercises.map((exercise, position) => ({ session, exercise, position })),
     ),
   );
-  await insertRows(sql, 'session_exercises', entries, {
-    id: ({ id }) => id,
-    session_id: ({ session }) => session.id,
-    position: ({ position }) => position,
-    exercise_id: ({ exercise }) => exercise.exerciseId,
-    stat: ({ exercise }) => exercise.stat,
-    logging: ({ exercise }) => exercise.logging,
-    note: ({ exercise }) => exercise.note,
-    superset: ({ exercise }) => exercise.superset,
-    rest_seconds: ({ exercise }) => exercise.restSeconds ?? 0,
-    target: ({ exercise }) => jsonOrNull(exercise.target),
-    advice: ({ exercise }) => jsonOrNull(exercise.advice),
-  });
+  const rows = entries.map(({ id, session, position, exercise }) => ({
+    id,
+    sessionId: session.id,
+    position,
+    exercise: { ...NO_GUIDANCE, ...exercise },
+  }));
+  await insertRows(sql, sessionExercisesTable, rows);
   await insertSets(
     sql,
     entries.flatMap(({ id, session, exercise }) =>
@@ -55,20 +50,10 @@ export async function insertSessionExercises(
 }
 
 export function updateSessionExercise(sql: Sql, exercise: SessionExercise): Promise<void> {
-  return sql.run(
-    'UPDATE session_exercises SET note = ?, superset = ?, rest_seconds = ?, advice = ? WHERE id = ?',
-    exercise.note,
-    exercise.superset,
-    exercise.restSeconds,
-    jsonOrNull(exercise.advice),
-    exercise.id,
-  );
+  return updateRows(sql, sessionExercisesTable, { exercise }, 'id = ?', exercise.id);
 }
 
 /** Their sets go with them. */
 export function deleteSessionExercises(sql: Sql, ids: readonly number[]): Promise<void> {
-  return sql.run(
-    'DELETE FROM session_exercises WHERE id IN (SELECT value FROM json_each(?))',
-    JSON.stringify(ids),
-  );
+  return deleteRowsById(sql, sessionExercisesTable, ids);
 }

@@ -1,53 +1,65 @@
-import type { Instant, Session, SessionExercise, SessionHead } from '@tokkun/rules';
+import type { Session, SessionHead } from '@tokkun/rules';
+import groupBy from 'lodash/groupBy';
 import max from 'lodash/max';
 
 import type { SqlValue } from '../services/sqlite';
 import type { Sql } from './database';
-import { SET_COLUMNS, setOfRow, type SetRow } from './setRepo';
+import type { RawRow } from './defineTable';
+import { IN_LIST, selectRows } from './rows';
+import { toSessionSet } from './setRepo';
+import { sessionExercisesTable, sessionsTable, setsTable } from './tables';
 
-const HEAD = `'id', sessions.id, 'status', status, 'kind', kind, 'name', name, 'note', sessions.note,
-  'startedAt', started_at, 'endedAt', ended_at, 'day', day, 'startTime', start_time,
-  'planWeekday', plan_weekday, 'missionId', mission_id,
-  'rest', json(iif(rest_ends_at IS NULL, NULL,
-    json_object('endsAt', rest_ends_at, 'seconds', sessions.rest_seconds, 'timedSetId', timed_set_id)))`;
+const serializeIds = (rows: readonly { id: number }[]): string =>
+  JSON.stringify(rows.map(({ id }) => id));
 
-const ENTRY = `'id', entry.id, 'exerciseId', exercise_id, 'stat', stat, 'logging', logging,
-  'note', entry.note, 'superset', superset, 'restSeconds', entry.rest_seconds,
-  'target', json(target), 'advice', json(advice)`;
-
-type SessionRow = { head: string; entryId: number | null; entry: string } & (
-  SetRow | { setId: null; tickedAt: null }
-);
-
-/** One statement. Sets come as columns, since SQLite's JSON would round their weights. */
-async function readWhere(sql: Sql, where: string, ...params: SqlValue[]): Promise<Session | null> {
-  const rows = await sql.all<SessionRow>(
-    `SELECT json_object(${HEAD}) AS head, entry.id AS entryId, json_object(${ENTRY}) AS entry,
-       ${SET_COLUMNS}
-     FROM sessions
-     LEFT JOIN session_exercises entry ON entry.session_id = sessions.id
-     LEFT JOIN sets ON sets.session_exercise_id = entry.id
-     WHERE ${where} ORDER BY entry.position, entry.id, sets.position`,
-    ...params,
+/** Reads the sessions that `clauses` select, with their exercises and sets, in three statements. */
+export async function readSessions(
+  sql: Sql,
+  clauses: string,
+  ...params: SqlValue[]
+): Promise<Session[]> {
+  const sessionRows = await selectRows(sql, sessionsTable, clauses, ...params);
+  if (sessionRows.length === 0) return [];
+  const exerciseRows = await selectRows(
+    sql,
+    sessionExercisesTable,
+    `WHERE session_id ${IN_LIST} ORDER BY session_id, position, id`,
+    serializeIds(sessionRows),
   );
-  if (!rows[0]) return null;
-  const exercises = new Map<number, SessionExercise>();
-  for (const row of rows) {
-    if (row.entryId === null) continue;
-    const exercise = exercises.get(row.entryId) ?? { ...JSON.parse(row.entry), sets: [] };
-    exercises.set(row.entryId, exercise);
-    if (row.setId !== null) exercise.sets.push(setOfRow(row));
-  }
-  const lastTickAt: Instant | null = max(rows.map((row) => row.tickedAt)) ?? null;
-  return { ...JSON.parse(rows[0].head), lastTickAt, exercises: [...exercises.values()] };
+  const setRows = await selectRows(
+    sql,
+    setsTable,
+    `WHERE session_exercise_id ${IN_LIST} ORDER BY session_exercise_id, position`,
+    serializeIds(exerciseRows),
+  );
+  const exercisesBySession = groupBy(exerciseRows, (row) => row.sessionId);
+  const setsByExercise = groupBy(setRows, (row) => row.sessionExerciseId);
+
+  return sessionRows.map(({ id, head, rest }) => {
+    const entries = exercisesBySession[id] ?? [];
+    const sessionSets = entries.flatMap((entry) => setsByExercise[entry.id] ?? []);
+    return {
+      id,
+      ...head,
+      rest,
+      lastTickAt: max(sessionSets.map((set) => set.tickedAt)) ?? null,
+      exercises: entries.map((entry) => ({
+        id: entry.id,
+        ...entry.exercise,
+        sets: (setsByExercise[entry.id] ?? []).map(toSessionSet),
+      })),
+    };
+  });
 }
 
-export function readActiveSession(sql: Sql): Promise<Session | null> {
-  return readWhere(sql, "status = 'active'");
+export async function readActiveSession(sql: Sql): Promise<Session | null> {
+  const [session] = await readSessions(sql, "WHERE status = 'active'");
+  return session ?? null;
 }
 
-export function readFinishedSession(sql: Sql, sessionId: number): Promise<Session | null> {
-  return readWhere(sql, "sessions.id = ? AND status = 'finished'", sessionId);
+export async function readFinishedSession(sql: Sql, sessionId: number): Promise<Session | null> {
+  const [session] = await readSessions(sql, "WHERE id = ? AND status = 'finished'", sessionId);
+  return session ?? null;
 }
 
 export interface ActiveSummary extends SessionHead, Pick<Session, 'rest'> {
@@ -56,13 +68,14 @@ export interface ActiveSummary extends SessionHead, Pick<Session, 'rest'> {
 }
 
 export async function readActiveSummary(sql: Sql): Promise<ActiveSummary | null> {
-  const count = (counted: string): string =>
-    `(SELECT count(${counted}) FROM session_exercises entry
-      JOIN sets ON sets.session_exercise_id = entry.id WHERE entry.session_id = sessions.id)`;
-  const row = await sql.get<{ summary: string }>(
-    `SELECT json_object(${HEAD}, 'tickedSets', ${count('ticked_at')}, 'totalSets', ${count('*')})
-       AS summary
+  const sessionSets = `FROM session_exercises entry
+    JOIN sets ON sets.session_exercise_id = entry.id WHERE entry.session_id = sessions.id`;
+  const row = await sql.get<RawRow & { tickedSets: number; totalSets: number }>(
+    `SELECT ${sessionsTable.columns}, (SELECT count(ticked_at) ${sessionSets}) AS tickedSets,
+       (SELECT count(*) ${sessionSets}) AS totalSets
      FROM sessions WHERE status = 'active'`,
   );
-  return row && JSON.parse(row.summary);
+  if (!row) return null;
+  const { id, head, rest } = sessionsTable.decode(row);
+  return { id, ...head, rest, tickedSets: row.tickedSets, totalSets: row.totalSets };
 }

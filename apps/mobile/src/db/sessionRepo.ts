@@ -1,19 +1,24 @@
 import { mondayOf, type Rest, type SessionHead } from '@tokkun/rules';
 
 import type { Sql } from './database';
-import { insertRows } from './insertRows';
 import { withNewIds } from './rowOrder';
+import { deleteRowsById, insertRows, updateRows } from './rows';
 import { insertSessionExercises, type NewExercise } from './sessionExerciseRepo';
+import { sessionsTable, type SessionRow } from './tables';
 
-export interface SessionTotals {
-  setCount: number;
-  volumeKg: number;
-}
+export type SessionTotals = Pick<SessionRow, 'setCount' | 'volumeKg'>;
 
 export interface NewSession extends Omit<SessionHead, 'id'>, Partial<SessionTotals> {
   importId?: number;
   importKey?: string;
   exercises: readonly NewExercise[];
+}
+
+function toSessionFields(
+  session: SessionRow['head'] & Partial<SessionTotals>,
+): Pick<SessionRow, 'head' | 'week' | keyof SessionTotals> {
+  const { day, setCount = 0, volumeKg = 0 } = session;
+  return { head: session, week: mondayOf(day), setCount, volumeKg };
 }
 
 /** Inserts sessions with their exercises and sets, and gives them back with their ids. */
@@ -22,24 +27,13 @@ export async function insertSessions(
   newSessions: readonly NewSession[],
 ): Promise<(NewSession & { id: number })[]> {
   const sessions = await withNewIds(sql, 'sessions', newSessions);
-  await insertRows(sql, 'sessions', sessions, {
-    id: (session) => session.id,
-    status: (session) => session.status,
-    kind: (session) => session.kind,
-    name: (session) => session.name,
-    note: (session) => session.note,
-    started_at: (session) => session.startedAt,
-    ended_at: (session) => session.endedAt,
-    day: (session) => session.day,
-    start_time: (session) => session.startTime,
-    week: (session) => mondayOf(session.day),
-    plan_weekday: (session) => session.planWeekday,
-    mission_id: (session) => session.missionId,
-    import_id: (session) => session.importId ?? null,
-    import_key: (session) => session.importKey ?? null,
-    set_count: (session) => session.setCount ?? 0,
-    volume_kg: (session) => session.volumeKg ?? 0,
-  });
+  const rows = sessions.map((session) => ({
+    id: session.id,
+    importId: session.importId ?? null,
+    importKey: session.importKey ?? null,
+    ...toSessionFields(session),
+  }));
+  await insertRows(sql, sessionsTable, rows);
   await insertSessionExercises(sql, sessions);
   return sessions;
 }
@@ -48,35 +42,12 @@ export function updateSession(
   sql: Sql,
   session: SessionHead & Partial<SessionTotals> & { rest: Rest | null },
 ): Promise<void> {
-  return sql.run(
-    `UPDATE sessions SET status = ?, name = ?, note = ?, started_at = ?, ended_at = ?, day = ?,
-       start_time = ?, week = ?, rest_ends_at = ?, rest_seconds = ?, timed_set_id = ?,
-       set_count = ?, volume_kg = ?
-     WHERE id = ?`,
-    session.status,
-    session.name,
-    session.note,
-    session.startedAt,
-    session.endedAt,
-    session.day,
-    session.startTime,
-    mondayOf(session.day),
-    session.rest?.endsAt ?? null,
-    session.rest?.seconds ?? null,
-    session.rest?.timedSetId ?? null,
-    session.setCount ?? 0,
-    session.volumeKg ?? 0,
-    session.id,
-  );
+  const changes = { ...toSessionFields(session), rest: session.rest };
+  return updateRows(sql, sessionsTable, changes, 'id = ?', session.id);
 }
 
 export function saveRest(sql: Sql, rest: Rest | null): Promise<void> {
-  return sql.run(
-    "UPDATE sessions SET rest_ends_at = ?, rest_seconds = ?, timed_set_id = ? WHERE status = 'active'",
-    rest?.endsAt ?? null,
-    rest?.seconds ?? null,
-    rest?.timedSetId ?? null,
-  );
+  return updateRows(sql, sessionsTable, { rest }, "status = 'active'");
 }
 
 export function deleteActiveSession(sql: Sql): Promise<void> {
@@ -85,8 +56,5 @@ export function deleteActiveSession(sql: Sql): Promise<void> {
 
 /** Their exercises, sets, summaries and records go with them. */
 export function deleteSessionRows(sql: Sql, ids: readonly number[]): Promise<void> {
-  return sql.run(
-    'DELETE FROM sessions WHERE id IN (SELECT value FROM json_each(?))',
-    JSON.stringify(ids),
-  );
+  return deleteRowsById(sql, sessionsTable, ids);
 }

@@ -1,63 +1,45 @@
 import type { LoggingKind } from '@tokkun/contract';
-import type { DraftSet, Instant, LoggedSet, SessionSet, TickedInRound } from '@tokkun/rules';
-import isEmpty from 'lodash/isEmpty';
+import type {
+  DraftSet,
+  Instant,
+  LoggedSet,
+  RoundProgress,
+  SessionSet,
+  TickedInRound,
+} from '@tokkun/rules';
 
 import type { Sql } from './database';
-import { insertRows } from './insertRows';
+import type { RawRow } from './defineTable';
+import { IN_LIST, deleteRowsById, insertRows, selectRows, updateRows } from './rows';
+import { setsTable, type SetRow } from './tables';
 
-/** Select these from `sets`, and hand each row to `setOfRow`. */
-export const SET_COLUMNS = `sets.id AS setId, reps, weight_kg AS weightKg, seconds,
-  distance_meters AS distanceMeters, warm_up AS warmUp, effort, ticked_at AS tickedAt, rejected`;
-
-export interface SetRow extends Omit<LoggedSet, 'done' | 'warmUp'> {
-  setId: number;
-  warmUp: number;
-  tickedAt: Instant | null;
-  rejected: string | null;
+export function toSessionSet({ id, values, tickedAt, rejected }: SetRow): SessionSet {
+  return { id, done: tickedAt !== null, rejected, ...values };
 }
 
-export function setOfRow(row: SetRow): SessionSet {
-  return {
-    id: row.setId,
-    reps: row.reps,
-    weightKg: row.weightKg,
-    seconds: row.seconds,
-    distanceMeters: row.distanceMeters,
-    done: row.tickedAt !== null,
-    warmUp: !!row.warmUp,
-    effort: row.effort,
-    rejected: JSON.parse(row.rejected ?? '{}'),
-  };
-}
+/** Reads the set from a result that includes `setsTable.columns`. */
+export const decodeSet = (rawRow: RawRow): SessionSet => toSessionSet(setsTable.decode(rawRow));
 
-export interface PlacedSet {
-  /** Left out when nothing needs to know it. */
+export interface NewSet {
+  /** Assigned by SQLite if omitted. */
   id?: number;
   sessionExerciseId: number;
   position: number;
-  set: LoggedSet | DraftSet;
+  set: LoggedSet & Partial<DraftSet>;
   /** Used only if the set is ticked. */
   tickedAt: Instant;
 }
 
-function rejectedJson(set: LoggedSet | DraftSet): string | null {
-  return 'rejected' in set && !isEmpty(set.rejected) ? JSON.stringify(set.rejected) : null;
-}
-
-export function insertSets(sql: Sql, sets: readonly PlacedSet[]): Promise<void> {
-  return insertRows(sql, 'sets', sets, {
-    id: ({ id }) => id ?? null,
-    session_exercise_id: ({ sessionExerciseId }) => sessionExerciseId,
-    position: ({ position }) => position,
-    reps: ({ set }) => set.reps,
-    weight_kg: ({ set }) => set.weightKg,
-    seconds: ({ set }) => set.seconds,
-    distance_meters: ({ set }) => set.distanceMeters,
-    warm_up: ({ set }) => set.warmUp,
-    effort: ({ set }) => set.effort,
-    ticked_at: ({ set, tickedAt }) => (set.done ? tickedAt : null),
-    rejected: ({ set }) => rejectedJson(set),
-  });
+export function insertSets(sql: Sql, sets: readonly NewSet[]): Promise<void> {
+  const rows = sets.map(({ id, sessionExerciseId, position, set, tickedAt }) => ({
+    id,
+    sessionExerciseId,
+    position,
+    values: set,
+    tickedAt: set.done ? tickedAt : null,
+    rejected: set.rejected ?? {},
+  }));
+  return insertRows(sql, setsTable, rows);
 }
 
 const IN_ACTIVE_SESSION = `(SELECT status FROM session_exercises entry
@@ -65,72 +47,55 @@ const IN_ACTIVE_SESSION = `(SELECT status FROM session_exercises entry
 
 /** Leaves out any that is gone or belongs to a finished session. */
 export async function readActiveSets(sql: Sql, ids: readonly number[]): Promise<SessionSet[]> {
-  const rows = await sql.all<SetRow>(
-    `SELECT ${SET_COLUMNS} FROM sets
-     WHERE id IN (SELECT value FROM json_each(?)) AND ${IN_ACTIVE_SESSION}`,
-    JSON.stringify(ids),
-  );
-  return rows.map(setOfRow);
+  const clauses = `WHERE id ${IN_LIST} AND ${IN_ACTIVE_SESSION}`;
+  return (await selectRows(sql, setsTable, clauses, JSON.stringify(ids))).map(toSessionSet);
 }
 
 /** Can take a tick away, but not give one: that is `saveTick`. */
 export function updateSet(sql: Sql, set: SessionSet): Promise<void> {
-  return sql.run(
-    `UPDATE sets SET reps = ?, weight_kg = ?, seconds = ?, distance_meters = ?, warm_up = ?,
-       effort = ?, rejected = ?, ticked_at = iif(?, ticked_at, NULL)
-     WHERE id = ?`,
-    set.reps,
-    set.weightKg,
-    set.seconds,
-    set.distanceMeters,
-    Number(set.warmUp),
-    set.effort,
-    rejectedJson(set),
-    Number(set.done),
-    set.id,
-  );
+  const changes = { values: set, rejected: set.rejected, ...(!set.done && { tickedAt: null }) };
+  return updateRows(sql, setsTable, changes, 'id = ?', set.id);
 }
 
-export interface TickedSetContext extends Omit<TickedInRound, 'warmUp'> {
-  logging: LoggingKind;
-}
-
-/** Ticks an unticked set of the active session, and in the same round trip reads its surroundings. */
+/** Returns null unless `setId` is an unticked set of the active session. */
 export async function saveTick(
   sql: Sql,
   setId: number,
-  now: Instant,
-): Promise<({ set: SessionSet } & TickedSetContext) | null> {
-  const workingSetsOf = (entry: string): string =>
-    `FROM sets other WHERE other.session_exercise_id = ${entry}.id AND NOT other.warm_up`;
-  const row = await sql.get<SetRow & { context: string }>(
-    `UPDATE sets SET ticked_at = ?2 WHERE id = ?1 AND ticked_at IS NULL AND ${IN_ACTIVE_SESSION}
-     RETURNING ${SET_COLUMNS}, (
-       SELECT json_object(
-         'logging', own.logging,
-         'restSeconds', own.rest_seconds,
-         'progress', json((
-           SELECT json_object('position', own.position,
-             'ticked', count(other.ticked_at) + 1, 'total', count(*) + 1)
-           ${workingSetsOf('own')} AND other.id <> ?1)),
-         'partners', json((
-           SELECT json_group_array(json((
-             SELECT json_object('position', partner.position,
-               'ticked', count(other.ticked_at), 'total', count(*))
-             ${workingSetsOf('partner')})))
-           FROM session_exercises partner
-           WHERE partner.session_id = own.session_id AND partner.superset = own.superset
-             AND partner.id <> own.id)))
-       FROM session_exercises own WHERE own.id = sets.session_exercise_id) AS context`,
+  tickedAt: Instant,
+): Promise<SessionSet | null> {
+  const row = await sql.get<RawRow>(
+    `UPDATE sets SET ticked_at = ? WHERE id = ? AND ticked_at IS NULL AND ${IN_ACTIVE_SESSION}
+     RETURNING ${setsTable.columns}`,
+    tickedAt,
     setId,
-    now,
   );
-  return row && { set: setOfRow(row), ...JSON.parse(row.context) };
+  return row && decodeSet(row);
+}
+
+export interface SetContext extends Omit<TickedInRound, 'warmUp'> {
+  logging: LoggingKind;
+}
+
+/** The progress, in working sets, of the exercise that holds `setId` and of its superset partners. */
+export async function readSetContext(sql: Sql, setId: number): Promise<SetContext> {
+  const [own, ...partners] = await sql.all<
+    RoundProgress & Pick<SetContext, 'logging' | 'restSeconds'>
+  >(
+    `SELECT entry.logging, entry.rest_seconds AS restSeconds, entry.position,
+       count(sets.ticked_at) AS ticked, count(sets.id) AS total
+     FROM session_exercises own
+     JOIN session_exercises entry ON entry.session_id = own.session_id
+       AND (entry.id = own.id OR entry.superset = own.superset)
+     LEFT JOIN sets ON sets.session_exercise_id = entry.id AND NOT sets.warm_up
+     WHERE own.id = (SELECT session_exercise_id FROM sets WHERE id = ?)
+     GROUP BY entry.id ORDER BY entry.id <> own.id`,
+    setId,
+  );
+  if (!own) throw new Error(`Unknown set ${setId}`);
+  const { logging, restSeconds, ...progress } = own;
+  return { logging, restSeconds, progress, partners };
 }
 
 export function deleteSets(sql: Sql, ids: readonly number[]): Promise<void> {
-  return sql.run(
-    'DELETE FROM sets WHERE id IN (SELECT value FROM json_each(?))',
-    JSON.stringify(ids),
-  );
+  return deleteRowsById(sql, setsTable, ids);
 }

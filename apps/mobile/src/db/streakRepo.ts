@@ -1,25 +1,28 @@
 import type { LocalDate, Schedule, StreakRun, TrainedDay } from '@tokkun/rules';
 
 import type { Sql } from './database';
-import { upsertRows } from './upsertRows';
-
-// Those dated after today too: a day is judged the same way whatever the clock says now.
-const SCHEDULES = `(
-  SELECT json_group_array(json_object('since', since, 'weekdays', json(weekdays)) ORDER BY since)
-  FROM schedules)`;
-
-const listDays = (condition: string): string =>
-  `(SELECT json_group_array(day ORDER BY day) FROM trained_days WHERE ${condition})`;
+import { selectRows, upsertRows } from './rows';
+import { schedulesTable, trainedDaysTable } from './tables';
 
 const inMonthOf = (date: string): string =>
   `day >= date(${date}, 'start of month') AND day < date(${date}, 'start of month', '+1 month')`;
+
+/** Includes schedules dated after today, so that a day's verdict does not depend on the clock. */
+const readAllSchedules = (sql: Sql): Promise<Schedule[]> =>
+  selectRows(sql, schedulesTable, 'ORDER BY since');
+
+/** The trained days that match `condition`, oldest first. `date` is its parameter `?1`. */
+async function readTrainedDays(sql: Sql, condition: string, date: LocalDate): Promise<LocalDate[]> {
+  const rows = await selectRows(sql, trainedDaysTable, `WHERE ${condition} ORDER BY day`, date);
+  return rows.map(({ day }) => day);
+}
 
 export interface StreakFacts {
   schedules: Schedule[];
   run: StreakRun;
   /** The first subscription date or, if that is after today, the first trained day. */
   firstDay: LocalDate | null;
-  /** Those of the month asked for. */
+  /** The trained days in the month of `inMonth`. */
   trainedDays: LocalDate[];
 }
 
@@ -29,28 +32,25 @@ export async function readStreakFacts(
   today: LocalDate,
   inMonth: LocalDate = today,
 ): Promise<StreakFacts> {
-  const { json } = await sql.one<{ json: string }>(
+  const { firstDay, ...run } = await sql.one<StreakRun & Pick<StreakFacts, 'firstDay'>>(
     `WITH run AS MATERIALIZED (
        SELECT max(day) AS start FROM trained_days WHERE starts_run = 1 AND day <= ?1)
-     SELECT json_object(
-       'schedules', json(${SCHEDULES}),
-       'run', json_object(
-         'lastDay', (SELECT max(day) FROM trained_days WHERE day <= ?1),
-         'days',
-           (SELECT coalesce(sum(days), 0) FROM trained_months
-            WHERE first_day BETWEEN date(start, 'start of month') AND ?1)
-           - (SELECT count(*) FROM trained_days WHERE ${inMonthOf('start')} AND day < start)
-           - (SELECT count(*) FROM trained_days
-              WHERE ${inMonthOf('?1')} AND day > ?1 AND start IS NOT NULL)),
-       'firstDay', coalesce(
+     SELECT
+       (SELECT max(day) FROM trained_days WHERE day <= ?1) AS lastDay,
+       (SELECT coalesce(sum(days), 0) FROM trained_months
+        WHERE first_day BETWEEN date(start, 'start of month') AND ?1)
+         - (SELECT count(*) FROM trained_days WHERE ${inMonthOf('start')} AND day < start)
+         - (SELECT count(*) FROM trained_days
+            WHERE ${inMonthOf('?1')} AND day > ?1 AND start IS NOT NULL) AS days,
+       coalesce(
          (SELECT subscribed_on FROM character WHERE subscribed_on <= ?1),
-         (SELECT min(day) FROM trained_days)),
-       'trainedDays', json(${listDays(inMonthOf('?2'))})) AS json
+         (SELECT min(day) FROM trained_days)) AS firstDay
      FROM run`,
     today,
-    inMonth,
   );
-  return JSON.parse(json);
+  const schedules = await readAllSchedules(sql);
+  const trainedDays = await readTrainedDays(sql, inMonthOf('?1'), inMonth);
+  return { schedules, run, firstDay, trainedDays };
 }
 
 export interface Neighbours {
@@ -66,23 +66,18 @@ export async function readNeighbours(
   day: LocalDate,
   reach: 'next' | 'all',
 ): Promise<Neighbours> {
-  const following =
+  const condition =
     reach === 'all' ? 'day >= ?1' : 'day = (SELECT min(day) FROM trained_days WHERE day > ?1)';
-  const { json } = await sql.one<{ json: string }>(
-    `SELECT json_object(
-       'schedules', json(${SCHEDULES}),
-       'previous', (SELECT max(day) FROM trained_days WHERE day < ?1),
-       'following', json(${listDays(following)})) AS json`,
+  const { previous } = await sql.one<Pick<Neighbours, 'previous'>>(
+    'SELECT max(day) AS previous FROM trained_days WHERE day < ?',
     day,
   );
-  return JSON.parse(json);
+  const following = await readTrainedDays(sql, condition, day);
+  return { schedules: await readAllSchedules(sql), previous, following };
 }
 
 export function saveTrainedDays(sql: Sql, days: readonly TrainedDay[]): Promise<void> {
-  return upsertRows(sql, 'trained_days', days, {
-    day: ({ day }) => day,
-    starts_run: ({ startsRun }) => startsRun,
-  });
+  return upsertRows(sql, trainedDaysTable, days);
 }
 
 export function deleteTrainedDay(sql: Sql, day: LocalDate): Promise<void> {

@@ -1,8 +1,10 @@
 import { WEEKS_TO_FULL_VOLUME, atVolume, mondayOf } from '@tokkun/rules';
-import type { LocalDate, Plan, Profile, Schedule } from '@tokkun/rules';
+import type { LocalDate, Plan, PlanDay, Profile, Schedule } from '@tokkun/rules';
 
 import type { Sql } from './database';
-import { insertRows } from './insertRows';
+import type { RawRow } from './defineTable';
+import { insertRows, selectRows, upsertRows } from './rows';
+import { planDaysTable, planItemsTable, schedulesTable, trainingTable } from './tables';
 
 export interface Training {
   profile: Profile;
@@ -16,34 +18,29 @@ export interface Training {
   schedules: Schedule[];
 }
 
-const PLAN_DAYS = `(
-  SELECT json_group_array(json_object('weekday', weekday, 'name', name, 'items', json((
-    SELECT json_group_array(json_object(
-      'exerciseId', exercise_id, 'part', part, 'sets', sets, 'targetReps', target_reps,
-      'maxReps', max_reps, 'targetSeconds', target_seconds, 'restSeconds', rest_seconds)
-      ORDER BY position)
-    FROM plan_items WHERE plan_items.weekday = plan_days.weekday))) ORDER BY weekday)
-  FROM plan_days)`;
+async function readPlanDays(sql: Sql): Promise<PlanDay[]> {
+  const days = await selectRows(sql, planDaysTable, 'ORDER BY weekday');
+  const itemRows = await selectRows(sql, planItemsTable, 'ORDER BY weekday, position');
+  return days.map((day) => ({
+    ...day,
+    items: itemRows.filter(({ weekday }) => weekday === day.weekday).map(({ item }) => item),
+  }));
+}
 
-/** The profile, this week's plan and every schedule, in one statement. */
+/** The profile, this week's plan and the schedules up to `today`. */
 export async function readTraining(sql: Sql, today: LocalDate): Promise<Training> {
-  const { json } = await sql.one<{ json: string }>(
-    `SELECT json_object(
-       'profile', json_object('goal', goal, 'experience', experience,
-         'equipment', json(equipment), 'daysPerWeek', days_per_week),
-       'basePlan', json_object('id', plan_id, 'createdAt', plan_created_at, 'days', json(${PLAN_DAYS})),
-       'trainedWeeks', (SELECT count(*) FROM (
-         SELECT DISTINCT week FROM sessions INDEXED BY planned_weeks
-         WHERE kind = 'planned' AND status = 'finished' AND week < ?2 LIMIT ${WEEKS_TO_FULL_VOLUME})),
-       'schedules', json((
-         SELECT json_group_array(json_object('since', since, 'weekdays', json(weekdays)) ORDER BY since)
-         FROM schedules WHERE since <= ?1))) AS json
+  const { trainedWeeks, ...row } = await sql.one<RawRow & { trainedWeeks: number }>(
+    `SELECT ${trainingTable.columns}, (SELECT count(*) FROM (
+       SELECT DISTINCT week FROM sessions INDEXED BY planned_weeks
+       WHERE kind = 'planned' AND status = 'finished' AND week < ? LIMIT ${WEEKS_TO_FULL_VOLUME}
+     )) AS trainedWeeks
      FROM training`,
-    today,
     mondayOf(today),
   );
-  const stored: Omit<Training, 'plan'> = JSON.parse(json);
-  return { ...stored, plan: atVolume(stored.basePlan, stored.trainedWeeks) };
+  const { profile, plan } = trainingTable.decode(row);
+  const basePlan = { ...plan, days: await readPlanDays(sql) };
+  const schedules = await selectRows(sql, schedulesTable, 'WHERE since <= ? ORDER BY since', today);
+  return { profile, plan: atVolume(basePlan, trainedWeeks), basePlan, trainedWeeks, schedules };
 }
 
 /** Takes a plan at its starting volume, whose weekdays are in force from today. */
@@ -53,39 +50,18 @@ export async function saveTraining(
   plan: Plan,
   today: LocalDate,
 ): Promise<void> {
-  await sql.run(
-    'REPLACE INTO training VALUES (1, ?, ?, ?, ?, ?, ?)',
-    profile.goal,
-    profile.experience,
-    JSON.stringify(profile.equipment),
-    profile.daysPerWeek,
-    plan.id,
-    plan.createdAt,
-  );
+  await upsertRows(sql, trainingTable, [{ id: 1, profile, plan }]);
   await replaceDays(sql, plan);
   await saveSchedule(sql, { since: today, weekdays: plan.days.map((day) => day.weekday) });
 }
 
 async function replaceDays(sql: Sql, { days }: Plan): Promise<void> {
   await sql.run('DELETE FROM plan_days');
-  await insertRows(sql, 'plan_days', days, {
-    weekday: ({ weekday }) => weekday,
-    name: ({ name }) => name,
-  });
-  const rows = days.flatMap(({ weekday, items }) =>
-    items.map((item, position) => ({ ...item, weekday, position })),
+  await insertRows(sql, planDaysTable, days);
+  const itemRows = days.flatMap(({ weekday, items }) =>
+    items.map((item, position) => ({ weekday, position, item })),
   );
-  await insertRows(sql, 'plan_items', rows, {
-    weekday: ({ weekday }) => weekday,
-    position: ({ position }) => position,
-    exercise_id: ({ exerciseId }) => exerciseId,
-    part: ({ part }) => part,
-    sets: ({ sets }) => sets,
-    target_reps: ({ targetReps }) => targetReps,
-    max_reps: ({ maxReps }) => maxReps,
-    target_seconds: ({ targetSeconds }) => targetSeconds,
-    rest_seconds: ({ restSeconds }) => restSeconds,
-  });
+  await insertRows(sql, planItemsTable, itemRows);
 }
 
 /** Adds a row only when the weekdays change, since Home reads every schedule. */

@@ -13,7 +13,7 @@ export interface Fight {
   turn: number;
   themeId: string;
   /** A copy, so that the fight outlives the boss's place in the catalog. */
-  boss: BossTemplate;
+  boss: Omit<BossTemplate, 'rage' | 'lastWords'>;
   maxHp: number;
   hp: number;
   claimed: boolean;

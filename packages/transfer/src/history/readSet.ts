@@ -1,4 +1,5 @@
 import {
+  EMPTY_SET,
   formatDistance,
   formatWeight,
   isValidEffort,
@@ -88,6 +89,7 @@ export function readSet(file: OpenedFile, row: Row, systems: UnitSystems): Logge
 
   const effort = readNumber(table.cell(row, 'effort'), '.');
   return {
+    ...EMPTY_SET,
     weightKg,
     reps,
     seconds,

@@ -11,7 +11,7 @@ import {
 
 import type { Account } from '../../account/account';
 import { saveRest } from '../../db/sessionRepo';
-import { readActiveSets, saveTick, updateSet } from '../../db/setRepo';
+import { readActiveSets, readSetContext, saveTick, updateSet } from '../../db/setRepo';
 import { UserError } from '../errors';
 
 // These run at every tap and keystroke, so they read only their own sets and give back what changed.
@@ -34,9 +34,9 @@ export function tickSet(
   return account.db.write(async (sql) => {
     const now = account.now();
     const tickedAt = timer?.timedSetId === setId ? Math.min(timer.endsAt, now) : now;
-    const ticked = await saveTick(sql, setId, tickedAt);
-    if (!ticked) return null;
-    const { set, logging, ...round } = ticked;
+    const set = await saveTick(sql, setId, tickedAt);
+    if (!set) return null;
+    const { logging, ...round } = await readSetContext(sql, setId);
     const fault = findSetFault(set, logging, account.settings.getState().unit);
     // Throwing rolls the tick back.
     if (fault) throw new UserError(fault.message);

@@ -14,7 +14,7 @@ import {
 import type { TrendPoint } from '../../db/exerciseHistoryRepo';
 import { formatNumber } from '../../utils/format';
 
-type MetricKey = Exclude<keyof TrendPoint, 'startedAt' | 'day'>;
+type MetricKey = Exclude<keyof TrendPoint, 'exerciseId' | 'workingSets' | 'startedAt' | 'day'>;
 
 interface Metric {
   tab: string;

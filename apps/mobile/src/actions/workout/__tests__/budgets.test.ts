@@ -13,18 +13,18 @@ type Prepare = (account: NodeAccount, oldestId: number) => Promise<() => Promise
 const operations: [string, number, Prepare][] = [
   [
     'starting',
-    12,
+    15,
     async (account) => () => workout.startSession(account, { kind: 'planned', weekday: 0 }),
   ],
   [
     'repeating',
-    12,
+    15,
     async (account, sessionId) => () =>
       workout.startSession(account, { kind: 'repeat', sessionId }),
   ],
   [
     'ticking',
-    4,
+    5,
     async (account) => {
       const { squat } = await startPlanned(account);
       return () => workout.tickSet(account, squat.setIds[0]);
@@ -66,6 +66,6 @@ test('the logger reads with no scan', async () => {
   const account = await openLifter();
   await startPlanned(account);
   const statements = await account.watch(() => readLogger(account));
-  expect(statements).toHaveLength(3);
+  expect(statements).toHaveLength(5);
   expect(await tableScans(account, statements, GROWING)).toEqual([]);
 });

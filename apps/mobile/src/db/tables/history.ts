@@ -1,0 +1,79 @@
+import type { ExerciseSummary, Instant, LocalDate, PersonalRecord } from '@tokkun/rules';
+import type { Source } from '@tokkun/transfer';
+
+import { defineTable } from '../defineTable';
+import { booleanColumn, column, columnGroup, jsonColumn } from '../fields';
+
+export interface ExerciseSummaryRow {
+  sessionId: number;
+  startedAt: Instant;
+  day: LocalDate;
+  inMission: boolean;
+  summary: ExerciseSummary;
+}
+
+export const exerciseSummariesTable = defineTable<ExerciseSummaryRow>('exercise_summaries', {
+  sessionId: column('session_id'),
+  startedAt: column('started_at'),
+  day: column('day'),
+  inMission: booleanColumn('in_mission'),
+  summary: columnGroup({
+    exerciseId: column('exercise_id'),
+    bestWeightKg: column('best_weight_kg'),
+    bestReps: column('best_reps'),
+    bestSeconds: column('best_seconds'),
+    estimatedMaxKg: column('estimated_max_kg'),
+    leastHelpKg: column('least_help_kg'),
+    volumeKg: column('volume_kg'),
+    workingSets: column('working_sets'),
+  }),
+});
+
+export const recordsTable = defineTable<PersonalRecord>('records', {
+  exerciseId: column('exercise_id'),
+  kind: column('kind'),
+  value: column('value'),
+  sessionId: column('session_id'),
+  startedAt: column('started_at'),
+  day: column('day'),
+});
+
+/** What the user set for an exercise, kept for the next time it comes up. */
+export interface ExercisePreference {
+  exerciseId: string;
+  note: string;
+  restSeconds: number | null;
+}
+
+export const exercisePreferencesTable = defineTable<ExercisePreference, 'note' | 'restSeconds'>(
+  'exercise_preferences',
+  {
+    exerciseId: column('exercise_id'),
+    note: column('note'),
+    restSeconds: column('rest_seconds'),
+  },
+);
+
+export interface ImportHead {
+  importedAt: Instant;
+  source: Source;
+  fileName: string;
+}
+
+interface ImportRow {
+  id: number;
+  head: ImportHead;
+  createdExerciseIds: readonly string[];
+  matches: [nameKey: string, exerciseId: string][];
+}
+
+export const importsTable = defineTable<ImportRow, 'id'>('imports', {
+  id: column('id'),
+  head: columnGroup({
+    importedAt: column('imported_at'),
+    source: column('source'),
+    fileName: column('file_name'),
+  }),
+  createdExerciseIds: jsonColumn('created_exercise_ids'),
+  matches: jsonColumn('matches'),
+});

@@ -1,0 +1,6 @@
+export * from './catalog';
+export * from './game';
+export * from './history';
+export * from './plan';
+export * from './sessions';
+export * from './streak';

@@ -1,0 +1,109 @@
+import type {
+  DraftSet,
+  Instant,
+  LocalDate,
+  LoggedSet,
+  Rest,
+  SessionExercise,
+  SessionHead,
+} from '@tokkun/rules';
+import isEmpty from 'lodash/isEmpty';
+
+import { defineTable } from '../defineTable';
+import {
+  booleanColumn,
+  column,
+  columnGroup,
+  customColumn,
+  jsonColumn,
+  nullableGroup,
+} from '../fields';
+
+export interface SessionRow {
+  id: number;
+  head: Omit<SessionHead, 'id'>;
+  /** The Monday of `head.day`. */
+  week: LocalDate;
+  rest: Rest | null;
+  importId: number | null;
+  importKey: string | null;
+  setCount: number;
+  volumeKg: number;
+}
+
+export const sessionsTable = defineTable<SessionRow, 'rest'>('sessions', {
+  id: column('id'),
+  head: columnGroup({
+    status: column('status'),
+    kind: column('kind'),
+    name: column('name'),
+    note: column('note'),
+    startedAt: column('started_at'),
+    endedAt: column('ended_at'),
+    day: column('day'),
+    startTime: column('start_time'),
+    planWeekday: column('plan_weekday'),
+    missionId: column('mission_id'),
+  }),
+  week: column('week'),
+  rest: nullableGroup({
+    endsAt: column('rest_ends_at'),
+    seconds: column('rest_seconds'),
+    timedSetId: column('timed_set_id'),
+  }),
+  importId: column('import_id'),
+  importKey: column('import_key'),
+  setCount: column('set_count'),
+  volumeKg: column('volume_kg'),
+});
+
+export interface SessionExerciseRow {
+  id: number;
+  sessionId: number;
+  position: number;
+  exercise: Omit<SessionExercise, 'id' | 'sets'>;
+}
+
+export const sessionExercisesTable = defineTable<SessionExerciseRow>('session_exercises', {
+  id: column('id'),
+  sessionId: column('session_id'),
+  position: column('position'),
+  exercise: columnGroup({
+    exerciseId: column('exercise_id'),
+    stat: column('stat'),
+    logging: column('logging'),
+    note: column('note'),
+    superset: column('superset'),
+    restSeconds: column('rest_seconds'),
+    target: jsonColumn('target'),
+    advice: jsonColumn('advice'),
+  }),
+});
+
+export interface SetRow extends Pick<DraftSet, 'rejected'> {
+  id: number;
+  sessionExerciseId: number;
+  position: number;
+  values: Omit<LoggedSet, 'done'>;
+  tickedAt: Instant | null;
+}
+
+export const setsTable = defineTable<SetRow, 'id'>('sets', {
+  id: column('id'),
+  sessionExerciseId: column('session_exercise_id'),
+  position: column('position'),
+  values: columnGroup({
+    reps: column('reps'),
+    weightKg: column('weight_kg'),
+    seconds: column('seconds'),
+    distanceMeters: column('distance_meters'),
+    warmUp: booleanColumn('warm_up'),
+    effort: column('effort'),
+  }),
+  tickedAt: column('ticked_at'),
+  rejected: customColumn(
+    'rejected',
+    (rejected) => (isEmpty(rejected) ? null : JSON.stringify(rejected)),
+    (stored) => (stored === null ? {} : JSON.parse(String(stored))),
+  ),
+});
