@@ -1,7 +1,8 @@
 import { registerRootComponent } from 'expo';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { Platform } from 'react-native';
 
-import { configureListScheduling } from './configureListScheduling';
+import { configureBrowser } from './configureBrowser';
 import { controls } from './controls';
 import { DevRoot } from './DevRoot';
 import { installDatabase } from './installDatabase';
@@ -14,7 +15,7 @@ Object.assign(globalThis, {
   tokkunDev: { controls, scheduled, expireSubscription, installDatabase },
 });
 quietSvgPropWarnings();
-configureListScheduling();
+if (Platform.OS === 'web') configureBrowser();
 
 // In a browser, the sign-in popup comes back to this page only to hand over its answer.
 if (maybeCompleteAuthSession().type !== 'success') registerRootComponent(DevRoot);

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { enableScreens } from 'react-native-screens';
 import { onlineManager } from '@tanstack/react-query';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
@@ -21,8 +20,6 @@ export function createApp(services: Services): ComponentType<{ children?: ReactN
   const [openingWorld] = themes;
   if (!openingWorld) throw new Error('No world is bundled');
   void preventAutoHideAsync();
-  // Off by default in a browser, where hidden tabs would stay within the keyboard's reach.
-  enableScreens();
   onlineManager.setEventListener(services.network.watchOnline);
 
   return function App({ children }) {

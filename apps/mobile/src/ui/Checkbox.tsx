@@ -1,6 +1,6 @@
 import { Checkbox as ExpoCheckbox } from 'expo-checkbox';
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View, type Role } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { colors, radius, space } from '../theme/tokens';
 import { usePalette } from '../theme/WorldProvider';
@@ -20,10 +20,11 @@ interface CheckboxProps {
 export function Checkbox({ label, checked, onChange }: CheckboxProps): ReactNode {
   const { glow } = usePalette();
   const style = [useSurface(checked ? 'accent' : undefined), styles.row];
-  const content = (
-    <>
+  return (
+    <Touchable role="checkbox" aria-checked={checked} onPress={() => onChange(!checked)} style={style}>
       <ExpoCheckbox
         accessible={false}
+        aria-hidden
         value={checked}
         onValueChange={onChange}
         color={checked ? glow : colors.text}
@@ -32,22 +33,6 @@ export function Checkbox({ label, checked, onChange }: CheckboxProps): ReactNode
       <Text variant="strong" grow maxFontSizeMultiplier={MAX_LABEL_SCALE}>
         {label}
       </Text>
-    </>
-  );
-
-  // A browser draws a real input, which only an enclosing <label> can name.
-  return Platform.OS === 'web' ? (
-    <View role={'label' as Role} style={style}>
-      {content}
-    </View>
-  ) : (
-    <Touchable
-      role="checkbox"
-      aria-checked={checked}
-      onPress={() => onChange(!checked)}
-      style={style}
-    >
-      {content}
     </Touchable>
   );
 }

@@ -1,5 +1,5 @@
 import { useEffect, useRef, type RefObject } from 'react';
-import { AccessibilityInfo, Platform, type Text } from 'react-native';
+import { AccessibilityInfo, type Text } from 'react-native';
 
 /** Speaks `message` on mount and when it changes. iOS ignores both role="alert" and aria-live. */
 export function useAnnouncement(message: string): void {
@@ -12,8 +12,7 @@ export function useAnnouncement(message: string): void {
 export function useScreenReaderFocus(enabled: boolean): RefObject<Text | null> {
   const textRef = useRef<Text>(null);
   useEffect(() => {
-    // react-native-web has no sendAccessibilityEvent.
-    if (!enabled || !textRef.current || Platform.OS === 'web') return;
+    if (!enabled || !textRef.current) return;
     AccessibilityInfo.sendAccessibilityEvent(textRef.current, 'focus');
   }, [enabled]);
   return textRef;

@@ -1,5 +1,5 @@
 import { memo, useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { FlatList, Platform, StyleSheet } from 'react-native';
+import { FlatList, Keyboard, StyleSheet } from 'react-native';
 
 import type { StoredExercise } from '../../db/catalogRepo';
 import { colors, space } from '../../theme/tokens';
@@ -36,8 +36,7 @@ export const ExerciseList = memo(function ExerciseList({
       keyExtractor={({ id }) => id}
       windowSize={3}
       keyboardShouldPersistTaps="handled"
-      // A browser takes any scroll for a drag, including the one above.
-      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      onScrollBeginDrag={Keyboard.dismiss}
       style={styles.list}
       contentContainerStyle={styles.content}
     />
