@@ -6,20 +6,23 @@ import { getChromiumLaunchOptions } from './dev/node/chromium';
 const DISABLE_OPTIMIZERS = '--js-flags=--no-opt --no-maglev --liftoff-only';
 const { executablePath, args } = getChromiumLaunchOptions();
 
+// Scenarios are built in Node.js, which must be in the browser's time zone.
+process.env.TZ = 'America/New_York';
+
 export default defineConfig({
   testDir: 'test',
+  testMatch: '*.spec.ts',
   globalSetup: './test/support/startServers.ts',
   fullyParallel: true,
   forbidOnly: true,
   workers: Number(process.env.E2E_WORKERS ?? 2),
-  retries: Number(process.env.E2E_RETRIES ?? 0),
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
     launchOptions: { executablePath, args: [...args, DISABLE_OPTIMIZERS] },
     viewport: { width: 390, height: 844 },
-    timezoneId: 'America/New_York',
+    timezoneId: process.env.TZ,
     locale: 'en-US',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',

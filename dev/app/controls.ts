@@ -20,6 +20,8 @@ export interface Controls {
   allowNotifications: boolean;
   /** Replaces the signed-in account's data when it is next opened. */
   pendingScenario: ScenarioName | null;
+  /** The same, with a database that the test runner has built. */
+  pendingDatabaseUrl: string | null;
 }
 
 export const controls = createStore(
@@ -34,6 +36,7 @@ export const controls = createStore(
       permission: 'unasked',
       allowNotifications: true,
       pendingScenario: null,
+      pendingDatabaseUrl: null,
     }),
     { name: 'dev.controls', storage: createJSONStorage(() => AsyncStorage) },
   ),

@@ -25,13 +25,15 @@ const cacheForever: MiddlewareHandler = (c, next) => {
   return next();
 };
 
-export async function serveDevApp(): Promise<{ url: string; stop(): void }> {
+/** Serves the exported app, and at the same origin any files in `dataDirectory`. */
+export async function serveDevApp(dataDirectory?: string): Promise<{ url: string; stop(): void }> {
   const root = `${DEV_APP}/dist`;
   const app = new Hono()
     .use('/_expo/*', cacheForever)
     .use('/assets/*', cacheForever)
-    .use(serveStatic({ root }))
-    .use(serveStatic({ root, path: 'index.html' }));
+    .use(serveStatic({ root }));
+  if (dataDirectory) app.use(serveStatic({ root: dataDirectory }));
+  app.use(serveStatic({ root, path: 'index.html' }));
   const server = serve({ fetch: app.fetch, hostname: '127.0.0.1', port: 0 });
   await once(server, 'listening');
   return {

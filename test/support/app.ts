@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { relative } from 'node:path';
 
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Controls } from '../../dev/app/controls';
+import { prepareScenario } from '../../dev/node/prepareScenario';
+import type { ScenarioName } from '../../dev/scenarios';
 
 /** In the browser's time zone, New York. */
 export const MONDAY_MORNING = '2026-06-01T09:00-04:00';
@@ -37,15 +40,23 @@ export class App {
   }
 
   /** A new account that is signed in: on Home in a scenario, or with null at onboarding. */
-  async open(scenario: Controls['pendingScenario'], options: OpenOptions = {}) {
+  async open(scenario: ScenarioName | null, options: OpenOptions = {}) {
     const data = { email: this.email, password: PASSWORD };
     const reply = await this.page.request.post(`${options.apiUrl ?? this.apiUrl}/auth/signup`, {
       data,
     });
     const signIn = { ...(await reply.json()), isNewAccount: true };
+    const cacheDirectory = process.env.E2E_SCENARIO_DIRECTORY!;
+    const now = Date.parse(options.now ?? MONDAY_MORNING);
+    const prepared =
+      scenario &&
+      (await prepareScenario(scenario, { now, userId: signIn.user.id, cacheDirectory }));
     await this.install(
-      { ...options, pendingScenario: scenario },
-      { 'sign-in': { signIn, endedFor: null } },
+      {
+        ...options,
+        pendingDatabaseUrl: prepared && relative(cacheDirectory, prepared.databasePath),
+      },
+      { 'sign-in': { signIn, endedFor: null }, ...prepared?.storedItems },
     );
     await expect(scenario ? this.tab('Home') : this.text('Choose your world')).toBeVisible({
       timeout: 90_000,

@@ -22,20 +22,8 @@ export class Card {
     return this.root.getByRole('textbox', { name: label, exact: true });
   }
 
-  get recordMarks() {
-    return this.root.getByRole('img', { name: /record$/ });
-  }
-
   box(set: SetName) {
     return this.root.getByRole('checkbox', { name: `${nameOf(set)} done`, exact: true });
-  }
-
-  /** react-native-web selects the text in a timer, which would select characters typed before it. */
-  async focusField(name: FieldName, set: SetName) {
-    const field = this.field(name, set);
-    await field.click();
-    await this.app.page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
-    await expect(field).toHaveJSProperty('selectionStart', 0);
   }
 
   async type(set: SetName, values: Values) {
@@ -80,10 +68,6 @@ export class Logger {
 
   get names() {
     return this.cards.getByRole('heading');
-  }
-
-  get rest() {
-    return this.app.page.getByRole('group', { name: 'Rest', exact: true }).getByRole('timer');
   }
 
   /** By the exercise's name, or by its place from 0. */

@@ -9,9 +9,10 @@ import { startStandInApi } from '../../dev/stand-in-api';
 
 export default async function startServers() {
   if (!process.env.E2E_REUSE_EXPORT) await exportDevApp();
-  const app = await serveDevApp();
-  const database = await createScratchDatabase();
   const tempDirectory = mkdtempSync(join(tmpdir(), 'tokkun-'));
+  const scenarioDirectory = mkdtempSync(join(tempDirectory, 'scenarios-'));
+  const app = await serveDevApp(scenarioDirectory);
+  const database = await createScratchDatabase();
   const shared = { port: 0, appOrigins: [app.url], quiet: true };
   const backend = await startDevBackend({
     ...shared,
@@ -25,6 +26,7 @@ export default async function startServers() {
   Object.assign(process.env, {
     E2E_APP_URL: app.url,
     E2E_BACKEND_URL: backend.url,
+    E2E_SCENARIO_DIRECTORY: scenarioDirectory,
     E2E_STAND_IN_URL: standIn.url,
     E2E_TEMP_DIRECTORY: tempDirectory,
   });

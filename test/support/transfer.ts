@@ -1,21 +1,11 @@
 import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 
 import { expect } from '@playwright/test';
 
 import type { App } from './app';
+import type { TextFile } from './csvFixture';
 
-export interface TextFile {
-  name: string;
-  text: string;
-}
-
-const FIXTURES = join(__dirname, '../../packages/transfer/src/__tests__/fixtures');
-
-export const csvFixture = (layout: string): TextFile => ({
-  name: `${layout}.csv`,
-  text: readFileSync(join(FIXTURES, `${layout}.csv`), 'utf8'),
-});
+export * from './csvFixture';
 
 export class Transfer {
   constructor(readonly app: App) {}

@@ -2,33 +2,43 @@ import { deviceServices } from '@tokkun/mobile/device';
 import { openAccount, type Account } from '@tokkun/mobile/src/account/account';
 import { readWorldId } from '@tokkun/mobile/src/actions/startUp';
 import type { SqliteFiles } from '@tokkun/mobile/src/services/sqlite';
-import { HOUR } from '@tokkun/rules';
 import moment from 'moment';
+import { Platform } from 'react-native';
 
 import { sampleAccounts } from '../../sampleAccounts';
 import { scenarios, type ScenarioName } from '../../scenarios';
-import { watchSqlite } from '../../watchSqlite';
+import { getSubscriptionExpiry } from '../../scenarios/subscription';
 import { controls, movableClock } from '../controls';
+import { installDatabase } from '../installDatabase';
 import { entitlementOf, saveReceipt } from './billing';
+import { withDiskFullControl } from './diskFull';
+import { snackbarToast } from './SnackbarToast';
 
 const { sqlite } = deviceServices;
-const DAY = 24 * HOUR;
+const SECOND_TAB_HINT = 'If Tokkun is open in another tab, close that tab and reload this page.';
 
 /** Real SQLite, in which a sample account or a chosen scenario is played before the app looks. */
-export const scenarioSqlite: SqliteFiles = watchSqlite(
-  {
-    ...sqlite,
-    async open(name) {
-      await prepare(name);
-      return sqlite.open(name);
-    },
-  },
-  (statement) => {
-    if (controls.getState().diskFull && /\b(INSERT|UPDATE|DELETE|REPLACE)\b/.test(statement)) {
-      throw new Error('database or disk is full');
+export const scenarioSqlite: SqliteFiles = withDiskFullControl({
+  ...sqlite,
+  async open(name) {
+    await installPendingDatabase(name);
+    await prepare(name);
+    try {
+      return await sqlite.open(name);
+    } catch (error) {
+      if (Platform.OS === 'web') snackbarToast(SECOND_TAB_HINT);
+      throw error;
     }
   },
-);
+});
+
+async function installPendingDatabase(name: string): Promise<void> {
+  const { pendingDatabaseUrl } = controls.getState();
+  if (!pendingDatabaseUrl) return;
+  const response = await fetch(pendingDatabaseUrl);
+  await installDatabase(name, await response.blob());
+  controls.setState({ pendingDatabaseUrl: null });
+}
 
 async function prepare(name: string): Promise<void> {
   const userId = name.replace(/^tokkun-|\.db$/g, '');
@@ -67,7 +77,7 @@ async function play(
   await account.db.read((sql) =>
     sql.script('PRAGMA synchronous = OFF; PRAGMA journal_mode = MEMORY'),
   );
-  await subscribeUntil(movableClock.now() + 180 * DAY);
+  await subscribeUntil(getSubscriptionExpiry('subscribed', movableClock.now()));
   await scenarios[scenario].play(account, setNow);
-  if (scenario === 'lapsed') await subscribeUntil(movableClock.now() - 9 * DAY);
+  await subscribeUntil(getSubscriptionExpiry(scenario, movableClock.now()));
 }

@@ -21,7 +21,12 @@ export function Checkbox({ label, checked, onChange }: CheckboxProps): ReactNode
   const { glow } = usePalette();
   const style = [useSurface(checked ? 'accent' : undefined), styles.row];
   return (
-    <Touchable role="checkbox" aria-checked={checked} onPress={() => onChange(!checked)} style={style}>
+    <Touchable
+      role="checkbox"
+      aria-checked={checked}
+      onPress={() => onChange(!checked)}
+      style={style}
+    >
       <ExpoCheckbox
         accessible={false}
         aria-hidden

@@ -1,0 +1,1 @@
+export default { LONG: 1, TOP: 1, showWithGravity: jest.fn() };

@@ -1,0 +1,17 @@
+import { cleanupAsync } from '@testing-library/react-native';
+
+import { captureConsole, getUnexpectedLogs } from '../support/console';
+import { resetSystem } from '../support/system';
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  captureConsole();
+  await resetSystem();
+});
+
+// Testing Library registers its hooks and matchers when it loads, which must precede the tests.
+afterEach(cleanupAsync);
+
+afterEach(() => {
+  expect(getUnexpectedLogs()).toEqual([]);
+});

@@ -1,0 +1,313 @@
+import { MINUTE, SECOND } from '@tokkun/rules';
+
+import { launchApp, type App } from './support';
+import { Logger, pickExercise, SQUAT, type Card } from './support/logger';
+
+let app: App;
+let logger: Logger;
+let squat: Card;
+
+/** An empty workout with three sets of squats, at last time's 60 kg × 8. */
+beforeEach(async () => {
+  app = await launchApp('squat-60', { permission: 'granted' });
+  logger = new Logger(app);
+  await logger.startEmptyWorkout();
+  squat = await logger.addExercise(SQUAT);
+});
+
+async function startNextWorkout() {
+  await logger.finishWorkout();
+  await app.press('Done');
+  await logger.startEmptyWorkout();
+}
+
+async function restartAndResume() {
+  await app.restart();
+  await app.press('Resume');
+}
+
+describe('sets', () => {
+  test('last time is prefilled, and a typed weight carries to the unticked sets', async () => {
+    expect(squat.getTexts('60 × 8')).toHaveLength(3);
+    await squat.logSet(2);
+    await squat.typeSet(1, { Weight: 57.5 });
+    expect(squat.getSetValue('Weight', 3)).toBe('57.5');
+    expect(squat.getSetValue('Weight', 2)).toBe('60');
+    await squat.press('Add set');
+    expect(squat.getSetValue('Weight', 4)).toBe('57.5');
+  });
+
+  test('removing a set can be undone', async () => {
+    await squat.logSet(2);
+    await squat.openSetMenu(2);
+    await app.press('Remove set');
+    expect(app.getText()).toContain('0 of 2 sets');
+    await app.press('Undo');
+    expect(squat.getCheckbox(2)).toBeChecked();
+  });
+
+  test('retyping the reps of a ticked set keeps its tick', async () => {
+    await squat.logSet(1);
+    for (const text of ['', '1', '10']) await squat.typeText('Reps, set 1', text);
+    expect(app.getText()).toContain('53 XP');
+    expect(squat.getCheckbox(1)).toBeChecked();
+  });
+
+  test('leaving the reps of a ticked set empty removes its tick', async () => {
+    await squat.logSet(1);
+    await squat.typeSet(1, { Reps: '' });
+    expect(squat.getCheckbox(1)).not.toBeChecked();
+  });
+
+  test('a timed set counts down in its row and ticks itself, with a distance', async () => {
+    const walk = await logger.addExercise('Brisk walk');
+    await walk.typeSet(1, { Time: '20:00', Distance: '2,1' });
+    await app.press('Start countdown, set 1');
+    expect(walk.within('timer').getText()).toBe('20:00');
+    await app.advanceClock(20 * MINUTE);
+    expect(walk.getCheckbox(1)).toBeChecked();
+
+    await startNextWorkout();
+    await logger.addExercise('Brisk walk');
+    expect(walk.getText()).toContain('Previous: 20 min · 2.1 km');
+  });
+
+  test('warm-up sets are generated from the working weight', async () => {
+    await squat.typeSet(1, { Weight: 100 });
+    await squat.selectMenuItem('Add warm-up sets');
+    const weights = [1, 2, 3, 4].map((set) => squat.getSetValue('Weight', `Warm-up ${set}`));
+    expect(weights).toEqual(['20', '40', '60', '80']);
+  });
+
+  test('a set marked as a warm-up earns XP and sets no record', async () => {
+    await squat.openSetMenu(1);
+    await app.toggleSwitch('Warm-up set');
+    await squat.logSet('Warm-up 1', { Weight: 100 });
+    expect(app.getText()).toContain('52 XP');
+    expect(squat.getRecordMarks()).toEqual([]);
+    await logger.finishWorkout();
+    expect(app.getText()).not.toMatch(/(new|first) record/i);
+  });
+
+  test('effort is set and cleared for each set', async () => {
+    await squat.openSetMenu(2);
+    await app.selectRadio(/^8\.5/);
+    expect(squat.within('button', 'Set 2 @8.5 options').getText()).toContain('@8.5');
+    await squat.openSetMenu(2);
+    await app.selectRadio('None');
+    expect(squat.getText()).not.toContain('@');
+  });
+
+  test('the set that beats a record is marked, once', async () => {
+    await squat.logSet(1);
+    await squat.typeSet(2, { Weight: 65 });
+    expect(squat.getRecordMarks()).toEqual([]);
+    await squat.logSet(2);
+    expect(squat.getRecordMarks()).toEqual(['New weight record']);
+    await squat.logSet(3, { Weight: 65 });
+    expect(squat.getRecordMarks()).toHaveLength(1);
+  });
+
+  test('an assisted exercise counts less help as progress', async () => {
+    const assisted = await logger.addExercise('Assisted pull-up');
+    await assisted.logSet(1, { Help: 30, Reps: 8 });
+    await assisted.logSet(2, { Help: 40, Reps: 8 });
+    expect(assisted.getRecordMarks()).toEqual(['New reps record']);
+
+    await startNextWorkout();
+    await logger.addExercise('Assisted pull-up');
+    expect(assisted.getText()).toContain('−30 × 8');
+    await assisted.selectMenuItem('Your history');
+    expect(app.sheet.getText()).toContain('Least help 30 kg');
+  });
+
+  test('a weighted exercise counts the added load', async () => {
+    const weighted = await logger.addExercise('Pull-up');
+    await weighted.logSet(1, { Weight: 10, Reps: 5 });
+    expect(weighted.getRecordMarks()).toEqual(['New weight record']);
+
+    await startNextWorkout();
+    await logger.addExercise('Pull-up');
+    expect(weighted.getText()).toContain('+10 × 5');
+  });
+});
+
+describe('the rest timer', () => {
+  /** The notification is scheduled for one second after the deadline. */
+  const getAlertDelays = () =>
+    app.getNotifications('rest').map(({ trigger }) => trigger.seconds - 1);
+
+  beforeEach(() => squat.logSet(1));
+
+  test('is a stored deadline, and its alert follows it', async () => {
+    expect(getAlertDelays()).toEqual([90]);
+    await app.advanceClock(MINUTE);
+    await restartAndResume();
+    expect(logger.getRestTime()).toBe('0:30');
+    for (const step of ['+15', '+15', '−15']) await app.press(`${step} seconds`);
+    expect(logger.getRestTime()).toBe('0:45');
+    expect(getAlertDelays()).toEqual([45]);
+  });
+
+  test('is cleared with its alert by Skip', async () => {
+    await app.press('Skip');
+    expect(logger.getRestTime()).toBeNull();
+    expect(getAlertDelays()).toEqual([]);
+  });
+
+  test('ends at its deadline', async () => {
+    await app.advanceClock(91 * SECOND);
+    expect(logger.getRestTime()).toBeNull();
+  });
+
+  test('leaves no alert after Finish', async () => {
+    await logger.finishWorkout();
+    expect(getAlertDelays()).toEqual([]);
+  });
+
+  test('is set for an exercise and remembered', async () => {
+    await squat.selectMenuItem(/^Rest time/);
+    await app.selectRadio('4:00');
+    await startNextWorkout();
+    await logger.addExercise(SQUAT);
+    await squat.logSet(1);
+    expect(logger.getRestTime()).toBe('4:00');
+  });
+});
+
+describe('interruptions', () => {
+  test('Back and a restart lose nothing', async () => {
+    await squat.logSet(1, { Weight: 50 });
+    await squat.typeSet(2, { Reps: 11 });
+    await squat.typeText('Weight, set 3', 'abc');
+    await app.goBack();
+    await app.press('Resume');
+    await restartAndResume();
+
+    expect(squat.getCheckbox(1)).toBeChecked();
+    expect(squat.getSetValue('Weight', 1)).toBe('50');
+    expect(squat.getSetValue('Reps', 2)).toBe('11');
+    expect(squat.getSetValue('Weight', 3)).toBe('abc');
+    expect(squat.getCheckbox(3)).toBeDisabled();
+  });
+
+  test('Abandon asks first, and cancels the rest alert', async () => {
+    await app.press('Abandon workout');
+    await app.press('Keep training');
+    await squat.logSet(2);
+    await app.press('Abandon workout');
+    await app.press('Abandon');
+    expect(app.has('button', 'Start')).toBe(true);
+    expect(app.getNotifications()).toEqual([]);
+  });
+
+  test('a full disk is reported, and nothing unsaved is shown as saved', async () => {
+    await app.setControls({ diskFull: true });
+    await app.press(squat.getCheckbox(1));
+    expect(app.getToasts()).toEqual([expect.stringContaining('That was not saved')]);
+    expect(squat.getCheckbox(1)).not.toBeChecked();
+    await squat.typeSet(1, { Weight: 70 });
+    expect(squat.getSetValue('Weight', 1)).toBe('60');
+
+    await app.setControls({ diskFull: false });
+    await squat.logSet(1);
+  });
+});
+
+describe('exercises', () => {
+  test('several are added at once, and each can be swapped or removed', async () => {
+    await app.press('Add exercise');
+    for (const name of ['Barbell bench press', 'Brisk walk']) {
+      await app.typeText('Search exercises', name);
+      await app.toggleCheckbox(`Select ${name}`);
+    }
+    await app.press('Add 2 exercises');
+    await logger.getCard('Barbell bench press').selectMenuItem('Swap exercise');
+    await pickExercise(app, 'Push-up');
+    expect(logger.getExerciseNames()).toEqual([SQUAT, 'Push-up', 'Brisk walk']);
+    await logger.getCard('Brisk walk').selectMenuItem('Remove exercise');
+    expect(logger.getExerciseNames()).toEqual([SQUAT, 'Push-up']);
+  });
+
+  test('a swap keeps the sets that are already ticked', async () => {
+    await squat.logSet(1);
+    await squat.selectMenuItem('Swap exercise');
+    await pickExercise(app, 'Leg press');
+    expect(logger.getExerciseNames()).toEqual([SQUAT, 'Leg press']);
+    expect(squat.get('checkbox')).toBeChecked();
+  });
+
+  test('a repeated workout holds only the exercises that were done', async () => {
+    await squat.logSet(1);
+    await logger.addExercise('Leg press');
+    const pushUp = await logger.addExercise('Push-up');
+    await pushUp.logSet(1, { Reps: 14 });
+    await logger.finishWorkout();
+    await app.press('Done');
+    await app.selectTab('Progress');
+    await app.selectTab('History');
+    await app.press(app.getAll('button', /Free workout/)[0]);
+    await app.press(/^Repeat/);
+    expect(logger.getExerciseNames()).toEqual([SQUAT, 'Push-up']);
+    expect(pushUp.getSetValue('Reps', 1)).toBe('14');
+  });
+
+  test('Move down changes the stored order', async () => {
+    await logger.addExercise('Jumping jacks');
+    await squat.selectMenuItem('Move down');
+    await restartAndResume();
+    expect(logger.getExerciseNames()).toEqual(['Jumping jacks', SQUAT]);
+  });
+
+  test('an exercise’s note shows next time, and the workout’s does not', async () => {
+    await app.press('Workout options');
+    await app.press('Add note');
+    await app.typeText('Note', 'Slept badly');
+    await app.press('Done');
+    await squat.selectMenuItem('Add note');
+    await app.typeText('Note', 'Pins at 7');
+    await app.press('Close');
+    expect(app.has('button', 'Slept badly')).toBe(true);
+
+    await squat.logSet(1);
+    await startNextWorkout();
+    await logger.addExercise(SQUAT);
+    expect(squat.getText()).toContain('Pins at 7');
+    expect(app.getText()).not.toContain('Slept badly');
+  });
+
+  test('a superset rests after the round', async () => {
+    const pushUp = await logger.addExercise('Push-up');
+    await squat.selectMenuItem('Superset with…');
+    await app.press('Push-up');
+    expect(app.getTexts('Superset A')).toHaveLength(2);
+
+    await squat.logSet(1);
+    expect(logger.getRestTime()).toBeNull();
+    await pushUp.logSet(1, { Reps: 10 });
+    expect(logger.getRestTime()).not.toBeNull();
+    await pushUp.selectMenuItem('Leave superset');
+    expect(app.getTexts('Superset A')).toEqual([]);
+  });
+});
+
+describe('the plate calculator', () => {
+  test('subtracts the chosen bar', async () => {
+    await squat.typeSet(1, { Weight: 102.5 });
+    await squat.selectMenuItem('Plate calculator');
+    expect(app.getText()).toContain('Each side: 25 + 15 + 1.25 kg');
+    await app.selectRadio('15');
+    expect(app.getText()).toContain('Each side: 25 + 15 + 2.5 + 1.25 kg');
+  });
+
+  test('uses pound plates after a change of unit', async () => {
+    await app.goBack();
+    await app.selectTab('Profile');
+    await app.selectRadio(/^Pounds/);
+    await app.selectTab('Home');
+    await app.press('Resume');
+    await squat.selectMenuItem('Plate calculator');
+    await app.typeText('Total weight (lb)', '225');
+    expect(app.getText()).toContain('Each side: 45 + 45 lb');
+  });
+});
