@@ -16,6 +16,11 @@ export function watchSqlite(files: SqliteFiles, before: (statement: string) => v
           before(statement);
           return connection.query(statement, params);
         },
+        async copyFrom(source) {
+          // A page copy has no SQL text, but writes to the disk as a statement does.
+          before('-- REPLACE all pages');
+          return connection.copyFrom(source);
+        },
       };
     },
   };

@@ -7,23 +7,59 @@ import BetterSqlite from 'better-sqlite3';
 
 /** The app's SQLite interface on better-sqlite3: files in `directory`, or in memory without one. */
 export function createNodeSqlite(directory?: string): SqliteFiles {
+  // Without a directory, the contents of each closed database.
+  const images = new Map<string, Buffer>();
   return {
-    open: async (name) => connect(new BetterSqlite(directory ? join(directory, name) : ':memory:')),
+    open: async (name) =>
+      directory
+        ? connect(new BetterSqlite(join(directory, name)))
+        : connect(new BetterSqlite(images.get(name) ?? ':memory:'), (database) =>
+            images.set(name, database.serialize()),
+          ),
+    openInMemory: async () => connect(new BetterSqlite(':memory:')),
     async remove(name) {
-      if (directory) rmSync(join(directory, name));
+      if (directory) rmSync(join(directory, name), { force: true });
+      else images.delete(name);
     },
   };
 }
 
-function connect(database: BetterSqlite.Database): SqliteConnection {
+function connect(
+  initialDatabase: BetterSqlite.Database,
+  beforeClose?: (database: BetterSqlite.Database) => void,
+): SqliteConnection {
+  let database = initialDatabase;
   const statements = createStatementCache((sqlText) =>
     withPlainErrors(() => prepareStatement(database, sqlText)),
   );
   return {
+    getHandle: () => database,
     exec: (script) => withPlainErrors(() => void database.exec(script)),
     query: statements.query,
-    close: () => withPlainErrors(() => void database.close()),
+    copyFrom: (source) =>
+      withPlainErrors(async () => {
+        const sourceDatabase = source.getHandle() as BetterSqlite.Database;
+        if (database.memory) {
+          // better-sqlite3 backs up only to a file.
+          const copy = cloneInMemory(sourceDatabase);
+          await statements.finalizeAll();
+          database.close();
+          database = copy;
+        } else {
+          await sourceDatabase.backup(database.name);
+        }
+      }),
+    close: () =>
+      withPlainErrors(() => {
+        beforeClose?.(database);
+        database.close();
+      }),
   };
+}
+
+function cloneInMemory(source: BetterSqlite.Database): BetterSqlite.Database {
+  // Header bytes 18 and 19 are 2 in WAL mode, which an in-memory database cannot use.
+  return new BetterSqlite(source.serialize().fill(1, 18, 20));
 }
 
 function prepareStatement(database: BetterSqlite.Database, sqlText: string): PreparedStatement {
@@ -50,9 +86,9 @@ function bind(text: string, params: SqlValue[]): unknown {
 }
 
 /** Jest does not recognise errors made by a native module. */
-async function withPlainErrors<Result>(work: () => Result): Promise<Result> {
+async function withPlainErrors<Result>(work: () => Result | Promise<Result>): Promise<Result> {
   try {
-    return work();
+    return await work();
   } catch (cause) {
     throw new Error((cause as Error).message, { cause });
   }

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 
 import { createBackup } from '@tokkun/mobile/src/actions/transfer';
-import { BACKUP_FORMAT } from '@tokkun/mobile/src/actions/transfer/backupFile';
+import { getBackupFormat } from '@tokkun/mobile/src/actions/transfer/backupFile';
 import { migrations } from '@tokkun/mobile/src/db/migrations';
 
 import { openNodeAccount } from '../../dev/node/nodeAccount';
@@ -30,7 +30,7 @@ function save(name: string, contents: string | Buffer): void {
 async function freezeFormats(): Promise<void> {
   const account = await openNodeAccount({ now: '2026-03-02T09:00' });
   await liveSampleLife(account);
-  save(`backup-${BACKUP_FORMAT}.json`, (await createBackup(account)).text);
+  save(`backup-${getBackupFormat()}.json`, (await createBackup(account)).text);
 
   const folder = mkdtempSync(join(tmpdir(), 'tokkun-'));
   const copy = join(folder, 'copy.db');

@@ -1,19 +1,60 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform, Share } from 'react-native';
 
-import type { FileService } from '../src/services/files';
+import type { FileService, OutgoingFile } from '../src/services/files';
 
 const APPLE_TYPES = {
   'application/json': 'public.json',
   'text/csv': 'public.comma-separated-values-text',
+  'text/plain': 'public.plain-text',
 };
+
+/** These complete the share sheet without storing the file. */
+const NON_SAVING_ACTIVITIES = [
+  'com.apple.UIKit.activity.CopyToPasteboard',
+  'com.apple.UIKit.activity.Print',
+];
 
 /** Holds the copies of picked and shared files. A receiving app may read one after `share` ends. */
 function openTransferDirectory(): Directory {
   const directory = new Directory(Paths.cache, 'transfer');
   directory.create({ idempotent: true });
   return directory;
+}
+
+function writeCachedCopy({ name, text }: OutgoingFile): string {
+  const file = new File(openTransferDirectory(), name);
+  file.create({ overwrite: true });
+  file.write(text);
+  return file.uri;
+}
+
+/** Unlike expo-sharing, React Native's share sheet reports a dismissal, but only on iOS. */
+async function saveWithShareSheet(file: OutgoingFile): Promise<boolean> {
+  const { action } = await Share.share(
+    { url: writeCachedCopy(file) },
+    { excludedActivityTypes: NON_SAVING_ACTIVITIES },
+  );
+  return action === Share.sharedAction;
+}
+
+async function saveToPickedDirectory({ name, mimeType, text }: OutgoingFile): Promise<boolean> {
+  const directory = await Directory.pickDirectoryAsync().catch((error: { code?: string }) => {
+    if (error.code === 'ERR_PICKER_CANCELLED') return null;
+    throw error;
+  });
+  if (!directory) return false;
+  const file = directory.createFile(name, mimeType);
+  try {
+    file.write(text);
+  } catch (error) {
+    // A partial file would pass for a backup.
+    file.delete();
+    throw error;
+  }
+  return true;
 }
 
 export const deviceFiles: FileService = {
@@ -26,11 +67,8 @@ export const deviceFiles: FileService = {
     await file.move(openTransferDirectory(), { overwrite: true });
     return { name: asset.name, size: file.size, text: () => file.text() };
   },
-  async share({ name, mimeType, text }) {
-    const file = new File(openTransferDirectory(), name);
-    file.create({ overwrite: true });
-    file.write(text);
-    await shareAsync(file.uri, { mimeType, UTI: APPLE_TYPES[mimeType] });
-  },
-  deleteCachedCopies: () => openTransferDirectory().delete(),
+  share: (file) =>
+    shareAsync(writeCachedCopy(file), { mimeType: file.mimeType, UTI: APPLE_TYPES[file.mimeType] }),
+  save: (file) => (Platform.OS === 'ios' ? saveWithShareSheet(file) : saveToPickedDirectory(file)),
+  deleteCachedCopies: async () => openTransferDirectory().delete(),
 };

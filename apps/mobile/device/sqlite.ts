@@ -1,24 +1,45 @@
-import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import {
+  backupDatabaseAsync,
+  deleteDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteDatabase,
+} from 'expo-sqlite';
 
 import { createStatementCache, type PreparedStatement } from '../src/db/statementCache';
-import type { SqliteFiles, SqlValue } from '../src/services/sqlite';
+import type { SqliteConnection, SqliteFiles, SqlValue } from '../src/services/sqlite';
 
 export const deviceSqlite: SqliteFiles = {
-  async open(name) {
-    // A shared connection would be closed by an account that is still on its way out.
-    const database = await openDatabaseAsync(name, { useNewConnection: true });
-    const statements = createStatementCache((sqlText) => prepareStatement(database, sqlText));
-    return {
-      exec: (script) => database.execAsync(script),
-      query: statements.query,
-      async close() {
-        await statements.finalizeAll();
-        await database.closeAsync();
-      },
-    };
+  open: openConnection,
+  openInMemory: () => openConnection(':memory:'),
+  async remove(name) {
+    try {
+      await deleteDatabaseAsync(name);
+    } catch (error) {
+      // iOS gives a missing file and an open one the same error code.
+      if (!/Database .* not found/.test(String(error))) throw error;
+    }
   },
-  remove: (name) => deleteDatabaseAsync(name),
 };
+
+async function openConnection(name: string): Promise<SqliteConnection> {
+  // A shared connection would be closed by an account that is still on its way out.
+  const database = await openDatabaseAsync(name, { useNewConnection: true });
+  const statements = createStatementCache((sqlText) => prepareStatement(database, sqlText));
+  return {
+    getHandle: () => database,
+    exec: (script) => database.execAsync(script),
+    query: statements.query,
+    copyFrom: (source) =>
+      backupDatabaseAsync({
+        sourceDatabase: source.getHandle() as SQLiteDatabase,
+        destDatabase: database,
+      }),
+    async close() {
+      await statements.finalizeAll();
+      await database.closeAsync();
+    },
+  };
+}
 
 async function prepareStatement(
   database: SQLiteDatabase,

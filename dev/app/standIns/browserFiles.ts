@@ -13,6 +13,10 @@ export const browserFiles: FileService = {
     link.click();
     URL.revokeObjectURL(link.href);
   },
+  async save(file) {
+    await browserFiles.share(file);
+    return true;
+  },
   // A browser makes no copies.
-  deleteCachedCopies() {},
+  async deleteCachedCopies() {},
 };

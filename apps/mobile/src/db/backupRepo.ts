@@ -20,32 +20,11 @@ export interface TableShape {
 /** Some rows of one table, as the values of each column. */
 export type Columns = Record<string, SqlValue[]>;
 
-/**
- * The catalog belongs to the phone. Of its rows, a backup carries those that another phone may
- * lack, and a restore replaces only the user's own.
- */
-const CATALOG_ROWS: Record<string, { carried: string; replaced: string }> = {
-  exercises: {
-    carried: `custom OR id IN (
-      SELECT exercise_id FROM session_exercises
-      UNION SELECT advice ->> 'exerciseId' FROM session_exercises WHERE advice IS NOT NULL
-      UNION SELECT exercise_id FROM plan_items
-      UNION SELECT exercise_id FROM exercise_preferences)`,
-    replaced: 'custom',
-  },
-  themes: { carried: 'retired AND id IN (SELECT theme_id FROM character)', replaced: 'false' },
-};
-
-const carriedRows = ({ name }: TableShape): string =>
-  `FROM ${name} WHERE (${CATALOG_ROWS[name]?.carried ?? 'true'})`;
-
-/** The tables that a backup holds, each before those that point at it. */
 export async function readTableShapes(sql: Sql): Promise<TableShape[]> {
   const columns = await sql.all<ColumnShape & { tableName: string }>(
     `SELECT tables.name AS tableName, columns.name, columns.type
      FROM sqlite_schema tables, pragma_table_info(tables.name) columns
      WHERE tables.type = 'table' AND tables.name NOT GLOB 'sqlite_*'
-       AND tables.name <> 'catalog_version'
      ORDER BY tables.rowid, columns.cid`,
   );
   return Object.entries(groupBy(columns, 'tableName')).map(([name, own]) => ({
@@ -54,67 +33,80 @@ export async function readTableShapes(sql: Sql): Promise<TableShape[]> {
   }));
 }
 
-export async function countCarriedRows(sql: Sql, tables: readonly TableShape[]): Promise<number> {
-  const counts = tables.map((table) => `(SELECT count(*) ${carriedRows(table)})`);
+export async function countRows(sql: Sql, tables: readonly TableShape[]): Promise<number> {
+  const counts = tables.map(({ name }) => `(SELECT count(*) FROM "${name}")`);
   const { total } = await sql.one<{ total: number }>(`SELECT ${counts.join(' + ')} AS total`);
   return total;
 }
 
-interface Page {
-  columns: Columns;
-  rowCount: number;
-  lastRowId: number;
-}
-
-/** A page crosses to JavaScript as a single row, which is far quicker than row by row. */
-export async function readCarriedRows(
-  sql: Sql,
-  table: TableShape,
-  afterRowId: number,
-  limit: number,
-): Promise<Page> {
-  const lists = table.columns.map(
-    ({ name, type }) => `json_group_array(${type === 'REAL' ? exactReal(name) : name}) AS ${name}`,
-  );
-  const { rowCount, lastRowId, ...json } = await sql.one<Omit<Page, 'columns'>>(
-    `SELECT count(*) AS rowCount, max(row_id) AS lastRowId, ${lists.join(', ')}
-     FROM (SELECT rowid AS row_id, * ${carriedRows(table)} AND rowid > ? ORDER BY rowid LIMIT ?)`,
-    afterRowId,
-    limit,
-  );
-  return { rowCount, lastRowId, columns: mapValues(json, (list: string) => JSON.parse(list)) };
-}
-
-/** Until the transaction ends, references may dangle; `hasDanglingReference` finds any. */
-export function emptyTables(sql: Sql, tables: readonly TableShape[]): Promise<void> {
-  const deletes = tables.map(
-    ({ name }) => `DELETE FROM ${name} WHERE ${CATALOG_ROWS[name]?.replaced ?? 'true'}`,
-  );
-  return sql.script(['PRAGMA defer_foreign_keys = ON', ...deletes.reverse()].join(';'));
-}
+const ROWS_PER_PAGE = 5000;
 
 /**
- * Gives false if a constraint refused a row. Counting tells that from a full disk, which an error
- * would not. Rows that this phone's catalog already has are left as they are.
+ * Calls `onPage`, at least once, with the rows of `table` that match the condition `filter`. A
+ * page crosses to JavaScript as a single row, which is far quicker than row by row.
  */
-export async function insertCarriedRows(
+export async function forEachPage(
+  sql: Sql,
+  table: TableShape,
+  filter: string,
+  onPage: (columns: Columns, rowCount: number) => Promise<void>,
+): Promise<void> {
+  const lists = table.columns.map(({ name, type }) => {
+    const column = `"${name}"`;
+    return `json_group_array(${type === 'REAL' ? exactReal(column) : column}) AS ${column}`;
+  });
+  const statement = `SELECT count(*) AS rowCount, max(row_id) AS lastRowId, ${lists.join(', ')}
+    FROM (SELECT rowid AS row_id, * FROM "${table.name}" WHERE (${filter}) AND rowid > ?
+          ORDER BY rowid LIMIT ${ROWS_PER_PAGE})`;
+
+  let page = { rowCount: ROWS_PER_PAGE, lastRowId: -1 };
+  while (page.rowCount === ROWS_PER_PAGE) {
+    const { rowCount, lastRowId, ...json } = await sql.one<typeof page>(statement, page.lastRowId);
+    await onPage(
+      mapValues(json, (list: string) => JSON.parse(list)),
+      rowCount,
+    );
+    page = { rowCount, lastRowId };
+  }
+}
+
+export function deleteAllRows(sql: Sql, tables: readonly TableShape[]): Promise<void> {
+  return sql.script(tables.map(({ name }) => `DELETE FROM "${name}"`).join(';'));
+}
+
+export function insertColumns(
   sql: Sql,
   table: TableShape,
   columns: Columns,
-): Promise<boolean> {
+  onConflict = '',
+): Promise<void> {
   const lists = table.columns.map(({ name }) => columns[name] ?? []);
   const rows = (lists[0] ?? []).map((_, index) => lists.map((list) => list[index]));
-  await sql.run(
-    `INSERT OR IGNORE INTO ${table.name}
-     SELECT ${lists.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each(?)`,
+  // "WHERE true" keeps SQLite from reading ON CONFLICT as part of a join.
+  return sql.run(
+    `INSERT INTO "${table.name}"
+     SELECT ${lists.map((_, index) => `value ->> ${index}`).join(', ')}
+     FROM json_each(?) WHERE true ${onConflict}`,
     JSON.stringify(rows),
   );
-  const { inserted } = await sql.one<{ inserted: number }>('SELECT changes() AS inserted');
-  return inserted === rows.length || table.name in CATALOG_ROWS;
 }
 
-export async function hasDanglingReference(sql: Sql): Promise<boolean> {
-  return (await sql.get('SELECT 1 FROM pragma_foreign_key_check LIMIT 1')) !== null;
+export function upsertColumns(sql: Sql, table: TableShape, columns: Columns): Promise<void> {
+  const assignments = table.columns.map(({ name }) => `"${name}" = excluded."${name}"`);
+  return insertColumns(sql, table, columns, `ON CONFLICT DO UPDATE SET ${assignments.join(', ')}`);
+}
+
+/** The distinct values of a text column, without null. */
+export async function readDistinctTexts(
+  sql: Sql,
+  table: TableShape,
+  { name }: ColumnShape,
+): Promise<string[]> {
+  const { texts } = await sql.one<{ texts: string }>(
+    `SELECT json_group_array(DISTINCT "${name}") AS texts
+     FROM "${table.name}" WHERE "${name}" IS NOT NULL`,
+  );
+  return JSON.parse(texts);
 }
 
 /** What a restore would replace. */

@@ -3,6 +3,7 @@ import noop from 'lodash/noop';
 import once from 'lodash/once';
 
 import type { SqliteConnection, SqlValue } from '../services/sqlite';
+import { isCorruptionError } from './errors';
 
 /** What repositories are handed. Rows are typed by the caller, who names columns with AS. */
 export interface Sql {
@@ -21,12 +22,29 @@ export interface Database {
   read<Result>(work: SqlWork<Result>): Promise<Result>;
   /** One transaction: all of the work is kept, or none. */
   write<Result>(work: SqlWork<Result>): Promise<Result>;
+  /** Atomically replaces the schema and all rows with those of `source`. */
+  copyFrom(source: Database): Promise<void>;
+  /** Gives `work` the connection for one turn in the queue. */
+  withConnection<Result>(work: (connection: SqliteConnection) => Promise<Result>): Promise<Result>;
+  /** Resolves with the first error in which SQLite reports that the file is corrupt. */
+  corruption: Promise<unknown>;
   close(): Promise<void>;
 }
 
 export function createDatabase(connection: SqliteConnection): Database {
   const queue = new Mutex();
   const sql = createSql(connection);
+  let reportCorruption: (error: unknown) => void = noop;
+  const corruption = new Promise((resolve) => (reportCorruption = resolve));
+
+  async function enqueue<Result>(work: () => Promise<Result>): Promise<Result> {
+    try {
+      return await queue.runExclusive(work);
+    } catch (error) {
+      if (isCorruptionError(error)) reportCorruption(error);
+      throw error;
+    }
+  }
 
   async function inTransaction<Result>(work: SqlWork<Result>): Promise<Result> {
     await connection.exec('BEGIN IMMEDIATE');
@@ -42,8 +60,11 @@ export function createDatabase(connection: SqliteConnection): Database {
   }
 
   return {
-    read: (work) => queue.runExclusive(() => work(sql)),
-    write: (work) => queue.runExclusive(() => inTransaction(work)),
+    read: (work) => enqueue(() => work(sql)),
+    write: (work) => enqueue(() => inTransaction(work)),
+    copyFrom: (source) => enqueue(() => source.withConnection(connection.copyFrom)),
+    withConnection: (work) => enqueue(() => work(connection)),
+    corruption,
     close: once(() => queue.runExclusive(() => connection.close())),
   };
 }

@@ -1,26 +1,31 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { memo, useCallback, useState, type ReactNode } from 'react';
+import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { memo, useState, type ReactNode } from 'react';
 
-import { readWorldId, startUp, type StartedAccount } from '../actions/startUp';
-import { AccountContext, useAlwaysRead, useCatalog, useServices } from '../features/data';
+import { readWorldId } from '../actions/startUp';
+import { AccountContext, useAlwaysRead, useCatalog, useLogError } from '../features/data';
 import { DatabaseRecovery } from '../features/shell/DatabaseRecovery';
 import { Upkeep } from '../features/shell/Upkeep';
-import { useAttempt } from '../features/shell/useAttempt';
+import { useStartedAccount } from '../features/shell/useStartedAccount';
 import { WorldProvider } from '../theme/WorldProvider';
 import { Spinner } from '../ui';
 import { AppStack } from './AppStack';
 import { NavigationRoot } from './NavigationRoot';
 
-const closeAccount = ({ account }: StartedAccount): Promise<void> => account.db.close();
-
 export const SignedIn = memo(function SignedIn({ userId }: { userId: string }): ReactNode {
-  const services = useServices();
+  const onError = useLogError('read');
   // A cache for each account, so that the next one on this phone sees nothing of it.
-  const [queryClient] = useState(() => new QueryClient());
-  const opening = useAttempt(
-    useCallback(() => startUp(services, userId), [services, userId]),
-    closeAccount,
+  const [queryClient] = useState(
+    () => new QueryClient({ queryCache: new QueryCache({ onError }) }),
   );
+  return (
+    <QueryClientProvider client={queryClient}>
+      <AccountRoot userId={userId} />
+    </QueryClientProvider>
+  );
+});
+
+function AccountRoot({ userId }: { userId: string }): ReactNode {
+  const opening = useStartedAccount(userId);
 
   if (opening.status === 'waiting') return <Spinner />;
   if (opening.status === 'failed') {
@@ -32,12 +37,10 @@ export const SignedIn = memo(function SignedIn({ userId }: { userId: string }): 
   }
   return (
     <AccountContext value={opening.value.account}>
-      <QueryClientProvider client={queryClient}>
-        <InOwnWorld openingThemeId={opening.value.themeId} />
-      </QueryClientProvider>
+      <InOwnWorld openingThemeId={opening.value.themeId} />
     </AccountContext>
   );
-});
+}
 
 function InOwnWorld({ openingThemeId }: { openingThemeId: string | null }): ReactNode {
   const world = useCatalog().theme(useAlwaysRead(readWorldId, openingThemeId));

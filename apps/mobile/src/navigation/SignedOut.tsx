@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ReactNode } from 'react';
 
-import { useServices } from '../features/data';
+import { useLogError, useServices } from '../features/data';
 import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { NavigationRoot } from './NavigationRoot';
@@ -10,12 +10,14 @@ import type { SignedOutParams } from './types';
 const Stack = createNativeStackNavigator<SignedOutParams>();
 
 export function SignedOut(): ReactNode {
-  const { reminders, restAlert } = useServices();
-  // However the last account left, none of its notifications may outlast it.
-  useEffect(
-    () => void Promise.all([reminders.cancel(), restAlert.cancel()]).catch(console.warn),
-    [reminders, restAlert],
-  );
+  const { files, reminders, restAlert } = useServices();
+  const logError = useLogError('background');
+  // However the last account left, none of its notifications or exported files may outlast it.
+  useEffect(() => {
+    Promise.all([reminders.cancel(), restAlert.cancel(), files.deleteCachedCopies()]).catch(
+      logError,
+    );
+  }, [files, reminders, restAlert, logError]);
 
   return (
     <NavigationRoot>

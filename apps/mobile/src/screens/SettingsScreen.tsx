@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useServices } from '../features/data';
 import { AccountSection } from '../features/settings/AccountSection';
+import { ErrorLogRow } from '../features/settings/ErrorLogRow';
 import { ReminderSection } from '../features/settings/ReminderSection';
 import { SubscriptionSection } from '../features/settings/SubscriptionSection';
 import { DataSection } from '../features/transfer/DataSection';
@@ -17,6 +18,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
       <SubscriptionSection />
       <AccountSection />
       <ListGroup>
+        <ErrorLogRow />
         <ListRow
           icon="information-circle-outline"
           title="Credits and legal"

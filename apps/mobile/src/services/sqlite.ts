@@ -2,15 +2,20 @@ export type SqlValue = string | number | null;
 
 /** One open SQLite connection. */
 export interface SqliteConnection {
+  /** The driver's own object, which only the adapter's `copyFrom` reads. */
+  getHandle(): unknown;
   /** Runs any number of statements, with no parameters. */
   exec(script: string): Promise<void>;
   /** Runs one statement and gives its rows, if it has any. */
   query<Row>(statement: string, params: SqlValue[]): Promise<Row[]>;
+  /** Atomically replaces this database's pages with those of `source`. */
+  copyFrom(source: SqliteConnection): Promise<void>;
   close(): Promise<void>;
 }
 
 export interface SqliteFiles {
   open(name: string): Promise<SqliteConnection>;
-  /** Deletes a file that is not open. */
+  openInMemory(): Promise<SqliteConnection>;
+  /** Deletes a file that is not open. Does nothing if it does not exist. */
   remove(name: string): Promise<void>;
 }

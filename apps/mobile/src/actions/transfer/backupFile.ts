@@ -7,11 +7,15 @@ import { z } from 'zod';
 
 import { settingsSchema, type Settings } from '../../account/settings';
 import type { Columns } from '../../db/backupRepo';
+import { migrations } from '../../db/migrations';
+import { createCorruptBackupError } from './backupErrors';
 import { checksumOf } from './checksum';
 import { packColumn, packedColumnSchema, unpackColumn } from './packedColumn';
 
-/** Raise it whenever a migration changes a table; docs/data-formats.md has the steps. */
-export const BACKUP_FORMAT = 1;
+/** Format 1 holds schema version 4, and each migration since raises both. */
+const SCHEMA_VERSION_OFFSET = 3;
+
+export const getBackupFormat = (): number => migrations.length - SCHEMA_VERSION_OFFSET;
 
 export interface BackupHead {
   createdAt: Instant;
@@ -24,11 +28,8 @@ export interface Block {
 }
 
 export interface Backup extends BackupHead {
+  schemaVersion: number;
   blocks: Block[];
-}
-
-export function damaged(how: string): FileError {
-  return new FileError(`This backup is damaged: ${how}. Choose another copy of it.`);
 }
 
 interface BackupWriter {
@@ -38,7 +39,7 @@ interface BackupWriter {
 
 /** Writes a block at a time, so that only the finished text is ever held whole. */
 export function createBackupWriter({ createdAt, settings }: BackupHead): BackupWriter {
-  const head = JSON.stringify({ app: 'tokkun', format: BACKUP_FORMAT, createdAt, settings });
+  const head = JSON.stringify({ app: 'tokkun', format: getBackupFormat(), createdAt, settings });
   const lines: string[] = [];
   let checksum = checksumOf(head);
   return {
@@ -55,7 +56,7 @@ export function createBackupWriter({ createdAt, settings }: BackupHead): BackupW
 const OPENING = /^\{\s*"app"\s*:\s*"tokkun"(?:\s*,\s*"format"\s*:\s*(\d+))?/;
 
 const fileSchema = z.object({
-  format: z.literal(BACKUP_FORMAT),
+  format: z.int().positive(),
   createdAt: z.number().nonnegative(),
   settings: settingsSchema,
   blocks: z.array(
@@ -72,7 +73,7 @@ function checkFormat(text: string): void {
       'This is not a Tokkun backup. A backup’s name begins with “tokkun-backup”; a CSV file goes to “Import workouts” in Settings.',
     );
   }
-  if (Number(format) > BACKUP_FORMAT) {
+  if (Number(format) > getBackupFormat()) {
     throw new FileError('This backup was made by a newer version of Tokkun. Update the app first.');
   }
 }
@@ -83,10 +84,12 @@ export async function parseBackup(fileText: string, pace: Pace): Promise<Backup>
   const json = attempt((): Record<string, unknown> => JSON.parse(text));
   if (isError(json)) {
     const hasEnding = /"checksum"\s*:\s*\d+\s*\}/.test(text);
-    throw damaged(hasEnding ? 'part of it is garbled' : 'it is incomplete, as its end is cut off');
+    throw createCorruptBackupError(
+      hasEnding ? 'part of it is garbled' : 'it is incomplete, as its end is cut off',
+    );
   }
   const { data } = fileSchema.safeParse(json);
-  if (!data) throw damaged('a part of it is missing or was changed');
+  if (!data) throw createCorruptBackupError('a part of it is missing or was changed');
 
   const { blocks: _blocks, checksum: _checksum, ...head } = json;
   const blocks: Block[] = [];
@@ -96,6 +99,8 @@ export async function parseBackup(fileText: string, pace: Pace): Promise<Backup>
     blocks.push({ table: block.table, columns: mapValues(block.columns, unpackColumn) });
     await pace(index / data.blocks.length);
   }
-  if (checksum !== data.checksum) throw damaged('it was changed after Tokkun made it');
-  return { createdAt: data.createdAt, settings: data.settings, blocks };
+  if (checksum !== data.checksum)
+    throw createCorruptBackupError('it was changed after Tokkun made it');
+  const { createdAt, settings, format } = data;
+  return { createdAt, settings, schemaVersion: format + SCHEMA_VERSION_OFFSET, blocks };
 }

@@ -1,7 +1,7 @@
-export { createBackup, shareBackup } from './createBackup';
+export { createBackup, saveBackup } from './createBackup';
 export { exportCsv } from './exportCsv';
 export { importWorkouts, undoImport } from './importWorkouts';
-export { openBackup, type RestorePreview } from './openBackup';
+export { openBackup, openRestorePoint, type RestorePreview } from './openBackup';
 export {
   openImport,
   previewImport,
@@ -10,3 +10,4 @@ export {
   type UnmatchedName,
 } from './previewImport';
 export { restoreBackup } from './restoreBackup';
+export type { RestoreTarget } from './scratchAccount';

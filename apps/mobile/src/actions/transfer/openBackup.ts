@@ -1,41 +1,75 @@
-import { partOf, unpaced, type Pace } from '@tokkun/transfer';
-import max from 'lodash/max';
+import { FileError, partOf, unpaced, type Pace } from '@tokkun/transfer';
 
 import type { Account } from '../../account/account';
-import { readHoldings, readTableShapes, type Holdings } from '../../db/backupRepo';
+import { getRestorePointFileName, type RestorePoint } from '../../account/restorePoint';
+import { readHoldings, type Holdings } from '../../db/backupRepo';
+import { isDatabaseIntact, withDatabaseFile } from '../../db/databaseFile';
+import { runMigrations } from '../../db/migrate';
+import { migrations } from '../../db/migrations';
 import type { PickedFile } from '../../services/files';
-import { damaged, parseBackup, type Backup } from './backupFile';
-import { checkBackup, columnOf } from './checkBackup';
+import { UserError } from '../errors';
+import { parseBackup, type BackupHead } from './backupFile';
+import { loadBackupRows } from './loadBackupRows';
 import { readPickedFile } from './readPickedFile';
+import { createScratchAccount, type RestoreTarget } from './scratchAccount';
+import { validateRows } from './validateRestoredData';
 
-export interface RestorePreview {
-  backup: Backup;
-  inBackup: Holdings;
-  onPhone: Holdings;
+/** Upgraded and validated data. The caller closes `scratch.db` once it is restored or declined. */
+export interface StagedBackup extends BackupHead {
+  operation: RestorePoint['replacedBy'];
+  scratch: Account;
 }
 
-function holdingsOf(backup: Backup): Holdings {
-  const statuses = columnOf<string>(backup, 'sessions', 'status');
-  const days = columnOf<string>(backup, 'sessions', 'day').filter(
-    (_, row) => statuses[row] === 'finished',
-  );
-  const [xp] = columnOf<number>(backup, 'character', 'xp_total');
-  if (xp === undefined) throw damaged('it holds no character');
-  return {
-    xp,
-    workouts: days.length,
-    lastDay: max(days) ?? null,
-    inProgress: statuses.includes('active'),
-  };
+export interface RestorePreview {
+  backup: StagedBackup;
+  inBackup: Holdings;
+  /** Null if the phone's database will not open. */
+  onPhone: Holdings | null;
 }
 
 /** Reads and checks a backup, and changes nothing. A FileError says why one is refused. */
 export async function openBackup(
-  account: Account,
+  target: RestoreTarget,
   file: PickedFile,
   pace: Pace = unpaced,
 ): Promise<RestorePreview> {
-  const backup = await parseBackup(await readPickedFile(file), partOf(pace, 0.3, 0.8));
-  await checkBackup(backup, await account.db.read(readTableShapes), partOf(pace, 0.8, 1));
-  return { backup, inBackup: holdingsOf(backup), onPhone: await account.db.read(readHoldings) };
+  const parsed = await parseBackup(await readPickedFile(file), partOf(pace, 0.1, 0.3));
+  const scratch = await createScratchAccount(target, async (db) => {
+    await loadBackupRows(db, parsed, partOf(pace, 0.3, 0.9));
+    await runMigrations(db, migrations);
+    await db.read(validateRows);
+  });
+  const { createdAt, settings } = parsed;
+  return createPreview(target, { operation: 'restore', createdAt, settings, scratch });
+}
+
+const CORRUPT_RESTORE_POINT = 'The earlier data is damaged, so it cannot be brought back.';
+
+/** Like `openBackup`, for the data that the last restore or undo replaced. */
+export async function openRestorePoint(
+  target: RestoreTarget,
+  { slot, replacedBy, createdAt, settings }: RestorePoint,
+): Promise<RestorePreview> {
+  const fileName = getRestorePointFileName(target.userId, slot);
+  const scratch = await createScratchAccount(target, (db) =>
+    withDatabaseFile(target.services.sqlite, fileName, async (copy) => {
+      if (!(await isDatabaseIntact(copy))) throw new UserError(CORRUPT_RESTORE_POINT);
+      await db.copyFrom(copy);
+      await runMigrations(db, migrations);
+    }),
+  ).catch((cause: unknown) => {
+    throw cause instanceof FileError ? new UserError(CORRUPT_RESTORE_POINT, { cause }) : cause;
+  });
+  const operation = replacedBy === 'restore' ? 'undo' : 'restore';
+  return createPreview(target, { operation, createdAt, settings, scratch });
+}
+
+async function createPreview(target: RestoreTarget, backup: StagedBackup): Promise<RestorePreview> {
+  try {
+    const inBackup = await backup.scratch.db.read(readHoldings);
+    return { backup, inBackup, onPhone: target.db && (await target.db.read(readHoldings)) };
+  } catch (error) {
+    await backup.scratch.db.close();
+    throw error;
+  }
 }

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
 import type { SqlValue } from '../../services/sqlite';
+import { createCorruptBackupError } from './backupErrors';
 
-// A backup holds millions of values, so they are checked later, against their columns' types.
+// A backup holds millions of values, so their types are left for the STRICT tables to check.
 const listOf = <Item>(): z.ZodType<Item[]> => z.custom<Item[]>(Array.isArray);
 
 export const packedColumnSchema = z.union([
@@ -22,9 +23,13 @@ export function packColumn(column: SqlValue[]): PackedColumn {
   return indexes.size <= column.length / 4 ? { values: [...indexes.keys()], picks } : column;
 }
 
-/** A pick that points at nothing gives NaN, which no column accepts. */
 export function unpackColumn(packed: PackedColumn): SqlValue[] {
   if (Array.isArray(packed)) return packed;
   const { values, picks } = packed;
-  return picks.map((pick) => (values[pick] === undefined ? NaN : values[pick]));
+  return picks.map((pick) => {
+    const value = values[pick];
+    if (value === undefined)
+      throw createCorruptBackupError('a part of it is missing or was changed');
+    return value;
+  });
 }

@@ -1,76 +1,80 @@
-import type { Exercise } from '@tokkun/contract';
-import { partOf, unpaced, type Pace } from '@tokkun/transfer';
-
 import type { Account } from '../../account/account';
-import {
-  emptyTables,
-  hasDanglingReference,
-  insertCarriedRows,
-  readTableShapes,
-  type Columns,
-} from '../../db/backupRepo';
-import type { Sql } from '../../db/database';
+import { databaseNameOf, type AccountBase } from '../../account/accountBase';
+import { getRestorePointFileName, type RestorePoint } from '../../account/restorePoint';
+import { findCharacter } from '../../db/characterRepo';
+import { copyDatabaseToFile, isDatabaseIntact, withDatabaseFile } from '../../db/databaseFile';
+import { deleteDatabase } from '../../db/openDatabase';
 import { changeSettings } from '../changeSettings';
-import { damaged, type Backup, type Block } from './backupFile';
-import { columnOf, unreadableTable } from './checkBackup';
-import { rehearse } from './rehearse';
+import { logError } from '../errorLog';
+import { rollPeriods } from '../game/rollPeriods';
+import type { StagedBackup } from './openBackup';
+import type { RestoreTarget } from './scratchAccount';
 
 export interface Restored {
   /** Settings live outside the database, so they can fail after the rest is safely in. */
   settingsApplied: boolean;
 }
 
-/**
- * An exercise that this phone's catalog lacks arrives retired: history shows it, and nothing
- * offers it. It loses its link to an easier or harder one that is not here either.
- */
-function fitToCatalog(account: Account, backup: Backup, { table, columns }: Block): Columns {
-  if (table !== 'exercises') return columns;
-  const { custom = [], retired = [], data = [] } = columns;
-  const carried = new Set(columnOf(backup, 'exercises', 'id'));
-  const ifKnown = (id: string | null): string | null =>
-    id && (carried.has(id) || account.catalog.getState().hasExercise(id)) ? id : null;
-  return {
-    ...columns,
-    retired: retired.map((value, row) => (custom[row] ? value : 1)),
-    data: data.map((text) => {
-      const exercise: Exercise = JSON.parse(String(text));
-      const { easier, harder } = exercise;
-      return JSON.stringify({ ...exercise, easier: ifKnown(easier), harder: ifKnown(harder) });
-    }),
-  };
+/** Returns whether there was data to keep in the file `copyName`. */
+async function replaceOpenDatabase(
+  account: Account,
+  scratch: Account,
+  copyName: string,
+): Promise<boolean> {
+  const hasData = (await account.db.read(findCharacter)) !== null;
+  if (hasData) await copyDatabaseToFile(account.db, account.services.sqlite, copyName);
+  await account.replaceDatabase(scratch);
+  return hasData;
 }
 
-async function replaceTables(
-  sql: Sql,
-  account: Account,
-  backup: Backup,
-  pace: Pace,
-): Promise<void> {
-  const tables = await readTableShapes(sql);
-  await emptyTables(sql, tables);
-  let inserted = 0;
-  for (const table of tables) {
-    for (const block of backup.blocks.filter((other) => other.table === table.name)) {
-      const whole = await insertCarriedRows(sql, table, fitToCatalog(account, backup, block));
-      if (!whole) throw unreadableTable(table.name);
-      inserted += 1;
-      await pace(inserted / backup.blocks.length);
-    }
+/** Returns whether there was intact data to keep in the file `copyName`. */
+async function replaceClosedDatabase(
+  { services: { sqlite }, userId }: AccountBase,
+  scratch: Account,
+  copyName: string,
+): Promise<boolean> {
+  const name = databaseNameOf(userId);
+  const isIntact = await withDatabaseFile(sqlite, name, isDatabaseIntact);
+  if (isIntact) {
+    await withDatabaseFile(sqlite, name, (db) => copyDatabaseToFile(db, sqlite, copyName));
+  } else {
+    // SQLite cannot write to a file whose header is corrupt.
+    await deleteDatabase(sqlite, name);
   }
-  if (await hasDanglingReference(sql)) throw damaged('it refers to records that it does not hold');
+  await copyDatabaseToFile(scratch.db, sqlite, name);
+  return isIntact;
 }
 
-/** Replaces everything with a backup that `openBackup` gave, or else changes nothing. */
+async function saveRestorePoint(account: AccountBase, point: RestorePoint): Promise<void> {
+  const previous = account.restorePoint.getState();
+  await account.restorePoint.update(() => point);
+  if (previous) {
+    await account.services.sqlite.remove(getRestorePointFileName(account.userId, previous.slot));
+  }
+}
+
+/** Replaces everything with `backup`, or else changes nothing. The old data becomes the restore point. */
 export async function restoreBackup(
-  account: Account,
-  backup: Backup,
-  pace: Pace = unpaced,
+  target: RestoreTarget,
+  backup: StagedBackup,
 ): Promise<Restored> {
-  await account.writeWithCatalog(async (sql) => {
-    await replaceTables(sql, account, backup, partOf(pace, 0.05, 0.9));
-    await rehearse(sql, account);
-  });
-  const [settings] = await Promise.allSettled([changeSettings(account, backup.settings)]);
+  const { scratch, operation } = backup;
+  const slot = target.restorePoint.getState()?.slot === 'a' ? 'b' : 'a';
+  const copyName = getRestorePointFileName(target.userId, slot);
+
+  await rollPeriods(scratch);
+  const hasCopy = target.db
+    ? await replaceOpenDatabase(target, scratch, copyName)
+    : await replaceClosedDatabase(target, scratch, copyName);
+
+  if (hasCopy) {
+    await saveRestorePoint(target, {
+      slot,
+      createdAt: target.now(),
+      replacedBy: operation,
+      settings: target.settings.getState(),
+    }).catch((error: unknown) => logError(target.services, 'action', error));
+  }
+  const [settings] = await Promise.allSettled([changeSettings(target, backup.settings)]);
   return { settingsApplied: settings.status === 'fulfilled' };
 }

@@ -42,7 +42,7 @@ const fingerprintSchema: ZodType<Fingerprint> = z.tuple(
   z.string(),
 );
 
-/** What each column of JSON text must hold. SQLite's own constraints see only its outside. */
+/** What each JSON column of the latest schema must hold. SQLite checks only the outermost type. */
 export const JSON_COLUMNS: Record<string, ZodType> = {
   'exercises.data': z.union([exerciseSchema, customExerciseSchema]),
   'themes.data': themeSchema,

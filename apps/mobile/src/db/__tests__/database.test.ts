@@ -10,6 +10,8 @@ const folder = mkdtempSync(join(tmpdir(), 'tokkun-'));
 const files = createNodeSqlite(folder);
 afterAll(() => rmSync(folder, { recursive: true }));
 
+const open = (sqlite, name) => openDatabase(sqlite, name, async (db) => db);
+
 async function describeFile(name) {
   const connection = await files.open(name);
   const [{ user_version: version }] = await connection.query('PRAGMA user_version', []);
@@ -19,7 +21,7 @@ async function describeFile(name) {
 }
 
 test('overlapping transactions take turns, and a failed one leaves the others alone', async () => {
-  const db = await openDatabase(createNodeSqlite(), 'queue');
+  const db = await open(createNodeSqlite(), 'queue');
   await db.write((sql) => sql.script('CREATE TABLE counter (n); INSERT INTO counter VALUES (0)'));
   const add = (fails) =>
     db.write(async (sql) => {
@@ -33,16 +35,16 @@ test('overlapping transactions take turns, and a failed one leaves the others al
 });
 
 test('foreign keys are enforced', async () => {
-  const db = await openDatabase(createNodeSqlite(), 'keys');
+  const db = await open(createNodeSqlite(), 'keys');
   expect(await db.read((sql) => sql.one('PRAGMA foreign_keys'))).toEqual({ foreign_keys: 1 });
 });
 
 test('a database from a newer version is refused and left as it was', async () => {
-  const db = await openDatabase(files, 'newer');
+  const db = await open(files, 'newer');
   await db.write((sql) => sql.script('PRAGMA user_version = 999'));
   await db.close();
   const before = await describeFile('newer');
 
-  await expect(openDatabase(files, 'newer')).rejects.toThrow(NewerDatabaseError);
+  await expect(open(files, 'newer')).rejects.toThrow(NewerDatabaseError);
   expect(await describeFile('newer')).toEqual(before);
 });

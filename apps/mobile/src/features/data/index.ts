@@ -3,6 +3,7 @@ export * from './useAccount';
 export * from './useAction';
 export * from './useAuth';
 export * from './useClock';
+export * from './useLogError';
 export * from './useOnline';
 export * from './useOpenLink';
 export * from './useRead';

@@ -1,6 +1,5 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import {
-  keepPreviousData,
   useInfiniteQuery,
   useQuery,
   useQueryClient,
@@ -11,6 +10,7 @@ import {
 import memoize from 'lodash/memoize';
 import uniqueId from 'lodash/uniqueId';
 import { useCallback } from 'react';
+import { useStore } from 'zustand';
 
 import type { Account } from '../../account/account';
 import { useAccount } from './useAccount';
@@ -46,18 +46,26 @@ function useFocusGate(): () => boolean {
   return () => navigation.isFocused();
 }
 
+/**
+ * Part of each query key. When it changes, a screen drops its rows in the same render that gives it
+ * the new catalog, even while it is covered.
+ */
+const useGeneration = (): string => useStore(useAccount().generation);
+
 /** Reads local data, and again after any action. A covered screen waits until it is shown. */
 export function useRead<Args extends unknown[], View>(
   query: (account: Account, ...args: Args) => Promise<View>,
   ...args: Args
 ): UseQueryResult<View> {
   const account = useAccount();
+  const generation = useGeneration();
   return useQuery({
     ...localOptions,
-    queryKey: [LOCAL, idOf(query), args],
+    queryKey: [LOCAL, generation, idOf(query), args],
     queryFn: () => query(account, ...args),
     enabled: useFocusGate(),
-    placeholderData: keepPreviousData,
+    placeholderData: (previousView, previousQuery) =>
+      previousQuery?.queryKey[1] === generation ? previousView : undefined,
   });
 }
 
@@ -80,7 +88,7 @@ export function usePagedRead<Args extends unknown[], Item>(
   const account = useAccount();
   return useInfiniteQuery({
     ...localOptions,
-    queryKey: [LOCAL, idOf(query), args],
+    queryKey: [LOCAL, useGeneration(), idOf(query), args],
     queryFn: ({ pageParam }) => query(account, pageParam as Item | null, ...args),
     initialPageParam: null as Item | null,
     getNextPageParam: (page: Item[]) => page.at(-1),

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 
 import { SubscriptionRequiredError, UserError } from '../../actions/errors';
+import { isCorruptionError, isStorageFullError } from '../../db/errors';
+import { useLogError } from './useLogError';
 import { useServices } from './useServices';
 
 export interface Task<Args extends unknown[]> {
@@ -10,18 +12,26 @@ export interface Task<Args extends unknown[]> {
   busy: boolean;
 }
 
+function describeUnexpectedError(error: unknown): string {
+  if (isStorageFullError(error))
+    return 'That was not saved. Check your free storage and try again.';
+  if (isCorruptionError(error)) return 'That did not work. Part of your training data is damaged.';
+  return 'That did not work. Try again, or share the error log from Settings.';
+}
+
 /** Tells the user why something failed, or opens the Paywall where that is the answer. */
 export function useReportFailure(): (error: unknown) => void {
   const { toast } = useServices();
   const navigation = useNavigation();
+  const logError = useLogError('action');
   return useCallback(
     (error) => {
       if (error instanceof SubscriptionRequiredError) return navigation.navigate('Paywall');
       if (error instanceof UserError) return toast(error.message);
-      console.warn(error);
-      toast('That was not saved. Check your free storage and try again.');
+      logError(error);
+      toast(describeUnexpectedError(error));
     },
-    [navigation, toast],
+    [navigation, toast, logError],
   );
 }
 

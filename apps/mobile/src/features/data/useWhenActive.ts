@@ -1,6 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 
+import { UserError } from '../../actions/errors';
+import { useLogError } from './useLogError';
+
 interface When {
   enabled?: boolean;
   /** Also repeats at this period while the app stays open. */
@@ -12,7 +15,13 @@ export function useWhenActive(
   work: () => Promise<unknown>,
   { enabled = true, every }: When = {},
 ): void {
-  const run = useEffectEvent(() => void work().catch(console.warn));
+  const logError = useLogError('background');
+  const run = useEffectEvent(() => {
+    work().catch((error: unknown) => {
+      // An unreachable server is expected, and would push real faults out of the log.
+      if (!(error instanceof UserError)) logError(error);
+    });
+  });
   useEffect(() => {
     if (!enabled) return;
     run();

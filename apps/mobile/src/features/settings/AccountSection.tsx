@@ -3,17 +3,16 @@ import { useState, type ReactNode } from 'react';
 import { deleteAccount } from '../../actions/deleteAccount';
 import { ConfirmSheet, ListGroup, ListRow, Section } from '../../ui';
 import { ConfirmEmailSheet } from '../auth/ConfirmEmailSheet';
-import { useAccount, useAuthState, useBackend, useServices, useTask } from '../data';
+import { useAccount, useAuthState, useBackend, useTask } from '../data';
 
 export function AccountSection(): ReactNode {
   const account = useAccount();
   const backend = useBackend();
-  const services = useServices();
   const user = useAuthState().signIn?.user;
   const [sheet, setSheet] = useState<'confirm' | 'sign-out' | 'delete' | null>(null);
   const close = (): void => setSheet(null);
   const signOut = useTask(backend.auth.signOut);
-  const remove = useTask(() => deleteAccount(account, backend, services));
+  const remove = useTask(() => deleteAccount(account, backend));
   if (!user) return null;
 
   return (

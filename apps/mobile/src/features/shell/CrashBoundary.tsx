@@ -1,16 +1,30 @@
 import { Component, type ReactNode } from 'react';
 
+import { useLogError } from '../data';
 import { Recovery } from './Recovery';
+
+interface BoundaryProps {
+  children: ReactNode;
+  onError(error: unknown): void;
+}
 
 interface CrashState {
   crashed: boolean;
 }
 
-export class CrashBoundary extends Component<{ children: ReactNode }, CrashState> {
+export function CrashBoundary({ children }: { children: ReactNode }): ReactNode {
+  return <ErrorBoundary onError={useLogError('render')}>{children}</ErrorBoundary>;
+}
+
+class ErrorBoundary extends Component<BoundaryProps, CrashState> {
   override state = { crashed: false };
 
   static getDerivedStateFromError(): CrashState {
     return { crashed: true };
+  }
+
+  override componentDidCatch(error: unknown): void {
+    this.props.onError(error);
   }
 
   override render(): ReactNode {

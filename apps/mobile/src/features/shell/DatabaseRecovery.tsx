@@ -1,10 +1,13 @@
 import { useState, type ReactNode } from 'react';
 
-import { databaseNameOf } from '../../account/account';
+import { eraseTrainingData } from '../../account/accountBase';
+import { isCorruptionError, isStorageFullError } from '../../db/errors';
 import { NewerDatabaseError } from '../../db/migrate';
-import { Button, ConfirmSheet } from '../../ui';
+import { ConfirmSheet, ListGroup, ListRow } from '../../ui';
 import { useBackend, useServices, useTask } from '../data';
+import { ErrorLogRow } from '../settings/ErrorLogRow';
 import { Recovery } from './Recovery';
+import { RecoveryRestore } from './RecoveryRestore';
 
 interface DatabaseRecoveryProps {
   userId: string;
@@ -12,31 +15,38 @@ interface DatabaseRecoveryProps {
   onRetry(): void;
 }
 
-function adviceFor(error: unknown): string {
-  if (error instanceof NewerDatabaseError)
+function getAdvice(error: unknown): string {
+  if (error instanceof NewerDatabaseError) {
     return 'A newer version of Tokkun saved it. Update the app to carry on.';
+  }
+  if (isCorruptionError(error)) return 'Part of it is damaged. Restore a backup to carry on.';
+  if (isStorageFullError(error)) return 'Your phone’s storage is full. Free some, then try again.';
   return 'Close Tokkun wherever it is open, then start it again.';
 }
 
 export function DatabaseRecovery({ userId, error, onRetry }: DatabaseRecoveryProps): ReactNode {
-  const { sqlite } = useServices();
+  const services = useServices();
   const [confirming, setConfirming] = useState(false);
   const signOut = useTask(useBackend().auth.signOut);
-  const erase = useTask(() => sqlite.remove(databaseNameOf(userId)).then(onRetry));
+  const erase = useTask(() => eraseTrainingData(services, userId).then(onRetry));
 
   return (
     <Recovery
       title="Your training data won’t open"
-      message={`Nothing has been erased. ${adviceFor(error)}`}
+      message={`${getAdvice(error)} Nothing has been erased.`}
       onRetry={onRetry}
+      secondAction={<RecoveryRestore userId={userId} onRestored={onRetry} />}
     >
-      <Button label="Sign out" variant="secondary" onPress={signOut.run} />
-      <Button
-        label="Erase and start again"
-        variant="plainDanger"
-        small
-        onPress={() => setConfirming(true)}
-      />
+      <ListGroup>
+        <ErrorLogRow />
+        <ListRow icon="log-out-outline" title="Sign out" onPress={signOut.run} />
+        <ListRow
+          icon="trash-outline"
+          title="Erase and start again"
+          tone="danger"
+          onPress={() => setConfirming(true)}
+        />
+      </ListGroup>
       {confirming && (
         <ConfirmSheet
           title="Erase your training data?"

@@ -7,22 +7,31 @@ interface RecoveryProps {
   title: string;
   message: string;
   onRetry(): void;
-  /** Further ways out. */
+  /** A button below Try again. */
+  secondAction?: ReactNode;
+  /** Further options, below the message. */
   children?: ReactNode;
 }
 
-export function Recovery({ title, message, onRetry, children }: RecoveryProps): ReactNode {
+export function Recovery({
+  title,
+  message,
+  onRetry,
+  secondAction,
+  children,
+}: RecoveryProps): ReactNode {
   useEffect(() => hideSplash(), []);
   return (
     <Screen
       footer={
         <>
           <Button label="Try again" onPress={onRetry} />
-          {children}
+          {secondAction}
         </>
       }
     >
       <Notice icon="bandage-outline" title={title} message={message} />
+      {children}
     </Screen>
   );
 }

@@ -1,13 +1,22 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
+
+import { useLogError } from '../data';
 
 type Outcome<Value> =
   { status: 'waiting' } | { status: 'failed'; error: unknown } | { status: 'done'; value: Value };
+
+export type Attempt<Value> = Outcome<Value> & {
+  retry(): void;
+  /** For a value that proves unusable after it was opened. Keeps its identity. */
+  fail(error: unknown): void;
+};
 
 /** Runs a step of start-up, and again on `retry`. `release` frees what it gave. */
 export function useAttempt<Value>(
   open: () => Promise<Value>,
   release?: (value: Value) => unknown,
-): Outcome<Value> & { retry(): void } {
+): Attempt<Value> {
+  const logError = useLogError('open');
   const [outcome, setOutcome] = useState<Outcome<Value>>({ status: 'waiting' });
   const [tries, setTries] = useState(0);
 
@@ -20,8 +29,13 @@ export function useAttempt<Value>(
     return () => void opening.then((result) => result.status === 'done' && release?.(result.value));
   }, [open, release, tries]);
 
+  useEffect(() => {
+    if (outcome.status === 'failed') logError(outcome.error);
+  }, [outcome, logError]);
+
   return {
     ...outcome,
+    fail: useCallback((error) => setOutcome({ status: 'failed', error }), []),
     retry() {
       setOutcome({ status: 'waiting' });
       setTries(tries + 1);

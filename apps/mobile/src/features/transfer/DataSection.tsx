@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 
-import { exportCsv, shareBackup } from '../../actions/transfer';
+import { exportCsv, saveBackup } from '../../actions/transfer';
 import { ListGroup, ListRow, Section, Text } from '../../ui';
 import { useAccess, useAccount, useServices, useSettings, useTask } from '../data';
 import { formatMoment } from './formatMoment';
@@ -13,12 +14,16 @@ import { WorkingSheet } from './WorkingSheet';
 export function DataSection(): ReactNode {
   const account = useAccount();
   const navigation = useNavigation();
-  const { files } = useServices();
+  const { files, toast } = useServices();
   const { lastBackupAt } = useSettings();
+  const restorePoint = useStore(account.restorePoint);
   const locked = useAccess() === 'locked';
   const progress = useProgress();
   const restore = useRestore();
-  const backUp = useTask(() => shareBackup(account, files, progress.begin()));
+  const backUp = useTask(async () => {
+    const isSaved = await saveBackup(account, files, progress.begin());
+    if (!isSaved) toast('No backup was saved.');
+  });
   const exportSets = useTask(async () => files.share(await exportCsv(account, progress.begin())));
 
   return (
@@ -40,6 +45,14 @@ export function DataSection(): ReactNode {
           subtitle="Replaces what is on this phone"
           onPress={restore.pickFile}
         />
+        {restorePoint && (
+          <ListRow
+            icon="arrow-undo-outline"
+            title={restorePoint.replacedBy === 'restore' ? 'Undo restore' : 'Redo restore'}
+            subtitle={`Back to this phone’s data of ${formatMoment(restorePoint.createdAt)}`}
+            onPress={() => restore.previewRestorePoint(restorePoint)}
+          />
+        )}
         <ListRow
           icon="share-outline"
           title="Export CSV"

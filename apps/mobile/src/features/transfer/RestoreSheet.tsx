@@ -1,12 +1,14 @@
 import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
 
+import type { RestorePreview } from '../../actions/transfer';
 import type { Holdings } from '../../db/backupRepo';
 import { ConfirmSheet, ListGroup, ListRow } from '../../ui';
 import { formatCount, formatNumber } from '../../utils/format';
 import { formatMoment } from './formatMoment';
 import { formatNonBreakingDate } from './formatNonBreakingDate';
 import { RefusalSheet } from './RefusalSheet';
+import { ReminderOfferSheet } from './ReminderOfferSheet';
 import type { Restore } from './useRestore';
 import { WorkingSheet } from './WorkingSheet';
 
@@ -18,11 +20,23 @@ function describe({ workouts, xp, lastDay }: Holdings): string {
   ]).join(' · ');
 }
 
+function describeEffect({ backup, onPhone }: RestorePreview): string {
+  if (!onPhone) return 'It replaces the training data on this phone that won’t open.';
+  if (onPhone.xp === null) {
+    return 'It brings back your plan, history, character, own exercises and settings.';
+  }
+  return backup.operation === 'undo'
+    ? 'This phone goes back to how it was before the restore, without anything you have logged since. You can redo the restore in Settings.'
+    : 'It replaces the plan, history, character, own exercises and settings on this phone. You can undo this in Settings.';
+}
+
 /** Draws nothing until a file has been picked. */
 export function RestoreSheet({ restore }: { restore: Restore }): ReactNode {
   const { preview, refusal, busy, progress, pickFile, confirm, close } = restore;
   if (busy) {
-    return <WorkingSheet title={preview ? 'Restoring' : 'Checking the file'} progress={progress} />;
+    return (
+      <WorkingSheet title={preview ? 'Restoring' : 'Checking the backup'} progress={progress} />
+    );
   }
   if (refusal) {
     return (
@@ -34,19 +48,21 @@ export function RestoreSheet({ restore }: { restore: Restore }): ReactNode {
       />
     );
   }
+  if (restore.offeredReminder) {
+    return (
+      <ReminderOfferSheet time={restore.offeredReminder} onClose={restore.closeReminderOffer} />
+    );
+  }
   if (!preview) return null;
 
   const { backup, inBackup, onPhone } = preview;
-  const replaces = onPhone.xp !== null;
+  const replaces = onPhone?.xp !== null;
+  const isUndo = backup.operation === 'undo';
   return (
     <ConfirmSheet
-      title="Restore this backup?"
-      message={
-        replaces
-          ? 'It replaces the plan, history, character, own exercises and settings on this phone. This cannot be undone.'
-          : 'It brings back your plan, history, character, own exercises and settings.'
-      }
-      confirmLabel="Restore"
+      title={isUndo ? 'Undo the restore?' : 'Restore this backup?'}
+      message={describeEffect(preview)}
+      confirmLabel={isUndo ? 'Undo' : 'Restore'}
       danger={replaces}
       onConfirm={() => confirm(preview)}
       onClose={close}
@@ -54,17 +70,17 @@ export function RestoreSheet({ restore }: { restore: Restore }): ReactNode {
       <ListGroup>
         <ListRow
           icon="archive-outline"
-          title={`Backup of ${formatMoment(backup.createdAt)}`}
+          title={`${isUndo ? 'This phone on' : 'Backup of'} ${formatMoment(backup.createdAt)}`}
           subtitle={describe(inBackup)}
         />
-        {replaces && (
+        {onPhone && replaces && (
           <ListRow
             icon="phone-portrait-outline"
             title="On this phone now"
             subtitle={describe(onPhone)}
           />
         )}
-        {onPhone.inProgress && (
+        {onPhone?.inProgress && (
           <ListRow
             icon="warning-outline"
             tone="danger"

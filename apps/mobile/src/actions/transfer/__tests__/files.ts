@@ -2,6 +2,7 @@ import type { Answers } from '@tokkun/transfer';
 
 import { importWorkouts, openBackup, openImport, previewImport, restoreBackup } from '..';
 import type { Account } from '../../../account/account';
+import type { RestoreTarget } from '../scratchAccount';
 
 export const picked = (text: string) => ({
   name: 'picked.csv',
@@ -16,5 +17,7 @@ export const preview = async (account: Account, text: string, answers: Answers =
 export const importText = async (account: Account, text: string, matches?: [string, string][]) =>
   importWorkouts(account, await preview(account, text), matches && new Map(matches));
 
-export const restore = async (account: Account, text: string) =>
-  restoreBackup(account, (await openBackup(account, picked(text))).backup);
+export async function restore(target: RestoreTarget, text: string) {
+  const { backup } = await openBackup(target, picked(text));
+  return restoreBackup(target, backup).finally(backup.scratch.db.close);
+}
