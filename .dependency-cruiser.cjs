@@ -16,6 +16,11 @@ module.exports = {
       { path: '^packages/rules/' },
       { pathNot: '^packages/(rules|contract)/|node_modules/(@types/)?(lodash|moment)/' },
     ),
+    forbid(
+      'bundled-catalog-loads-lazily',
+      { path: '^apps/mobile/' },
+      { path: '^content/(index|exercises/|themes/)' },
+    ),
     forbid('device-is-handed-in', { path: APP }, { path: '^apps/mobile/device/' }),
     forbid(
       'screens-hold-no-sql',

@@ -1,4 +1,4 @@
-import { missions } from '@tokkun/content';
+import { missions } from '@tokkun/content/missions';
 import { claimBoss, claimQuest } from '@tokkun/mobile/src/actions/game/claims';
 import { equipTitle } from '@tokkun/mobile/src/actions/game/equipTitle';
 import type { SessionResult } from '@tokkun/mobile/src/actions/workout';

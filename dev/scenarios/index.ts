@@ -1,4 +1,4 @@
-import { missions } from '@tokkun/content';
+import { missions } from '@tokkun/content/missions';
 import type { Account } from '@tokkun/mobile/src/account/account';
 import { rollPeriods } from '@tokkun/mobile/src/actions/game/rollPeriods';
 import {

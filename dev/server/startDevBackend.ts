@@ -1,9 +1,11 @@
 import path from 'node:path';
 
 import { exercises, themes } from '@tokkun/content';
+import { BUNDLED_REVISION } from '@tokkun/content/bundled';
 
 import { openBackend } from '../../apps/backend/src/backend';
 import { publishCatalog } from '../../apps/backend/src/catalog/publish';
+import { publishedExercises } from '../../apps/backend/src/db/schema';
 import { createLogger } from '../../apps/backend/src/operations/logger';
 import type { Environment } from '../../apps/backend/src/settings/fields';
 import { readSettings } from '../../apps/backend/src/settings/settings';
@@ -65,7 +67,10 @@ export async function startDevBackend(options: DevBackendOptions): Promise<Runni
   );
 
   const { db, catalog } = backend.services;
-  await Promise.all([publishCatalog(db, { exercises, themes }), seedSampleAccounts(db)]);
+  // An exercise that is still being written may change its logging kind between runs.
+  await db.delete(publishedExercises);
+  const content = { exercises, themes, revision: BUNDLED_REVISION };
+  await Promise.all([publishCatalog(db, content), seedSampleAccounts(db)]);
   await catalog.refresh();
   site.serve(backend.api, inbox);
 

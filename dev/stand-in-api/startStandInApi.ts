@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import { exercises, themes } from '@tokkun/content';
+import { BUNDLED_REVISION } from '@tokkun/content/bundled';
 import memoize from 'lodash/memoize';
 
 import { bearerToken } from '../../apps/backend/src/auth/authenticate';
@@ -29,7 +30,9 @@ const ACCOUNTS_FILE = path.join(__dirname, '../../.cache/stand-in-accounts.json'
 const SAMPLE_CLIP = path.join(__dirname, 'sample.mp4');
 
 function addBundledCatalog(api: Api, book: AccountBook, url: string): void {
-  const get = memoize((name: DocumentName) => encodeDocument(name, { exercises, themes }));
+  // Newer than the bundle, so that edits to content/ reach accounts that have installed it.
+  const catalog = { exercises, themes, revision: BUNDLED_REVISION + 1 };
+  const get = memoize((name: DocumentName) => encodeDocument(name, catalog));
   addCatalogRoutes(api, { get });
 
   api.openapi(videoLink, (c) => {

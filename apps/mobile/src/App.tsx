@@ -1,4 +1,4 @@
-import { themes } from '@tokkun/content';
+import { openingWorld } from '@tokkun/content/openingWorld';
 import { StatusBar } from 'expo-status-bar';
 import type { ComponentType, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,8 +17,6 @@ import { WorldProvider } from './theme/WorldProvider';
 
 /** `children` are drawn over the app, for an entry point that has interface of its own. */
 export function createApp(services: Services): ComponentType<{ children?: ReactNode }> {
-  const [openingWorld] = themes;
-  if (!openingWorld) throw new Error('No world is bundled');
   void preventAutoHideAsync();
   onlineManager.setEventListener(services.network.watchOnline);
 

@@ -17,7 +17,11 @@ import { PASSWORD, atOnce, createClient, eventually, newEmail } from './support/
 import { CHECKOUT, runNode, runScript } from './support/programs';
 
 const release = mkdtempSync(path.join(tmpdir(), 'tokkun-release-'));
-const catalog = { exercises: [{ id: 'squat' }], themes: [{ id: 'riftfall' }] };
+const catalog = {
+  revision: 1,
+  exercises: [{ id: 'squat', logging: 'time' }],
+  themes: [{ id: 'riftfall' }],
+};
 const inbox = createInbox({ quiet: true });
 const children: ChildProcess[] = [];
 let database: ScratchDatabase;

@@ -1,4 +1,4 @@
-import { exerciseListSchema, themeListSchema } from '@tokkun/contract';
+import { CATALOG_REVISION_HEADER, exerciseListSchema, themeListSchema } from '@tokkun/contract';
 
 import { failures, json } from '../http/describe';
 import { ApiError } from '../http/errors';
@@ -17,7 +17,10 @@ export function addCatalogRoutes(api: Api, catalog: Pick<CatalogCache, 'get'>): 
       path,
       summary: `The published ${name}`,
       responses: {
-        200: json(SCHEMAS[name], 'The whole list, with an ETag'),
+        200: json(
+          SCHEMAS[name],
+          `The whole list, with ETag and ${CATALOG_REVISION_HEADER} headers`,
+        ),
         304: { description: 'The version in If-None-Match is still current' },
         ...failures('unavailable'),
       },

@@ -1,4 +1,4 @@
-import type { SubscriptionPlan } from '@tokkun/contract';
+import type { LoggingKind, SubscriptionPlan } from '@tokkun/contract';
 import {
   bigint,
   customType,
@@ -97,9 +97,17 @@ export const socialAttempts = pgTable('social_attempts', {
 export const catalogDocuments = pgTable('catalog_documents', {
   name: text({ enum: ['exercises', 'themes'] }).primaryKey(),
   version: text().notNull(),
+  /** Of the publication in which this list last changed. */
+  revision: integer().notNull().default(0),
   identity: bytes().notNull(),
   gzip: bytes().notNull(),
   br: bytes().notNull(),
+});
+
+/** Every exercise ever published, with the logging kind that it must keep. */
+export const publishedExercises = pgTable('published_exercises', {
+  id: text().primaryKey(),
+  logging: text().$type<LoggingKind>().notNull(),
 });
 
 /** rate-limiter-flexible fixes these columns and their order. */

@@ -1,4 +1,5 @@
 import { OpenAPIHono } from '@hono/zod-openapi';
+import { CATALOG_REVISION_HEADER } from '@tokkun/contract';
 import { ERROR_STATUS, type ErrorBody } from '@tokkun/contract';
 import type { Context, MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
@@ -36,7 +37,7 @@ function allowOrigins(isAllowed: (origin: string) => boolean): MiddlewareHandler
   return cors({
     origin: (origin) => (isAllowed(origin) ? origin : null),
     allowMethods: ['GET', 'POST', 'DELETE'],
-    exposeHeaders: ['ETag', 'Retry-After', 'X-Request-Id'],
+    exposeHeaders: [CATALOG_REVISION_HEADER, 'ETag', 'Retry-After', 'X-Request-Id'],
     maxAge: 7_200,
   });
 }

@@ -1,55 +1,61 @@
-import { exercises as bundledExercises, themes as bundledThemes } from '@tokkun/content';
-import type { Theme } from '@tokkun/contract';
+import type { World } from '@tokkun/contract';
+import memoize from 'lodash/memoize';
+import once from 'lodash/once';
 
 import {
-  markBundledCatalog,
-  readCatalogVersion,
   readExercises,
-  readThemes,
-  replaceCatalogPart,
+  readWorlds,
   type StoredExercise,
+  type UnparsedEntry,
 } from '../db/catalogRepo';
-import type { Database, Sql } from '../db/database';
+import type { Sql } from '../db/database';
 
+export { installBundledCatalog } from './bundledCatalog';
+
+/** An entry is parsed when it is first used, so prefer a lookup by id to a search of a list. */
 export interface Catalog {
   /** What can be chosen today: published exercises in the planner's order, then the user's own. */
-  exercises: StoredExercise[];
+  readonly exercises: StoredExercise[];
   /** Finds retired exercises too. Throws for an id that was never stored. */
   exercise(id: string): StoredExercise;
   hasExercise(id: string): boolean;
-  themes: Theme[];
+  readonly themes: World[];
   /** Finds retired worlds too, and gives the first world for one that this phone has never had. */
-  theme(id: string | null): Theme;
+  theme(id: string | null): World;
 }
 
-/** Writes the catalog that ships with the app, once per version of the app. */
-export async function installBundledCatalog(db: Database, appVersion: string): Promise<void> {
-  const version = await db.read(readCatalogVersion);
-  if (version?.appVersion === appVersion) return;
-  await db.write(async (sql) => {
-    await replaceCatalogPart(sql, 'exercises', bundledExercises);
-    await replaceCatalogPart(sql, 'themes', bundledThemes);
-    await markBundledCatalog(sql, appVersion);
-  });
+/** Each entry is parsed once, so that it keeps its identity between renders. */
+function createParser<Entry>(): (row: UnparsedEntry<Entry>) => Entry {
+  return memoize((row: UnparsedEntry<Entry>) => row.parse());
 }
+
+const isCurrent = ({ retired }: { retired: boolean }): boolean => !retired;
 
 export async function readCatalog(sql: Sql): Promise<Catalog> {
-  const exercises = await readExercises(sql);
-  const themes = await readThemes(sql);
-  const exercisesById = new Map(exercises.map((exercise) => [exercise.id, exercise]));
-  const currentThemes = themes.filter((theme) => !theme.retired);
-  const [firstTheme] = currentThemes;
-  if (!firstTheme) throw new Error('The stored catalog has no worlds');
+  const exerciseRows = await readExercises(sql);
+  const worldRows = await readWorlds(sql);
+  const firstWorldRow = worldRows.find(isCurrent);
+  if (!firstWorldRow) throw new Error('The stored catalog has no worlds');
+
+  const exerciseRowsById = new Map(exerciseRows.map((row) => [row.id, row]));
+  const parseExercise = createParser<StoredExercise>();
+  const parseWorld = createParser<World>();
+  const listExercises = once(() => exerciseRows.filter(isCurrent).map(parseExercise));
+  const listWorlds = once(() => worldRows.filter(isCurrent).map(parseWorld));
 
   return {
-    exercises: exercises.filter((exercise) => !exercise.retired),
-    exercise(id) {
-      const exercise = exercisesById.get(id);
-      if (!exercise) throw new Error(`Unknown exercise ${id}`);
-      return exercise;
+    get exercises() {
+      return listExercises();
     },
-    hasExercise: (id) => exercisesById.has(id),
-    themes: currentThemes,
-    theme: (id) => themes.find((theme) => theme.id === id) ?? firstTheme,
+    exercise(id) {
+      const row = exerciseRowsById.get(id);
+      if (!row) throw new Error(`Unknown exercise ${id}`);
+      return parseExercise(row);
+    },
+    hasExercise: (id) => exerciseRowsById.has(id),
+    get themes() {
+      return listWorlds();
+    },
+    theme: (id) => parseWorld(worldRows.find((row) => row.id === id) ?? firstWorldRow),
   };
 }

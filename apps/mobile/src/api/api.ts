@@ -1,4 +1,5 @@
 import {
+  CATALOG_REVISION_HEADER,
   accountReplySchema,
   authReplySchema,
   serverConfigSchema,
@@ -12,11 +13,19 @@ import {
   type SocialStart,
   type VideoLink,
 } from '@tokkun/contract';
-import type { ZodType } from 'zod';
+import { z, type ZodType } from 'zod';
 
 import type { CatalogPart } from '../db/catalogRepo';
 import type { NetworkService } from '../services/network';
 import { bodyOf, requireNoContent, send, type HttpReply, type HttpRequest } from './http';
+
+interface CatalogReply extends HttpReply {
+  etag: string | null;
+  revision: number;
+}
+
+/** A list with no valid revision is older than any that has one. */
+const revisionSchema = z.coerce.number().int().catch(0);
 
 export interface Api {
   config(): Promise<ServerConfig>;
@@ -32,7 +41,7 @@ export interface Api {
   deleteAccount(token: string): Promise<void>;
   mailConfirmationCode(token: string): Promise<void>;
   confirmEmail(token: string, code: string): Promise<AccountReply>;
-  catalog(part: CatalogPart, etag: string | null): Promise<HttpReply>;
+  catalog(part: CatalogPart, etag: string | null): Promise<CatalogReply>;
   videoLink(token: string, videoId: string): Promise<VideoLink>;
 }
 
@@ -64,7 +73,11 @@ export function createApi(network: NetworkService, apiUrl: string): Api {
     mailConfirmationCode: (token) => tell('/account/email/resend', { token }),
     confirmEmail: (token, code) =>
       ask('/account/email/confirm', accountReplySchema, { method: 'POST', token, body: { code } }),
-    catalog: (part, etag) => send(network, `${base}/catalog/${part}`, { etag }),
+    async catalog(part, etag) {
+      const reply = await send(network, `${base}/catalog/${part}`, { etag });
+      const revision = revisionSchema.parse(reply.headers.get(CATALOG_REVISION_HEADER));
+      return { ...reply, etag: reply.headers.get('ETag'), revision };
+    },
     videoLink: (token, videoId) =>
       ask(`/catalog/videos/${encodeURIComponent(videoId)}`, videoLinkSchema, { token }),
   };

@@ -31,7 +31,7 @@ export interface HttpRequest {
 
 export interface HttpReply {
   status: number;
-  etag: string | null;
+  headers: Headers;
   json: unknown;
 }
 
@@ -80,7 +80,7 @@ async function exchange(
       },
     });
     const json = attempt(JSON.parse, await response.text());
-    return { status: response.status, etag: response.headers.get('ETag'), json };
+    return { status: response.status, headers: response.headers, json };
   } catch (cause) {
     throw new UserError(
       limit.signal.aborted

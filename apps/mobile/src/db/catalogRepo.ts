@@ -1,56 +1,122 @@
-import type { Exercise, Theme } from '@tokkun/contract';
+import {
+  splitTheme,
+  type Exercise,
+  type Theme,
+  type World,
+  type WorldStory,
+} from '@tokkun/contract';
 
 import type { Sql } from './database';
-import { selectRow, upsertRows } from './rows';
-import { catalogVersionTable, exercisesTable, themesTable, type CatalogVersion } from './tables';
+import { selectRow, selectRows, updateRows, upsertRows } from './rows';
+import {
+  catalogVersionTable,
+  exercisesTable,
+  themesTable,
+  type CatalogVersion,
+  type PartVersion,
+} from './tables';
 
-export type CatalogPart = 'exercises' | 'themes';
+export interface CatalogEntries {
+  exercises: Exercise;
+  themes: Theme;
+}
+export type CatalogPart = keyof CatalogEntries;
 export type StoredExercise = Exercise & { custom: boolean; retired: boolean };
-export type StoredTheme = Theme & { retired: boolean };
 
 export function readCatalogVersion(sql: Sql): Promise<CatalogVersion | null> {
   return selectRow(sql, catalogVersionTable);
 }
 
-export function markBundledCatalog(sql: Sql, appVersion: string): Promise<void> {
-  return sql.run('REPLACE INTO catalog_version VALUES (1, ?, NULL, NULL)', appVersion);
+export function saveCatalogVersion(sql: Sql, version: Omit<CatalogVersion, 'id'>): Promise<void> {
+  return upsertRows(sql, catalogVersionTable, [{ ...version, id: 1 }]);
 }
 
-export function saveCatalogEtag(sql: Sql, part: CatalogPart, etag: string | null): Promise<void> {
-  return sql.run(`UPDATE catalog_version SET ${part}_etag = ?`, etag);
+export function savePartVersion(sql: Sql, part: CatalogPart, version: PartVersion): Promise<void> {
+  return updateRows(sql, catalogVersionTable, { [part]: version }, 'id = 1');
 }
 
-export async function replaceCatalogPart(
+/** ASCII text reaches JavaScript as a plain copy. One other character makes all of it decode to UTF-16. */
+function stringifyAsAscii(value: object): string {
+  return JSON.stringify(value).replace(
+    /[\u0080-\uffff]/g,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
+const ENTRY_WRITERS: {
+  [Part in CatalogPart]: (sql: Sql, entries: readonly CatalogEntries[Part][]) => Promise<void>;
+} = {
+  async exercises(sql, exercises) {
+    const rows = exercises.map((exercise, position) => ({
+      id: exercise.id,
+      position,
+      retired: false,
+      data: stringifyAsAscii(exercise),
+    }));
+    await updateRows(sql, exercisesTable, { retired: true }, 'NOT custom');
+    await upsertRows(sql, exercisesTable, rows);
+  },
+  async themes(sql, themes) {
+    const rows = themes.map(splitTheme).map(({ world, story }, position) => ({
+      id: world.id,
+      position,
+      retired: false,
+      data: stringifyAsAscii(world),
+      story: JSON.stringify(story),
+    }));
+    await updateRows(sql, themesTable, { retired: true }, 'NOT retired');
+    await upsertRows(sql, themesTable, rows);
+  },
+};
+
+/** Stores `entries` in order, and retires the published entries that are not among them. */
+export function replaceCatalogPart<Part extends CatalogPart>(
   sql: Sql,
-  part: CatalogPart,
-  items: readonly { id: string }[],
+  part: Part,
+  entries: readonly CatalogEntries[Part][],
 ): Promise<void> {
-  await sql.run(`UPDATE ${part} SET retired = 1 ${part === 'exercises' ? 'WHERE NOT custom' : ''}`);
-  const rows = items.map((item, position) => ({
-    id: item.id,
-    position,
-    retired: false,
-    data: JSON.stringify(item),
-  }));
-  await (part === 'themes'
-    ? upsertRows(sql, themesTable, rows)
-    : upsertRows(sql, exercisesTable, rows));
+  return ENTRY_WRITERS[part](sql, entries);
 }
 
-export async function readExercises(sql: Sql): Promise<StoredExercise[]> {
-  const rows = await sql.all<{ data: string; custom: number; retired: number }>(
-    'SELECT data, custom, retired FROM exercises ORDER BY custom, position',
-  );
-  return rows.map((row) => ({
-    ...JSON.parse(row.data),
-    custom: !!row.custom,
-    retired: !!row.retired,
+/** A row whose JSON is parsed only when `parse` is called. */
+export interface UnparsedEntry<Entry> {
+  id: string;
+  retired: boolean;
+  parse(): Entry;
+}
+
+/** Published exercises in the planner's order, then the user's own. */
+export async function readExercises(sql: Sql): Promise<UnparsedEntry<StoredExercise>[]> {
+  const rows = await selectRows(sql, exercisesTable, 'ORDER BY custom, position');
+  return rows.map(({ id, data, custom, retired }) => ({
+    id,
+    retired,
+    parse: () => ({ ...JSON.parse(data), custom, retired }),
   }));
 }
 
-export async function readThemes(sql: Sql): Promise<StoredTheme[]> {
-  const rows = await sql.all<{ data: string; retired: number }>(
-    'SELECT data, retired FROM themes ORDER BY position',
+/** Does not read the `story` column. */
+export async function readWorlds(sql: Sql): Promise<UnparsedEntry<World>[]> {
+  const rows = await sql.all<{ id: string; retired: number; data: string }>(
+    'SELECT id, retired, data FROM themes ORDER BY position',
   );
-  return rows.map((row) => ({ ...JSON.parse(row.data), retired: !!row.retired }));
+  return rows.map(({ id, retired, data }) => ({
+    id,
+    retired: !!retired,
+    parse: () => JSON.parse(data),
+  }));
+}
+
+export async function readThemes(sql: Sql): Promise<UnparsedEntry<Theme>[]> {
+  const rows = await selectRows(sql, themesTable, 'ORDER BY position');
+  return rows.map(({ id, retired, data, story }) => ({
+    id,
+    retired,
+    parse: () => ({ ...JSON.parse(data), ...JSON.parse(story) }),
+  }));
+}
+
+export async function readWorldStory(sql: Sql, themeId: string): Promise<WorldStory> {
+  const row = await sql.one<{ story: string }>('SELECT story FROM themes WHERE id = ?', themeId);
+  return JSON.parse(row.story);
 }

@@ -6,7 +6,7 @@ import { ChapterText } from '../features/story/ChapterText';
 import { ObjectiveCard } from '../features/story/ObjectiveCard';
 import { PageTurner } from '../features/story/PageTurner';
 import type { ScreenProps } from '../navigation/types';
-import { readStory } from '../queries/game/readStory';
+import { readUnlockedChapters } from '../queries/game/readStory';
 import { useTerms } from '../theme/useTerms';
 import { Glyph, Header, Hero, Notice, Screen } from '../ui';
 
@@ -20,10 +20,10 @@ export function ChapterScreen({ navigation, route }: ScreenProps<'Chapter'>): Re
       header={<Header title={`${capitalTerm('chapter')} ${number}`} />}
       hero={<Hero share={0.16} figure={(size) => <Glyph size={size * 0.42}>{number}</Glyph>} />}
     >
-      <Loaded read={useRead(readStory)}>
-        {({ chapters }) => {
+      <Loaded read={useRead(readUnlockedChapters)}>
+        {(chapters) => {
           const chapter = chapters[number - 1];
-          return chapter && chapter.status !== 'locked' ? (
+          return chapter ? (
             <>
               <ChapterText chapter={chapter} />
               <ObjectiveCard chapter={chapter} />

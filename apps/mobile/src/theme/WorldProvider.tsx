@@ -1,4 +1,4 @@
-import type { Theme } from '@tokkun/contract';
+import type { World } from '@tokkun/contract';
 import { createInstance } from 'i18next';
 import { createContext, useMemo, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
@@ -7,14 +7,14 @@ import { ThemeProvider } from 'react-native-paper';
 import { useProvided } from '../utils/useProvided';
 import { paperThemeOf } from './paperTheme';
 
-const WorldContext = createContext<Theme | null>(null);
+const WorldContext = createContext<World | null>(null);
 
 /** Gives everything inside it one world's colours and terms. */
 export function WorldProvider({
   world,
   children,
 }: {
-  world: Theme;
+  world: World;
   children: ReactNode;
 }): ReactNode {
   const paperTheme = useMemo(() => paperThemeOf(world.palette.accent), [world]);
@@ -33,5 +33,5 @@ export function WorldProvider({
   );
 }
 
-export const useWorld = (): Theme => useProvided(WorldContext);
-export const usePalette = (): Theme['palette'] => useWorld().palette;
+export const useWorld = (): World => useProvided(WorldContext);
+export const usePalette = (): World['palette'] => useWorld().palette;

@@ -1,4 +1,5 @@
 export * from './auth';
+export * from './catalog';
 export * from './config';
 export * from './emailCode';
 export * from './entitlement';

@@ -5,3 +5,4 @@ export * from './mission';
 export * from './script';
 export * from './theme';
 export * from './vocabulary';
+export * from './world';

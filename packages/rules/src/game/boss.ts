@@ -1,4 +1,4 @@
-import type { BossTemplate, Rank, Theme } from '@tokkun/contract';
+import type { BossTemplate, Rank, World } from '@tokkun/contract';
 
 import { WEEKDAYS, addDays, mondayOf, type LocalDate } from '../calendar';
 import { BOSS } from './balance';
@@ -26,12 +26,12 @@ export const bossHp = (daysPerWeek: number, rank: Rank): number =>
 
 interface FightSetting {
   today: LocalDate;
-  theme: Theme;
+  theme: World;
   rank: Rank;
   daysPerWeek: number;
 }
 
-function cast(theme: Theme, rank: Rank, turn: number): Pick<Fight, 'themeId' | 'boss'> {
+function cast(theme: World, rank: Rank, turn: number): Pick<Fight, 'themeId' | 'boss'> {
   return { themeId: theme.id, boss: takeTurn(theme.bossPool[rank], turn) };
 }
 

@@ -1,4 +1,4 @@
-import type { Chapter, ObjectiveType } from '@tokkun/contract';
+import type { ChapterOutline, ObjectiveType } from '@tokkun/contract';
 import takeWhile from 'lodash/takeWhile';
 
 import { wholeMinutes, type WorkTotals } from './work';
@@ -15,7 +15,7 @@ export interface Story extends WorkTotals {
 }
 
 export type ChapterStatus = 'done' | 'active' | 'locked';
-export type NumberedChapter = Chapter & { number: number };
+export type NumberedChapter = ChapterOutline & { number: number };
 
 export function newStory(number: number): Story {
   return { number, sessions: 0, sets: 0, reps: 0, seconds: 0, weeks: 0, chaptersDone: 0 };
@@ -43,12 +43,12 @@ export function storyCount(story: Story, type: ObjectiveType): number {
   return type === 'minutes' ? wholeMinutes(story.seconds) : story[type];
 }
 
-export function numberChapters(chapters: readonly Chapter[]): NumberedChapter[] {
+export function numberChapters(chapters: readonly ChapterOutline[]): NumberedChapter[] {
   return chapters.map((chapter, index) => ({ ...chapter, number: index + 1 }));
 }
 
 /** The chapters that complete now: the active one and those after it, while each is met. */
-export function chaptersMet(story: Story, chapters: readonly Chapter[]): NumberedChapter[] {
+export function chaptersMet(story: Story, chapters: readonly ChapterOutline[]): NumberedChapter[] {
   return takeWhile(
     numberChapters(chapters).slice(story.chaptersDone),
     ({ objective }) => storyCount(story, objective.type) >= objective.target,

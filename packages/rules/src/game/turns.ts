@@ -1,4 +1,4 @@
-import type { Moment, Theme } from '@tokkun/contract';
+import type { Moment, World } from '@tokkun/contract';
 import nth from 'lodash/nth';
 
 import { WEEKDAYS, daysBetween, type LocalDate } from '../calendar';
@@ -18,6 +18,6 @@ export function takeTurn<Item>(items: readonly Item[], turn: number): Item {
 }
 
 /** What the world says at that moment. The line holds for the day, and changes with it. */
-export function worldLine(theme: Theme, moment: Moment, date: LocalDate): string {
+export function worldLine(theme: World, moment: Moment, date: LocalDate): string {
   return takeTurn(theme.lines[moment], dayNumber(date));
 }

@@ -1,4 +1,4 @@
-import { EQUIPMENT, exerciseSchema, themeSchema } from '@tokkun/contract';
+import { EQUIPMENT, exerciseSchema, worldSchema, worldStorySchema } from '@tokkun/contract';
 import { PLAN_PARTS, SET_FIELDS, type Advice, type Target } from '@tokkun/rules';
 import type { Fingerprint } from '@tokkun/transfer';
 import { z, type ZodType } from 'zod';
@@ -45,7 +45,8 @@ const fingerprintSchema: ZodType<Fingerprint> = z.tuple(
 /** What each JSON column of the latest schema must hold. SQLite checks only the outermost type. */
 export const JSON_COLUMNS: Record<string, ZodType> = {
   'exercises.data': z.union([exerciseSchema, customExerciseSchema]),
-  'themes.data': themeSchema,
+  'themes.data': worldSchema,
+  'themes.story': worldStorySchema,
   'training.equipment': z.array(z.enum(EQUIPMENT)),
   'schedules.weekdays': z.array(count.max(6)),
   'imports.created_exercise_ids': z.array(z.string()),

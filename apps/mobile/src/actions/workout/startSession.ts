@@ -1,4 +1,4 @@
-import { missions } from '@tokkun/content';
+import { missions } from '@tokkun/content/missions';
 import {
   EMPTY_SET,
   repeatSet,

@@ -3,6 +3,7 @@ import { catalogTables } from './001_catalog';
 import { planTables } from './002_plans';
 import { sessionTables } from './003_sessions';
 import { gameTables } from './004_game';
+import { addCatalogRevision } from './005_catalog_revision';
 
 /** A database's format version is how many of these it has run. Never edit a released one. */
 export const migrations: readonly Migration[] = [
@@ -10,4 +11,5 @@ export const migrations: readonly Migration[] = [
   planTables,
   sessionTables,
   gameTables,
+  addCatalogRevision,
 ];

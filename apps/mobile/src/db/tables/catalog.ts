@@ -1,21 +1,31 @@
 import { defineTable } from '../defineTable';
-import { booleanColumn, column, type Fields } from '../fields';
+import { booleanColumn, column, columnGroup, type Fields } from '../fields';
+
+export interface PartVersion {
+  /** Of the stored list. */
+  revision: number;
+  /** Of the list that the server sent last, whether or not it was stored. */
+  etag: string | null;
+}
 
 export interface CatalogVersion {
   id: 1;
   appVersion: string;
-  exercises: string | null;
-  themes: string | null;
+  exercises: PartVersion;
+  themes: PartVersion;
 }
 
 export const catalogVersionTable = defineTable<CatalogVersion>('catalog_version', {
   id: column('id'),
   appVersion: column('app_version'),
-  exercises: column('exercises_etag'),
-  themes: column('themes_etag'),
+  exercises: columnGroup({
+    revision: column('exercises_revision'),
+    etag: column('exercises_etag'),
+  }),
+  themes: columnGroup({ revision: column('themes_revision'), etag: column('themes_etag') }),
 });
 
-export interface CatalogRow {
+interface CatalogRow {
   id: string;
   position: number;
   retired: boolean;
@@ -38,4 +48,8 @@ export const exercisesTable = defineTable<CatalogRow & { custom: boolean }, 'cus
   },
 );
 
-export const themesTable = defineTable<CatalogRow>('themes', catalogFields);
+/** `data` holds a `World`, and `story` its `WorldStory`. */
+export const themesTable = defineTable<CatalogRow & { story: string }>('themes', {
+  ...catalogFields,
+  story: column('story'),
+});

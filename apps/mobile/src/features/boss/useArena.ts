@@ -1,11 +1,11 @@
-import type { Theme } from '@tokkun/contract';
+import type { World } from '@tokkun/contract';
 
 import type { FightView } from '../../queries/game/fightView';
 import { colors } from '../../theme/tokens';
 import { useCatalog } from '../data';
 
 interface Arena {
-  world: Theme;
+  world: World;
   palette: { accent: string; glow: string };
 }
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Theme } from '@tokkun/contract';
+import type { World } from '@tokkun/contract';
 import { useState, type ReactNode } from 'react';
 
 import { changeTheme } from '../../actions/game/changeTheme';
@@ -7,7 +7,7 @@ import { Button, ConfirmSheet } from '../../ui';
 import { useAction } from '../data';
 
 /** The button that moves the character to another world, once they have been told the cost. */
-export function WorldChange({ from, to }: { from: Theme; to: Theme }): ReactNode {
+export function WorldChange({ from, to }: { from: World; to: World }): ReactNode {
   const navigation = useNavigation();
   const [asking, setAsking] = useState(false);
   const change = useAction(changeTheme, () => navigation.goBack());

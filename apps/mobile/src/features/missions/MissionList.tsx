@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { missions } from '@tokkun/content';
+import { missions } from '@tokkun/content/missions';
 import { MISSION_KINDS, type Mission, type MissionKind } from '@tokkun/contract';
 import upperFirst from 'lodash/upperFirst';
 import { useEffect, useState, type ReactNode } from 'react';

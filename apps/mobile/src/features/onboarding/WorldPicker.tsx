@@ -1,4 +1,4 @@
-import type { Theme } from '@tokkun/contract';
+import type { World } from '@tokkun/contract';
 import chunk from 'lodash/chunk';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -36,7 +36,7 @@ function WorldCard({
   selected,
   onSelect,
 }: {
-  world: Theme;
+  world: World;
   selected: boolean;
   onSelect(): void;
 }): ReactNode {

@@ -1,13 +1,13 @@
+import type { Chapter } from '@tokkun/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import type { ChapterView } from '../../queries/game/readStory';
 import { fonts, space } from '../../theme/tokens';
 import { useWorld } from '../../theme/WorldProvider';
 import { Stack, Text } from '../../ui';
 
-export function ChapterText({ chapter }: { chapter: ChapterView }): ReactNode {
+export function ChapterText({ chapter }: { chapter: Chapter }): ReactNode {
   return (
     <Stack gap="lg" style={styles.page}>
       <Text variant="title" center>

@@ -1,4 +1,4 @@
-import type { Theme } from '@tokkun/contract';
+import type { World } from '@tokkun/contract';
 import {
   chapterStatus,
   numberChapters,
@@ -18,7 +18,7 @@ export interface ChapterProgress extends NumberedChapter {
   unit: string;
 }
 
-export function chapterProgress(theme: Theme, story: Story): ChapterProgress[] {
+export function chapterProgress(theme: World, story: Story): ChapterProgress[] {
   return numberChapters(theme.chapters).map((chapter) => {
     const { type, target } = chapter.objective;
     const status = chapterStatus(story, chapter.number);

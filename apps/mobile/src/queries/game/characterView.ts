@@ -1,4 +1,4 @@
-import { STATS, type Theme } from '@tokkun/contract';
+import { STATS, type World } from '@tokkun/contract';
 import {
   rankProgress,
   statLevel,
@@ -22,7 +22,7 @@ export interface CharacterView extends RankProgress {
 export async function readCharacterView(
   sql: Sql,
   character: Character,
-  theme: Theme,
+  theme: World,
 ): Promise<CharacterView> {
   const title = await findEquippedTitle(sql);
   return {

@@ -1,4 +1,4 @@
-import { QUEST_TYPES, type Theme } from '@tokkun/contract';
+import { QUEST_TYPES, type World } from '@tokkun/contract';
 import {
   QUEST_SCOPES,
   currentFight,
@@ -27,7 +27,7 @@ import { readTraining } from '../../db/trainingRepo';
 export interface GameState extends QuestBoard {
   today: LocalDate;
   character: Character;
-  theme: Theme;
+  theme: World;
   schedules: Schedule[];
   upcoming: UpcomingWorkout[];
   fight: Fight;

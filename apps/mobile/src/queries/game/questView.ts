@@ -1,4 +1,4 @@
-import type { Theme } from '@tokkun/contract';
+import type { World } from '@tokkun/contract';
 import {
   questId,
   questStanding,
@@ -29,7 +29,7 @@ export interface QuestView extends Omit<Quest, 'claimed'> {
 }
 
 /** A daily quest never shares its name with that week's weekly one. */
-function wordingOf(theme: Theme, quest: Quest): Pick<QuestView, 'name' | 'line'> {
+function wordingOf(theme: World, quest: Quest): Pick<QuestView, 'name' | 'line'> {
   const wordings = theme.quests[quest.type];
   const weekly = takeTurn(wordings, weekNumber(quest.periodStart));
   if (quest.scope === 'weekly') return weekly;
@@ -37,7 +37,7 @@ function wordingOf(theme: Theme, quest: Quest): Pick<QuestView, 'name' | 'line'>
   return takeTurn(without(wordings, weekly), Math.floor(weekdayOf(quest.periodStart) / 2));
 }
 
-function objectiveOf(theme: Theme, { type, target, scope }: Quest): string {
+function objectiveOf(theme: World, { type, target, scope }: Quest): string {
   const amount = `${target} ${unitOf(theme, type, target)}`;
   const tasks = {
     sessions: `Finish ${amount}`,

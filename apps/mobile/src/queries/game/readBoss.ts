@@ -1,4 +1,4 @@
-import { missions } from '@tokkun/content';
+import { missions } from '@tokkun/content/missions';
 import { forecastFight, mondayOf, plannedWork, workoutsLeft, type Forecast } from '@tokkun/rules';
 
 import type { Account } from '../../account/account';

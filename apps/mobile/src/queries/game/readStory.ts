@@ -1,6 +1,8 @@
+import type { Chapter } from '@tokkun/contract';
 import { chapterKey } from '@tokkun/rules';
 
 import type { Account } from '../../account/account';
+import { readWorldStory } from '../../db/catalogRepo';
 import { readCharacter } from '../../db/characterRepo';
 import { readPaidKeys } from '../../db/rewardRepo';
 import { chapterProgress, type ChapterProgress } from './chapterProgress';
@@ -11,6 +13,7 @@ export interface ChapterView extends ChapterProgress {
 }
 
 export interface StoryView {
+  themeId: string;
   chapters: ChapterView[];
   chaptersDone: number;
   /** The story stands still without a subscription. */
@@ -25,6 +28,7 @@ export function readStory(account: Account): Promise<StoryView> {
     const keyOf = ({ number }: ChapterProgress): string => chapterKey(theme.id, number);
     const paidKeys = await readPaidKeys(sql, 'story', chapters.map(keyOf));
     return {
+      themeId: theme.id,
       chapters: chapters.map((chapter) => ({
         ...chapter,
         rewardPaid: paidKeys.includes(keyOf(chapter)),
@@ -32,5 +36,15 @@ export function readStory(account: Account): Promise<StoryView> {
       chaptersDone: story.chaptersDone,
       paused: account.access() !== 'active',
     };
+  });
+}
+
+/** The chapters that can be read, with their scripts. Unlike `readStory`, this loads the story. */
+export async function readUnlockedChapters(account: Account): Promise<(ChapterView & Chapter)[]> {
+  const { themeId, chapters: views } = await readStory(account);
+  const { chapters } = await account.db.read((sql) => readWorldStory(sql, themeId));
+  return chapters.flatMap((chapter, index) => {
+    const view = views[index];
+    return view && view.status !== 'locked' ? { ...chapter, ...view } : [];
   });
 }

@@ -1,9 +1,9 @@
-import type { Theme } from '@tokkun/contract';
+import type { World } from '@tokkun/contract';
 import { useId, type ReactNode } from 'react';
 import { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 export interface Landscape {
-  scenery: Theme['scenery'];
+  scenery: World['scenery'];
   accent: string;
   glow: string;
   ground: string;

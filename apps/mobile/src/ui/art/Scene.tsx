@@ -1,4 +1,4 @@
-import type { Theme } from '@tokkun/contract';
+import type { World } from '@tokkun/contract';
 import { useState, type ReactNode } from 'react';
 import {
   StyleSheet,
@@ -17,7 +17,7 @@ const EMBLEM_SHARE_OF_SEAL = 0.66;
 
 interface SceneProps {
   /** The current world unless given. */
-  world?: Theme;
+  world?: World;
   palette?: { accent: string; glow: string };
   sealSize: number;
   /** The seal's centre from the top and the right edge; the middle unless given. */
