@@ -28,5 +28,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     contextOptions: { reducedMotion: 'reduce' },
   },
-  projects: [{ name: 'phone' }, { name: 'screenshots', testDir: 'test/tour', timeout: 300_000 }],
+  projects: [
+    { name: 'phone', grepInvert: /@screenshots/ },
+    { name: 'screenshots', testDir: 'test/tour', timeout: 300_000 },
+  ],
 });

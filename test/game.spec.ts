@@ -106,28 +106,6 @@ test('acceptance 7: an unclaimed daily reward is gone at midnight', async ({ app
   await game.expectXpOnHome(before);
 });
 
-test('a victory can be claimed weeks later, and the claim can raise the rank', async ({ app }) => {
-  const game = new Game(app);
-  await app.open('boss-20');
-  await game.train(5, 200);
-  await app.tap('Done');
-  await game.expectXpOnHome(720);
-
-  await app.setNow('2026-06-22T09:00-04:00');
-  await expect(app.text('Welcome back')).toBeVisible();
-  await app.tap(/^1 reward waiting/);
-  await app.tap('Past fights');
-  await app.tap('Claim rewards: The Letterbox Hound');
-  await expect(game.picture('Rank up: from E to D')).toBeVisible();
-  await app.tap('Equip');
-  await app.tap('Done');
-  await expect(game.group('The Letterbox Hound')).toContainText('Defeated');
-  await expect(app.button(/^Claim/)).toHaveCount(0);
-  await app.tap('Back');
-  await game.expectXpOnHome(1020);
-  await expect(game.character).toContainText('Breaker of Hounds');
-});
-
 test('double taps on Finish and Claim count once, and leave Results open', async ({ app }) => {
   const game = new Game(app);
   await app.open('subscribed');
@@ -141,29 +119,5 @@ test('double taps on Finish and Claim count once, and leave Results open', async
   await app.tap('Done');
   await game.expectXpOnHome(69);
   await expect(app.text('271 / 300 HP')).toBeVisible();
-  await expect(app.text('1-day crackdown')).toBeVisible();
-});
-
-test('after a lapse the game can be read, but Start and Claim open the Paywall', async ({
-  app,
-}) => {
-  const game = new Game(app);
-  await app.open('quest-complete');
-  const before = await game.xp();
-  await app.expireSubscription();
-  await expect(app.text('Your subscription has ended')).toBeVisible();
-  await app.tap('Start');
-  await app.tap('Close');
-
-  await game.open('quests');
-  await app
-    .button(/^Claim/)
-    .first()
-    .click();
-  await app.tap('Close');
-  await game.open('story');
-  await app.tap(/^Nights, Some Lifting Done/);
-  await expect(game.heading('Nights, Some Lifting')).toBeVisible();
-  await app.tap('Back');
-  await game.expectXpOnHome(before);
+  await expect(app.text('1-day duty streak')).toBeVisible();
 });

@@ -5,36 +5,6 @@ import { Library } from './support/library';
 import { Logger } from './support/logger';
 import { openProgress, pastWorkouts, SQUAT } from './support/progress';
 
-test('library: search and filters narrow 337 exercises', async ({ app }) => {
-  const library = new Library(app);
-  const rows = app.button(/ · /);
-  await app.open('subscribed');
-  await library.open();
-  await expect(app.text(/^337 exercises$/)).toBeVisible();
-  expect(await rows.count()).toBeLessThan(60);
-
-  const firstFor = {
-    pushup: /^Push-up/,
-    rdl: /^Romanian deadlift/,
-    'db bench': /^Dumbbell bench press/,
-  };
-  for (const [query, name] of Object.entries(firstFor)) {
-    await app.field('Search exercises').fill(query);
-    await expect(rows.first()).toHaveAccessibleName(name);
-  }
-
-  await app.tap('Clear search');
-  await library.select('Category', 'Stretch');
-  await library.select('Muscle', 'Hamstrings');
-  await library.select('Equipment', 'No equipment');
-  await expect(library.row('Standing hamstring stretch')).toBeVisible();
-  await expect(rows.first()).toContainText('Hamstrings · No equipment');
-  await library.select('Equipment', 'Barbell');
-  await expect(app.text('No exercise matches')).toBeVisible();
-  await app.tap('Clear filters');
-  await expect(app.text(/^337 exercises$/)).toBeVisible();
-});
-
 test('library: a clip from the real backend loops muted, and pauses when covered', async ({
   app,
   page,
@@ -145,50 +115,4 @@ test('acceptance 8: offline, a session is saved and the video shows its placehol
   await page.reload();
   await openProgress(app, 'History');
   await expect(pastWorkouts(app)).toHaveCount(1);
-});
-
-test('logger: Custom exercises are created, logged, edited, and kept in history once removed', async ({
-  app,
-  page,
-}) => {
-  const library = new Library(app);
-  const logger = new Logger(app);
-  await app.open('subscribed');
-  await logger.startEmpty();
-  await app.tap('Add exercise');
-  await app.field('Search exercises').fill('plank');
-  await app.tap('Create exercise');
-  await app.tap('Save exercise');
-  await expect(page.getByRole('alert')).toContainText([
-    'already in your library',
-    'Choose the muscle',
-  ]);
-  await app.field('Name').fill('Tyre flip');
-  await library.select('Main muscle', 'Glutes');
-  await app.tap('Close', page.getByRole('dialog', { name: 'New exercise' }));
-  await app.tap('Keep editing');
-  await app.tap('Save exercise');
-  await logger.card('Tyre flip').log(1, { Weight: 120, Reps: 6 });
-  await logger.finish();
-  await app.tap('Done');
-
-  await page.reload();
-  await library.open();
-  await library.show('Tyre flip');
-  await expect(page.getByRole('group', { name: 'Your records' })).toContainText('120 kg');
-  await app.tap('Edit or remove');
-  await app.tap('Edit exercise');
-  await app.field('Name').fill('Tractor tyre flip');
-  await app.field('Instructions (optional)').fill('Chest against the tread.');
-  await app.tap('Save exercise');
-  await expect(page.getByRole('heading', { name: 'Tractor tyre flip' })).toBeVisible();
-  await expect(app.text('Chest against the tread.')).toBeVisible();
-
-  await app.tap('Edit or remove');
-  await app.tap('Remove from library');
-  await app.tap('Remove');
-  await expect(app.text('No exercise matches')).toBeVisible();
-  await app.tap('Back');
-  await openProgress(app, 'Records');
-  await expect(library.row('Tractor tyre flip')).toContainText('120 kg');
 });

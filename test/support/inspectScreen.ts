@@ -1,10 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 
+import { RAW_VALUE } from './rawValue';
+
 const SMALLEST = { width: 320, height: 568 };
 const LARGEST = { width: 430, height: 932 };
-const RAW_VALUE = /\b(undefined|NaN|null)\b|\[object|\{\{/;
 
 export async function inspectScreen(page: Page, name: string, photograph: boolean) {
+  await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
   expect.soft(await page.locator('body').innerText(), `${name}: raw values`).not.toMatch(RAW_VALUE);
   expect.soft(await seriousViolations(page), `${name}: accessibility`).toEqual([]);
 

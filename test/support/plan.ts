@@ -21,19 +21,4 @@ export class PlanTab {
       .button(/^Swap /)
       .evaluateAll((buttons) => buttons.map((button) => button.ariaLabel!.replace('Swap ', '')));
   }
-
-  async exerciseNamesOfWeek() {
-    await expect(this.workoutDays.first()).toBeVisible();
-    const names: string[] = [];
-    for (const day of await this.workoutDays.all()) {
-      await day.click();
-      names.push(...(await this.exerciseNames()));
-    }
-    return names;
-  }
-
-  async moveTo(weekday: string) {
-    await this.app.tap('Move');
-    await this.app.tap(new RegExp(`^${weekday}`));
-  }
 }

@@ -16,7 +16,7 @@ test('tour: a new trainee’s game', async ({ app, page, inspect }) => {
   await expect(game.heading('Within reach')).toBeVisible();
   await inspect('boss');
 
-  await app.tap('Light stakeouts');
+  await app.tap('Light patrols');
   await inspect('missions');
   await app.tap(/^Morning wake-up/);
   await inspect('mission-preview');
@@ -26,13 +26,13 @@ test('tour: a new trainee’s game', async ({ app, page, inspect }) => {
   await inspect('mission-player');
   await app.tap('Abandon');
   await app.tap('Abandon', page.getByRole('dialog'));
-  await expect(game.heading('Light stakeouts')).toBeVisible();
+  await expect(game.heading('Light patrols')).toBeVisible();
   await app.tap('Back');
 
   await app.setNow('2026-06-07T09:00-04:00');
   await expect(game.heading('Out of reach this week')).toBeVisible();
   await app.tab('Home').click();
-  await expect(game.heading('Stand-down today')).toBeVisible();
+  await expect(game.heading('Night off today')).toBeVisible();
   await inspect('home-rest-day');
   await app.expireSubscription();
   await expect(app.text('Your subscription has ended')).toBeVisible();
@@ -82,7 +82,7 @@ test('tour: a month in', async ({ app, inspect }) => {
   await inspect('titles');
   await app.tap('Back');
   await inspect('profile');
-  await app.text('Master Key').scrollIntoViewIfNeeded();
+  await app.text('Sovereign of the Sky').scrollIntoViewIfNeeded();
   await inspect('profile-ranks');
   await game.chooseWorld('Inkbound');
   await inspect('change-world');

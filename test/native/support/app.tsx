@@ -46,6 +46,14 @@ export class App extends Region {
     await this.start();
   }
 
+  /** The innermost focused route. */
+  getRouteName(): string {
+    const focusedScreens = screen.UNSAFE_root.findAll(
+      ({ props }) => props.route && props.navigation?.isFocused(),
+    );
+    return focusedScreens.at(-1)?.props.route.name;
+  }
+
   async openSettings() {
     await this.selectTab('Profile');
     await this.press(this.getAll('button', /^Settings/)[0]);

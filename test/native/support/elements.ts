@@ -42,7 +42,9 @@ export function getTexts(element: Element): string[] {
 }
 
 export function getRole({ type, props }: Element): string | undefined {
-  return type === 'TextInput' ? 'textbox' : (props.role ?? props.accessibilityRole);
+  if (type === 'TextInput') return 'textbox';
+  const role = props.role ?? props.accessibilityRole;
+  return role === 'image' ? 'img' : role;
 }
 
 export function getName(element: Element): string {

@@ -13,7 +13,7 @@ import type { AppParams, ScreensOf } from './types';
 
 const Stack = createNativeStackNavigator<AppParams>();
 
-const screens: ScreensOf<AppParams> = {
+export const stackScreens: ScreensOf<AppParams> = {
   Tabs,
   ...accountScreens,
   ...gameScreens,
@@ -29,7 +29,7 @@ const RISING_SCREENS = ['Logger', 'MissionPlayer', 'Results', 'Paywall'];
 export function AppStack({ firstRoute }: { firstRoute: keyof AppParams }): ReactNode {
   return (
     <Stack.Navigator initialRouteName={firstRoute} screenOptions={{ headerShown: false }}>
-      {Object.entries(screens).map(([name, screen]) => (
+      {Object.entries(stackScreens).map(([name, screen]) => (
         <Stack.Screen
           key={name}
           name={name as keyof AppParams}

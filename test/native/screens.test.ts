@@ -1,0 +1,136 @@
+import { themes } from '@tokkun/content';
+import { stackScreens } from '@tokkun/mobile/src/navigation/AppStack';
+import escapeRegExp from 'lodash/escapeRegExp';
+
+import { RAW_VALUE } from '../support/rawValue';
+import { launchApp, launchSignedOut, type App } from './support';
+import { getName, getRole, getVisibleElements, type Name } from './support/elements';
+import {
+  changeWorld,
+  logPushUps,
+  openBattles,
+  openMissions,
+  openProgress,
+  startMission,
+} from './support/game';
+
+/** A button to press, or a function to call. */
+type Step = Name | ((app: App) => Promise<unknown>);
+
+const selectTab = (name: string) => (app: App) => app.selectTab(name);
+const pressFirst = (name: RegExp) => (app: App) => app.press(app.getAll('button', name)[0]);
+const openSettings = (app: App) => app.openSettings();
+const openHistory = (app: App) => openProgress(app, 'History');
+
+/** The steps from Home to each route, six months in. */
+const STEPS_BY_ROUTE: Record<string, Step[]> = {
+  Battles: [selectTab('Raids')],
+  ChangeWorld: [selectTab('Profile'), /^Change world/],
+  Chapter: [(app) => openBattles(app, 'story'), /^Nights, Some Lifting/],
+  Credits: [openSettings, /^Credits/],
+  EditSession: [openHistory, pressFirst(/^Full body/), 'Edit'],
+  ExerciseDetail: [(app) => openProgress(app, 'Records'), pressFirst(/\d kg/)],
+  Home: [],
+  Import: [openSettings, /^Import workouts/],
+  Library: [selectTab('Progress'), 'Find an exercise'],
+  Logger: ['Start'],
+  MissionPlayer: [(app) => startMission(app, /^Morning wake-up/)],
+  Missions: [openMissions],
+  PastFights: [selectTab('Raids'), 'Past fights'],
+  Paywall: [(app) => app.expireSubscription(), 'Start'],
+  Plan: [selectTab('Plan')],
+  Profile: [selectTab('Profile')],
+  Progress: [selectTab('Progress')],
+  Results: [(app) => logPushUps(app, 1, 10)],
+  Reward: [selectTab('Raids'), 'Past fights', /^Claim rewards/],
+  SessionDetail: [openHistory, pressFirst(/^Full body/)],
+  Settings: [openSettings],
+  Titles: [selectTab('Profile'), /^Titles/],
+  TrainingSettings: [selectTab('Profile'), /^Training settings/],
+};
+
+/** The screen's text and accessible names. */
+function getWording(app: App) {
+  const names = getVisibleElements(app.getRoot()).filter(getRole).map(getName);
+  return [...app.getTexts(), ...names].join('\n');
+}
+
+async function expectRendered(app: App, routeName: string) {
+  await app.emitLayout();
+  expect(app.getRouteName()).toBe(routeName);
+  expect(getWording(app)).not.toMatch(RAW_VALUE);
+  expect(app.getText()).not.toContain('This could not be loaded');
+}
+
+describe('every screen renders', () => {
+  test('each route of the stack has steps that open it', () => {
+    const coveredRoutes = [...Object.keys(STEPS_BY_ROUTE), 'Onboarding', 'Tabs'];
+    expect(Object.keys(stackScreens).filter((name) => !coveredRoutes.includes(name))).toEqual([]);
+  });
+
+  test.each(Object.entries(STEPS_BY_ROUTE))('%s', async (routeName, steps) => {
+    const app = await launchApp('six-months');
+    for (const step of steps) await (typeof step === 'function' ? step(app) : app.press(step));
+    await expectRendered(app, routeName);
+  });
+
+  test('Onboarding', async () => expectRendered(await launchApp(null), 'Onboarding'));
+
+  test('Welcome', async () => expectRendered(await launchSignedOut(), 'Welcome'));
+
+  test('ResetPassword', async () => {
+    const app = await launchSignedOut();
+    await app.selectTab('I have an account');
+    await app.press('Forgot your password?');
+    await expectRendered(app, 'ResetPassword');
+  });
+});
+
+describe('each world uses only its own terms', () => {
+  /** What i18next shows for a term that it does not have. */
+  const UNTRANSLATED = /\b(quests?|boss(es)?|missions?|story|chapter|streak|restDay|battles)\b/i;
+
+  const sortLongestFirst = (texts: string[]) => texts.sort((a, b) => b.length - a.length);
+  const collectStrings = (value: unknown): string[] =>
+    typeof value === 'string' ? [value] : Object.values(value ?? {}).flatMap(collectStrings);
+
+  function createTermPattern(worlds: typeof themes) {
+    const terms = sortLongestFirst(worlds.flatMap((world) => collectStrings(world.terms)));
+    return new RegExp(`\\b(${terms.map(escapeRegExp).join('|')})\\b`, 'gi');
+  }
+
+  test.each(themes)('$name', async (world) => {
+    const { terms, premise, rankNames, lines, quests, chapters, bossPool } = world;
+    const ownTermPattern = createTermPattern([world]);
+    const foreignTermPattern = createTermPattern(themes.filter((theme) => theme !== world));
+    // A world's own prose may use any word.
+    const prose = sortLongestFirst(
+      collectStrings([premise, rankNames, lines, quests, chapters, bossPool]),
+    ).filter((text) => /[A-Z]/.test(text));
+    const app = await launchApp('subscribed');
+
+    function expectOwnTerms(expectedPhrase: string) {
+      const wording = prose.reduce((rest, text) => rest.replaceAll(text, ''), getWording(app));
+      expect(wording).toMatch(new RegExp(expectedPhrase, 'i'));
+      const otherWording = wording.replace(ownTermPattern, '');
+      expect(otherWording.match(foreignTermPattern)).toBeNull();
+      expect(otherWording.match(UNTRANSLATED)).toBeNull();
+    }
+
+    // The scenario begins in the first world.
+    await (world === themes[0] ? app.selectTab('Profile') : changeWorld(app, world.name));
+    expectOwnTerms(`Change world ${world.name}`);
+    await app.selectTab('Home');
+    await logPushUps(app, 1, 1);
+    expectOwnTerms(`${terms.chapter} 1 complete`);
+    await app.press('Done');
+    expectOwnTerms(`Today’s ${terms.workout}`);
+    await openBattles(app, 'boss');
+    await app.emitLayout();
+    expectOwnTerms(`Rank E ${terms.boss}`);
+    await openBattles(app, 'quests');
+    expectOwnTerms(`New ${terms.quests} arrive`);
+    await openBattles(app, 'story');
+    expectOwnTerms(`${terms.chapter} 2 Read`);
+  });
+});
