@@ -85,19 +85,17 @@ export interface UnparsedEntry<Entry> {
   parse(): Entry;
 }
 
+// Start-up runs the next two reads, so they select only the columns that they need.
+type RawEntry = { id: string; retired: number; data: string };
+
 /** Published exercises in the planner's order, then the user's own. */
 export async function readExercises(sql: Sql): Promise<UnparsedEntry<StoredExercise>[]> {
-  const rows = await selectRows(sql, exercisesTable, 'ORDER BY custom, position');
-  return rows.map(({ id, data, custom, retired }) => ({
-    id,
-    retired,
-    parse: () => ({ ...JSON.parse(data), custom, retired }),
-  }));
+const rows = await sql.all<RawEntry & { custom: number }>('SELECT id, retired, custom, data FROM exercises ORDER BY custom, position');
+return rows.map(({ id, retired, custom, data }) => ({ id, retired: !!retired, parse: () => ({ ...JSON.parse(data), custom: !!custom, retired: !!retired }) }));
 }
 
-/** Does not read the `story` column. */
 export async function readWorlds(sql: Sql): Promise<UnparsedEntry<World>[]> {
-  const rows = await sql.all<{ id: string; retired: number; data: string }>(
+  const rows = await sql.all<RawEntry>(
     'SELECT id, retired, data FROM themes ORDER BY position',
   );
   return rows.map(({ id, retired, data }) => ({

@@ -7,6 +7,8 @@ export async function addCatalogRevision(sql: Sql): Promise<void> {
     ALTER TABLE catalog_version ADD COLUMN themes_revision INTEGER NOT NULL DEFAULT 0;
     -- Keep this column last: SQLite then reads none of its pages to reach the others.
     ALTER TABLE themes ADD COLUMN story TEXT NOT NULL DEFAULT '{}';
+    CREATE INDEX exercises_in_order ON exercises (custom, position);
+    CREATE INDEX themes_in_order ON themes (position);
   `);
   for (const row of await sql.all<{ id: string; data: string }>('SELECT id, data FROM themes')) {
     const theme: { chapters: { text: string }[] } = JSON.parse(row.data);
