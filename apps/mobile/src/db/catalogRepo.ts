@@ -90,14 +90,18 @@ type RawEntry = { id: string; retired: number; data: string };
 
 /** Published exercises in the planner's order, then the user's own. */
 export async function readExercises(sql: Sql): Promise<UnparsedEntry<StoredExercise>[]> {
-const rows = await sql.all<RawEntry & { custom: number }>('SELECT id, retired, custom, data FROM exercises ORDER BY custom, position');
-return rows.map(({ id, retired, custom, data }) => ({ id, retired: !!retired, parse: () => ({ ...JSON.parse(data), custom: !!custom, retired: !!retired }) }));
+  const rows = await sql.all<RawEntry & { custom: number }>(
+    'SELECT id, retired, custom, data FROM exercises ORDER BY custom, position',
+  );
+  return rows.map(({ id, retired, custom, data }) => ({
+    id,
+    retired: !!retired,
+    parse: () => ({ ...JSON.parse(data), custom: !!custom, retired: !!retired }),
+  }));
 }
 
 export async function readWorlds(sql: Sql): Promise<UnparsedEntry<World>[]> {
-  const rows = await sql.all<RawEntry>(
-    'SELECT id, retired, data FROM themes ORDER BY position',
-  );
+  const rows = await sql.all<RawEntry>('SELECT id, retired, data FROM themes ORDER BY position');
   return rows.map(({ id, retired, data }) => ({
     id,
     retired: !!retired,
