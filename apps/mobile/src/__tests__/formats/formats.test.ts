@@ -1,12 +1,8 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
-
 import { openNodeAccount, type NodeAccount } from '../../../../../dev/node/nodeAccount';
 import { SAMPLE_IMPORT } from '../../../../../tools/formats/sampleLife';
-import { databaseNameOf } from '../../account/account';
-import { preview, restore } from '../../actions/transfer/__tests__/files';
+import { loadAccountBase } from '../../account/accountBase';
+import { defaultSettings } from '../../account/settings';
+import { preview } from '../../actions/transfer/__tests__/files';
 import { finishSession } from '../../actions/workout';
 import { active, finished, squatRecord } from '../../actions/workout/__tests__/lifter';
 import { readCharacter } from '../../db/characterRepo';
@@ -14,10 +10,10 @@ import { findFight } from '../../db/fightRepo';
 import { readTraining } from '../../db/trainingRepo';
 import { readProfile } from '../../queries/game/readProfile';
 import { readHistoryPage } from '../../queries/progress/history';
+import { listFixtures, openDatabaseFixture, readFixture, restoreBackupFixture } from './fixtures';
+import { expectReleasedRows } from './releasedRows';
 
 const now = '2026-03-06T12:00';
-const fixtures = (kind: string) => readdirSync(__dirname).filter((name) => name.startsWith(kind));
-const contentsOf = (name: string) => gunzipSync(readFileSync(join(__dirname, name)));
 
 async function expectSampleLife(account: NodeAccount) {
   const history = await readHistoryPage(account, null);
@@ -58,20 +54,26 @@ async function expectSampleLife(account: NodeAccount) {
   expect(await account.db.read(readCharacter)).toMatchObject({ xpTotal: 1033, rank: 'D' });
 }
 
-test.each(fixtures('backup'))('%s restores', async (name) => {
-  const account = await openNodeAccount({ now });
-  await restore(account, contentsOf(name).toString());
+test.each(listFixtures('backup'))('%s restores', async (name) => {
+  const account = await restoreBackupFixture(name, now);
   expect(account.settings.getState()).toMatchObject({ unit: 'lb', reminderTime: '07:30' });
   await expectSampleLife(account);
 });
 
-test.each(fixtures('database'))('%s opens', async (name) => {
-  const directory = mkdtempSync(join(tmpdir(), 'tokkun-'));
-  try {
-    writeFileSync(join(directory, databaseNameOf('sample')), contentsOf(name));
-    const account = await openNodeAccount({ now, directory, userId: 'sample' });
-    await expectSampleLife(account).finally(account.db.close);
-  } finally {
-    rmSync(directory, { recursive: true });
-  }
+test.each(listFixtures('database'))('%s opens', async (name) => {
+  await expectSampleLife(await openDatabaseFixture(name, now));
+});
+
+test.each(listFixtures('database'))('%s keeps every row', async (name) => {
+  await expectReleasedRows(await openDatabaseFixture(name, now), readFixture(name));
+});
+
+test.each([
+  { unit: 'lb', reminderTime: '07:30', lastBackupAt: 1772460000000, barKg: 15 },
+  { unit: 'lb' },
+])('the stored settings %j open with defaults for the other fields', async (stored) => {
+  const { services } = await openNodeAccount();
+  await services.storage.setItem('settings.sample', JSON.stringify(stored));
+  const { settings } = await loadAccountBase(services, 'sample');
+  expect(settings.getState()).toEqual({ ...defaultSettings, ...stored });
 });

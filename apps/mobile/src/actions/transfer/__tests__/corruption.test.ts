@@ -9,7 +9,7 @@ import { databaseNameOf, loadAccountBase } from '../../../account/accountBase';
 import { isDatabaseIntact } from '../../../db/databaseFile';
 import { isCorruptionError } from '../../../db/errors';
 import { startUp } from '../../startUp';
-import { picked } from './files';
+import { picked, restore } from './files';
 
 const PAGE_SIZE = 4096;
 const SWEEP_TIMEOUT_MS = 180_000;
@@ -37,12 +37,16 @@ beforeAll(async () => {
   const directory = createTemporaryDirectory();
   source = await openNodeAccount({ directory });
   await liveSampleLife(source);
+  // The other worlds would only multiply the pages of one table.
+  await source.db.read((sql) =>
+    sql.script('DELETE FROM themes WHERE id NOT IN (SELECT theme_id FROM character); VACUUM'),
+  );
   backupText = (await createBackup(source)).text;
+  ({ backup } = await openBackup(source, picked(backupText)));
   pages = await source.db.read((sql) => sql.all('SELECT name, pageno AS pageNumber FROM dbstat'));
   await source.db.close();
   path = join(directory, databaseNameOf(source.userId));
   intactBytes = readFileSync(path);
-  ({ backup } = await openBackup(await loadRecoveryTarget(), picked(backupText)));
 });
 
 test(
@@ -92,6 +96,6 @@ test('restoring over intact data that will not open keeps it for Undo', async ()
   writeFileSync(path, intactBytes);
   const target = await loadRecoveryTarget();
   await target.restorePoint.update(() => null);
-  await restoreBackup(target, backup);
+  await restore(target, backupText);
   expect(target.restorePoint.getState()).toMatchObject({ replacedBy: 'restore' });
 });

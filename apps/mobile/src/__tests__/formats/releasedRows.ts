@@ -1,0 +1,34 @@
+import BetterSqlite from 'better-sqlite3';
+
+/**
+ * By database version, the query that gives a released table's rows from the current schema. A
+ * table needs one only once a migration renames, moves or recodes its data.
+ */
+const ROW_QUERIES: Record<number, Record<string, string>> = {
+  4: {},
+};
+
+const CATALOG_TABLES = ['catalog_version', 'exercises', 'themes'];
+const CUSTOM_EXERCISES = "SELECT id, retired, data ->> 'name' AS name FROM exercises WHERE custom";
+
+const toSortedJson = (rows) => rows.map((row) => JSON.stringify(row)).sort();
+
+/** Expects `account` to hold every value of every user table in the database file `image`. */
+export async function expectReleasedRows(account, image: Buffer) {
+  const released = new BetterSqlite(image);
+  const rowQueries = ROW_QUERIES[released.pragma('user_version', { simple: true })];
+
+  async function expectSameRows(releasedQuery, currentQuery) {
+    const actual = await account.db.read((sql) => sql.all(currentQuery));
+    expect({ [releasedQuery]: toSortedJson(actual) }).toEqual({
+      [releasedQuery]: toSortedJson(released.prepare(releasedQuery).all()),
+    });
+  }
+
+  for (const { name } of released.pragma('table_list')) {
+    if (name.startsWith('sqlite_') || CATALOG_TABLES.includes(name)) continue;
+    const columns = released.pragma(`table_info(${name})`).map((column) => `[${column.name}]`);
+    await expectSameRows(`SELECT * FROM ${name}`, `SELECT ${columns} FROM (${rowQueries?.[name] ?? name})`);
+  }
+  await expectSameRows(CUSTOM_EXERCISES, CUSTOM_EXERCISES);
+}
