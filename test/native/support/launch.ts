@@ -10,12 +10,12 @@ import type { Services } from '@tokkun/mobile/src/services';
 import { controls, type Controls } from '../../../dev/app/controls';
 import { localBillingFor } from '../../../dev/app/standIns/billing';
 import { withDiskFullControl } from '../../../dev/app/standIns/diskFull';
-import { createNodeSqlite } from '../../../dev/node/nodeSqlite';
 import { prepareScenario } from '../../../dev/node/prepareScenario';
 import type { ScenarioName } from '../../../dev/scenarios';
 import { App } from './app';
 import { API_URL, createNetwork, postToApi } from './network';
 import { clock } from './scheduler';
+import { createTrackedSqlite } from './sqlite';
 
 export const PASSWORD = 'correct horse battery';
 const MONDAY_MORNING = '2026-06-01T09:00';
@@ -42,7 +42,7 @@ export async function installApp(scenario: ScenarioName | null, options: LaunchO
     billingFor: localBillingFor,
     clock,
     network: createNetwork(),
-    sqlite: withDiskFullControl(createNodeSqlite(databaseDirectory)),
+    sqlite: withDiskFullControl(createTrackedSqlite(databaseDirectory)),
     toast: deviceToast,
     ...serviceOverrides,
   };
