@@ -30,6 +30,13 @@ test('tour: import, backup and restore', async ({ app, inspect }) => {
   await transfer.pick(/^Restore a backup/, backup);
   await expect(app.text('On this phone now')).toBeVisible();
   await inspect('restore');
+  await app.tap('Restore');
+  await app.tap(/^Undo restore/);
+  await expect(app.text('Undo the restore?')).toBeVisible();
+  await inspect('restore-undo');
+  await app.tap('Undo');
+  await expect(app.button(/^Redo restore/)).toBeVisible();
+  await inspect('restore-undone');
 });
 
 test('tour: a returning account on a new phone', async ({ app, page, inspect }) => {
