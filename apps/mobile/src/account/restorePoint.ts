@@ -15,4 +15,4 @@ export const restorePointSchema = z.object({
 export type RestorePoint = z.infer<typeof restorePointSchema>;
 
 export const getRestorePointFileName = (userId: string, slot: RestorePoint['slot']): string =>
-  `tokkun-${userId}.db.replaced-${slot}`;
+  `tokkun-${userId}.db.undo-${slot}`;

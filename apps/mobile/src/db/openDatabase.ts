@@ -6,7 +6,7 @@ import { copyDatabaseToFile, withDatabaseFile } from './databaseFile';
 import { readSchemaVersion, runMigrations } from './migrate';
 import { migrations } from './migrations';
 
-const getUpgradeCopyName = (name: string): string => `${name}.before-upgrade`;
+const getUpgradeCopyName = (name: string): string => `${name}.old`;
 
 /**
  * Opens and migrates the file `name`, and returns what `load` makes of it. An upgrade is kept only

@@ -14,6 +14,7 @@ export interface SqliteConnection {
 }
 
 export interface SqliteFiles {
+  /** Not every adapter can open a `name` longer than 54 characters. */
   open(name: string): Promise<SqliteConnection>;
   openInMemory(): Promise<SqliteConnection>;
   /** Deletes a file that is not open. Does nothing if it does not exist. */

@@ -85,12 +85,12 @@ test('a damaged copy is refused', async () => {
 
 test('only one copy is kept', async () => {
   await restore(account, backupText);
-  expect(readdirSync(directory).filter((name) => name.includes('replaced'))).toHaveLength(1);
+  expect(readdirSync(directory).filter((name) => name.includes('.undo-'))).toHaveLength(1);
 });
 
 test('erasing the account erases every copy', async () => {
   await account.db.close();
-  writeFileSync(join(directory, `tokkun-${account.userId}.db.before-upgrade`), '');
+  writeFileSync(join(directory, `tokkun-${account.userId}.db.old`), '');
   await eraseAccountData(account.services, account.userId);
   expect(readdirSync(directory)).toEqual([]);
   expect(await account.services.storage.getItem(`restore-point.${account.userId}`)).toBeNull();
