@@ -1,4 +1,4 @@
-import { expect, PASSWORD, test } from '../support';
+import { App, expect, PASSWORD, test } from '../support';
 import { csvFixture, Transfer } from '../support/transfer';
 
 test('tour: import, backup and restore', async ({ app, inspect }) => {
@@ -49,4 +49,18 @@ test('tour: a returning account on a new phone', async ({ app, page, inspect }) 
   await new Transfer(app).pick('Restore a backup', csvFixture('hevy-pounds'));
   await expect(app.text(/This is not a Tokkun backup/)).toBeVisible();
   await inspect('restore-refused');
+});
+
+test('tour: a database that will not open', async ({ app, page, inspect, allowErrors }) => {
+  allowErrors(/Access Handle/i);
+  await app.open('squat-60');
+  const url = page.url();
+  await page.goto('about:blank');
+  // Another tab takes the file, so this one cannot open it.
+  const other = new App(await page.context().newPage());
+  await other.page.goto(url);
+  await expect(other.tab('Home')).toBeVisible();
+  await page.goto(url);
+  await expect(app.button('Restore a backup')).toBeVisible();
+  await inspect('recovery');
 });

@@ -10,7 +10,14 @@ import { readMonth, readOverview } from '../../queries/progress/overview';
 import { readRecordsByExercise } from '../../queries/progress/records';
 
 const SET_FIELDS = ['reps', 'weightKg', 'seconds', 'distanceMeters', 'warmUp', 'effort'];
-const PLAN_ITEM_FIELDS = ['exerciseId', 'sets', 'targetReps', 'maxReps', 'targetSeconds', 'restSeconds'];
+const PLAN_ITEM_FIELDS = [
+  'exerciseId',
+  'sets',
+  'targetReps',
+  'maxReps',
+  'targetSeconds',
+  'restSeconds',
+];
 
 async function readAllPages(account, readPage) {
   const items = [];
@@ -41,7 +48,10 @@ export async function readFacts(account) {
   const { character, streak, chapter } = await readHome(account);
   const { profile, week } = await readPlan(account);
   const history = await readAllPages(account, readHistoryPage);
-  const fights = [(await readBoss(account)).fight, ...(await readAllPages(account, readPastFights))];
+  const fights = [
+    (await readBoss(account)).fight,
+    ...(await readAllPages(account, readPastFights)),
+  ];
   const monthStarts = uniq(history.map(({ day }) => `${day.slice(0, 7)}-01`));
   const months = await Promise.all(monthStarts.map((day) => readMonth(account, today, day)));
 
@@ -70,7 +80,11 @@ export async function readFacts(account) {
       .flatMap(({ records }) => records)
       .map(({ exerciseId, kind, value, day }) => `${exerciseId} ${kind} ${value} ${day}`)
       .sort(),
-    fights: fights.map((fight) => pick(fight, 'weekStart', 'boss.name', 'maxHp', 'hp', 'claimed', 'status')),
-    titles: (await readAllPages(account, readTitles)).map((title) => pick(title, 'name', 'themeId', 'equipped')),
+    fights: fights.map((fight) =>
+      pick(fight, 'weekStart', 'boss.name', 'maxHp', 'hp', 'claimed', 'status'),
+    ),
+    titles: (await readAllPages(account, readTitles)).map((title) =>
+      pick(title, 'name', 'themeId', 'equipped'),
+    ),
   };
 }

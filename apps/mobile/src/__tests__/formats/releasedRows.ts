@@ -28,7 +28,10 @@ export async function expectReleasedRows(account, image: Buffer) {
   for (const { name } of released.pragma('table_list')) {
     if (name.startsWith('sqlite_') || CATALOG_TABLES.includes(name)) continue;
     const columns = released.pragma(`table_info(${name})`).map((column) => `[${column.name}]`);
-    await expectSameRows(`SELECT * FROM ${name}`, `SELECT ${columns} FROM (${rowQueries?.[name] ?? name})`);
+    await expectSameRows(
+      `SELECT * FROM ${name}`,
+      `SELECT ${columns} FROM (${rowQueries?.[name] ?? name})`,
+    );
   }
   await expectSameRows(CUSTOM_EXERCISES, CUSTOM_EXERCISES);
 }
