@@ -1,10 +1,11 @@
 import { themes } from '@tokkun/content';
 import { stackScreens } from '@tokkun/mobile/src/navigation/AppStack';
 import escapeRegExp from 'lodash/escapeRegExp';
+import { View } from 'react-native';
 
 import { RAW_VALUE } from '../support/rawValue';
-import { launchApp, launchSignedOut, type App } from './support';
-import { getName, getRole, getVisibleElements, type Name } from './support/elements';
+import { allowErrors, launchApp, launchSignedOut, type App } from './support';
+import type { Name } from './support/elements';
 import {
   changeWorld,
   logPushUps,
@@ -49,16 +50,10 @@ const STEPS_BY_ROUTE: Record<string, Step[]> = {
   TrainingSettings: [selectTab('Profile'), /^Training settings/],
 };
 
-/** The screen's text and accessible names. */
-function getWording(app: App) {
-  const names = getVisibleElements(app.getRoot()).filter(getRole).map(getName);
-  return [...app.getTexts(), ...names].join('\n');
-}
-
 async function expectRendered(app: App, routeName: string) {
   await app.emitLayout();
   expect(app.getRouteName()).toBe(routeName);
-  expect(getWording(app)).not.toMatch(RAW_VALUE);
+  expect(app.getWording()).not.toMatch(RAW_VALUE);
   expect(app.getText()).not.toContain('This could not be loaded');
 }
 
@@ -86,6 +81,22 @@ describe('every screen renders', () => {
   });
 });
 
+test('a render error shows the recovery screen, and trying again carries on', async () => {
+  allowErrors(/Broken on purpose/);
+  const app = await launchApp('xp-990');
+  // The recovery screen has no tab bar, so it still renders.
+  const { render } = View.prototype;
+  const renderSpy = jest.spyOn(View.prototype, 'render').mockImplementation(function () {
+    if (this.props.role === 'tablist') throw new Error('Broken on purpose');
+    return render.call(this);
+  });
+  await app.selectTab('Raids').finally(() => renderSpy.mockRestore());
+  expect(app.getText()).toContain('Something went wrong');
+
+  await app.press('Try again');
+  expect(app.getText()).toContain('990 XP');
+});
+
 describe('each world uses only its own terms', () => {
   /** What i18next shows for a term that it does not have. */
   const UNTRANSLATED = /\b(quests?|boss(es)?|missions?|story|chapter|streak|restDay|battles)\b/i;
@@ -110,7 +121,7 @@ describe('each world uses only its own terms', () => {
     const app = await launchApp('subscribed');
 
     function expectOwnTerms(expectedPhrase: string) {
-      const wording = prose.reduce((rest, text) => rest.replaceAll(text, ''), getWording(app));
+      const wording = prose.reduce((rest, text) => rest.replaceAll(text, ''), app.getWording());
       expect(wording).toMatch(new RegExp(expectedPhrase, 'i'));
       const otherWording = wording.replace(ownTermPattern, '');
       expect(otherWording.match(foreignTermPattern)).toBeNull();

@@ -47,6 +47,12 @@ export class Region {
     return this.getTexts().join(' ');
   }
 
+  /** Every text and accessible name, one to a line. */
+  getWording() {
+    const names = getVisibleElements(this.getRoot()).filter(getRole).map(getName);
+    return [...this.getTexts(), ...names].join('\n');
+  }
+
   getValue(label: Name): string {
     return this.get('textbox', label).props.value;
   }
