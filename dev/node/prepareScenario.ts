@@ -2,7 +2,7 @@ import { existsSync, mkdtempSync, readFileSync, renameSync, writeFileSync } from
 import { join } from 'node:path';
 
 import type { Entitlement } from '@tokkun/contract';
-import { databaseNameOf } from '@tokkun/mobile/src/account/account';
+import { getDatabaseName } from '@tokkun/mobile/src/account/account';
 import type { Settings } from '@tokkun/mobile/src/account/settings';
 import type { Instant } from '@tokkun/rules';
 
@@ -73,7 +73,7 @@ async function buildScenario(
   await scenarios[name].play(account, account.setNow);
   await account.db.close();
   return {
-    databasePath: join(directory, databaseNameOf(account.userId)),
+    databasePath: join(directory, getDatabaseName(account.userId)),
     settings: account.settings.getState(),
   };
 }

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { databaseNameOf } from '@tokkun/mobile/src/account/account';
+import { getDatabaseName } from '@tokkun/mobile/src/account/account';
 import { withDatabaseFile } from '@tokkun/mobile/src/db/databaseFile';
 import { shareAsync } from 'expo-sharing';
 
@@ -148,7 +148,7 @@ describe('a corrupt database', () => {
 
   async function restartWithZeroedRootPage(tableName) {
     await app.stop();
-    const name = databaseNameOf(app.user.id);
+    const name = getDatabaseName(app.user.id);
     const row = await withDatabaseFile(app.services.sqlite, name, (db) =>
       db.read((sql) => sql.get('SELECT rootpage FROM sqlite_schema WHERE name = ?', tableName)),
     );

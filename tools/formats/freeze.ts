@@ -8,7 +8,7 @@ import { getBackupFormat } from '@tokkun/mobile/src/actions/transfer/backupFile'
 import { migrations } from '@tokkun/mobile/src/db/migrations';
 
 import { openNodeAccount } from '../../dev/node/nodeAccount';
-import { liveSampleLife } from './sampleLife';
+import { seedSampleAccount } from './sampleLife';
 
 const FIXTURES = join(__dirname, '../../apps/mobile/src/__tests__/formats');
 
@@ -29,7 +29,7 @@ function save(name: string, contents: string | Buffer): void {
 
 async function freezeFormats(): Promise<void> {
   const account = await openNodeAccount({ now: '2026-03-02T09:00' });
-  await liveSampleLife(account);
+  await seedSampleAccount(account);
   save(`backup-${getBackupFormat()}.json`, (await createBackup(account)).text);
 
   const folder = mkdtempSync(join(tmpdir(), 'tokkun-'));

@@ -48,7 +48,7 @@ async function leaveWorkoutRunning(trainee: Trainee): Promise<void> {
 }
 
 /** From a Monday morning, a few days that leave something in every table. */
-export async function liveSampleLife(trainee: Trainee): Promise<void> {
+export async function seedSampleAccount(trainee: Trainee): Promise<void> {
   await onboard(trainee, GYM_BEGINNER);
   await changeSettings(trainee, { unit: 'lb', reminderTime: '07:30' });
   await importSample(trainee);

@@ -12,12 +12,10 @@ export const deviceSqlite: SqliteFiles = {
   open: openConnection,
   openInMemory: () => openConnection(':memory:'),
   async remove(name) {
-    try {
-      await deleteDatabaseAsync(name);
-    } catch (error) {
-      // iOS gives a missing file and an open one the same error code.
-      if (!/Database .* not found/.test(String(error))) throw error;
-    }
+    // expo-sqlite refuses to delete a missing file and cannot test for one. Opening creates it.
+    const connection = await openConnection(name);
+    await connection.close();
+    await deleteDatabaseAsync(name);
   },
 };
 

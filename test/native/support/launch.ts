@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import { deviceServices } from '@tokkun/mobile/device';
 import { deviceToast } from '@tokkun/mobile/device/toast';
-import { databaseNameOf } from '@tokkun/mobile/src/account/account';
+import { getDatabaseName } from '@tokkun/mobile/src/account/account';
 import type { Services } from '@tokkun/mobile/src/services';
 
 import { controls, type Controls } from '../../../dev/app/controls';
@@ -58,7 +58,7 @@ export async function installApp(scenario: ScenarioName | null, options: LaunchO
       userId,
       cacheDirectory: tempDirectory,
     });
-    copyFileSync(databasePath, join(databaseDirectory, databaseNameOf(userId)));
+    copyFileSync(databasePath, join(databaseDirectory, getDatabaseName(userId)));
     for (const [key, value] of Object.entries(storedItems)) {
       await services.storage.setItem(key, JSON.stringify(value));
     }

@@ -5,7 +5,7 @@ import { readCustomExerciseIds } from '../db/backupCatalogRepo';
 import type { Database } from '../db/database';
 import { openDatabase } from '../db/openDatabase';
 import {
-  databaseNameOf,
+  getDatabaseName,
   loadAccountBase,
   type AccountBase,
   type LocalServices,
@@ -13,7 +13,7 @@ import {
 import { installBundledCatalog, readCatalog, type Catalog } from './catalog';
 import type { ReadableStore } from './storedValue';
 
-export { databaseNameOf, type LocalServices } from './accountBase';
+export { getDatabaseName, type LocalServices } from './accountBase';
 
 /** One user's data on this phone. Every action and query takes it as its first argument. */
 export interface Account extends AccountBase {
@@ -29,7 +29,7 @@ export interface Account extends AccountBase {
 
 export async function openAccount(services: LocalServices, userId: string): Promise<Account> {
   const base = await loadAccountBase(services, userId);
-  return openDatabase(services.sqlite, databaseNameOf(userId), (db) => loadAccount(base, db));
+  return openDatabase(services.sqlite, getDatabaseName(userId), (db) => loadAccount(base, db));
 }
 
 /** `db` must be at the latest schema version. */

@@ -33,7 +33,7 @@ export interface AccountBase {
   access(): Access;
 }
 
-export const databaseNameOf = (userId: string): string => `tokkun-${userId}.db`;
+export const getDatabaseName = (userId: string): string => `tokkun-${userId}.db`;
 
 function getStorageKeys(
   userId: string,
@@ -73,7 +73,7 @@ export async function eraseTrainingData(
   { sqlite, storage }: LocalServices,
   userId: string,
 ): Promise<void> {
-  await deleteDatabase(sqlite, databaseNameOf(userId));
+  await deleteDatabase(sqlite, getDatabaseName(userId));
   for (const slot of RESTORE_POINT_SLOTS)
     await sqlite.remove(getRestorePointFileName(userId, slot));
   await storage.removeItem(getStorageKeys(userId).restorePoint);

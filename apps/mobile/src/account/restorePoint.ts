@@ -9,7 +9,7 @@ export const RESTORE_POINT_SLOTS = ['a', 'b'] as const;
 export const restorePointSchema = z.object({
   slot: z.enum(RESTORE_POINT_SLOTS),
   createdAt: z.number(),
-  replacedBy: z.enum(['restore', 'undo']),
+  replacedBy: z.enum(['restore', 'undo', 'redo']),
   settings: settingsSchema,
 });
 export type RestorePoint = z.infer<typeof restorePointSchema>;

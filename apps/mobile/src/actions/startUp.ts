@@ -1,5 +1,6 @@
 import { openAccount, type Account, type LocalServices } from '../account/account';
 import { readThemeId } from '../db/characterRepo';
+import { logError } from './errorLog';
 import { rollPeriods } from './game/rollPeriods';
 
 export interface StartedAccount {
@@ -15,7 +16,7 @@ export async function startUp(services: LocalServices, userId: string): Promise<
   const account = await openAccount(services, userId);
   try {
     // A full disk must not keep anyone from reading and exporting their data.
-    await rollPeriods(account).catch(console.warn);
+    await rollPeriods(account).catch((error: unknown) => logError(services, 'open', error));
     return { account, themeId: await readWorldId(account) };
   } catch (error) {
     await account.db.close();

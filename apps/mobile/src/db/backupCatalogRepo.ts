@@ -28,6 +28,14 @@ export async function readBackupRowFilters(sql: Sql): Promise<RowFilters> {
   };
 }
 
+/** SQLite does not notice damage to the last page of a long text, such as a world's story. */
+export async function hasGarbledTheme(sql: Sql): Promise<boolean> {
+  const row = await sql.get(
+    'SELECT 1 FROM themes WHERE NOT (json_valid(data) AND json_valid(story))',
+  );
+  return row !== null;
+}
+
 /**
  * Prepares restored data for the phone's catalog. An entry which that lacks stays retired: history
  * shows it, and nothing offers it.

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
 import { openNodeAccount } from '../../../../../dev/node/nodeAccount';
-import { databaseNameOf } from '../../account/account';
+import { getDatabaseName } from '../../account/account';
 import { restore } from '../../actions/transfer/__tests__/files';
 import { createTemporaryDirectory } from '../support/temporaryDirectory';
 
@@ -14,7 +14,7 @@ export const readFixture = (name: string) => gunzipSync(readFileSync(join(__dirn
 
 export function openDatabaseFixture(name: string, now: string) {
   const directory = createTemporaryDirectory();
-  writeFileSync(join(directory, databaseNameOf('sample')), readFixture(name));
+  writeFileSync(join(directory, getDatabaseName('sample')), readFixture(name));
   return openNodeAccount({ now, directory, userId: 'sample' });
 }
 

@@ -11,7 +11,7 @@ import pick from 'lodash/pick';
 import { openNodeAccount } from '../../../../../dev/node/nodeAccount';
 import { createNodeSqlite } from '../../../../../dev/node/nodeSqlite';
 import { createTemporaryDirectory } from '../../__tests__/support/temporaryDirectory';
-import { databaseNameOf } from '../../account/account';
+import { getDatabaseName } from '../../account/account';
 import { readHome } from '../../queries/game/readHome';
 import { readStory, readUnlockedChapters } from '../../queries/game/readStory';
 import { startUp } from '../startUp';
@@ -31,7 +31,7 @@ let account;
 beforeEach(() => {
   directory = createTemporaryDirectory();
   writeFileSync(
-    join(directory, databaseNameOf(USER_ID)),
+    join(directory, getDatabaseName(USER_ID)),
     gunzipSync(readFileSync(RELEASED_DATABASE)),
   );
 });
@@ -88,7 +88,7 @@ describe('a format 4 world that the bundle lacks', () => {
     const { world } = splitTheme(themes[0]);
     const chapters = world.chapters.map((outline) => ({ ...outline, text: chapter.text }));
     const data = JSON.stringify({ ...pick(world, FORMAT_4_KEYS), id: 'tenth', chapters });
-    const connection = await createNodeSqlite(directory).open(databaseNameOf(USER_ID));
+    const connection = await createNodeSqlite(directory).open(getDatabaseName(USER_ID));
     await connection.query("INSERT INTO themes VALUES ('tenth', 9, 0, ?)", [data]);
     await connection.exec("UPDATE character SET theme_id = 'tenth'");
     await connection.close();

@@ -60,7 +60,7 @@ export async function openRestorePoint(
   ).catch((cause: unknown) => {
     throw cause instanceof FileError ? new UserError(CORRUPT_RESTORE_POINT, { cause }) : cause;
   });
-  const operation = replacedBy === 'restore' ? 'undo' : 'restore';
+  const operation = replacedBy === 'undo' ? 'redo' : 'undo';
   return createPreview(target, { operation, createdAt, settings, scratch });
 }
 

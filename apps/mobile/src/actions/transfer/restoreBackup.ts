@@ -1,5 +1,5 @@
 import type { Account } from '../../account/account';
-import { databaseNameOf, type AccountBase } from '../../account/accountBase';
+import { getDatabaseName, type AccountBase } from '../../account/accountBase';
 import { getRestorePointFileName, type RestorePoint } from '../../account/restorePoint';
 import { findCharacter } from '../../db/characterRepo';
 import { copyDatabaseToFile, isDatabaseIntact, withDatabaseFile } from '../../db/databaseFile';
@@ -33,7 +33,7 @@ async function replaceClosedDatabase(
   scratch: Account,
   copyName: string,
 ): Promise<boolean> {
-  const name = databaseNameOf(userId);
+  const name = getDatabaseName(userId);
   const isIntact = await withDatabaseFile(sqlite, name, isDatabaseIntact);
   if (isIntact) {
     await withDatabaseFile(sqlite, name, (db) => copyDatabaseToFile(db, sqlite, copyName));

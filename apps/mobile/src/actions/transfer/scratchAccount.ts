@@ -3,6 +3,7 @@ import type { AccountBase } from '../../account/accountBase';
 import {
   CATALOG_ROW_FILTERS,
   clearDanglingExerciseLinks,
+  hasGarbledTheme,
   resetRestoredCatalog,
 } from '../../db/backupCatalogRepo';
 import { forEachPage, readTableShapes, upsertColumns } from '../../db/backupRepo';
@@ -13,6 +14,8 @@ import { validateScreenReads } from './validateRestoredData';
 export type RestoreTarget = Account | (AccountBase & { db: null });
 
 async function copyCatalog(source: Sql, destination: Sql): Promise<void> {
+  // Without a copy, `loadAccount` installs the bundled catalog.
+  if (await hasGarbledTheme(source)) return;
   for (const table of await readTableShapes(source)) {
     const filter = CATALOG_ROW_FILTERS[table.name];
     if (!filter) continue;

@@ -48,7 +48,7 @@ export function DataSection(): ReactNode {
         {restorePoint && (
           <ListRow
             icon="arrow-undo-outline"
-            title={restorePoint.replacedBy === 'restore' ? 'Undo restore' : 'Redo restore'}
+            title={restorePoint.replacedBy === 'undo' ? 'Redo restore' : 'Undo restore'}
             subtitle={`Back to this phone’s data of ${formatMoment(restorePoint.createdAt)}`}
             onPress={() => restore.previewRestorePoint(restorePoint)}
           />

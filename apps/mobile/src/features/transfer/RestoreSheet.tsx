@@ -9,6 +9,7 @@ import { formatMoment } from './formatMoment';
 import { formatNonBreakingDate } from './formatNonBreakingDate';
 import { RefusalSheet } from './RefusalSheet';
 import { ReminderOfferSheet } from './ReminderOfferSheet';
+import { RESTORE_WORDING } from './restoreWording';
 import type { Restore } from './useRestore';
 import { WorkingSheet } from './WorkingSheet';
 
@@ -25,9 +26,7 @@ function describeEffect({ backup, onPhone }: RestorePreview): string {
   if (onPhone.xp === null) {
     return 'It brings back your plan, history, character, own exercises and settings.';
   }
-  return backup.operation === 'undo'
-    ? 'This phone goes back to how it was before the restore, without anything you have logged since. You can redo the restore in Settings.'
-    : 'It replaces the plan, history, character, own exercises and settings on this phone. You can undo this in Settings.';
+  return RESTORE_WORDING[backup.operation].effect;
 }
 
 /** Draws nothing until a file has been picked. */
@@ -57,12 +56,12 @@ export function RestoreSheet({ restore }: { restore: Restore }): ReactNode {
 
   const { backup, inBackup, onPhone } = preview;
   const replaces = onPhone?.xp !== null;
-  const isUndo = backup.operation === 'undo';
+  const wording = RESTORE_WORDING[backup.operation];
   return (
     <ConfirmSheet
-      title={isUndo ? 'Undo the restore?' : 'Restore this backup?'}
+      title={wording.title}
       message={describeEffect(preview)}
-      confirmLabel={isUndo ? 'Undo' : 'Restore'}
+      confirmLabel={wording.confirmLabel}
       danger={replaces}
       onConfirm={() => confirm(preview)}
       onClose={close}
@@ -70,7 +69,7 @@ export function RestoreSheet({ restore }: { restore: Restore }): ReactNode {
       <ListGroup>
         <ListRow
           icon="archive-outline"
-          title={`${isUndo ? 'This phone on' : 'Backup of'} ${formatMoment(backup.createdAt)}`}
+          title={`${wording.datePrefix} ${formatMoment(backup.createdAt)}`}
           subtitle={describe(inBackup)}
         />
         {onPhone && replaces && (

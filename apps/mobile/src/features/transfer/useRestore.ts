@@ -10,6 +10,7 @@ import {
 } from '../../actions/transfer';
 import { useAccount, useLogError, useRereadAll, useServices } from '../data';
 import { useNotificationPermission } from '../settings/useNotificationPermission';
+import { RESTORE_WORDING } from './restoreWording';
 import { useFileTask } from './useFileTask';
 import { usePickFile } from './usePickFile';
 import { useProgress, type Progress } from './useProgress';
@@ -27,11 +28,6 @@ export interface Restore {
   close(): void;
   closeReminderOffer(): void;
 }
-
-const SUCCESS_MESSAGES = {
-  restore: 'Your backup is restored.',
-  undo: 'The restore is undone.',
-};
 
 /** The steps of a restore into the open account, which `RestoreSheet` shows. */
 export const useRestore = (onRestored?: () => void): Restore =>
@@ -63,7 +59,7 @@ export function useRestoreInto(target: RestoreTarget, onRestored?: () => void): 
     setPreview(null);
     toast(
       settingsApplied
-        ? SUCCESS_MESSAGES[backup.operation]
+        ? RESTORE_WORDING[backup.operation].success
         : 'Your training is restored. Set your unit and reminder again.',
     );
     const { reminderTime } = target.settings.getState();

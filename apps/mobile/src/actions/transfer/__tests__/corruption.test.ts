@@ -3,9 +3,10 @@ import { join } from 'node:path';
 
 import { createBackup, openBackup, restoreBackup } from '..';
 import { openNodeAccount } from '../../../../../../dev/node/nodeAccount';
-import { liveSampleLife } from '../../../../../../tools/formats/sampleLife';
+import { seedSampleAccount } from '../../../../../../tools/formats/sampleLife';
 import { createTemporaryDirectory } from '../../../__tests__/support/temporaryDirectory';
-import { databaseNameOf, loadAccountBase } from '../../../account/accountBase';
+import { getDatabaseName, loadAccountBase } from '../../../account/accountBase';
+import { readWorldStory } from '../../../db/catalogRepo';
 import { isDatabaseIntact } from '../../../db/databaseFile';
 import { isCorruptionError } from '../../../db/errors';
 import { startUp } from '../../startUp';
@@ -36,7 +37,7 @@ beforeAll(async () => {
   jest.spyOn(console, 'warn').mockImplementation();
   const directory = createTemporaryDirectory();
   source = await openNodeAccount({ directory });
-  await liveSampleLife(source);
+  await seedSampleAccount(source);
   // The other worlds would only multiply the pages of one table.
   await source.db.read((sql) =>
     sql.script('DELETE FROM themes WHERE id NOT IN (SELECT theme_id FROM character); VACUUM'),
@@ -45,7 +46,7 @@ beforeAll(async () => {
   ({ backup } = await openBackup(source, picked(backupText)));
   pages = await source.db.read((sql) => sql.all('SELECT name, pageno AS pageNumber FROM dbstat'));
   await source.db.close();
-  path = join(directory, databaseNameOf(source.userId));
+  path = join(directory, getDatabaseName(source.userId));
   intactBytes = readFileSync(path);
 });
 
@@ -98,4 +99,12 @@ test('restoring over intact data that will not open keeps it for Undo', async ()
   await target.restorePoint.update(() => null);
   await restore(target, backupText);
   expect(target.restorePoint.getState()).toMatchObject({ replacedBy: 'restore' });
+});
+
+test('Restore replaces a garbled story, which SQLite does not report', async () => {
+  const account = await openNodeAccount({ now: source.now() });
+  await account.db.write((sql) => sql.run('UPDATE themes SET story = substr(story, 1, 5000)'));
+  await restore(account, backupText);
+  const story = await account.db.read((sql) => readWorldStory(sql, 'riftfall'));
+  expect(story.chapters).toHaveLength(15);
 });

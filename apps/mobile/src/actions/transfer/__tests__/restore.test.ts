@@ -4,7 +4,7 @@ import mapValues from 'lodash/mapValues';
 
 import { createBackup, openBackup, restoreBackup } from '..';
 import { openNodeAccount, type NodeAccount } from '../../../../../../dev/node/nodeAccount';
-import { liveSampleLife } from '../../../../../../tools/formats/sampleLife';
+import { seedSampleAccount } from '../../../../../../tools/formats/sampleLife';
 import { dumpTables, failEachStatement } from '../../../__tests__/support/faultSweep';
 import { replaceCatalogPart } from '../../../db/catalogRepo';
 import { readHome } from '../../../queries/game/readHome';
@@ -27,7 +27,7 @@ let text: string;
 
 beforeAll(async () => {
   source = await openNodeAccount();
-  await liveSampleLife(source);
+  await seedSampleAccount(source);
   await removeCustomExercise(source, 'custom:1');
   ({ text } = await createBackup(source));
 });
