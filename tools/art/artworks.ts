@@ -2,10 +2,8 @@ import { existsSync, readdirSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { basename, join } from 'node:path';
 
-import type { Drawing } from '@tokkun/art';
+import type { Drawing, ViewBox } from '@tokkun/art';
 import { EXPRESSIONS, type Expression } from '@tokkun/contract';
-
-import type { ViewBox } from './rasterize';
 
 export const THEMES_DIRECTORY = join(__dirname, '../../content/themes');
 const SOURCE_DIRECTORY = join(__dirname, 'worlds');
@@ -17,7 +15,7 @@ export type ArtKind = (typeof ART_KINDS)[number];
 export const CANVASES: Record<ArtKind, { viewBox: ViewBox; width: number }> = {
   bosses: { viewBox: [-400, -400, 800, 800], width: 768 },
   backdrops: { viewBox: [0, 0, 800, 1600], width: 800 },
-  cast: { viewBox: [-280, -280, 560, 700], width: 720 },
+  cast: { viewBox: [-280, -255, 580, 725], width: 720 },
 };
 
 export interface Artwork {

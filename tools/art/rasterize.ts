@@ -1,8 +1,6 @@
-import { createSvgElements, type Drawing, type ElementFactory } from '@tokkun/art';
+import { createSvgElements, type Drawing, type ElementFactory, type ViewBox } from '@tokkun/art';
 import kebabCase from 'lodash/kebabCase';
 import sharp from 'sharp';
-
-export type ViewBox = readonly [left: number, top: number, width: number, height: number];
 
 /** The attributes that SVG itself spells in camel case. */
 const CAMEL_CASE_ATTRIBUTES = /^(stdDeviation|filterUnits|[xy][12])$/;

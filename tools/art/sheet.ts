@@ -1,9 +1,10 @@
-// Usage: npm run art:sheet [-- [--blind] prefix ...], where a prefix is like riftfall/bosses
+// Usage: npm run art:sheet [-- [--blind] prefix ...], where a prefix is like riftfall/bosses or hero/gear
 import { parseArgs } from 'node:util';
 
 import shuffle from 'lodash/shuffle';
 
 import { selectByPrefix } from './selectByPrefix';
+import { listHeroSheets } from './sheets/heroSheets';
 import { listWorldSheets } from './sheets/worldSheets';
 import { writeSheet, type Sheet } from './sheets/writeSheet';
 
@@ -20,7 +21,7 @@ async function writeSheets(): Promise<void> {
     options: { blind: { type: 'boolean' } },
     allowPositionals: true,
   });
-  const sheets = selectByPrefix(listWorldSheets(), positionals);
+  const sheets = selectByPrefix([...listHeroSheets(), ...listWorldSheets()], positionals);
   for (const sheet of values.blind ? sheets.map(hideNames) : sheets) {
     const outputFile = `${OUTPUT_DIRECTORY}/${sheet.name}.png`;
     await writeSheet(sheet, outputFile);

@@ -1,11 +1,12 @@
 import { mkdirSync } from 'node:fs';
 import { dirname } from 'node:path';
 
+import type { ViewBox } from '@tokkun/art';
 import escape from 'lodash/escape';
 import sharp from 'sharp';
 
 import type { Artwork } from '../artworks';
-import { rasterizeDrawing, type ViewBox } from '../rasterize';
+import { rasterizeDrawing } from '../rasterize';
 
 export interface Sheet {
   /** The output path, without the extension. */

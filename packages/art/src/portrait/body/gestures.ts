@@ -1,0 +1,116 @@
+import { applyTransform, type Drawing } from '../../drawing';
+import { formatPoint, type Point } from '../../paths';
+import type { Character } from '../characterTypes';
+import { drawPiece, drawSkinPiece, type Piece } from '../piece';
+import { createSkinTones } from '../tones';
+import { BUILDS, getBuildTransform, scaleToBuild } from './builds';
+import { BARE_FOREARM, CROSSED_ARMS, CUFF, SLEEVED_FOREARM, WRISTBAND } from './forearms';
+import { FIST, GRIPPING_HAND, KNUCKLE_GRIP, OPEN_HAND, POINTING_HAND, type Hand } from './hands';
+
+interface RaisedArm {
+  hand: Hand;
+  position: Point;
+  angle: number;
+  /** Places the forearm at the wrist, in the hand's coordinates. */
+  forearmTransform: string;
+}
+
+const RAISED_ARMS = {
+  fist: {
+    hand: FIST,
+    position: [-104, 262],
+    angle: 16,
+    forearmTransform: 'translate(0 56) rotate(-2)',
+  },
+  grip: {
+    hand: GRIPPING_HAND,
+    position: [-176, 290],
+    angle: -3,
+    forearmTransform: 'translate(33 48) rotate(-8)',
+  },
+  shoulder: {
+    hand: KNUCKLE_GRIP,
+    position: [-92, 284],
+    angle: -17,
+    forearmTransform: 'translate(-55 45) rotate(32)',
+  },
+  point: {
+    hand: POINTING_HAND,
+    position: [-166, 250],
+    angle: -10,
+    forearmTransform: 'translate(0 56) rotate(3)',
+  },
+  palm: {
+    hand: OPEN_HAND,
+    position: [-172, 256],
+    angle: -16,
+    forearmTransform: 'translate(0 56) rotate(8)',
+  },
+} satisfies Record<string, RaisedArm>;
+
+export type HandGestureId = keyof typeof RAISED_ARMS;
+export type GestureId = HandGestureId | 'crossed';
+
+/** Reflects the far arm on to the near one. */
+const NEAR_ARM_TRANSFORM = 'translate(42 0) scale(-1 1)';
+/** Degrees for each unit of the build's width: a narrow build tilts its prop away from the face. */
+const TILT_PER_WIDTH = 20;
+
+/** Draws `piece` as cloth of `color`, or as bare skin if there is none. */
+function drawLimb(piece: Piece, color: string | undefined, { skinColor }: Character): Drawing {
+  return color ? drawPiece(piece, color) : drawSkinPiece(piece, createSkinTones(skinColor));
+}
+
+function getForearmColor({ top }: Character): string | undefined {
+  return top.sleeves === 'long' ? (top.sleeveColor ?? top.color) : undefined;
+}
+
+function drawCrossedArms(character: Character): Drawing {
+  const { top, build } = character;
+  const forearmColor = getForearmColor(character);
+  return applyTransform(getBuildTransform(build), [
+    drawLimb(CROSSED_ARMS.lower, forearmColor, character),
+    drawLimb(CROSSED_ARMS.upper, forearmColor, character),
+    drawLimb(CROSSED_ARMS.hand, top.gloveColor, character),
+    (top.cuffColor ?? forearmColor) !== undefined &&
+      drawLimb(CROSSED_ARMS.cuff, top.cuffColor ?? forearmColor, character),
+  ]);
+}
+
+function drawRaisedArm(
+  { hand, position, angle, forearmTransform }: RaisedArm,
+  prop: Drawing,
+  character: Character,
+): Drawing {
+  const { top, build } = character;
+  const { scale, handScale } = BUILDS[build];
+  const forearmColor = getForearmColor(character);
+  const cuffColor = top.cuffColor ?? top.gloveColor ?? forearmColor;
+  return applyTransform(
+    `translate(${formatPoint(scaleToBuild(position, build))}) rotate(${Math.round(angle + (scale[0] - 1) * TILT_PER_WIDTH)}) scale(${handScale})`,
+    [
+      applyTransform(
+        forearmTransform,
+        drawLimb(forearmColor ? SLEEVED_FOREARM : BARE_FOREARM, forearmColor, character),
+      ),
+      drawLimb(hand.palm, top.gloveColor, character),
+      cuffColor !== undefined &&
+        applyTransform(forearmTransform, drawPiece(forearmColor ? CUFF : WRISTBAND, cuffColor)),
+      prop,
+      hand.fingers.map((piece) => drawLimb(piece, top.gloveColor, character)),
+    ],
+  );
+}
+
+export function drawGesture(character: Character): Drawing {
+  const { gesture, nearGesture, layers } = character;
+  if (gesture === 'crossed') return drawCrossedArms(character);
+  return [
+    gesture && drawRaisedArm(RAISED_ARMS[gesture], layers?.prop, character),
+    nearGesture &&
+      applyTransform(
+        NEAR_ARM_TRANSFORM,
+        drawRaisedArm(RAISED_ARMS[nearGesture], layers?.nearProp, character),
+      ),
+  ];
+}

@@ -1,0 +1,13 @@
+export type ViewBox = readonly [left: number, top: number, width: number, height: number];
+
+export const PORTRAIT_VIEW_BOXES = {
+  /** From the waist up, with the whole aura, prop and gear. */
+  full: [-320, -290, 640, 760],
+  /** From the chest up. It crops a tall prop and the aura. */
+  bust: [-240, -230, 500, 580],
+  head: [-150, -170, 320, 320],
+  /** A strip at eye level, from the brows to the mouth. */
+  cutIn: [-170, -50, 340, 170],
+  /** Contains the closed-eyes overlay in every pose. */
+  eyes: [-120, -40, 220, 120],
+} as const satisfies Record<string, ViewBox>;
