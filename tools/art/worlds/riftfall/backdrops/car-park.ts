@@ -12,9 +12,9 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawFlare, drawNeon, drawSparks } from '../parts/effects';
-import { createMaterial, drawAt } from '../parts/form';
-import { createCamera } from '../parts/perspective';
+import { drawFlare, drawNeon, drawSparks } from '../../../parts/effects';
+import { createMaterial, drawAt } from '../../../parts/form';
+import { createCamera } from '../../../parts/perspective';
 import { drawOpenDoor, drawSkyline } from '../parts/props';
 import {
   drawBand,
@@ -26,7 +26,7 @@ import {
   drawReflection,
   drawRipples,
   drawVignette,
-} from '../parts/scenery';
+} from '../../../parts/scenery';
 
 const RIFT_LIGHT = '#A8FFB8';
 const LAMPLIGHT = '#FFC070';

@@ -14,9 +14,9 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { BRASS, drawForm } from '../parts/form';
-import { createCamera, type Interval } from '../parts/perspective';
-import { drawBand, drawRays, drawVignette } from '../parts/scenery';
+import { BRASS, drawForm } from '../../../parts/form';
+import { createCamera, type Interval } from '../../../parts/perspective';
+import { drawBand, drawRays, drawVignette } from '../../../parts/scenery';
 
 const DAYLIGHT = '#C8F0FF';
 const LAMPLIGHT = '#FFD890';

@@ -15,10 +15,10 @@ import range from 'lodash/range';
 import times from 'lodash/times';
 
 import { createRandom } from '../../../random';
-import { drawFlare, drawLightning } from '../parts/effects';
-import { BRASS, createMaterial, drawAt, drawForm, STEEL } from '../parts/form';
-import { parseSpine } from '../parts/geometry';
-import { createCamera } from '../parts/perspective';
+import { drawFlare, drawLightning } from '../../../parts/effects';
+import { BRASS, createMaterial, drawAt, drawForm, STEEL } from '../../../parts/form';
+import { parseSpine } from '../../../parts/geometry';
+import { createCamera } from '../../../parts/perspective';
 import { drawSkyline } from '../parts/props';
 import {
   drawBand,
@@ -29,7 +29,7 @@ import {
   drawReflection,
   drawRipples,
   drawVignette,
-} from '../parts/scenery';
+} from '../../../parts/scenery';
 
 const RIFT_LIGHT = '#FFD890';
 const DOOR = 'M206 150H594L690 800H110Z';

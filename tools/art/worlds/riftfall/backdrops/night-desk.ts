@@ -14,10 +14,10 @@ import {
 import range from 'lodash/range';
 
 import { createRandom } from '../../../random';
-import { BRASS, createMaterial, drawAt, drawForm, drawLines, STEEL } from '../parts/form';
-import { parsePoints } from '../parts/geometry';
-import { createCamera } from '../parts/perspective';
-import { drawBand, drawRays, drawVignette } from '../parts/scenery';
+import { BRASS, createMaterial, drawAt, drawForm, drawLines, STEEL } from '../../../parts/form';
+import { parsePoints } from '../../../parts/geometry';
+import { createCamera } from '../../../parts/perspective';
+import { drawBand, drawRays, drawVignette } from '../../../parts/scenery';
 import { drawMap, drawTagBoard } from '../parts/wallBoards';
 
 const LAMPLIGHT = '#FFC868';

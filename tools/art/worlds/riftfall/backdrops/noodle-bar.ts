@@ -12,12 +12,12 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawNeon } from '../parts/effects';
-import { createMaterial, drawAt, drawForm, drawLines, STEEL } from '../parts/form';
-import { createLimb, parseSpine, sampleCurve } from '../parts/geometry';
-import { createCamera } from '../parts/perspective';
+import { drawNeon } from '../../../parts/effects';
+import { createMaterial, drawAt, drawForm, drawLines, STEEL } from '../../../parts/form';
+import { createLimb, parseSpine, sampleCurve } from '../../../parts/geometry';
+import { createCamera } from '../../../parts/perspective';
 import { drawSkyline } from '../parts/props';
-import { drawBand, drawRain, drawReflection, drawRipples, drawVignette } from '../parts/scenery';
+import { drawBand, drawRain, drawReflection, drawRipples, drawVignette } from '../../../parts/scenery';
 import { drawAwning, drawLantern, drawStool, LANTERN_LIGHT } from '../parts/stallFurniture';
 
 const KITCHEN_LIGHT = '#FFC868';

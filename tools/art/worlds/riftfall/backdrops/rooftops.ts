@@ -12,9 +12,9 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { createMaterial, drawAt } from '../parts/form';
-import { parsePoints } from '../parts/geometry';
-import { createCamera } from '../parts/perspective';
+import { createMaterial, drawAt } from '../../../parts/form';
+import { parsePoints } from '../../../parts/geometry';
+import { createCamera } from '../../../parts/perspective';
 import { createWindows, drawOpenDoor, drawSkyline } from '../parts/props';
 import {
   drawBand,
@@ -25,7 +25,7 @@ import {
   drawReflection,
   drawRipples,
   drawVignette,
-} from '../parts/scenery';
+} from '../../../parts/scenery';
 
 const MOONLIGHT = '#B4D8FF';
 const DOORS = [

@@ -12,9 +12,9 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawEye, drawFist, drawMouth, drawTeeth } from '../parts/anatomy';
+import { drawEye, drawFist, drawMouth, drawTeeth } from '../../../parts/anatomy';
 import { drawDeed, drawDeedJaws, PARCHMENT, WAX } from '../parts/deed';
-import { drawFlames, drawFlare, drawMist, type Area } from '../parts/effects';
+import { drawFlames, drawFlare, drawMist, type Area } from '../../../parts/effects';
 import {
   BONE,
   BRASS,
@@ -23,8 +23,8 @@ import {
   drawForm,
   drawForms,
   flipHorizontally,
-} from '../parts/form';
-import { sampleCurve } from '../parts/geometry';
+} from '../../../parts/form';
+import { sampleCurve } from '../../../parts/geometry';
 import { drawSkyline } from '../parts/props';
 
 const RIM = '#FFB85A';

@@ -20,9 +20,9 @@ import {
 import range from 'lodash/range';
 import times from 'lodash/times';
 
-import { drawEye, drawMouth, drawOpenHand, drawTeeth } from '../parts/anatomy';
-import { drawFlare, drawNeon, drawShards } from '../parts/effects';
-import { BONE, createMaterial, drawAt, drawForm, flipHorizontally } from '../parts/form';
+import { drawEye, drawMouth, drawOpenHand, drawTeeth } from '../../../parts/anatomy';
+import { drawFlare, drawNeon, drawShards } from '../../../parts/effects';
+import { BONE, createMaterial, drawAt, drawForm, flipHorizontally } from '../../../parts/form';
 import { drawOpenDoor } from '../parts/props';
 
 const RIM = '#FF6A4A';

@@ -15,7 +15,7 @@ import {
 } from '@tokkun/art';
 import times from 'lodash/times';
 
-import { drawEye, drawFist, drawOpenHand } from '../parts/anatomy';
+import { drawEye, drawFist, drawOpenHand } from '../../../parts/anatomy';
 import {
   BONE,
   BRASS,
@@ -25,8 +25,8 @@ import {
   drawForms,
   drawLines,
   flipHorizontally,
-} from '../parts/form';
-import { createLimb, listSpikes } from '../parts/geometry';
+} from '../../../parts/form';
+import { createLimb, listSpikes } from '../../../parts/geometry';
 
 const RIM = '#FFE08A';
 const SKIN = createMaterial('#63D3C0', RIM);

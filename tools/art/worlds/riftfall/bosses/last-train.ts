@@ -12,8 +12,8 @@ import {
   type Drawing,
 } from '@tokkun/art';
 
-import { drawEye, drawTeeth } from '../parts/anatomy';
-import { drawFlare, drawLightning, drawNeon, drawSparks } from '../parts/effects';
+import { drawEye, drawTeeth } from '../../../parts/anatomy';
+import { drawFlare, drawLightning, drawNeon, drawSparks } from '../../../parts/effects';
 import {
   BRASS,
   createMaterial,
@@ -24,8 +24,8 @@ import {
   flipHorizontally,
   STEEL,
   type Material,
-} from '../parts/form';
-import { createLimb, parseSpine, sampleCurve } from '../parts/geometry';
+} from '../../../parts/form';
+import { createLimb, parseSpine, sampleCurve } from '../../../parts/geometry';
 
 const RIM = '#8CF0FF';
 const LIVERY = createMaterial('#1FA598', RIM);

@@ -10,8 +10,8 @@ import {
   type Drawing,
 } from '@tokkun/art';
 
-import { drawEye, drawMouth, drawTeeth } from '../parts/anatomy';
-import { drawFlames, drawSparks } from '../parts/effects';
+import { drawEye, drawMouth, drawTeeth } from '../../../parts/anatomy';
+import { drawFlames, drawSparks } from '../../../parts/effects';
 import {
   BONE,
   BRASS,
@@ -21,8 +21,8 @@ import {
   drawForms,
   drawLines,
   type Material,
-} from '../parts/form';
-import { parseSpine } from '../parts/geometry';
+} from '../../../parts/form';
+import { parseSpine } from '../../../parts/geometry';
 import { drawDoor } from '../parts/props';
 
 const RIM = '#9CFFC8';

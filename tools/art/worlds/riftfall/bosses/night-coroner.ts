@@ -11,8 +11,8 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawEye, drawFist, drawOpenHand } from '../parts/anatomy';
-import { drawFlames, drawFlare, drawNeon } from '../parts/effects';
+import { drawEye, drawFist, drawOpenHand } from '../../../parts/anatomy';
+import { drawFlames, drawFlare, drawNeon } from '../../../parts/effects';
 import {
   BONE,
   BRASS,
@@ -22,8 +22,8 @@ import {
   drawForms,
   flipHorizontally,
   STEEL,
-} from '../parts/form';
-import { listSpikes, parseSpine } from '../parts/geometry';
+} from '../../../parts/form';
+import { listSpikes, parseSpine } from '../../../parts/geometry';
 
 const RIM = '#8CFFB4';
 const COAT = createMaterial('#4E5A94', RIM);

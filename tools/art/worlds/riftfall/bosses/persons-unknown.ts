@@ -11,7 +11,7 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawEye, drawFist, drawOpenHand } from '../parts/anatomy';
+import { drawEye, drawFist, drawOpenHand } from '../../../parts/anatomy';
 import {
   BONE,
   BRASS,
@@ -22,7 +22,7 @@ import {
   drawLines,
   flipHorizontally,
   type Material,
-} from '../parts/form';
+} from '../../../parts/form';
 
 const CYAN = '#5CE8FF';
 const PINK = '#FF6AD0';

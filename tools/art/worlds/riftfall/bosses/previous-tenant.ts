@@ -12,10 +12,10 @@ import {
   type Drawing,
 } from '@tokkun/art';
 
-import { drawEye, drawFist, drawOpenHand } from '../parts/anatomy';
-import { drawFlare, drawMist, drawSparks } from '../parts/effects';
-import { BONE, BRASS, createMaterial, drawAt, drawForm, flipHorizontally } from '../parts/form';
-import { createLimb, parseSpine, sampleCurve } from '../parts/geometry';
+import { drawEye, drawFist, drawOpenHand } from '../../../parts/anatomy';
+import { drawFlare, drawMist, drawSparks } from '../../../parts/effects';
+import { BONE, BRASS, createMaterial, drawAt, drawForm, flipHorizontally } from '../../../parts/form';
+import { createLimb, parseSpine, sampleCurve } from '../../../parts/geometry';
 import { drawKey, drawKeyHalo } from '../parts/keys';
 import { drawSkyline } from '../parts/props';
 

@@ -8,9 +8,9 @@ import {
   type Drawing,
 } from '@tokkun/art';
 
-import { drawEye, drawMouth, drawTeeth } from '../parts/anatomy';
+import { drawEye, drawMouth, drawTeeth } from '../../../parts/anatomy';
 import { drawBridge } from '../parts/bridge';
-import { drawFlare, drawLightning, drawMist } from '../parts/effects';
+import { drawFlare, drawLightning, drawMist } from '../../../parts/effects';
 import {
   BONE,
   BRASS,
@@ -19,8 +19,8 @@ import {
   drawForm,
   drawForms,
   flipHorizontally,
-} from '../parts/form';
-import { createLimb } from '../parts/geometry';
+} from '../../../parts/form';
+import { createLimb } from '../../../parts/geometry';
 import { createWindows, drawSkyline } from '../parts/props';
 
 const RIM = '#7CE8FF';

@@ -14,7 +14,7 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawEye, drawFist, drawOpenHand } from '../parts/anatomy';
+import { drawEye, drawFist, drawOpenHand } from '../../../parts/anatomy';
 import {
   BONE,
   BRASS,
@@ -24,8 +24,8 @@ import {
   drawForms,
   drawLines,
   flipHorizontally,
-} from '../parts/form';
-import { parsePoints, parseSpine } from '../parts/geometry';
+} from '../../../parts/form';
+import { parsePoints, parseSpine } from '../../../parts/geometry';
 import { drawWeb } from '../parts/mastWeb';
 
 const RIM = '#6CF5E4';

@@ -15,8 +15,8 @@ import {
 import range from 'lodash/range';
 import times from 'lodash/times';
 
-import { drawEye, drawOpenHand, drawTeeth } from '../parts/anatomy';
-import { drawFlames, drawShards, drawSparks, type Area } from '../parts/effects';
+import { drawEye, drawOpenHand, drawTeeth } from '../../../parts/anatomy';
+import { drawFlames, drawShards, drawSparks, type Area } from '../../../parts/effects';
 import {
   BONE,
   BRASS,
@@ -26,7 +26,7 @@ import {
   drawForms,
   drawLines,
   flipHorizontally,
-} from '../parts/form';
+} from '../../../parts/form';
 import { createWindows } from '../parts/props';
 
 const RIM = '#FF8AF0';

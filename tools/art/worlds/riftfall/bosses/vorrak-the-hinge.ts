@@ -12,8 +12,8 @@ import {
 } from '@tokkun/art';
 import times from 'lodash/times';
 
-import { drawEye, drawMouth, drawTeeth } from '../parts/anatomy';
-import { drawFlare } from '../parts/effects';
+import { drawEye, drawMouth, drawTeeth } from '../../../parts/anatomy';
+import { drawFlare } from '../../../parts/effects';
 import {
   BONE,
   BRASS,
@@ -23,8 +23,8 @@ import {
   flipHorizontally,
   STEEL,
   type Material,
-} from '../parts/form';
-import { createLimb, parseSpine } from '../parts/geometry';
+} from '../../../parts/form';
+import { createLimb, parseSpine } from '../../../parts/geometry';
 import { drawOpenDoor } from '../parts/props';
 
 const RIM = '#FFC65A';

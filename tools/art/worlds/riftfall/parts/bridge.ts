@@ -1,7 +1,7 @@
 import { addMirror, fillPath, formatPoint, strokePath, type Drawing } from '@tokkun/art';
 
-import { createMaterial, drawForm, drawLines } from './form';
-import { sampleCurve } from './geometry';
+import { createMaterial, drawForm, drawLines } from '../../../parts/form';
+import { sampleCurve } from '../../../parts/geometry';
 
 const GIRDER = createMaterial('#C8584C');
 

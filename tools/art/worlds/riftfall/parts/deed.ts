@@ -2,9 +2,9 @@ import { createEllipse, createStar, sampleSpine, strokePath, type Drawing } from
 import times from 'lodash/times';
 
 import { createRandom } from '../../../random';
-import { drawEye, drawMouth, drawTeeth } from './anatomy';
-import { createMaterial, drawAt, drawForm } from './form';
-import { createLimb, parseSpine } from './geometry';
+import { drawEye, drawMouth, drawTeeth } from '../../../parts/anatomy';
+import { createMaterial, drawAt, drawForm } from '../../../parts/form';
+import { createLimb, parseSpine } from '../../../parts/geometry';
 
 export const PARCHMENT = createMaterial('#F6DFA8');
 export const WAX = createMaterial('#D82C48');

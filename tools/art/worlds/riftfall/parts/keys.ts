@@ -9,7 +9,7 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { BRASS, drawAt, drawForm } from './form';
+import { BRASS, drawAt, drawForm } from '../../../parts/form';
 
 export function drawKey(gemColor: string): Drawing {
   return [

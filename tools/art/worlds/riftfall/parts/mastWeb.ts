@@ -9,8 +9,8 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawFlare } from './effects';
-import { createMaterial, drawForm } from './form';
+import { drawFlare } from '../../../parts/effects';
+import { createMaterial, drawForm } from '../../../parts/form';
 
 export function drawWeb(): Drawing {
   const angles = range(15, 375, 30);

@@ -12,8 +12,8 @@ import {
 import range from 'lodash/range';
 
 import { createRandom } from '../../../random';
-import { type Area } from './effects';
-import { BRASS, createMaterial, drawAt, drawForm, type Material } from './form';
+import { type Area } from '../../../parts/effects';
+import { BRASS, createMaterial, drawAt, drawForm, type Material } from '../../../parts/form';
 
 /** 100 × 200, centered on the origin. */
 export function drawDoor(paint: Material): Drawing {

@@ -12,7 +12,7 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { createMaterial, drawForm } from './form';
+import { createMaterial, drawForm } from '../../../parts/form';
 
 export const LANTERN_LIGHT = '#FF6A48';
 

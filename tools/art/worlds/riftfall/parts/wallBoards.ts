@@ -3,8 +3,8 @@ import range from 'lodash/range';
 import times from 'lodash/times';
 
 import { createRandom } from '../../../random';
-import { BRASS, createMaterial, drawAt, drawForm, drawLines, type Material } from './form';
-import { createLimb } from './geometry';
+import { BRASS, createMaterial, drawAt, drawForm, drawLines, type Material } from '../../../parts/form';
+import { createLimb } from '../../../parts/geometry';
 
 export function drawMap(): Drawing {
   const random = createRandom(6);

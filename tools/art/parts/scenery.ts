@@ -20,7 +20,7 @@ import {
 import range from 'lodash/range';
 import times from 'lodash/times';
 
-import { createRandom } from '../../../random';
+import { createRandom } from '../random';
 import { type Area } from './effects';
 import { drawAt } from './form';
 import { sampleCurve } from './geometry';

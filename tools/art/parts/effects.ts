@@ -11,7 +11,7 @@ import {
 } from '@tokkun/art';
 import times from 'lodash/times';
 
-import { createRandom } from '../../../random';
+import { createRandom } from '../random';
 import { drawAt, drawForm, type Material } from './form';
 import { sampleCurve } from './geometry';
 
