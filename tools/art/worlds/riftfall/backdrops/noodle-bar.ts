@@ -17,7 +17,13 @@ import { createMaterial, drawAt, drawForm, drawLines, STEEL } from '../../../par
 import { createLimb, parseSpine, sampleCurve } from '../../../parts/geometry';
 import { createCamera } from '../../../parts/perspective';
 import { drawSkyline } from '../parts/props';
-import { drawBand, drawRain, drawReflection, drawRipples, drawVignette } from '../../../parts/scenery';
+import {
+  drawBand,
+  drawRain,
+  drawReflection,
+  drawRipples,
+  drawVignette,
+} from '../../../parts/scenery';
 import { drawAwning, drawLantern, drawStool, LANTERN_LIGHT } from '../parts/stallFurniture';
 
 const KITCHEN_LIGHT = '#FFC868';

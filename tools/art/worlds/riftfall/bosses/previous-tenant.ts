@@ -14,7 +14,14 @@ import {
 
 import { drawEye, drawFist, drawOpenHand } from '../../../parts/anatomy';
 import { drawFlare, drawMist, drawSparks } from '../../../parts/effects';
-import { BONE, BRASS, createMaterial, drawAt, drawForm, flipHorizontally } from '../../../parts/form';
+import {
+  BONE,
+  BRASS,
+  createMaterial,
+  drawAt,
+  drawForm,
+  flipHorizontally,
+} from '../../../parts/form';
 import { createLimb, parseSpine, sampleCurve } from '../../../parts/geometry';
 import { drawKey, drawKeyHalo } from '../parts/keys';
 import { drawSkyline } from '../parts/props';

@@ -3,7 +3,14 @@ import range from 'lodash/range';
 import times from 'lodash/times';
 
 import { createRandom } from '../../../random';
-import { BRASS, createMaterial, drawAt, drawForm, drawLines, type Material } from '../../../parts/form';
+import {
+  BRASS,
+  createMaterial,
+  drawAt,
+  drawForm,
+  drawLines,
+  type Material,
+} from '../../../parts/form';
 import { createLimb } from '../../../parts/geometry';
 
 export function drawMap(): Drawing {
