@@ -6,7 +6,7 @@ import { drawTorso } from './body/torso';
 import type { Character } from './characterTypes';
 import { drawHairLayers } from './hair/drawHair';
 import { FACE_POSES, type FacePose, type PortraitExpression } from './head/expressions';
-import { drawBlinkPatch, drawHead } from './head/head';
+import { drawHead } from './head/head';
 
 const DEFAULT_HEAD_TILT = 4;
 const DEFAULT_LEAN = -2;
@@ -32,35 +32,36 @@ function getFigureTransform({ age, lean = DEFAULT_LEAN }: Character): string {
   return age === 'child' ? `translate(0 84) scale(0.9) ${rotation}` : rotation;
 }
 
-/** A figure from the waist up, turned a little to the left. The origin is the middle of the head. */
-export function drawCharacter(character: Character, expression: PortraitExpression): Drawing {
-  const { hair, layers } = character;
-  const pose = getFacePose(character, expression);
-  const headTransform = getHeadTransform(character, pose);
-  const bodyTransform = getBuildTransform(character.build);
-  const head = applyTransform(headTransform, drawHead(character, pose));
-  const necklace = layers?.necklace && applyTransform(bodyTransform, layers.necklace);
-  return applyTransform(getFigureTransform(character), [
-    layers?.back && applyTransform(bodyTransform, layers.back),
-    hair.back && applyTransform(headTransform, drawHairLayers(hair.back, character)),
-    applyTransform(bodyTransform, [layers?.nape, drawTorso(character), layers?.clothes]),
-    hair.coversNeck ? [head, necklace] : [necklace, head],
-    layers?.companion &&
-      applyTransform(
-        `translate(${formatPoint(scaleToBuild(NEAR_SHOULDER, character.build))})`,
-        layers.companion,
-      ),
-    drawGesture(character),
-    layers?.front && applyTransform(bodyTransform, layers.front),
-  ]);
+export interface FigureLayers {
+  figure: Drawing;
+  /** Drawn over `figure` for a moment to blink. Null if the expression has closed eyes. */
+  closedEyes: Drawing;
 }
 
-/** Closes the eyes of `drawCharacter`'s figure when drawn over it. It is empty if they are closed already. */
-export function drawBlinkOverlay(character: Character, expression: PortraitExpression): Drawing {
+export function drawFigureLayers(character: Character, expression: PortraitExpression): FigureLayers {
+  const { hair, build, layers = {} } = character;
   const pose = getFacePose(character, expression);
-  const patch = drawBlinkPatch(character, pose);
-  return (
-    patch &&
-    applyTransform(`${getFigureTransform(character)} ${getHeadTransform(character, pose)}`, patch)
-  );
+  const { head, blinkPatch } = drawHead(character, pose);
+  const headTransform = getHeadTransform(character, pose);
+  const figureTransform = getFigureTransform(character);
+  const placeOnHead = (drawing: Drawing): Drawing => drawing && applyTransform(headTransform, drawing);
+  const placeOnBody = (drawing: Drawing): Drawing => drawing && applyTransform(getBuildTransform(build), drawing);
+  const necklace = placeOnBody(layers.necklace);
+  return {
+    figure: applyTransform(figureTransform, [
+      placeOnBody(layers.back),
+      placeOnHead(hair.back && drawHairLayers(hair.back, character)),
+      placeOnBody([layers.nape, drawTorso(character), layers.clothes]),
+      hair.coversNeck ? [placeOnHead(head), necklace] : [necklace, placeOnHead(head)],
+      layers.companion && applyTransform(`translate(${formatPoint(scaleToBuild(NEAR_SHOULDER, build))})`, layers.companion),
+      drawGesture(character),
+      placeOnBody(layers.front),
+    ]),
+    closedEyes: blinkPatch && applyTransform(figureTransform, placeOnHead(blinkPatch)),
+  };
+}
+
+/** A figure from the waist up, turned a little to the left. The origin is the middle of the head. */
+export function drawCharacter(character: Character, expression: PortraitExpression): Drawing {
+  return drawFigureLayers(character, expression).figure;
 }

@@ -32,7 +32,7 @@ export function createCelTones(base: string): Tones {
     shadow,
     deep,
     light: mixColors(screenColors(base, base), '#FFFAF2', 0.26),
-    line: mixColors(deep, INK, 0.66),
+    line: mixColors(deep, INK, 0.76),
   };
 }
 

@@ -5,7 +5,7 @@ export const PORTRAIT_VIEW_BOXES = {
   full: [-320, -290, 640, 760],
   /** From the chest up. It crops a tall prop and the aura. */
   bust: [-240, -230, 500, 580],
-  head: [-150, -170, 320, 320],
+  head: [-164, -192, 344, 344],
   /** A strip at eye level, from the brows to the mouth. */
   cutIn: [-170, -50, 340, 170],
   /** Contains the closed-eyes overlay in every pose. */

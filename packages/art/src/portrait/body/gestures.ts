@@ -13,6 +13,8 @@ interface RaisedArm {
   angle: number;
   /** Places the forearm at the wrist, in the hand's coordinates. */
   forearmTransform: string;
+  /** The prop is drawn behind the whole arm, and not inside the hand. */
+  isPropBehind?: boolean;
 }
 
 const RAISED_ARMS = {
@@ -20,7 +22,7 @@ const RAISED_ARMS = {
     hand: FIST,
     position: [-104, 262],
     angle: 16,
-    forearmTransform: 'translate(0 56) rotate(-2)',
+    forearmTransform: 'translate(0 56) rotate(-2)', isPropBehind: true,
   },
   grip: {
     hand: GRIPPING_HAND,
@@ -78,7 +80,7 @@ function drawCrossedArms(character: Character): Drawing {
 }
 
 function drawRaisedArm(
-  { hand, position, angle, forearmTransform }: RaisedArm,
+  { hand, position, angle, forearmTransform, isPropBehind }: RaisedArm,
   prop: Drawing,
   character: Character,
 ): Drawing {
@@ -89,6 +91,7 @@ function drawRaisedArm(
   return applyTransform(
     `translate(${formatPoint(scaleToBuild(position, build))}) rotate(${Math.round(angle + (scale[0] - 1) * TILT_PER_WIDTH)}) scale(${handScale})`,
     [
+ isPropBehind && prop,
       applyTransform(
         forearmTransform,
         drawLimb(forearmColor ? SLEEVED_FOREARM : BARE_FOREARM, forearmColor, character),
@@ -96,7 +99,7 @@ function drawRaisedArm(
       drawLimb(hand.palm, top.gloveColor, character),
       cuffColor !== undefined &&
         applyTransform(forearmTransform, drawPiece(forearmColor ? CUFF : WRISTBAND, cuffColor)),
-      prop,
+      !isPropBehind && prop,
       hand.fingers.map((piece) => drawLimb(piece, top.gloveColor, character)),
     ],
   );

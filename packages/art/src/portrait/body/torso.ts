@@ -1,3 +1,4 @@
+import { mixColors } from '../../color';
 import { clipToPath, fillPath, outlinePath, strokePath, type Drawing } from '../../drawing';
 import type { Character, Top } from '../characterTypes';
 import { mapPath, taperLines } from '../pathData';
@@ -10,7 +11,7 @@ import {
   type Piece,
 } from '../piece';
 import { createCelTones, createSkinTones } from '../tones';
-import { FAR_ARM, NEAR_ARM, NEAR_ARM_ON_HIP } from './arms';
+import { FAR_ARM, NEAR_ARM, NEAR_ARM_ON_HIP, type Arm } from './arms';
 import { BUILDS } from './builds';
 
 const TORSO = {
@@ -41,6 +42,8 @@ const NECKLINES: Record<Top['neckline'], { edge: string; lines: string }> = {
   },
 };
 
+const ELBOW_Y = 396;
+
 const RIM_LIGHTS = {
   lowered: 'M150 175C176 182 187 206 191 238C193 262 197 284 201 304',
   onHip: 'M150 174C178 176 193 198 200 228C206 250 214 268 220 288',
@@ -55,13 +58,21 @@ function createNeck(neckline: Top['neckline']): Piece {
   };
 }
 
-function drawArms({ top, skinColor, hasHandOnHip, rimColor }: Character): Drawing {
+/** Crossed forearms are drawn in front, so the hanging arms end at the elbow. */
+function cropAtElbow(arms: Piece): Piece {
+  const cropPath = (path = ''): string => mapPath(path, ([x, y]) => [x, Math.min(y, ELBOW_Y)]);
+  return { ...arms, shape: cropPath(arms.shape), shadow: cropPath(arms.shadow) };
+}
+
+function drawArms({ top, skinColor, gesture, hasHandOnHip, rimColor }: Character): Drawing {
   const { sleeves, color, sleeveColor = color } = top;
-  const nearArm = hasHandOnHip ? NEAR_ARM_ON_HIP : NEAR_ARM;
+  const createArms = (kind: keyof Arm): Piece => {
+    const arms = mergePieces(FAR_ARM[kind], (hasHandOnHip ? NEAR_ARM_ON_HIP : NEAR_ARM)[kind]);
+    return gesture === 'crossed' ? cropAtElbow(arms) : arms;
+  };
   return [
-    sleeves !== 'long' &&
-      drawSkinPiece(mergePieces(FAR_ARM.bare, nearArm.bare), createSkinTones(skinColor)),
-    sleeves !== 'none' && drawPiece(mergePieces(FAR_ARM[sleeves], nearArm[sleeves]), sleeveColor),
+    sleeves !== 'long' && drawSkinPiece(createArms('bare'), createSkinTones(skinColor)),
+    sleeves !== 'none' && drawPiece(createArms(sleeves), sleeveColor),
     rimColor !== undefined &&
       fillPath(
         taperLines(hasHandOnHip ? RIM_LIGHTS.onHip : RIM_LIGHTS.lowered, 4.5),
@@ -87,7 +98,8 @@ export function drawTorso(character: Character): Drawing {
     outlinePath(shape, createPaint(tones, 'graded'), line, 1),
     clipToPath(shape, [
       layers?.pattern,
-      fillPath(fitWaist(TORSO.shadow), deep, 0.44),
+      // Darker than any pattern, so that it never lightens one.
+      fillPath(fitWaist(TORSO.shadow), mixColors(deep, '#14083C', 0.7), 0.3),
       fillPath(taperLines(fitWaist(TORSO.lines), 3), line),
     ]),
     strokePath(top.sleeves === 'none' ? shape : fitWaist(TORSO.edges), line, LINE_WIDTH),

@@ -1,4 +1,4 @@
-import { createEllipse, createStar } from '../../paths';
+import { createEllipse } from '../../paths';
 import { CHARCOAL, GOLD, IVORY, STEEL, WOOD } from '../item';
 import { PAULDRON_PARTS } from '../wardrobe/armor';
 import type { Gear } from './gearTypes';
@@ -24,7 +24,7 @@ export const VICTORY_GEAR: readonly Gear[] = [
         shape: 'M69 62L85 62C88 80 82 94 70 104C74 88 70 76 69 62Z',
         shadow: 'M79 62L85 62C88 80 82 94 70 104Q82 82 79 62Z',
       },
-      { cord: 'M77 47L77 60M70 62L84 62', width: 4, color: GOLD },
+      { cord: 'M77 48h.1M73 61L81 61', width: 8, color: GOLD },
     ],
   },
   {
@@ -93,11 +93,11 @@ export const VICTORY_GEAR: readonly Gear[] = [
     accent: IVORY,
     parts: [
       {
-        shape: 'M100 190L196 32L216 44L124 204ZM-66 196L-152 44L-172 56L-90 210Z',
-        trim: 'M198 44L200 62L182 68L186 86L168 92M-156 56L-158 74L-141 80L-145 98L-128 104',
+        shape: 'M104 196L232 10L254 26L128 212ZM-72 200L-196 20L-218 36L-96 216Z',
+        trim: 'M232 22L234 44L212 52L214 72L194 80M-196 32L-198 54L-177 61L-179 82L-158 89',
       },
       {
-        cord: 'M144 98L186 122M-104 108L-146 132M196 32L215 43M-152 44L-171 55',
+        cord: 'M166 84L212 116M-130 94L-176 126M232 10L253 25M-196 20L-217 35',
         width: 9,
         color: GOLD,
       },
@@ -139,7 +139,7 @@ export const VICTORY_GEAR: readonly Gear[] = [
     id: 'victory-banner',
     name: 'Victory banner',
     slot: 'back',
-    color: '#D2384A',
+    color: '#6A44C4',
     accent: GOLD,
     parts: [
       { cord: 'M150 240L196 -226M186 -204L272 -196', width: 7, color: WOOD },
@@ -148,7 +148,7 @@ export const VICTORY_GEAR: readonly Gear[] = [
         shadow: 'M248 -196L268 -194C272 -120 252 -60 258 24L238 8C234 -70 254 -120 248 -196Z',
         trim: 'M200 -184L264 -178M184 -6L218 -24L254 2',
       },
-      { patch: createStar(226, -108, 32, 13, 5), color: GOLD },
+      { stripe: 'M210 -146L242 -72M250 -142L202 -76M226 -84L246 -94M202 -96L220 -84', width: 5, color: IVORY },
     ],
   },
   {

@@ -38,14 +38,14 @@ const FRECKLES =
 const EYE_WRINKLES = 'M-15 21Q0 30 18 22M29 6L34 9L38 13';
 const FACE_WRINKLES =
   'M0 58C10 64 17 74 17 88M-36 60C-42 66 -44 74 -42 84M-46 -40Q-14 -48 26 -41M-36 -51Q-12 -57 16 -52';
-const SWEAT_DROP = 'M56 40C60 50 65 55 63 61C61 67 51 67 50 60C49 54 54 49 56 40Z';
+const SWEAT_DROP = 'M48 46C52 56 57 61 55 67C53 73 43 73 42 66C41 60 46 55 48 46Z';
 
 export function drawNose(noseId: NoseId, skin: Tones): Drawing {
   const { shadow, line } = NOSES[noseId];
   return [
     fillPath(shadow, skin.shadow),
     fillPath(taperLines(line, 2), skin.line),
-    fillPath(createEllipse(-19.5, 49, 1.8, 3), skin.light),
+    fillPath(createEllipse(-18.5, 48, 1.8, 3.2), skin.light),
   ];
 }
 

@@ -20,7 +20,7 @@ export const GLASSES = {
     lenses:
       'M1 22A30 28 0 1 1 61 22A30 28 0 1 1 1 22ZM-80 22A25 28 0 1 1 -30 22A25 28 0 1 1 -80 22Z',
     frame: 'M-30 18Q-16 9 1 18M61 16L80 9',
-    color: '#D9A94E',
+    color: '#B9822E',
     frameWidth: 2.8,
   },
   square: {
@@ -44,7 +44,7 @@ export const GLASSES = {
 
 export function drawGlasses({ lenses, frame, rims = lenses, color, frameWidth }: Glasses): Drawing {
   return [
-    fillPath(lenses, '#DCEEFF', 0.14),
+    fillPath(lenses, '#DCEEFF', 0.08),
     fillPath(GLINTS, WHITE, 0.55),
     strokePath(rims + frame, color, frameWidth),
   ];

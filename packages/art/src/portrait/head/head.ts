@@ -24,7 +24,7 @@ import { drawMouth } from './mouths';
 
 const SIDE_SHADOW = 'M40 -120C70 -70 68 -20 65 20C63 56 42 86 -4 112L0 150L120 150L120 -120Z';
 /** Covers both eyes with their lashes. */
-const EYE_BAND = 'M-79 -12L68 -12L68 46L-74 46L-79 30Z';
+const EYE_BAND = 'M-80 -14L68 -14L68 20L65 34L56 44L-72 44L-80 36Z';
 
 function drawSkin(character: Character, pose: FacePose): Drawing {
   const { hair, hairColor, facialHair, age, hasFreckles, layers } = character;
@@ -66,39 +66,33 @@ function drawHairAndEyewear(character: Character, pose: FacePose): Drawing {
     glasses,
     layers,
   } = character;
-  const { shadow, line } = createCelTones(browColor);
+  const { deep, line } = createCelTones(browColor);
   return [
     drawHairLayers(hair.front, character),
-    outlinePath(placeOnEyes(taperLines(pose.brow, browWidth, 0.55)), shadow, line, 1.3),
+    outlinePath(placeOnEyes(taperLines(pose.brow, browWidth, 0.55)), deep, line, 1.3),
     glasses && drawGlasses(glasses),
     layers?.face,
   ];
 }
 
-export function drawHead(character: Character, pose: FacePose): Drawing {
+/** `blinkPatch` repaints the band of the eyes with the lids closed. It is null if they are closed already. */
+export function drawHead(character: Character, pose: FacePose): { head: Drawing; blinkPatch: Drawing } {
   const { eyeShape, eyeColor, facialHair, hairColor, browColor = hairColor, layers } = character;
   const skin = createSkinTones(character.skinColor);
   const face = FACES[character.face];
-  return [
-    drawSkin(character, pose),
+  const mouthY = (facialHair?.shape ? 80 : 77) + face.chinOffset * 0.5;
+  const underEyes = drawSkin(character, pose);
+  const overEyes = drawHairAndEyewear(character, pose);
+  const head = [
+    underEyes,
     facialHair && drawFacialHair(facialHair, browColor, face),
     drawSkinPiece(EAR, skin),
-    applyTransform(`translate(-15 ${77 + face.chinOffset * 0.5})`, drawMouth(pose.mouth, skin)),
-    pose.closedEyes
-      ? drawClosedEyes(pose.closedEyes)
-      : drawOpenEyes(EYE_SHAPES[eyeShape], eyeColor, pose, skin),
+    applyTransform(`translate(-15 ${mouthY})`, drawMouth(pose.mouth, skin)),
+    pose.closedEyes ? drawClosedEyes(pose.closedEyes, skin) : drawOpenEyes(EYE_SHAPES[eyeShape], eyeColor, pose, skin),
     pose.hasSweat && drawSweatDrop(),
-    drawHairAndEyewear(character, pose),
+    overEyes,
     layers?.hat,
   ];
-}
-
-/** An opaque patch that repaints the band of the eyes with the lids closed. */
-export function drawBlinkPatch(character: Character, pose: FacePose): Drawing {
-  if (pose.closedEyes) return null;
-  return clipToPath(EYE_BAND, [
-    drawSkin(character, pose),
-    drawClosedEyes('resting'),
-    drawHairAndEyewear(character, pose),
-  ]);
+  const blinkPatch = pose.closedEyes ? null : clipToPath(EYE_BAND, [underEyes, drawClosedEyes('resting', skin), overEyes]);
+  return { head, blinkPatch };
 }

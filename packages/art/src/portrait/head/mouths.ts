@@ -62,6 +62,6 @@ export function drawMouth(mouthId: MouthId, skin: Tones): Drawing {
     tongue !== undefined && fillPath(tongue, '#EE8088'),
     teeth !== undefined && fillPath(teeth, '#FFFDFA'),
     opening !== undefined && strokePath(opening, skin.line, 1.7),
-    line !== undefined && fillPath(taperLines(line, 3.2, 0.4), skin.line),
+    line !== undefined && fillPath(taperLines(line, 3.8, 0.4), skin.line),
   ];
 }

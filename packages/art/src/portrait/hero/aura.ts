@@ -1,5 +1,5 @@
 import { mixColors } from '../../color';
-import { createLinearGradient, fillPath, type Drawing } from '../../drawing';
+import { createLinearGradient, fillPath, strokePath, type Drawing } from '../../drawing';
 import { drawGlow } from '../../shading';
 import { drawParts } from '../item';
 import { placePath } from '../pathData';
@@ -15,7 +15,9 @@ const FORKED_TONGUE =
   'M-34 0C-56 -40 -38 -70 -40 -104C-28 -92 -28 -76 -20 -74C-22 -116 18 -136 -2 -200C42 -166 18 -122 28 -102C36 -104 40 -116 39 -130C64 -84 56 -40 34 0Q0 50 -34 0Z';
 const CURLED_TONGUE =
   'M-34 0C-52 -36 -44 -76 -24 -104C-8 -128 -28 -164 14 -206C-2 -166 30 -146 24 -108Q22 -88 28 -82C36 -88 36 -100 47 -110C40 -76 60 -40 34 0Q0 50 -34 0Z';
-const EMBER = 'M0 0C-12 -10 2 -20 -2 -36C12 -22 10 -6 0 0Z';
+const WISP = 'M0 0C-14 -16 6 -30 -2 -60C18 -34 -2 -20 0 0Z';
+const SPARK = 'M0 -15Q1 -1 10 0Q1 1 0 15Q-1 1 -10 0Q-1 -1 0 -15Z';
+const HALO_GLOW_WIDTH = 14;
 
 /** The roots of the tongues, round the figure's outline. */
 const TONGUES: Placement[] = [
@@ -80,18 +82,25 @@ function drawFlames({ accent, flameColor }: Wardrobe, width: number, height: num
         [1, accent, 0.3],
       ]),
     ),
-    fillPath(createFlames(width * 0.72, height * 0.95, 2), core, 0.8),
+    fillPath(createFlames(width * 0.72, height * 0.93, 2), createLinearGradient([[0, core, 0.75], [0.6, core, 0.35]])),
   ];
 }
 
+function drawHalo({ halo, accent }: Wardrobe): Drawing {
+  const glows = halo.map((part) => 'stripe' in part && strokePath(part.stripe, accent, part.width + HALO_GLOW_WIDTH, 0.32));
+  return [glows, drawParts(halo, mixColors(accent, WHITE, 0.72))];
+}
+
 export function drawAura(wardrobe: Wardrobe, level: AuraLevel): Drawing {
-  const { accent, flameColor, halo } = wardrobe;
-  const lightColor = mixColors(accent, WHITE, 0.6);
-  const embers = EMBERS.map(([x, y, angle, scale]) => placePath(EMBER, [x, y], angle, scale));
+  const { accent, flameColor } = wardrobe;
+  const wisps = EMBERS.map(([x, y, angle, scale]) => placePath(WISP, [x * 0.94, y + 30], angle, scale));
+  const sparks = EMBERS.map(([x, y, , scale]) => placePath(SPARK, [-x * 0.9, y * 1.1 + 70], 0, scale));
   return [
-    drawGlow(10, 110, 300, 380, level === 'embers' ? accent : flameColor, 0.7),
-    level === 'flames' && drawFlames(wardrobe, 0.92, 0.72),
-    level === 'blaze' && [drawFlames(wardrobe, 1, 1), drawParts(halo, lightColor)],
-    fillPath(embers.join(''), accent, 0.9),
+    drawGlow(10, 100, 310, 390, flameColor, 1),
+    level === 'embers' && drawGlow(10, 120, 250, 300, accent, 0.7),
+    fillPath(wisps.join(''), accent, 0.7),
+    level === 'flames' && drawFlames(wardrobe, 0.96, 0.78),
+    level === 'blaze' && [drawFlames(wardrobe, 1.04, 1), drawHalo(wardrobe)],
+    fillPath(sparks.join(''), mixColors(accent, WHITE, 0.75)),
   ];
 }

@@ -1,7 +1,7 @@
 import type { Rank } from '@tokkun/contract';
 
 import type { Drawing } from '../../drawing';
-import { drawBlinkOverlay, drawCharacter } from '../character';
+import { drawFigureLayers, type FigureLayers } from '../character';
 import type { Character, Top } from '../characterTypes';
 import { addGear } from '../gear/gear';
 import { HAIR_STYLES } from '../hair/hairStyles';
@@ -24,13 +24,10 @@ export interface HeroOptions {
   gearIds?: readonly string[];
 }
 
-/** From back to front, in one coordinate system, so that a view can animate each. */
-export interface HeroLayers {
-  /** Null below rank B. */
+/** The layers share one coordinate system, so that a separate view can animate each. */
+export interface HeroLayers extends FigureLayers {
+  /** Behind the figure. Null below rank B. */
   aura: Drawing;
-  figure: Drawing;
-  /** Shown for a moment to blink. Null if the expression has closed eyes. */
-  closedEyes: Drawing;
 }
 
 export function getOutfit(world: HeroWorld, rank: Rank): Outfit {
@@ -82,7 +79,6 @@ export function drawHero({
   const character = addGear(dressedHero, gearIds);
   return {
     aura: auraLevel ? drawAura(wardrobe, auraLevel) : null,
-    figure: drawCharacter(character, expression),
-    closedEyes: drawBlinkOverlay(character, expression),
+    ...drawFigureLayers(character, expression),
   };
 }

@@ -11,7 +11,7 @@ export const SKIN_TONES = {
   tan: { label: 'Tan', color: '#C88E60' },
   bronze: { label: 'Bronze', color: '#AC714A' },
   brown: { label: 'Brown', color: '#8C573A' },
-  deep: { label: 'Deep brown', color: '#6A412F' },
+  deep: { label: 'Deep brown', color: '#70452F' },
 } satisfies Record<string, Swatch>;
 
 export const HAIR_COLORS = {

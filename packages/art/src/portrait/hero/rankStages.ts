@@ -20,12 +20,12 @@ const CONFIDENT: Partial<FacePose> = {
 };
 
 export const RANK_STAGES: Record<Rank, RankStage> = {
-  E: { outfitIndex: 0, isUpgraded: false, pose: { lean: -2, headTilt: 5 } },
+  E: { outfitIndex: 0, isUpgraded: false, pose: { hasHandOnHip: true, lean: -3, headTilt: 6 } },
   D: { outfitIndex: 0, isUpgraded: true, pose: { lean: -1, headTilt: -2 } },
   C: {
     outfitIndex: 1,
     isUpgraded: false,
-    pose: { gesture: 'fist', hasHandOnHip: true, lean: -3, headTilt: 4 },
+    pose: { gesture: 'fist', lean: -4, headTilt: 4 },
   },
   B: {
     outfitIndex: 1,

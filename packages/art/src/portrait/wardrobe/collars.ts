@@ -1,8 +1,8 @@
 import { createCastShadow, IVORY, STEEL, type Item, type Part } from '../item';
 
 const LOW_COLLAR_BACK: Part = {
-  shape: 'M-28 116Q14 98 62 102L64 150L-28 150Z',
-  shadow: 'M-28 116Q14 98 62 102L64 150L-28 150Z',
+  shape: 'M-24 116Q14 98 57 104L58 150L-24 150Z',
+  shadow: 'M-24 116Q14 98 57 104L58 150L-24 150Z',
 };
 
 export const RIBBED_NECK: Item = {
@@ -98,17 +98,16 @@ export const OPEN_COLLAR: Item = {
 
 export const WRAP_COLLAR: Item = {
   nape: [LOW_COLLAR_BACK],
+  pattern: [
+    createCastShadow('M82 140C60 220 -20 300 -84 500L-104 500L60 140Z'),
+    { shape: 'M-4 226C-40 280 -80 380 -124 500L-98 500C-60 390 -26 300 14 246Z', trim: 'M8 246C-30 300 -64 390 -102 500' },
+  ],
   clothes: [
+    { shape: 'M-22 118C-24 160 -14 196 8 228L-10 244C-34 212 -48 176 -42 136Z', shadow: 'M-16 196L-4 206L8 228L-10 244L-22 226Z' },
     {
-      shape: 'M-22 118C-24 160 -14 196 10 232L-6 254C-34 216 -48 176 -42 136Z',
-      shadow: 'M-16 196L-4 206L10 232L-6 254L-22 228Z',
-    },
-    createCastShadow('M82 140C60 220 -10 310 -62 430L-76 430L60 140Z'),
-    {
-      shape:
-        'M56 106C50 160 16 200 -12 238C-40 280 -66 340 -86 400L-76 440C-50 360 -22 296 8 254C40 210 76 176 80 130Z',
+      shape: 'M-14 241C16 196 50 160 56 106L80 130C76 176 40 210 10 252',
       shadow: 'M56 106L80 130Q78 160 58 190Q64 150 56 106Z',
-      trim: 'M75 130C70 176 36 208 4 251C-26 294 -54 356 -78 428',
+      trim: 'M75 130C70 176 36 208 5 250',
     },
   ],
 };

@@ -4,17 +4,32 @@ import {
   CROWBAR,
   drawCharacter,
   drawParts,
-  HAIR_STYLES,
   POCKETS,
   SCARF,
   STEEL,
   type Character,
   type Drawing,
+  type HairStyle,
   type Part,
 } from '@tokkun/art';
 import type { Expression } from '@tokkun/contract';
 
 const NAVY = '#38466E';
+
+const BLUNT_BOB: HairStyle = {
+  label: 'Blunt bob',
+  back: [{ kind: 'inner', shape: 'M-96 0L-96 90Q10 112 112 88L110 0Z', strands: 'M-56 98L-60 84L-60 70' }],
+  front: [
+    {
+      kind: 'locks',
+      shape: 'M-70 90L-92 88L-96 70L-100 86L-110 82C-116 40 -112 0 -106 -34C-96 -108 -40 -146 32 -126C84 -130 118 -84 120 -26C122 14 128 50 124 84L108 90L104 68L100 92L64 94C74 44 68 -24 34 -74C24 -52 0 -38 -26 -34Q-12 -44 -6 -56C-24 -38 -50 -24 -74 -18C-82 20 -80 60 -70 90Z',
+      strands: 'M34 -74Q36 -102 32 -126M-6 -56Q16 -74 26 -100M-74 -18C-64 -66 -20 -102 24 -108M-96 70C-104 -20 -76 -100 0 -120M104 68C108 0 96 -82 48 -110M82 92C90 30 82 -44 44 -92',
+      shadow: 'M62 10L78 50L86 14L100 50L112 8L140 30L140 100L60 100ZM-120 40L-102 54L-96 28L-86 50L-76 20L-60 100L-120 100Z',
+      highlights: 'M-88 -44Q-74 -88 -36 -106M-52 -52Q-30 -80 0 -90M-64 -60Q-46 -88 -20 -100M56 -90Q76 -70 84 -40',
+      flyaways: 'M30 -126Q14 -148 -12 -146M100 -84Q128 -56 130 -14',
+    },
+  ],
+};
 
 const THERMOS: Part[] = [
   {
@@ -35,13 +50,13 @@ const THERMOS: Part[] = [
 const DOT: Character = {
   age: 'elder',
   skinColor: '#F6D8C2',
-  face: 'heavy',
+  face: 'round',
   nose: 'straight',
-  eyeShape: 'hooded',
+  eyeShape: 'narrow',
   eyeColor: '#7FA892',
-  hair: HAIR_STYLES.bob,
+  hair: BLUNT_BOB,
   hairColor: '#B9BCCB',
-  browWidth: 7,
+  browWidth: 5,
   build: 'sturdy',
   top: { color: NAVY, sleeves: 'long', neckline: 'crew' },
   headTilt: -2,
@@ -49,7 +64,7 @@ const DOT: Character = {
   nearGesture: 'grip',
   rimColor: '#5AB8FF',
   facePoses: {
-    calm: { mouth: 'smirk' },
+    calm: { mouth: 'smirk', lidDrop: [0.12, 0.16], irisScale: 0.86 },
     happy: { mouth: 'grin' },
     fierce: { mouth: 'snarl' },
   },

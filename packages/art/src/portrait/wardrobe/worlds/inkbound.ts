@@ -1,4 +1,4 @@
-import { createEllipse } from '../../../paths';
+import { createEllipse, createStar } from '../../../paths';
 import { GOLD, IVORY, LEATHER, STEEL, type Part } from '../../item';
 import { PAULDRONS, SHOULDER_SPIKES } from '../armor';
 import { HIGH_COLLAR, SHIRT_COLLAR } from '../collars';
@@ -33,11 +33,7 @@ const FLOATING_BOOK: Part[] = [
       'M16 -184L11 -150L6 -114M-42 -192Q-16 -192 2 -174M-44 -172Q-18 -172 0 -154M40 -176Q58 -180 76 -174M36 -156Q56 -160 72 -154',
     color: IVORY,
   },
-  {
-    stripe:
-      'M-6 -240l12 -22l8 24m-16 -8h12M44 -232q22 -8 10 -24q-14 -8 -2 -18M18 -290h16l-14 -20h16',
-    width: 4,
-  },
+  { patch: createStar(0, -246, 18, 5) + createStar(48, -232, 11, 3) + createStar(26, -288, 13, 4), color: IVORY },
 ];
 
 const NIB_STAFF: Part[] = [

@@ -1,5 +1,6 @@
 import { createEllipse } from '../../../paths';
 import { CHARCOAL, GOLD, IVORY, LEATHER, STEEL, WOOD, type Part } from '../../item';
+import { repeatAlongPath } from '../../pathData';
 import { PAULDRON, PAULDRONS } from '../armor';
 import { RIBBED_NECK, STAND_COLLAR } from '../collars';
 import { BELT, BRACES, DOUBLE_BREAST, POCKETS } from '../garments';
@@ -44,10 +45,10 @@ const JUNCTION_STANDARD: Part[] = [
     shape: 'M-54 -404L44 -404C50 -330 30 -270 40 -180L-8 -216L-62 -172C-70 -260 -48 -330 -54 -404Z',
     shadow: 'M20 -404L44 -404C50 -330 30 -270 40 -180L16 -198C8 -270 30 -330 20 -404Z',
     trim: 'M-46 -396C-42 -330 -62 -260 -56 -188L-8 -226L32 -196C24 -270 42 -330 37 -396',
-    color: SIGNAL_RED,
+    color: '#2E6A56',
   },
   {
-    stripe: `${createEllipse(-8, -316, 26)}M-8 -350v68M-42 -316h68M-32 -340l48 48M16 -340l-48 48`,
+    stripe: 'M-16 -372L-30 -256M6 -372L12 -256M-24 -356h38M-28 -330h44M-32 -302h50M-38 -272h58',
     width: 5,
     color: GOLD,
   },
@@ -59,7 +60,7 @@ const JUNCTION_STANDARD: Part[] = [
 ];
 
 export const IRON_FRONT: Wardrobe = {
-  accent: '#E2DC82',
+  accent: '#F2DA6E',
   flameColor: '#C4701C',
   outfits: [
     {
@@ -114,12 +115,5 @@ export const IRON_FRONT: Wardrobe = {
       prop: JUNCTION_STANDARD,
     },
   ],
-  halo: [
-    {
-      motif: 'M-20 0L-13 -28L13 -28L20 0Z',
-      along: 'M-172 -30C-172 -278 200 -278 200 -30Q200 40 160 88',
-      spacing: 65,
-    },
-    { stripe: createEllipse(14, -30, 182), width: 16 },
-  ],
+  halo: [{ stripe: createEllipse(14, -30, 206) + createEllipse(14, -30, 178) + repeatAlongPath('M0 -24L0 24', 'M-178 -30C-178 -286 206 -286 206 -30Q206 40 164 90', 40), width: 6 }],
 };

@@ -4,7 +4,6 @@ import { LAMELLAR, LAMELLAR_SHOULDERS } from '../armor';
 import { WRAP_COLLAR } from '../collars';
 import { OPEN_FRONT, SASH } from '../garments';
 import { BILLOWING_CAPE, CAPELET, JACKET_BANDS, WINGED_SURCOAT } from '../mantles';
-import { NECKERCHIEF } from '../neckwear';
 import type { Wardrobe } from '../wardrobeTypes';
 
 const CRIMSON = '#C42E48';
@@ -98,9 +97,9 @@ export const LANTERN_ROAD: Wardrobe = {
       name: 'Daybreak armour',
       top: { color: INDIGO, sleeves: 'long', neckline: 'v', cuffColor: CRIMSON },
       items: [
+        [WRAP_COLLAR, IVORY, CRIMSON],
         [LAMELLAR, CRIMSON, GOLD],
         [SASH, IVORY, CRIMSON],
-        [NECKERCHIEF, IVORY],
         [LAMELLAR_SHOULDERS, CRIMSON, GOLD],
       ],
       upgrades: [
@@ -111,8 +110,5 @@ export const LANTERN_ROAD: Wardrobe = {
       propGesture: 'shoulder',
     },
   ],
-  halo: [
-    { patch: createEllipse(14, -44, 180), color: '#FFD98A', opacity: 0.85 },
-    { stripe: 'M120 -170h110M160 -146h100M-190 40h90M170 30h96M196 54h50', width: 14 },
-  ],
+  halo: [{ glow: [14, -44, 260, 240], color: '#FFB04A' }, { patch: createEllipse(14, -44, 176), color: '#FFE2A0' }, { stripe: createEllipse(14, -44, 194), width: 4, color: '#FFE2A0' }],
 };

@@ -1,5 +1,6 @@
 import { createEllipse, createStar } from '../../../paths';
 import { CHARCOAL, GOLD, IVORY, STEEL, type Item, type Part } from '../../item';
+import { placePath } from '../../pathData';
 import { BREASTPLATE, CHEST_JEWEL, PAULDRON, PAULDRONS, SHOULDER_SPIKES } from '../armor';
 import { HOOD, STAND_COLLAR } from '../collars';
 import { OPEN_FRONT, SASH, SIDE_PANELS } from '../garments';
@@ -8,8 +9,9 @@ import { TOWEL } from '../neckwear';
 import type { Wardrobe } from '../wardrobeTypes';
 
 const ACCENT = '#FFC23D';
+const NOVA_BLUE = '#58C4FF';
 const RING_RED = '#D8433A';
-const SPACE_BLUE = '#2F3470';
+const ANVIL_IRON = '#443C52';
 
 const BUCKET: Part[] = [
   { cord: 'M-54 84C-54 -26 46 -26 46 84', width: 4, color: STEEL },
@@ -23,28 +25,20 @@ const BUCKET: Part[] = [
   { shape: 'M-54 82Q-4 68 46 82Q-4 100 -54 82Z', color: '#6CC8F5' },
 ];
 
+const COMET_TAIL = 'M-44 30C-76 -10 -62 -50 -72 -84Q-54 -74 -48 -60C-56 -104 -30 -120 -44 -164C-4 -140 -8 -108 4 -90Q12 -104 8 -124C44 -90 70 -30 48 26Q4 80 -44 30Z';
+
 const COMET_FLAME: Part[] = [
   { glow: [0, -20, 100, 110] },
   {
-    patch:
-      'M-44 30C-76 -10 -62 -50 -72 -84Q-54 -74 -48 -60C-56 -104 -30 -120 -44 -164C-4 -140 -8 -108 4 -90Q12 -104 8 -124C44 -90 70 -30 48 26Z',
+    patch: COMET_TAIL,
     opacity: 0.9,
   },
 ];
 
-const CAPTIVE_STAR: Part[] = [
-  { glow: [20, -180, 110, 110] },
-  {
-    patch:
-      'M20 -290L34 -214L76 -236L54 -194L120 -180L54 -166L76 -124L34 -146L20 -90L6 -146L-36 -124L-14 -166L-80 -180L-14 -194L-36 -236L6 -214Z',
-    color: '#FFE9A0',
-  },
-  { shape: createEllipse(20, -180, 38), finish: 'metal' },
-  {
-    stripe: 'M-18 -184C-90 -150 -10 -140 50 -172C100 -200 90 -214 52 -204',
-    width: 4,
-    color: '#FFFFFF',
-  },
+const NOVA_BURST: Part[] = [
+  { glow: [0, -20, 150, 170], color: NOVA_BLUE },
+  { patch: placePath(COMET_TAIL, [0, 4], -14, 1.5), color: NOVA_BLUE, opacity: 0.9 },
+  { patch: placePath(COMET_TAIL, [0, 4], -10, 1.05), color: '#F0FAFF' },
 ];
 
 const TITLE_BELT: Item = {
@@ -96,26 +90,22 @@ export const STARFORGE_ARENA: Wardrobe = {
     },
     {
       name: 'Starforged plate',
-      top: { color: CHARCOAL, sleeves: 'none', neckline: 'crew', cuffColor: GOLD },
+      top: { color: CHARCOAL, sleeves: 'none', neckline: 'crew', gloveColor: GOLD },
       items: [
-        [BREASTPLATE, SPACE_BLUE, GOLD],
+        [BREASTPLATE, ANVIL_IRON, GOLD],
         [TITLE_BELT, RING_RED, GOLD],
-        [STAND_COLLAR, SPACE_BLUE, GOLD],
-        [CAPE, RING_RED],
-        [CAPE_FASTENING, RING_RED],
+        [STAND_COLLAR, ANVIL_IRON, GOLD],
+        [CAPE, IVORY],
+        [CAPE_FASTENING, IVORY],
       ],
       upgrades: [
-        [BILLOWING_CAPE, SPACE_BLUE, GOLD],
+        [BILLOWING_CAPE, IVORY, GOLD],
         [SHOULDER_SPIKES, IVORY],
         [PAULDRONS, GOLD, IVORY],
         [CHEST_JEWEL, '#FF7A3D'],
       ],
-      prop: CAPTIVE_STAR,
-      propGesture: 'palm',
+      prop: NOVA_BURST, propGesture: 'fist',
     },
   ],
-  halo: [
-    { patch: createStar(14, -36, 240, 140, 8), opacity: 0.6 },
-    { stripe: createEllipse(14, -36, 186), width: 5 },
-  ],
+  halo: [{ stripe: createStar(14, -36, 236, 160, 8) + createEllipse(14, -36, 186), width: 5 }],
 };

@@ -1,15 +1,16 @@
 import { createEllipse } from '../../../paths';
 import { GOLD, IVORY, LEATHER, WOOD, type Part } from '../../item';
 import { BREASTPLATE, CHEST_JEWEL, PAULDRONS, SHOULDER_SPIKES } from '../armor';
-import { HOOD, OPEN_COLLAR, RIBBED_NECK, STAND_COLLAR } from '../collars';
+import { OPEN_COLLAR, RIBBED_NECK, STAND_COLLAR } from '../collars';
 import { BACKPACK, BELT, BRACES, POCKETS } from '../garments';
 import { BILLOWING_CAPE, CAPE, CAPELET, FUR_COLLAR } from '../mantles';
-import { NECKERCHIEF } from '../neckwear';
+import { NECKERCHIEF, SCARF } from '../neckwear';
 import type { Wardrobe } from '../wardrobeTypes';
 
 const ACCENT = '#7BE06B';
 const KHAKI = '#CDB482';
 const FOREST = '#3A7A4C';
+const RUST = '#B85C34';
 const BONE = '#EADFC4';
 
 const SURVEY_POLE: Part[] = [
@@ -79,8 +80,8 @@ export const UNCHARTED_WILDS: Wardrobe = {
         [NECKERCHIEF, '#EE7A3A'],
       ],
       upgrades: [
-        [CAPELET, FOREST, KHAKI],
-        [HOOD, FOREST],
+        [CAPELET, RUST, BONE],
+        [SCARF, FOREST],
       ],
       prop: LONGBOW,
     },

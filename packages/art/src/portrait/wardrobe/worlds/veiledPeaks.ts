@@ -1,8 +1,9 @@
+import { createEllipse } from '../../../paths';
 import { CHARCOAL, GOLD, IVORY, LEATHER, STEEL, type Part } from '../../item';
 import { LAMELLAR, LAMELLAR_SHOULDERS, PAULDRON } from '../armor';
 import { WRAP_COLLAR } from '../collars';
 import { CROSS_STRAP, SASH } from '../garments';
-import { BILLOWING_CAPE } from '../mantles';
+import { BILLOWING_CAPE, WINGED_SURCOAT } from '../mantles';
 import { NECKERCHIEF, SCARF } from '../neckwear';
 import type { Wardrobe } from '../wardrobeTypes';
 
@@ -42,7 +43,7 @@ const CLIMBING_SICKLE: Part[] = [
 ];
 
 const GALE_FAN: Part[] = [
-  { glow: [0, -150, 100, 120] },
+  { glow: [0, -150, 90, 120] },
   {
     cord: 'M0 50L0 -40L-50 -120M0 -40L-18 -140M0 -40L18 -140M0 -40L48 -120',
     width: 6,
@@ -72,8 +73,7 @@ export const VEILED_PEAKS: Wardrobe = {
       name: 'Courier’s wrap',
       top: { color: '#8C8672', sleeves: 'none', neckline: 'v', cuffColor: MIST },
       items: [
-        [SASH, NIGHT],
-        [WRAP_COLLAR, '#5A564E'],
+        [WRAP_COLLAR, '#5A564E'],[SASH, NIGHT],
       ],
       upgrades: [
         [CROSS_STRAP, LEATHER],
@@ -85,8 +85,7 @@ export const VEILED_PEAKS: Wardrobe = {
       name: 'Night runner’s garb',
       top: { color: NIGHT, sleeves: 'long', neckline: 'v', cuffColor: MIST },
       items: [
-        [SASH, PERSIMMON],
-        [WRAP_COLLAR, CHARCOAL, PERSIMMON],
+        [WRAP_COLLAR, CHARCOAL, PERSIMMON],[SASH, PERSIMMON],
       ],
       upgrades: [
         [PAULDRON, '#666E8E', PERSIMMON],
@@ -96,7 +95,7 @@ export const VEILED_PEAKS: Wardrobe = {
       propGesture: 'shoulder',
     },
     {
-      name: 'Cloud strider’s mail',
+      name: 'Cloud strider’s surcoat',
       top: {
         color: MIST,
         sleeves: 'long',
@@ -105,20 +104,16 @@ export const VEILED_PEAKS: Wardrobe = {
         cuffColor: PERSIMMON,
       },
       items: [
-        [LAMELLAR, NIGHT, STEEL],
+        [WRAP_COLLAR, NIGHT, GOLD],
         [SASH, PERSIMMON, GOLD],
-        [SCARF, NIGHT],
+        [WINGED_SURCOAT, NIGHT, PERSIMMON],
+[SCARF, '#D83A2E'],
       ],
       upgrades: [
-        [BILLOWING_CAPE, NIGHT, PERSIMMON],
-        [LAMELLAR_SHOULDERS, NIGHT, GOLD],
-        [SCARF, '#D83A2E'],
+        [BILLOWING_CAPE, NIGHT, GOLD], [LAMELLAR, CHARCOAL, GOLD], [LAMELLAR_SHOULDERS, GOLD, NIGHT],
       ],
       prop: GALE_FAN,
     },
   ],
-  halo: [
-    { patch: 'M-60 -216C90 -290 260 -150 206 10C186 70 140 110 90 124C220 20 160 -230 -60 -216Z' },
-    { stripe: 'M-200 -130h90M-170 -106h70M170 60h96', width: 12, opacity: 0.8 },
-  ],
+  halo: [{ stripe: createEllipse(14, -36, 200) + 'M-180 -84L-110 -176L-76 -146L14 -266L104 -146L138 -176L208 -84M-22 -218L0 -204L14 -220L30 -204L50 -218', width: 6 }],
 };
