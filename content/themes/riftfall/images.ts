@@ -17,6 +17,11 @@ import backdropsMeridian from './backdrops/meridian.webp';
 import backdropsNightDesk from './backdrops/night-desk.webp';
 import backdropsNoodleBar from './backdrops/noodle-bar.webp';
 import backdropsRooftops from './backdrops/rooftops.webp';
+import castDotCalm from './cast/dot-calm.webp';
+import castDotHappy from './cast/dot-happy.webp';
+import castDotFierce from './cast/dot-fierce.webp';
+import castDotSad from './cast/dot-sad.webp';
+import castDotSurprised from './cast/dot-surprised.webp';
 
 export const images = {
   bosses: {
@@ -41,5 +46,11 @@ export const images = {
     'noodle-bar': backdropsNoodleBar,
     rooftops: backdropsRooftops,
   },
-  cast: {},
+  cast: {
+    'dot-calm': castDotCalm,
+    'dot-happy': castDotHappy,
+    'dot-fierce': castDotFierce,
+    'dot-sad': castDotSad,
+    'dot-surprised': castDotSurprised,
+  },
 };

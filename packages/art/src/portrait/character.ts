@@ -38,14 +38,19 @@ export interface FigureLayers {
   closedEyes: Drawing;
 }
 
-export function drawFigureLayers(character: Character, expression: PortraitExpression): FigureLayers {
+export function drawFigureLayers(
+  character: Character,
+  expression: PortraitExpression,
+): FigureLayers {
   const { hair, build, layers = {} } = character;
   const pose = getFacePose(character, expression);
   const { head, blinkPatch } = drawHead(character, pose);
   const headTransform = getHeadTransform(character, pose);
   const figureTransform = getFigureTransform(character);
-  const placeOnHead = (drawing: Drawing): Drawing => drawing && applyTransform(headTransform, drawing);
-  const placeOnBody = (drawing: Drawing): Drawing => drawing && applyTransform(getBuildTransform(build), drawing);
+  const placeOnHead = (drawing: Drawing): Drawing =>
+    drawing && applyTransform(headTransform, drawing);
+  const placeOnBody = (drawing: Drawing): Drawing =>
+    drawing && applyTransform(getBuildTransform(build), drawing);
   const necklace = placeOnBody(layers.necklace);
   return {
     figure: applyTransform(figureTransform, [
@@ -53,7 +58,11 @@ export function drawFigureLayers(character: Character, expression: PortraitExpre
       placeOnHead(hair.back && drawHairLayers(hair.back, character)),
       placeOnBody([layers.nape, drawTorso(character), layers.clothes]),
       hair.coversNeck ? [placeOnHead(head), necklace] : [necklace, placeOnHead(head)],
-      layers.companion && applyTransform(`translate(${formatPoint(scaleToBuild(NEAR_SHOULDER, build))})`, layers.companion),
+      layers.companion &&
+        applyTransform(
+          `translate(${formatPoint(scaleToBuild(NEAR_SHOULDER, build))})`,
+          layers.companion,
+        ),
       drawGesture(character),
       placeOnBody(layers.front),
     ]),

@@ -1,6 +1,5 @@
 import type { Drawing } from '../drawing';
 import type { BuildId } from './body/builds';
-import type { GestureId, HandGestureId } from './body/gestures';
 import type { HairStyle } from './hair/hairTypes';
 import type { FacePose, PortraitExpression } from './head/expressions';
 import type { EyeShapeId } from './head/eyeShapes';
@@ -8,6 +7,10 @@ import type { NoseId } from './head/faceDetails';
 import type { FaceId } from './head/faces';
 import type { FacialHair } from './head/facialHair';
 import type { Glasses } from './head/glasses';
+
+/** `grip` holds a prop upright, and `shoulder` slants it across the shoulder. */
+export type HandGestureId = 'fist' | 'grip' | 'shoulder' | 'point' | 'palm';
+export type GestureId = HandGestureId | 'crossed';
 
 /** The garment that covers the torso and the arms. Collars, coats and armour are layers over it. */
 export interface Top {

@@ -1,6 +1,6 @@
 import { applyTransform, type Drawing } from '../../drawing';
 import { formatPoint, type Point } from '../../paths';
-import type { Character } from '../characterTypes';
+import type { Character, HandGestureId } from '../characterTypes';
 import { drawPiece, drawSkinPiece, type Piece } from '../piece';
 import { createSkinTones } from '../tones';
 import { BUILDS, getBuildTransform, scaleToBuild } from './builds';
@@ -17,12 +17,13 @@ interface RaisedArm {
   isPropBehind?: boolean;
 }
 
-const RAISED_ARMS = {
+const RAISED_ARMS: Record<HandGestureId, RaisedArm> = {
   fist: {
     hand: FIST,
     position: [-104, 262],
     angle: 16,
-    forearmTransform: 'translate(0 56) rotate(-2)', isPropBehind: true,
+    forearmTransform: 'translate(0 56) rotate(-2)',
+    isPropBehind: true,
   },
   grip: {
     hand: GRIPPING_HAND,
@@ -48,10 +49,7 @@ const RAISED_ARMS = {
     angle: -16,
     forearmTransform: 'translate(0 56) rotate(8)',
   },
-} satisfies Record<string, RaisedArm>;
-
-export type HandGestureId = keyof typeof RAISED_ARMS;
-export type GestureId = HandGestureId | 'crossed';
+};
 
 /** Reflects the far arm on to the near one. */
 const NEAR_ARM_TRANSFORM = 'translate(42 0) scale(-1 1)';
@@ -67,15 +65,19 @@ function getForearmColor({ top }: Character): string | undefined {
   return top.sleeves === 'long' ? (top.sleeveColor ?? top.color) : undefined;
 }
 
+function getCuffColor(character: Character): string | undefined {
+  return character.top.cuffColor ?? character.top.gloveColor ?? getForearmColor(character);
+}
+
 function drawCrossedArms(character: Character): Drawing {
   const { top, build } = character;
   const forearmColor = getForearmColor(character);
+  const cuffColor = getCuffColor(character);
   return applyTransform(getBuildTransform(build), [
     drawLimb(CROSSED_ARMS.lower, forearmColor, character),
     drawLimb(CROSSED_ARMS.upper, forearmColor, character),
     drawLimb(CROSSED_ARMS.hand, top.gloveColor, character),
-    (top.cuffColor ?? forearmColor) !== undefined &&
-      drawLimb(CROSSED_ARMS.cuff, top.cuffColor ?? forearmColor, character),
+    cuffColor !== undefined && drawLimb(CROSSED_ARMS.cuff, cuffColor, character),
   ]);
 }
 
@@ -87,11 +89,11 @@ function drawRaisedArm(
   const { top, build } = character;
   const { scale, handScale } = BUILDS[build];
   const forearmColor = getForearmColor(character);
-  const cuffColor = top.cuffColor ?? top.gloveColor ?? forearmColor;
+  const cuffColor = getCuffColor(character);
   return applyTransform(
     `translate(${formatPoint(scaleToBuild(position, build))}) rotate(${Math.round(angle + (scale[0] - 1) * TILT_PER_WIDTH)}) scale(${handScale})`,
     [
- isPropBehind && prop,
+      isPropBehind && prop,
       applyTransform(
         forearmTransform,
         drawLimb(forearmColor ? SLEEVED_FOREARM : BARE_FOREARM, forearmColor, character),

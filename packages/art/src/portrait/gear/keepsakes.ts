@@ -82,7 +82,13 @@ export const KEEPSAKES: ReadonlyMap<string, Gear> = new Map(
         { glow: [-2, 288, 64, 68], color: '#5AB8FF' },
         { cord: NECKLACE_CORD, width: 2.5, color: STEEL },
         {
-          shape: 'M-30 264L-8 264L-8 250L4 250L4 264L26 264L26 312L4 312L4 322L-8 322L-8 312L-30 312Z', shadow: [-19, 15].map((x) => createEllipse(x, 276, 4) + createEllipse(x, 300, 4)).join(''), lines: 'M-8 262L-8 288L-8 314M4 262L4 288L4 314M-9 280L-2 281L5 280M-9 296L-2 297L5 296', finish: 'metal',
+          shape:
+            'M-30 264L-8 264L-8 250L4 250L4 264L26 264L26 312L4 312L4 322L-8 322L-8 312L-30 312Z',
+          shadow: [-19, 15]
+            .map((x) => createEllipse(x, 276, 4) + createEllipse(x, 300, 4))
+            .join(''),
+          lines: 'M-8 262L-8 288L-8 314M4 262L4 288L4 314M-9 280L-2 281L5 280M-9 296L-2 297L5 296',
+          finish: 'metal',
         },
       ],
     },

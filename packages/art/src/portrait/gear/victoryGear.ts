@@ -1,6 +1,6 @@
-import { createEllipse } from '../../paths';
 import { CHARCOAL, GOLD, IVORY, STEEL, WOOD } from '../item';
 import { PAULDRON_PARTS } from '../wardrobe/armor';
+import { DRAGON_WHELP } from './companions';
 import type { Gear } from './gearTypes';
 
 /** In rising grandeur. */
@@ -148,7 +148,11 @@ export const VICTORY_GEAR: readonly Gear[] = [
         shadow: 'M248 -196L268 -194C272 -120 252 -60 258 24L238 8C234 -70 254 -120 248 -196Z',
         trim: 'M200 -184L264 -178M184 -6L218 -24L254 2',
       },
-      { stripe: 'M210 -146L242 -72M250 -142L202 -76M226 -84L246 -94M202 -96L220 -84', width: 5, color: IVORY },
+      {
+        stripe: 'M210 -146L242 -72M250 -142L202 -76M226 -84L246 -94M202 -96L220 -84',
+        width: 5,
+        color: IVORY,
+      },
     ],
   },
   {
@@ -168,32 +172,7 @@ export const VICTORY_GEAR: readonly Gear[] = [
       { cord: 'M44 -76Q50 -56 72 -54M-52 -78Q-58 -60 -76 -58', width: 6, color: GOLD },
     ],
   },
-  {
-    id: 'dragon-whelp',
-    name: 'Dragon whelp',
-    slot: 'companion',
-    color: '#DE4A4E',
-    parts: [
-      {
-        shape:
-          'M20 -52Q44 -110 88 -112Q76 -94 84 -74Q66 -78 62 -56Q48 -62 36 -36ZM6 -116L28 -146L22 -106ZM-14 -120L-6 -148L2 -118Z',
-        lines: 'M30 -54Q52 -82 84 -108',
-        color: '#F8B45A',
-      },
-      {
-        shape:
-          'M-22 2C-30 -24 -24 -52 -10 -70C-26 -70 -48 -74 -50 -88Q-48 -98 -32 -102C-24 -130 22 -128 26 -98Q26 -82 18 -70C38 -56 46 -28 40 -10C58 -4 66 -16 68 -32C80 0 58 18 26 6Z',
-        shadow:
-          'M26 -98Q26 -82 18 -70C38 -56 46 -28 40 -10L26 6L14 4C30 -24 14 -56 -10 -70Q16 -72 26 -98Z',
-        lines: 'M-44 -84Q-30 -78 -18 -84M24 -30Q2 -26 8 2',
-      },
-      {
-        patch: 'M-20 -2C-26 -24 -20 -50 -9 -64C4 -46 2 -22 -4 0Z' + createEllipse(-8, -100, 8, 9),
-        color: '#FFE2A0',
-      },
-      { patch: createEllipse(-10, -100, 3.5, 7), color: CHARCOAL },
-    ],
-  },
+  DRAGON_WHELP,
   {
     id: 'dragon-wings',
     name: 'Dragon wings',

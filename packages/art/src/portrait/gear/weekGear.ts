@@ -2,6 +2,7 @@ import { createEllipse, createStar } from '../../paths';
 import { CHARCOAL, GOLD, IVORY, LEATHER, STEEL } from '../item';
 import { mapPath } from '../pathData';
 import { NECKLACE_CORD } from '../wardrobe/neckwear';
+import { DOJO_CAT, EARLY_BIRD } from './companions';
 import type { Gear } from './gearTypes';
 
 const SUNGLASS_LENSES =
@@ -60,22 +61,7 @@ export const WEEK_GEAR: readonly Gear[] = [
       { patch: createStar(18, 52, 6, 2) + createStar(-54, 54, 8, 3), color: '#4FD0F5' },
     ],
   },
-  {
-    id: 'early-bird',
-    name: 'Early bird',
-    slot: 'companion',
-    color: '#5AAEF0',
-    parts: [
-      { cord: 'M-6 -14L-8 0M10 -14L10 2M-30 -58L-40 -55L-30 -52', width: 3, color: '#F8A83A' },
-      {
-        shape:
-          'M-30 -56C-30 -86 10 -90 16 -60Q26 -50 38 -46L68 -58L56 -32L38 -28C24 0 -38 -6 -30 -56Z',
-        shadow: 'M0 -50Q22 -54 38 -32Q8 -20 0 -50Z',
-      },
-      { patch: 'M-29 -48Q-6 -52 -2 -32Q4 -20 16 -15C-10 -8 -32 -22 -29 -48Z', color: '#FFE6C4' },
-      { patch: createEllipse(-15, -62, 4, 5), color: CHARCOAL },
-    ],
-  },
+  EARLY_BIRD,
   {
     id: 'goggles',
     name: 'Trail goggles',
@@ -164,30 +150,7 @@ export const WEEK_GEAR: readonly Gear[] = [
       { shape: createStar(100, 166, 24, 13, 8), finish: 'metal', color: GOLD },
     ],
   },
-  {
-    id: 'dojo-cat',
-    name: 'Dojo cat',
-    slot: 'companion',
-    color: '#F6A652',
-    parts: [
-      { cord: 'M30 -8C66 -4 44 44 66 56', width: 11 },
-      {
-        shape: 'M-24 2C-30 -20 -24 -44 -16 -58L20 -60C42 -44 48 -14 36 4Z',
-        shadow: 'M-20 -48Q4 -36 20 -60C42 -44 48 -14 36 4L22 4Q30 -24 14 -36Z',
-        lines: 'M-6 -24Q-7 -10 -6 2M12 -22Q12 -10 11 2',
-      },
-      {
-        shape: 'M-36 -84L-36 -122L-12 -104Q0 -106 10 -103L34 -120L33 -82C42 -40 -46 -40 -36 -84Z',
-        shadow: 'M-31 -112L-19 -102L-31 -94ZM29 -110L28 -92L17 -101ZM-8 -104L-4 -88L0 -104Z',
-      },
-      { patch: createEllipse(-5, -62, 15, 9), color: IVORY },
-      {
-        stripe: 'M-27 -76q6 -8 12 0M6 -76q7 -8 14 0M-12 -63q4 4 7 -3q3 7 8 3',
-        width: 2.4,
-        color: CHARCOAL,
-      },
-    ],
-  },
+  DOJO_CAT,
   {
     id: 'starlight-pendant',
     name: 'Starlight pendant',

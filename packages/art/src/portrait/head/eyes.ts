@@ -69,7 +69,10 @@ function createLashTips(lid: Lid): string {
 /** The lit edge under the lashes keeps them readable on dark skin. */
 export function drawClosedEyes(kind: keyof typeof CLOSED_LIDS, skin: Tones): Drawing {
   const lashes = placeOnEyes(CLOSED_LIDS[kind]);
-  return [fillPath(placePath(lashes, [0, 3]), skin.light, 0.8), outlinePath(lashes, LASH_COLOR, LASH_COLOR, 1)];
+  return [
+    fillPath(placePath(lashes, [0, 3]), skin.light, 0.8),
+    outlinePath(lashes, LASH_COLOR, LASH_COLOR, 1),
+  ];
 }
 
 export function drawOpenEyes(shape: EyeShape, color: string, pose: FacePose, skin: Tones): Drawing {

@@ -15,10 +15,16 @@ export interface FacialHair {
 
 const JAW_STUBBLE =
   'M-90 46C-70 62 -56 74 -42 72Q-20 60 8 70C34 76 56 56 64 26L90 26L90 150L-90 150Z';
-const MOUSTACHE = 'M-17 64C-6 62 8 66 16 76L6 71L4 73L-4 69L-7 71L-17 68ZM-21 64L-21 68L-28 71L-30 69L-41 76C-38 67 -29 63 -21 64Z';
+const MOUSTACHE =
+  'M-17 64C-6 62 8 66 16 76L6 71L4 73L-4 69L-7 71L-17 68ZM-21 64L-21 68L-28 71L-30 69L-41 76C-38 67 -29 63 -21 64Z';
 
 export const FACIAL_HAIR = {
-  stubble: { label: 'Stubble', stubble: JAW_STUBBLE, lines: 'M-52 76Q-51 80 -49 83M-42 86Q-41 90 -39 93M-31 92Q-31 96 -29 99M-21 96Q-21 100 -20 103M-11 96Q-11 100 -11 104M-1 95Q-1 99 -2 102M10 92Q10 96 8 99M22 87Q22 91 20 94M34 80Q34 84 32 87M46 71Q46 75 44 78' },
+  stubble: {
+    label: 'Stubble',
+    stubble: JAW_STUBBLE,
+    lines:
+      'M-52 76Q-51 80 -49 83M-42 86Q-41 90 -39 93M-31 92Q-31 96 -29 99M-21 96Q-21 100 -20 103M-11 96Q-11 100 -11 104M-1 95Q-1 99 -2 102M10 92Q10 96 8 99M22 87Q22 91 20 94M34 80Q34 84 32 87M46 71Q46 75 44 78',
+  },
   moustache: { label: 'Moustache', shape: MOUSTACHE },
   goatee: {
     label: 'Goatee',
@@ -37,17 +43,28 @@ export const FACIAL_HAIR = {
 
 export function drawStubble({ stubble }: FacialHair, color: string): Drawing {
   const { line } = createCelTones(color);
-  return stubble !== undefined && fillPath(stubble, createLinearGradient([[0.28, line, 0.04], [0.62, line, 0.26]]));
+  return (
+    stubble !== undefined &&
+    fillPath(
+      stubble,
+      createLinearGradient([
+        [0.28, line, 0.04],
+        [0.62, line, 0.26],
+      ]),
+    )
+  );
 }
 
-export function drawFacialHair(
-  { shape, lines }: FacialHair,
-  color: string,
-  face: Face,
-): Drawing {
+export function drawFacialHair({ shape, lines }: FacialHair, color: string, face: Face): Drawing {
   const fitToFace = (path: string): string =>
     mapPath(path, ([x, y]) => [x, y + face.chinOffset * Math.max(0, Math.min(1, (y - 55) / 50))]);
   const { base, shadow, deep, line } = createCelTones(color);
-  const paint = createLinearGradient([[0, mixColors(base, shadow, 0.6)], [1, base]]);
-  return [shape !== undefined && outlinePath(fitToFace(shape), paint, mixColors(deep, line, 0.6), 1.3), lines !== undefined && fillPath(taperLines(fitToFace(lines), 2.4), deep)];
+  const paint = createLinearGradient([
+    [0, mixColors(base, shadow, 0.6)],
+    [1, base],
+  ]);
+  return [
+    shape !== undefined && outlinePath(fitToFace(shape), paint, mixColors(deep, line, 0.6), 1.3),
+    lines !== undefined && fillPath(taperLines(fitToFace(lines), 2.4), deep),
+  ];
 }

@@ -76,7 +76,10 @@ function drawHairAndEyewear(character: Character, pose: FacePose): Drawing {
 }
 
 /** `blinkPatch` repaints the band of the eyes with the lids closed. It is null if they are closed already. */
-export function drawHead(character: Character, pose: FacePose): { head: Drawing; blinkPatch: Drawing } {
+export function drawHead(
+  character: Character,
+  pose: FacePose,
+): { head: Drawing; blinkPatch: Drawing } {
   const { eyeShape, eyeColor, facialHair, hairColor, browColor = hairColor, layers } = character;
   const skin = createSkinTones(character.skinColor);
   const face = FACES[character.face];
@@ -88,11 +91,15 @@ export function drawHead(character: Character, pose: FacePose): { head: Drawing;
     facialHair && drawFacialHair(facialHair, browColor, face),
     drawSkinPiece(EAR, skin),
     applyTransform(`translate(-15 ${mouthY})`, drawMouth(pose.mouth, skin)),
-    pose.closedEyes ? drawClosedEyes(pose.closedEyes, skin) : drawOpenEyes(EYE_SHAPES[eyeShape], eyeColor, pose, skin),
+    pose.closedEyes
+      ? drawClosedEyes(pose.closedEyes, skin)
+      : drawOpenEyes(EYE_SHAPES[eyeShape], eyeColor, pose, skin),
     pose.hasSweat && drawSweatDrop(),
     overEyes,
     layers?.hat,
   ];
-  const blinkPatch = pose.closedEyes ? null : clipToPath(EYE_BAND, [underEyes, drawClosedEyes('resting', skin), overEyes]);
+  const blinkPatch = pose.closedEyes
+    ? null
+    : clipToPath(EYE_BAND, [underEyes, drawClosedEyes('resting', skin), overEyes]);
   return { head, blinkPatch };
 }

@@ -82,19 +82,32 @@ function drawFlames({ accent, flameColor }: Wardrobe, width: number, height: num
         [1, accent, 0.3],
       ]),
     ),
-    fillPath(createFlames(width * 0.72, height * 0.93, 2), createLinearGradient([[0, core, 0.75], [0.6, core, 0.35]])),
+    fillPath(
+      createFlames(width * 0.72, height * 0.93, 2),
+      createLinearGradient([
+        [0, core, 0.75],
+        [0.6, core, 0.35],
+      ]),
+    ),
   ];
 }
 
 function drawHalo({ halo, accent }: Wardrobe): Drawing {
-  const glows = halo.map((part) => 'stripe' in part && strokePath(part.stripe, accent, part.width + HALO_GLOW_WIDTH, 0.32));
+  const glows = halo.map(
+    (part) =>
+      'stripe' in part && strokePath(part.stripe, accent, part.width + HALO_GLOW_WIDTH, 0.32),
+  );
   return [glows, drawParts(halo, mixColors(accent, WHITE, 0.72))];
 }
 
 export function drawAura(wardrobe: Wardrobe, level: AuraLevel): Drawing {
   const { accent, flameColor } = wardrobe;
-  const wisps = EMBERS.map(([x, y, angle, scale]) => placePath(WISP, [x * 0.94, y + 30], angle, scale));
-  const sparks = EMBERS.map(([x, y, , scale]) => placePath(SPARK, [-x * 0.9, y * 1.1 + 70], 0, scale));
+  const wisps = EMBERS.map(([x, y, angle, scale]) =>
+    placePath(WISP, [x * 0.94, y + 30], angle, scale),
+  );
+  const sparks = EMBERS.map(([x, y, , scale]) =>
+    placePath(SPARK, [-x * 0.9, y * 1.1 + 70], 0, scale),
+  );
   return [
     drawGlow(10, 100, 310, 390, flameColor, 1),
     level === 'embers' && drawGlow(10, 120, 250, 300, accent, 0.7),

@@ -81,7 +81,8 @@ export const LAMELLAR: Item = {
       finish: 'graded',
     },
     {
-      stripe: 'M-70 290v18m0 22v18m0 22v18M-60 291v18m0 22v18m0 22v18M-10 294v18m0 22v18m0 22v18M0 294v18m0 22v18m0 22v18M56 290v18m0 22v18m0 22v18M66 289v18m0 22v18m0 22v18M-16 272l11 -8l11 8l-11 8Z',
+      stripe:
+        'M-70 290v18m0 22v18m0 22v18M-60 291v18m0 22v18m0 22v18M-10 294v18m0 22v18m0 22v18M0 294v18m0 22v18m0 22v18M56 290v18m0 22v18m0 22v18M66 289v18m0 22v18m0 22v18M-16 272l11 -8l11 8l-11 8Z',
       width: 5,
       color: 'accent',
     },

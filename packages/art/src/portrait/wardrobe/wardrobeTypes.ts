@@ -1,5 +1,4 @@
-import type { GestureId } from '../body/gestures';
-import type { Top } from '../characterTypes';
+import type { GestureId, Top } from '../characterTypes';
 import type { ColoredItem, Part } from '../item';
 
 /** An outfit is worn for two ranks. The second adds `upgrades`, and puts `prop` in the hand. */

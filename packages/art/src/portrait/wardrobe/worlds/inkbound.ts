@@ -33,7 +33,10 @@ const FLOATING_BOOK: Part[] = [
       'M16 -184L11 -150L6 -114M-42 -192Q-16 -192 2 -174M-44 -172Q-18 -172 0 -154M40 -176Q58 -180 76 -174M36 -156Q56 -160 72 -154',
     color: IVORY,
   },
-  { patch: createStar(0, -246, 18, 5) + createStar(48, -232, 11, 3) + createStar(26, -288, 13, 4), color: IVORY },
+  {
+    patch: createStar(0, -246, 18, 5) + createStar(48, -232, 11, 3) + createStar(26, -288, 13, 4),
+    color: IVORY,
+  },
 ];
 
 const NIB_STAFF: Part[] = [

@@ -115,5 +115,13 @@ export const IRON_FRONT: Wardrobe = {
       prop: JUNCTION_STANDARD,
     },
   ],
-  halo: [{ stripe: createEllipse(14, -30, 206) + createEllipse(14, -30, 178) + repeatAlongPath('M0 -24L0 24', 'M-178 -30C-178 -286 206 -286 206 -30Q206 40 164 90', 40), width: 6 }],
+  halo: [
+    {
+      stripe:
+        createEllipse(14, -30, 206) +
+        createEllipse(14, -30, 178) +
+        repeatAlongPath('M0 -24L0 24', 'M-178 -30C-178 -286 206 -286 206 -30Q206 40 164 90', 40),
+      width: 6,
+    },
+  ],
 };

@@ -110,5 +110,9 @@ export const LANTERN_ROAD: Wardrobe = {
       propGesture: 'shoulder',
     },
   ],
-  halo: [{ glow: [14, -44, 260, 240], color: '#FFB04A' }, { patch: createEllipse(14, -44, 176), color: '#FFE2A0' }, { stripe: createEllipse(14, -44, 194), width: 4, color: '#FFE2A0' }],
+  halo: [
+    { glow: [14, -44, 260, 240], color: '#FFB04A' },
+    { patch: createEllipse(14, -44, 176), color: '#FFE2A0' },
+    { stripe: createEllipse(14, -44, 194), width: 4, color: '#FFE2A0' },
+  ],
 };

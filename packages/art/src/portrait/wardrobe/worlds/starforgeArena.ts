@@ -25,7 +25,8 @@ const BUCKET: Part[] = [
   { shape: 'M-54 82Q-4 68 46 82Q-4 100 -54 82Z', color: '#6CC8F5' },
 ];
 
-const COMET_TAIL = 'M-44 30C-76 -10 -62 -50 -72 -84Q-54 -74 -48 -60C-56 -104 -30 -120 -44 -164C-4 -140 -8 -108 4 -90Q12 -104 8 -124C44 -90 70 -30 48 26Q4 80 -44 30Z';
+const COMET_TAIL =
+  'M-44 30C-76 -10 -62 -50 -72 -84Q-54 -74 -48 -60C-56 -104 -30 -120 -44 -164C-4 -140 -8 -108 4 -90Q12 -104 8 -124C44 -90 70 -30 48 26Q4 80 -44 30Z';
 
 const COMET_FLAME: Part[] = [
   { glow: [0, -20, 100, 110] },
@@ -104,7 +105,8 @@ export const STARFORGE_ARENA: Wardrobe = {
         [PAULDRONS, GOLD, IVORY],
         [CHEST_JEWEL, '#FF7A3D'],
       ],
-      prop: NOVA_BURST, propGesture: 'fist',
+      prop: NOVA_BURST,
+      propGesture: 'fist',
     },
   ],
   halo: [{ stripe: createStar(14, -36, 236, 160, 8) + createEllipse(14, -36, 186), width: 5 }],

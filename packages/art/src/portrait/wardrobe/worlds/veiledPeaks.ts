@@ -73,7 +73,8 @@ export const VEILED_PEAKS: Wardrobe = {
       name: 'Courier’s wrap',
       top: { color: '#8C8672', sleeves: 'none', neckline: 'v', cuffColor: MIST },
       items: [
-        [WRAP_COLLAR, '#5A564E'],[SASH, NIGHT],
+        [WRAP_COLLAR, '#5A564E'],
+        [SASH, NIGHT],
       ],
       upgrades: [
         [CROSS_STRAP, LEATHER],
@@ -85,7 +86,8 @@ export const VEILED_PEAKS: Wardrobe = {
       name: 'Night runner’s garb',
       top: { color: NIGHT, sleeves: 'long', neckline: 'v', cuffColor: MIST },
       items: [
-        [WRAP_COLLAR, CHARCOAL, PERSIMMON],[SASH, PERSIMMON],
+        [WRAP_COLLAR, CHARCOAL, PERSIMMON],
+        [SASH, PERSIMMON],
       ],
       upgrades: [
         [PAULDRON, '#666E8E', PERSIMMON],
@@ -107,13 +109,22 @@ export const VEILED_PEAKS: Wardrobe = {
         [WRAP_COLLAR, NIGHT, GOLD],
         [SASH, PERSIMMON, GOLD],
         [WINGED_SURCOAT, NIGHT, PERSIMMON],
-[SCARF, '#D83A2E'],
+        [SCARF, '#D83A2E'],
       ],
       upgrades: [
-        [BILLOWING_CAPE, NIGHT, GOLD], [LAMELLAR, CHARCOAL, GOLD], [LAMELLAR_SHOULDERS, GOLD, NIGHT],
+        [BILLOWING_CAPE, NIGHT, GOLD],
+        [LAMELLAR, CHARCOAL, GOLD],
+        [LAMELLAR_SHOULDERS, GOLD, NIGHT],
       ],
       prop: GALE_FAN,
     },
   ],
-  halo: [{ stripe: createEllipse(14, -36, 200) + 'M-180 -84L-110 -176L-76 -146L14 -266L104 -146L138 -176L208 -84M-22 -218L0 -204L14 -220L30 -204L50 -218', width: 6 }],
+  halo: [
+    {
+      stripe:
+        createEllipse(14, -36, 200) +
+        'M-180 -84L-110 -176L-76 -146L14 -266L104 -146L138 -176L208 -84M-22 -218L0 -204L14 -220L30 -204L50 -218',
+      width: 6,
+    },
+  ],
 };
