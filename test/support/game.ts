@@ -12,10 +12,6 @@ export class Game {
     return this.group('Character');
   }
 
-  get timer() {
-    return this.app.page.getByRole('timer');
-  }
-
   group(name: string | RegExp) {
     return this.app.page.getByRole('group', { name, exact: true });
   }
@@ -65,23 +61,6 @@ export class Game {
   /** From Home to Results. */
   async train(sets: number, reps: number) {
     await (await this.doPushUps(sets, reps)).finish();
-  }
-
-  /** From Home to the player. */
-  async startMission(name: RegExp) {
-    await this.app.tap('Other ways to train');
-    await this.app.tap(/^Light /, this.app.page.getByRole('dialog'));
-    await this.app.tap(name);
-    await this.app.tap('Start');
-    await expect(this.timer).toBeVisible();
-  }
-
-  /** Moves the clock through the get-ready and then through the set. */
-  async playSet() {
-    await expect(this.timer).toContainText('Get ready');
-    await this.app.advanceClock(8_000);
-    await expect(this.timer).toContainText('Go');
-    await this.app.advanceClock(120_000);
   }
 
   /** Ends on the confirmation. */

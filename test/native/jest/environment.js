@@ -10,7 +10,9 @@ module.exports = class NativeEnvironment extends ReactNativeEnvironment {
     this.global.process.env.EXPO_OS = config.projectConfig.haste.defaultPlatform;
     this.global.fetchFromStandInApi = async (path, init) => {
       this.server ??= startServer();
-      return globalThis.fetch(`${(await this.server).url}${path}`, init);
+      // A long render blocks the event loop, so a kept-alive socket could time out as it is reused.
+      const headers = { ...init?.headers, Connection: 'close' };
+      return globalThis.fetch(`${(await this.server).url}${path}`, { ...init, headers });
     };
   }
 

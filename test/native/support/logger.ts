@@ -1,5 +1,6 @@
 import type { App } from './app';
 import type { Name } from './elements';
+import { launchApp } from './launch';
 import { Region } from './region';
 
 export const SQUAT = 'Barbell back squat';
@@ -102,6 +103,25 @@ export class Logger {
     if (this.app.has('dialog')) await this.app.sheet.press('Finish');
     expect(this.app.has('button', 'Workout options')).toBe(false);
   }
+
+  async startNextWorkout() {
+    await this.finishWorkout();
+    await this.app.press('Done');
+    await this.startEmptyWorkout();
+  }
+
+  async restartAndResume() {
+    await this.app.restart();
+    await this.app.press('Resume');
+  }
+}
+
+/** Opens an empty workout with three sets of squats, at last time's 60 kg × 8. */
+export async function launchSquatWorkout() {
+  const app = await launchApp('squat-60', { permission: 'granted' });
+  const logger = new Logger(app);
+  await logger.startEmptyWorkout();
+  return { app, logger, squat: await logger.addExercise(SQUAT) };
 }
 
 /** From Home to Results, with the given sets of one exercise in an empty workout. */
