@@ -1,4 +1,4 @@
-const { maxWorkers, testTimeout } = require('./jest.config');
+const { maxWorkers } = require('./jest.config');
 
 const SOURCE_FILE_PATTERN = '\\.[jt]sx?$';
 /** Name prefixes of the packages that ship Flow, TypeScript, JSX or ES modules. */
@@ -38,5 +38,6 @@ module.exports = {
   projects: [createProject('ios', 'android'), createProject('android', 'ios')],
   globalSetup: '<rootDir>/test/native/jest/globalSetup.js',
   maxWorkers,
-  testTimeout,
+  // With an empty cache, a worker's first test also transforms React Native and the app.
+  testTimeout: 180_000,
 };

@@ -10,9 +10,10 @@ import { Hono, type MiddlewareHandler } from 'hono';
 
 const DEV_APP = 'dev/app';
 
-/** Bundles the dev entry for a browser, as a release would be: minified, with no dev tools. */
-export async function exportDevApp(): Promise<void> {
+/** Bundles the dev entry for a browser, in production mode. */
+export async function exportDevApp({ minify = true } = {}): Promise<void> {
   const args = ['export', '--platform', 'web', '--max-workers', String(availableParallelism())];
+  if (!minify) args.push('--no-minify');
   await promisify(execFile)('npx', ['expo', ...args], {
     cwd: DEV_APP,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },

@@ -8,7 +8,7 @@ import { startDevBackend } from '../../dev/server/startDevBackend';
 import { startStandInApi } from '../../dev/stand-in-api';
 
 export default async function startServers() {
-  if (!process.env.E2E_REUSE_EXPORT) await exportDevApp();
+  if (!process.env.E2E_REUSE_EXPORT) await exportDevApp({ minify: false });
   const tempDirectory = mkdtempSync(join(tmpdir(), 'tokkun-'));
   const scenarioDirectory = mkdtempSync(join(tempDirectory, 'scenarios-'));
   const app = await serveDevApp(scenarioDirectory);
