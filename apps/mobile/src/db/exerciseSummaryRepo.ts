@@ -1,7 +1,9 @@
 import {
   PERFORMANCES_COMPARED,
+  isSameRange,
   type ExerciseSummary,
   type Instant,
+  type LocalDate,
   type Performance,
   type SessionHead,
 } from '@tokkun/rules';
@@ -38,7 +40,32 @@ export async function deleteSummaries(sql: Sql, sessionIds: readonly number[]): 
   return rows.map((row) => row.exerciseId);
 }
 
-type PerformanceRow = RawRow & Omit<Performance, 'sets'> & { exerciseId: string; entryId: number };
+type PerformanceRow = RawRow & {
+  exerciseId: string;
+  sessionId: number;
+  entryId: number;
+  day: LocalDate;
+  target: string | null;
+  askedSets: string | null;
+};
+
+type SessionPerformance = Performance & { sessionId: number };
+
+/** Two entries of an exercise in one session are one performance, unless their ranges differ. */
+function findOrAddPerformance(history: SessionPerformance[], row: PerformanceRow): Performance {
+  const { sessionId, day } = row;
+  const target: Performance['target'] = JSON.parse(String(row.target));
+  const existing = history.find(
+    (other) =>
+      other.sessionId === sessionId &&
+      (!target || !other.target || isSameRange(target, other.target)),
+  );
+  const performance = existing ?? { sessionId, day, target, askedSets: null, sets: [] };
+  performance.target ??= target;
+  performance.askedSets ??= JSON.parse(String(row.askedSets));
+  if (!existing) history.push(performance);
+  return performance;
+}
 
 /**
  * Each exercise's last few sessions up to `until`, newest first. Light missions are left out,
@@ -51,7 +78,7 @@ export async function readPerformances(
 ): Promise<Map<string, Performance[]>> {
   const rows = await sql.all<PerformanceRow>(
     `SELECT entry.exercise_id AS exerciseId, entry.id AS entryId, summary.day,
-       target ->> 'targetReps' AS targetReps, ${setsTable.columns}
+       summary.session_id AS sessionId, target, asked_sets AS askedSets, ${setsTable.columns}
      FROM json_each(?) requested
      CROSS JOIN exercise_summaries summary ON summary.rowid IN (
        SELECT rowid FROM exercise_summaries INDEXED BY summaries_outside_missions
@@ -64,14 +91,14 @@ export async function readPerformances(
     until,
     PERFORMANCES_COMPARED,
   );
-  const histories = new Map<string, Performance[]>();
-  rows.forEach((row, index) => {
+  const histories = new Map<string, SessionPerformance[]>();
+  const performancesByEntry = new Map<number, Performance>();
+  for (const row of rows) {
     const history = histories.get(row.exerciseId) ?? [];
     histories.set(row.exerciseId, history);
-    if (row.entryId !== rows[index - 1]?.entryId) {
-      history.push({ day: row.day, targetReps: row.targetReps, sets: [] });
-    }
-    history.at(-1)?.sets.push(decodeSet(row));
-  });
+    const performance = performancesByEntry.get(row.entryId) ?? findOrAddPerformance(history, row);
+    performancesByEntry.set(row.entryId, performance);
+    performance.sets.push(decodeSet(row));
+  }
   return histories;
 }

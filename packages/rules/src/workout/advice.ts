@@ -1,8 +1,18 @@
-import { formatWeight } from './format';
-import type { Advice, Unit } from './model';
+import { formatSeconds, formatWeight } from './format';
+import type { Advice, Evidence, Unit } from './model';
 
-/** The reason for today's values, in a line. */
-export function describeAdvice(advice: Advice, unit: Unit): string {
+const formatCount = (count: number, noun: string): string =>
+  `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+/** "You reached 12 reps in 3 sets at 100 kg." */
+function describeEvidence({ setCount, reps, seconds, weightKg }: Evidence, unit: Unit): string {
+  const amount =
+    reps === null ? `held ${formatSeconds(seconds ?? 0)}` : `reached ${formatCount(reps, 'rep')}`;
+  const load = weightKg ? ` at ${formatWeight(weightKg, unit)}` : '';
+  return `You ${amount} in ${formatCount(setCount, 'set')}${load}.`;
+}
+
+function describeChange(advice: Advice, unit: Unit): string {
   switch (advice.kind) {
     case 'first-weight':
       return 'First time: start light. The right weight leaves you able to do 3 more reps.';
@@ -13,34 +23,42 @@ export function describeAdvice(advice: Advice, unit: Unit): string {
     case 'first-help':
       return 'First time: start with plenty of help, enough that you could do 3 more reps.';
     case 'reach-top':
-      return `Reach ${advice.reps} reps in every set to move up.`;
+      return `Reach ${formatCount(advice.reps, 'rep')} in every set to move up.`;
+    case 'one-more-rep':
+      return `Try one more rep. Reach ${advice.reps} reps in every set to move up.`;
     case 'reach-time':
-      return `Hold every set for ${advice.seconds} s to move up.`;
+      return `Hold every set for ${formatSeconds(advice.seconds)} to move up.`;
     case 'new-range':
-      return 'More reps than last time, so the weight is adjusted to match.';
+      return 'The weight is adjusted to today’s reps.';
     case 'heavier':
-      return `Up ${formatWeight(advice.byKg, unit)}: you topped every set last time.`;
+      return `Up ${formatWeight(advice.byKg, unit)} today.`;
     case 'less-help':
-      return `${formatWeight(advice.byKg, unit)} less help: you topped every set last time.`;
+      return `${formatWeight(advice.byKg, unit)} less help today.`;
     case 'longer':
-      return `Up ${advice.bySeconds} s: you held every set last time.`;
+      return `Up ${advice.bySeconds} s today.`;
     case 'add-reps':
-      return 'You topped every set last time. Add a rep, or lower more slowly.';
+      return 'Add a rep, or lower more slowly.';
     case 'add-weight':
-      return 'You topped every set last time. Go a little heavier, and enter the weight.';
+      return 'Go a little heavier, and enter the weight.';
     case 'stronger-band':
-      return 'You topped every set last time. Use a stronger band, or grip this one shorter.';
+      return 'Use a stronger band, or grip this one shorter.';
     case 'lighter-band':
-      return 'The last two times fell short. Use a lighter band, or leave more slack.';
+      return 'You fell short of this target twice. Use a lighter band, or leave more slack.';
     case 'swap-exercise':
-      return 'The last two times fell short. Do what you can with good form, or swap this exercise.';
+      return 'You fell short of this target twice. Do what you can with good form, or swap this exercise.';
     case 'harder-version':
-      return 'You topped every set last time, so you are ready for a harder version.';
+      return 'You are ready for a harder version.';
     case 'easier-version':
-      return 'The last two times fell short. An easier version will build you up to this.';
+      return 'You fell short of this target twice. An easier version will build you up to it.';
     case 'eased':
       return advice.after === 'break'
-        ? 'Easing back in: it has been two weeks or more.'
-        : 'A little easier: the last two times fell short of the range.';
+        ? 'Easing back in after two weeks or more without this exercise.'
+        : 'A little easier: you fell short of this target twice.';
   }
+}
+
+/** The reason for today's values, in a line. */
+export function describeAdvice(advice: Advice, unit: Unit): string {
+  const change = describeChange(advice, unit);
+  return advice.evidence ? `${describeEvidence(advice.evidence, unit)} ${change}` : change;
 }

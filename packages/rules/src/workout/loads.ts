@@ -47,6 +47,12 @@ export function stepDownKg(kg: number, loading: Loading): number {
   return toKg(Math.max(0, Math.round(weight / step) - 1) * step, loading.unit);
 }
 
+/** The heaviest loadable weight up to `limitKg` that repeated increases from `kg` reach. */
+export function raiseLoadKg(kg: number, limitKg: number, loading: Loading): number {
+  const nextKg = nextLoadKg(kg, loading);
+  return nextKg > kg && nextKg <= limitKg ? raiseLoadKg(nextKg, limitKg, loading) : kg;
+}
+
 /** The loadable weight nearest to a share of `kg`. It is lighter, unless nothing lighter exists. */
 export function shareOfLoadKg(kg: number, share: number, loading: Loading): number {
   const weight = fromKg(kg, loading.unit);

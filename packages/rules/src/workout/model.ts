@@ -16,9 +16,14 @@ export interface SetValues {
   distanceMeters: number | null;
 }
 
+export const SET_TAGS = ['drop', 'failure'] as const;
+export type SetTag = (typeof SET_TAGS)[number];
+
 export interface LoggedSet extends SetValues {
   done: boolean;
   warmUp: boolean;
+  /** Null on a warm-up. */
+  tag: SetTag | null;
   /** Rate of perceived exertion, out of 10. */
   effort: number | null;
 }
@@ -38,16 +43,25 @@ export interface SessionSet extends DraftSet {
 /** What the plan asked of an exercise when the session began. */
 export type Target = Omit<PlanItem, 'exerciseId' | 'restSeconds'>;
 
+/** The reps or seconds that a target asks of each set. */
+export type TargetRange = Pick<Target, 'targetReps' | 'maxReps' | 'targetSeconds'>;
+
+/** What a piece of advice rests on: `setCount` sets of one session, at this load, did at least this. */
+export interface Evidence extends Omit<SetValues, 'distanceMeters'> {
+  setCount: number;
+}
+
 /** Why today's values differ from last time's, or what would make them. */
-export type Advice =
+export type Advice = { evidence?: Evidence } & (
   | { kind: 'first-weight' | 'first-bar' | 'first-band' | 'first-help' | 'add-reps' }
   | { kind: 'new-range' | 'add-weight' | 'stronger-band' | 'lighter-band' | 'swap-exercise' }
-  | { kind: 'reach-top'; reps: number }
+  | { kind: 'reach-top' | 'one-more-rep'; reps: number }
   | { kind: 'reach-time'; seconds: number }
   | { kind: 'heavier' | 'less-help'; byKg: number }
   | { kind: 'longer'; bySeconds: number }
   | { kind: 'eased'; after: 'misses' | 'break' }
-  | { kind: 'harder-version' | 'easier-version'; exerciseId: string };
+  | { kind: 'harder-version' | 'easier-version'; exerciseId: string }
+);
 
 /** An exercise with its sets. The stat and logging kind are frozen, as the catalog may change. */
 export interface LoggedExercise<Set extends LoggedSet = LoggedSet> {
@@ -65,6 +79,8 @@ export interface Guidance {
   restSeconds: number;
   target: Target | null;
   advice: Advice | null;
+  /** The working sets as they were prefilled for `target`. Null where they were not recorded. */
+  askedSets: SetValues[] | null;
 }
 
 export interface SessionExercise extends LoggedExercise<SessionSet>, Guidance {
@@ -106,10 +122,10 @@ export interface Session extends SessionHead {
 }
 
 /** The sets of one exercise in one finished session. */
-export interface Performance {
+export interface Performance extends Pick<Guidance, 'askedSets'> {
   day: LocalDate;
-  /** The bottom of the rep range that the plan asked for then. */
-  targetReps: number | null;
+  /** Null in a free or imported workout. */
+  target: TargetRange | null;
   sets: LoggedSet[];
 }
 
@@ -120,5 +136,6 @@ export const EMPTY_SET: LoggedSet = {
   distanceMeters: null,
   done: false,
   warmUp: false,
+  tag: null,
   effort: null,
 };

@@ -10,10 +10,13 @@ import type { LoggedExercise, LoggedSet, SetValues } from './model';
 /** Past this, a set says more about endurance than about one heavy lift. */
 const MOST_REPS_FOR_ESTIMATE = 12;
 
+/** Epley's ratio of the one-rep max to a weight lifted for `reps`. */
+export const getMaxRatio = (reps: number): number => (reps <= 1 ? 1 : 1 + reps / 30);
+
 /** Epley's one-rep max. */
 export function estimateMax(weightKg: number, reps: number): number | null {
   if (weightKg <= 0 || reps < 1 || reps > MOST_REPS_FOR_ESTIMATE) return null;
-  return reps === 1 ? weightKg : weightKg * (1 + reps / 30);
+  return weightKg * getMaxRatio(reps);
 }
 
 const wasPerformed = (set: SetValues): boolean => Boolean(set.reps || set.seconds);

@@ -6,8 +6,10 @@ import {
   isWithinLimit,
   SET_FIELDS,
   SET_LIMITS,
+  SET_TAGS,
   type LoggedSet,
   type SetField,
+  type SetTag,
   type SetValues,
   type Unit,
 } from '@tokkun/rules';
@@ -26,7 +28,11 @@ import { amountIn } from './surveyNumbers';
 type UnitSystems = Record<Measure, Unit>;
 
 const WARM_UP = /^(w|warmup(set)?)\d*$/;
-const SET_TAG = /\d|^(.?|(warmup|normal|working|drop|failure)(set)?)$/;
+const TAG_PATTERNS: Record<SetTag, RegExp> = {
+  drop: /^(d|drop(set)?)\d*$/,
+  failure: /^(f|failure(set)?)\d*$/,
+};
+const SET_ORDER = /\d|^(.?|(warmup|normal|working|drop|failure)(set)?)$/;
 
 const CELL_OF: Record<SetField, Field> = {
   weightKg: 'weight',
@@ -77,7 +83,7 @@ export function readSet(file: OpenedFile, row: Row, systems: UnitSystems): Logge
   const { weightKg, reps, seconds, distanceMeters } = values;
   const order = keywordOf(table.cell(row, 'setOrder'));
   // Strong marks those rows with a word in the phone's language, in place of the set's number.
-  const marked = table.source === 'strong' && !SET_TAG.test(order);
+  const marked = table.source === 'strong' && !SET_ORDER.test(order);
   if (marked && !reps && !weightKg && !distanceMeters) return null;
 
   const invalid = SET_FIELDS.find((field) => !isWithinLimit(field, values[field] ?? 0));
@@ -88,6 +94,9 @@ export function readSet(file: OpenedFile, row: Row, systems: UnitSystems): Logge
   if (reps === null && seconds === null) throw new RowError('Neither reps nor time');
 
   const effort = readNumber(table.cell(row, 'effort'), '.');
+  const setType = keywordOf(table.cell(row, 'setType'));
+  const isMarkedAs = (pattern: RegExp): boolean => pattern.test(order) || pattern.test(setType);
+  const warmUp = isMarkedAs(WARM_UP);
   return {
     ...EMPTY_SET,
     weightKg,
@@ -95,7 +104,8 @@ export function readSet(file: OpenedFile, row: Row, systems: UnitSystems): Logge
     seconds,
     distanceMeters,
     done: true,
-    warmUp: WARM_UP.test(order) || WARM_UP.test(keywordOf(table.cell(row, 'setType'))),
+    warmUp,
+    tag: SET_TAGS.find((tag) => !warmUp && isMarkedAs(TAG_PATTERNS[tag])) ?? null,
     effort: isValidEffort(effort) ? effort : null,
   };
 }

@@ -1,5 +1,5 @@
 import { EQUIPMENT, exerciseSchema, worldSchema, worldStorySchema } from '@tokkun/contract';
-import { PLAN_PARTS, SET_FIELDS, type Advice, type Target } from '@tokkun/rules';
+import { PLAN_PARTS, SET_FIELDS, type Advice, type Evidence, type Target } from '@tokkun/rules';
 import type { Fingerprint } from '@tokkun/transfer';
 import { z, type ZodType } from 'zod';
 
@@ -15,7 +15,18 @@ const targetSchema: ZodType<Target> = z.object({
   targetSeconds: count.nullable(),
 });
 
-/** What each kind of advice holds besides its kind. */
+const setValuesSchema = z.object({
+  reps: count.nullable(),
+  weightKg: z.number().nullable(),
+  seconds: count.nullable(),
+  distanceMeters: z.number().nullable(),
+});
+
+const evidenceSchema: ZodType<Evidence> = setValuesSchema
+  .omit({ distanceMeters: true })
+  .extend({ setCount: count });
+
+/** What each kind of advice holds besides its kind and evidence. */
 const ADVICE_FIELDS: Record<Advice['kind'], z.ZodRawShape> = {
   'first-weight': {},
   'first-bar': {},
@@ -28,6 +39,7 @@ const ADVICE_FIELDS: Record<Advice['kind'], z.ZodRawShape> = {
   'lighter-band': {},
   'swap-exercise': {},
   'reach-top': { reps: count },
+  'one-more-rep': { reps: count },
   'reach-time': { seconds: count },
   heavier: { byKg: z.number() },
   'less-help': { byKg: z.number() },
@@ -55,8 +67,9 @@ export const JSON_COLUMNS: Record<string, ZodType> = {
   'session_exercises.target': targetSchema,
   'session_exercises.advice': z.union(
     Object.entries(ADVICE_FIELDS).map(([kind, fields]) =>
-      z.object({ kind: z.literal(kind), ...fields }),
+      z.object({ kind: z.literal(kind), evidence: evidenceSchema.optional(), ...fields }),
     ),
   ),
+  'session_exercises.asked_sets': z.array(setValuesSchema),
   'sets.rejected': z.partialRecord(z.enum(SET_FIELDS), z.string()),
 };

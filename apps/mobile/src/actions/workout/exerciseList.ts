@@ -1,6 +1,9 @@
 import type { Exercise } from '@tokkun/contract';
-import { logsTime, type Session, type SessionExercise, type Target } from '@tokkun/rules';
+import { EMPTY_SET, isSameRange, isWorkingSet, logsTime, repeatSet } from '@tokkun/rules';
+import type { LoggedSet, Session, SessionExercise, Target } from '@tokkun/rules';
+import findLast from 'lodash/findLast';
 import partition from 'lodash/partition';
+import times from 'lodash/times';
 import without from 'lodash/without';
 
 import type { Account } from '../../account/account';
@@ -14,6 +17,7 @@ import {
 import { deleteSets } from '../../db/setRepo';
 import { changeActiveExercise, changeActiveSession, idsOf } from './activeSession';
 import { prepareExercises, type WantedExercise } from './prepareExercises';
+import { appendSets } from './setList';
 
 async function insertExercisesAt(
   sql: Sql,
@@ -28,11 +32,27 @@ async function insertExercisesAt(
   await saveOrder(sql, 'session_exercises', order);
 }
 
-export function addExercises(account: Account, exerciseIds: readonly string[]): Promise<void> {
-  const wanted = exerciseIds.map((exerciseId) => ({ exerciseId }));
-  return changeActiveSession(account, (sql, session) =>
-    insertExercisesAt(sql, account, session, session.exercises.length, wanted),
+/** An unticked copy of the last ticked working set, or of what was asked if there is none. */
+function getContinuationSet({ sets, askedSets, logging }: SessionExercise): LoggedSet {
+  const latest = findLast(sets, (set) => isWorkingSet(set) && set.tag !== 'drop');
+  return repeatSet(latest ?? { ...EMPTY_SET, ...askedSets?.[0] }, logging);
+}
+
+function findStartedEntries(session: Session, exerciseId: string): SessionExercise[] {
+  return session.exercises.filter(
+    (entry) => entry.exerciseId === exerciseId && entry.sets.some((set) => set.done),
   );
+}
+
+/** An exercise that was already started in this session continues at today's weight. */
+export function addExercises(account: Account, exerciseIds: readonly string[]): Promise<void> {
+  return changeActiveSession(account, (sql, session) => {
+    const requestedExercises = exerciseIds.map((exerciseId) => {
+      const started = findStartedEntries(session, exerciseId).at(-1);
+      return { exerciseId, sets: started && [getContinuationSet(started)] };
+    });
+    return insertExercisesAt(sql, account, session, session.exercises.length, requestedExercises);
+  });
 }
 
 /** False where the target would mislead, such as a 20-minute walk's on a plank or on sprints. */
@@ -44,17 +64,21 @@ function canShareTarget(original: Exercise, replacement: Exercise): boolean {
   );
 }
 
+function countRemainingSets({ sets }: SessionExercise): number {
+  return Math.max(1, sets.filter((set) => !set.done && !set.warmUp).length);
+}
+
 /** The plan's target, less the ticked sets. A timed one-sided exercise needs a set for each side. */
 function getRemainingTarget(old: SessionExercise, replacement: Exercise): Target | null {
   if (!old.target) return null;
-  const remainingCount = Math.max(1, old.sets.filter((set) => !set.done && !set.warmUp).length);
+  const remainingCount = countRemainingSets(old);
   const setsPerRound = replacement.perSide && logsTime(replacement.logging) ? 2 : 1;
   return { ...old.target, sets: Math.ceil(remainingCount / setsPerRound) * setsPerRound };
 }
 
 /**
  * Puts another exercise in this one's place, for this session only. Ticked sets stay under the old
- * exercise, and the new one follows it.
+ * exercise, and the new one follows it. Swapping back to a started exercise continues its entry.
  */
 export function swapSessionExercise(
   account: Account,
@@ -66,10 +90,23 @@ export function swapSessionExercise(
     const target = canShareTarget(catalog.exercise(old.exerciseId), replacement)
       ? getRemainingTarget(old, replacement)
       : null;
-    const restSeconds = target ? old.restSeconds : undefined;
-    await insertExercisesAt(sql, account, session, session.exercises.indexOf(old) + 1, [
-      { exerciseId, target, restSeconds, superset: old.superset },
-    ]);
+    const started = findStartedEntries(session, exerciseId).find(
+      (entry) => entry !== old && (!target || isSameRange(entry.target, target)),
+    );
+    if (started) {
+      const setCount = target?.sets ?? countRemainingSets(old);
+      await appendSets(
+        sql,
+        account,
+        started,
+        times(setCount, () => getContinuationSet(started)),
+      );
+    } else {
+      const restSeconds = target ? old.restSeconds : undefined;
+      await insertExercisesAt(sql, account, session, session.exercises.indexOf(old) + 1, [
+        { exerciseId, target, restSeconds, superset: old.superset },
+      ]);
+    }
     const [ticked, unticked] = partition(old.sets, 'done');
     if (ticked.length === 0) return deleteSessionExercises(sql, [old.id]);
     await deleteSets(sql, idsOf(unticked));

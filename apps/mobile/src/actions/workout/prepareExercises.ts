@@ -1,13 +1,15 @@
 import type { Equipment } from '@tokkun/contract';
 import {
   DEFAULT_REST_SECONDS,
+  SET_FIELDS,
   barWeightKg,
-  comparablePerformances,
+  getPreviousSets,
   repeatWarmUps,
   suggestSets,
   type LoggedSet,
   type Target,
 } from '@tokkun/rules';
+import pick from 'lodash/pick';
 
 import type { Account } from '../../account/account';
 import type { Sql } from '../../db/database';
@@ -59,7 +61,7 @@ export async function prepareExercises(
     const warmUps =
       target && exercise.logging === 'weight-reps'
         ? repeatWarmUps(
-            comparablePerformances(history, target)[0]?.sets ?? [],
+            getPreviousSets(history, target, exercise.logging),
             suggested.sets[0]?.weightKg ?? 0,
           )
         : [];
@@ -73,6 +75,7 @@ export async function prepareExercises(
       superset,
       target,
       ...suggested,
+      askedSets: target && suggested.sets.map((set) => pick(set, SET_FIELDS)),
       sets: [...warmUps, ...suggested.sets],
     };
   });

@@ -94,7 +94,7 @@ export function typeSetValue(
   });
 }
 
-export type SetMarks = Partial<Pick<SessionSet, 'warmUp' | 'effort'>>;
+export type SetMarks = Partial<Pick<SessionSet, 'warmUp' | 'tag' | 'effort'>>;
 
 export function checkEffort(effort?: number | null): void {
   if (!isValidEffort(effort ?? 1)) throw new UserError('Effort runs from 1 to 10.');

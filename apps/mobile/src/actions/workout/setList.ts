@@ -34,12 +34,21 @@ async function insertSetsAt(
   await saveOrder(sql, 'sets', order);
 }
 
+export async function appendSets(
+  sql: Sql,
+  account: Account,
+  exercise: SessionExercise,
+  sets: readonly LoggedSet[],
+): Promise<void> {
+  const added = await withNewIds(sql, 'sets', sets);
+  await insertSetsAt(sql, account, exercise, exercise.sets.length, added);
+}
+
 /** The new set starts as a copy of the last one. */
 export function addSet(account: Account, sessionExerciseId: number): Promise<void> {
   return changeActiveExercise(account, sessionExerciseId, async (sql, exercise) => {
     const copy = repeatSet(exercise.sets.at(-1) ?? EMPTY_SET, exercise.logging);
-    const added = await withNewIds(sql, 'sets', [{ ...copy, warmUp: false }]);
-    await insertSetsAt(sql, account, exercise, exercise.sets.length, added);
+    await appendSets(sql, account, exercise, [{ ...copy, warmUp: false }]);
   });
 }
 

@@ -4,6 +4,7 @@ import { planTables } from './002_plans';
 import { sessionTables } from './003_sessions';
 import { gameTables } from './004_game';
 import { addCatalogRevision } from './005_catalog_revision';
+import { progressionColumns } from './006_progression';
 
 /** A database's format version is how many of these it has run. Never edit a released one. */
 export const migrations: readonly Migration[] = [
@@ -12,4 +13,5 @@ export const migrations: readonly Migration[] = [
   sessionTables,
   gameTables,
   addCatalogRevision,
+  progressionColumns,
 ];

@@ -77,6 +77,7 @@ export const sessionExercisesTable = defineTable<SessionExerciseRow>('session_ex
     restSeconds: column('rest_seconds'),
     target: jsonColumn('target'),
     advice: jsonColumn('advice'),
+    askedSets: jsonColumn('asked_sets'),
   }),
 });
 
@@ -98,6 +99,7 @@ export const setsTable = defineTable<SetRow, 'id'>('sets', {
     seconds: column('seconds'),
     distanceMeters: column('distance_meters'),
     warmUp: booleanColumn('warm_up'),
+    tag: column('tag'),
     effort: column('effort'),
   }),
   tickedAt: column('ticked_at'),

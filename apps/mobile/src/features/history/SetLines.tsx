@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { colors, layout, radius } from '../../theme/tokens';
 import { Row, Stack, Text } from '../../ui';
 import { useUnit } from '../data';
+import { SET_TAG_LABELS } from '../logger/setTags';
 
 interface SetLinesProps {
   exercise: Pick<SessionExercise, 'sets' | 'logging' | 'note'>;
@@ -23,6 +24,7 @@ export function SetLines({ exercise: { sets, logging, note } }: SetLinesProps): 
           </Text>
           <Text grow>{formatSet(set, logging, unit)}</Text>
           {set.warmUp && <Text variant="caption">Warm-up</Text>}
+          {set.tag && <Text variant="caption">{SET_TAG_LABELS[set.tag].name}</Text>}
           {set.effort !== null && <Text variant="caption">RPE {set.effort}</Text>}
         </Row>
       ))}

@@ -11,7 +11,7 @@ import { DemoButton } from '../library';
 import { DragHandle } from './DragHandle';
 import { useLogger } from './useLogger';
 
-interface ExerciseHeadingProps extends Omit<Guidance, 'advice'> {
+interface ExerciseHeadingProps extends Pick<Guidance, 'target' | 'restSeconds'> {
   id: number;
   exercise: Exercise;
 }

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { colors, radius } from '../../theme/tokens';
 import { Icon, IconButton, Text, Touchable } from '../../ui';
 import { columns, setName } from './setLayout';
+import { SET_TAG_LABELS } from './setTags';
 
 interface SetNumberProps {
   set: LoggedSet;
@@ -12,17 +13,19 @@ interface SetNumberProps {
   onPress(): void;
 }
 
-/** The set's number and effort, which open its menu. */
+/** The set's number, tag and effort, which open its menu. */
 export function SetNumber({ set, number, onPress }: SetNumberProps): ReactNode {
-  const figure = `${set.warmUp ? 'W' : ''}${number}`;
+  const tag = set.tag && SET_TAG_LABELS[set.tag];
+  const figure = `${set.warmUp ? 'W' : ''}${number}${tag?.letter ?? ''}`;
   const effort = set.effort === null ? '' : ` @${set.effort}`;
   return (
     <Touchable
       aria-label={`${setName(set.warmUp, figure)}${effort} options`}
+      accessibilityHint={tag?.name}
       onPress={() => onPress()}
       style={[columns.control, styles.number]}
     >
-      <Text variant="strong" tone={set.warmUp ? 'flame' : 'text'}>
+      <Text variant="strong" tone={set.warmUp || tag ? 'flame' : 'text'}>
         {figure}
       </Text>
       {set.effort === null ? (

@@ -1,10 +1,11 @@
-import type { LoggedSet } from '@tokkun/rules';
+import { SET_TAGS, type LoggedSet } from '@tokkun/rules';
 import type { ReactNode } from 'react';
 
 import type { SetMarks } from '../../actions/workout';
 import { ListGroup, ListRow, Sheet, Stack, Text, ToggleRow } from '../../ui';
 import { ChoiceGrid } from './ChoiceGrid';
 import { setName } from './setLayout';
+import { SET_TAG_LABELS } from './setTags';
 
 const EFFORTS = [null, 6, 6.5, 7, 7.5, 8, 8.5, 9, 9.5, 10];
 
@@ -50,8 +51,18 @@ export function SetMenu({
           subtitle="Earns XP, but stays out of records"
           icon="flame-outline"
           value={set.warmUp}
-          onChange={(warmUp) => closeAnd(() => onMark({ warmUp }))}
+          onChange={(warmUp) => closeAnd(() => onMark({ warmUp, tag: null }))}
         />
+        {SET_TAGS.map((tag) => (
+          <ToggleRow
+            key={tag}
+            title={SET_TAG_LABELS[tag].name}
+            subtitle={SET_TAG_LABELS[tag].description}
+            icon={SET_TAG_LABELS[tag].icon}
+            value={set.tag === tag}
+            onChange={(isOn) => closeAnd(() => onMark({ warmUp: false, tag: isOn ? tag : null }))}
+          />
+        ))}
         {onPlates && (
           <ListRow
             title="Plate calculator"

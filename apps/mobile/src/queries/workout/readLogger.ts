@@ -1,5 +1,5 @@
 import {
-  comparablePerformances,
+  getPreviousSets,
   type LoggedSet,
   type RecordValues,
   type Rest,
@@ -42,7 +42,7 @@ export function readLogger(account: Account): Promise<LoggerSession | null> {
       const own = records.filter(({ exerciseId }) => exerciseId === exercise.exerciseId);
       return {
         ...exercise,
-        previous: comparablePerformances(history, exercise.target)[0]?.sets ?? [],
+        previous: getPreviousSets(history, exercise.target, exercise.logging),
         records: Object.fromEntries(own.map(({ kind, value }) => [kind, value])),
       };
     });

@@ -1,7 +1,7 @@
 import type { Equipment, Exercise } from '@tokkun/contract';
 
-import { canEquip } from '../plan/traits';
-import type { Advice, LoggedSet } from './model';
+import { canEquip } from '../../plan/traits';
+import type { Advice, LoggedSet } from '../model';
 
 /** The reps needed before an advanced one-sided version, which nearly doubles the load. */
 const MIN_REPS_FOR_ONE_SIDED = 20;

@@ -1,0 +1,61 @@
+import { nextLoadKg, raiseLoadKg, shareOfLoadKg } from '../loads';
+import type { LoggedSet } from '../model';
+import { getMaxRatio } from '../summary';
+import { isSameRange, type ComparedPerformance } from './comparison';
+import { exceedsMaxLimit, getBestMaxKg } from './maxLimit';
+import type { PlannedInput, SuggestedSets } from './model';
+import { getLoading, resetToTarget } from './targetSets';
+import { getEvidence, type Verdict } from './verdict';
+import { getAmount, getMinAmount } from './workingSets';
+
+/** Further reps show endurance, and earn no further weight. */
+const MAX_CREDITED_REPS = 12;
+
+/** Lowers a load that was lifted for too few reps to the same estimated max. Null if it can stay. */
+export function convertToMoreReps(
+  lastSets: readonly LoggedSet[],
+  last: ComparedPerformance,
+  verdict: Verdict,
+  input: PlannedInput,
+): SuggestedSets | null {
+  const { target } = input;
+  const { topSets, loadKg } = last.working;
+  const minReps = getMinAmount(target);
+  const bestReps = Math.max(...topSets.map(getAmount));
+  const isWithinReach =
+    isSameRange(last.target, target) && !exceedsMaxLimit(loadKg, minReps, getBestMaxKg(topSets));
+  if (bestReps >= minReps || isWithinReach) return null;
+
+  const breakShare = verdict.outcome === 'break' ? verdict.loadShare : 1;
+  const share = (breakShare * getMaxRatio(bestReps)) / getMaxRatio(minReps);
+  const convertedKg = shareOfLoadKg(loadKg, share, getLoading(input));
+  if (convertedKg === loadKg) return null;
+  const sets = lastSets.map((set) => ({
+    ...resetToTarget(set, target),
+    weightKg: set.weightKg && Math.min(set.weightKg, convertedKg),
+  }));
+  const evidence = getEvidence(topSets.filter((set) => getAmount(set) === bestReps));
+  return { sets, advice: { kind: 'new-range', evidence } };
+}
+
+/** Raises a load that was lifted for far more reps than the range. Null if one step covers it. */
+export function convertToFewerReps(
+  lastSets: readonly LoggedSet[],
+  last: ComparedPerformance,
+  verdict: Verdict,
+  input: PlannedInput,
+): SuggestedSets | null {
+  const { target } = input;
+  if (verdict.outcome !== 'topped' || isSameRange(last.target, target)) return null;
+  const { topSets, loadKg } = last.working;
+  const loading = getLoading(input);
+  const reps = Math.min(MAX_CREDITED_REPS, ...topSets.map(getAmount));
+  const limitKg = (loadKg * getMaxRatio(reps)) / getMaxRatio(verdict.goal);
+  const convertedKg = raiseLoadKg(loadKg, limitKg, loading);
+  if (convertedKg <= nextLoadKg(loadKg, loading)) return null;
+  const sets = lastSets.map((set) => ({
+    ...resetToTarget(set, target),
+    weightKg: set.weightKg === loadKg ? convertedKg : set.weightKg,
+  }));
+  return { sets, advice: { kind: 'new-range', evidence: getEvidence(topSets) } };
+}
