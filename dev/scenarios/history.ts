@@ -9,6 +9,7 @@ import {
   MINUTE,
   addDays,
   dayNumber,
+  getPlanDays,
   startOfDay,
   takeTurn,
   weekNumber,
@@ -32,11 +33,16 @@ async function collectRewards(trainee: Trainee, { game }: SessionResult): Promis
   await equipTitle(trainee, claim?.title?.id ?? null);
 }
 
-async function playWorkout(trainee: Trainee, day: LocalDate, week: number): Promise<void> {
+async function playWorkout(
+  trainee: Trainee,
+  day: LocalDate,
+  routineId: string,
+  week: number,
+): Promise<void> {
   const from =
     startOfDay(day) + 17 * HOUR + takeTurn([35, 62, 10, 48, 21], dayNumber(day)) * MINUTE;
   const result = await logSession(trainee, {
-    source: { kind: 'planned', weekday: weekdayOf(day) },
+    source: { kind: 'planned', routineId },
     perform: liftingInWeek(trainee, week),
     from,
     until: from + takeTurn([52, 47, 58, 55], dayNumber(day)) * MINUTE,
@@ -67,10 +73,9 @@ export async function playWeeks(
   for (let day = first; day < end; day = addDays(day, 1)) {
     const week = weekNumber(day) - weekNumber(first);
     const kind = takeTurn(kinds, week);
-    const planDays = kind === 'busy' ? plan.days.slice(0, -1) : plan.days;
-    if (planDays.some(({ weekday }) => weekday === weekdayOf(day))) {
-      await playWorkout(trainee, day, week);
-    }
+    const planDays = getPlanDays(plan).slice(0, kind === 'busy' ? -1 : undefined);
+    const routine = planDays.find(({ weekday }) => weekday === weekdayOf(day));
+    if (routine) await playWorkout(trainee, day, routine.id, week);
     if (kind === 'hunting') await playSuggestedMissions(trainee, day);
   }
 }

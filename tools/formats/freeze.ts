@@ -17,7 +17,7 @@ const DROP_CATALOG = `
   DELETE FROM catalog_version;
   DELETE FROM themes;
   DELETE FROM exercises WHERE id NOT IN (
-    SELECT exercise_id FROM session_exercises UNION SELECT exercise_id FROM plan_items)`;
+    SELECT exercise_id FROM session_exercises UNION SELECT exercise_id FROM routine_items)`;
 
 /** A fixture that exists may be of a released format, so it is never replaced. */
 function save(name: string, contents: string | Buffer): void {

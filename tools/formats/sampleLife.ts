@@ -35,7 +35,7 @@ async function beatBoss(trainee: Trainee): Promise<void> {
 }
 
 async function leaveWorkoutRunning(trainee: Trainee): Promise<void> {
-  await workout.startSession(trainee, { kind: 'planned', weekday: 0 });
+  await workout.startSession(trainee, { kind: 'planned', routineId: 'full-body-a' });
   await workout.addExercises(trainee, ['barbell-shrug']);
   const shrug = (await readLogger(trainee))?.exercises.at(-1);
   const [first, second] = shrug?.sets ?? [];

@@ -1,7 +1,7 @@
 import type { Exercise } from '@tokkun/contract';
 import { describeDose } from '@tokkun/mobile/src/features/plan/wording';
 import { weekdayName } from '@tokkun/mobile/src/utils/format';
-import { estimateDayMinutes, lookupIn, plannedWork, sessionXp } from '@tokkun/rules';
+import { estimateDayMinutes, getPlanDays, lookupIn, plannedWork, sessionXp } from '@tokkun/rules';
 import type { ExerciseLookup, Plan, PlanDay, PlanItem } from '@tokkun/rules';
 
 const COLUMNS = { Part: 9, Exercise: 36, Sets: 19, Rest: 5, Muscle: 11, Equipment: 0 };
@@ -29,9 +29,9 @@ function formatHeading(day: PlanDay, exerciseOf: ExerciseLookup): string {
   return `${weekdayName(day.weekday)}: ${day.name} (${estimateDayMinutes(day, exerciseOf)} min, ${xp} XP)`;
 }
 
-export function planTable({ days }: Plan, exercises: readonly Exercise[]): string {
+export function planTable(plan: Plan, exercises: readonly Exercise[]): string {
   const exerciseOf = lookupIn(exercises);
-  const blocks = days.map((day) => [
+  const blocks = getPlanDays(plan).map((day) => [
     formatHeading(day, exerciseOf),
     line(Object.keys(COLUMNS)),
     ...day.items.map((item) => itemLine(item, exerciseOf(item.exerciseId))),

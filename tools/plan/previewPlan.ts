@@ -7,6 +7,7 @@ import {
   FIRST_CHOICE_SEED,
   atVolume,
   generatePlan,
+  getPlanDays,
   type Instant,
 } from '@tokkun/rules';
 import compact from 'lodash/compact';
@@ -78,5 +79,10 @@ export function previewPlan(args: string[], now: Instant): string {
   const profile = { ...answers, daysPerWeek: days };
   const plan = atVolume(generatePlan({ profile, exercises, now, seed }), weeks);
   if (!values.json) return planTable(plan, exercises);
-  return JSON.stringify({ ...plan, createdAt: new Date(plan.createdAt) }, null, 2);
+  const json = {
+    id: plan.id,
+    createdAt: new Date(plan.createdAt),
+    days: getPlanDays(plan).map(({ weekday, name, items }) => ({ weekday, name, items })),
+  };
+  return JSON.stringify(json, null, 2);
 }

@@ -5,10 +5,14 @@ import {
   WEEKDAYS,
   addDays,
   bossReward,
+  buildAgenda,
   currentFight,
   damageOf,
   forecastFight,
   getHpDefeatedLastWeek,
+  getPeriodEnd,
+  getWeekdays,
+  listDueWorkouts,
   missionWork,
   newQuests,
   plannedWork,
@@ -16,11 +20,10 @@ import {
   questStanding,
   sessionXp,
   takeTurn,
-  upcomingWorkouts,
   withDamage,
   withReward,
   withWork,
-  workoutsLeft,
+  type CalendarSession,
   type Character,
   type Fight,
   type Forecast,
@@ -28,6 +31,8 @@ import {
   type Plan,
   type QuestScope,
   type QuestWork,
+  type ScheduledWorkout,
+  type TrainingCalendar,
   type WorkTotals,
 } from '@tokkun/rules';
 import sumBy from 'lodash/sumBy';
@@ -59,13 +64,25 @@ export interface PlayedWeek {
 export function playWeek(setting: WeekSetting): PlayedWeek {
   const { monday, character, plan, theme, habit, previousFight } = setting;
   const { rank } = character;
-  const fight = currentFight(null, { today: monday, theme, rank, daysPerWeek: plan.days.length });
-  const trainingWeekdays = plan.days.map(({ weekday }) => weekday);
+  const trainingWeekdays = getWeekdays(plan.schedule);
+  const daysPerWeek = trainingWeekdays.length;
+  const fight = currentFight(null, { today: monday, theme, rank, daysPerWeek });
   const sessions: QuestWork[] = [];
+  const doneWorkouts: CalendarSession[] = [];
+  const calendar: TrainingCalendar = {
+    today: monday,
+    firstDay: monday,
+    schedules: [{ ...plan.schedule, since: monday }],
+    overrides: [],
+    pauses: [],
+    sessions: doneWorkouts,
+  };
 
-  function planLeft(scope: QuestScope, today: LocalDate): WorkTotals[] {
-    const doneDays = sessions.map(({ day }) => day);
-    return workoutsLeft(upcomingWorkouts(plan, today, doneDays), scope, today).map(plannedWork);
+  function listWorkoutsLeft(scope: QuestScope, today: LocalDate): ScheduledWorkout[] {
+    const range = [today, getPeriodEnd(scope, today)] as const;
+    return listDueWorkouts(
+      buildAgenda({ ...calendar, today }, { plan, lastRotationId: null }, range),
+    );
   }
 
   function getDamagedFight(): Fight {
@@ -76,27 +93,34 @@ export function playWeek(setting: WeekSetting): PlayedWeek {
   function forecastOn(today: LocalDate): Forecast | null {
     const { hp } = getDamagedFight();
     if (hp === 0) return null;
-    const workouts = planLeft('weekly', today);
+    const workouts = listWorkoutsLeft('weekly', today).map(plannedWork);
     return forecastFight({ hp, today, workouts, trainingWeekdays, missions, missionsDoneToday: 0 });
   }
 
   const forecast = forecastOn(monday);
   const defeatedHp = getHpDefeatedLastWeek(previousFight, monday);
-  const quests = newQuests('weekly', monday, planLeft('weekly', monday), defeatedHp);
+  const quests = newQuests(
+    'weekly',
+    monday,
+    listWorkoutsLeft('weekly', monday).map(plannedWork),
+    defeatedHp,
+  );
   for (const day of WEEKDAYS.map((weekday) => addDays(monday, weekday))) {
     const finish = (work: WorkTotals): number => sessions.push({ ...work, day, finishedOn: day });
-    const workouts = planLeft('daily', day);
-    quests.push(...newQuests('daily', day, workouts));
-    workouts.forEach(finish);
+    const workouts = listWorkoutsLeft('daily', day);
+    quests.push(...newQuests('daily', day, workouts.map(plannedWork)));
+    for (const workout of workouts) {
+      finish(plannedWork(workout));
+      doneWorkouts.push({ day, routineId: workout.id, scheduledDay: day });
+    }
     const wanted = habit({ resting: workouts.length === 0, forecast: forecastOn(day) });
     for (let played = 0; played < wanted; played += 1) {
       finish(missionWork(takeTurn(missions, sessions.length)));
     }
   }
 
-  const schedules = [{ since: monday, weekdays: trainingWeekdays }];
   const questRewards = quests
-    .filter((quest) => questStanding(quest, sessions, schedules).status === 'complete')
+    .filter((quest) => questStanding(quest, sessions, calendar).status === 'complete')
     .map((quest) => questReward(theme.id, quest));
   const won = forecastOn(monday) === null;
   const rewards = won ? [...questRewards, bossReward(fight, character, 0)] : questRewards;

@@ -1,3 +1,4 @@
+import times from 'lodash/times';
 import moment from 'moment';
 
 /** A calendar date as YYYY-MM-DD. It belongs to no time zone, and sorts as text. */
@@ -40,3 +41,17 @@ export function weekdayOf(date: LocalDate): Weekday {
 export function mondayOf(date: LocalDate): LocalDate {
   return addDays(date, -weekdayOf(date));
 }
+
+export const sundayOf = (date: LocalDate): LocalDate =>
+  addDays(mondayOf(date), WEEKDAYS.length - 1);
+
+/** Both ends are included. */
+export type DateRange = readonly [first: LocalDate, last: LocalDate];
+
+/** Every date from `first` to `last`, or none if `last` is earlier. */
+export function listDates(first: LocalDate, last: LocalDate): LocalDate[] {
+  return times(daysBetween(first, last) + 1, (offset) => addDays(first, offset));
+}
+
+/** The device's offset from UTC at that instant, in minutes, and never -0. */
+export const getUtcOffset = (instant: Instant): number => moment(instant).utcOffset() || 0;

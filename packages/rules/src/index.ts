@@ -2,5 +2,6 @@ export * from './access';
 export * from './calendar';
 export * from './game';
 export * from './plan';
+export * from './trainingCalendar';
 export * from './workout';
 export * from './exerciseWords';

@@ -1,10 +1,13 @@
-import { damageOf, mondayOf, sessionXp, sundayOf } from '@tokkun/rules';
+import { damageOf, mondayOf, sessionXp, sundayOf, type LocalDate } from '@tokkun/rules';
 
 import type { Sql } from './database';
 import { selectRow, upsertRows } from './rows';
 import { sessionCreditsTable, type Credit } from './tables';
 
 export type { Credit };
+
+export const getFightWeek = ({ finishedOn }: Credit): LocalDate | null =>
+  finishedOn && mondayOf(finishedOn);
 
 export async function findCredit(sql: Sql, sessionId: number): Promise<Credit | null> {
   const row = await selectRow(sql, sessionCreditsTable, 'WHERE session_id = ?', sessionId);
@@ -13,7 +16,8 @@ export async function findCredit(sql: Sql, sessionId: number): Promise<Credit | 
 
 export function saveCredit(sql: Sql, credit: Credit): Promise<void> {
   const xp = sessionXp(credit.work).total;
-  const row = { credit, fightWeek: mondayOf(credit.finishedOn), xp, damage: damageOf(xp) };
+  const fightWeek = getFightWeek(credit);
+  const row = { credit, fightWeek, xp, damage: fightWeek ? damageOf(xp) : 0 };
   return upsertRows(sql, sessionCreditsTable, [row]);
 }
 
@@ -37,7 +41,7 @@ export function readOtherCredits(sql: Sql, credit: Credit): Promise<OtherCredits
        (SELECT count(*) ${others} AND day BETWEEN ?4 AND ?5 AND story_number = ?6)
          AS storySessionsThatWeek`,
     credit.sessionId,
-    mondayOf(credit.finishedOn),
+    getFightWeek(credit),
     credit.day,
     mondayOf(credit.day),
     sundayOf(credit.day),

@@ -29,7 +29,7 @@ export function insertCustomExercises(
 export async function isLoggedOrPlanned(sql: Sql, exerciseId: string): Promise<boolean> {
   const use = await sql.get(
     `SELECT 1 FROM session_exercises WHERE exercise_id = ?1
-     UNION ALL SELECT 1 FROM plan_items WHERE exercise_id = ?1 LIMIT 1`,
+     UNION ALL SELECT 1 FROM routine_items WHERE exercise_id = ?1 LIMIT 1`,
     exerciseId,
   );
   return use !== null;

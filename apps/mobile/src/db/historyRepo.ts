@@ -1,4 +1,9 @@
-import { ROUTINE_PARTS, type Instant, type LocalDate, type SessionHead } from '@tokkun/rules';
+import {
+  WARM_UP_AND_STRETCH_PARTS,
+  type Instant,
+  type LocalDate,
+  type SessionHead,
+} from '@tokkun/rules';
 import uniq from 'lodash/uniq';
 
 import type { SqlValue } from '../services/sqlite';
@@ -25,8 +30,10 @@ export interface PastWorkout
   exerciseIds: string[];
 }
 
-const ROUTINE_PARTS_SQL = ROUTINE_PARTS.map((part) => `'${part}'`).join(', ');
-const IS_ROUTINE_ENTRY = `coalesce(entry.target ->> 'part', '') IN (${ROUTINE_PARTS_SQL})`;
+const WARM_UP_AND_STRETCH_PARTS_SQL = WARM_UP_AND_STRETCH_PARTS.map((part) => `'${part}'`).join(
+  ', ',
+);
+const IS_WARM_UP_OR_STRETCH = `coalesce(entry.target ->> 'part', '') IN (${WARM_UP_AND_STRETCH_PARTS_SQL})`;
 
 type WorkoutRow = Omit<PastWorkout, 'exerciseIds'> & { exerciseIds: string };
 
@@ -35,7 +42,7 @@ async function readWhere(sql: Sql, clauses: string, ...params: SqlValue[]): Prom
     `SELECT sessions.id AS sessionId, kind, name, sessions.day, started_at AS startedAt,
        ended_at AS endedAt, set_count AS setCount, volume_kg AS volumeKg, xp, damage,
        (SELECT count(*) FROM records WHERE records.session_id = sessions.id) AS recordCount,
-       (SELECT json_group_array(exercise_id ORDER BY ${IS_ROUTINE_ENTRY}, position)
+       (SELECT json_group_array(exercise_id ORDER BY ${IS_WARM_UP_OR_STRETCH}, position)
         FROM session_exercises entry WHERE entry.session_id = sessions.id) AS exerciseIds
      FROM sessions LEFT JOIN session_credits credit ON credit.session_id = sessions.id
      WHERE status = 'finished' AND ${clauses}`,
@@ -76,7 +83,7 @@ export async function readLatestExerciseIds(sql: Sql, workoutCount: number): Pro
      FROM (SELECT id, started_at FROM sessions WHERE status = 'finished' AND kind <> 'mission'
        ORDER BY started_at DESC LIMIT ?) latest
      CROSS JOIN session_exercises entry ON entry.session_id = latest.id
-     WHERE NOT ${IS_ROUTINE_ENTRY} ORDER BY started_at DESC, position`,
+     WHERE NOT ${IS_WARM_UP_OR_STRETCH} ORDER BY started_at DESC, position`,
     workoutCount,
   );
   return uniq(rows.map(({ exerciseId }) => exerciseId));

@@ -87,7 +87,7 @@ export async function deleteImport(sql: Sql, importId: number): Promise<void> {
      WHERE custom
        AND id IN (SELECT value FROM imports, json_each(created_exercise_ids) WHERE imports.id = ?1)
        AND NOT EXISTS (SELECT 1 FROM session_exercises WHERE exercise_id = exercises.id)
-       AND NOT EXISTS (SELECT 1 FROM plan_items WHERE exercise_id = exercises.id)
+       AND NOT EXISTS (SELECT 1 FROM routine_items WHERE exercise_id = exercises.id)
        AND id NOT IN (SELECT value ->> 1 FROM imports, json_each(matches) WHERE imports.id <> ?1)`,
     importId,
   );

@@ -1,6 +1,5 @@
 import {
   mondayOf,
-  sundayOf,
   type LocalDate,
   type Quest,
   type QuestWork,
@@ -22,7 +21,7 @@ export interface WeekSession extends QuestWork {
 export interface QuestBoard {
   /** Today's and this week's, if they have been created. */
   quests: Quest[];
-  /** Those that started or finished this week, newest first. */
+  /** Those that count for this week's fight and quests, newest first. */
   sessions: WeekSession[];
 }
 
@@ -39,10 +38,9 @@ export async function readQuestBoard(sql: Sql, today: LocalDate): Promise<QuestB
     `SELECT session_id AS sessionId, name, kind, credit.day, finished_on AS finishedOn,
        sets, reps, seconds, damage
      FROM session_credits credit JOIN sessions ON sessions.id = session_id
-     WHERE fight_week = ?1 OR credit.day BETWEEN ?1 AND ?2
+     WHERE fight_week = ?
      ORDER BY finished_on DESC, session_id DESC`,
     mondayOf(today),
-    sundayOf(today),
   );
   return {
     quests: quests.map((row) => ({ ...questsTable.decode(row), claimed: row.rewardId !== null })),

@@ -1,4 +1,4 @@
-import { mondayOf, type Rest, type SessionHead } from '@tokkun/rules';
+import { mondayOf, type LocalDate, type Rest, type SessionHead } from '@tokkun/rules';
 
 import type { Sql } from './database';
 import { withNewIds } from './rowOrder';
@@ -44,6 +44,14 @@ export function updateSession(
 ): Promise<void> {
   const changes = { ...toSessionFields(session), rest: session.rest };
   return updateRows(sql, sessionsTable, changes, 'id = ?', session.id);
+}
+
+export function saveScheduledDay(
+  sql: Sql,
+  sessionId: number,
+  scheduledDay: LocalDate | null,
+): Promise<void> {
+  return sql.run('UPDATE sessions SET scheduled_day = ? WHERE id = ?', scheduledDay, sessionId);
 }
 
 export function saveRest(sql: Sql, rest: Rest | null): Promise<void> {

@@ -1,12 +1,14 @@
 import { WEEKS_TO_FULL_VOLUME, atVolume, mondayOf } from '@tokkun/rules';
-import type { LocalDate, Plan, PlanDay, Profile, Schedule } from '@tokkun/rules';
+import type { LocalDate, Plan, Profile, Routine, RoutineSource } from '@tokkun/rules';
+import groupBy from 'lodash/groupBy';
 
+import { saveSchedule } from './calendarRepo';
 import type { Sql } from './database';
 import type { RawRow } from './defineTable';
 import { insertRows, selectRows, upsertRows } from './rows';
-import { planDaysTable, planItemsTable, schedulesTable, trainingTable } from './tables';
+import { routineItemsTable, routinesTable, schedulesTable, trainingTable } from './tables';
 
-export interface Training {
+export interface Training extends RoutineSource {
   profile: Profile;
   /** At this week's volume. */
   plan: Plan;
@@ -14,36 +16,54 @@ export interface Training {
   basePlan: Plan;
   /** Earlier weeks with a planned session, counted only as far as they add volume. */
   trainedWeeks: number;
-  /** Oldest first. */
-  schedules: Schedule[];
 }
 
-async function readPlanDays(sql: Sql): Promise<PlanDay[]> {
-  const days = await selectRows(sql, planDaysTable, 'ORDER BY weekday');
-  const itemRows = await selectRows(sql, planItemsTable, 'ORDER BY weekday, position');
-  return days.map((day) => ({
-    ...day,
-    items: itemRows.filter(({ weekday }) => weekday === day.weekday).map(({ item }) => item),
+async function readRoutines(sql: Sql): Promise<Routine[]> {
+  const routineRows = await selectRows(sql, routinesTable, 'ORDER BY position');
+  const itemRows = await selectRows(sql, routineItemsTable, 'ORDER BY routine_id, position');
+  const itemsByRoutine = groupBy(itemRows, 'routineId');
+  return routineRows.map(({ routine }) => ({
+    ...routine,
+    items: (itemsByRoutine[routine.id] ?? []).map(({ item }) => item),
   }));
 }
 
-/** The profile, this week's plan and the schedules up to `today`. */
+/** Which of `routineIds` was done last. */
+async function findLastDoneRoutine(sql: Sql, routineIds: string[]): Promise<string | null> {
+  if (routineIds.length === 0) return null;
+  const row = await sql.get<{ routineId: string }>(
+    `SELECT list.value AS routineId, (SELECT max(started_at) FROM sessions
+       WHERE routine_id = list.value AND status = 'finished') AS startedAt
+     FROM json_each(?) list WHERE startedAt IS NOT NULL ORDER BY startedAt DESC LIMIT 1`,
+    JSON.stringify(routineIds),
+  );
+  return row?.routineId ?? null;
+}
+
+/** The profile, and the plan at the volume of the week that holds `today`. */
 export async function readTraining(sql: Sql, today: LocalDate): Promise<Training> {
   const { trainedWeeks, ...row } = await sql.one<RawRow & { trainedWeeks: number }>(
-    `SELECT ${trainingTable.columns}, (SELECT count(*) FROM (
+    `SELECT ${trainingTable.columns}, ${schedulesTable.columns}, (SELECT count(*) FROM (
        SELECT DISTINCT week FROM sessions INDEXED BY planned_weeks
+       CROSS JOIN session_credits ON session_id = sessions.id
        WHERE kind = 'planned' AND status = 'finished' AND week < ? LIMIT ${WEEKS_TO_FULL_VOLUME}
      )) AS trainedWeeks
-     FROM training`,
+     FROM training, schedules ORDER BY since DESC LIMIT 1`,
     mondayOf(today),
   );
   const { profile, plan } = trainingTable.decode(row);
-  const basePlan = { ...plan, days: await readPlanDays(sql) };
-  const schedules = await selectRows(sql, schedulesTable, 'WHERE since <= ? ORDER BY since', today);
-  return { profile, plan: atVolume(basePlan, trainedWeeks), basePlan, trainedWeeks, schedules };
+  const { days, rotation } = schedulesTable.decode(row);
+  const basePlan = { ...plan, routines: await readRoutines(sql), schedule: { days, rotation } };
+  return {
+    profile: { ...profile, daysPerWeek: days.length },
+    plan: atVolume(basePlan, trainedWeeks),
+    basePlan,
+    trainedWeeks,
+    lastRotationId: await findLastDoneRoutine(sql, rotation),
+  };
 }
 
-/** Takes a plan at its starting volume, whose weekdays are in force from today. */
+/** Takes a plan at its starting volume, whose schedule is in force from today. */
 export async function saveTraining(
   sql: Sql,
   profile: Profile,
@@ -51,25 +71,16 @@ export async function saveTraining(
   today: LocalDate,
 ): Promise<void> {
   await upsertRows(sql, trainingTable, [{ id: 1, profile, plan }]);
-  await replaceDays(sql, plan);
-  await saveSchedule(sql, { since: today, weekdays: plan.days.map((day) => day.weekday) });
+  await replaceRoutines(sql, plan.routines);
+  await saveSchedule(sql, plan.schedule, today);
 }
 
-async function replaceDays(sql: Sql, { days }: Plan): Promise<void> {
-  await sql.run('DELETE FROM plan_days');
-  await insertRows(sql, planDaysTable, days);
-  const itemRows = days.flatMap(({ weekday, items }) =>
-    items.map((item, position) => ({ weekday, position, item })),
+async function replaceRoutines(sql: Sql, routines: readonly Routine[]): Promise<void> {
+  await sql.run('DELETE FROM routines');
+  const routineRows = routines.map((routine, position) => ({ position, routine }));
+  await insertRows(sql, routinesTable, routineRows);
+  const itemRows = routines.flatMap(({ id, items }) =>
+    items.map((item, position) => ({ routineId: id, position, item })),
   );
-  await insertRows(sql, planItemsTable, itemRows);
-}
-
-/** Adds a row only when the weekdays change, since Home reads every schedule. */
-async function saveSchedule(sql: Sql, { since, weekdays }: Schedule): Promise<void> {
-  const parameters = [since, JSON.stringify(weekdays)];
-  const differsFromNewest =
-    '?2 IS NOT (SELECT weekdays FROM schedules ORDER BY since DESC LIMIT 1)';
-  // New weekdays replace schedules dated after `since`, which exist only after a clock change.
-  await sql.run(`DELETE FROM schedules WHERE since >= ?1 AND ${differsFromNewest}`, ...parameters);
-  await sql.run(`INSERT INTO schedules SELECT ?1, ?2 WHERE ${differsFromNewest}`, ...parameters);
+  await insertRows(sql, routineItemsTable, itemRows);
 }

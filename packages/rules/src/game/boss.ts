@@ -16,6 +16,8 @@ export interface Fight {
   boss: Omit<BossTemplate, 'rage' | 'lastWords'>;
   maxHp: number;
   hp: number;
+  /** Its HP reached 0 before the deadline. This stays true if an edit takes the damage away. */
+  wonInTime: boolean;
   claimed: boolean;
 }
 
@@ -31,26 +33,33 @@ interface FightSetting {
   daysPerWeek: number;
 }
 
-function cast(theme: World, rank: Rank, turn: number): Pick<Fight, 'themeId' | 'boss'> {
+function selectBoss(theme: World, rank: Rank, turn: number): Pick<Fight, 'themeId' | 'boss'> {
   return { themeId: theme.id, boss: takeTurn(theme.bossPool[rank], turn) };
 }
 
 /**
  * This week's fight, given the latest one that is not dated in the future. It is that very object
- * unless the week or the world has changed.
+ * unless the week has changed, or the world has and the fight is not won yet.
  */
 export function currentFight(latest: Fight | null, setting: FightSetting): Fight {
   const { today, theme, rank, daysPerWeek } = setting;
   const weekStart = mondayOf(today);
   if (latest?.weekStart === weekStart) {
-    if (latest.themeId === theme.id) return latest;
-    const { themeId, boss } = cast(theme, latest.rank, latest.turn);
-    const title = latest.claimed ? latest.boss.title : boss.title;
-    return { ...latest, themeId, boss: { ...boss, title } };
+    if (latest.themeId === theme.id || latest.wonInTime) return latest;
+    return { ...latest, ...selectBoss(theme, latest.rank, latest.turn) };
   }
   const turn = latest ? latest.turn + 1 : 0;
   const maxHp = bossHp(daysPerWeek, rank);
-  return { weekStart, rank, turn, ...cast(theme, rank, turn), maxHp, hp: maxHp, claimed: false };
+  return {
+    weekStart,
+    rank,
+    turn,
+    ...selectBoss(theme, rank, turn),
+    maxHp,
+    hp: maxHp,
+    wonInTime: false,
+    claimed: false,
+  };
 }
 
 export function fightStatus(fight: Fight, today: LocalDate): FightStatus {
@@ -58,11 +67,15 @@ export function fightStatus(fight: Fight, today: LocalDate): FightStatus {
   return fight.weekStart === mondayOf(today) ? 'active' : 'escaped';
 }
 
-/** The fight once its sessions deal `totalDamage`. A paid victory stays, and a closed fight is lost. */
+/**
+ * The fight once its sessions deal `totalDamage`. A paid victory stays, and a closed fight can be a
+ * victory only if it was won in time.
+ */
 export function withDamage(fight: Fight, totalDamage: number, today: LocalDate): Fight {
   if (fight.claimed) return fight;
-  const leastHp = fightStatus(fight, today) === 'escaped' ? 1 : 0;
-  return { ...fight, hp: Math.max(leastHp, fight.maxHp - totalDamage) };
+  const isWinnable = fight.wonInTime || fight.weekStart === mondayOf(today);
+  const hp = Math.max(isWinnable ? 0 : 1, fight.maxHp - totalDamage);
+  return { ...fight, hp, wonInTime: fight.wonInTime || hp === 0 };
 }
 
 /** Returns `fight.maxHp` if `fight` is a victory in the week before `today`, and 0 otherwise. */

@@ -17,6 +17,8 @@ export interface Character extends StatSheet {
   subscribedOn: LocalDate | null;
   /** The date on which periods last rolled. */
   rolledOn: LocalDate;
+  /** The device's UTC offset then, in minutes. */
+  rolledUtcOffset: number | null;
 }
 
 /** A session's work before it is finished, and after it is deleted. */
@@ -32,6 +34,7 @@ export function newCharacter(themeId: string, today: LocalDate): Character {
     story: newStory(1),
     subscribedOn: null,
     rolledOn: today,
+    rolledUtcOffset: null,
   };
 }
 

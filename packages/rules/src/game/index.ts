@@ -1,4 +1,3 @@
-export * from './agenda';
 export * from './balance';
 export * from './boss';
 export * from './character';

@@ -1,4 +1,4 @@
-import { WEEKDAYS, addDays, mondayOf, startOfDay, type Instant, type LocalDate } from '../calendar';
+import { addDays, mondayOf, startOfDay, sundayOf, type Instant, type LocalDate } from '../calendar';
 
 export const QUEST_SCOPES = ['daily', 'weekly'] as const;
 export type QuestScope = (typeof QUEST_SCOPES)[number];
@@ -8,11 +8,11 @@ export function periodStartOf(scope: QuestScope, date: LocalDate): LocalDate {
   return scope === 'daily' ? date : mondayOf(date);
 }
 
-export const sundayOf = (date: LocalDate): LocalDate =>
-  addDays(mondayOf(date), WEEKDAYS.length - 1);
+export function getPeriodEnd(scope: QuestScope, date: LocalDate): LocalDate {
+  return scope === 'daily' ? date : sundayOf(date);
+}
 
 /** The period's last instant where the device is now: its dates are frozen, and travel moves this. */
 export function periodDeadline(scope: QuestScope, date: LocalDate): Instant {
-  const lastDay = scope === 'daily' ? date : sundayOf(date);
-  return startOfDay(addDays(lastDay, 1)) - 1;
+  return startOfDay(addDays(getPeriodEnd(scope, date), 1)) - 1;
 }

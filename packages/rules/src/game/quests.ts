@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy';
 import without from 'lodash/without';
 
 import type { LocalDate } from '../calendar';
-import type { Schedule } from '../plan/model';
+import type { TrainingCalendar } from '../trainingCalendar';
 import { QUESTS } from './balance';
 import { periodStartOf, type QuestScope } from './periods';
 import { longestStreak } from './streak';
@@ -80,7 +80,7 @@ export function newQuests(
 function countWork(
   type: QuestType,
   sessions: readonly QuestWork[],
-  schedules: readonly Schedule[],
+  calendar: TrainingCalendar,
 ): number {
   switch (type) {
     case 'sessions':
@@ -91,7 +91,7 @@ function countWork(
       return wholeMinutes(sumBy(sessions, 'seconds'));
     case 'streak':
       return longestStreak(
-        schedules,
+        calendar,
         sessions.map((session) => session.day),
       );
   }
@@ -101,12 +101,12 @@ function countWork(
 export function questStanding(
   quest: Quest,
   sessions: readonly QuestWork[],
-  schedules: readonly Schedule[],
+  calendar: TrainingCalendar,
 ): { progress: number; status: QuestStatus } {
   if (quest.claimed) return { progress: quest.target, status: 'claimed' };
   const inPeriod = sessions.filter(
     ({ finishedOn }) => periodStartOf(quest.scope, finishedOn) === quest.periodStart,
   );
-  const progress = Math.min(quest.target, countWork(quest.type, inPeriod, schedules));
+  const progress = Math.min(quest.target, countWork(quest.type, inPeriod, calendar));
   return { progress, status: progress === quest.target ? 'complete' : 'open' };
 }

@@ -1,7 +1,7 @@
 import type { Exercise } from '@tokkun/contract';
 import sumBy from 'lodash/sumBy';
 
-import type { ExerciseLookup, PlanDay, PlanItem } from './model';
+import type { ExerciseLookup, Routine, PlanItem } from './model';
 
 const SECONDS_PER_REP = 3;
 const SETUP_SECONDS = 5;
@@ -14,7 +14,7 @@ function estimateSetSeconds(item: PlanItem, { perSide }: Exercise): number {
 }
 
 /** An estimate. The rest after an exercise's last set covers the transition to the next one. */
-export function estimateDayMinutes({ items }: PlanDay, exerciseOf: ExerciseLookup): number {
+export function estimateDayMinutes({ items }: Routine, exerciseOf: ExerciseLookup): number {
   const seconds = sumBy(
     items,
     (item) => item.sets * estimateSetSeconds(item, exerciseOf(item.exerciseId)),

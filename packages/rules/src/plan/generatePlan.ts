@@ -1,4 +1,5 @@
 import type { Exercise } from '@tokkun/contract';
+import kebabCase from 'lodash/kebabCase';
 
 import type { Instant } from '../calendar';
 import { buildDay } from './buildDay';
@@ -48,7 +49,14 @@ export function generatePlan({ profile, exercises, now, seed }: PlanRequest): Pl
       .filter((day) => dayAfter(day.weekday) === weekday)
       .flatMap((day) => hardMusclesOfDay(day, exerciseOf));
     const items = buildDay(template, { profile, exercises, random, usedThisWeek, resting });
-    days.push({ weekday, name: template.name, items });
+    // The id follows the name, so that a regenerated routine keeps its weekday and its sessions.
+    const { name } = template;
+    days.push({ id: kebabCase(name), name, origin: 'generated', items, weekday });
   }
-  return { id: `${now.toString(36)}-${seed.toString(36)}`, createdAt: now, days };
+  return {
+    id: `${now.toString(36)}-${seed.toString(36)}`,
+    createdAt: now,
+    routines: days.map(({ weekday, ...routine }) => routine),
+    schedule: { days: days.map(({ weekday, id }) => ({ weekday, routineId: id })), rotation: [] },
+  };
 }

@@ -5,6 +5,7 @@ export * from './planDay';
 export * from './plannedWork';
 export * from './recovery';
 export * from './regeneratePlan';
+export * from './schedule';
 export * from './swap';
 export * from './volume';
 export * from './weekdays';

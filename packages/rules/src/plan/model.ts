@@ -1,6 +1,6 @@
 import type { Equipment, Exercise, Experience, Goal } from '@tokkun/contract';
 
-import type { Instant, LocalDate, Weekday } from '../calendar';
+import type { Instant, Weekday } from '../calendar';
 
 export const DAYS_PER_WEEK = [2, 3, 4, 5, 6] as const;
 
@@ -8,6 +8,7 @@ export interface Profile {
   goal: Goal;
   experience: Experience;
   equipment: Equipment[];
+  /** Not stored: it is the number of days in the plan's schedule. */
   daysPerWeek: number;
 }
 
@@ -26,22 +27,39 @@ export interface PlanItem {
   restSeconds: number;
 }
 
-export interface PlanDay {
-  weekday: Weekday;
+export interface Routine {
+  /** Sessions keep it after the routine is deleted, so another routine must never reuse it. */
+  id: string;
   name: string;
+  /** Regenerate replaces only generated routines, and only their sets grow. */
+  origin: 'generated' | 'own';
   items: PlanItem[];
+}
+
+export interface TrainingDay {
+  weekday: Weekday;
+  /** Null if the day takes the next routine of the rotation. */
+  routineId: string | null;
+}
+
+/** The usual week. A routine that it does not name is unscheduled. */
+export interface Schedule {
+  /** Sorted by weekday. */
+  days: TrainingDay[];
+  /** Routine ids, in the order in which they are done. */
+  rotation: string[];
 }
 
 export interface Plan {
   id: string;
   createdAt: Instant;
-  days: PlanDay[];
+  routines: Routine[];
+  schedule: Schedule;
 }
 
-/** The training weekdays in force from a date until the next schedule. */
-export interface Schedule {
-  since: LocalDate;
-  weekdays: Weekday[];
+/** A routine together with one weekday that it is fixed to. */
+export interface PlanDay extends Routine {
+  weekday: Weekday;
 }
 
 export type ExerciseLookup = (id: string) => Exercise;

@@ -1,10 +1,10 @@
 import type { DayKind } from './doses';
-import type { PlanDay } from './model';
+import type { Routine } from './model';
 
-export function hasExercise({ items }: PlanDay, id: string): boolean {
+export function hasExercise({ items }: Routine, id: string): boolean {
   return items.some(({ exerciseId }) => exerciseId === id);
 }
 
-export function dayKindOf({ items }: PlanDay): DayKind {
+export function dayKindOf({ items }: Routine): DayKind {
   return items.some(({ part }) => part === 'main') ? 'lifting' : 'light';
 }

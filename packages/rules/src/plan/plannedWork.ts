@@ -1,10 +1,10 @@
 import sumBy from 'lodash/sumBy';
 
 import type { WorkTotals } from '../game/work';
-import type { PlanDay } from './model';
+import type { Routine } from './model';
 
 /** The least that following the day gives. */
-export function plannedWork({ items }: PlanDay): WorkTotals {
+export function plannedWork({ items }: Routine): WorkTotals {
   return {
     sets: sumBy(items, 'sets'),
     reps: sumBy(items, (item) => item.sets * (item.targetReps ?? 0)),

@@ -2,7 +2,8 @@ import type { Exercise, Muscle } from '@tokkun/contract';
 import intersection from 'lodash/intersection';
 
 import { WEEKDAYS, type Weekday } from '../calendar';
-import type { ExerciseLookup, Plan, PlanDay } from './model';
+import type { ExerciseLookup, Plan, Routine } from './model';
+import { getPlanDays } from './schedule';
 import { isInGroup } from './traits';
 
 /** Muscles that are trained hard on one day and again on the next. */
@@ -20,11 +21,12 @@ export function hardMuscles(exercise: Exercise): Muscle[] {
   return exercise.muscles.slice(0, isInGroup('multiJoint', exercise) ? 2 : 1);
 }
 
-export function hardMusclesOfDay({ items }: PlanDay, exerciseOf: ExerciseLookup): Muscle[] {
+export function hardMusclesOfDay({ items }: Routine, exerciseOf: ExerciseLookup): Muscle[] {
   return items.flatMap(({ exerciseId }) => hardMuscles(exerciseOf(exerciseId)));
 }
 
-export function findClashes({ days }: Plan, exerciseOf: ExerciseLookup): Clash[] {
+export function findClashes(plan: Plan, exerciseOf: ExerciseLookup): Clash[] {
+  const days = getPlanDays(plan);
   return days.flatMap((day): Clash[] => {
     const next = days.find(({ weekday }) => weekday === dayAfter(day.weekday));
     if (!next) return [];

@@ -5,6 +5,7 @@ import times from 'lodash/times';
 import { generatePlan, type PlanRequest } from './generatePlan';
 import type { Plan } from './model';
 import { hasExercise } from './planDay';
+import { findRoutine } from './schedule';
 import { isLift } from './volume';
 
 const DRAWS = 4;
@@ -12,8 +13,8 @@ const DRAWS = 4;
 const LIFT_WEIGHT = 3;
 
 function novelty(plan: Plan, previous: Plan): number {
-  return sumBy(plan.days, ({ name, items }) => {
-    const before = previous.days.find((day) => day.name === name);
+  return sumBy(plan.routines, ({ id, items }) => {
+    const before = findRoutine(previous, id);
     const fresh = items.filter(({ exerciseId }) => !before || !hasExercise(before, exerciseId));
     return sumBy(fresh, (item) => (isLift(item) ? LIFT_WEIGHT : 1));
   });

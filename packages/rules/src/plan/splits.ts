@@ -53,7 +53,9 @@ const TRAINED_WEEKS: Record<number, Week> = {
   6: [PUSH_A, PULL_A, named('Legs A', LOWER_A), PUSH_B, PULL_B, named('Legs B', LOWER_B)],
 };
 
-export function splitFor(profile: Profile): { weekday: Weekday; template: DayTemplate }[] {
+export function splitFor(
+  profile: Pick<Profile, 'experience' | 'daysPerWeek'>,
+): { weekday: Weekday; template: DayTemplate }[] {
   const weeks = profile.experience === 'beginner' ? BEGINNER_WEEKS : TRAINED_WEEKS;
   const week = weeks[profile.daysPerWeek];
   if (!week) throw new RangeError(`No plan has ${profile.daysPerWeek} days a week`);

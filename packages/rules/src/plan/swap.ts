@@ -1,7 +1,7 @@
 import type { Exercise } from '@tokkun/contract';
 import sortBy from 'lodash/sortBy';
 
-import type { PlanDay, Profile } from './model';
+import type { Routine, Profile } from './model';
 import { dayKindOf, hasExercise } from './planDay';
 import { prescribe } from './prescribe';
 import { canEquip, levelsBelow } from './traits';
@@ -10,7 +10,7 @@ export type SwapFault = 'other-muscle' | 'other-category' | 'missing-equipment' 
 
 /** A swap keeps the primary muscle and the category, and needs only what the trainee owns. */
 export function findSwapFault(
-  day: PlanDay,
+  day: Routine,
   current: Exercise,
   replacement: Exercise,
   profile: Profile,
@@ -23,7 +23,7 @@ export function findSwapFault(
 
 /** Those within the trainee's level come first, and among them the same movement. */
 export function swapCandidates(
-  day: PlanDay,
+  day: Routine,
   current: Exercise,
   exercises: readonly Exercise[],
   profile: Profile,
@@ -37,11 +37,11 @@ export function swapCandidates(
 
 /** The replacement takes the same place, with the sets, reps and rest that suit it. */
 export function swapInDay(
-  day: PlanDay,
+  day: Routine,
   current: Exercise,
   replacement: Exercise,
   profile: Profile,
-): PlanDay {
+): Routine {
   const dayKind = dayKindOf(day);
   const items = day.items.map((item) =>
     item.exerciseId === current.id ? prescribe(replacement, item.part, dayKind, profile) : item,

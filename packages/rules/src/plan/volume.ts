@@ -11,7 +11,7 @@ export function isLift({ part }: PlanItem): boolean {
   return part === 'main' || part === 'accessory' || part === 'core';
 }
 
-/** The plan after that many earlier weeks with a planned session in them. Only lifts grow. */
+/** The plan after that many earlier weeks with a planned session in them. Generated lifts grow. */
 export function atVolume(plan: Plan, trainedWeeks: number): Plan {
   const added = Math.floor(trainedWeeks / VOLUME.weeksPerSet);
   const grown = (item: PlanItem): PlanItem => ({
@@ -21,9 +21,11 @@ export function atVolume(plan: Plan, trainedWeeks: number): Plan {
   });
   return {
     ...plan,
-    days: plan.days.map((day) => ({
-      ...day,
-      items: day.items.map((item) => (isLift(item) ? grown(item) : item)),
+    routines: plan.routines.map((routine) => ({
+      ...routine,
+      items: routine.items.map((item) =>
+        routine.origin === 'generated' && isLift(item) ? grown(item) : item,
+      ),
     })),
   };
 }
@@ -34,8 +36,8 @@ export function weeksToNextSet(trainedWeeks: number): number | null {
   return VOLUME.weeksPerSet - (trainedWeeks % VOLUME.weeksPerSet);
 }
 
-export function setsPerLift({ days }: Plan): { least: number; most: number } {
-  const counts = days
+export function setsPerLift({ routines }: Plan): { least: number; most: number } {
+  const counts = routines
     .flatMap(({ items }) => items.filter(isLift))
     .map(({ sets }) => sets)
     .filter((sets) => sets <= VOLUME.mostSets);

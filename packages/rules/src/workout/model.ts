@@ -1,6 +1,6 @@
 import type { LoggingKind, Stat } from '@tokkun/contract';
 
-import type { Instant, LocalDate, Weekday } from '../calendar';
+import type { Instant, LocalDate } from '../calendar';
 import type { PlanItem } from '../plan/model';
 
 export const UNITS = ['kg', 'lb'] as const;
@@ -111,7 +111,9 @@ export interface SessionHead extends SessionStart {
   name: string;
   note: string;
   endedAt: Instant | null;
-  planWeekday: Weekday | null;
+  routineId: string | null;
+  /** The date of the scheduled workout that it fulfils. Before Finish, set only for a make-up. */
+  scheduledDay: LocalDate | null;
   missionId: string | null;
 }
 

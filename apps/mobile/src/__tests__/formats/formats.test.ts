@@ -39,7 +39,10 @@ async function expectSampleLife(account: NodeAccount) {
     });
     expect(await findFight(sql, '2026-03-02')).toMatchObject({ maxHp: 300, hp: 0, claimed: true });
     const { profile, plan } = await readTraining(sql, account.today());
-    expect([profile.goal, plan.days.map(({ weekday }) => weekday)]).toEqual(['muscle', [0, 2, 4]]);
+    expect([profile.goal, plan.schedule.days.map(({ weekday }) => weekday)]).toEqual([
+      'muscle',
+      [0, 2, 4],
+    ]);
   });
 
   expect((await readProfile(account)).title).toEqual(expect.any(String));

@@ -46,7 +46,7 @@ async function readWorkout(account, sessionId) {
 export async function readFacts(account) {
   const today = account.today();
   const { character, streak, chapter } = await readHome(account);
-  const { profile, week } = await readPlan(account);
+  const { profile, nextWeek } = await readPlan(account);
   const history = await readAllPages(account, readHistoryPage);
   const fights = [
     (await readBoss(account)).fight,
@@ -68,11 +68,11 @@ export async function readFacts(account) {
       .map(({ day, mark }) => `${day} ${mark}`),
     weeklyXp: (await readOverview(account, today)).weeks.map(({ xp }) => xp),
     profile: pick(profile, 'goal', 'experience', 'equipment', 'daysPerWeek'),
-    plan: week.map(
-      ({ workout }) =>
-        workout && {
-          name: workout.name,
-          items: workout.items.map((item) => pick(item, PLAN_ITEM_FIELDS)),
+    plan: nextWeek.map(
+      ({ routine }) =>
+        routine && {
+          name: routine.name,
+          items: routine.items.map((item) => pick(item, PLAN_ITEM_FIELDS)),
         },
     ),
     workouts: await Promise.all(history.map(({ sessionId }) => readWorkout(account, sessionId))),

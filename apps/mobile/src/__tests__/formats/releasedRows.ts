@@ -1,12 +1,25 @@
 import BetterSqlite from 'better-sqlite3';
 
+const PLAN_DAYS = `SELECT day.value ->> 'weekday' AS weekday, routines.id AS routine_id, name
+  FROM json_each((SELECT days FROM schedules ORDER BY since DESC LIMIT 1)) day
+  JOIN routines ON routines.id = day.value ->> 'routineId'`;
+
 /**
  * By database version, the query that gives a released table's rows from the current schema. A
  * table needs one only once a migration renames, moves or recodes its data.
  */
 const ROW_QUERIES: Record<number, Record<string, string>> = {
-  4: {},
+  4: {
+    training: `SELECT *, (SELECT count(*) FROM (${PLAN_DAYS})) AS days_per_week FROM training`,
+    plan_days: PLAN_DAYS,
+    plan_items: `SELECT * FROM routine_items JOIN (${PLAN_DAYS}) USING (routine_id)`,
+    schedules: `SELECT since,
+      (SELECT json_group_array(value ->> 'weekday') FROM json_each(days)) AS weekdays FROM schedules`,
+  },
 };
+
+/** `sessions.routine_id` replaces it. */
+const DROPPED_COLUMNS = ['sessions.plan_weekday'];
 
 const CATALOG_TABLES = ['catalog_version', 'exercises', 'themes'];
 const CUSTOM_EXERCISES = "SELECT id, retired, data ->> 'name' AS name FROM exercises WHERE custom";
@@ -27,9 +40,12 @@ export async function expectReleasedRows(account, image: Buffer) {
 
   for (const { name } of released.pragma('table_list')) {
     if (name.startsWith('sqlite_') || CATALOG_TABLES.includes(name)) continue;
-    const columns = released.pragma(`table_info(${name})`).map((column) => `[${column.name}]`);
+    const columns = released
+      .pragma(`table_info(${name})`)
+      .filter((column) => !DROPPED_COLUMNS.includes(`${name}.${column.name}`))
+      .map((column) => `[${column.name}]`);
     await expectSameRows(
-      `SELECT * FROM ${name}`,
+      `SELECT ${columns} FROM ${name}`,
       `SELECT ${columns} FROM (${rowQueries?.[name] ?? name})`,
     );
   }

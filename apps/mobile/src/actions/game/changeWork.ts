@@ -16,13 +16,15 @@ import { deleteCredit, readOtherCredits, saveCredit, type Credit } from '../../d
 import type { Sql } from '../../db/database';
 import { saveFight } from '../../db/fightRepo';
 import { advanceStory, type StoryAdvance } from './advanceStory';
-import { setDayTrained } from './trainedDays';
+import { updateStreak } from './trainedDays';
 
 interface WorkChange {
+  /** The date on which the change takes effect, which decides whether `fight` is open. */
   today: LocalDate;
   character: Character;
-  /** The one that the session counts for. */
-  fight: Fight;
+  /** The one that the session counts for, if any. */
+  fight: Fight | null;
+  scheduledDay: LocalDate | null;
   /** As it was; `NO_WORK` for a session being finished. */
   credit: Credit;
   /** As it is now; `NO_WORK` for a session being deleted. */
@@ -30,7 +32,7 @@ interface WorkChange {
 }
 
 interface ChangedGame extends StoryAdvance {
-  fight: Fight;
+  fight: Fight | null;
   /** The session's day joined the trained days, or left them. */
   dayChanged: boolean;
 }
@@ -39,7 +41,7 @@ interface ChangedGame extends StoryAdvance {
 export async function changeWork(
   sql: Sql,
   account: Account,
-  { today, character, fight, credit, work }: WorkChange,
+  { today, character, fight, scheduledDay, credit, work }: WorkChange,
 ): Promise<ChangedGame> {
   const others = await readOtherCredits(sql, credit);
   const existed = credit.work.sets > 0;
@@ -47,10 +49,12 @@ export async function changeWork(
   await (exists ? saveCredit(sql, { ...credit, work }) : deleteCredit(sql, credit.sessionId));
 
   const dayChanged = exists !== existed && others.sessionsThatDay === 0;
-  if (dayChanged) await setDayTrained(sql, credit.day, exists);
+  const earlyDay = scheduledDay && scheduledDay > credit.day ? scheduledDay : null;
+  if (dayChanged || earlyDay) await updateStreak(sql, today, [credit.day, earlyDay ?? credit.day]);
 
-  const hitFight = withDamage(fight, others.fightDamage + damageOf(sessionXp(work).total), today);
-  await saveFight(sql, hitFight);
+  const totalDamage = others.fightDamage + damageOf(sessionXp(work).total);
+  const hitFight = fight && withDamage(fight, totalDamage, today);
+  if (hitFight) await saveFight(sql, hitFight);
 
   const story =
     credit.storyNumber === character.story.number

@@ -47,11 +47,11 @@ function claim(account: Account, findReward: FindReward): Promise<Claim | null> 
 
 /** Pays a complete quest of today or this week. Null when it has been paid already. */
 export function claimQuest(account: Account, id: string): Promise<Claim | null> {
-  return claim(account, async (sql, { quests, sessions, schedules, theme }) => {
+  return claim(account, async (sql, { quests, sessions, calendar, theme }) => {
     if ((await readPaidKeys(sql, 'quest', [id])).length > 0) return null;
     const quest = quests.find((candidate) => questId(candidate) === id);
     if (!quest) throw new UserError('This reward has expired.');
-    if (questStanding(quest, sessions, schedules).status === 'open') {
+    if (questStanding(quest, sessions, calendar).status === 'open') {
       throw new UserError(`This ${theme.terms.quest} is not complete yet.`);
     }
     return questReward(theme.id, quest);

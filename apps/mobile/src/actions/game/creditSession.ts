@@ -2,6 +2,7 @@ import {
   NO_WORK,
   currentStreak,
   damageOf,
+  periodStartOf,
   sessionXp,
   takeTurn,
   type LocalDate,
@@ -11,14 +12,16 @@ import {
 } from '@tokkun/rules';
 
 import type { Account } from '../../account/account';
+import { readCalendar, widenRange } from '../../db/calendarRepo';
 import { readCharacter } from '../../db/characterRepo';
 import type { Sql } from '../../db/database';
-import { readStreakFacts } from '../../db/streakRepo';
+import { readStreakSummary } from '../../db/streakRepo';
 import { fightView, type FightView } from '../../queries/game/fightView';
 import type { GameState } from '../../queries/game/gameState';
 import { questViews, type QuestView } from '../../queries/game/questView';
 import type { FinishedChapter } from './advanceStory';
 import { changeWork } from './changeWork';
+import { fulfilWorkout, type CalendarEntry } from './fulfilWorkout';
 import { growthOf, type Growth } from './growth';
 import { openPeriods } from './rollPeriods';
 
@@ -26,9 +29,10 @@ import { openPeriods } from './rollPeriods';
 export interface GameOutcome extends Growth {
   xp: XpBreakdown;
   damage: number;
-  /** 0 when the boss had already fallen. */
+  /** 0 when the boss had already fallen, or the session counts for no fight. */
   hpBefore: number;
   fight: FightView;
+  /** Without those whose reward has expired. */
   questsCompleted: QuestView[];
   chaptersFinished: FinishedChapter[];
   /** A day's second session does not extend it. */
@@ -44,29 +48,45 @@ function questsCompletedBy(state: GameState, session: QuestWork): QuestView[] {
   );
 }
 
-/** Counts a session at Finish, inside the caller's transaction. `day` is the date it started. */
+interface NewCredit {
+  session: CalendarEntry;
+  work: Work;
+  /** The date whose fight and quests it counts for, even if they have closed. Null for none. */
+  finishedOn: LocalDate | null;
+}
+
+/** Counts a session that was just finished or logged, inside the caller's transaction. */
 export async function creditSession(
   sql: Sql,
   account: Account,
-  { sessionId, day, work }: { sessionId: number; day: LocalDate; work: Work },
+  { session, work, finishedOn }: NewCredit,
 ): Promise<GameOutcome> {
-  const state = await openPeriods(sql, account, await readCharacter(sql));
-  const { today } = state;
+  const today = account.today();
+  const { id: sessionId, day } = session;
+  const state = await openPeriods(sql, account, await readCharacter(sql), finishedOn ?? today);
+  const calendar =
+    finishedOn === today ? state.calendar : await readCalendar(sql, today, widenRange([day, day]));
+  const scheduledDay = await fulfilWorkout(sql, calendar, session);
   const storyNumber = account.access() === 'active' ? state.character.story.number : null;
-  const credit = { sessionId, day, finishedOn: today, storyNumber, work: NO_WORK };
-  const changed = await changeWork(sql, account, { ...state, credit, work });
-  const { schedules, run } = await readStreakFacts(sql, today);
+  const credit = { sessionId, day, finishedOn, storyNumber, work: NO_WORK };
+  const fight = finishedOn ? state.fight : null;
+  const changed = await changeWork(sql, account, { ...state, fight, scheduledDay, credit, work });
+  const { run } = await readStreakSummary(sql, today);
+  const sessions = [...calendar.sessions, { ...session, scheduledDay }];
+  const quests = finishedOn ? questsCompletedBy(state, { ...work, day, finishedOn }) : [];
 
   const xp = sessionXp(work);
   return {
     ...growthOf(state, changed.character),
     xp,
-    damage: damageOf(xp.total),
-    hpBefore: state.fight.hp,
-    fight: fightView(account, changed.fight, today),
-    questsCompleted: questsCompletedBy(state, { ...work, day, finishedOn: today }),
+    damage: fight ? damageOf(xp.total) : 0,
+    hpBefore: fight?.hp ?? 0,
+    fight: fightView(account, changed.fight ?? state.fight, today),
+    questsCompleted: quests.filter(
+      ({ scope, periodStart }) => periodStart === periodStartOf(scope, today),
+    ),
     chaptersFinished: changed.chapters,
-    streak: { days: currentStreak(schedules, run, today), extended: changed.dayChanged },
+    streak: { days: currentStreak({ ...calendar, sessions }, run), extended: changed.dayChanged },
     line: takeTurn(state.theme.lines.finish, sessionId),
   };
 }

@@ -4,13 +4,13 @@ import type { Account } from '../../account/account';
 import { saveCharacter } from '../../db/characterRepo';
 import type { Sql } from '../../db/database';
 import { UserError } from '../errors';
-import { catchUp } from './rollPeriods';
+import { advanceGameToToday } from './rollPeriods';
 
 /** Saves a character who has just chosen a world, and gives them that world's boss. */
 export async function enterWorld(sql: Sql, account: Account, arriving: Character): Promise<void> {
   if (!account.catalog.getState().themes.some(({ id }) => id === arriving.themeId)) {
     throw new UserError('That world is no longer available. Choose another.');
   }
-  const { character } = await catchUp(sql, account, arriving);
+  const { character } = await advanceGameToToday(sql, account, arriving);
   await saveCharacter(sql, character);
 }

@@ -6,6 +6,7 @@ import { findCredit } from '../../db/creditRepo';
 import type { Sql } from '../../db/database';
 import { findFight } from '../../db/fightRepo';
 import { changeWork } from './changeWork';
+import type { CalendarEntry } from './fulfilWorkout';
 
 /**
  * Recounts an edited session, inside the caller's transaction. With null for `work` it takes the
@@ -14,17 +15,16 @@ import { changeWork } from './changeWork';
 export async function reviseSession(
   sql: Sql,
   account: Account,
-  { sessionId, work }: { sessionId: number; work: Work | null },
+  { session, work }: { session: CalendarEntry; work: Work | null },
 ): Promise<void> {
-  const credit = await findCredit(sql, sessionId);
+  const credit = await findCredit(sql, session.id);
   // An imported session never counted.
   if (!credit) return;
-  const fight = await findFight(sql, mondayOf(credit.finishedOn));
-  if (!fight) throw new Error(`Session ${sessionId} counts for a fight that is not stored`);
   await changeWork(sql, account, {
     today: account.today(),
     character: await readCharacter(sql),
-    fight,
+    fight: credit.finishedOn ? await findFight(sql, mondayOf(credit.finishedOn)) : null,
+    scheduledDay: session.scheduledDay,
     credit,
     work: work ?? NO_WORK,
   });

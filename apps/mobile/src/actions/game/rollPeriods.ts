@@ -1,4 +1,4 @@
-import type { Character } from '@tokkun/rules';
+import type { Character, LocalDate } from '@tokkun/rules';
 import isEqual from 'lodash/isEqual';
 
 import type { Account } from '../../account/account';
@@ -8,15 +8,16 @@ import { saveFight } from '../../db/fightRepo';
 import { insertQuests } from '../../db/questRepo';
 import { readGameState, type GameState } from '../../queries/game/gameState';
 import { advanceStory } from './advanceStory';
-import { applyFutureSchedule } from './trainedDays';
+import { rollDate } from './rollDate';
 
-/** Freezes this week's fight and the current quests. The caller saves the state's character. */
+/** Freezes the fight and the quests of `date`. The caller saves the state's character. */
 export async function openPeriods(
   sql: Sql,
   account: Account,
   character: Character,
+  date: LocalDate = account.today(),
 ): Promise<GameState> {
-  const state = await readGameState(sql, account, character);
+  const state = await readGameState(sql, account, character, date);
   if (state.unsaved.fight) await saveFight(sql, state.fight);
   await insertQuests(sql, state.unsaved.quests);
   const subscribedOn = character.subscribedOn ?? state.today;
@@ -24,13 +25,12 @@ export async function openPeriods(
 }
 
 /** Brings the game up to today, and gives the character to save and whether periods were stored. */
-export async function catchUp(
+export async function advanceGameToToday(
   sql: Sql,
   account: Account,
   before: Character,
 ): Promise<{ character: Character; opened: boolean }> {
-  const rolled = { ...before, rolledOn: account.today() };
-  if (rolled.rolledOn < before.rolledOn) await applyFutureSchedule(sql, rolled.rolledOn);
+  const rolled = await rollDate(sql, account, before);
   // Periods are stored only with active access, so that targets fit the date of a (re)subscription.
   if (account.access() !== 'active') return { character: rolled, opened: false };
 
@@ -44,7 +44,7 @@ export function rollPeriods(account: Account): Promise<boolean> {
   return account.db.write(async (sql) => {
     const before = await findCharacter(sql);
     if (!before) return false;
-    const { character, opened } = await catchUp(sql, account, before);
+    const { character, opened } = await advanceGameToToday(sql, account, before);
     if (isEqual(character, before)) return opened;
     await saveCharacter(sql, character);
     return true;

@@ -1,39 +1,40 @@
-import { linkDays, type LocalDate } from '@tokkun/rules';
+import { isTrained, linkDays, type DateRange, type LocalDate } from '@tokkun/rules';
+import partition from 'lodash/partition';
+import union from 'lodash/union';
+import without from 'lodash/without';
 
+import { readCalendar } from '../../db/calendarRepo';
 import type { Sql } from '../../db/database';
 import {
-  backdateSchedule,
   deleteTrainedDay,
-  readNeighbours,
+  readTrainedDaysAround,
   recountMonthOf,
+  recountRuns,
   saveTrainedDays,
 } from '../../db/streakRepo';
 
-/** Adds a day to the streak's record or takes it out. Only the next trained day can be affected. */
-export async function setDayTrained(sql: Sql, day: LocalDate, trained: boolean): Promise<void> {
-  const { schedules, previous, following } = await readNeighbours(sql, day, 'next');
-  if (!trained) await deleteTrainedDay(sql, day);
-  const days = trained ? [day, ...following] : following;
-  await saveTrainedDays(sql, linkDays(schedules, previous, days));
-  await recountMonthOf(sql, day);
-}
-
-/** Call after saving a schedule: travel or a wrong clock may have left trained days after today. */
-export async function rejudgeStreak(sql: Sql, today: LocalDate): Promise<void> {
-  const { schedules, previous, following } = await readNeighbours(sql, today, 'all');
-  await saveTrainedDays(sql, linkDays(schedules, previous, following));
-}
+const END_OF_TIME: LocalDate = '9999-12-31';
 
 /**
- * Call when the date has moved backwards. If the plan's schedule is dated after `today`, it takes
- * effect today, so that the streak and the plan agree. A trained day between the two dates means
- * that `today` is the incorrect date, and nothing changes.
+ * Updates the stored streak after the calendar has changed in `range`. Its first day may also have
+ * gained or lost a session.
  */
-export async function applyFutureSchedule(sql: Sql, today: LocalDate): Promise<void> {
-  const { schedules, following } = await readNeighbours(sql, today, 'next');
-  const newestSchedule = schedules.at(-1);
-  if (!newestSchedule || newestSchedule.since <= today) return;
-  if (following.some((trainedDay) => trainedDay < newestSchedule.since)) return;
-  await backdateSchedule(sql, newestSchedule.since, today);
-  await rejudgeStreak(sql, today);
+export async function updateStreak(sql: Sql, today: LocalDate, range: DateRange): Promise<void> {
+  const [firstDay] = range;
+  const storedDays = await readTrainedDaysAround(sql, range);
+  const [[previous], laterDays] = partition(storedDays, (day) => day < firstDay);
+  const affectedRange: DateRange = [previous ?? firstDay, laterDays.at(-1) ?? firstDay];
+  const calendar = await readCalendar(sql, today, affectedRange);
+
+  const hasSession = isTrained(calendar, firstDay);
+  if (!hasSession) await deleteTrainedDay(sql, firstDay);
+  const days = hasSession ? union([firstDay], laterDays) : without(laterDays, firstDay);
+  await saveTrainedDays(sql, linkDays(calendar, previous ?? null, days));
+  await recountMonthOf(sql, firstDay);
+  await recountRuns(sql, affectedRange);
+}
+
+/** For a change from today on: travel or a wrong clock may have left trained days after today. */
+export function updateStreakFromToday(sql: Sql, today: LocalDate): Promise<void> {
+  return updateStreak(sql, today, [today, END_OF_TIME]);
 }

@@ -1,4 +1,11 @@
-import { FIRST_CHOICE_SEED, generatePlan, type Profile } from '@tokkun/rules';
+import {
+  FIRST_CHOICE_SEED,
+  assignWeekdays,
+  generatePlan,
+  suggestWeekdays,
+  type Profile,
+  type Weekday,
+} from '@tokkun/rules';
 
 import type { Account } from '../../account/account';
 import type { Sql } from '../../db/database';
@@ -6,7 +13,14 @@ import { saveTraining } from '../../db/trainingRepo';
 import { planRequest } from './planRequest';
 
 /** Generates and saves the first plan, inside the transaction that ends onboarding. */
-export function createTraining(sql: Sql, account: Account, profile: Profile): Promise<void> {
-  const plan = generatePlan(planRequest(account, profile, FIRST_CHOICE_SEED));
+export function createTraining(
+  sql: Sql,
+  account: Account,
+  profile: Profile,
+  chosenWeekdays: readonly Weekday[] = [],
+): Promise<void> {
+  const generated = generatePlan(planRequest(account, profile, FIRST_CHOICE_SEED));
+  const weekdays = suggestWeekdays(chosenWeekdays, profile);
+  const plan = assignWeekdays(generated, weekdays, account.catalog.getState().exercise);
   return saveTraining(sql, profile, plan, account.today());
 }

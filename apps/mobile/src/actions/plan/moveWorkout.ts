@@ -1,22 +1,22 @@
-import { moveDay, type Weekday } from '@tokkun/rules';
+import { moveDay, type TrainingDay, type Weekday } from '@tokkun/rules';
+import isEqual from 'lodash/isEqual';
 
 import type { Account } from '../../account/account';
-import { requireUnlocked, UserError } from '../errors';
-import { revise } from './revise';
+import { requireUnlocked } from '../errors';
+import { updatePlan } from './updatePlan';
 
 /**
- * Gives the workout's new weekday. It goes by name, so that a double tap cannot trade two days
- * and then trade them back.
+ * Moves a day of the schedule for every week, and returns `to`. It does nothing unless `day` is
+ * still scheduled, so that a double tap cannot trade two days and then trade them back.
  */
 export async function moveWorkout(
   account: Account,
-  { name, to }: { name: string; to: Weekday },
+  { day, to }: { day: TrainingDay; to: Weekday },
 ): Promise<Weekday> {
   requireUnlocked(account);
-  await revise(account, ({ profile, plan }) => {
-    const day = plan.days.find((candidate) => candidate.name === name);
-    if (!day) throw new UserError(`${name} is no longer in your plan.`);
-    return { profile, plan: moveDay(plan, day.weekday, to) };
+  await updatePlan(account, ({ profile, plan }) => {
+    const isScheduled = plan.schedule.days.some((scheduled) => isEqual(scheduled, day));
+    return { profile, plan: isScheduled ? moveDay(plan, day.weekday, to) : plan };
   });
   return to;
 }

@@ -1,24 +1,46 @@
-import { FIRST_CHOICE_SEED, generatePlan, keepWeekdays, regeneratePlan } from '@tokkun/rules';
-import type { Profile } from '@tokkun/rules';
+import {
+  FIRST_CHOICE_SEED,
+  changeWeekdays,
+  generatePlan,
+  getWeekdays,
+  regeneratePlan,
+  replaceGeneratedRoutines,
+  suggestWeekdays,
+  type Profile,
+  type Weekday,
+} from '@tokkun/rules';
+import isEqual from 'lodash/isEqual';
 
 import type { Account } from '../../account/account';
 import { requireUnlocked } from '../errors';
 import { planRequest } from './planRequest';
-import { revise } from './revise';
+import { updatePlan } from './updatePlan';
 
 /** Other exercises for the same settings, on the same weekdays. */
 export async function regenerate(account: Account): Promise<void> {
   requireUnlocked(account);
-  await revise(account, ({ profile, plan: previous }) => {
-    const plan = regeneratePlan(planRequest(account, profile, account.now()), previous);
-    return { profile, plan: keepWeekdays(plan, previous, account.catalog.getState().exercise) };
+  const { exercise } = account.catalog.getState();
+  await updatePlan(account, ({ profile, plan }) => {
+    const generated = regeneratePlan(planRequest(account, profile, account.now()), plan);
+    const weekdays = getWeekdays(plan.schedule);
+    return { profile, plan: replaceGeneratedRoutines(plan, generated, weekdays, exercise) };
   });
 }
 
-/** Open to someone who has never subscribed, like the rest of their profile. */
-export function changeTrainingSettings(account: Account, profile: Profile): Promise<void> {
-  return revise(account, ({ plan: previous }) => {
-    const plan = generatePlan(planRequest(account, profile, FIRST_CHOICE_SEED));
-    return { profile, plan: keepWeekdays(plan, previous, account.catalog.getState().exercise) };
+/**
+ * Needs no subscription. The routines are rebuilt only if `profile` has changed. Without
+ * `chosenWeekdays`, as many of the current weekdays are kept as `profile.daysPerWeek` allows.
+ */
+export function changeTrainingSettings(
+  account: Account,
+  profile: Profile,
+  chosenWeekdays?: readonly Weekday[],
+): Promise<void> {
+  const { exercise } = account.catalog.getState();
+  return updatePlan(account, ({ profile: previousProfile, plan }) => {
+    const weekdays = suggestWeekdays(chosenWeekdays ?? getWeekdays(plan.schedule), profile);
+    if (isEqual(profile, previousProfile)) return { profile, plan: changeWeekdays(plan, weekdays) };
+    const generated = generatePlan(planRequest(account, profile, FIRST_CHOICE_SEED));
+    return { profile, plan: replaceGeneratedRoutines(plan, generated, weekdays, exercise) };
   });
 }

@@ -1,9 +1,9 @@
 import { findSwapFault, hasExercise, swapInDay } from '@tokkun/rules';
-import type { SwapFault, Weekday } from '@tokkun/rules';
+import type { SwapFault } from '@tokkun/rules';
 
 import type { Account } from '../../account/account';
 import { requireUnlocked, UserError } from '../errors';
-import { revise } from './revise';
+import { updatePlan } from './updatePlan';
 
 const REFUSALS: Record<SwapFault, string> = {
   'other-muscle': 'A swap has to train the same main muscle.',
@@ -15,8 +15,8 @@ const REFUSALS: Record<SwapFault, string> = {
 export interface PlanSwap {
   exerciseId: string;
   replacementId: string;
-  /** Leave out to swap it on every day that can take the replacement. */
-  weekday?: Weekday;
+  /** Leave out to swap it in every routine that can take the replacement. */
+  routineId?: string;
 }
 
 export async function swapPlanExercise(account: Account, swap: PlanSwap): Promise<void> {
@@ -25,19 +25,20 @@ export async function swapPlanExercise(account: Account, swap: PlanSwap): Promis
   const current = catalog.exercise(swap.exerciseId);
   const replacement = catalog.exercise(swap.replacementId);
 
-  await revise(account, ({ profile, plan }) => {
-    const asked = plan.days.filter(
-      (day) => hasExercise(day, current.id) && day.weekday === (swap.weekday ?? day.weekday),
+  await updatePlan(account, ({ profile, plan }) => {
+    const asked = plan.routines.filter(
+      (routine) =>
+        hasExercise(routine, current.id) && routine.id === (swap.routineId ?? routine.id),
     );
-    const faults = asked.map((day) => findSwapFault(day, current, replacement, profile));
+    const faults = asked.map((routine) => findSwapFault(routine, current, replacement, profile));
     const accepted = asked.filter((_, index) => !faults[index]);
     if (accepted.length === 0) {
       const [fault] = faults;
       throw new UserError(fault ? REFUSALS[fault] : 'That exercise is no longer in your plan.');
     }
-    const days = plan.days.map((day) =>
-      accepted.includes(day) ? swapInDay(day, current, replacement, profile) : day,
+    const routines = plan.routines.map((routine) =>
+      accepted.includes(routine) ? swapInDay(routine, current, replacement, profile) : routine,
     );
-    return { profile, plan: { ...plan, days } };
+    return { profile, plan: { ...plan, routines } };
   });
 }

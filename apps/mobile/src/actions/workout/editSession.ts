@@ -69,7 +69,7 @@ export function editSession(account: Account, edit: SessionEdit): Promise<void> 
     await deleteSessionExercises(sql, idsOf(stored.exercises));
     await insertSessionExercises(sql, [session]);
     await deriveFromSessions(sql, [session], await deleteSummaries(sql, [session.id]));
-    await reviseSession(sql, account, { sessionId: session.id, work: workOf(exercises) });
+    await reviseSession(sql, account, { session, work: workOf(exercises) });
   });
 }
 
@@ -77,8 +77,9 @@ export function editSession(account: Account, edit: SessionEdit): Promise<void> 
 export function deleteSession(account: Account, sessionId: number): Promise<void> {
   return account.db.write(async (sql) => {
     requireUnlocked(account);
-    if (!(await readFinishedSession(sql, sessionId))) return;
-    await reviseSession(sql, account, { sessionId, work: null });
+    const session = await readFinishedSession(sql, sessionId);
+    if (!session) return;
+    await reviseSession(sql, account, { session, work: null });
     await deleteFinishedSessions(sql, [sessionId]);
   });
 }

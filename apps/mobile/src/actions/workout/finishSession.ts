@@ -1,7 +1,7 @@
 import {
   RECORD_KINDS,
   SECOND,
-  isRoutine,
+  isWarmUpOrStretch,
   sessionEndAt,
   tickedOnly,
   workOf,
@@ -48,8 +48,8 @@ export function finishSession(account: Account): Promise<SessionResult | null> {
     await updateSession(sql, { ...session, ...totals, status: 'finished', endedAt, rest: null });
     const records = await deriveFromSessions(sql, [{ ...session, exercises }]);
 
-    const recordOrder = sortBy(exercises, ({ target }) => isRoutine(target));
-    const { id: sessionId, kind, name, day } = session;
+    const recordOrder = sortBy(exercises, ({ target }) => isWarmUpOrStretch(target));
+    const { id: sessionId, kind, name } = session;
     return {
       sessionId,
       kind,
@@ -61,7 +61,11 @@ export function finishSession(account: Account): Promise<SessionResult | null> {
         (record) => recordOrder.findIndex(({ exerciseId }) => exerciseId === record.exerciseId),
         (record) => RECORD_KINDS.indexOf(record.kind),
       ),
-      game: await creditSession(sql, account, { sessionId, day, work: workOf(exercises) }),
+      game: await creditSession(sql, account, {
+        session,
+        work: workOf(exercises),
+        finishedOn: account.today(),
+      }),
     };
   });
 }

@@ -27,7 +27,7 @@ import {
 // These run inside the caller's transaction. They keep what is derived from sets (totals,
 // summaries and records) true, and leave the game alone.
 
-type Origin = Pick<SessionHead, 'planWeekday' | 'missionId'>;
+type Origin = Pick<SessionHead, 'routineId' | 'scheduledDay' | 'missionId'>;
 
 /** Every set in it is ticked. */
 export type FinishedSession = Omit<NewSession, 'status' | keyof SessionTotals | keyof Origin> &
@@ -65,7 +65,8 @@ export async function insertFinishedSessions(
   const inserted = await insertSessions(
     sql,
     sessions.map((session) => ({
-      planWeekday: null,
+      routineId: null,
+      scheduledDay: null,
       missionId: null,
       ...session,
       ...totalsOf(session.exercises),

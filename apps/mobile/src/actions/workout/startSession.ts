@@ -1,10 +1,11 @@
 import { missions } from '@tokkun/content/missions';
 import {
   EMPTY_SET,
+  findRoutine,
   repeatSet,
   sessionStartAt,
+  type LocalDate,
   type SessionKind,
-  type Weekday,
 } from '@tokkun/rules';
 import times from 'lodash/times';
 
@@ -16,8 +17,15 @@ import { readTraining } from '../../db/trainingRepo';
 import { requireSubscription, UserError } from '../errors';
 import { prepareExercises } from './prepareExercises';
 
+interface PlannedSource {
+  kind: 'planned';
+  routineId: string;
+  /** The missed date that this workout makes up. */
+  makeUpFor?: LocalDate;
+}
+
 export type SessionSource =
-  | { kind: 'planned'; weekday: Weekday }
+  | PlannedSource
   | { kind: 'mission'; missionId: string }
   | { kind: 'empty' }
   | { kind: 'repeat'; sessionId: number };
@@ -41,7 +49,8 @@ export function startSession(account: Account, source: SessionSource): Promise<S
         status: 'active',
         note: '',
         endedAt: null,
-        planWeekday: null,
+        routineId: null,
+        scheduledDay: null,
         missionId: null,
         ...sessionStartAt(account.now()),
         ...outline,
@@ -54,7 +63,7 @@ export function startSession(account: Account, source: SessionSource): Promise<S
 async function outlineOf(sql: Sql, account: Account, source: SessionSource): Promise<Outline> {
   switch (source.kind) {
     case 'planned':
-      return plannedOutline(sql, account, source.weekday);
+      return plannedOutline(sql, account, source);
     case 'mission':
       return missionOutline(account, source.missionId);
     case 'repeat':
@@ -64,17 +73,27 @@ async function outlineOf(sql: Sql, account: Account, source: SessionSource): Pro
   }
 }
 
-async function plannedOutline(sql: Sql, account: Account, weekday: Weekday): Promise<Outline> {
+async function plannedOutline(
+  sql: Sql,
+  account: Account,
+  { routineId, makeUpFor }: PlannedSource,
+): Promise<Outline> {
   const { plan, profile } = await readTraining(sql, account.today());
-  const day = plan.days.find((candidate) => candidate.weekday === weekday);
-  if (!day) throw new UserError('Your plan has no workout on that day.');
-  const wanted = day.items.map(({ exerciseId, restSeconds, ...target }) => ({
+  const routine = findRoutine(plan, routineId);
+  if (!routine) throw new UserError('That workout is no longer in your plan.');
+  const wanted = routine.items.map(({ exerciseId, restSeconds, ...target }) => ({
     exerciseId,
     restSeconds,
     target,
   }));
   const exercises = await prepareExercises(sql, account, wanted, profile.equipment);
-  return { kind: 'planned', name: day.name, planWeekday: weekday, exercises };
+  return {
+    kind: 'planned',
+    name: routine.name,
+    routineId,
+    scheduledDay: makeUpFor ?? null,
+    exercises,
+  };
 }
 
 function missionOutline(account: Account, missionId: string): Outline {

@@ -5,6 +5,8 @@ import { sessionTables } from './003_sessions';
 import { gameTables } from './004_game';
 import { addCatalogRevision } from './005_catalog_revision';
 import { progressionColumns } from './006_progression';
+import { addRoutines } from './007_routines';
+import { calendarTables } from './008_calendar';
 
 /** A database's format version is how many of these it has run. Never edit a released one. */
 export const migrations: readonly Migration[] = [
@@ -14,4 +16,6 @@ export const migrations: readonly Migration[] = [
   gameTables,
   addCatalogRevision,
   progressionColumns,
+  addRoutines,
+  calendarTables,
 ];

@@ -42,6 +42,7 @@ export const characterTable = defineTable<CharacterRow, 'equippedTitleId'>('char
     }),
     subscribedOn: column('subscribed_on'),
     rolledOn: column('rolled_on'),
+    rolledUtcOffset: column('rolled_utc_offset'),
   }),
   equippedTitleId: column('equipped_title_id'),
 });
@@ -80,6 +81,7 @@ export const fightsTable = defineTable<Fight>('fights', {
   }),
   maxHp: column('max_hp'),
   hp: column('hp'),
+  wonInTime: booleanColumn('won_in_time'),
   claimed: booleanColumn('claimed'),
 });
 
@@ -91,18 +93,19 @@ export const questsTable = defineTable<Omit<Quest, 'claimed'>>('quests', {
   rewardXp: column('reward_xp'),
 });
 
-/** What a finished session gave the game. All but its work is frozen at Finish. */
+/** What a finished session gave the game. Only its `day` and `work` can be edited. */
 export interface Credit {
   sessionId: number;
   day: LocalDate;
-  finishedOn: LocalDate;
+  /** The date whose fight and quests it counts for. Null if it was logged after its week. */
+  finishedOn: LocalDate | null;
   storyNumber: number | null;
   work: Work;
 }
 
 interface SessionCreditRow {
   credit: Credit;
-  fightWeek: LocalDate;
+  fightWeek: LocalDate | null;
   xp: number;
   damage: number;
 }

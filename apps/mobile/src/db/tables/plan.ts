@@ -1,12 +1,12 @@
-import type { Plan, PlanDay, PlanItem, Profile, Schedule, Weekday } from '@tokkun/rules';
+import type { Plan, PlanItem, Profile, Routine } from '@tokkun/rules';
 
 import { defineTable } from '../defineTable';
 import { column, columnGroup, jsonColumn } from '../fields';
 
 interface TrainingRow {
   id: 1;
-  profile: Profile;
-  plan: Omit<Plan, 'days'>;
+  profile: Omit<Profile, 'daysPerWeek'>;
+  plan: Pick<Plan, 'id' | 'createdAt'>;
 }
 
 export const trainingTable = defineTable<TrainingRow>('training', {
@@ -15,7 +15,6 @@ export const trainingTable = defineTable<TrainingRow>('training', {
     goal: column('goal'),
     experience: column('experience'),
     equipment: jsonColumn('equipment'),
-    daysPerWeek: column('days_per_week'),
   }),
   plan: columnGroup({
     id: column('plan_id'),
@@ -23,19 +22,28 @@ export const trainingTable = defineTable<TrainingRow>('training', {
   }),
 });
 
-export const planDaysTable = defineTable<Omit<PlanDay, 'items'>>('plan_days', {
-  weekday: column('weekday'),
-  name: column('name'),
+interface RoutineRow {
+  position: number;
+  routine: Omit<Routine, 'items'>;
+}
+
+export const routinesTable = defineTable<RoutineRow>('routines', {
+  position: column('position'),
+  routine: columnGroup({
+    id: column('id'),
+    name: column('name'),
+    origin: column('origin'),
+  }),
 });
 
-interface PlanItemRow {
-  weekday: Weekday;
+interface RoutineItemRow {
+  routineId: string;
   position: number;
   item: PlanItem;
 }
 
-export const planItemsTable = defineTable<PlanItemRow>('plan_items', {
-  weekday: column('weekday'),
+export const routineItemsTable = defineTable<RoutineItemRow>('routine_items', {
+  routineId: column('routine_id'),
   position: column('position'),
   item: columnGroup({
     exerciseId: column('exercise_id'),
@@ -46,9 +54,4 @@ export const planItemsTable = defineTable<PlanItemRow>('plan_items', {
     targetSeconds: column('target_seconds'),
     restSeconds: column('rest_seconds'),
   }),
-});
-
-export const schedulesTable = defineTable<Schedule>('schedules', {
-  since: column('since'),
-  weekdays: jsonColumn('weekdays'),
 });

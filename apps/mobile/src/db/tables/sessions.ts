@@ -29,9 +29,11 @@ export interface SessionRow {
   importKey: string | null;
   setCount: number;
   volumeKg: number;
+  /** The `finishedOn` of a credit that was withdrawn, which applies again if it is restored. */
+  withdrawnCreditOn: LocalDate | null;
 }
 
-export const sessionsTable = defineTable<SessionRow, 'rest'>('sessions', {
+export const sessionsTable = defineTable<SessionRow, 'rest' | 'withdrawnCreditOn'>('sessions', {
   id: column('id'),
   head: columnGroup({
     status: column('status'),
@@ -42,7 +44,8 @@ export const sessionsTable = defineTable<SessionRow, 'rest'>('sessions', {
     endedAt: column('ended_at'),
     day: column('day'),
     startTime: column('start_time'),
-    planWeekday: column('plan_weekday'),
+    routineId: column('routine_id'),
+    scheduledDay: column('scheduled_day'),
     missionId: column('mission_id'),
   }),
   week: column('week'),
@@ -55,6 +58,7 @@ export const sessionsTable = defineTable<SessionRow, 'rest'>('sessions', {
   importKey: column('import_key'),
   setCount: column('set_count'),
   volumeKg: column('volume_kg'),
+  withdrawnCreditOn: column('withdrawn_credit_on'),
 });
 
 export interface SessionExerciseRow {

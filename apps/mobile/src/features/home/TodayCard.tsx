@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { estimateDayMinutes } from '@tokkun/rules';
+import { estimateDayMinutes, weekdayOf } from '@tokkun/rules';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { HomeView } from '../../queries/game/readHome';
-import type { TodayView } from '../../queries/game/todayView';
+import type { NextWorkout, TodayView } from '../../queries/game/todayView';
 import { colors, space } from '../../theme/tokens';
 import { useTerms } from '../../theme/useTerms';
 import { Button, Card, ProgressBar, Row, Stack, Text } from '../../ui';
@@ -23,7 +23,12 @@ export function TodayCard({ home }: { home: HomeView }): ReactNode {
     rest: `${capitalTerm('restDay')} today`,
     trained: 'Done for today',
   };
-  const Offer = today.kind === 'workout' ? TrainingDay : DayOff;
+  const offer =
+    today.kind === 'workout' && today.workout ? (
+      <TrainingDay workout={today.workout} />
+    ) : (
+      <DayOff today={today} />
+    );
 
   return (
     <Card tone="accent" gap="xs">
@@ -33,7 +38,7 @@ export function TodayCard({ home }: { home: HomeView }): ReactNode {
         </Text>
         {streak > 0 && <StreakBadge days={streak} trained={today.trained} />}
       </Row>
-      {activeSession ? <Running session={activeSession} /> : <Offer today={today} />}
+      {activeSession ? <Running session={activeSession} /> : offer}
     </Card>
   );
 }
@@ -55,7 +60,7 @@ function Running({ session }: { session: NonNullable<HomeView['activeSession']> 
   );
 }
 
-function TrainingDay({ today: { workout } }: { today: TodayView }): ReactNode {
+function TrainingDay({ workout }: { workout: NextWorkout }): ReactNode {
   const minutes = estimateDayMinutes(workout, useCatalog().exercise);
   return (
     <Stack gap="md">
@@ -66,7 +71,7 @@ function TrainingDay({ today: { workout } }: { today: TodayView }): ReactNode {
         </Text>
       </Stack>
       <Row gap="xs">
-        <StartButton source={{ kind: 'planned', weekday: workout.weekday }} grow />
+        <StartButton source={{ kind: 'planned', routineId: workout.id }} grow />
         <OtherWorkouts />
       </Row>
     </Stack>
@@ -78,7 +83,6 @@ function DayOff({ today: { kind, restLine, workout } }: { today: TodayView }): R
   const navigation = useNavigation();
   const { term } = useTerms();
   const locked = useAccess() === 'locked';
-  const minutes = estimateDayMinutes(workout, useCatalog().exercise);
   return (
     <Stack gap="md">
       <Text>{kind === 'rest' ? restLine : 'Good work. You grow stronger while you rest.'}</Text>
@@ -91,20 +95,23 @@ function DayOff({ today: { kind, restLine, workout } }: { today: TodayView }): R
         />
         <OtherWorkouts />
       </Row>
-      <Row gap="md" style={styles.next}>
-        <Stack grow>
-          <Text variant="figure">{workout.name}</Text>
-          <Text variant="caption">
-            Next: {weekdayName(workout.weekday)} · {minutes} min
-          </Text>
-        </Stack>
-        <StartButton
-          source={{ kind: 'planned', weekday: workout.weekday }}
-          variant="secondary"
-          small
-        />
-      </Row>
+      {workout && <NextWorkoutRow workout={workout} />}
     </Stack>
+  );
+}
+
+function NextWorkoutRow({ workout }: { workout: NextWorkout }): ReactNode {
+  const minutes = estimateDayMinutes(workout, useCatalog().exercise);
+  return (
+    <Row gap="md" style={styles.next}>
+      <Stack grow>
+        <Text variant="figure">{workout.name}</Text>
+        <Text variant="caption">
+          Next: {weekdayName(weekdayOf(workout.date))} · {minutes} min
+        </Text>
+      </Stack>
+      <StartButton source={{ kind: 'planned', routineId: workout.id }} variant="secondary" small />
+    </Row>
   );
 }
 

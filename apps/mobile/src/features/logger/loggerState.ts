@@ -1,4 +1,4 @@
-import { isRoutine, liveRecords, type RecordKind, type SessionSet } from '@tokkun/rules';
+import { isWarmUpOrStretch, liveRecords, type RecordKind, type SessionSet } from '@tokkun/rules';
 import uniqBy from 'lodash/uniqBy';
 
 import type { RemovedSet } from '../../actions/workout';
@@ -62,7 +62,7 @@ export function findLiveRecord(
   { exerciseId, logging, records, target }: LoggerExercise,
   setId: number,
 ): RecordKind | undefined {
-  if (isRoutine(target)) return undefined;
+  if (isWarmUpOrStretch(target)) return undefined;
   const sets = session.exercises
     .filter((exercise) => exercise.exerciseId === exerciseId)
     .flatMap((exercise) => exercise.sets);

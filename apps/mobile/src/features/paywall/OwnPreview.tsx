@@ -1,4 +1,5 @@
 import { CHAPTER_COUNT } from '@tokkun/contract';
+import { getWeekdays } from '@tokkun/rules';
 import type { ReactNode } from 'react';
 
 import { readCurrentTraining } from '../../queries/settings/readCurrentTraining';
@@ -20,8 +21,8 @@ export function OwnPreview(): ReactNode {
       {training && (
         <ListRow
           icon="calendar"
-          title={`Your ${training.plan.days.length}-day ${GOAL_LABELS[training.profile.goal].toLowerCase()} plan`}
-          subtitle={`Built for you: ${training.plan.days.map((day) => shortWeekdayName(day.weekday)).join(', ')}`}
+          title={`Your ${training.profile.daysPerWeek}-day ${GOAL_LABELS[training.profile.goal].toLowerCase()} plan`}
+          subtitle={`Built for you: ${getWeekdays(training.plan.schedule).map(shortWeekdayName).join(', ')}`}
         />
       )}
       <ListRow

@@ -1,8 +1,14 @@
-import { clashesOfMove, type PlanDay, type Weekday } from '@tokkun/rules';
+import {
+  WEEKDAYS,
+  clashesOfMove,
+  getPlanDays,
+  type Plan,
+  type TrainingDay,
+  type Weekday,
+} from '@tokkun/rules';
 import { useState, type ReactNode } from 'react';
 
 import { moveWorkout } from '../../actions/plan';
-import type { PlanView } from '../../queries/plan/readPlan';
 import { useTerms } from '../../theme/useTerms';
 import { Badge, ConfirmSheet, ListGroup, ListRow, Sheet, Text } from '../../ui';
 import { weekdayName } from '../../utils/format';
@@ -10,20 +16,26 @@ import { useAction, useCatalog } from '../data';
 import { describeClash } from './wording';
 
 interface MoveSheetProps {
-  view: PlanView;
-  day: PlanDay;
+  plan: Plan;
+  name: string;
+  day: TrainingDay;
   onMoved(weekday: Weekday): void;
   onClose(): void;
 }
 
-export function MoveSheet({ view, day, onMoved, onClose }: MoveSheetProps): ReactNode {
+export function MoveSheet({ plan, name, day, onMoved, onClose }: MoveSheetProps): ReactNode {
   const { exercise } = useCatalog();
   const { capitalTerm } = useTerms();
   const [doubted, setDoubted] = useState<Weekday | null>(null);
   const move = useAction(moveWorkout, onMoved);
-  const moveTo = (to: Weekday): Promise<void> => move.run({ name: day.name, to });
+  const moveTo = (to: Weekday): Promise<void> => move.run({ day, to });
   const warningFor = (to: Weekday): string =>
-    clashesOfMove(view.plan, day.weekday, to, exercise).map(describeClash).join(' ');
+    clashesOfMove(plan, day.weekday, to, exercise).map(describeClash).join(' ');
+
+  function describeWeekday(weekday: Weekday): string {
+    const other = getPlanDays(plan).find((planDay) => planDay.weekday === weekday);
+    return other ? `Trades places with ${other.name}` : capitalTerm('restDay');
+  }
 
   if (doubted !== null) {
     return (
@@ -39,22 +51,20 @@ export function MoveSheet({ view, day, onMoved, onClose }: MoveSheetProps): Reac
     );
   }
   return (
-    <Sheet title={`Move ${day.name}`} onClose={onClose}>
+    <Sheet title={`Move ${name}`} onClose={onClose}>
       <Text tone="muted">
         It moves for every week. If the new day is still ahead, it is due this week too.
       </Text>
       <ListGroup>
-        {view.week
-          .filter(({ weekday }) => weekday !== day.weekday)
-          .map(({ weekday, workout }) => (
-            <ListRow
-              key={weekday}
-              title={weekdayName(weekday)}
-              subtitle={workout ? `Trades places with ${workout.name}` : capitalTerm('restDay')}
-              right={warningFor(weekday) ? <Badge label="No rest between" tone="gold" /> : null}
-              onPress={() => (warningFor(weekday) ? setDoubted(weekday) : moveTo(weekday))}
-            />
-          ))}
+        {WEEKDAYS.filter((weekday) => weekday !== day.weekday).map((weekday) => (
+          <ListRow
+            key={weekday}
+            title={weekdayName(weekday)}
+            subtitle={describeWeekday(weekday)}
+            right={warningFor(weekday) ? <Badge label="No rest between" tone="gold" /> : null}
+            onPress={() => (warningFor(weekday) ? setDoubted(weekday) : moveTo(weekday))}
+          />
+        ))}
       </ListGroup>
     </Sheet>
   );

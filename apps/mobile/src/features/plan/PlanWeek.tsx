@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { PlanDay, Weekday } from '@tokkun/rules';
+import { weekdayOf, type LocalDate, type Weekday } from '@tokkun/rules';
 import { useState, type ReactNode } from 'react';
 
 import type { PlanView } from '../../queries/plan/readPlan';
@@ -10,25 +10,34 @@ import { MoveSheet } from './MoveSheet';
 import { PlanUpkeep } from './PlanUpkeep';
 import { RestDay } from './RestDay';
 import { VolumeCard } from './VolumeCard';
-import { WeekStrip } from './WeekStrip';
+import { WeekPager } from './WeekPager';
 import { describeProfile } from './wording';
 import { WorkoutDay } from './WorkoutDay';
 
 export function PlanWeek({ view }: { view: PlanView }): ReactNode {
   const navigation = useNavigation();
-  const [chosen, setChosen] = useState<Weekday | null>(null);
-  const [moving, setMoving] = useState<PlanDay | null>(null);
-  const { profile, plan, week, clashes, trainedWeeks } = view;
-  const weekday = chosen ?? view.nextWeekday;
-  const workout = week[weekday]?.workout;
+  const [chosen, setChosen] = useState<LocalDate | null>(null);
+  const [moving, setMoving] = useState(false);
+  const { profile, plan, today, clashes, trainedWeeks } = view;
+  const days = [...view.week, ...view.nextWeek];
+  const date = days.find((day) => day.date === chosen)?.date ?? view.nextDate;
+  const { routine, status } = days.find((day) => day.date === date) ?? {};
+  const weekday = weekdayOf(date);
+  const makeUpFor = status === 'missed' ? date : undefined;
+  const routineDays = plan.schedule.days.filter(({ routineId }) => routineId === routine?.id);
+  const trainingDay = routineDays.find((day) => day.weekday === weekday) ?? routineDays[0];
 
   function followMove(to: Weekday): void {
-    setChosen(to);
-    setMoving(null);
+    setChosen(days.find((day) => day.date >= today && weekdayOf(day.date) === to)?.date ?? null);
+    setMoving(false);
   }
 
   return (
-    <Screen footer={workout && <StartButton source={{ kind: 'planned', weekday }} />}>
+    <Screen
+      footer={
+        routine && <StartButton source={{ kind: 'planned', routineId: routine.id, makeUpFor }} />
+      }
+    >
       <PageTitle
         title="Plan"
         subtitle={describeProfile(profile)}
@@ -42,10 +51,14 @@ export function PlanWeek({ view }: { view: PlanView }): ReactNode {
           />
         }
       />
-      <WeekStrip week={week} selected={weekday} onSelect={setChosen} />
+      <WeekPager view={view} selected={date} onSelect={setChosen} />
       <ClashCard clashes={clashes.filter(({ weekdays }) => weekdays.includes(weekday))} />
-      {workout ? (
-        <WorkoutDay day={workout} profile={profile} onMove={() => setMoving(workout)} />
+      {routine ? (
+        <WorkoutDay
+          routine={routine}
+          profile={profile}
+          onMove={trainingDay && (() => setMoving(true))}
+        />
       ) : (
         <RestDay />
       )}
@@ -53,8 +66,14 @@ export function PlanWeek({ view }: { view: PlanView }): ReactNode {
         <VolumeCard plan={plan} trainedWeeks={trainedWeeks} />
         <PlanUpkeep profile={profile} />
       </Section>
-      {moving && (
-        <MoveSheet view={view} day={moving} onMoved={followMove} onClose={() => setMoving(null)} />
+      {moving && routine && trainingDay && (
+        <MoveSheet
+          plan={plan}
+          name={routine.name}
+          day={trainingDay}
+          onMoved={followMove}
+          onClose={() => setMoving(false)}
+        />
       )}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { swapCandidates, type PlanDay, type Profile } from '@tokkun/rules';
+import { swapCandidates, type Profile, type Routine } from '@tokkun/rules';
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { swapPlanExercise } from '../../actions/plan';
@@ -8,23 +8,23 @@ import { ExercisePicker } from '../library';
 import { CustomExerciseSheet } from '../library/CustomExerciseSheet';
 
 interface SwapSheetProps {
-  day: PlanDay;
+  routine: Routine;
   exerciseId: string;
   profile: Profile;
   onClose(): void;
 }
 
-export function SwapSheet({ day, exerciseId, profile, onClose }: SwapSheetProps): ReactNode {
+export function SwapSheet({ routine, exerciseId, profile, onClose }: SwapSheetProps): ReactNode {
   const catalog = useCatalog();
   const current = catalog.exercise(exerciseId);
   const candidates = useMemo(
-    () => swapCandidates(day, current, catalog.exercises, profile),
-    [day, current, catalog, profile],
+    () => swapCandidates(routine, current, catalog.exercises, profile),
+    [routine, current, catalog, profile],
   );
   const [creating, setCreating] = useState(false);
   const swap = useAction(swapPlanExercise, onClose);
   const swapFor = ({ id }: { id: string }): Promise<void> =>
-    swap.run({ weekday: day.weekday, exerciseId, replacementId: id });
+    swap.run({ routineId: routine.id, exerciseId, replacementId: id });
   const title = `Swap ${current.name}`;
 
   if (creating) {

@@ -1,61 +1,78 @@
-import { dayKindOf, type Weekday } from '@tokkun/rules';
+import { dayKindOf, type AgendaDay, type DayStatus, type LocalDate } from '@tokkun/rules';
 import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { WeekDayView } from '../../queries/plan/readPlan';
 import { layout, radius, space } from '../../theme/tokens';
 import { useTerms } from '../../theme/useTerms';
 import type { Tone } from '../../theme/useTone';
 import { Icon, Row, Stack, Text, Touchable, useSurface, type IconName } from '../../ui';
-import { formatDate, shortWeekdayName } from '../../utils/format';
+import { formatDate } from '../../utils/format';
 
 /** Seven columns have no room for more. */
 const MAX_DAY_SCALE = 1.15;
 const HALF_GAP = space.xs / 2;
 
 interface WeekStripProps {
-  week: WeekDayView[];
-  selected: Weekday;
-  onSelect(weekday: Weekday): void;
+  week: AgendaDay[];
+  label: string;
+  today: LocalDate;
+  selected: LocalDate;
+  onSelect(date: LocalDate): void;
 }
 
-export function WeekStrip({ week, selected, onSelect }: WeekStripProps): ReactNode {
+export function WeekStrip({ week, label, today, selected, onSelect }: WeekStripProps): ReactNode {
   return (
-    <Row role="tablist" aria-label="This week" style={styles.strip}>
+    <Row role="tablist" aria-label={label} style={styles.strip}>
       {week.map((day) => (
         <DayTab
-          key={day.weekday}
+          key={day.date}
           day={day}
-          selected={day.weekday === selected}
-          onPress={() => onSelect(day.weekday)}
+          isToday={day.date === today}
+          selected={day.date === selected}
+          onPress={() => onSelect(day.date)}
         />
       ))}
     </Row>
   );
 }
 
-function markOf({ workout, done }: WeekDayView): { name: IconName; tone: Tone } {
-  if (done) return { name: 'checkmark-circle', tone: 'done' };
-  if (!workout) return { name: 'moon-outline', tone: 'muted' };
-  return { name: dayKindOf(workout) === 'light' ? 'heart' : 'barbell', tone: 'accent' };
+interface DayIcon {
+  name: IconName;
+  tone: Tone;
+}
+
+const STATUS_MARKS: Partial<Record<DayStatus, { label: string; icon: DayIcon }>> = {
+  done: { label: 'done', icon: { name: 'checkmark-circle', tone: 'done' } },
+  'made-up': { label: 'made up', icon: { name: 'checkmark', tone: 'done' } },
+  missed: { label: 'missed', icon: { name: 'close', tone: 'danger' } },
+  paused: { label: 'paused', icon: { name: 'pause', tone: 'muted' } },
+};
+
+function getDayIcon({ routine, status }: AgendaDay): DayIcon {
+  const mark = STATUS_MARKS[status];
+  if (mark) return mark.icon;
+  if (!routine) return { name: 'moon-outline', tone: 'muted' };
+  const tone = status === 'due' ? 'accent' : 'muted';
+  return { name: dayKindOf(routine) === 'light' ? 'heart' : 'barbell', tone };
 }
 
 interface DayTabProps {
-  day: WeekDayView;
+  day: AgendaDay;
+  isToday: boolean;
   selected: boolean;
   onPress(): void;
 }
 
-function DayTab({ day, selected, onPress }: DayTabProps): ReactNode {
+function DayTab({ day, isToday, selected, onPress }: DayTabProps): ReactNode {
   const { term } = useTerms();
   const surface = useSurface(selected ? 'accent' : undefined);
-  const { weekday, date, workout, isToday, done } = day;
+  const { date, routine, status } = day;
   const facts = [
     formatDate(date, 'ddd D'),
-    workout?.name ?? term('restDay'),
+    routine?.name ?? (status === 'rest' && term('restDay')),
     isToday && 'today',
-    done && 'done',
+    STATUS_MARKS[status]?.label,
   ];
   return (
     <Touchable
@@ -65,13 +82,13 @@ function DayTab({ day, selected, onPress }: DayTabProps): ReactNode {
       onPress={onPress}
       style={styles.tab}
     >
-      <Stack align="center" style={[styles.tile, (selected || workout) && surface, styles.corners]}>
+      <Stack align="center" style={[styles.tile, (selected || routine) && surface, styles.corners]}>
         <Text
           variant="caption"
           tone={isToday ? 'accent' : 'muted'}
           maxFontSizeMultiplier={MAX_DAY_SCALE}
         >
-          {shortWeekdayName(weekday)}
+          {formatDate(date, 'ddd')}
         </Text>
         <Text
           variant="figure"
@@ -80,7 +97,7 @@ function DayTab({ day, selected, onPress }: DayTabProps): ReactNode {
         >
           {formatDate(date, 'D')}
         </Text>
-        <Icon size={16} {...markOf(day)} />
+        <Icon size={16} {...getDayIcon(day)} />
       </Stack>
     </Touchable>
   );

@@ -1,5 +1,5 @@
 import { estimateDayMinutes, plannedWork, sessionXp } from '@tokkun/rules';
-import type { PlanDay, PlanPart, Profile } from '@tokkun/rules';
+import type { PlanPart, Profile, Routine } from '@tokkun/rules';
 import groupBy from 'lodash/groupBy';
 import { useState, type ReactNode } from 'react';
 
@@ -19,27 +19,29 @@ const SECTION_OF: Record<PlanPart, string> = {
 };
 
 interface WorkoutDayProps {
-  day: PlanDay;
+  routine: Routine;
   profile: Profile;
-  onMove(): void;
+  onMove?(): void;
 }
 
-export function WorkoutDay({ day, profile, onMove }: WorkoutDayProps): ReactNode {
+export function WorkoutDay({ routine, profile, onMove }: WorkoutDayProps): ReactNode {
   const [swapping, setSwapping] = useState<string | null>(null);
-  const minutes = estimateDayMinutes(day, useCatalog().exercise);
-  const sections = groupBy(day.items, ({ part }) => SECTION_OF[part]);
+  const minutes = estimateDayMinutes(routine, useCatalog().exercise);
+  const sections = groupBy(routine.items, ({ part }) => SECTION_OF[part]);
   return (
-    <Stack role="tabpanel" aria-label={day.name} gap="lg">
+    <Stack role="tabpanel" aria-label={routine.name} gap="lg">
       <Stack>
         <Row gap="sm">
           <Text variant="heading" role="heading" grow>
-            {day.name}
+            {routine.name}
           </Text>
-          <Button label="Move" icon="calendar-outline" variant="plain" small onPress={onMove} />
+          {onMove && (
+            <Button label="Move" icon="calendar-outline" variant="plain" small onPress={onMove} />
+          )}
         </Row>
         <Text tone="muted">
-          {formatCount(day.items.length, 'exercise')} · {minutes} min · about{' '}
-          {sessionXp(plannedWork(day)).total} XP
+          {formatCount(routine.items.length, 'exercise')} · {minutes} min · about{' '}
+          {sessionXp(plannedWork(routine)).total} XP
         </Text>
       </Stack>
       {Object.entries(sections).map(([title, items]) => (
@@ -57,7 +59,7 @@ export function WorkoutDay({ day, profile, onMove }: WorkoutDayProps): ReactNode
       ))}
       {swapping && (
         <SwapSheet
-          day={day}
+          routine={routine}
           exerciseId={swapping}
           profile={profile}
           onClose={() => setSwapping(null)}

@@ -1,4 +1,5 @@
 import type { DayMark } from '@tokkun/rules';
+import lowerCase from 'lodash/lowerCase';
 import upperFirst from 'lodash/upperFirst';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -12,6 +13,8 @@ const MARKS = {
   trained: { name: 'flame', tone: 'flame', size: SIZE },
   rest: { name: 'remove', tone: 'muted', size: 12 },
   missed: { name: 'close', tone: 'danger', size: SIZE },
+  'made-up': { name: 'checkmark', tone: 'done', size: SIZE },
+  paused: { name: 'pause', tone: 'muted', size: 13 },
   planned: { name: 'ellipse-outline', tone: 'accent', size: 13 },
 } satisfies Partial<Record<DayMark, ComponentProps<typeof Icon>>>;
 
@@ -25,11 +28,11 @@ export function DayMarker({ mark }: { mark: DayMark }): ReactNode {
 
 export function MarkLegend(): ReactNode {
   return (
-    <Row aria-hidden wrap justify="space-between">
+    <Row aria-hidden wrap gap="sm" justify="center">
       {(Object.keys(MARKS) as DayMark[]).map((mark) => (
         <Row key={mark}>
           <DayMarker mark={mark} />
-          <Text variant="caption">{upperFirst(mark)}</Text>
+          <Text variant="caption">{upperFirst(lowerCase(mark))}</Text>
         </Row>
       ))}
     </Row>

@@ -1,5 +1,6 @@
 import { WEEKDAYS, weekdayOf, type LocalDate, type MarkedDay } from '@tokkun/rules';
 import compact from 'lodash/compact';
+import lowerCase from 'lodash/lowerCase';
 import times from 'lodash/times';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -33,7 +34,7 @@ export function MonthGrid({ days, today, onOpen }: MonthGridProps): ReactNode {
           'aria-label': compact([
             formatDate(day, 'dddd D MMMM'),
             isToday && 'today',
-            mark !== 'blank' && mark,
+            mark !== 'blank' && lowerCase(mark),
           ]).join(', '),
           style: [styles.column, styles.day],
           children: (

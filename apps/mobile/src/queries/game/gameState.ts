@@ -1,35 +1,38 @@
 import { QUEST_TYPES, type World } from '@tokkun/contract';
 import {
   QUEST_SCOPES,
+  buildAgenda,
   currentFight,
   getHpDefeatedLastWeek,
+  getPeriodEnd,
+  listDueWorkouts,
   newQuests,
   plannedWork,
-  upcomingWorkouts,
-  workoutsLeft,
+  type AgendaDay,
   type Character,
   type Fight,
   type LocalDate,
   type Quest,
-  type Schedule,
-  type UpcomingWorkout,
 } from '@tokkun/rules';
 import sortBy from 'lodash/sortBy';
 
 import type { Account } from '../../account/account';
+import { getCurrentRange, readCalendar, type StoredCalendar } from '../../db/calendarRepo';
 import { readCharacter } from '../../db/characterRepo';
 import type { Sql } from '../../db/database';
 import { findLatestFight } from '../../db/fightRepo';
 import { readQuestBoard, type QuestBoard } from '../../db/questRepo';
-import { readTraining } from '../../db/trainingRepo';
+import { readTraining, type Training } from '../../db/trainingRepo';
 
 /** The game as it stands today, which every game query and action starts from. */
 export interface GameState extends QuestBoard {
   today: LocalDate;
   character: Character;
   theme: World;
-  schedules: Schedule[];
-  upcoming: UpcomingWorkout[];
+  training: Training;
+  calendar: StoredCalendar;
+  /** From six days ago to the end of next week. */
+  agenda: AgendaDay[];
   fight: Fight;
   /** What rolling has yet to store. Until it does, screens show it as a preview. */
   unsaved: { fight: boolean; quests: Quest[] };
@@ -39,31 +42,33 @@ export async function readGameState(
   sql: Sql,
   account: Account,
   character: Character,
+  today: LocalDate = account.today(),
 ): Promise<GameState> {
-  const today = account.today();
   const theme = account.catalog.getState().theme(character.themeId);
-  const { profile, plan, schedules } = await readTraining(sql, today);
+  const training = await readTraining(sql, today);
+  const calendar = await readCalendar(sql, today);
   const latestFight = await findLatestFight(sql, today);
   const { quests, sessions } = await readQuestBoard(sql, today);
 
-  const doneDays = sessions.filter(({ kind }) => kind === 'planned').map(({ day }) => day);
-  const upcoming = upcomingWorkouts(plan, today, doneDays);
-  const { daysPerWeek } = profile;
+  const agenda = buildAgenda(calendar, training, getCurrentRange(today));
+  const { daysPerWeek } = training.profile;
   const fight = currentFight(latestFight, { today, theme, rank: character.rank, daysPerWeek });
   // Weekly quests are stored with the week's fight, so `latestFight` is an earlier one until then.
   const defeatedHp = getHpDefeatedLastWeek(latestFight, today);
   const unsavedQuests = QUEST_SCOPES.filter((scope) =>
     quests.every((quest) => quest.scope !== scope),
-  ).flatMap((scope) =>
-    newQuests(scope, today, workoutsLeft(upcoming, scope, today).map(plannedWork), defeatedHp),
-  );
+  ).flatMap((scope) => {
+    const workouts = listDueWorkouts(agenda, getPeriodEnd(scope, today));
+    return newQuests(scope, today, workouts.map(plannedWork), defeatedHp);
+  });
 
   return {
     today,
     character,
     theme,
-    schedules,
-    upcoming,
+    training,
+    calendar,
+    agenda,
     fight,
     sessions,
     quests: sortBy([...quests, ...unsavedQuests], 'scope', ({ type }) => QUEST_TYPES.indexOf(type)),

@@ -2,15 +2,16 @@ import {
   WEEKDAYS,
   addDays,
   currentStreak,
-  markMonth,
+  getMonthRange,
+  markDays,
   mondayOf,
   type LocalDate,
   type MarkedDay,
 } from '@tokkun/rules';
 import rangeRight from 'lodash/rangeRight';
 
+import { readCalendar } from '../../db/calendarRepo';
 import type { Sql } from '../../db/database';
-import { readStreakFacts } from '../../db/streakRepo';
 import { readXpOfWeeks, type WeekXp } from '../../db/xpRepo';
 
 const CHART_WEEKS = 12;
@@ -26,21 +27,24 @@ export function readWeeklyXp(sql: Sql, today: LocalDate): Promise<WeekXp[]> {
 export interface StreakCalendar {
   /** Today's, whichever month is shown. */
   streak: number;
+  bestStreak: number;
   /** Every day before it is blank. */
   firstDay: LocalDate | null;
   days: MarkedDay[];
 }
 
-/** The month that holds `inMonth`, in one statement. */
+/** The month that holds `inMonth`. */
 export async function readStreakCalendar(
   sql: Sql,
   today: LocalDate,
   inMonth: LocalDate,
 ): Promise<StreakCalendar> {
-  const facts = await readStreakFacts(sql, today, inMonth);
+  const month = getMonthRange(inMonth);
+  const calendar = await readCalendar(sql, today, month);
   return {
-    streak: currentStreak(facts.schedules, facts.run, today),
-    firstDay: facts.firstDay,
-    days: markMonth(inMonth, { ...facts, today }),
+    streak: currentStreak(calendar, calendar.run),
+    bestStreak: calendar.bestStreak,
+    firstDay: calendar.firstDay,
+    days: markDays(calendar, month),
   };
 }

@@ -58,7 +58,7 @@ export function questViews(
     return {
       ...frozen,
       ...wordingOf(state.theme, quest),
-      ...questStanding(quest, sessions, state.schedules),
+      ...questStanding(quest, sessions, state.calendar),
       id: questId(quest),
       objective: objectiveOf(state.theme, quest),
       unit: unitOf(state.theme, quest.type, quest.target),

@@ -1,5 +1,13 @@
 import { missions } from '@tokkun/content/missions';
-import { forecastFight, mondayOf, plannedWork, workoutsLeft, type Forecast } from '@tokkun/rules';
+import {
+  forecastFight,
+  listDueWorkouts,
+  mondayOf,
+  plannedWork,
+  sundayOf,
+  weekdayOf,
+  type Forecast,
+} from '@tokkun/rules';
 
 import type { Account } from '../../account/account';
 import { readFightsBefore, readUnclaimedBefore } from '../../db/fightRepo';
@@ -17,13 +25,15 @@ export interface BossView {
   unclaimed: FightView[];
 }
 
-function forecastOf({ fight, today, upcoming, sessions }: GameState): Forecast {
+function forecastOf({ fight, today, agenda, sessions }: GameState): Forecast {
   const doneToday = sessions.filter(({ kind, day }) => kind === 'mission' && day === today);
+  const workouts = listDueWorkouts(agenda, sundayOf(today));
+  const doneDays = agenda.flatMap(({ doneOn }) => (doneOn === today ? [today] : []));
   return forecastFight({
     hp: fight.hp,
     today,
-    workouts: workoutsLeft(upcoming, 'weekly', today).map(plannedWork),
-    trainingWeekdays: upcoming.map(({ weekday }) => weekday),
+    workouts: workouts.map(plannedWork),
+    trainingWeekdays: [...doneDays, ...workouts.map(({ date }) => date)].map(weekdayOf),
     missions,
     missionsDoneToday: doneToday.length,
   });
@@ -35,7 +45,7 @@ export function readBoss(account: Account): Promise<BossView> {
     const unclaimed = await readUnclaimedBefore(sql, fight.weekStart);
     return {
       fight: fightView(account, fight, today),
-      damageLog: sessions.filter(({ finishedOn }) => mondayOf(finishedOn) === fight.weekStart),
+      damageLog: sessions,
       forecast: fight.hp > 0 ? forecastOf(state) : null,
       unclaimed: unclaimed.map((victory) => fightView(account, victory, today)),
     };

@@ -1,9 +1,8 @@
-import { currentStreak, isComeBack, worldLine } from '@tokkun/rules';
+import { COME_BACK_AFTER_DAYS, countDaysAway, currentStreak, worldLine } from '@tokkun/rules';
 
 import type { Account } from '../../account/account';
 import { readUnclaimedBefore } from '../../db/fightRepo';
 import { readActiveSummary, type ActiveSummary } from '../../db/sessionReadRepo';
-import { readStreakFacts } from '../../db/streakRepo';
 import { chapterProgress, type ChapterProgress } from './chapterProgress';
 import { readCharacterView, type CharacterView } from './characterView';
 import { fightView, type FightView } from './fightView';
@@ -29,14 +28,14 @@ export interface HomeView {
 
 export function readHome(account: Account): Promise<HomeView> {
   return readGame(account, async (state, sql) => {
-    const { today, theme, character, fight } = state;
-    const { schedules, run } = await readStreakFacts(sql, today);
+    const { today, theme, character, fight, calendar } = state;
+    const isComeBack = countDaysAway(calendar.run, today) >= COME_BACK_AFTER_DAYS;
     const fights = [fight, ...(await readUnclaimedBefore(sql, fight.weekStart))];
     const quests = questViews(state);
     const chapters = chapterProgress(theme, character.story);
     return {
       character: await readCharacterView(sql, character, theme),
-      streak: currentStreak(schedules, run, today),
+      streak: currentStreak(calendar, calendar.run),
       today: todayView(state),
       activeSession: await readActiveSummary(sql),
       fight: fightView(account, fight, today),
@@ -46,7 +45,7 @@ export function readHome(account: Account): Promise<HomeView> {
         quests: quests.filter(({ status }) => status === 'complete').length,
         bosses: fights.filter(({ hp, claimed }) => hp === 0 && !claimed).length,
       },
-      comeBackLine: isComeBack(run, today) ? worldLine(theme, 'comeBack', today) : null,
+      comeBackLine: isComeBack ? worldLine(theme, 'comeBack', today) : null,
     };
   });
 }

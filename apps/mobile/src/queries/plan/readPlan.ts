@@ -1,48 +1,35 @@
-import { WEEKDAYS, addDays, findClashes, mondayOf, type Clash } from '@tokkun/rules';
-import type { LocalDate, PlanDay, Weekday } from '@tokkun/rules';
+import { WEEKDAYS, findClashes, listDueWorkouts, mondayOf } from '@tokkun/rules';
+import type { AgendaDay, Clash, LocalDate } from '@tokkun/rules';
+import chunk from 'lodash/chunk';
 
 import type { Account } from '../../account/account';
-import { readTraining, type Training } from '../../db/trainingRepo';
+import type { Training } from '../../db/trainingRepo';
 import { readGame } from '../game/gameState';
-import { todayView } from '../game/todayView';
-
-export interface WeekDayView {
-  weekday: Weekday;
-  date: LocalDate;
-  isToday: boolean;
-  /** Null on a rest day. */
-  workout: PlanDay | null;
-  /** A planned session was finished on that date. */
-  done: boolean;
-}
 
 export interface PlanView extends Pick<Training, 'profile' | 'plan' | 'trainedWeeks'> {
+  today: LocalDate;
   /** This week, from Monday. */
-  week: WeekDayView[];
-  /** That of the workout which Home offers. */
-  nextWeekday: Weekday;
+  week: AgendaDay[];
+  nextWeek: AgendaDay[];
+  /** The date of the workout that Home offers, or today if there is none. */
+  nextDate: LocalDate;
+  /** Those of the usual week. */
   clashes: Clash[];
 }
 
 export function readPlan(account: Account): Promise<PlanView> {
-  return readGame(account, async (game, sql) => {
-    const { profile, plan, trainedWeeks } = await readTraining(sql, game.today);
-    const week = WEEKDAYS.map((weekday): WeekDayView => {
-      const date = addDays(mondayOf(game.today), weekday);
-      return {
-        weekday,
-        date,
-        isToday: date === game.today,
-        workout: plan.days.find((day) => day.weekday === weekday) ?? null,
-        done: game.sessions.some(({ kind, day }) => kind === 'planned' && day === date),
-      };
-    });
+  return readGame(account, ({ today, training, agenda }) => {
+    const { profile, plan, trainedWeeks } = training;
+    const days = agenda.filter(({ date }) => date >= mondayOf(today));
+    const [week = [], nextWeek = []] = chunk(days, WEEKDAYS.length);
     return {
       profile,
       plan,
       trainedWeeks,
+      today,
       week,
-      nextWeekday: todayView(game).workout.weekday,
+      nextWeek,
+      nextDate: listDueWorkouts(agenda)[0]?.date ?? today,
       clashes: findClashes(plan, account.catalog.getState().exercise),
     };
   });

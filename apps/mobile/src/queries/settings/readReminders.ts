@@ -1,3 +1,4 @@
+import { getPlanDays } from '@tokkun/rules';
 import upperFirst from 'lodash/upperFirst';
 
 import type { Account } from '../../account/account';
@@ -12,7 +13,7 @@ export function readReminders(account: Account): Promise<WeeklyReminder[]> {
     if (themeId === null) return [];
     const { terms, lines } = account.catalog.getState().theme(themeId);
     const { plan } = await readTraining(sql, account.today());
-    return plan.days.map(({ weekday, name }, index) => ({
+    return getPlanDays(plan).map(({ weekday, name }, index) => ({
       weekday,
       title: `${upperFirst(terms.workout)} today: ${name}`,
       body: lines.reminder[index % lines.reminder.length] ?? '',

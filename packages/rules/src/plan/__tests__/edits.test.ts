@@ -1,6 +1,18 @@
 import { exercises } from '@tokkun/content';
 
-import { atVolume, clashesOfMove, keepWeekdays, moveDay, swapCandidates, swapInDay } from '..';
+import {
+  atVolume,
+  assignWeekdays,
+  changeWeekdays,
+  clashesOfMove,
+  findClashes,
+  getWeekdays,
+  moveDay,
+  replaceGeneratedRoutines,
+  suggestWeekdays,
+  swapCandidates,
+  swapInDay,
+} from '..';
 import { exerciseOf, planFor, profileOf, weekOf } from './plans';
 
 const plan = planFor();
@@ -21,7 +33,7 @@ test('a squat can become a lunge, but no stretch, loaded lift or other muscle’
 test('a replacement is counted in its own way, and a one-sided hold stays even', () => {
   const itemFor = (id: string) => {
     const day = swapInDay(monday, exerciseOf('plank'), exerciseOf(id), profileOf());
-    return atVolume({ ...plan, days: [day] }, 4).days[0]!.items.find(
+    return atVolume({ ...plan, routines: [day] }, 4).routines[0]!.items.find(
       (item) => item.exerciseId === id,
     );
   };
@@ -40,10 +52,39 @@ test('Sunday clashes with the Monday after it, and Saturday with nothing', () =>
   ]);
 });
 
-test('a new split keeps the trainee’s weekdays unless they would clash', () => {
+test('a new split keeps the trainee’s weekdays, even if they clash', () => {
   const beginner = planFor({ daysPerWeek: 4 });
   const upperLower = planFor({ daysPerWeek: 4, experience: 'intermediate' });
-  const kept = keepWeekdays(upperLower, beginner, exerciseOf);
-  expect(kept.days.map(({ weekday }) => weekday)).toEqual([0, 2, 4, 5]);
-  expect(keepWeekdays(beginner, upperLower, exerciseOf)).toEqual(beginner);
+  const replaced = replaceGeneratedRoutines(upperLower, beginner, [0, 1, 3, 4], exerciseOf);
+  expect(getWeekdays(replaced.schedule)).toEqual([0, 1, 3, 4]);
+});
+
+test('a new split keeps an own routine on its weekday', () => {
+  const own = { ...monday, id: 'own-1', name: 'Mine', origin: 'own' as const };
+  const days = [{ weekday: 0, routineId: own.id }, ...plan.schedule.days.slice(1)];
+  const previous = { ...plan, routines: [own, ...plan.routines], schedule: { days, rotation: [] } };
+  const generated = planFor({ daysPerWeek: 2 });
+  const replaced = replaceGeneratedRoutines(previous, generated, [0, 3], exerciseOf);
+  expect(weekOf(replaced)).toEqual(['0 Mine', '3 Full body B']);
+});
+
+test('Monday to Friday puts a beginner’s light days between the lifting days', () => {
+  const assigned = assignWeekdays(planFor({ daysPerWeek: 5 }), [0, 1, 2, 3, 4], exerciseOf);
+  expect(findClashes(assigned, exerciseOf)).toEqual([]);
+});
+
+test('new weekdays move only the workouts that have to move', () => {
+  expect(weekOf(changeWeekdays(plan, [2, 4, 6]))).toEqual([
+    '2 Full body B',
+    '4 Full body C',
+    '6 Full body A',
+  ]);
+});
+
+test.each([
+  { chosen: [], daysPerWeek: 3, expected: [0, 2, 4] },
+  { chosen: [1, 3, 5], daysPerWeek: 4, expected: [0, 1, 3, 5] },
+  { chosen: [0, 2, 4], daysPerWeek: 2, expected: [0, 4] },
+])('weekdays $chosen become $expected', ({ chosen, daysPerWeek, expected }) => {
+  expect(suggestWeekdays(chosen, profileOf({ daysPerWeek }))).toEqual(expected);
 });

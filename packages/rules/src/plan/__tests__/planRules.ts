@@ -7,9 +7,9 @@ import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
 
-import { plannedWork, type Plan, type PlanDay, type Profile } from '..';
+import { plannedWork, type PlanDay, type Profile } from '..';
 import { bossHp, forecastFight, sessionXp } from '../../game';
-import { itemsOf, liftsOf } from './plans';
+import { itemsOf, liftsOf, type PlanWithDays } from './plans';
 
 // These rules read catalog fields directly, so a defect in a planner helper cannot hide itself.
 
@@ -44,11 +44,11 @@ function listHardMuscles(day: PlanDay): string[] {
   return liftsOf(day).flatMap((lift) => lift.muscles.slice(0, isMultiJoint(lift) ? 2 : 1));
 }
 
-function countLifts({ days }: Plan, patternRegExp: RegExp): number {
+function countLifts({ days }: PlanWithDays, patternRegExp: RegExp): number {
   return days.flatMap(liftsOf).filter(({ pattern }) => patternRegExp.test(pattern)).length;
 }
 
-type Rule = (plan: Plan, profile: Profile, trainedWeeks: number) => boolean;
+type Rule = (plan: PlanWithDays, profile: Profile, trainedWeeks: number) => boolean;
 
 export const RULES: Record<string, Rule> = {
   'has a distinct, named day for each day asked for': ({ days }, { daysPerWeek }) =>

@@ -2,8 +2,8 @@ import { exercises } from '@tokkun/content';
 import { EQUIPMENT, EXPERIENCES, GOALS } from '@tokkun/contract';
 import memoize from 'lodash/memoize';
 
-import { DAYS_PER_WEEK, FIRST_CHOICE_SEED, generatePlan, lookupIn } from '..';
-import type { Plan, PlanDay, Profile } from '..';
+import { DAYS_PER_WEEK, FIRST_CHOICE_SEED, generatePlan, getPlanDays, lookupIn } from '..';
+import type { Plan, Profile, Routine } from '..';
 
 export const exerciseOf = lookupIn(exercises);
 export const FULL_GYM = [...EQUIPMENT];
@@ -18,15 +18,19 @@ export function profileOf(change: Partial<Profile> = {}): Profile {
   return { goal: 'muscle', experience: 'beginner', equipment: [], daysPerWeek: 3, ...change };
 }
 
+export const withDays = (plan: Plan) => ({ ...plan, days: getPlanDays(plan) });
+export type PlanWithDays = ReturnType<typeof withDays>;
+
 export function planFor(change: Partial<Profile> = {}, seed = FIRST_CHOICE_SEED) {
-  return generatePlan({ profile: profileOf(change), exercises, now: 0, seed });
+  return withDays(generatePlan({ profile: profileOf(change), exercises, now: 0, seed }));
 }
 
 /** Each item together with its exercise's fields. */
-export const itemsOf = memoize((day: PlanDay) =>
+export const itemsOf = memoize((day: Routine) =>
   day.items.map((item) => Object.assign({}, exerciseOf(item.exerciseId), item)),
 );
-export const liftsOf = memoize((day: PlanDay) =>
+export const liftsOf = memoize((day: Routine) =>
   itemsOf(day).filter(({ category }) => category === 'strength'),
 );
-export const weekOf = (plan: Plan) => plan.days.map(({ weekday, name }) => `${weekday} ${name}`);
+export const weekOf = (plan: Plan) =>
+  getPlanDays(plan).map(({ weekday, name }) => `${weekday} ${name}`);

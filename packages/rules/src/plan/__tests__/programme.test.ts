@@ -11,7 +11,7 @@ import {
 } from '..';
 import { FULL_GYM, exerciseOf, itemsOf, liftsOf, planFor, profileOf, weekOf } from './plans';
 
-const liftIds = ({ days }: Plan) => days.flatMap(liftsOf).map(({ id }) => id);
+const liftIds = ({ routines }: Plan) => routines.flatMap(liftsOf).map(({ id }) => id);
 
 test.each([
   ['beginner', 2, '0 Full body A,3 Full body B'],
@@ -113,7 +113,9 @@ test.each([
 ])('four sets of the %s are estimated at %i minutes', (exerciseId, expected) => {
   const dose = { sets: 4, targetReps: 8, maxReps: 12, targetSeconds: null, restSeconds: 55 };
   const items = [{ exerciseId, part: 'main' as const, ...dose }];
-  expect(estimateDayMinutes({ weekday: 0, name: 'Legs', items }, exerciseOf)).toBe(expected);
+  expect(estimateDayMinutes({ id: 'legs', name: 'Legs', origin: 'own', items }, exerciseOf)).toBe(
+    expected,
+  );
 });
 
 test('a beginner repeats a basic rather than stepping down for variety', () => {
@@ -129,8 +131,8 @@ test.each([
   [40, 5, null],
 ])('after %i trained weeks a beginner does %i sets', (trainedWeeks, sets, weeksToGo) => {
   const plan = atVolume(planFor({ goal: 'general' }), trainedWeeks);
-  const others = ({ days }: Plan) =>
-    days.flatMap(itemsOf).filter(({ category }) => category !== 'strength');
+  const others = ({ routines }: Plan) =>
+    routines.flatMap(itemsOf).filter(({ category }) => category !== 'strength');
   expect(setsPerLift(plan)).toEqual({ least: sets, most: sets });
   expect(others(plan)).toEqual(others(planFor({ goal: 'general' })));
   expect(weeksToNextSet(trainedWeeks)).toBe(weeksToGo);

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 
 import { FIRST_CHOICE_SEED, atVolume } from '..';
 import { LOADS, RULES } from './planRules';
-import { EVERY_KIND_OF_TRAINEE, FULL_GYM, planFor } from './plans';
+import { EVERY_KIND_OF_TRAINEE, FULL_GYM, planFor, withDays } from './plans';
 
 test.each(EVERY_KIND_OF_TRAINEE)(
   'a $goal plan for $daysPerWeek days is sound at $experience level, with any equipment',
@@ -14,7 +14,7 @@ test.each(EVERY_KIND_OF_TRAINEE)(
       const profile = { ...trainee, equipment };
       const plan = planFor(profile, seed);
       for (const trainedWeeks of [0, 4, 8]) {
-        const grown = atVolume(plan, trainedWeeks);
+        const grown = withDays(atVolume(plan, trainedWeeks));
         const broken = Object.keys(RULES).filter(
           (rule) => !RULES[rule]!(grown, profile, trainedWeeks),
         );

@@ -14,10 +14,10 @@ import { selectSets, type WorkingSets } from './workingSets';
 const UNPLANNED_SETS = 3;
 
 /** A plan's warm-up and stretches stay the same, and are nothing to beat. */
-export const ROUTINE_PARTS: readonly Target['part'][] = ['warm-up', 'stretch'];
+export const WARM_UP_AND_STRETCH_PARTS: readonly Target['part'][] = ['warm-up', 'stretch'];
 
-export const isRoutine = (target: Target | null): boolean =>
-  !!target && ROUTINE_PARTS.includes(target.part);
+export const isWarmUpOrStretch = (target: Target | null): boolean =>
+  !!target && WARM_UP_AND_STRETCH_PARTS.includes(target.part);
 
 /** Today's prefilled sets, and the reason for them. */
 export function suggestSets(input: ProgressionInput): SuggestedSets {
@@ -25,7 +25,7 @@ export function suggestSets(input: ProgressionInput): SuggestedSets {
   if (!target) return repeatLastTime(input);
   const plannedSets = times(target.sets, () => resetToTarget(EMPTY_SET, target));
   // One cardio exercise is planned for different durations on different days.
-  if (isRoutine(target) || exercise.category !== 'strength') {
+  if (isWarmUpOrStretch(target) || exercise.category !== 'strength') {
     return { sets: plannedSets, advice: null };
   }
   const [last, beforeLast] = findComparablePerformances(history, target, exercise.logging);

@@ -69,9 +69,9 @@ export class GameModel {
     for (const { week, max_hp: maxHp, hp } of fights) {
       const hits = sessions.filter((session) => session.week === week);
       const left = maxHp - sumBy(hits, 'damage');
-      if (left > 0) this.wonWeeks.delete(week);
-      else if (week === changedWeek && week === weekOf(account.today())) this.wonWeeks.add(week);
-      const won = this.wonWeeks.has(week) || this.paid.has(week);
+      const isHitInTime = week === changedWeek && week === weekOf(account.today());
+      if (left <= 0 && isHitInTime) this.wonWeeks.add(week);
+      const won = (left <= 0 && this.wonWeeks.has(week)) || this.paid.has(week);
       expect({ week, hp }).toEqual({ week, hp: won ? 0 : Math.max(1, left) });
     }
   }

@@ -59,8 +59,8 @@ export const editSets = (account, sessionId, sets) =>
 export const defeatBoss = async (account) => [await train(account, 90), await train(account, 90)];
 
 export async function followPlan(account) {
-  const { weekday } = (await readHome(account)).today.workout;
-  return (await logSession(account, { source: { kind: 'planned', weekday } })).game;
+  const { id: routineId } = (await readHome(account)).today.workout;
+  return (await logSession(account, { source: { kind: 'planned', routineId } })).game;
 }
 
 export async function playMission(account, missionId = missions[0].id) {

@@ -12,7 +12,7 @@ const dayBefore = (day) => moment.utc(day).subtract(1, 'day').format('YYYY-MM-DD
 export async function recountSessions(account, finishes) {
   const rows = await select(
     account,
-    `SELECT sessions.id, day, count(*) AS sets, total(reps) AS reps, total(seconds) AS seconds,
+    `SELECT sessions.id, day, scheduled_day AS scheduledDay, count(*) AS sets, total(reps) AS reps, total(seconds) AS seconds,
        ${STATS.map((stat) => `sum(stat = '${stat}') AS ${stat}`)}
      FROM sessions JOIN session_exercises entry ON session_id = sessions.id
        JOIN sets ON session_exercise_id = entry.id
@@ -39,14 +39,34 @@ export function recountWork(sessions) {
 export async function recountStreak(account, sessions) {
   const schedules = await select(account, 'SELECT * FROM schedules ORDER BY since DESC');
   const weekdaysOn = (day) =>
-    JSON.parse((schedules.find(({ since }) => since <= day) ?? schedules.at(-1)).weekdays);
-  let streak = 0;
-  for (let day = account.today(); ; day = dayBefore(day)) {
+    JSON.parse((schedules.find(({ since }) => since <= day) ?? schedules.at(-1)).days).map(
+      ({ weekday }) => weekday,
+    );
+  const overrides = await select(account, 'SELECT * FROM day_overrides');
+  const pauses = await select(account, 'SELECT * FROM pauses');
+  const today = account.today();
+
+  function isRequired(day) {
+    if (sessions.some((session) => session.scheduledDay === day && session.day < day)) return false;
+    if (pauses.some((pause) => pause.first_day <= day && day <= (pause.last_day ?? day)))
+      return false;
+    const override = overrides.find((row) => row.day === day);
+    if (override) return override.is_training === 1;
     const weekday = moment.utc(day).isoWeekday() - 1;
-    const owed = [dayBefore(day), day].every((date) => weekdaysOn(date).includes(weekday));
-    if (sessions.some((session) => session.day === day)) streak += 1;
-    else if (owed && day !== account.today()) return streak;
+    return [dayBefore(day), day].every((date) => weekdaysOn(date).includes(weekday));
   }
+
+  const trainedDays = new Set(sessions.map(({ day }) => day));
+  function countRunTo(lastDay) {
+    let length = 0;
+    for (let day = lastDay; ; day = dayBefore(day)) {
+      if (trainedDays.has(day)) length += 1;
+      else if (day !== lastDay && isRequired(day)) return length;
+    }
+  }
+
+  const tomorrow = moment.utc(today).add(1, 'day').format('YYYY-MM-DD');
+  return countRunTo(trainedDays.has(tomorrow) ? tomorrow : today);
 }
 
 export function rankOfXp(xp) {

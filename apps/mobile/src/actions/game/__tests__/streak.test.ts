@@ -99,8 +99,9 @@ test('a schedule saved while the clock was in 2030 applies once the clock is cor
   await followPlan(account);
   const wednesdayWorkout = (await readHome(account)).today.workout;
   await visit(account, '2030-01-07');
-  await moveWorkout(account, { name: wednesdayWorkout.name, to: 3 });
+  await moveWorkout(account, { day: { weekday: 2, routineId: wednesdayWorkout.id }, to: 3 });
   await visit(account, march(3));
+  await visit(account, march(5));
   await trainOn(account, [5]);
   expect(await streakOf(account)).toBe(2);
   expect(await firstWeekMarks(account)).toBe('trained rest rest trained planned rest rest');

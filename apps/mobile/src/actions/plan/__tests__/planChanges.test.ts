@@ -1,4 +1,4 @@
-import { hasExercise, setsPerLift } from '@tokkun/rules';
+import { getPlanDays, hasExercise, setsPerLift } from '@tokkun/rules';
 
 import { changeTrainingSettings, moveWorkout, regenerate, swapPlanExercise } from '..';
 import { failEachStatement } from '../../../__tests__/support/faultSweep';
@@ -20,13 +20,16 @@ import { saveCustomExercise } from '../../library';
 
 const setsOf = async (account: Account) => setsPerLift((await readPlan(account)).plan).most;
 const namesOf = async (account: Account) =>
-  (await readPlan(account)).week.map(({ workout }) => workout?.name.at(-1) ?? '-').join('');
+  (await readPlan(account)).week.map(({ routine }) => routine?.name.at(-1) ?? '-').join('');
 const weekdaysWith = async (account: Account, id: string) =>
-  (await readPlan(account)).plan.days
+  getPlanDays((await readPlan(account)).plan)
     .filter((day) => hasExercise(day, id))
     .map(({ weekday }) => weekday);
 
 const HARDER_PUSH_UP = { exerciseId: 'knee-push-up', replacementId: 'push-up' };
+const MONDAY = { weekday: 0, routineId: 'full-body-a' };
+const WEDNESDAY = { weekday: 2, routineId: 'full-body-b' };
+const FRIDAY = { weekday: 4, routineId: 'full-body-c' };
 const WEEK = 7 * 24 * 3_600_000;
 
 describe('volume', () => {
@@ -54,10 +57,10 @@ describe('volume', () => {
     expect(await setsOf(account)).toBe(3);
   });
 
-  test('is read with the plan in four statements that scan no history', async () => {
+  test('is read with the plan in three statements that scan no history', async () => {
     const account = await openPlayer();
     const statements = await account.watch(() => readCurrentTraining(account));
-    expect(statements).toHaveLength(4);
+    expect(statements).toHaveLength(3);
     expect(await tableScans(account, statements, ['sessions'])).toEqual([]);
   });
 });
@@ -65,7 +68,7 @@ describe('volume', () => {
 describe('a swap', () => {
   test('changes one day, or every day', async () => {
     const account = await openPlayer();
-    await swapPlanExercise(account, { ...HARDER_PUSH_UP, weekday: 4 });
+    await swapPlanExercise(account, { ...HARDER_PUSH_UP, routineId: 'full-body-c' });
     expect(await weekdaysWith(account, 'push-up')).toEqual([4]);
     await swapPlanExercise(account, HARDER_PUSH_UP);
     expect(await weekdaysWith(account, 'push-up')).toEqual([0, 4]);
@@ -100,7 +103,7 @@ describe('a swap', () => {
     await swapPlanExercise(account, {
       exerciseId: 'bodyweight-squat',
       replacementId: id,
-      weekday: 0,
+      routineId: 'full-body-a',
     });
     expect(await weekdaysWith(account, id)).toEqual([0]);
     await regenerate(account);
@@ -111,8 +114,8 @@ describe('a swap', () => {
 describe('a move', () => {
   test('counts once when tapped twice, and outlives Regenerate and a new goal', async () => {
     const account = await openPlayer();
-    await moveWorkout(account, { name: 'Full body C', to: 5 });
-    await Promise.all([1, 2].map(() => moveWorkout(account, { name: 'Full body A', to: 2 })));
+    await moveWorkout(account, { day: FRIDAY, to: 5 });
+    await Promise.all([1, 2].map(() => moveWorkout(account, { day: MONDAY, to: 2 })));
     await regenerate(account);
     await changeTrainingSettings(account, {
       ...(await readPlan(account)).profile,
@@ -125,11 +128,11 @@ describe('a move', () => {
     const account = await openPlayer();
     await followPlan(account);
     account.setNow(`${march(4)}T09:00`);
-    await moveWorkout(account, { name: 'Full body B', to: 1 });
+    await moveWorkout(account, { day: WEDNESDAY, to: 1 });
     expect(await streakOf(account)).toBe(1);
 
     account.setNow(`${march(7)}T09:00`);
-    await moveWorkout(account, { name: 'Full body C', to: 5 });
+    await moveWorkout(account, { day: FRIDAY, to: 5 });
     expect(await streakOf(account)).toBe(0);
   });
 });
@@ -146,14 +149,14 @@ test('this week’s boss is sized by the plan from before a change, even if not 
 test('the week marks what is done and opens on the next workout', async () => {
   const account = await openPlayer();
   await followPlan(account);
-  const { week, nextWeekday } = await readPlan(account);
-  expect(week.filter(({ done }) => done)).toMatchObject([{ date: march(2), isToday: true }]);
-  expect(nextWeekday).toBe(2);
+  const { week, nextDate } = await readPlan(account);
+  expect(week.filter(({ status }) => status === 'done')).toMatchObject([{ date: march(2) }]);
+  expect(nextDate).toBe(march(4));
 });
 
 const CORRECTIONS = Object.entries({
   swap: (account: Account) => swapPlanExercise(account, HARDER_PUSH_UP),
-  move: (account: Account) => moveWorkout(account, { name: 'Full body C', to: 5 }),
+  move: (account: Account) => moveWorkout(account, { day: FRIDAY, to: 5 }),
   regenerate,
 });
 
@@ -170,5 +173,5 @@ test.each(CORRECTIONS)(
 test('training settings can be changed without ever subscribing', async () => {
   const account = await openPlayer({ access: 'locked' });
   await failEachStatement(account, () => changeDays(account, 2));
-  expect(await namesOf(account)).toBe('A--B---');
+  expect(await namesOf(account)).toBe('A---B--');
 });

@@ -106,6 +106,6 @@ export async function live({ themeId, unit, custom, sessions, stillTraining }: L
     await editSession(account, { ...(await finished(account, sessionId)), sessionId, name, note });
   }
   await rollPeriods(account);
-  if (stillTraining) await startSession(account, { kind: 'planned', weekday: 0 });
+  if (stillTraining) await startSession(account, { kind: 'planned', routineId: 'full-body-a' });
   return account;
 }

@@ -135,7 +135,7 @@ describe('a bad file names its cause and changes nothing', () => {
     ['broken JSON', withValue('training', 'equipment', '['), /table of training/],
     ['JSON of another shape', withValue('schedules', 'weekdays', '["Mon"]'), /table of schedules/],
     ['an exercise with no name', withValue('exercises', 'data', '{}'), /table of exercises/],
-    ['an unknown exercise', withValue('plan_items', 'exercise_id', 'nothing'), /refers to/],
+    ['an unknown exercise', withValue('routine_items', 'exercise_id', 'nothing'), /refers to/],
     [
       'advice to do an unknown exercise',
       withValue('session_exercises', 'advice', '{"kind":"harder-version","exerciseId":"nothing"}'),

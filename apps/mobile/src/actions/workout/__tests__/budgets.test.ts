@@ -14,7 +14,8 @@ const operations: [string, number, Prepare][] = [
   [
     'starting',
     15,
-    async (account) => () => workout.startSession(account, { kind: 'planned', weekday: 0 }),
+    async (account) => () =>
+      workout.startSession(account, { kind: 'planned', routineId: 'full-body' }),
   ],
   [
     'repeating',
@@ -32,7 +33,7 @@ const operations: [string, number, Prepare][] = [
   ],
   [
     'finishing in a new week',
-    30,
+    41,
     async (account) => {
       await workout.tickSet(account, (await startPlanned(account)).bench.setIds[0]);
       account.setNow('2026-03-09T10:00');

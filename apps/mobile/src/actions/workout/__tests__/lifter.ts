@@ -29,12 +29,13 @@ const profile: Profile = {
 /** A subscriber whose every planned day is squats, bench presses and planks. */
 export async function openLifter() {
   const account = await openNodeAccount();
-  const days = [0, 2, 4].map((weekday) => ({ weekday, name: 'Full body', items }));
+  const days = [0, 2, 4].map((weekday) => ({ weekday, routineId: 'full-body' }));
+  const routines = [{ id: 'full-body', name: 'Full body', origin: 'generated' as const, items }];
   await account.db.write(async (sql) => {
     await saveTraining(
       sql,
       profile,
-      { id: 'plan', createdAt: account.now(), days },
+      { id: 'plan', createdAt: account.now(), routines, schedule: { days, rotation: [] } },
       account.today(),
     );
     await beginGame(sql, account, themes[0]!.id);
@@ -48,7 +49,7 @@ export const exerciseAt = async (account: NodeAccount, index: number) =>
   (await active(account)).exercises[index]!;
 
 export async function startPlanned(account: NodeAccount) {
-  await workout.startSession(account, { kind: 'planned', weekday: 0 });
+  await workout.startSession(account, { kind: 'planned', routineId: 'full-body' });
   const [squat, bench, plank] = (await active(account)).exercises;
   const idsOf = ({ id, sets }: NonNullable<typeof squat>) => ({
     id,

@@ -160,7 +160,7 @@ type Reads = (account: NodeAccount, today: string) => Promise<unknown>[];
 test.each<[string, number, Reads]>([
   [
     'Progress with history',
-    8,
+    10,
     (account, today) => [
       readOverview(account, today),
       readMonth(account, today, today),

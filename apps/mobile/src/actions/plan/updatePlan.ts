@@ -1,0 +1,25 @@
+import { listOutdatedOverrides, type Plan, type Profile } from '@tokkun/rules';
+
+import type { Account } from '../../account/account';
+import { deleteOverrides } from '../../db/calendarRepo';
+import { readTraining, saveTraining } from '../../db/trainingRepo';
+import { changeCalendar } from './changeCalendar';
+
+/** The plan is at its starting volume. */
+interface Programme {
+  profile: Profile;
+  plan: Plan;
+}
+
+/** Every change to the routines, the schedule or the training settings goes through here. */
+export function updatePlan(
+  account: Account,
+  change: (before: Programme) => Programme,
+): Promise<void> {
+  return changeCalendar(account, async (sql, calendar) => {
+    const before = await readTraining(sql, calendar.today);
+    const { profile, plan } = change({ profile: before.profile, plan: before.basePlan });
+    await deleteOverrides(sql, listOutdatedOverrides(calendar, plan.schedule));
+    await saveTraining(sql, profile, plan, calendar.today);
+  });
+}
