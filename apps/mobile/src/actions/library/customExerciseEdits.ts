@@ -57,10 +57,12 @@ export async function saveCustomExercise(
   return account.catalog.getState().exercise(saved.id);
 }
 
-/** Past sets and the plan's targets fill in the next workout, so they must keep their fields. */
+/** Past sets and the plan's targets fill in the next workout, so their values must keep their meaning. */
 async function rewrite(sql: Sql, original: Exercise, changed: Exercise): Promise<void> {
-  const sameFields = isEqual(LOGGED_FIELDS[original.logging], LOGGED_FIELDS[changed.logging]);
-  if (!sameFields && (await isLoggedOrPlanned(sql, original.id))) {
+  const isCompatible =
+    isEqual(LOGGED_FIELDS[original.logging], LOGGED_FIELDS[changed.logging]) &&
+    (original.logging === 'assisted-reps') === (changed.logging === 'assisted-reps');
+  if (!isCompatible && (await isLoggedOrPlanned(sql, original.id))) {
     throw new UserError('It is already in use. To log it another way, create a new exercise.');
   }
   await updateCustomExercise(sql, changed);

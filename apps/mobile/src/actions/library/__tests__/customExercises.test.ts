@@ -61,7 +61,21 @@ test('once in use, an exercise keeps the fields of its sets', async () => {
   await addExercises(account, [id]);
 
   await expect(loggedAs('time')).rejects.toThrow('already in use');
-  expect((await loggedAs('assisted-reps')).logging).toBe('assisted-reps');
+  expect((await loggedAs('bodyweight-reps')).logging).toBe('bodyweight-reps');
+});
+
+test.each([
+  ['weight-reps', 'assisted-reps'],
+  ['assisted-reps', 'bodyweight-reps'],
+] as const)('once in use, %s cannot become %s', async (before, after) => {
+  const account = await openLifter();
+  const { id } = await saveCustomExercise(account, { ...SLED, logging: before });
+  await startSession(account, { kind: 'empty' });
+  await addExercises(account, [id]);
+
+  await expect(saveCustomExercise(account, { ...SLED, logging: after }, id)).rejects.toThrow(
+    'already in use',
+  );
 });
 
 test.each<[Partial<ExerciseDraft>, string]>([
