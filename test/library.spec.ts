@@ -72,6 +72,27 @@ test('library: a refused, broken or slow video leaves the instructions and Retry
   await expect(app.button('Retry')).toBeHidden();
 });
 
+test('library: a clip that was cut off while loading plays when the connection returns', async ({
+  app,
+  page,
+  context,
+  allowErrors,
+}) => {
+  allowErrors();
+  const library = new Library(app);
+  await app.open('subscribed');
+  await library.open();
+  await page.route(/\.mp4/, (route) => route.abort('internetdisconnected'));
+  await library.show(SQUAT);
+  await expect(app.text('Video unavailable')).toBeVisible();
+  await context.setOffline(true);
+  await expect(app.text('You’re offline')).toBeVisible();
+
+  await page.unroute(/\.mp4/);
+  await context.setOffline(false);
+  await library.expectPlaying();
+});
+
 test('acceptance 8: offline, a session is saved and the video shows its placeholder', async ({
   app,
   page,
