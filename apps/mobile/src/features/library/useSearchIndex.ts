@@ -1,11 +1,13 @@
 import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import type { Catalog } from '../../account/catalog';
 import type { StoredExercise } from '../../db/catalogRepo';
 import { useCatalog } from '../data';
 import { indexExercises, type SearchIndex } from './search';
+
+const INDEX_DELAY_MS = 100;
 
 const indexes = new WeakMap<Catalog, SearchIndex<StoredExercise>>();
 
@@ -25,12 +27,16 @@ export function useSearchIndex(
   firstIds?: readonly string[],
 ): SearchIndex<StoredExercise> {
   const index = indexOf(useCatalog());
+  useEffect(() => {
+    // Builds the text index after the list is drawn and before the first keystroke.
+    const timer = setTimeout(index.getTextSearch, INDEX_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [index]);
+
   return useMemo(() => {
-    const entries = new Map(index.map((entry) => [entry.exercise.id, entry]));
-    if (only) return only.flatMap(({ id }) => entries.get(id) ?? []);
-    return union(
-      firstIds?.flatMap((id) => entries.get(id) ?? []),
-      index,
-    );
+    const exercisesById = new Map(index.exercises.map((exercise) => [exercise.id, exercise]));
+    const listedIds = only?.map(({ id }) => id) ?? firstIds ?? [];
+    const listed = listedIds.flatMap((id) => exercisesById.get(id) ?? []);
+    return { ...index, exercises: only ? listed : union(listed, index.exercises) };
   }, [index, only, firstIds]);
 }

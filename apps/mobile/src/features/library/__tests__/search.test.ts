@@ -1,4 +1,5 @@
 import { exercises } from '@tokkun/content';
+import type { Exercise } from '@tokkun/contract';
 
 import { buildCustomExercise } from '../../../actions/library';
 import { sortBySimilarity } from '../sortBySimilarity';
@@ -45,6 +46,28 @@ test.each(['Barbell bench press', 'Lying leg curl', 'Dumbbell lateral raise', 'K
 test('a part of the body finds what trains it', () => {
   expect(find('core').map(({ id }) => id)).toContain('plank');
   expect(find('legs').map(({ id }) => id)).toContain('bodyweight-squat');
+});
+
+test.each<[string, (exercise: Exercise) => boolean]>([
+  ['stretching', ({ category }) => category === 'stretch'],
+  ['warm up', ({ pattern }) => pattern === 'warm-up' || pattern === 'dynamic-stretch'],
+  ['warmups', ({ pattern }) => pattern === 'warm-up' || pattern === 'dynamic-stretch'],
+  ['no equipment', ({ equipment }) => equipment.length === 0],
+  ['quadriceps', ({ muscles }) => muscles[0] === 'quads'],
+  ['resistance band', ({ equipment }) => equipment.includes('band')],
+])('"%s" finds exactly those exercises', (query, isExpected) => {
+  const getIds = (found: Exercise[]) => found.map(({ id }) => id).sort();
+  expect(getIds(find(query))).toEqual(getIds(exercises.filter(isExpected)));
+});
+
+test.each([
+  ['dumbells', 'dumbbells'],
+  ['kettelbell swing', 'kettlebell swing'],
+  ['sholder press', 'shoulder press'],
+  ['romanain deadlift', 'romanian deadlift'],
+])('the misspelt "%s" finds what "%s" does', (typo, query) => {
+  expect(find(typo)).not.toEqual([]);
+  expect(find(typo).map(({ id }) => id)).toEqual(find(query).map(({ id }) => id));
 });
 
 test('blank text lists everything, and patterns and nonsense are only text', () => {
