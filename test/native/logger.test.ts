@@ -72,6 +72,24 @@ describe('sets', () => {
     expect(app.getText()).not.toMatch(/(new|first) record/i);
   });
 
+  test('drop sets and sets to failure are marked in the logger and in history', async () => {
+    await squat.logSet(1, { Weight: 100 });
+    await squat.logSet(2, { Weight: 60 });
+    await squat.openSetMenu(1);
+    await app.toggleSwitch('To failure');
+    await squat.openSetMenu(2);
+    await app.toggleSwitch('Drop set');
+    expect(squat.getNames('button', /^Set \d[DF]/)).toEqual(['Set 1F options', 'Set 2D options']);
+
+    await logger.finishWorkout();
+    await app.press('Done');
+    await app.selectTab('Progress');
+    await app.selectTab('History');
+    await app.emitLayout();
+    await app.press(/Free workout|Full body/);
+    expect(app.getText()).toMatch(/100 kg × \d+\s*To failure.*60 kg × \d+\s*Drop set/s);
+  });
+
   test('effort is set and cleared for each set', async () => {
     await squat.openSetMenu(2);
     await app.selectRadio(/^8\.5/);

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { UNITS } from '@tokkun/rules';
@@ -28,9 +29,8 @@ async function main(): Promise<void> {
   const planned: Comparison[][] = [];
   for (const unit of UNITS) {
     for (const path of values[unit] ?? []) {
-      const { workouts } = await readHistory(await openFile(await readFile(path, 'utf8')), {
-        unit,
-      });
+      const text = await readFile(resolve(process.env.INIT_CWD ?? '.', path), 'utf8');
+      const { workouts } = await readHistory(await openFile(text), { unit });
       imported.push(replayWorkouts(workouts, { unit, isPlanned: false }));
       planned.push(replayWorkouts(workouts, { unit, isPlanned: true }));
     }

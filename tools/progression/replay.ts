@@ -1,7 +1,13 @@
 import { exercises } from '@tokkun/content';
 import type { Exercise } from '@tokkun/contract';
-import { PERFORMANCES_COMPARED, barWeightKg, isWorkingSet, suggestSets } from '@tokkun/rules';
-import type { LoggedSet, Performance, Target, Unit } from '@tokkun/rules';
+import {
+  PERFORMANCES_COMPARED,
+  RECENT_WORKOUT_COUNT,
+  barWeightKg,
+  isWorkingSet,
+  suggestSets,
+} from '@tokkun/rules';
+import type { LocalDate, LoggedSet, Performance, Target, Unit } from '@tokkun/rules';
 import { createMatcher, type FileWorkout } from '@tokkun/transfer';
 import groupBy from 'lodash/groupBy';
 
@@ -27,8 +33,13 @@ const getTopWeightKg = (sets: readonly LoggedSet[]): number =>
 
 const isLoadedSet = (set: LoggedSet): boolean => isWorkingSet(set) && !!set.weightKg && !!set.reps;
 
-/** `performances` is newest first. */
-function replayExercise(exercise: Exercise, performances: Performance[], unit: Unit): Comparison[] {
+/** `performances` and `workoutDays` are newest first. */
+function replayExercise(
+  exercise: Exercise,
+  performances: Performance[],
+  workoutDays: readonly LocalDate[],
+  unit: Unit,
+): Comparison[] {
   return performances.flatMap((actual, index) => {
     const history = performances.slice(index + 1, index + 1 + PERFORMANCES_COMPARED);
     if (!history[0]) return [];
@@ -37,6 +48,9 @@ function replayExercise(exercise: Exercise, performances: Performance[], unit: U
       history,
       unit,
       target: TARGET,
+      recentWorkoutDays: workoutDays
+        .filter((day) => day < actual.day)
+        .slice(0, RECENT_WORKOUT_COUNT),
       today: actual.day,
       barKg: barWeightKg({ unit, barKg: null }),
       ownedEquipment: [],
@@ -72,9 +86,12 @@ export function replayWorkouts(
       sets: group.flatMap((entry) => entry.sets),
     })),
   );
+  const workoutDays = workouts.map(({ day }) => day).reverse();
   const loaded = performances.filter(({ sets }) => sets.some(isLoadedSet)).reverse();
   return Object.values(groupBy(loaded, 'name')).flatMap((group) => {
     const exercise = group[0]?.fileExercise && match(group[0].fileExercise);
-    return exercise?.logging === 'weight-reps' ? replayExercise(exercise, group, unit) : [];
+    return exercise?.logging === 'weight-reps'
+      ? replayExercise(exercise, group, workoutDays, unit)
+      : [];
   });
 }

@@ -1,5 +1,6 @@
 import {
   PERFORMANCES_COMPARED,
+  RECENT_WORKOUT_COUNT,
   isSameRange,
   type ExerciseSummary,
   type Instant,
@@ -101,4 +102,16 @@ export async function readPerformances(
     performance.sets.push(decodeSet(row));
   }
   return histories;
+}
+
+/** The days of the last few workouts up to `until`, newest first, without light missions. */
+export async function readRecentWorkoutDays(sql: Sql, until: Instant): Promise<LocalDate[]> {
+  const rows = await sql.all<{ day: LocalDate }>(
+    `SELECT day FROM sessions INDEXED BY sessions_outside_missions
+     WHERE status = 'finished' AND kind <> 'mission' AND started_at <= ?
+     ORDER BY started_at DESC LIMIT ?`,
+    until,
+    RECENT_WORKOUT_COUNT,
+  );
+  return rows.map(({ day }) => day);
 }

@@ -26,6 +26,8 @@ function describeChange(advice: Advice, unit: Unit): string {
       return `Reach ${formatCount(advice.reps, 'rep')} in every set to move up.`;
     case 'one-more-rep':
       return `Try one more rep. Reach ${advice.reps} reps in every set to move up.`;
+    case 'confirm-top':
+      return 'The next weight is a big step, so do that once more first.';
     case 'reach-time':
       return `Hold every set for ${formatSeconds(advice.seconds)} to move up.`;
     case 'new-range':

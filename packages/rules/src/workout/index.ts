@@ -7,6 +7,7 @@ export * from './previous';
 export * from './progression/comparison';
 export * from './progression/model';
 export * from './progression/suggestSets';
+export { findHardestSet } from './progression/workingSets';
 export * from './records';
 export * from './rest';
 export * from './sessionTimes';

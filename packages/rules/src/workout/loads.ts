@@ -60,3 +60,9 @@ export function shareOfLoadKg(kg: number, share: number, loading: Loading): numb
   const steps = Math.min(Math.round((weight * share) / step), Math.ceil(weight / step) - 1);
   return Math.min(kg, toKg(Math.max(steps * step, lightestLoad(loading)), loading.unit));
 }
+
+/** Like `shareOfLoadKg`, but keeps `kg` when that is nearer to the share than any lighter weight. */
+export function roundShareOfLoadKg(kg: number, share: number, loading: Loading): number {
+  const lighterKg = shareOfLoadKg(kg, share, loading);
+  return kg * share - lighterKg < kg - kg * share ? lighterKg : kg;
+}

@@ -55,6 +55,7 @@ export interface Evidence extends Omit<SetValues, 'distanceMeters'> {
 export type Advice = { evidence?: Evidence } & (
   | { kind: 'first-weight' | 'first-bar' | 'first-band' | 'first-help' | 'add-reps' }
   | { kind: 'new-range' | 'add-weight' | 'stronger-band' | 'lighter-band' | 'swap-exercise' }
+  | { kind: 'confirm-top' }
   | { kind: 'reach-top' | 'one-more-rep'; reps: number }
   | { kind: 'reach-time'; seconds: number }
   | { kind: 'heavier' | 'less-help'; byKg: number }

@@ -38,6 +38,7 @@ const ADVICE_FIELDS: Record<Advice['kind'], z.ZodRawShape> = {
   'stronger-band': {},
   'lighter-band': {},
   'swap-exercise': {},
+  'confirm-top': {},
   'reach-top': { reps: count },
   'one-more-rep': { reps: count },
   'reach-time': { seconds: count },

@@ -2,10 +2,8 @@ import type { Equipment } from '@tokkun/contract';
 import {
   DEFAULT_REST_SECONDS,
   SET_FIELDS,
-  barWeightKg,
   getPreviousSets,
   repeatWarmUps,
-  suggestSets,
   type LoggedSet,
   type Target,
 } from '@tokkun/rules';
@@ -14,8 +12,8 @@ import pick from 'lodash/pick';
 import type { Account } from '../../account/account';
 import type { Sql } from '../../db/database';
 import { readPreferences } from '../../db/exercisePreferenceRepo';
-import { readPerformances } from '../../db/exerciseSummaryRepo';
 import type { NewExercise } from '../../db/sessionExerciseRepo';
+import { readProgression } from '../../queries/workout/readProgression';
 
 export interface WantedExercise {
   exerciseId: string;
@@ -35,33 +33,19 @@ export async function prepareExercises(
   ownedEquipment: readonly Equipment[] = [],
 ): Promise<NewExercise[]> {
   const ids = wanted.map(({ exerciseId }) => exerciseId);
-  const histories = await readPerformances(sql, ids, account.now());
+  const { getHistory, suggest } = await readProgression(sql, account, ids, ownedEquipment);
   const preferences = await readPreferences(sql, ids);
   const catalog = account.catalog.getState();
-  const settings = account.settings.getState();
 
   return wanted.map(({ exerciseId, target = null, restSeconds, superset = null, sets }) => {
     const exercise = catalog.exercise(exerciseId);
     const preference = preferences.get(exerciseId);
-    const history = histories.get(exerciseId) ?? [];
-    const suggested = sets
-      ? { sets }
-      : suggestSets({
-          exercise,
-          target,
-          history,
-          today: account.today(),
-          unit: settings.unit,
-          barKg: barWeightKg(settings),
-          ownedEquipment,
-          catalog: catalog.exercises,
-          inSession: ids,
-        });
+    const suggested = sets ? { sets } : suggest(exerciseId, target, ids);
     // A planned lift's suggestion holds working sets only.
     const warmUps =
       target && exercise.logging === 'weight-reps'
         ? repeatWarmUps(
-            getPreviousSets(history, target, exercise.logging),
+            getPreviousSets(getHistory(exerciseId), target, exercise.logging),
             suggested.sets[0]?.weightKg ?? 0,
           )
         : [];

@@ -1,18 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatSeconds, type PlanItem } from '@tokkun/rules';
+import { findHardestSet, formatSeconds, formatSet, type PlanItem } from '@tokkun/rules';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { NextTarget } from '../../queries/plan/readNextTargets';
 import { space } from '../../theme/tokens';
 import { IconButton, Row, Stack, Text, Touchable } from '../../ui';
-import { useCatalog } from '../data';
+import { useCatalog, useUnit } from '../data';
 import { ExercisePoster } from '../library';
 import { describeDose } from './wording';
 
-export function PlanItemRow({ item, onSwap }: { item: PlanItem; onSwap(): void }): ReactNode {
+interface PlanItemRowProps {
+  item: PlanItem;
+  next?: NextTarget;
+  onSwap(): void;
+}
+
+export function PlanItemRow({ item, next, onSwap }: PlanItemRowProps): ReactNode {
   const navigation = useNavigation();
-  const { exerciseId, restSeconds } = item;
+  const unit = useUnit();
+  const { exerciseId } = item;
+  const { restSeconds } = next ?? item;
   const exercise = useCatalog().exercise(exerciseId);
+  const nextSet = findHardestSet(next?.sets ?? [], exercise.logging);
   return (
     <Row style={styles.row}>
       <Touchable
@@ -26,6 +36,11 @@ export function PlanItemRow({ item, onSwap }: { item: PlanItem; onSwap(): void }
             {describeDose(item, exercise)}
             {restSeconds > 0 && ` · rest ${formatSeconds(restSeconds)}`}
           </Text>
+          {nextSet && (
+            <Text variant="caption" tone="accent">
+              Next: {formatSet(nextSet, exercise.logging, unit)}
+            </Text>
+          )}
         </Stack>
       </Touchable>
       <IconButton

@@ -56,6 +56,7 @@ export function PlanWeek({ view }: { view: PlanView }): ReactNode {
       {routine ? (
         <WorkoutDay
           routine={routine}
+          nextTargets={view.nextTargets[routine.id] ?? []}
           profile={profile}
           onMove={trainingDay && (() => setMoving(true))}
         />

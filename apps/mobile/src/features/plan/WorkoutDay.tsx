@@ -3,6 +3,7 @@ import type { PlanPart, Profile, Routine } from '@tokkun/rules';
 import groupBy from 'lodash/groupBy';
 import { useState, type ReactNode } from 'react';
 
+import type { NextTarget } from '../../queries/plan/readNextTargets';
 import { Button, ListGroup, Row, Section, Stack, Text } from '../../ui';
 import { formatCount } from '../../utils/format';
 import { useCatalog } from '../data';
@@ -20,11 +21,12 @@ const SECTION_OF: Record<PlanPart, string> = {
 
 interface WorkoutDayProps {
   routine: Routine;
+  nextTargets: readonly NextTarget[];
   profile: Profile;
   onMove?(): void;
 }
 
-export function WorkoutDay({ routine, profile, onMove }: WorkoutDayProps): ReactNode {
+export function WorkoutDay({ routine, nextTargets, profile, onMove }: WorkoutDayProps): ReactNode {
   const [swapping, setSwapping] = useState<string | null>(null);
   const minutes = estimateDayMinutes(routine, useCatalog().exercise);
   const sections = groupBy(routine.items, ({ part }) => SECTION_OF[part]);
@@ -51,6 +53,7 @@ export function WorkoutDay({ routine, profile, onMove }: WorkoutDayProps): React
               <PlanItemRow
                 key={item.exerciseId}
                 item={item}
+                next={nextTargets[routine.items.indexOf(item)]}
                 onSwap={() => setSwapping(item.exerciseId)}
               />
             ))}

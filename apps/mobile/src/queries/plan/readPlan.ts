@@ -5,6 +5,7 @@ import chunk from 'lodash/chunk';
 import type { Account } from '../../account/account';
 import type { Training } from '../../db/trainingRepo';
 import { readGame } from '../game/gameState';
+import { readNextTargets, type NextTargets } from './readNextTargets';
 
 export interface PlanView extends Pick<Training, 'profile' | 'plan' | 'trainedWeeks'> {
   today: LocalDate;
@@ -15,10 +16,11 @@ export interface PlanView extends Pick<Training, 'profile' | 'plan' | 'trainedWe
   nextDate: LocalDate;
   /** Those of the usual week. */
   clashes: Clash[];
+  nextTargets: NextTargets;
 }
 
 export function readPlan(account: Account): Promise<PlanView> {
-  return readGame(account, ({ today, training, agenda }) => {
+  return readGame(account, async ({ today, training, agenda }, sql) => {
     const { profile, plan, trainedWeeks } = training;
     const days = agenda.filter(({ date }) => date >= mondayOf(today));
     const [week = [], nextWeek = []] = chunk(days, WEEKDAYS.length);
@@ -31,6 +33,7 @@ export function readPlan(account: Account): Promise<PlanView> {
       nextWeek,
       nextDate: listDueWorkouts(agenda)[0]?.date ?? today,
       clashes: findClashes(plan, account.catalog.getState().exercise),
+      nextTargets: await readNextTargets(sql, account, training),
     };
   });
 }

@@ -1,4 +1,5 @@
 import { describeAdvice, getPreviousSets, type Performance, type Target } from '..';
+import { addDays } from '../../calendar';
 import { lifted } from './builders';
 import {
   aPerformance,
@@ -12,6 +13,7 @@ import {
   squat,
   suggest,
   target,
+  today,
 } from './progressionBuilders';
 
 const curl = anExercise('curl', { logging: 'weight-reps', equipment: ['dumbbell'] });
@@ -203,4 +205,32 @@ test('a weight that was far too heavy is lowered at once', () => {
 
 test('a lifter who is below the range but gaining keeps the weight', () => {
   expect(suggest(squat, [did(2, 60, [8, 8, 7]), did(5, 60, [8, 7, 6])]).rows[2]).toBe('60×8');
+});
+
+describe('a step of over 15%', () => {
+  test('waits after one topped session', () => {
+    expect(suggest(curl, [did(2, 10, [12, 12, 12])])).toMatchObject({
+      rows: ['10×12', '10×12', '10×12'],
+      advice: { kind: 'confirm-top' },
+    });
+  });
+
+  test('is taken after two', () => {
+    const history = [2, 4].map((daysAgo) => did(daysAgo, 10, [12, 12, 12]));
+    expect(suggest(curl, history).rows[0]).toBe('12×8');
+  });
+});
+
+test.each([
+  [30, '100×10'],
+  [60, '90×8'],
+])('%i days without a lift, while training others, give %s', (daysAgo, expected) => {
+  const recentWorkoutDays = [2, 4, 7, 9, 11, 14].map((days) => addDays(today, -days));
+  expect(suggest(squat, [did(daysAgo, 100, [9, 9, 9])], { recentWorkoutDays }).rows[0]).toBe(
+    expected,
+  );
+});
+
+test('a short break takes reps off a light dumbbell, and not a quarter of its weight', () => {
+  expect(suggest(curl, [did(15, 4, [11, 11, 11])]).rows[0]).toBe('4×8');
 });

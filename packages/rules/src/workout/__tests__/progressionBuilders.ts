@@ -72,6 +72,14 @@ export function suggest(
   more: Partial<ProgressionInput> = {},
 ) {
   const setting = { target, today, unit: 'kg', barKg: 20, ownedEquipment: [], catalog } as const;
-  const { sets, advice } = suggestSets({ exercise, history, inSession: [], ...setting, ...more });
+  const recentWorkoutDays = history.map(({ day }) => day);
+  const { sets, advice } = suggestSets({
+    exercise,
+    history,
+    recentWorkoutDays,
+    inSession: [],
+    ...setting,
+    ...more,
+  });
   return { sets, advice, rows: sets.map((set) => `${set.weightKg}×${set.reps ?? set.seconds}`) };
 }

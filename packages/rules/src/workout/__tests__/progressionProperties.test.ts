@@ -117,6 +117,7 @@ function isTrue(advice: Advice, history: Performance[], range: Target, sets: Log
       return isTopped && isLoadChangedBy(-advice.byKg);
     case 'longer':
       return isTopped && sets.every((set) => set.seconds === evidence.seconds! + advice.bySeconds);
+    case 'confirm-top':
     case 'add-reps':
     case 'add-weight':
     case 'stronger-band':
@@ -173,7 +174,7 @@ test('every reason is true of the history', () => {
     }),
     RUNS,
   );
-  expect(kinds.size).toBe(19);
+  expect(kinds.size).toBe(20);
 });
 
 test('the planned number of sets is prefilled, and each can be ticked as it is', () => {

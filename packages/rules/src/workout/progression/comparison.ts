@@ -7,6 +7,8 @@ import { findWorkingSets, selectSets, type WorkingSets } from './workingSets';
 
 /** How many past sessions of an exercise are looked at: two each of three rep ranges. */
 export const PERFORMANCES_COMPARED = 6;
+/** How many recent workouts are searched for a break: a full week's at most. */
+export const RECENT_WORKOUT_COUNT = 6;
 
 /** An unplanned session below this share of the usual estimated max is an outlier. */
 const OUTLIER_MAX_SHARE = 0.75;

@@ -1,8 +1,7 @@
-import { nextLoadKg, raiseLoadKg, shareOfLoadKg } from '../loads';
+import { nextLoadKg, raiseLoadKg, roundShareOfLoadKg } from '../loads';
 import type { LoggedSet } from '../model';
 import { getMaxRatio } from '../summary';
 import { isSameRange, type ComparedPerformance } from './comparison';
-import { exceedsMaxLimit, getBestMaxKg } from './maxLimit';
 import type { PlannedInput, SuggestedSets } from './model';
 import { getLoading, resetToTarget } from './targetSets';
 import { getEvidence, type Verdict } from './verdict';
@@ -10,6 +9,8 @@ import { getAmount, getMinAmount } from './workingSets';
 
 /** Further reps show endurance, and earn no further weight. */
 const MAX_CREDITED_REPS = 12;
+/** A weight that was lifted for up to this many reps below the range is kept. */
+const MAX_REP_SHORTFALL = 2;
 
 /** Lowers a load that was lifted for too few reps to the same estimated max. Null if it can stay. */
 export function convertToMoreReps(
@@ -22,13 +23,11 @@ export function convertToMoreReps(
   const { topSets, loadKg } = last.working;
   const minReps = getMinAmount(target);
   const bestReps = Math.max(...topSets.map(getAmount));
-  const isWithinReach =
-    isSameRange(last.target, target) && !exceedsMaxLimit(loadKg, minReps, getBestMaxKg(topSets));
-  if (bestReps >= minReps || isWithinReach) return null;
+  if (minReps - bestReps <= MAX_REP_SHORTFALL) return null;
 
   const breakShare = verdict.outcome === 'break' ? verdict.loadShare : 1;
   const share = (breakShare * getMaxRatio(bestReps)) / getMaxRatio(minReps);
-  const convertedKg = shareOfLoadKg(loadKg, share, getLoading(input));
+  const convertedKg = roundShareOfLoadKg(loadKg, share, getLoading(input));
   if (convertedKg === loadKg) return null;
   const sets = lastSets.map((set) => ({
     ...resetToTarget(set, target),

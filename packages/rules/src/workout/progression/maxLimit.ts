@@ -10,7 +10,7 @@ export function getBestMaxKg(sets: readonly SetValues[]): number {
   return Math.max(0, ...sets.map((set) => (set.weightKg ?? 0) * getMaxRatio(set.reps ?? 1)));
 }
 
-export function exceedsMaxLimit(weightKg: number, reps: number, bestMaxKg: number): boolean {
+function exceedsMaxLimit(weightKg: number, reps: number, bestMaxKg: number): boolean {
   return weightKg * getMaxRatio(reps) > bestMaxKg * MAX_SHARE_OF_BEST;
 }
 

@@ -7,6 +7,8 @@ export interface ProgressionInput extends VersionInput {
   target: Target | null;
   /** Newest first. */
   history: readonly Performance[];
+  /** The days of the last few workouts, whatever their exercises. Newest first. */
+  recentWorkoutDays: readonly LocalDate[];
   today: LocalDate;
   unit: Unit;
   barKg: number;

@@ -1,4 +1,4 @@
-import { nextLoadKg, shareOfLoadKg, stepDownKg } from '../loads';
+import { nextLoadKg, roundShareOfLoadKg, shareOfLoadKg, stepDownKg } from '../loads';
 import type { LoggedSet, Target } from '../model';
 import { SET_LIMITS } from '../setLimits';
 import type { PlannedInput, SuggestedSets } from './model';
@@ -83,10 +83,12 @@ export function stepDown(
 ): SuggestedSets {
   const { exercise, target } = input;
   const loading = getLoading(input);
+  // Misses need a lighter weight however large the step is; a break does not.
+  const reduceLoad = outcome === 'break' ? roundShareOfLoadKg : shareOfLoadKg;
   const getEasierKg = (kg: number): number =>
     exercise.logging === 'assisted-reps'
       ? nextLoadKg(kg, loading)
-      : shareOfLoadKg(kg, loadShare, loading);
+      : reduceLoad(kg, loadShare, loading);
   if (outcome === 'break' || (loadKg > 0 && getEasierKg(loadKg) !== loadKg)) {
     const sets = lastSets.map((set) => ({
       ...resetToTarget(set, target),

@@ -8,7 +8,7 @@ import { getBestMaxKg, limitReps } from './maxLimit';
 import type { PlannedInput, ProgressionInput, SuggestedSets } from './model';
 import { keepLoad, stepDown, stepUp } from './steps';
 import { getLoading, resetToTarget } from './targetSets';
-import { judgeProgress, type Verdict } from './verdict';
+import { getEvidence, judgeProgress, type Verdict } from './verdict';
 import { selectSets, type WorkingSets } from './workingSets';
 
 const UNPLANNED_SETS = 3;
@@ -70,9 +70,20 @@ function applyVerdict(
   verdict: Verdict,
   input: PlannedInput,
 ): SuggestedSets {
-  if (verdict.outcome === 'steady') return keepLoad(lastSets, verdict, input.target);
-  if (verdict.outcome === 'topped') return stepUp(lastSets, working, verdict, input);
-  return stepDown(lastSets, working, verdict, input);
+  switch (verdict.outcome) {
+    case 'steady':
+      return keepLoad(lastSets, verdict, input.target);
+    case 'unconfirmed':
+      return {
+        sets: keepLoad(lastSets, verdict, input.target).sets,
+        advice: { kind: 'confirm-top', evidence: getEvidence(working.topSets) },
+      };
+    case 'topped':
+      return stepUp(lastSets, working, verdict, input);
+    case 'break':
+    case 'misses':
+      return stepDown(lastSets, working, verdict, input);
+  }
 }
 
 function repeatLastTime(input: ProgressionInput): SuggestedSets {

@@ -1,21 +1,22 @@
 import meanBy from 'lodash/meanBy';
 
-import { daysBetween } from '../../calendar';
+import { daysBetween, type LocalDate } from '../../calendar';
+import { nextLoadKg } from '../loads';
 import type { Evidence, LoggedSet, Target } from '../model';
 import { isSameRange, type ComparedPerformance } from './comparison';
 import type { PlannedInput } from './model';
+import { getLoading } from './targetSets';
 import { getAmount, getMinAmount } from './workingSets';
 
-/** Longest first. */
-const BREAKS = [
-  { minDays: 56, loadShare: 0.75 },
-  { minDays: 14, loadShare: 0.9 },
-];
-const LOAD_SHARE_AFTER_MISSES = 0.9;
+const BREAK_DAYS = { short: 14, long: 56 };
+const LARGE_STEP_RATIO = 1.15;
+const EASED_LOAD_SHARE = 0.9;
+const LOAD_SHARE_AFTER_LONG_BREAK = 0.75;
 
 /** What the last sessions say about an exercise. */
 export interface Verdict {
-  outcome: 'break' | 'misses' | 'topped' | 'steady';
+  /** `unconfirmed` is topped once, before a step so large that it takes twice. */
+  outcome: 'break' | 'misses' | 'topped' | 'unconfirmed' | 'steady';
   /** The reps or seconds that every top set needs for a step up. */
   goal: number;
   /** Below 1 after a break or misses. */
@@ -30,10 +31,26 @@ export function getEvidence(sets: readonly LoggedSet[]): Evidence {
   return { setCount: sets.length, weightKg, reps, seconds };
 }
 
-/** The longest time without the exercise, in any range, from `last` until today. */
-function getBreakDays(last: ComparedPerformance, { history, today }: PlannedInput): number {
-  const days = history.map(({ day }) => day).filter((day) => day >= last.day);
-  return Math.max(...days.map((day, index) => daysBetween(day, days[index - 1] ?? today)));
+/**
+ * Null when there was no break since `last`. Other training keeps most of a lift's strength, so
+ * only a long time without this one exercise counts.
+ */
+function getLoadShareAfterBreak(last: ComparedPerformance, input: PlannedInput): number | null {
+  function getLongestGap(days: readonly LocalDate[]): number {
+    const daysSinceLast = days.filter((day) => day >= last.day);
+    return Math.max(
+      0,
+      ...daysSinceLast.map((day, index) =>
+        daysBetween(day, daysSinceLast[index - 1] ?? input.today),
+      ),
+    );
+  }
+  const trainingGap = getLongestGap(input.recentWorkoutDays);
+  if (trainingGap >= BREAK_DAYS.long) return LOAD_SHARE_AFTER_LONG_BREAK;
+  const exerciseGap = getLongestGap(input.history.map(({ day }) => day));
+  return trainingGap >= BREAK_DAYS.short || exerciseGap >= BREAK_DAYS.long
+    ? EASED_LOAD_SHARE
+    : null;
 }
 
 /** The least that counts as done: the bottom of the rep range, or the hold that was asked. */
@@ -67,6 +84,24 @@ function hasReachedGoal({ working }: ComparedPerformance, goal: number, target: 
   );
 }
 
+function needsConfirmation(
+  last: ComparedPerformance,
+  beforeLast: ComparedPerformance | undefined,
+  goal: number,
+  input: PlannedInput,
+): boolean {
+  const { loadKg } = last.working;
+  const isLargeStep =
+    input.exercise.logging === 'weight-reps' &&
+    loadKg > 0 &&
+    nextLoadKg(loadKg, getLoading(input)) > loadKg * LARGE_STEP_RATIO;
+  const isConfirmed =
+    isSameRange(last.target, input.target) &&
+    beforeLast?.working.loadKg === loadKg &&
+    hasReachedGoal(beforeLast, goal, input.target);
+  return isLargeStep && !isConfirmed;
+}
+
 /** Only a session that was given this target can fall short of it. */
 function hasFallenShort(performance: ComparedPerformance, target: Target): boolean {
   const requiredAmount = getRequiredAmount(performance, target);
@@ -96,11 +131,13 @@ export function judgeProgress(
 ): Verdict {
   const { target } = input;
   const goal = getGoal(last, beforeLast, target);
-  const breakDays = getBreakDays(last, input);
-  const easing = BREAKS.find(({ minDays }) => breakDays >= minDays);
-  if (easing) return { outcome: 'break', goal, loadShare: easing.loadShare };
-  if (hasReachedGoal(last, goal, target)) return { outcome: 'topped', goal, loadShare: 1 };
+  const loadShare = getLoadShareAfterBreak(last, input);
+  if (loadShare) return { outcome: 'break', goal, loadShare };
+  if (hasReachedGoal(last, goal, target)) {
+    const outcome = needsConfirmation(last, beforeLast, goal, input) ? 'unconfirmed' : 'topped';
+    return { outcome, goal, loadShare: 1 };
+  }
   return beforeLast && hasStalled(last, beforeLast, target)
-    ? { outcome: 'misses', goal, loadShare: LOAD_SHARE_AFTER_MISSES }
+    ? { outcome: 'misses', goal, loadShare: EASED_LOAD_SHARE }
     : { outcome: 'steady', goal, loadShare: 1 };
 }

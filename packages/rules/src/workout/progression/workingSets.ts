@@ -8,7 +8,7 @@ import { EMPTY_SET, type LoggedSet, type SetValues, type TargetRange } from '../
 import { isWorkingSet } from '../summary';
 
 /** A lone heavy set below this share of the target's reps is a max attempt. */
-const MIN_SHARE_OF_TARGET = 0.75;
+const MIN_SHARE_OF_TARGET = 0.5;
 /** An untagged set that follows the top load at under this share of it is a drop set. */
 const DROP_SET_LOAD_SHARE = 0.7;
 
@@ -30,6 +30,14 @@ function getDifficulty({ weightKg }: SetValues, logging: LoggingKind): number {
   return (weightKg ?? 0) * (logging === 'assisted-reps' ? -1 : 1);
 }
 
+/** The first set with the heaviest load, or the least help. */
+export function findHardestSet(
+  sets: readonly LoggedSet[],
+  logging: LoggingKind,
+): LoggedSet | undefined {
+  return maxBy(sets, (set) => getDifficulty(set, logging));
+}
+
 /** Leaves out warm-ups, drop sets, failed lifts and max attempts. Null when no set remains. */
 export function findWorkingSets(
   loggedSets: readonly LoggedSet[],
@@ -47,7 +55,7 @@ export function findWorkingSets(
       (sets) => sets.length === maxSetCount || sets.some((set) => getAmount(set) >= minAmount),
     )
     .flat();
-  const firstTopSet = maxBy(eligibleSets, (set) => getDifficulty(set, logging));
+  const firstTopSet = findHardestSet(eligibleSets, logging);
   if (!firstTopSet) return null;
 
   const loadKg = firstTopSet.weightKg ?? 0;

@@ -83,6 +83,14 @@ test('a light set in a free workout leaves the planned weight alone', async () =
   expect(await readNextSquats(account)).toEqual(['80×10', '80×10', '80×10']);
 });
 
+test('three weeks without a workout ease the weight', async () => {
+  const account = await openLifter();
+  await logSquats(account, '100', '9');
+  account.setNow(account.now() + 21 * 24 * HOUR);
+
+  expect(await readNextSquats(account)).toEqual(['90×8', '90×8', '90×8']);
+});
+
 test.each([
   ['drop set', ['1,100,12', '2,100,12', 'F,100,12', 'D,80,6'], ['102.5×8', '102.5×8', '102.5×8']],
   ['ramp', ['1,40,12', '2,60,12', '3,80,10', '4,100,8', '5,100,8'], ['80×11', '100×9', '100×9']],

@@ -1,0 +1,45 @@
+import { isLift, type Routine, type SuggestedSets } from '@tokkun/rules';
+
+import type { Account } from '../../account/account';
+import type { Sql } from '../../db/database';
+import { readPreferences } from '../../db/exercisePreferenceRepo';
+import type { Training } from '../../db/trainingRepo';
+import { readProgression } from '../workout/readProgression';
+
+/** What the logger would start a routine's item with today. */
+export interface NextTarget {
+  /** Empty unless the item is a lift that has been done before. */
+  sets: SuggestedSets['sets'];
+  restSeconds: number;
+}
+
+/** By routine id, in the order of the routine's items. */
+export type NextTargets = Record<Routine['id'], NextTarget[]>;
+
+export async function readNextTargets(
+  sql: Sql,
+  account: Account,
+  { plan, profile }: Training,
+): Promise<NextTargets> {
+  const getIds = (items: Routine['items']): string[] => items.map((item) => item.exerciseId);
+  const allItems = plan.routines.flatMap(({ items }) => items);
+  const preferences = await readPreferences(sql, getIds(allItems));
+  const { getHistory, suggest } = await readProgression(
+    sql,
+    account,
+    getIds(allItems.filter(isLift)),
+    profile.equipment,
+  );
+
+  function getTargets({ items }: Routine): NextTarget[] {
+    return items.map((item) => {
+      const { exerciseId } = item;
+      const hasHistory = isLift(item) && getHistory(exerciseId).length > 0;
+      return {
+        sets: hasHistory ? suggest(exerciseId, item, getIds(items)).sets : [],
+        restSeconds: preferences.get(exerciseId)?.restSeconds ?? item.restSeconds,
+      };
+    });
+  }
+  return Object.fromEntries(plan.routines.map((routine) => [routine.id, getTargets(routine)]));
+}
