@@ -9,6 +9,8 @@ export const HOME_BEGINNER: Profile = {
   experience: 'beginner',
   equipment: [],
   daysPerWeek: 3,
+  maxMinutes: null,
+  limits: [],
 };
 
 export const GYM_BEGINNER: Profile = {

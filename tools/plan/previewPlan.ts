@@ -5,6 +5,7 @@ import { EQUIPMENT, EXPERIENCES, GOALS } from '@tokkun/contract';
 import {
   DAYS_PER_WEEK,
   FIRST_CHOICE_SEED,
+  UNRESTRICTED,
   atVolume,
   generatePlan,
   getPlanDays,
@@ -76,7 +77,7 @@ export function previewPlan(args: string[], now: Instant): string {
   }
 
   const { days, weeks, seed, ...answers } = data;
-  const profile = { ...answers, daysPerWeek: days };
+  const profile = { ...answers, ...UNRESTRICTED, daysPerWeek: days };
   const plan = atVolume(generatePlan({ profile, exercises, now, seed }), weeks);
   if (!values.json) return planTable(plan, exercises);
   const json = {

@@ -12,7 +12,17 @@ import { HABITS, playYear } from './playYear';
 type Cell = string | number | null;
 
 function beginnersYear(daysPerWeek: number, habit: Habit): PlayedWeek[] {
-  return playYear({ goal: 'general', experience: 'beginner', equipment: [], daysPerWeek }, habit);
+  return playYear(
+    {
+      goal: 'general',
+      experience: 'beginner',
+      equipment: [],
+      daysPerWeek,
+      maxMinutes: null,
+      limits: [],
+    },
+    habit,
+  );
 }
 
 function section(heading: string, columns: Cell[], rows: Cell[][]): string {

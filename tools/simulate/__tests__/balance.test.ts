@@ -9,7 +9,10 @@ const oneMissionADay = (day) => Math.min(1, HABITS['Follows the forecast'](day))
 
 describe.each(GOALS)('a beginner whose goal is %s', (goal) => {
   const year = (daysPerWeek, habit) =>
-    playYear({ goal, experience: 'beginner', equipment: [], daysPerWeek }, habit);
+    playYear(
+      { goal, experience: 'beginner', equipment: [], daysPerWeek, maxMinutes: null, limits: [] },
+      habit,
+    );
 
   test.each(DAYS_PER_WEEK)(
     'at %i days beats the first boss with one mission a day at most',

@@ -103,6 +103,10 @@ export type LoggingKind = (typeof LOGGING_KINDS)[number];
 /** The planner takes staples first, then variations, and leaves specialities to the library. */
 export const PLAN_ROLES = ['staple', 'variation', 'speciality'] as const;
 
+/** `back` is the lower back. */
+export const JOINTS = ['knees', 'back', 'shoulders', 'wrists'] as const;
+export type Joint = (typeof JOINTS)[number];
+
 export const exerciseSchema = z.object({
   id: slugSchema,
   name: textSchema,
@@ -123,6 +127,10 @@ export const exerciseSchema = z.object({
   perSide: z.boolean(),
   /** Has jumps or running. */
   highImpact: z.boolean(),
+  /** Done lying, sitting, kneeling or with the hands on the floor. A bench does not count. */
+  onFloor: z.boolean(),
+  /** The joints that it loads hard, rests weight on, or takes to the end of their range. */
+  stresses: z.array(z.enum(JOINTS)),
   easier: slugSchema.nullable(),
   harder: slugSchema.nullable(),
 });

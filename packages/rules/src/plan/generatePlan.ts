@@ -58,5 +58,6 @@ export function generatePlan({ profile, exercises, now, seed }: PlanRequest): Pl
     createdAt: now,
     routines: days.map(({ weekday, ...routine }) => routine),
     schedule: { days: days.map(({ weekday, id }) => ({ weekday, routineId: id })), rotation: [] },
+    earnedExerciseIds: [],
   };
 }

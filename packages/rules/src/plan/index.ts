@@ -1,5 +1,6 @@
 export * from './estimateDayMinutes';
 export * from './generatePlan';
+export * from './limits';
 export * from './model';
 export * from './planDay';
 export * from './plannedWork';

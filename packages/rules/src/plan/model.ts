@@ -1,8 +1,10 @@
 import type { Equipment, Exercise, Experience, Goal } from '@tokkun/contract';
 
 import type { Instant, Weekday } from '../calendar';
+import type { Limit } from './limits';
 
 export const DAYS_PER_WEEK = [2, 3, 4, 5, 6] as const;
+export const MAX_MINUTES_OPTIONS = [15, 20, 30, 45, 60] as const;
 
 export interface Profile {
   goal: Goal;
@@ -10,7 +12,16 @@ export interface Profile {
   equipment: Equipment[];
   /** Not stored: it is the number of days in the plan's schedule. */
   daysPerWeek: number;
+  /** The longest that a generated day may take. Null for no limit. */
+  maxMinutes: number | null;
+  limits: Limit[];
 }
+
+/** The defaults of the optional answers. */
+export const UNRESTRICTED: Pick<Profile, 'maxMinutes' | 'limits'> = {
+  maxMinutes: null,
+  limits: [],
+};
 
 export const PLAN_PARTS = ['warm-up', 'main', 'accessory', 'core', 'cardio', 'stretch'] as const;
 export type PlanPart = (typeof PLAN_PARTS)[number];
@@ -24,7 +35,12 @@ export interface PlanItem {
   /** The top of the rep range. */
   maxReps: number | null;
   targetSeconds: number | null;
+  /** In a superset, the rest after a round. */
   restSeconds: number;
+  /** Adjacent items with the same number are done in rounds, one set of each. */
+  superset: number | null;
+  /** The volume step from which it is left out, so that a generated day keeps to `maxMinutes`. */
+  droppedAtStep: number | null;
 }
 
 export interface Routine {
@@ -55,6 +71,8 @@ export interface Plan {
   createdAt: Instant;
   routines: Routine[];
   schedule: Schedule;
+  /** Harder versions that the trainee has moved up to. A rebuilt plan starts from them. */
+  earnedExerciseIds: string[];
 }
 
 /** A routine together with one weekday that it is fixed to. */

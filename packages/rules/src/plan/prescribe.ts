@@ -20,7 +20,7 @@ import type { PlanItem, PlanPart, Profile } from './model';
 import { isBigBarbellLift, isContinuous, isInGroup, resistanceOf } from './traits';
 import { VOLUME } from './volume';
 
-type Dose = Omit<PlanItem, 'exerciseId' | 'part'>;
+type Dose = Omit<PlanItem, 'exerciseId' | 'part' | 'superset' | 'droppedAtStep'>;
 
 /** A one-sided exercise gets a set for each side. */
 function timed({ perSide }: Exercise, rounds: number, seconds: number, restSeconds = 0): Dose {
@@ -119,12 +119,12 @@ export function prescribe(
   dayKind: DayKind,
   profile: Profile,
 ): PlanItem {
-  const place = { exerciseId: exercise.id, part };
+  const base = { exerciseId: exercise.id, part, superset: null, droppedAtStep: null };
   if (exercise.category === 'strength' || !logsTime(exercise.logging)) {
-    return { ...place, ...liftDose(exercise, part, profile) };
+    return { ...base, ...liftDose(exercise, part, profile) };
   }
-  if (exercise.category === 'stretch') return { ...place, ...timed(exercise, 1, STRETCH_SECONDS) };
+  if (exercise.category === 'stretch') return { ...base, ...timed(exercise, 1, STRETCH_SECONDS) };
   const minutes =
     part === 'warm-up' ? WARM_UP_MINUTES : GOAL_DOSES[profile.goal].cardioMinutes[dayKind];
-  return { ...place, ...cardioDose(exercise, minutes) };
+  return { ...base, ...cardioDose(exercise, minutes) };
 }

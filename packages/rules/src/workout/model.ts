@@ -41,7 +41,7 @@ export interface SessionSet extends DraftSet {
 }
 
 /** What the plan asked of an exercise when the session began. */
-export type Target = Omit<PlanItem, 'exerciseId' | 'restSeconds'>;
+export type Target = Pick<PlanItem, 'part' | 'sets' | 'targetReps' | 'maxReps' | 'targetSeconds'>;
 
 /** The reps or seconds that a target asks of each set. */
 export type TargetRange = Pick<Target, 'targetReps' | 'maxReps' | 'targetSeconds'>;

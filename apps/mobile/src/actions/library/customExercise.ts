@@ -45,7 +45,10 @@ export function buildCustomExercise(id: string, draft: ExerciseDraft): Exercise 
     // The user can swap it into the plan, but the planner never chooses it for them.
     role: 'speciality',
     perSide: false,
+    // Only the user knows what it stresses, so no limit excludes it.
     highImpact: false,
+    onFloor: false,
+    stresses: [],
     easier: null,
     harder: null,
   } satisfies Exercise);

@@ -1,5 +1,12 @@
 import { EQUIPMENT, exerciseSchema, worldSchema, worldStorySchema } from '@tokkun/contract';
-import { PLAN_PARTS, SET_FIELDS, type Advice, type Evidence, type Target } from '@tokkun/rules';
+import {
+  LIMITS,
+  PLAN_PARTS,
+  SET_FIELDS,
+  type Advice,
+  type Evidence,
+  type Target,
+} from '@tokkun/rules';
 import type { Fingerprint } from '@tokkun/transfer';
 import { z, type ZodType } from 'zod';
 
@@ -61,6 +68,8 @@ export const JSON_COLUMNS: Record<string, ZodType> = {
   'themes.data': worldSchema,
   'themes.story': worldStorySchema,
   'training.equipment': z.array(z.enum(EQUIPMENT)),
+  'training.limits': z.array(z.enum(LIMITS)),
+  'training.earned_exercise_ids': z.array(z.string()),
   'schedules.days': z.array(z.object({ weekday: count.max(6), routineId: z.string().nullable() })),
   'schedules.rotation': z.array(z.string()),
   'imports.created_exercise_ids': z.array(z.string()),

@@ -81,11 +81,14 @@ async function plannedOutline(
   const { plan, profile } = await readTraining(sql, account.today());
   const routine = findRoutine(plan, routineId);
   if (!routine) throw new UserError('That workout is no longer in your plan.');
-  const wanted = routine.items.map(({ exerciseId, restSeconds, ...target }) => ({
-    exerciseId,
-    restSeconds,
-    target,
-  }));
+  const wanted = routine.items.map(
+    ({ exerciseId, restSeconds, superset, droppedAtStep, ...target }) => ({
+      exerciseId,
+      restSeconds,
+      superset,
+      target,
+    }),
+  );
   const exercises = await prepareExercises(sql, account, wanted, profile.equipment);
   return {
     kind: 'planned',

@@ -7,6 +7,7 @@ import { addCatalogRevision } from './005_catalog_revision';
 import { progressionColumns } from './006_progression';
 import { addRoutines } from './007_routines';
 import { calendarTables } from './008_calendar';
+import { addPlanFit } from './009_plan_fit';
 
 /** A database's format version is how many of these it has run. Never edit a released one. */
 export const migrations: readonly Migration[] = [
@@ -18,4 +19,5 @@ export const migrations: readonly Migration[] = [
   progressionColumns,
   addRoutines,
   calendarTables,
+  addPlanFit,
 ];

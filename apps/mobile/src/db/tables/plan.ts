@@ -6,7 +6,7 @@ import { column, columnGroup, jsonColumn } from '../fields';
 interface TrainingRow {
   id: 1;
   profile: Omit<Profile, 'daysPerWeek'>;
-  plan: Pick<Plan, 'id' | 'createdAt'>;
+  plan: Pick<Plan, 'id' | 'createdAt' | 'earnedExerciseIds'>;
 }
 
 export const trainingTable = defineTable<TrainingRow>('training', {
@@ -15,10 +15,13 @@ export const trainingTable = defineTable<TrainingRow>('training', {
     goal: column('goal'),
     experience: column('experience'),
     equipment: jsonColumn('equipment'),
+    maxMinutes: column('max_minutes'),
+    limits: jsonColumn('limits'),
   }),
   plan: columnGroup({
     id: column('plan_id'),
     createdAt: column('plan_created_at'),
+    earnedExerciseIds: jsonColumn('earned_exercise_ids'),
   }),
 });
 
@@ -53,5 +56,7 @@ export const routineItemsTable = defineTable<RoutineItemRow>('routine_items', {
     maxReps: column('max_reps'),
     targetSeconds: column('target_seconds'),
     restSeconds: column('rest_seconds'),
+    superset: column('superset'),
+    droppedAtStep: column('dropped_at_step'),
   }),
 });

@@ -1,4 +1,4 @@
-import type { Profile } from '@tokkun/rules';
+import { UNRESTRICTED, type Profile } from '@tokkun/rules';
 import { useState, type ReactNode } from 'react';
 
 import { completeOnboarding } from '../../actions/completeOnboarding';
@@ -55,7 +55,10 @@ export function OnboardingWizard({ onDone }: { onDone(): void }): ReactNode {
 
   function finish(): void {
     if (!themeId || !goal || !experience || !equipment || !daysPerWeek) return;
-    void complete.run({ themeId, profile: { goal, experience, equipment, daysPerWeek } });
+    void complete.run({
+      themeId,
+      profile: { ...UNRESTRICTED, goal, experience, equipment, daysPerWeek },
+    });
   }
 
   return (

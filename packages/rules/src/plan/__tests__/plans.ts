@@ -2,7 +2,14 @@ import { exercises } from '@tokkun/content';
 import { EQUIPMENT, EXPERIENCES, GOALS } from '@tokkun/contract';
 import memoize from 'lodash/memoize';
 
-import { DAYS_PER_WEEK, FIRST_CHOICE_SEED, generatePlan, getPlanDays, lookupIn } from '..';
+import {
+  DAYS_PER_WEEK,
+  FIRST_CHOICE_SEED,
+  UNRESTRICTED,
+  generatePlan,
+  getPlanDays,
+  lookupIn,
+} from '..';
 import type { Plan, Profile, Routine } from '..';
 
 export const exerciseOf = lookupIn(exercises);
@@ -15,7 +22,14 @@ export const EVERY_KIND_OF_TRAINEE = GOALS.flatMap((goal) =>
 );
 
 export function profileOf(change: Partial<Profile> = {}): Profile {
-  return { goal: 'muscle', experience: 'beginner', equipment: [], daysPerWeek: 3, ...change };
+  return {
+    goal: 'muscle',
+    experience: 'beginner',
+    equipment: [],
+    daysPerWeek: 3,
+    ...UNRESTRICTED,
+    ...change,
+  };
 }
 
 export const withDays = (plan: Plan) => ({ ...plan, days: getPlanDays(plan) });

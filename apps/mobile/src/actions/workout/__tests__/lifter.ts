@@ -12,8 +12,23 @@ import { beginGame } from '../../game/beginGame';
 export const SQUAT = 'barbell-back-squat';
 export const BENCH = 'barbell-bench-press';
 
-const lift = { part: 'main', sets: 3, targetReps: 8, maxReps: 12, targetSeconds: null } as const;
-const hold = { part: 'core', sets: 2, targetReps: null, maxReps: null, targetSeconds: 30 } as const;
+const unpaired = { superset: null, droppedAtStep: null };
+const lift = {
+  part: 'main',
+  sets: 3,
+  targetReps: 8,
+  maxReps: 12,
+  targetSeconds: null,
+  ...unpaired,
+} as const;
+const hold = {
+  part: 'core',
+  sets: 2,
+  targetReps: null,
+  maxReps: null,
+  targetSeconds: 30,
+  ...unpaired,
+} as const;
 const items: PlanItem[] = [
   { ...lift, exerciseId: SQUAT, restSeconds: 90 },
   { ...lift, exerciseId: BENCH, restSeconds: 120 },
@@ -24,6 +39,8 @@ const profile: Profile = {
   experience: 'beginner',
   equipment: ['barbell', 'bench', 'rack'],
   daysPerWeek: 3,
+  maxMinutes: null,
+  limits: [],
 };
 
 /** A subscriber whose every planned day is squats, bench presses and planks. */
@@ -35,7 +52,13 @@ export async function openLifter() {
     await saveTraining(
       sql,
       profile,
-      { id: 'plan', createdAt: account.now(), routines, schedule: { days, rotation: [] } },
+      {
+        id: 'plan',
+        createdAt: account.now(),
+        earnedExerciseIds: [],
+        routines,
+        schedule: { days, rotation: [] },
+      },
       account.today(),
     );
     await beginGame(sql, account, themes[0]!.id);
