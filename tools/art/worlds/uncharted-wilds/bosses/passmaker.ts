@@ -119,7 +119,7 @@ export default function drawPassmaker(): Drawing {
     ),
     addContour([
       fillPath(
-        createStar(0, 180, 240, 130, 11),
+        createStar(0, 160, 200, 130, 11),
         createRadialGradient([
           [0.3, '#FFFFFF'],
           [1, '#FFB040'],
