@@ -86,7 +86,7 @@ describe('sets', () => {
     await app.selectTab('Progress');
     await app.selectTab('History');
     await app.emitLayout();
-    await app.press(/Free workout|Full body/);
+    await app.press(/^Free workout Mon 1 Jun/);
     expect(app.getText()).toMatch(/100 kg × \d+\s*To failure.*60 kg × \d+\s*Drop set/s);
   });
 

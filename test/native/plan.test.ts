@@ -1,5 +1,6 @@
 import { launchApp, type App } from './support';
 import { moveWorkout } from './support/game';
+import { Logger } from './support/logger';
 
 const WORKOUT_DAY = /^\w+ \d+, (Full body|Upper|Lower|Push|Pull|Legs|Cardio|Easy)/;
 let app: App;
@@ -51,6 +52,23 @@ test('a move trades places, and warns of two hard days in a row', async () => {
   expect(app.getText()).toContain('go easy on the second');
   await app.selectTab('Home');
   expect(app.getText()).toContain('Full body B');
+});
+
+test('a lift shows its next target and its saved rest time', async () => {
+  const name = getExerciseNames().find((candidate) => /squat/i.test(candidate))!;
+  const logger = new Logger(app);
+  await app.press('Start');
+  await app.emitLayout();
+  const squat = logger.getCard(name);
+  await squat.selectMenuItem(/^Rest time/);
+  await app.selectRadio('4:00');
+  await squat.logSet(1);
+  await logger.finishWorkout();
+  await app.press('Done');
+
+  await app.selectTab('Plan');
+  await app.selectTab(/^Mon 1,/);
+  expect(app.getText()).toMatch(/3 × 8–12 · rest 4 min\s*Next: 9 reps/);
 });
 
 test('Regenerate asks first', async () => {

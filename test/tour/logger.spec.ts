@@ -19,6 +19,9 @@ test('tour: a gym workout with every tool', async ({ app, page, inspect }) => {
   await squat.openSetMenu(2);
   await inspect('logger-set-menu');
   await app.choose('8.5');
+  await squat.openSetMenu(3);
+  await page.getByRole('switch', { name: 'To failure' }).click();
+  await inspect('logger-tagged-set');
   await app.tap('Barbell back squat options');
   await inspect('logger-exercise-menu');
   await app.tap('Plate calculator');
@@ -68,6 +71,10 @@ test("tour: a beginner's workout at home, and the harder version next time", asy
   await expect(app.text('Done for today')).toBeVisible();
   await app.setNow('2026-06-08T09:00-04:00');
   await expect(app.text('Done for today')).toBeHidden();
+  await app.tab('Plan').click();
+  await app.text('Next: 12 reps').scrollIntoViewIfNeeded();
+  await inspect('plan-next-target');
+  await app.tab('Home').click();
   await logger.open();
   const offer = app.button(/^Try /, logger.card(name).root);
   await offer.scrollIntoViewIfNeeded();

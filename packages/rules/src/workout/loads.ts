@@ -58,7 +58,8 @@ export function shareOfLoadKg(kg: number, share: number, loading: Loading): numb
   const weight = fromKg(kg, loading.unit);
   const step = getWeightStep(weight * share, loading, weight);
   const steps = Math.min(Math.round((weight * share) / step), Math.ceil(weight / step) - 1);
-  return Math.min(kg, toKg(Math.max(steps * step, lightestLoad(loading)), loading.unit));
+  const lighter = Math.max(steps * step, lightestLoad(loading));
+  return lighter < weight ? toKg(lighter, loading.unit) : kg;
 }
 
 /** Like `shareOfLoadKg`, but keeps `kg` when that is nearer to the share than any lighter weight. */

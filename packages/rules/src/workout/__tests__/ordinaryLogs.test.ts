@@ -79,6 +79,11 @@ describe('the session that is compared', () => {
     expect(suggest(curl, history).rows).toEqual(['18×10', '18×10', '18×10']);
   });
 
+  test('a light free workout after a month away is a restart', () => {
+    const history = [did(2, 10, [8, 8, 8], null), did(32, 18, [9, 9, 9])];
+    expect(suggest(curl, history).rows[0]).toBe('10×9');
+  });
+
   test('a heavier free workout counts', () => {
     const history = [did(1, 22, [8, 8, 8], null), did(3, 18, [9, 9, 9])];
     expect(suggest(curl, history).rows[0]).toBe('22×9');
@@ -233,4 +238,9 @@ test.each([
 
 test('a short break takes reps off a light dumbbell, and not a quarter of its weight', () => {
   expect(suggest(curl, [did(15, 4, [11, 11, 11])]).rows[0]).toBe('4×8');
+});
+
+test('a beginner who twice managed no reps is offered the easier version', () => {
+  const history = [2, 4].map((daysAgo) => did(daysAgo, null, [0, 0, 0]));
+  expect(suggest(pushUp, history).advice).toEqual({ kind: 'easier-version', exerciseId: 'knee' });
 });

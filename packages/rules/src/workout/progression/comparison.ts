@@ -1,6 +1,7 @@
 import type { LoggingKind } from '@tokkun/contract';
 import findLastIndex from 'lodash/findLastIndex';
 
+import { daysBetween } from '../../calendar';
 import type { LoggedSet, Performance, Target, TargetRange } from '../model';
 import { getBestMaxKg } from './maxLimit';
 import { findWorkingSets, selectSets, type WorkingSets } from './workingSets';
@@ -12,6 +13,8 @@ export const RECENT_WORKOUT_COUNT = 6;
 
 /** An unplanned session below this share of the usual estimated max is an outlier. */
 const OUTLIER_MAX_SHARE = 0.75;
+/** After a longer gap, a light session is a restart. */
+const OUTLIER_MAX_GAP_DAYS = 21;
 
 export interface ComparedPerformance extends Performance {
   working: WorkingSets;
@@ -35,6 +38,7 @@ function isLightOutlier(
 ): boolean {
   const reference = older.find(({ target }) => target !== null) ?? older[0];
   if (performance.target !== null || !reference) return false;
+  if (daysBetween(reference.day, performance.day) > OUTLIER_MAX_GAP_DAYS) return false;
   const usualMaxKg = getBestMaxKg(reference.working.topSets);
   return getBestMaxKg(performance.working.topSets) < usualMaxKg * OUTLIER_MAX_SHARE;
 }

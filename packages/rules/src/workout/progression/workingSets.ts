@@ -44,8 +44,10 @@ export function findWorkingSets(
   logging: LoggingKind,
   range: TargetRange,
 ): WorkingSets | null {
+  const isFailedLift = (set: LoggedSet): boolean =>
+    getAmount(set) === 0 && getDifficulty(set, logging) > 0;
   const candidates = loggedSets.filter(
-    (set) => isWorkingSet(set) && set.tag !== 'drop' && getAmount(set) > 0,
+    (set) => isWorkingSet(set) && set.tag !== 'drop' && !isFailedLift(set),
   );
   const setsByLoad = Object.values(groupBy(candidates, (set) => set.weightKg ?? 0));
   const maxSetCount = Math.max(...setsByLoad.map((sets) => sets.length));
