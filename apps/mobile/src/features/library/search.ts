@@ -44,17 +44,22 @@ export function searchExercises<Item extends Exercise>(
   if (words.length === 0) return sortBy(allowed, onlyAssists);
 
   const ranks = index.getTextSearch()(words);
-  return sortBy(
-    allowed.filter(({ id }) => ranks.has(id)),
-    [
-      ({ id }) => ranks.get(id),
-      onlyAssists,
-      ({ role }) => PLAN_ROLES.indexOf(role),
+  const matches = allowed.flatMap((exercise) => {
+    const rank = ranks.get(exercise.id);
+    return rank === undefined
+      ? []
+      : { exercise, rank, roleRank: PLAN_ROLES.indexOf(exercise.role) };
+  });
+  matches.sort(
+    (one, other) =>
+      one.rank - other.rank ||
+      Number(onlyAssists(one.exercise)) - Number(onlyAssists(other.exercise)) ||
+      one.roleRank - other.roleRank ||
       // The best-known exercises go by the most names.
-      ({ aliases }) => -aliases.length,
-      ({ name }) => name.length,
-    ],
+      other.exercise.aliases.length - one.exercise.aliases.length ||
+      one.exercise.name.length - other.exercise.name.length,
   );
+  return matches.map(({ exercise }) => exercise);
 }
 
 function passes(exercise: Exercise, { category, muscle, equipment }: ExerciseFilters): boolean {
