@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { ART_KINDS, CANVASES, listArtworks, listWorldIds, THEMES_DIRECTORY } from './artworks';
 import { rasterizeDrawing } from './rasterize';
 import { selectByPrefix } from './selectByPrefix';
-import { writeImageIndex } from './writeImageIndex';
+import { writeImageIndex, writeWorldIndex } from './writeImageIndex';
 
 const WEBP_OPTIONS = { quality: 70, alphaQuality: 60, smartSubsample: true };
 
@@ -32,6 +32,7 @@ async function renderImages(prefixes: string[]): Promise<void> {
   for (const worldId of new Set(selectedImages.map((image) => image.worldId))) {
     await writeImageIndex(worldId);
   }
+  await writeWorldIndex();
 }
 
 void renderImages(process.argv.slice(2));

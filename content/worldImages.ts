@@ -1,0 +1,12 @@
+// Written by `npm run art:render`.
+/* eslint-disable @typescript-eslint/no-require-imports */
+export type ImageKind = 'bosses' | 'backdrops' | 'cast';
+type WorldImages = Record<ImageKind, Partial<Record<string, number>>>;
+
+export const worldImageLoaders = new Map<string, () => WorldImages>([
+  ['iron-front', () => require('./themes/iron-front/images').images],
+  ['lantern-road', () => require('./themes/lantern-road/images').images],
+  ['riftfall', () => require('./themes/riftfall/images').images],
+  ['starforge-arena', () => require('./themes/starforge-arena/images').images],
+  ['uncharted-wilds', () => require('./themes/uncharted-wilds/images').images],
+]);
