@@ -4,7 +4,7 @@ import { weekdayName } from '@tokkun/mobile/src/utils/format';
 import { estimateDayMinutes, getPlanDays, lookupIn, plannedWork, sessionXp } from '@tokkun/rules';
 import type { ExerciseLookup, Plan, PlanDay, PlanItem } from '@tokkun/rules';
 
-const COLUMNS = { Part: 9, Exercise: 36, Sets: 19, Rest: 5, Muscle: 11, Equipment: 0 };
+const COLUMNS = { Part: 9, Exercise: 40, Sets: 19, Rest: 5, Muscle: 11, Equipment: 0 };
 
 function line(cells: readonly string[]): string {
   const widths = Object.values(COLUMNS);
@@ -16,7 +16,7 @@ function itemLine(item: PlanItem, exercise: Exercise): string {
   const [muscle = ''] = exercise.muscles;
   return line([
     item.part,
-    exercise.name,
+    item.superset === null ? exercise.name : `[${item.superset}] ${exercise.name}`,
     describeDose(item, exercise),
     rest,
     muscle,

@@ -19,6 +19,8 @@ test.each([
   [SQUATS, '[1].stat', 'endurance', 'takes strength'],
   [SQUATS, '[1].category', 'cardio', 'takes strength'],
   ['exercises/lunges.json', '[0].stat', 'strength', 'takes agility'],
+  ['exercises/lunges.json', '[0].stresses', [], 'Must include "knees"'],
+  [SQUATS, '[1].onFloor', undefined, 'Missing'],
   ['exercises/core.json', '[1].stat', 'strength', 'takes willpower'],
   ['exercises/intervals.json', '[0].logging', 'bodyweight-reps', 'takes time or time-distance'],
   [STRETCHES, '[0].stat', 'willpower', 'takes vitality'],

@@ -7,6 +7,7 @@ import { checkClassification } from './classification';
 import { countWords, findSharedSentences } from './prose';
 import { findRepeatedField, findRepeats, plainWords } from './repeats';
 import type { Use } from './repeats';
+import { checkStresses } from './stresses';
 
 const MIN_INSTRUCTION_WORDS = 40;
 
@@ -54,5 +55,6 @@ export function checkExercises(entries: Entry<Exercise>[]): Fault[] {
     ...instructions.flatMap(checkInstructionLength),
     ...findSharedSentences(instructions),
     ...entries.flatMap(checkClassification),
+    ...entries.flatMap(checkStresses),
   ];
 }

@@ -31,8 +31,21 @@ test.each([
   [`${BEGINNER} --goal bulk`, '--goal cannot be "bulk"'],
   [`${BEGINNER} --days 7`, '--days cannot be "7". Use one of: 2, 3, 4, 5, 6'],
   [`${BEGINNER} --equipment bench,sled`, '--equipment cannot be "sled"'],
+  [`${BEGINNER} --minutes 5`, '--minutes cannot be "5". Use one of: 15, 20, 30, 45, 60'],
+  [`${BEGINNER} --avoid knees,neck`, '--avoid cannot be "neck"'],
   [`${BEGINNER} --weeks 1.5`, '--weeks must be a whole number'],
   [`${BEGINNER} --colour red`, "Unknown option '--colour'"],
 ])('refuses %s', (args, message) => {
   expect(() => preview(args)).toThrow(message);
+});
+
+test('gives each day’s minutes, within --minutes at five sets', () => {
+  const { days } = JSON.parse(preview(`${BEGINNER} --minutes 20 --weeks 8 --json`));
+  expect(days.map(({ minutes }) => minutes >= 15 && minutes <= 20)).toEqual([true, true, true]);
+});
+
+test('says what --avoid left out', () => {
+  const table = preview(`${BEGINNER} --equipment dumbbell --avoid knees,jumping`);
+  expect(table).not.toContain('lunge');
+  expect(table).toMatch(/Left out: Lunges \(easy on knees\)$/);
 });

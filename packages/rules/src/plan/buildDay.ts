@@ -1,13 +1,15 @@
-import type { Exercise, Muscle } from '@tokkun/contract';
+import type { Exercise, Muscle, Pattern } from '@tokkun/contract';
 import compact from 'lodash/compact';
 import sortBy from 'lodash/sortBy';
 
-import { chooseExercise, type ChoiceContext } from './choose';
+import type { ChoiceContext } from './choiceCost';
+import { chooseExercise } from './choose';
 import { GOAL_DOSES, MINUTES_OF_ONE_LIFT } from './doses';
 import type { PlanItem, PlanPart, Profile } from './model';
 import { prescribe } from './prescribe';
-import type { DayTemplate, Slot } from './templates';
-import { isInGroup, resistanceOf } from './traits';
+import type { Slot } from './slots';
+import type { DayTemplate } from './templates';
+import { isInGroup, listNearbyMuscles, resistanceOf } from './traits';
 
 const MAIN_LIFTS = 2;
 const LIFT_ORDER = ['multiJoint', 'singleJoint', 'core'] as const;
@@ -18,8 +20,14 @@ const PULSE_RAISER: Slot = {
   machineOnly: true,
   fallback: { patterns: ['warm-up'] },
 };
-const loosening = (muscle: Muscle): Slot => ({ patterns: ['dynamic-stretch'], muscles: [muscle] });
-const stretching = (muscle: Muscle): Slot => ({ patterns: ['static-stretch'], muscles: [muscle] });
+
+function listStretchSlots(pattern: Pattern, muscles: readonly Muscle[]): Slot[] {
+  return muscles.map((muscle) => ({
+    patterns: [pattern],
+    muscles: [muscle],
+    fallback: { patterns: [pattern], muscles: listNearbyMuscles(muscle) },
+  }));
+}
 
 function fill(slots: readonly Slot[], context: ChoiceContext): Exercise[] {
   return slots.reduce<Exercise[]>((taken, slot) => {
@@ -42,9 +50,20 @@ function sortLifts(lifts: readonly Exercise[]): Exercise[] {
   );
 }
 
-function liftSlots({ kind, lifts }: DayTemplate, { goal }: Profile): Slot[] {
-  const hasRoom = GOAL_DOSES[goal].cardioMinutes[kind] < MINUTES_OF_ONE_LIFT;
-  return lifts.filter(({ spare }) => hasRoom || !spare);
+function chooseLifts(template: DayTemplate, context: ChoiceContext): Exercise[] {
+  const { goal, limits } = context.profile;
+  const hasRoom = GOAL_DOSES[goal].cardioMinutes[template.kind] < MINUTES_OF_ONE_LIFT;
+  const slots = template.lifts.filter(({ spare }) => hasRoom || !spare);
+  const lifts = fill(slots, context);
+  if (limits.length === 0) return lifts;
+
+  for (const reserve of template.reserves) {
+    if (lifts.length >= slots.length) break;
+    if (lifts.some(({ pattern }) => reserve.patterns.includes(pattern))) continue;
+    const exercise = chooseExercise({ ...reserve, fallback: undefined }, lifts, context);
+    if (exercise) lifts.push(exercise);
+  }
+  return lifts;
 }
 
 function cardioSlots({ kind, intervals }: DayTemplate, { goal, experience }: Profile): Slot[] {
@@ -59,13 +78,13 @@ export function buildDay(template: DayTemplate, context: ChoiceContext): PlanIte
   const itemOf = (exercise: Exercise, part: PlanPart): PlanItem =>
     prescribe(exercise, part, template.kind, profile);
 
-  const lifts = sortLifts(fill(liftSlots(template, profile), context));
+  const lifts = sortLifts(chooseLifts(template, context));
   const cardio = fill(cardioSlots(template, profile), context);
   const warmUps = compact([
     chooseExercise(PULSE_RAISER, cardio, context),
-    ...fill(template.loosen.map(loosening), context),
+    ...fill(listStretchSlots('dynamic-stretch', template.loosen), context),
   ]);
-  const stretches = fill(template.stretch.map(stretching), context);
+  const stretches = fill(listStretchSlots('static-stretch', template.stretch), context);
   return [
     ...warmUps.map((exercise) => itemOf(exercise, 'warm-up')),
     ...lifts.map((exercise, position) => itemOf(exercise, getLiftPart(exercise, position))),

@@ -1,4 +1,5 @@
 import type { Experience, Goal } from '@tokkun/contract';
+import clamp from 'lodash/clamp';
 
 import { VOLUME } from './volume';
 
@@ -59,6 +60,9 @@ export const HARD_BODYWEIGHT_REPS: RepRange = [5, 10];
 /** The highest range for a barbell hinge, where form fails before the muscles do. */
 export const BARBELL_HINGE_REPS: RepRange = [6, 8];
 
+/** Two one-sided lifts still fit five rounds of the shortest circuit. */
+export const PER_SIDE_CIRCUIT_REPS: RepRange = [8, 10];
+
 /** This much cardio after lifting takes the place of the day's spare lift. */
 export const MINUTES_OF_ONE_LIFT = 10;
 
@@ -72,7 +76,6 @@ export const MAX_REST_SECONDS = {
   perSideOther: 30,
 } as const;
 
-export const WARM_UP_MINUTES = 3;
 export const STRETCH_SECONDS = 30;
 
 /** For cardio that is not continuous: intervals are hard; skipping and shadow boxing are easy. */
@@ -80,3 +83,22 @@ export const ROUNDS = {
   hard: { seconds: 30, restSeconds: 60, most: 6 },
   easy: { seconds: 180, restSeconds: 30, most: 8 },
 } as const;
+
+const MAX_CIRCUIT_MINUTES = 20;
+/** After a round. In a pair, each lift also recovers during the other's set. */
+export const ROUND_REST_SECONDS = { circuit: 30, maxForPair: 90 } as const;
+
+export const usesCircuits = (maxMinutes: number | null): boolean =>
+  maxMinutes !== null && maxMinutes <= MAX_CIRCUIT_MINUTES;
+
+/** One minute for each 15 of the day, up to three. */
+export function getWarmUpMinutes(maxMinutes: number | null): number {
+  return clamp(Math.floor((maxMinutes ?? Infinity) / 15), 1, 3);
+}
+
+/** The most of a time-limited day that cardio takes. */
+const MAX_CARDIO_SHARE: Record<DayKind, number> = { lifting: 1 / 6, light: 0.45 };
+
+export function getMaxCardioMinutes(maxMinutes: number | null, dayKind: DayKind): number {
+  return Math.floor((maxMinutes ?? Infinity) * MAX_CARDIO_SHARE[dayKind]);
+}

@@ -17,6 +17,9 @@ export interface Profile {
   limits: Limit[];
 }
 
+/** What decides whether a trainee can do an exercise. */
+export type Abilities = Pick<Profile, 'experience' | 'equipment' | 'limits'>;
+
 /** The defaults of the optional answers. */
 export const UNRESTRICTED: Pick<Profile, 'maxMinutes' | 'limits'> = {
   maxMinutes: null,
@@ -81,3 +84,10 @@ export interface PlanDay extends Routine {
 }
 
 export type ExerciseLookup = (id: string) => Exercise;
+
+export interface ExerciseCatalog {
+  /** What can be chosen today. */
+  readonly exercises: readonly Exercise[];
+  /** Finds retired exercises too. */
+  exercise: ExerciseLookup;
+}

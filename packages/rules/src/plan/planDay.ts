@@ -1,10 +1,17 @@
+import type { Exercise } from '@tokkun/contract';
+
 import type { DayKind } from './doses';
-import type { Routine } from './model';
+import type { PlanItem, Routine } from './model';
 
 export function hasExercise({ items }: Routine, id: string): boolean {
   return items.some(({ exerciseId }) => exerciseId === id);
 }
 
-export function dayKindOf({ items }: Routine): DayKind {
+export function dayKindOf({ items }: Pick<Routine, 'items'>): DayKind {
   return items.some(({ part }) => part === 'main') ? 'lifting' : 'light';
+}
+
+/** A one-sided hold has a set for each side. */
+export function getSetsPerRound({ targetSeconds }: PlanItem, { perSide }: Exercise): number {
+  return targetSeconds !== null && perSide ? 2 : 1;
 }

@@ -1,4 +1,5 @@
 import type { Exercise } from '@tokkun/contract';
+import clamp from 'lodash/clamp';
 
 import { logsTime } from '../workout/setLimits';
 import {
@@ -8,10 +9,13 @@ import {
   HARD_BODYWEIGHT_REPS,
   MAX_REST_SECONDS,
   MIN_REST_SECONDS,
+  PER_SIDE_CIRCUIT_REPS,
   ROUNDS,
   STANDARD_REPS,
   STRETCH_SECONDS,
-  WARM_UP_MINUTES,
+  getMaxCardioMinutes,
+  getWarmUpMinutes,
+  usesCircuits,
   type DayKind,
   type LiftKind,
   type RepRange,
@@ -54,10 +58,13 @@ function getLightestRange(exercise: Exercise): RepRange | null {
   return isAdvancedCore || isPerSideMultiJoint ? STANDARD_REPS : null;
 }
 
-function repRangeOf(exercise: Exercise, kind: LiftKind, { goal, experience }: Profile): RepRange {
+function getRepRange(exercise: Exercise, kind: LiftKind, profile: Profile): RepRange {
+  const { goal, experience, maxMinutes } = profile;
   if (experience === 'beginner') return STANDARD_REPS;
   if (isHardBodyweight(exercise)) return HARD_BODYWEIGHT_REPS;
-  const { reps } = GOAL_DOSES[goal][kind];
+  // A circuit's rest is too short for heavy sets, and its rounds are too short for long ones.
+  const circuitReps = exercise.perSide ? PER_SIDE_CIRCUIT_REPS : STANDARD_REPS;
+  const reps = usesCircuits(maxMinutes) ? circuitReps : GOAL_DOSES[goal][kind].reps;
   const lightest = getLightestRange(exercise);
   if (lightest && reps[1] > lightest[1]) return lightest;
   const heaviest = heaviestRangeOf(exercise);
@@ -92,24 +99,29 @@ function getRestSeconds(exercise: Exercise, part: PlanPart, { goal }: Profile): 
 function liftDose(exercise: Exercise, part: PlanPart, profile: Profile): Dose {
   const { mainSets, holdSeconds } = EXPERIENCE_DOSES[profile.experience];
   const kind = liftKindOf(exercise, part);
-  const sets = part === 'main' ? mainSets : VOLUME.firstSets;
+  const sets = part === 'main' && !usesCircuits(profile.maxMinutes) ? mainSets : VOLUME.firstSets;
   const restSeconds = getRestSeconds(exercise, part, profile);
   if (logsTime(exercise.logging)) {
     return timed(exercise, exercise.perSide ? VOLUME.firstSets : sets, holdSeconds, restSeconds);
   }
-  const [targetReps, maxReps] = repRangeOf(exercise, kind, profile);
+  const [targetReps, maxReps] = getRepRange(exercise, kind, profile);
   return { sets, targetReps, maxReps, targetSeconds: null, restSeconds };
 }
 
-function cardioDose(exercise: Exercise, minutes: number): Dose {
+export function getCardioDose(exercise: Exercise, minutes: number): Dose {
   if (exercise.pattern === 'steady-cardio' && isContinuous(exercise)) {
     return timed(exercise, 1, minutes * 60);
   }
   const { seconds, restSeconds, most } =
     ROUNDS[exercise.pattern === 'interval-cardio' ? 'hard' : 'easy'];
-  const rounds = Math.min(most, Math.round((minutes * 60) / (seconds + restSeconds)));
+  const rounds = clamp(Math.round((minutes * 60) / (seconds + restSeconds)), 1, most);
   const roundsPerSide = exercise.perSide ? Math.ceil(rounds / 2) : rounds;
-  return timed(exercise, roundsPerSide, seconds, rounds > 1 ? restSeconds : 0);
+  return timed(
+    exercise,
+    roundsPerSide,
+    Math.min(seconds, minutes * 60),
+    rounds > 1 ? restSeconds : 0,
+  );
 }
 
 /** Sets, reps and rest for an exercise in that part of that kind of day. */
@@ -125,6 +137,11 @@ export function prescribe(
   }
   if (exercise.category === 'stretch') return { ...base, ...timed(exercise, 1, STRETCH_SECONDS) };
   const minutes =
-    part === 'warm-up' ? WARM_UP_MINUTES : GOAL_DOSES[profile.goal].cardioMinutes[dayKind];
-  return { ...base, ...cardioDose(exercise, minutes) };
+    part === 'warm-up'
+      ? getWarmUpMinutes(profile.maxMinutes)
+      : Math.min(
+          GOAL_DOSES[profile.goal].cardioMinutes[dayKind],
+          getMaxCardioMinutes(profile.maxMinutes, dayKind),
+        );
+  return { ...base, ...getCardioDose(exercise, minutes) };
 }

@@ -53,11 +53,27 @@ const TRAINED_WEEKS: Record<number, Week> = {
   6: [PUSH_A, PULL_A, named('Legs A', LOWER_A), PUSH_B, PULL_B, named('Legs B', LOWER_B)],
 };
 
-export function splitFor(
-  profile: Pick<Profile, 'experience' | 'daysPerWeek'>,
-): { weekday: Weekday; template: DayTemplate }[] {
-  const weeks = profile.experience === 'beginner' ? BEGINNER_WEEKS : TRAINED_WEEKS;
-  const week = weeks[profile.daysPerWeek];
-  if (!week) throw new RangeError(`No plan has ${profile.daysPerWeek} days a week`);
+const UPPER_LOWER_WEEKS: Record<number, Week> = {
+  ...TRAINED_WEEKS,
+  5: [UPPER_A, LOWER_A, REST, UPPER_B, LOWER_B, CARDIO_AND_MOBILITY],
+  6: [UPPER_A, LOWER_A, CARDIO_AND_CORE, UPPER_B, LOWER_B, CARDIO_AND_MOBILITY],
+};
+
+export type Split = { weekday: Weekday; template: DayTemplate }[];
+type SplitProfile = Pick<Profile, 'experience' | 'daysPerWeek'>;
+
+function selectSplit(weeks: Record<number, Week>, { daysPerWeek }: SplitProfile): Split {
+  const week = weeks[daysPerWeek];
+  if (!week) throw new RangeError(`No plan has ${daysPerWeek} days a week`);
   return week.flatMap((template, weekday) => (template ? [{ weekday, template }] : []));
+}
+
+export function splitFor(profile: SplitProfile): Split {
+  return selectSplit(profile.experience === 'beginner' ? BEGINNER_WEEKS : TRAINED_WEEKS, profile);
+}
+
+/** Less specialised splits, best first, for when limits leave too little for a push or a leg day. */
+export function listFallbackSplits(profile: SplitProfile): Split[] {
+  if (profile.experience === 'beginner') return [];
+  return [UPPER_LOWER_WEEKS, BEGINNER_WEEKS].map((weeks) => selectSplit(weeks, profile));
 }

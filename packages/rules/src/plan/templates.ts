@@ -1,72 +1,63 @@
-import type { Muscle, Pattern } from '@tokkun/contract';
+import type { Muscle } from '@tokkun/contract';
 
 import type { DayKind } from './doses';
-
-/** One place in a day. Earlier patterns are preferred, and later ones cover for missing equipment. */
-export interface Slot {
-  patterns: readonly Pattern[];
-  /** The primary muscle has to be one of these. */
-  muscles?: readonly Muscle[];
-  /** Only cardio that can be kept up without a break. */
-  continuous?: boolean;
-  /** Only low-impact exercises that use equipment. */
-  machineOnly?: true;
-  /** Used only when no exercise fits this slot. */
-  fallback?: Slot;
-  /** The week is complete without it. */
-  spare?: true;
-}
+import {
+  RESERVE_SLOTS,
+  anyPull,
+  biceps,
+  bicepsOrBack,
+  bicepsOrBrace,
+  brace,
+  bridge,
+  calves,
+  chestPress,
+  curlUp,
+  hamstrings,
+  hinge,
+  hingeOrLegCurl,
+  innerThighs,
+  lowerBack,
+  lunge,
+  moreBack,
+  moreChest,
+  outerHips,
+  overheadPress,
+  pullDown,
+  pullDownOrRow,
+  quads,
+  rearDelts,
+  row,
+  sideBend,
+  sideDelts,
+  spare,
+  squat,
+  triceps,
+  twist,
+  type Slot,
+} from './slots';
 
 export interface DayTemplate {
   name: string;
+  /** Replaces a `name` that promises core work when limits leave none. */
+  nameWithoutCore?: string;
   kind: DayKind;
   /** What the warm-up loosens. */
   loosen: readonly Muscle[];
   /** On a lifting day, the first two are the main lifts. */
   lifts: readonly Slot[];
+  reserves: readonly Slot[];
   /** Its cardio is intervals, for those past their first months. A rest day follows it. */
   intervals?: true;
   /** The primary muscles of the cool-down's stretches, in order. */
   stretch: readonly Muscle[];
 }
 
-const spare = (slot: Slot): Slot => ({ ...slot, spare: true });
-
-const squat: Slot = { patterns: ['squat'] };
-const lunge: Slot = { patterns: ['lunge'] };
-const hinge: Slot = { patterns: ['hinge'] };
-const hingeOrLegCurl: Slot = { patterns: ['hinge', 'knee-flexion'] };
-const bridge: Slot = { patterns: ['bridge'] };
-const chestPress: Slot = { patterns: ['horizontal-push'], muscles: ['chest'] };
-const overheadPress: Slot = { patterns: ['vertical-push'] };
-const row: Slot = { patterns: ['horizontal-pull'] };
-const anyPull: Slot = { patterns: ['horizontal-pull', 'vertical-pull', 'pullover'] };
-const pullDown: Slot = { patterns: ['vertical-pull', 'pullover'] };
-const pullDownOrRow: Slot = { patterns: ['vertical-pull', 'horizontal-pull'] };
-const moreChest: Slot = { patterns: ['chest-fly', 'horizontal-push'], muscles: ['chest'] };
-const moreBack: Slot = { patterns: ['pullover', 'shrug'] };
-const sideDelts: Slot = { patterns: ['shoulder-raise'] };
-const rearDelts: Slot = { patterns: ['rear-fly'] };
-const biceps: Slot = { patterns: ['elbow-flexion'], fallback: rearDelts };
-const triceps: Slot = { patterns: ['elbow-extension'] };
-const quads: Slot = { patterns: ['knee-extension', 'hip-abduction'] };
-const hamstrings: Slot = { patterns: ['knee-flexion', 'bridge'] };
-const outerHips: Slot = { patterns: ['hip-abduction', 'hip-adduction', 'ankle'] };
-const innerThighs: Slot = { patterns: ['hip-adduction'] };
-const calves: Slot = { patterns: ['ankle'], muscles: ['calves'] };
-const brace: Slot = { patterns: ['core-brace', 'core-rotation'] };
-const curlUp: Slot = { patterns: ['core-flexion', 'core-rotation'] };
-const twist: Slot = { patterns: ['core-rotation', 'core-brace'] };
-const sideBend: Slot = { patterns: ['core-side', 'core-flexion'] };
-const lowerBack: Slot = { patterns: ['back-extension'] };
-const bicepsOrBack: Slot = { ...biceps, fallback: lowerBack };
-const bicepsOrBrace: Slot = { ...biceps, fallback: brace };
-
 export const FULL_BODY_A: DayTemplate = {
   name: 'Full body A',
   kind: 'lifting',
   loosen: ['hip-flexors', 'shoulders'],
   lifts: [squat, chestPress, row, hingeOrLegCurl, sideDelts, brace],
+  reserves: RESERVE_SLOTS.fullBody,
   stretch: ['quads', 'chest', 'lower-back'],
 };
 
@@ -75,6 +66,7 @@ export const FULL_BODY_B: DayTemplate = {
   kind: 'lifting',
   loosen: ['hamstrings', 'shoulders'],
   lifts: [hinge, overheadPress, pullDownOrRow, lunge, spare(rearDelts), twist],
+  reserves: RESERVE_SLOTS.fullBody,
   stretch: ['lats', 'hip-flexors', 'hamstrings'],
 };
 
@@ -89,6 +81,7 @@ export const FULL_BODY_C: DayTemplate = {
   kind: 'lifting',
   loosen: ['hip-flexors', 'chest'],
   lifts: [squat, anyPull, chestPress, bridge, spare(biceps), curlUp],
+  reserves: RESERVE_SLOTS.fullBody,
   intervals: true,
   stretch: ['glutes', 'upper-back', 'chest'],
 };
@@ -98,6 +91,7 @@ export const UPPER_A: DayTemplate = {
   kind: 'lifting',
   loosen: ['shoulders', 'chest'],
   lifts: [chestPress, row, overheadPress, pullDown, triceps, spare(biceps)],
+  reserves: RESERVE_SLOTS.upperBody,
   stretch: ['chest', 'lats', 'triceps'],
 };
 
@@ -106,6 +100,7 @@ export const UPPER_B: DayTemplate = {
   kind: 'lifting',
   loosen: ['shoulders', 'chest'],
   lifts: [overheadPress, pullDownOrRow, chestPress, anyPull, spare(sideDelts), biceps],
+  reserves: RESERVE_SLOTS.upperBody,
   stretch: ['shoulders', 'upper-back', 'chest'],
 };
 
@@ -114,6 +109,7 @@ export const LOWER_A: DayTemplate = {
   kind: 'lifting',
   loosen: ['hip-flexors', 'hamstrings'],
   lifts: [squat, hinge, lunge, hamstrings, spare(calves), brace],
+  reserves: RESERVE_SLOTS.lowerBody,
   stretch: ['quads', 'hamstrings', 'calves'],
 };
 
@@ -122,6 +118,7 @@ export const LOWER_B: DayTemplate = {
   kind: 'lifting',
   loosen: ['hamstrings', 'lower-back'],
   lifts: [hinge, squat, bridge, spare(quads), calves, curlUp],
+  reserves: RESERVE_SLOTS.lowerBody,
   intervals: true,
   stretch: ['glutes', 'hip-flexors', 'hamstrings'],
 };
@@ -131,6 +128,7 @@ export const PUSH_A: DayTemplate = {
   kind: 'lifting',
   loosen: ['shoulders', 'chest'],
   lifts: [chestPress, overheadPress, spare(moreChest), sideDelts, triceps, curlUp],
+  reserves: RESERVE_SLOTS.push,
   stretch: ['chest', 'triceps', 'shoulders'],
 };
 
@@ -139,6 +137,7 @@ export const PUSH_B: DayTemplate = {
   kind: 'lifting',
   loosen: ['shoulders', 'chest'],
   lifts: [overheadPress, chestPress, spare(moreChest), sideDelts, triceps, twist],
+  reserves: RESERVE_SLOTS.push,
   stretch: ['shoulders', 'chest', 'triceps'],
 };
 
@@ -147,6 +146,7 @@ export const PULL_A: DayTemplate = {
   kind: 'lifting',
   loosen: ['shoulders', 'lower-back'],
   lifts: [pullDown, row, spare(moreBack), rearDelts, bicepsOrBack, twist],
+  reserves: RESERVE_SLOTS.pull,
   stretch: ['lats', 'upper-back', 'biceps'],
 };
 
@@ -155,14 +155,17 @@ export const PULL_B: DayTemplate = {
   kind: 'lifting',
   loosen: ['shoulders', 'upper-back'],
   lifts: [row, pullDown, spare(moreBack), rearDelts, bicepsOrBrace, lowerBack],
+  reserves: RESERVE_SLOTS.pull,
   stretch: ['upper-back', 'lats', 'traps'],
 };
 
 export const CARDIO_AND_CORE: DayTemplate = {
   name: 'Cardio and core',
+  nameWithoutCore: 'Cardio and stretching',
   kind: 'light',
   loosen: ['hamstrings', 'obliques'],
   lifts: [outerHips, twist, lowerBack],
+  reserves: RESERVE_SLOTS.light,
   stretch: ['calves', 'hip-flexors', 'obliques', 'abs', 'lower-back'],
 };
 
@@ -171,6 +174,7 @@ export const CARDIO_AND_MOBILITY: DayTemplate = {
   kind: 'light',
   loosen: ['lower-back', 'upper-back', 'adductors', 'calves'],
   lifts: [sideBend, lowerBack],
+  reserves: RESERVE_SLOTS.light,
   stretch: ['hamstrings', 'glutes', 'chest', 'adductors', 'lats'],
 };
 
@@ -179,5 +183,6 @@ export const EASY_CARDIO: DayTemplate = {
   kind: 'light',
   loosen: ['adductors', 'shoulders'],
   lifts: [calves, innerThighs, twist],
+  reserves: RESERVE_SLOTS.light,
   stretch: ['quads', 'calves', 'shoulders', 'adductors', 'lower-back'],
 };

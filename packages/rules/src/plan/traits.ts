@@ -1,8 +1,9 @@
-import { EXPERIENCES, PATTERN_GROUPS } from '@tokkun/contract';
-import type { Equipment, Exercise, Experience, Pattern } from '@tokkun/contract';
+import { EXPERIENCES, MUSCLES, PATTERN_GROUPS } from '@tokkun/contract';
+import type { Equipment, Exercise, Experience, Muscle, Pattern } from '@tokkun/contract';
 
 /** What makes an exercise hard, from the easiest to progress to the least. */
-export type Resistance = 'weights' | 'kettlebell' | 'bars' | 'band' | 'prop' | 'floor';
+export const RESISTANCES = ['weights', 'kettlebell', 'bars', 'band', 'prop', 'floor'] as const;
+export type Resistance = (typeof RESISTANCES)[number];
 
 export function isInGroup(group: keyof typeof PATTERN_GROUPS, { pattern }: Exercise): boolean {
   const patterns: readonly Pattern[] = PATTERN_GROUPS[group];
@@ -37,4 +38,22 @@ export function isBigBarbellLift(exercise: Exercise): boolean {
   return (
     equipment.includes('barbell') && difficulty !== 'beginner' && isInGroup('multiJoint', exercise)
   );
+}
+
+const UPPER_BODY: readonly Muscle[] = [
+  'neck',
+  'traps',
+  'shoulders',
+  'rear-delts',
+  'chest',
+  'upper-back',
+  'lats',
+  'biceps',
+  'triceps',
+  'forearms',
+];
+
+/** The muscles in the same half of the body as `muscle`. */
+export function listNearbyMuscles(muscle: Muscle): Muscle[] {
+  return MUSCLES.filter((other) => UPPER_BODY.includes(other) === UPPER_BODY.includes(muscle));
 }

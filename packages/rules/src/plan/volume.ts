@@ -1,33 +1,40 @@
 import clamp from 'lodash/clamp';
 
 import type { Plan, PlanItem } from './model';
+import { groupBySuperset, numberSupersets } from './supersetGroups';
 
 export const VOLUME = { firstSets: 3, mostSets: 5, weeksPerSet: 4 } as const;
 
+export const LAST_VOLUME_STEP = VOLUME.mostSets - VOLUME.firstSets;
+
 /** Trained weeks beyond this many change nothing. */
-export const WEEKS_TO_FULL_VOLUME = (VOLUME.mostSets - VOLUME.firstSets) * VOLUME.weeksPerSet;
+export const WEEKS_TO_FULL_VOLUME = LAST_VOLUME_STEP * VOLUME.weeksPerSet;
 
 export function isLift({ part }: PlanItem): boolean {
   return part === 'main' || part === 'accessory' || part === 'core';
 }
 
+/** Adds a set to each lift for each volume step, and leaves out what is dropped by `step`. */
+export function growItems(items: readonly PlanItem[], step: number): PlanItem[] {
+  const grownItems = items
+    .filter(({ droppedAtStep }) => droppedAtStep === null || step < droppedAtStep)
+    .map((item) => ({
+      ...item,
+      // A one-sided hold starts above the limit, with a set for each side, and stays as it is.
+      sets: item.sets + (isLift(item) ? clamp(VOLUME.mostSets - item.sets, 0, step) : 0),
+    }));
+  return numberSupersets(groupBySuperset(grownItems));
+}
+
 /** The plan after that many earlier weeks with a planned session in them. Generated lifts grow. */
 export function atVolume(plan: Plan, trainedWeeks: number): Plan {
-  const added = Math.floor(trainedWeeks / VOLUME.weeksPerSet);
-  const grown = (item: PlanItem): PlanItem => ({
-    ...item,
-    // A one-sided hold starts above the limit, with a set for each side, and stays as it is.
-    sets: item.sets + clamp(VOLUME.mostSets - item.sets, 0, added),
-  });
-  return {
-    ...plan,
-    routines: plan.routines.map((routine) => ({
-      ...routine,
-      items: routine.items.map((item) =>
-        routine.origin === 'generated' && isLift(item) ? grown(item) : item,
-      ),
-    })),
-  };
+  const step = Math.floor(trainedWeeks / VOLUME.weeksPerSet);
+  const routines = plan.routines.map((routine) =>
+    routine.origin === 'generated'
+      ? { ...routine, items: growItems(routine.items, step) }
+      : routine,
+  );
+  return { ...plan, routines };
 }
 
 /** Weeks of training, this one included, until lifts gain a set. Null at full volume. */

@@ -21,7 +21,7 @@ export async function regenerate(account: Account): Promise<void> {
   requireUnlocked(account);
   const { exercise } = account.catalog.getState();
   await updatePlan(account, ({ profile, plan }) => {
-    const generated = regeneratePlan(planRequest(account, profile, account.now()), plan);
+    const generated = regeneratePlan(planRequest(account, profile, account.now(), plan), plan);
     const weekdays = getWeekdays(plan.schedule);
     return { profile, plan: replaceGeneratedRoutines(plan, generated, weekdays, exercise) };
   });
@@ -40,7 +40,7 @@ export function changeTrainingSettings(
   return updatePlan(account, ({ profile: previousProfile, plan }) => {
     const weekdays = suggestWeekdays(chosenWeekdays ?? getWeekdays(plan.schedule), profile);
     if (isEqual(profile, previousProfile)) return { profile, plan: changeWeekdays(plan, weekdays) };
-    const generated = generatePlan(planRequest(account, profile, FIRST_CHOICE_SEED));
+    const generated = generatePlan(planRequest(account, profile, FIRST_CHOICE_SEED, plan));
     return { profile, plan: replaceGeneratedRoutines(plan, generated, weekdays, exercise) };
   });
 }

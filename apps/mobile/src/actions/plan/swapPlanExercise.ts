@@ -1,4 +1,4 @@
-import { findSwapFault, hasExercise, swapInDay } from '@tokkun/rules';
+import { findSwapFault, hasExercise, recordEarnedVersion, swapInDay } from '@tokkun/rules';
 import type { SwapFault } from '@tokkun/rules';
 
 import type { Account } from '../../account/account';
@@ -9,6 +9,7 @@ const REFUSALS: Record<SwapFault, string> = {
   'other-muscle': 'A swap has to train the same main muscle.',
   'other-category': 'A swap has to be of the same kind: strength, cardio or stretch.',
   'missing-equipment': 'That needs equipment that is not in your training settings.',
+  'against-limits': 'That does not suit what you go easy on in your training settings.',
   'in-day-already': 'That exercise is already part of this day.',
 };
 
@@ -25,20 +26,31 @@ export async function swapPlanExercise(account: Account, swap: PlanSwap): Promis
   const current = catalog.exercise(swap.exerciseId);
   const replacement = catalog.exercise(swap.replacementId);
 
-  await updatePlan(account, ({ profile, plan }) => {
-    const asked = plan.routines.filter(
+  await updatePlan(account, ({ profile, plan }, training) => {
+    // The user sees the plan at this week's volume, which may have fewer items than is stored.
+    const asked = training.plan.routines.filter(
       (routine) =>
         hasExercise(routine, current.id) && routine.id === (swap.routineId ?? routine.id),
     );
     const faults = asked.map((routine) => findSwapFault(routine, current, replacement, profile));
-    const accepted = asked.filter((_, index) => !faults[index]);
-    if (accepted.length === 0) {
+    const acceptedIds = asked.filter((_, index) => !faults[index]).map(({ id }) => id);
+    if (acceptedIds.length === 0) {
       const [fault] = faults;
       throw new UserError(fault ? REFUSALS[fault] : 'That exercise is no longer in your plan.');
     }
     const routines = plan.routines.map((routine) =>
-      accepted.includes(routine) ? swapInDay(routine, current, replacement, profile) : routine,
+      acceptedIds.includes(routine.id)
+        ? swapInDay(routine, current, replacement, profile)
+        : routine,
     );
-    return { profile, plan: { ...plan, routines } };
+    return {
+      profile,
+      plan: recordEarnedVersion(
+        { ...plan, routines },
+        { current, replacement },
+        profile,
+        catalog.exercise,
+      ),
+    };
   });
 }

@@ -2,7 +2,7 @@ import { listOutdatedOverrides, type Plan, type Profile } from '@tokkun/rules';
 
 import type { Account } from '../../account/account';
 import { deleteOverrides } from '../../db/calendarRepo';
-import { readTraining, saveTraining } from '../../db/trainingRepo';
+import { readTraining, saveTraining, type Training } from '../../db/trainingRepo';
 import { changeCalendar } from './changeCalendar';
 
 /** The plan is at its starting volume. */
@@ -14,11 +14,11 @@ interface Programme {
 /** Every change to the routines, the schedule or the training settings goes through here. */
 export function updatePlan(
   account: Account,
-  change: (before: Programme) => Programme,
+  change: (before: Programme, training: Training) => Programme,
 ): Promise<void> {
   return changeCalendar(account, async (sql, calendar) => {
     const before = await readTraining(sql, calendar.today);
-    const { profile, plan } = change({ profile: before.profile, plan: before.basePlan });
+    const { profile, plan } = change({ profile: before.profile, plan: before.basePlan }, before);
     await deleteOverrides(sql, listOutdatedOverrides(calendar, plan.schedule));
     await saveTraining(sql, profile, plan, calendar.today);
   });

@@ -13,6 +13,7 @@ import {
 import type { Plan, Profile, Routine } from '..';
 
 export const exerciseOf = lookupIn(exercises);
+export const catalog = { exercises, exercise: exerciseOf };
 export const FULL_GYM = [...EQUIPMENT];
 
 export const EVERY_KIND_OF_TRAINEE = GOALS.flatMap((goal) =>
@@ -48,3 +49,7 @@ export const liftsOf = memoize((day: Routine) =>
 );
 export const weekOf = (plan: Plan) =>
   getPlanDays(plan).map(({ weekday, name }) => `${weekday} ${name}`);
+
+/** Reads the catalog's fields directly, so that a defect in `suitsLimits` cannot hide itself. */
+export const breaksLimits = ({ stresses, onFloor, highImpact }, limits) =>
+  [...stresses, onFloor && 'floor', highImpact && 'jumping'].some((tag) => limits.includes(tag));
