@@ -1,5 +1,6 @@
 import type { Drawing } from '../drawing';
 import type { BuildId } from './body/builds';
+import type { RaisedArm } from './body/hands';
 import type { HairStyle } from './hair/hairTypes';
 import type { FacePose, PortraitExpression } from './head/expressions';
 import type { EyeShapeId } from './head/eyeShapes';
@@ -78,9 +79,9 @@ export interface Character {
   /** Degrees, clockwise, about the waist. */
   lean?: number;
   /** The far arm, on the left of the picture. `crossed` takes both arms. */
-  gesture?: GestureId;
+  gesture?: GestureId | RaisedArm;
   /** The near arm, on the right of the picture. */
-  nearGesture?: HandGestureId;
+  nearGesture?: HandGestureId | RaisedArm;
   /** Poses the near arm. */
   hasHandOnHip?: boolean;
   /** The back light on the right edge. */

@@ -1,3 +1,5 @@
+export { drawRaisedArm, RAISED_ARMS } from './body/gestures';
+export * from './body/hands';
 export * from './character';
 export * from './characterTypes';
 export { GEAR, selectWornGear } from './gear/gear';
@@ -9,6 +11,7 @@ export * from './hair/hairStyles';
 export * from './hair/hairTypes';
 export * from './hair/sharedLayers';
 export * from './head/expressions';
+export { placeOnEyes } from './head/eyes';
 export { FACIAL_HAIR, type FacialHair } from './head/facialHair';
 export { GLASSES, type Glasses } from './head/glasses';
 export * from './hero/drawHero';

@@ -1,23 +1,20 @@
 import { applyTransform, type Drawing } from '../../drawing';
-import { formatPoint, type Point } from '../../paths';
+import { formatPoint } from '../../paths';
 import type { Character, HandGestureId } from '../characterTypes';
 import { drawPiece, drawSkinPiece, type Piece } from '../piece';
 import { createSkinTones } from '../tones';
 import { BUILDS, getBuildTransform, scaleToBuild } from './builds';
 import { BARE_FOREARM, CROSSED_ARMS, CUFF, SLEEVED_FOREARM, WRISTBAND } from './forearms';
-import { FIST, GRIPPING_HAND, KNUCKLE_GRIP, OPEN_HAND, POINTING_HAND, type Hand } from './hands';
+import {
+  FIST,
+  GRIPPING_HAND,
+  KNUCKLE_GRIP,
+  OPEN_HAND,
+  POINTING_HAND,
+  type RaisedArm,
+} from './hands';
 
-interface RaisedArm {
-  hand: Hand;
-  position: Point;
-  angle: number;
-  /** Places the forearm at the wrist, in the hand's coordinates. */
-  forearmTransform: string;
-  /** The prop is drawn behind the whole arm, and not inside the hand. */
-  isPropBehind?: boolean;
-}
-
-const RAISED_ARMS: Record<HandGestureId, RaisedArm> = {
+export const RAISED_ARMS: Record<HandGestureId, RaisedArm> = {
   fist: {
     hand: FIST,
     position: [-104, 262],
@@ -81,11 +78,13 @@ function drawCrossedArms(character: Character): Drawing {
   ]);
 }
 
-function drawRaisedArm(
-  { hand, position, angle, forearmTransform, isPropBehind }: RaisedArm,
+export function drawRaisedArm(
+  arm: HandGestureId | RaisedArm,
   prop: Drawing,
   character: Character,
 ): Drawing {
+  const { hand, position, angle, forearmTransform, isPropBehind } =
+    typeof arm === 'string' ? RAISED_ARMS[arm] : arm;
   const { top, build } = character;
   const { scale, handScale } = BUILDS[build];
   const forearmColor = getForearmColor(character);
@@ -111,11 +110,8 @@ export function drawGesture(character: Character): Drawing {
   const { gesture, nearGesture, layers } = character;
   if (gesture === 'crossed') return drawCrossedArms(character);
   return [
-    gesture && drawRaisedArm(RAISED_ARMS[gesture], layers?.prop, character),
+    gesture && drawRaisedArm(gesture, layers?.prop, character),
     nearGesture &&
-      applyTransform(
-        NEAR_ARM_TRANSFORM,
-        drawRaisedArm(RAISED_ARMS[nearGesture], layers?.nearProp, character),
-      ),
+      applyTransform(NEAR_ARM_TRANSFORM, drawRaisedArm(nearGesture, layers?.nearProp, character)),
   ];
 }

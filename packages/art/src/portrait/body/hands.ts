@@ -1,9 +1,21 @@
+import type { Point } from '../../paths';
 import type { Piece } from '../piece';
 
 /** The origin is the middle of the hand. A prop is drawn between `palm` and `fingers`. */
 export interface Hand {
   palm: Piece;
   fingers: Piece[];
+}
+
+/** Posed as the far arm, in the body's coordinates. The near arm is its reflection. */
+export interface RaisedArm {
+  hand: Hand;
+  position: Point;
+  angle: number;
+  /** Places the forearm at the wrist, in the hand's coordinates. */
+  forearmTransform: string;
+  /** The prop is drawn behind the whole arm, and not inside the hand. */
+  isPropBehind?: boolean;
 }
 
 const CLOSED_PALM: Piece = {

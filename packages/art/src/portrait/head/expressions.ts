@@ -15,7 +15,10 @@ export interface FacePose {
   /** Degrees added to the head's tilt. */
   tilt: number;
   closedEyes?: 'smiling' | 'resting';
+  mouthScale?: number;
   hasSweat?: boolean;
+  hasTears?: boolean;
+  isFlushed?: boolean;
 }
 
 export const FACE_POSES: Record<PortraitExpression, FacePose> = {

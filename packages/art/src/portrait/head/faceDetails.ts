@@ -39,6 +39,8 @@ const EYE_WRINKLES = 'M-15 21Q0 30 18 22M29 6L34 9L38 13';
 const FACE_WRINKLES =
   'M0 58C10 64 17 74 17 88M-36 60C-42 66 -44 74 -42 84M-46 -40Q-14 -48 26 -41M-36 -51Q-12 -57 16 -52';
 const SWEAT_DROP = 'M48 46C52 56 57 61 55 67C53 73 43 73 42 66C41 60 46 55 48 46Z';
+const TEARS = 'M-8 14Q8 18 22 9Q32 12 28 21Q24 27 26 34C32 46 14 48 17 35Q20 28 17 22Q2 22 -8 14Z';
+const FLUSH_HATCHING = 'M-8 35L-2 25M2 36L8 25M12 36L18 25M22 34L26 26';
 
 export function drawNose(noseId: NoseId, skin: Tones): Drawing {
   const { shadow, line } = NOSES[noseId];
@@ -60,6 +62,19 @@ export function drawFreckles(skin: Tones): Drawing {
 
 export function drawWrinkles(skin: Tones): Drawing {
   return fillPath(taperLines(placeOnEyes(EYE_WRINKLES) + FACE_WRINKLES, 2.6), skin.line, 0.6);
+}
+
+export function drawFlush(skin: Tones): Drawing {
+  const color = mixColors(skin.deep, '#F0304C', 0.5);
+  return [
+    drawBlush(skin, 1),
+    drawBlush(skin, 1),
+    strokePath(placeOnEyes(FLUSH_HATCHING), color, 1.8),
+  ];
+}
+
+export function drawTears(): Drawing {
+  return outlinePath(placeOnEyes(TEARS), '#DDF3FF', '#5B93C9', 1.2);
 }
 
 export function drawSweatDrop(): Drawing {

@@ -16,7 +16,16 @@ import { createCelTones, createSkinTones } from '../tones';
 import type { FacePose } from './expressions';
 import { drawClosedEyes, drawOpenEyes, placeOnEyes } from './eyes';
 import { EYE_SHAPES } from './eyeShapes';
-import { drawBlush, drawFreckles, drawNose, drawSweatDrop, drawWrinkles, EAR } from './faceDetails';
+import {
+  drawBlush,
+  drawFlush,
+  drawFreckles,
+  drawNose,
+  drawSweatDrop,
+  drawTears,
+  drawWrinkles,
+  EAR,
+} from './faceDetails';
 import { createHeadOutline, FACES } from './faces';
 import { drawFacialHair, drawStubble } from './facialHair';
 import { drawGlasses } from './glasses';
@@ -47,6 +56,7 @@ function drawSkin(character: Character, pose: FacePose): Drawing {
       fillPath(SIDE_SHADOW, skin.shadow),
       fillPath(createHairShadow(hair), skin.shadow),
       facialHair && drawStubble(facialHair, character.browColor ?? hairColor),
+      pose.isFlushed && drawFlush(skin),
       layers?.skin,
     ]),
     strokePath(outline, skin.line, 2.2),
@@ -90,10 +100,14 @@ export function drawHead(
     underEyes,
     facialHair && drawFacialHair(facialHair, browColor, face),
     drawSkinPiece(EAR, skin),
-    applyTransform(`translate(-15 ${mouthY})`, drawMouth(pose.mouth, skin)),
+    applyTransform(
+      `translate(-15 ${mouthY}) scale(${pose.mouthScale ?? 1})`,
+      drawMouth(pose.mouth, skin),
+    ),
     pose.closedEyes
       ? drawClosedEyes(pose.closedEyes, skin)
       : drawOpenEyes(EYE_SHAPES[eyeShape], eyeColor, pose, skin),
+    pose.hasTears && drawTears(),
     pose.hasSweat && drawSweatDrop(),
     overEyes,
     layers?.hat,
