@@ -8,6 +8,7 @@ const UNCOMPILED_PACKAGES = [
   '@react-navigation',
   '@gorhom',
   '@tanstack',
+  'color',
   'standard-navigation',
   'toggle-switch-react-native',
 ];

@@ -116,7 +116,9 @@ describe('an exercise’s charts', () => {
 
 test('the muscle map, XP chart and calendar follow the week', async () => {
   const expectImage = (name: string | RegExp) =>
-    expect(app.getNames('img')).toContainEqual(expect.stringMatching(name));
+    expect([...app.getNames('img'), ...app.getNames('button')]).toContainEqual(
+      expect.stringMatching(name),
+    );
   app = await launchApp('subscribed');
   await logWorkout(app, SQUAT, [{ Weight: 40, Reps: 10 }]);
   await app.press('Done');

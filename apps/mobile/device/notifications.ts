@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import * as Notifications from 'expo-notifications';
+import moment from 'moment';
 import { Platform } from 'react-native';
-import { WEEKDAYS } from '@tokkun/rules';
 
 import type {
   NotificationPermission,
@@ -17,7 +17,7 @@ const CHANNELS = {
 const REST_ALERT_ID = 'rest-over';
 /** Lets an open logger, which signals the deadline itself, cancel the alert before it fires. */
 const REST_ALERT_DELAY_SECONDS = 1;
-const reminderIdOf = (weekday: number): string => `reminder-${weekday}`;
+const REMINDER_ID_PREFIX = 'reminder-';
 
 // Without it, a quick Skip could cancel an alert before it had been scheduled.
 const queue = new Mutex();
@@ -42,7 +42,12 @@ async function removeNotification(identifier: string): Promise<void> {
 }
 
 async function cancelReminders(): Promise<void> {
-  await Promise.all(WEEKDAYS.map(reminderIdOf).map(removeNotification));
+  const pending = await Notifications.getAllScheduledNotificationsAsync();
+  const delivered = await Notifications.getPresentedNotificationsAsync();
+  const identifiers = [...pending, ...delivered.map(({ request }) => request)]
+    .map(({ identifier }) => identifier)
+    .filter((identifier) => identifier.startsWith(REMINDER_ID_PREFIX));
+  await Promise.all(identifiers.map(removeNotification));
 }
 
 /** A rest can end while the user is on another screen. A reminder is pointless in an open app. */
@@ -72,17 +77,14 @@ export const deviceReminders: ReminderService = {
     queue.runExclusive(async () => {
       await createChannel('reminders');
       await cancelReminders();
-      for (const { weekday, title, body } of days) {
+      for (const { date, title, body } of days) {
         await Notifications.scheduleNotificationAsync({
-          identifier: reminderIdOf(weekday),
+          identifier: REMINDER_ID_PREFIX + date,
           content: { title, body, sound: true },
           trigger: {
-            type: SchedulableTriggerInputTypes.WEEKLY,
+            type: SchedulableTriggerInputTypes.DATE,
             channelId: 'reminders',
-            // Expo counts from 1 on Sunday; we count from 0 on Monday.
-            weekday: ((weekday + 1) % 7) + 1,
-            hour: Number(time.slice(0, 2)),
-            minute: Number(time.slice(3)),
+            date: moment(`${date}T${time}`).toDate(),
           },
         });
       }

@@ -1,14 +1,14 @@
 import type {
+  DatedReminder,
   ReminderService,
   RestAlertService,
-  WeeklyReminder,
 } from '@tokkun/mobile/src/services/reminders';
 import { createStore } from 'zustand/vanilla';
 
 import { controls } from '../controls';
 
 interface Scheduled {
-  reminders: { time: string; days: WeeklyReminder[] } | null;
+  reminders: { time: string; days: DatedReminder[] } | null;
   restAlert: { inSeconds: number } | null;
 }
 

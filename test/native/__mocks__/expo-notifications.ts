@@ -5,7 +5,6 @@ export const AndroidImportance = { DEFAULT: 5, HIGH: 6 };
 export const SchedulableTriggerInputTypes = {
   DATE: 'date',
   TIME_INTERVAL: 'timeInterval',
-  WEEKLY: 'weekly',
 };
 
 const STATUSES = { granted: 'granted', refused: 'denied', unasked: 'undetermined' };
@@ -30,6 +29,7 @@ export async function cancelScheduledNotificationAsync(identifier) {
 }
 
 export const getAllScheduledNotificationsAsync = async () => [...scheduledNotifications.values()];
+export const getPresentedNotificationsAsync = async () => [];
 export const dismissNotificationAsync = jest.fn(async () => {});
 export const setNotificationChannelAsync = jest.fn(async () => null);
 export const setNotificationHandler = jest.fn();

@@ -5,10 +5,12 @@ import { deviceReminders, deviceRestAlert } from '../notifications';
 jest.mock('react-native', () => ({ Platform: { OS: 'android' } }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5, HIGH: 6 },
-  SchedulableTriggerInputTypes: { WEEKLY: 'weekly', TIME_INTERVAL: 'timeInterval' },
+  SchedulableTriggerInputTypes: { DATE: 'date', TIME_INTERVAL: 'timeInterval' },
   cancelScheduledNotificationAsync: jest.fn(),
   dismissNotificationAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
+  getPresentedNotificationsAsync: async () => [],
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
@@ -27,6 +29,11 @@ beforeEach(() => {
   jest.clearAllMocks();
   scheduledTriggers.clear();
   setPermission('granted', true);
+  notifications.getAllScheduledNotificationsAsync.mockImplementation(async () =>
+    [...scheduledTriggers.keys()].map(
+      (identifier) => ({ identifier }) as Notifications.NotificationRequest,
+    ),
+  );
   notifications.scheduleNotificationAsync.mockImplementation(async ({ identifier, trigger }) => {
     scheduledTriggers.set(identifier!, trigger);
     return identifier!;
@@ -36,23 +43,19 @@ beforeEach(() => {
   });
 });
 
-test.each([
-  { name: 'Monday', weekday: 0, expected: 2 },
-  { name: 'Saturday', weekday: 5, expected: 7 },
-  { name: 'Sunday', weekday: 6, expected: 1 },
-] as const)('a $name reminder uses Expo weekday $expected', async ({ weekday, expected }) => {
-  await deviceReminders.schedule('07:45', [{ ...TEXT, weekday }]);
+test('a reminder fires once, at the local time of its date', async () => {
+  await deviceReminders.schedule('07:45', [{ ...TEXT, date: '2026-03-09' }]);
 
   expect([...scheduledTriggers.values()]).toEqual([
-    { type: 'weekly', channelId: 'reminders', weekday: expected, hour: 7, minute: 45 },
+    { type: 'date', channelId: 'reminders', date: new Date(2026, 2, 9, 7, 45) },
   ]);
 });
 
-test('scheduling reminders removes those of other weekdays', async () => {
-  await deviceReminders.schedule('18:00', [{ ...TEXT, weekday: 0 }]);
-  await deviceReminders.schedule('18:00', [{ ...TEXT, weekday: 1 }]);
+test('scheduling replaces every earlier reminder, and spares the rest alert', async () => {
+  scheduledTriggers.set('reminder-0', null).set('rest-over', null);
+  await deviceReminders.schedule('18:00', [{ ...TEXT, date: '2026-03-09' }]);
 
-  expect([...scheduledTriggers.keys()]).toEqual(['reminder-1']);
+  expect([...scheduledTriggers.keys()]).toEqual(['rest-over', 'reminder-2026-03-09']);
 });
 
 test.each([

@@ -2,11 +2,14 @@ import { openAccount, type Account, type LocalServices } from '../account/accoun
 import { readThemeId } from '../db/characterRepo';
 import { logError } from './errorLog';
 import { rollPeriods } from './game/rollPeriods';
+import { finishIdleSession, type SessionResult } from './workout';
 
 export interface StartedAccount {
   account: Account;
   /** Null until onboarding is finished. */
   themeId: string | null;
+  /** That of a session which was left running, and has now finished itself. */
+  idleResult: SessionResult | null;
 }
 
 export const readWorldId = (account: Account): Promise<string | null> =>
@@ -16,8 +19,11 @@ export async function startUp(services: LocalServices, userId: string): Promise<
   const account = await openAccount(services, userId);
   try {
     // A full disk must not keep anyone from reading and exporting their data.
-    await rollPeriods(account).catch((error: unknown) => logError(services, 'open', error));
-    return { account, themeId: await readWorldId(account) };
+    const logFailure = (error: unknown): Promise<null> =>
+      logError(services, 'open', error).then(() => null);
+    const idleResult = await finishIdleSession(account).catch(logFailure);
+    await rollPeriods(account).catch(logFailure);
+    return { account, themeId: await readWorldId(account), idleResult };
   } catch (error) {
     await account.db.close();
     throw error;

@@ -1,8 +1,8 @@
 import { damageOf, mondayOf, sessionXp, sundayOf, type LocalDate } from '@tokkun/rules';
 
 import type { Sql } from './database';
-import { selectRow, upsertRows } from './rows';
-import { sessionCreditsTable, type Credit } from './tables';
+import { selectRow, updateRows, upsertRows } from './rows';
+import { sessionCreditsTable, sessionsTable, type Credit } from './tables';
 
 export type { Credit };
 
@@ -23,6 +23,22 @@ export function saveCredit(sql: Sql, credit: Credit): Promise<void> {
 
 export function deleteCredit(sql: Sql, sessionId: number): Promise<void> {
   return sql.run('DELETE FROM session_credits WHERE session_id = ?', sessionId);
+}
+
+export async function readWithdrawnCreditDate(
+  sql: Sql,
+  sessionId: number,
+): Promise<LocalDate | null> {
+  const row = await selectRow(sql, sessionsTable, 'WHERE id = ?', sessionId);
+  return row?.withdrawnCreditOn ?? null;
+}
+
+export function saveWithdrawnCreditDate(
+  sql: Sql,
+  sessionId: number,
+  withdrawnCreditOn: LocalDate | null,
+): Promise<void> {
+  return updateRows(sql, sessionsTable, { withdrawnCreditOn }, 'id = ?', sessionId);
 }
 
 /** What all the other sessions give to the things that this one counts for. */

@@ -1,5 +1,6 @@
 import type { Fight, LocalDate } from '@tokkun/rules';
 
+import { getFightWeek, type Credit } from './creditRepo';
 import type { Sql } from './database';
 import { selectRow, selectRows, upsertRows } from './rows';
 import { fightsTable } from './tables';
@@ -10,6 +11,11 @@ const PAGE_BEFORE = `week_start < ? ${NEWEST_FIRST} LIMIT ${PAGE_SIZE}`;
 
 export function findFight(sql: Sql, weekStart: LocalDate): Promise<Fight | null> {
   return selectRow(sql, fightsTable, 'WHERE week_start = ?', weekStart);
+}
+
+export async function findCreditedFight(sql: Sql, credit: Credit): Promise<Fight | null> {
+  const weekStart = getFightWeek(credit);
+  return weekStart === null ? null : findFight(sql, weekStart);
 }
 
 /** Ignores fights dated after today. */

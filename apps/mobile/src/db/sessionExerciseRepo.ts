@@ -14,7 +14,12 @@ export interface SessionContents {
   exercises: readonly NewExercise[];
 }
 
-const NO_GUIDANCE: Guidance = { restSeconds: 0, target: null, advice: null, askedSets: null };
+export const NO_GUIDANCE: Guidance = {
+  restSeconds: 0,
+  target: null,
+  advice: null,
+  askedSets: null,
+};
 
 /** Inserts the exercises and sets of any number of sessions, and gives the exercises' row ids. */
 export async function insertSessionExercises(

@@ -1,6 +1,5 @@
 import type { Session, SessionHead } from '@tokkun/rules';
 import groupBy from 'lodash/groupBy';
-import max from 'lodash/max';
 
 import type { SqlValue } from '../services/sqlite';
 import type { Sql } from './database';
@@ -42,7 +41,9 @@ export async function readSessions(
       id,
       ...head,
       rest,
-      lastTickAt: max(sessionSets.map((set) => set.tickedAt)) ?? null,
+      ticks: sessionSets.flatMap(({ tickedAt, values }) =>
+        tickedAt === null ? [] : { tickedAt, seconds: values.seconds },
+      ),
       exercises: entries.map((entry) => ({
         id: entry.id,
         ...entry.exercise,

@@ -1,4 +1,10 @@
-import { mondayOf, type LocalDate, type Rest, type SessionHead } from '@tokkun/rules';
+import {
+  mondayOf,
+  type DateRange,
+  type LocalDate,
+  type Rest,
+  type SessionHead,
+} from '@tokkun/rules';
 
 import type { Sql } from './database';
 import { withNewIds } from './rowOrder';
@@ -52,6 +58,21 @@ export function saveScheduledDay(
   scheduledDay: LocalDate | null,
 ): Promise<void> {
   return sql.run('UPDATE sessions SET scheduled_day = ? WHERE id = ?', scheduledDay, sessionId);
+}
+
+/** Updates the sessions in `range` that fulfil the workout of `from`. */
+export function moveScheduledDay(
+  sql: Sql,
+  { from, to }: { from: LocalDate; to: LocalDate },
+  range: DateRange,
+): Promise<void> {
+  return sql.run(
+    `UPDATE sessions SET scheduled_day = ?
+     WHERE scheduled_day = ? AND status = 'finished' AND day BETWEEN ? AND ?`,
+    to,
+    from,
+    ...range,
+  );
 }
 
 export function saveRest(sql: Sql, rest: Rest | null): Promise<void> {

@@ -1,7 +1,7 @@
 import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { memo, useState, type ReactNode } from 'react';
 
-import { readWorldId } from '../actions/startUp';
+import { readWorldId, type StartedAccount } from '../actions/startUp';
 import { AccountContext, useAlwaysRead, useCatalog, useLogError } from '../features/data';
 import { DatabaseRecovery } from '../features/shell/DatabaseRecovery';
 import { Upkeep } from '../features/shell/Upkeep';
@@ -37,18 +37,18 @@ function AccountRoot({ userId }: { userId: string }): ReactNode {
   }
   return (
     <AccountContext value={opening.value.account}>
-      <InOwnWorld openingThemeId={opening.value.themeId} />
+      <InOwnWorld started={opening.value} />
     </AccountContext>
   );
 }
 
-function InOwnWorld({ openingThemeId }: { openingThemeId: string | null }): ReactNode {
-  const world = useCatalog().theme(useAlwaysRead(readWorldId, openingThemeId));
+function InOwnWorld({ started }: { started: StartedAccount }): ReactNode {
+  const world = useCatalog().theme(useAlwaysRead(readWorldId, started.themeId));
   return (
     <WorldProvider world={world}>
       <NavigationRoot>
-        <AppStack firstRoute={openingThemeId === null ? 'Onboarding' : 'Tabs'} />
-        <Upkeep />
+        <AppStack firstRoute={started.themeId === null ? 'Onboarding' : 'Tabs'} />
+        <Upkeep idleResult={started.idleResult} />
       </NavigationRoot>
     </WorldProvider>
   );

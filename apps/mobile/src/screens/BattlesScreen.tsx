@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { BossDetails } from '../features/boss/BossDetails';
 import { BossHero } from '../features/boss/BossHero';
 import { Loaded, useAccount, useRead } from '../features/data';
-import { AccessBanner } from '../features/home/Banners';
+import { AccessPrompt } from '../features/home/prompts/AccessPrompt';
 import { QuestBoard } from '../features/quests/QuestBoard';
 import { StoryPath } from '../features/story/StoryPath';
 import type { TabProps } from '../navigation/types';
@@ -58,7 +58,7 @@ function BossPage({ header }: PageProps): ReactNode {
 function QuestsPage({ header }: PageProps): ReactNode {
   return (
     <Screen header={header}>
-      <AccessBanner />
+      <AccessPrompt />
       <Loaded read={useRead(readQuests)}>{(lists) => <QuestBoard lists={lists} />}</Loaded>
     </Screen>
   );
@@ -67,7 +67,7 @@ function QuestsPage({ header }: PageProps): ReactNode {
 function StoryPage({ header }: PageProps): ReactNode {
   return (
     <Screen header={header} hero={<Hero share={0.19} />}>
-      <AccessBanner />
+      <AccessPrompt />
       <Loaded read={useRead(readStory)}>{(story) => <StoryPath {...story} />}</Loaded>
     </Screen>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Loaded, useRead } from '../features/data';
-import { AccessBanner } from '../features/home/Banners';
+import { AccessPrompt } from '../features/home/prompts/AccessPrompt';
 import { ChapterText } from '../features/story/ChapterText';
 import { ObjectiveCard } from '../features/story/ObjectiveCard';
 import { PageTurner } from '../features/story/PageTurner';
@@ -27,7 +27,7 @@ export function ChapterScreen({ navigation, route }: ScreenProps<'Chapter'>): Re
             <>
               <ChapterText chapter={chapter} />
               <ObjectiveCard chapter={chapter} />
-              {chapter.status === 'active' && <AccessBanner />}
+              {chapter.status === 'active' && <AccessPrompt />}
               <PageTurner chapter={chapter} onTurn={(to) => navigation.setParams({ number: to })} />
             </>
           ) : (

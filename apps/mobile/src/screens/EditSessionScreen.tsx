@@ -1,12 +1,55 @@
+import { MINUTE, isBeforeFirstDay, type LocalDate, type Session } from '@tokkun/rules';
+import isEqual from 'lodash/isEqual';
 import type { ReactNode } from 'react';
 
+import { editSession } from '../actions/workout';
 import { useRead } from '../features/data';
+import { createDraft } from '../features/history/draft';
 import { MissingSession } from '../features/history/MissingSession';
 import { SessionEditor } from '../features/history/SessionEditor';
+import type { SessionForm } from '../features/history/SessionFields';
+import { BEFORE_FIRST_DAY_HINT } from '../features/history/stakes';
 import type { ScreenProps } from '../navigation/types';
-import { readSessionDetail } from '../queries/progress/history';
+import { readSessionDetail, type SessionDetail } from '../queries/progress/history';
+import { useTerms } from '../theme/useTerms';
 
-export function EditSessionScreen({ route }: ScreenProps<'EditSession'>): ReactNode {
-  const read = useRead(readSessionDetail, route.params.sessionId);
-  return read.data ? <SessionEditor session={read.data} /> : <MissingSession read={read} />;
+function createForm({ name, note, day, startTime, startedAt, endedAt }: Session): SessionForm {
+  const minutes = endedAt === null ? '' : String(Math.round((endedAt - startedAt) / MINUTE));
+  return { name, note, timing: { day, time: startTime.slice(0, 'HH:mm'.length) }, minutes };
+}
+
+function getHint({ kind, stakes }: SessionDetail, day: LocalDate): string {
+  if (kind === 'imported') return 'An imported workout earns no XP, whatever its date.';
+  if (isBeforeFirstDay(stakes, day)) return BEFORE_FIRST_DAY_HINT;
+  return 'Saving works out its XP, damage and records again. A new date never moves damage to another week.';
+}
+
+export function EditSessionScreen({ navigation, route }: ScreenProps<'EditSession'>): ReactNode {
+  const { sessionId } = route.params;
+  const { term } = useTerms();
+  const read = useRead(readSessionDetail, sessionId);
+  const session = read.data;
+  if (!session) return <MissingSession read={read} />;
+
+  const initialForm = createForm(session);
+  return (
+    <SessionEditor
+      title={`Edit ${term('workout')}`}
+      initialForm={initialForm}
+      initialDraft={createDraft(session.exercises)}
+      stakes={session.stakes}
+      getHint={(day) => getHint(session, day)}
+      save={(account, { name, note, timing, minutes }, exercises) =>
+        editSession(account, {
+          sessionId,
+          name,
+          note,
+          exercises,
+          timing: isEqual(timing, initialForm.timing) ? undefined : timing,
+          durationMinutes: minutes === initialForm.minutes ? undefined : Number(minutes),
+        })
+      }
+      onSaved={() => navigation.goBack()}
+    />
+  );
 }

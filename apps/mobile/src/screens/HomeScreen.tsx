@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { CharacterCard } from '../features/character/CharacterCard';
 import { Loaded, useRead } from '../features/data';
-import { AccessBanner, ComeBackBanner, RewardsBanner } from '../features/home/Banners';
 import { BossCard } from '../features/home/BossCard';
 import { ChapterCard } from '../features/home/ChapterCard';
+import { HomePrompt } from '../features/home/prompts/HomePrompt';
 import { QuestChips } from '../features/home/QuestChips';
 import { TodayCard } from '../features/home/TodayCard';
 import { readHome } from '../queries/game/readHome';
@@ -18,9 +18,7 @@ export function HomeScreen(): ReactNode {
           <Stack gap="md">
             <CharacterCard character={home.character} />
             <TodayCard home={home} />
-            <AccessBanner />
-            {home.comeBackLine && <ComeBackBanner line={home.comeBackLine} />}
-            <RewardsBanner {...home.unclaimed} />
+            <HomePrompt home={home} />
             <BossCard fight={home.fight} />
             <QuestChips quests={home.quests} />
             {home.chapter && <ChapterCard chapter={home.chapter} />}

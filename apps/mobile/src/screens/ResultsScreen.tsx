@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { GameOutcome } from '../actions/game/creditSession';
 import { BossHero } from '../features/boss/BossHero';
+import { useAccount } from '../features/data';
 import { termOfSession } from '../features/home/useStartSession';
 import { DoneButton } from '../features/results/DoneButton';
 import { Headline } from '../features/results/Headline';
@@ -11,6 +12,7 @@ import { XpHero } from '../features/results/XpHero';
 import type { ScreenProps } from '../navigation/types';
 import { useTerms } from '../theme/useTerms';
 import { Screen } from '../ui';
+import { formatDate } from '../utils/format';
 
 /** The biggest thing that happened takes the stage. */
 function highlightOf(game: GameOutcome): { hero: ReactNode; title?: string; line: string } {
@@ -26,13 +28,15 @@ function highlightOf(game: GameOutcome): { hero: ReactNode; title?: string; line
 export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): ReactNode {
   const { result } = route.params;
   const complete = `${useTerms().capitalTerm(termOfSession(result.kind))} complete`;
+  const isToday = result.day === useAccount().today();
+  const label = isToday ? result.name : `${result.name} · ${formatDate(result.day, 'ddd D MMM')}`;
   const { hero, title = complete, line } = highlightOf(result.game);
   return (
     <Screen
       hero={hero}
       footer={<DoneButton onPress={() => navigation.popTo('Tabs', { screen: 'Home' })} />}
     >
-      <Headline label={result.name} title={title} line={line} />
+      <Headline label={label} title={title} line={line} />
       <SessionGains result={result} />
     </Screen>
   );

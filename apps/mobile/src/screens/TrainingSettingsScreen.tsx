@@ -1,3 +1,4 @@
+import { getWeekdays } from '@tokkun/rules';
 import type { ReactNode } from 'react';
 
 import { Loaded, useRead } from '../features/data';
@@ -7,7 +8,10 @@ import { Header, Screen } from '../ui';
 
 export function TrainingSettingsScreen(): ReactNode {
   const read = useRead(readCurrentTraining);
-  if (read.data) return <TrainingSettingsForm profile={read.data.profile} />;
+  if (read.data) {
+    const { profile, plan } = read.data;
+    return <TrainingSettingsForm profile={profile} weekdays={getWeekdays(plan.schedule)} />;
+  }
   return (
     <Screen header={<Header title="Training settings" />}>
       <Loaded read={read}>{() => null}</Loaded>

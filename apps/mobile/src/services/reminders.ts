@@ -1,4 +1,4 @@
-import type { Weekday } from '@tokkun/rules';
+import type { LocalDate } from '@tokkun/rules';
 
 export type NotificationPermission = 'granted' | 'refused' | 'unasked';
 
@@ -7,16 +7,16 @@ export interface NotificationText {
   body: string;
 }
 
-export interface WeeklyReminder extends NotificationText {
-  weekday: Weekday;
+export interface DatedReminder extends NotificationText {
+  date: LocalDate;
 }
 
 export interface ReminderService {
   requestPermission(): Promise<NotificationPermission>;
   /** Never prompts. */
   getPermission(): Promise<NotificationPermission>;
-  /** Replaces all reminders with ones that repeat weekly at `time` (HH:MM). */
-  schedule(time: string, days: WeeklyReminder[]): Promise<void>;
+  /** Replaces all reminders with one at `time` (HH:MM) on each of `days`, which must lie ahead. */
+  schedule(time: string, days: DatedReminder[]): Promise<void>;
   cancel(): Promise<void>;
 }
 

@@ -1,6 +1,6 @@
 import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
-import { colors, fonts } from './tokens';
+import { colors, fonts, withAlpha } from './tokens';
 
 export function paperThemeOf(accent: string): MD3Theme {
   return {
@@ -27,6 +27,11 @@ export function paperThemeOf(accent: string): MD3Theme {
       inverseSurface: colors.control,
       inverseOnSurface: colors.text,
       inversePrimary: accent,
+      // The date and time pickers use these.
+      primaryContainer: withAlpha(accent, 0.18),
+      onPrimaryContainer: accent,
+      backdrop: colors.scrim,
+      elevation: { ...DefaultTheme.colors.elevation, level3: colors.card },
     },
   };
 }

@@ -48,3 +48,4 @@ export const QUESTS = {
 } as const;
 
 export const COME_BACK_AFTER_DAYS = 7;
+export const SHORT_WORKOUT_AFTER_DAYS = 10;

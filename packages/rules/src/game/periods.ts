@@ -16,3 +16,8 @@ export function getPeriodEnd(scope: QuestScope, date: LocalDate): LocalDate {
 export function periodDeadline(scope: QuestScope, date: LocalDate): Instant {
   return startOfDay(addDays(getPeriodEnd(scope, date), 1)) - 1;
 }
+
+/** The date whose fight and quests a workout logged for `day` counts for. Null if they have closed. */
+export function getOpenCreditDate(day: LocalDate, today: LocalDate): LocalDate | null {
+  return mondayOf(day) === mondayOf(today) ? day : null;
+}

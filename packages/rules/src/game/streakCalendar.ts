@@ -3,6 +3,7 @@ import moment from 'moment';
 import { listDates, type DateRange, type LocalDate } from '../calendar';
 import {
   getDayStatus,
+  isBeforeFirstDay,
   isTrained,
   type DayStatus,
   type TrainingCalendar,
@@ -28,8 +29,7 @@ const UNTRAINED_MARKS: Record<DayStatus, DayMark> = {
 
 function markDay(calendar: TrainingCalendar, day: LocalDate): DayMark {
   if (isTrained(calendar, day)) return 'trained';
-  const { today, firstDay } = calendar;
-  if (day < today && day < (firstDay ?? today)) return 'blank';
+  if (isBeforeFirstDay(calendar, day)) return 'blank';
   return UNTRAINED_MARKS[getDayStatus(calendar, day)];
 }
 

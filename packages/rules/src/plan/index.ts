@@ -11,6 +11,7 @@ export * from './plannedWork';
 export * from './recovery';
 export * from './regeneratePlan';
 export * from './schedule';
+export * from './shortenRoutine';
 export * from './substitute';
 export * from './supersetGroups';
 export * from './swap';

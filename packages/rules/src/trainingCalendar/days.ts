@@ -65,10 +65,18 @@ export function isTrainingRequired(calendar: TrainingCalendar, date: LocalDate):
   return findOverride(calendar, date)?.isTraining ?? isScheduled;
 }
 
+/** Such a date is outside the game: it is never missed, and its workouts earn nothing. */
+export function isBeforeFirstDay(
+  { today, firstDay }: Pick<TrainingCalendar, 'today' | 'firstDay'>,
+  date: LocalDate,
+): boolean {
+  return date < today && date < (firstDay ?? today);
+}
+
 export function getDayStatus(calendar: TrainingCalendar, date: LocalDate): DayStatus {
-  const { today, firstDay } = calendar;
+  const { today } = calendar;
   const fulfilment = findFulfilment(calendar, date);
-  const isJudged = date < today && date >= (firstDay ?? today);
+  const isJudged = date < today && !isBeforeFirstDay(calendar, date);
   if (isJudged && !isTrained(calendar, date) && isTrainingRequired(calendar, date)) {
     return fulfilment ? 'made-up' : 'missed';
   }

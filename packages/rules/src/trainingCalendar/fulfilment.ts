@@ -48,7 +48,7 @@ export function resolveFulfilment(
     return isOpen(date) && (slotRoutineId === null ? isInRotation : slotRoutineId === routineId);
   }
 
-  if (makeUpFor && makeUpFor < day && isMissed(makeUpFor)) {
+  if (makeUpFor && listMakeUpDates(day).includes(makeUpFor) && isMissed(makeUpFor)) {
     return { scheduledDay: makeUpFor, overrides: [] };
   }
   const openDay = listDates(day, sundayOf(day)).find(isOpenForRoutine);

@@ -1,5 +1,6 @@
 export * from './advice';
 export * from './format';
+export * from './listEdits';
 export * from './loads';
 export * from './model';
 export * from './plates';

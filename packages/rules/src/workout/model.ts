@@ -111,6 +111,7 @@ export interface SessionHead extends SessionStart {
   kind: SessionKind;
   name: string;
   note: string;
+  /** The start plus the duration, which leaves out idle gaps. */
   endedAt: Instant | null;
   routineId: string | null;
   /** The date of the scheduled workout that it fulfils. Before Finish, set only for a make-up. */
@@ -118,9 +119,16 @@ export interface SessionHead extends SessionStart {
   missionId: string | null;
 }
 
+export interface SetTick {
+  tickedAt: Instant;
+  /** The length of a timed set. */
+  seconds: number | null;
+}
+
 export interface Session extends SessionHead {
   rest: Rest | null;
-  lastTickAt: Instant | null;
+  /** One for each ticked set, in no particular order. */
+  ticks: SetTick[];
   exercises: SessionExercise[];
 }
 

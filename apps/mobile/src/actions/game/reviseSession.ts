@@ -1,10 +1,10 @@
-import { NO_WORK, mondayOf, type Work } from '@tokkun/rules';
+import { NO_WORK, type Work } from '@tokkun/rules';
 
 import type { Account } from '../../account/account';
 import { readCharacter } from '../../db/characterRepo';
 import { findCredit } from '../../db/creditRepo';
 import type { Sql } from '../../db/database';
-import { findFight } from '../../db/fightRepo';
+import { findCreditedFight } from '../../db/fightRepo';
 import { changeWork } from './changeWork';
 import type { CalendarEntry } from './fulfilWorkout';
 
@@ -18,12 +18,12 @@ export async function reviseSession(
   { session, work }: { session: CalendarEntry; work: Work | null },
 ): Promise<void> {
   const credit = await findCredit(sql, session.id);
-  // An imported session never counted.
+  // An import does not count, nor does a session from before the first subscription.
   if (!credit) return;
   await changeWork(sql, account, {
     today: account.today(),
     character: await readCharacter(sql),
-    fight: credit.finishedOn ? await findFight(sql, mondayOf(credit.finishedOn)) : null,
+    fight: await findCreditedFight(sql, credit),
     scheduledDay: session.scheduledDay,
     credit,
     work: work ?? NO_WORK,

@@ -1,8 +1,16 @@
-import { TEXT_LIMITS, type Session, type SessionExercise } from '@tokkun/rules';
+import {
+  TEXT_LIMITS,
+  sessionStartAt,
+  shouldRestart,
+  type Instant,
+  type Session,
+  type SessionExercise,
+} from '@tokkun/rules';
 
 import type { Account } from '../../account/account';
 import type { Sql } from '../../db/database';
 import { readActiveSession } from '../../db/sessionReadRepo';
+import { updateSession } from '../../db/sessionRepo';
 import { UserError } from '../errors';
 
 // Nothing here asks for a subscription: a session that was begun with one can always be finished.
@@ -27,6 +35,10 @@ export function changeActiveExercise<Result>(
   return changeActiveSession(account, (sql, session) =>
     change(sql, exerciseIn(session, sessionExerciseId), session),
   );
+}
+
+export async function restartIfIdle(sql: Sql, session: Session, now: Instant): Promise<void> {
+  if (shouldRestart(session, now)) await updateSession(sql, { ...session, ...sessionStartAt(now) });
 }
 
 export function exerciseIn(session: Session, sessionExerciseId: number): SessionExercise {

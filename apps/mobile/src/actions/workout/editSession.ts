@@ -1,75 +1,50 @@
-import {
-  DEFAULT_REST_SECONDS,
-  findSetFault,
-  tickedOnly,
-  workOf,
-  type LoggedExercise,
-  type Session,
-} from '@tokkun/rules';
+import { workOf } from '@tokkun/rules';
 
 import type { Account } from '../../account/account';
 import { deleteSummaries } from '../../db/exerciseSummaryRepo';
-import {
-  deleteSessionExercises,
-  insertSessionExercises,
-  type NewExercise,
-} from '../../db/sessionExerciseRepo';
+import { deleteSessionExercises, insertSessionExercises } from '../../db/sessionExerciseRepo';
 import { readFinishedSession } from '../../db/sessionReadRepo';
 import { updateSession } from '../../db/sessionRepo';
 import { requireUnlocked, UserError } from '../errors';
+import { redateSession } from '../game/redateSession';
 import { reviseSession } from '../game/reviseSession';
-import { checkedName, checkedNote, idsOf } from './activeSession';
+import { idsOf } from './activeSession';
 import { deleteFinishedSessions, deriveFromSessions, totalsOf } from './history';
-import { checkEffort } from './setEdits';
+import { validateContent, validateDuration, validateStart } from './sessionInput';
+import type { SessionContent, SessionTiming } from './sessionInput';
 
-export interface EditedExercise extends Omit<LoggedExercise, 'stat' | 'logging'> {
-  /** Of the exercise as it was read. A newly added one has none. */
-  id?: number;
-}
-
-export interface SessionEdit {
+/** The start and the duration stay as they are if omitted. */
+export interface SessionEdit extends SessionContent {
   sessionId: number;
-  name: string;
-  note: string;
-  /** Unticked sets are dropped, and with them any exercise that has no other. */
-  exercises: readonly EditedExercise[];
-}
-
-/** An exercise that was in the session keeps its frozen stat and logging kind. */
-function checkedExercise(account: Account, stored: Session, edited: EditedExercise): NewExercise {
-  const { exerciseId, superset, sets, note } = edited;
-  const { name, category, stat, logging } = account.catalog.getState().exercise(exerciseId);
-  const sameExercise = stored.exercises.filter((other) => other.exerciseId === exerciseId);
-  const original = sameExercise.find(({ id }) => id === edited.id) ?? sameExercise[0];
-  const frozen = original ?? { stat, logging, restSeconds: DEFAULT_REST_SECONDS[category] };
-  for (const set of sets) {
-    const fault = findSetFault(set, frozen.logging, account.settings.getState().unit);
-    if (fault) throw new UserError(`${name}: ${fault.message}.`);
-    checkEffort(set.effort);
-  }
-  return { ...frozen, exerciseId, superset, sets, note: checkedNote(note) };
+  timing?: SessionTiming;
+  durationMinutes?: number;
 }
 
 /** Replaces what a finished session holds, and recomputes all that came of it. */
 export function editSession(account: Account, edit: SessionEdit): Promise<void> {
+  const { sessionId, timing, durationMinutes } = edit;
   return account.db.write(async (sql) => {
     requireUnlocked(account);
-    const stored = await readFinishedSession(sql, edit.sessionId);
+    const stored = await readFinishedSession(sql, sessionId);
     if (!stored) throw new UserError('That workout is no longer in your history.');
-    const exercises = tickedOnly(edit.exercises).map((edited) =>
-      checkedExercise(account, stored, edited),
-    );
-    if (exercises.length === 0) {
-      throw new UserError('A workout needs at least one set. Delete the workout instead.');
-    }
+    const start = timing ? validateStart(timing, account.now()) : stored;
+    const storedDuration = stored.endedAt === null ? null : stored.endedAt - stored.startedAt;
+    const duration =
+      durationMinutes === undefined ? storedDuration : validateDuration(durationMinutes);
+    const session = {
+      ...stored,
+      ...start,
+      ...validateContent(account, edit, stored.exercises),
+      endedAt: duration === null ? null : start.startedAt + duration,
+    };
 
-    const name = checkedName(edit.name);
-    const session = { ...stored, name, note: checkedNote(edit.note), exercises };
-    await updateSession(sql, { ...session, ...totalsOf(exercises) });
+    await updateSession(sql, { ...session, ...totalsOf(session.exercises) });
     await deleteSessionExercises(sql, idsOf(stored.exercises));
     await insertSessionExercises(sql, [session]);
-    await deriveFromSessions(sql, [session], await deleteSummaries(sql, [session.id]));
-    await reviseSession(sql, account, { session, work: workOf(exercises) });
+    await deriveFromSessions(sql, [session], await deleteSummaries(sql, [sessionId]));
+    const change = { session: stored, work: workOf(session.exercises) };
+    if (session.day === stored.day) await reviseSession(sql, account, change);
+    else if (stored.kind !== 'imported') await redateSession(sql, account, change, session.day);
   });
 }
 

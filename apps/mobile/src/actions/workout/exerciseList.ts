@@ -17,7 +17,7 @@ import {
 import { deleteSets } from '../../db/setRepo';
 import { changeActiveExercise, changeActiveSession, idsOf } from './activeSession';
 import { prepareExercises, type WantedExercise } from './prepareExercises';
-import { appendSets } from './setList';
+import { insertNewSets } from './setList';
 
 async function insertExercisesAt(
   sql: Sql,
@@ -95,12 +95,8 @@ export function swapSessionExercise(
     );
     if (started) {
       const setCount = target?.sets ?? countRemainingSets(old);
-      await appendSets(
-        sql,
-        account,
-        started,
-        times(setCount, () => getContinuationSet(started)),
-      );
+      const sets = times(setCount, () => getContinuationSet(started));
+      await insertNewSets(sql, account, session, { exercise: started, sets });
     } else {
       const restSeconds = target ? old.restSeconds : undefined;
       await insertExercisesAt(sql, account, session, session.exercises.indexOf(old) + 1, [
@@ -112,12 +108,6 @@ export function swapSessionExercise(
     await deleteSets(sql, idsOf(unticked));
     await updateSessionExercise(sql, { ...old, advice: null });
   });
-}
-
-export function removeExercise(account: Account, sessionExerciseId: number): Promise<void> {
-  return changeActiveExercise(account, sessionExerciseId, (sql, { id }) =>
-    deleteSessionExercises(sql, [id]),
-  );
 }
 
 export function moveExercise(

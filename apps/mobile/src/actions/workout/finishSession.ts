@@ -1,71 +1,72 @@
-import {
-  RECORD_KINDS,
-  SECOND,
-  isWarmUpOrStretch,
-  sessionEndAt,
-  tickedOnly,
-  workOf,
-  type NewRecord,
-  type SessionKind,
-} from '@tokkun/rules';
+import { calculateSessionTimes, findAutoFinishTime, findSetFault, tickedOnly } from '@tokkun/rules';
+import type { Session, SetTick } from '@tokkun/rules';
 import difference from 'lodash/difference';
-import sortBy from 'lodash/sortBy';
 
 import type { Account } from '../../account/account';
+import type { Sql } from '../../db/database';
 import { deleteSessionExercises } from '../../db/sessionExerciseRepo';
 import { readActiveSession } from '../../db/sessionReadRepo';
-import { updateSession, type SessionTotals } from '../../db/sessionRepo';
-import { deleteSets } from '../../db/setRepo';
+import { updateSession } from '../../db/sessionRepo';
+import { deleteSets, saveTick } from '../../db/setRepo';
 import { UserError } from '../errors';
-import { creditSession, type GameOutcome } from '../game/creditSession';
 import { idsOf } from './activeSession';
-import { deriveFromSessions, totalsOf } from './history';
+import { totalsOf } from './history';
+import { scoreSession, type SessionResult } from './sessionResult';
 
-/** All that Results shows, as plain JSON. */
-export interface SessionResult extends SessionTotals {
-  sessionId: number;
-  kind: SessionKind;
-  name: string;
-  durationSeconds: number;
-  /** In the order of the session's exercises, with a plan's warm-up and stretches last. */
-  records: NewRecord[];
-  game: GameOutcome;
+/** The tick that is owed to a countdown which ran out while the logger was not open. */
+function findCountdownTick(
+  account: Account,
+  { rest, exercises }: Session,
+): (SetTick & { setId: number }) | null {
+  if (!rest || rest.endsAt > account.now()) return null;
+  const { unit } = account.settings.getState();
+  const [set] = exercises.flatMap(({ sets, logging }) =>
+    sets.filter((other) => other.id === rest.timedSetId && !findSetFault(other, logging, unit)),
+  );
+  return set && !set.done ? { setId: set.id, tickedAt: rest.endsAt, seconds: set.seconds } : null;
+}
+
+async function finishActiveSession(sql: Sql, account: Account): Promise<SessionResult | null> {
+  const session = await readActiveSession(sql);
+  if (!session) return null;
+  const countdownTick = findCountdownTick(account, session);
+  if (countdownTick) {
+    await saveTick(sql, countdownTick.setId, countdownTick.tickedAt);
+    return finishActiveSession(sql, account);
+  }
+  const exercises = tickedOnly(session.exercises);
+  if (exercises.length === 0) throw new UserError('Tick at least one set to finish.');
+
+  const unticked = session.exercises.flatMap(({ sets }) => sets.filter((set) => !set.done));
+  await deleteSets(sql, idsOf(unticked));
+  await deleteSessionExercises(sql, difference(idsOf(session.exercises), idsOf(exercises)));
+  const autoFinish = findAutoFinishTime(session, account.now());
+  const finished: Session = {
+    ...session,
+    ...calculateSessionTimes(session, autoFinish?.finishedAt ?? account.now()),
+    status: 'finished',
+    rest: null,
+    exercises,
+  };
+  await updateSession(sql, { ...finished, ...totalsOf(exercises) });
+  return scoreSession(sql, account, finished, autoFinish?.finishedOn ?? account.today());
 }
 
 /** Keeps the ticked sets and drops the rest. Null when no session is running, as on a second tap. */
 export function finishSession(account: Account): Promise<SessionResult | null> {
-  return account.db.write(async (sql) => {
-    const session = await readActiveSession(sql);
-    if (!session) return null;
-    const exercises = tickedOnly(session.exercises);
-    if (exercises.length === 0) throw new UserError('Tick at least one set to finish.');
+  return account.db.write((sql) => finishActiveSession(sql, account));
+}
 
-    const unticked = session.exercises.flatMap(({ sets }) => sets.filter((set) => !set.done));
-    await deleteSets(sql, idsOf(unticked));
-    await deleteSessionExercises(sql, difference(idsOf(session.exercises), idsOf(exercises)));
-    const endedAt = sessionEndAt(session, account.now());
-    const totals = totalsOf(exercises);
-    await updateSession(sql, { ...session, ...totals, status: 'finished', endedAt, rest: null });
-    const records = await deriveFromSessions(sql, [{ ...session, exercises }]);
+/** Finishes the active session if the user has left it since an earlier date. Null otherwise. */
+export async function finishIfIdle(sql: Sql, account: Account): Promise<SessionResult | null> {
+  const session = await readActiveSession(sql);
+  if (!session) return null;
+  const ticks = session.ticks.concat(findCountdownTick(account, session) ?? []);
+  const isIdle = findAutoFinishTime({ ...session, ticks }, account.now()) !== null;
+  return isIdle ? finishActiveSession(sql, account) : null;
+}
 
-    const recordOrder = sortBy(exercises, ({ target }) => isWarmUpOrStretch(target));
-    const { id: sessionId, kind, name } = session;
-    return {
-      sessionId,
-      kind,
-      name,
-      ...totals,
-      durationSeconds: Math.round((endedAt - session.startedAt) / SECOND),
-      records: sortBy(
-        records,
-        (record) => recordOrder.findIndex(({ exerciseId }) => exerciseId === record.exerciseId),
-        (record) => RECORD_KINDS.indexOf(record.kind),
-      ),
-      game: await creditSession(sql, account, {
-        session,
-        work: workOf(exercises),
-        finishedOn: account.today(),
-      }),
-    };
-  });
+/** `finishIfIdle` as a transaction of its own. Call it before the periods roll. */
+export function finishIdleSession(account: Account): Promise<SessionResult | null> {
+  return account.db.write((sql) => finishIfIdle(sql, account));
 }

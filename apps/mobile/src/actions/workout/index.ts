@@ -1,8 +1,9 @@
-export { deleteSession, editSession, type EditedExercise, type SessionEdit } from './editSession';
+export { deleteSession, editSession, type SessionEdit } from './editSession';
 export { joinSuperset, leaveSuperset, noteExercise, setExerciseRest } from './exerciseEdits';
-export { addExercises, moveExercise, removeExercise, swapSessionExercise } from './exerciseList';
-export { finishSession, type SessionResult } from './finishSession';
+export { addExercises, moveExercise, swapSessionExercise } from './exerciseList';
+export { finishIdleSession, finishSession } from './finishSession';
 export { deleteFinishedSessions, insertFinishedSessions, type FinishedSession } from './history';
+export { logPastWorkout, preparePastWorkout } from './pastWorkout';
 export {
   abandonSession,
   adjustRest,
@@ -12,6 +13,13 @@ export {
   skipRest,
 } from './sessionEdits';
 export {
+  findDurationError,
+  findTimingError,
+  type EditedExercise,
+  type SessionTiming,
+} from './sessionInput';
+export type { SessionResult } from './sessionResult';
+export {
   markSet,
   startCountdown,
   tickSet,
@@ -20,5 +28,5 @@ export {
   type SetMarks,
   type TypedValue,
 } from './setEdits';
-export { addSet, addWarmUps, removeSet, restoreSet, type RemovedSet } from './setList';
+export { addSet, addWarmUps, removeFromSession, restoreToSession } from './setList';
 export { startSession, type SessionSource, type StartedSession } from './startSession';

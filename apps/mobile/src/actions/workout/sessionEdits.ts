@@ -1,22 +1,20 @@
-import { sessionStartAt, shiftRest, startsAfresh, typeIntoSet, type Rest } from '@tokkun/rules';
+import { shiftRest, typeIntoSet, type Rest } from '@tokkun/rules';
 
 import type { Account } from '../../account/account';
 import { readActiveSession, readActiveSummary } from '../../db/sessionReadRepo';
 import { deleteActiveSession, saveRest, updateSession } from '../../db/sessionRepo';
 import { updateSet } from '../../db/setRepo';
-import { changeActiveSession, checkedName, checkedNote } from './activeSession';
+import { changeActiveSession, checkedName, checkedNote, restartIfIdle } from './activeSession';
 
 /**
- * Call when the user comes back to the session. On another day with nothing ticked, it starts now.
+ * Call when the user comes back to the session. After an hour with nothing ticked, it starts now.
  * A weight that was refused is read again, as the user may have been away changing the unit.
  */
 export function resumeSession(account: Account): Promise<void> {
   return account.db.write(async (sql) => {
     const session = await readActiveSession(sql);
     if (!session) return;
-    if (startsAfresh(session, account.now())) {
-      await updateSession(sql, { ...session, ...sessionStartAt(account.now()) });
-    }
+    await restartIfIdle(sql, session, account.now());
     const { unit } = account.settings.getState();
     for (const set of session.exercises.flatMap(({ sets }) => sets)) {
       const text = set.rejected.weightKg;

@@ -4,6 +4,7 @@ import {
   getRestSecondsAfterSet,
   startRest,
   typeIntoSet,
+  type Instant,
   type Rest,
   type SessionSet,
   type SetField,
@@ -13,11 +14,13 @@ import type { Account } from '../../account/account';
 import { saveRest } from '../../db/sessionRepo';
 import { readActiveSets, readSetContext, saveTick, updateSet } from '../../db/setRepo';
 import { UserError } from '../errors';
+import { changeActiveSession, restartIfIdle } from './activeSession';
 
 // These run at every tap and keystroke, so they read only their own sets and give back what changed.
 
 export interface Tick {
   set: SessionSet;
+  tickedAt: Instant;
   rest: Rest | null;
 }
 
@@ -40,16 +43,17 @@ export function tickSet(
     const fault = findSetFault(set, logging, account.settings.getState().unit);
     // Throwing rolls the tick back.
     if (fault) throw new UserError(fault.message);
-    if (timer?.timedSetId && timer.timedSetId !== setId) return { set, rest: timer };
+    if (timer?.timedSetId && timer.timedSetId !== setId) return { set, tickedAt, rest: timer };
     const rest = startRest(getRestSecondsAfterSet({ ...round, warmUp: set.warmUp }), tickedAt);
     await saveRest(sql, rest);
-    return { set, rest };
+    return { set, tickedAt, rest };
   });
 }
 
 /** Counts down a timed set's seconds, in place of any rest. */
 export function startCountdown(account: Account, setId: number): Promise<void> {
-  return account.db.write(async (sql) => {
+  return changeActiveSession(account, async (sql, session) => {
+    await restartIfIdle(sql, session, account.now());
     const [set] = await readActiveSets(sql, [setId]);
     const timer = startRest(set?.seconds ?? 0, account.now());
     if (!timer) throw new UserError('Enter a time to count down from.');

@@ -1,96 +1,76 @@
 import {
-  EMPTY_SET,
+  appendSet,
   barWeightKg,
-  repeatSet,
+  removeFromList,
+  restoreToList,
+  updateSets,
   warmUpSets,
   type LoggedSet,
+  type Removal,
+  type RemovalTarget,
+  type Session,
   type SessionExercise,
-  type SessionSet,
 } from '@tokkun/rules';
-import partition from 'lodash/partition';
-import takeWhile from 'lodash/takeWhile';
 
 import type { Account } from '../../account/account';
 import type { Sql } from '../../db/database';
-import { saveOrder, withNewIds } from '../../db/rowOrder';
-import { deleteSets, insertSets } from '../../db/setRepo';
+import { saveExerciseList } from '../../db/exerciseListRepo';
+import { readNextId, withNewIds } from '../../db/rowOrder';
 import { UserError } from '../errors';
-import { changeActiveExercise, changeActiveSession, idsOf } from './activeSession';
+import { changeActiveExercise, changeActiveSession } from './activeSession';
 
-async function insertSetsAt(
-  sql: Sql,
-  account: Account,
-  exercise: SessionExercise,
-  index: number,
-  sets: readonly (LoggedSet & { id: number })[],
-): Promise<void> {
-  const placement = { sessionExerciseId: exercise.id, position: index, tickedAt: account.now() };
-  await insertSets(
-    sql,
-    sets.map((set) => ({ ...placement, id: set.id, set })),
-  );
-  const order = idsOf(exercise.sets);
-  order.splice(index, 0, ...idsOf(sets));
-  await saveOrder(sql, 'sets', order);
+interface SetInsertion {
+  /** Its `sets` are those to keep. */
+  exercise: SessionExercise;
+  sets: readonly LoggedSet[];
+  /** Defaults to the end. */
+  index?: number;
 }
 
-export async function appendSets(
+export async function insertNewSets(
   sql: Sql,
   account: Account,
-  exercise: SessionExercise,
-  sets: readonly LoggedSet[],
+  session: Session,
+  { exercise, sets, index = exercise.sets.length }: SetInsertion,
 ): Promise<void> {
-  const added = await withNewIds(sql, 'sets', sets);
-  await insertSetsAt(sql, account, exercise, exercise.sets.length, added);
+  const addedSets = (await withNewIds(sql, 'sets', sets)).map((set) => ({ ...set, rejected: {} }));
+  const exercises = updateSets(session.exercises, exercise.id, () => [
+    ...exercise.sets.slice(0, index),
+    ...addedSets,
+    ...exercise.sets.slice(index),
+  ]);
+  await saveExerciseList(sql, session, exercises, account.now());
 }
 
-/** The new set starts as a copy of the last one. */
 export function addSet(account: Account, sessionExerciseId: number): Promise<void> {
-  return changeActiveExercise(account, sessionExerciseId, async (sql, exercise) => {
-    const copy = repeatSet(exercise.sets.at(-1) ?? EMPTY_SET, exercise.logging);
-    await appendSets(sql, account, exercise, [{ ...copy, warmUp: false }]);
+  return changeActiveExercise(account, sessionExerciseId, async (sql, { id }, session) => {
+    const exercises = appendSet(session.exercises, id, await readNextId(sql, 'sets'));
+    await saveExerciseList(sql, session, exercises, account.now());
   });
 }
 
-export interface RemovedSet {
-  sessionExerciseId: number;
-  /** Locates the set's position even after other sets are added or removed. */
-  followingSetIds: number[];
-  set: SessionSet;
-}
-
-/** Hand the result to `restoreSet` to undo. */
-export function removeSet(account: Account, setId: number): Promise<RemovedSet | null> {
-  return changeActiveSession(account, async (sql, session) => {
-    const removed = session.exercises
-      .flatMap(({ id, sets }) =>
-        sets.map((set, index) => ({
-          sessionExerciseId: id,
-          followingSetIds: idsOf(sets.slice(index + 1)),
-          set,
-        })),
-      )
-      .find(({ set }) => set.id === setId);
-    if (removed) await deleteSets(sql, [setId]);
-    return removed ?? null;
-  });
-}
-
-/** Reinserts the set under its original id. */
-export function restoreSet(
+/** Removes a set or an exercise. Hand the result to `restoreToSession` to undo. */
+export function removeFromSession(
   account: Account,
-  { sessionExerciseId, followingSetIds, set }: RemovedSet,
-): Promise<void> {
-  return changeActiveExercise(account, sessionExerciseId, (sql, exercise) => {
-    const precedingSets = takeWhile(exercise.sets, ({ id }) => !followingSetIds.includes(id));
-    return insertSetsAt(sql, account, exercise, precedingSets.length, [set]);
+  target: RemovalTarget,
+): Promise<Removal | null> {
+  return changeActiveSession(account, async (sql, session) => {
+    const { exercises, removal } = removeFromList(session.exercises, target);
+    await saveExerciseList(sql, session, exercises, account.now());
+    return removal;
   });
+}
+
+export function restoreToSession(account: Account, removal: Removal): Promise<void> {
+  return changeActiveSession(account, (sql, session) =>
+    saveExerciseList(sql, session, restoreToList(session.exercises, removal), account.now()),
+  );
 }
 
 /** Builds warm-ups for the first working weight, in place of any that are still unticked. */
 export function addWarmUps(account: Account, sessionExerciseId: number): Promise<void> {
-  return changeActiveExercise(account, sessionExerciseId, async (sql, exercise) => {
-    const [replaced, sets] = partition(exercise.sets, (set) => set.warmUp && !set.done);
+  return changeActiveExercise(account, sessionExerciseId, async (sql, exercise, session) => {
+    const sets = exercise.sets.filter((set) => set.done || !set.warmUp);
     const index = sets.findIndex((set) => !set.warmUp);
     const workingKg = sets[index]?.weightKg;
     if (!workingKg) throw new UserError('Enter the weight of your first set, then add warm-ups.');
@@ -101,13 +81,7 @@ export function addWarmUps(account: Account, sessionExerciseId: number): Promise
       barKg: barWeightKg(settings),
     });
     if (warmUps.length === 0) throw new UserError('This weight is light enough to start with.');
-    await deleteSets(sql, idsOf(replaced));
-    await insertSetsAt(
-      sql,
-      account,
-      { ...exercise, sets },
-      index,
-      await withNewIds(sql, 'sets', warmUps),
-    );
+    const insertion = { exercise: { ...exercise, sets }, sets: warmUps, index };
+    await insertNewSets(sql, account, session, insertion);
   });
 }

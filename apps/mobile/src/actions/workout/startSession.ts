@@ -1,7 +1,6 @@
 import { missions } from '@tokkun/content/missions';
 import {
   EMPTY_SET,
-  findRoutine,
   repeatSet,
   sessionStartAt,
   type LocalDate,
@@ -13,13 +12,13 @@ import type { Account } from '../../account/account';
 import type { Sql } from '../../db/database';
 import { readActiveSummary, readFinishedSession } from '../../db/sessionReadRepo';
 import { insertSessions, type NewSession } from '../../db/sessionRepo';
-import { readTraining } from '../../db/trainingRepo';
 import { requireSubscription, UserError } from '../errors';
+import { finishIfIdle } from './finishSession';
 import { prepareExercises } from './prepareExercises';
+import { FREE_WORKOUT_NAME, prepareRoutine, type RoutineChoice } from './prepareRoutine';
 
-interface PlannedSource {
+interface PlannedSource extends RoutineChoice {
   kind: 'planned';
-  routineId: string;
   /** The missed date that this workout makes up. */
   makeUpFor?: LocalDate;
 }
@@ -41,7 +40,7 @@ type Outline = Pick<NewSession, 'kind' | 'name' | 'exercises'> & Partial<NewSess
 export function startSession(account: Account, source: SessionSource): Promise<StartedSession> {
   return account.db.write(async (sql) => {
     const active = await readActiveSummary(sql);
-    if (active) return { kind: active.kind, resumed: true };
+    if (active && !(await finishIfIdle(sql, account))) return { kind: active.kind, resumed: true };
     requireSubscription(account);
     const outline = await outlineOf(sql, account, source);
     await insertSessions(sql, [
@@ -69,33 +68,16 @@ async function outlineOf(sql: Sql, account: Account, source: SessionSource): Pro
     case 'repeat':
       return repeatedOutline(sql, account, source.sessionId);
     case 'empty':
-      return { kind: 'free', name: 'Free workout', exercises: [] };
+      return { kind: 'free', name: FREE_WORKOUT_NAME, exercises: [] };
   }
 }
 
-async function plannedOutline(
-  sql: Sql,
-  account: Account,
-  { routineId, makeUpFor }: PlannedSource,
-): Promise<Outline> {
-  const { plan, profile } = await readTraining(sql, account.today());
-  const routine = findRoutine(plan, routineId);
-  if (!routine) throw new UserError('That workout is no longer in your plan.');
-  const wanted = routine.items.map(
-    ({ exerciseId, restSeconds, superset, droppedAtStep, ...target }) => ({
-      exerciseId,
-      restSeconds,
-      superset,
-      target,
-    }),
-  );
-  const exercises = await prepareExercises(sql, account, wanted, profile.equipment);
+async function plannedOutline(sql: Sql, account: Account, source: PlannedSource): Promise<Outline> {
   return {
+    ...(await prepareRoutine(sql, account, source)),
     kind: 'planned',
-    name: routine.name,
-    routineId,
-    scheduledDay: makeUpFor ?? null,
-    exercises,
+    routineId: source.routineId,
+    scheduledDay: source.makeUpFor ?? null,
   };
 }
 

@@ -1,13 +1,14 @@
 import { useState, type ReactNode } from 'react';
 
 import { deleteSession } from '../../actions/workout';
-import type { PastWorkout } from '../../db/historyRepo';
+import type { SessionDetail } from '../../queries/progress/history';
 import { useTerms } from '../../theme/useTerms';
-import { ConfirmSheet, IconButton } from '../../ui';
+import { ConfirmSheet, IconButton, Text } from '../../ui';
 import { useAction } from '../data';
+import { describeLostVictory } from './stakes';
 
 interface DeleteSessionButtonProps {
-  workout: PastWorkout;
+  workout: SessionDetail;
   onDeleted(): void;
 }
 
@@ -15,6 +16,7 @@ export function DeleteSessionButton({ workout, onDeleted }: DeleteSessionButtonP
   const { term } = useTerms();
   const [asking, setAsking] = useState(false);
   const remove = useAction(deleteSession, onDeleted);
+  const { victory } = workout.stakes;
   const loss =
     workout.xp === null
       ? 'Its sets and records go with it.'
@@ -37,7 +39,9 @@ export function DeleteSessionButton({ workout, onDeleted }: DeleteSessionButtonP
           busy={remove.busy}
           onConfirm={() => remove.run(workout.sessionId)}
           onClose={() => setAsking(false)}
-        />
+        >
+          {victory && <Text tone="gold">{describeLostVictory(victory)}</Text>}
+        </ConfirmSheet>
       )}
     </>
   );

@@ -1,4 +1,4 @@
-import { setNumbers, type SessionSet } from '@tokkun/rules';
+import { setNumbers, typeIntoSet, type SessionExercise, type SessionSet } from '@tokkun/rules';
 import { memo, useState, type ReactNode } from 'react';
 
 import { Button, Card, IconButton, Row, Text } from '../../ui';
@@ -7,17 +7,17 @@ import { ExercisePoster } from '../library';
 import { SetColumns } from '../logger/SetColumns';
 import { SetMenu } from '../logger/SetMenu';
 import { SetRow } from '../logger/SetRow';
-import { withAnotherSet, withMarks, withoutSet, withTyped, type DraftExercise } from './draft';
+import type { DraftAction } from './draft';
 import { NoteField } from './NoteField';
 
 interface DraftExerciseCardProps {
-  draft: DraftExercise;
-  onChange(draft: DraftExercise): void;
+  draft: SessionExercise;
+  dispatch(action: DraftAction): void;
 }
 
 export const DraftExerciseCard = memo(function DraftExerciseCard({
   draft,
-  onChange,
+  dispatch,
 }: DraftExerciseCardProps): ReactNode {
   const unit = useUnit();
   const exercise = useCatalog().exercise(draft.exerciseId);
@@ -35,7 +35,7 @@ export const DraftExerciseCard = memo(function DraftExerciseCard({
           icon="trash-outline"
           label={`Remove ${exercise.name}`}
           tone="muted"
-          onPress={() => onChange({ ...draft, sets: [] })}
+          onPress={() => dispatch({ type: 'remove', target: { kind: 'exercise', id: draft.id } })}
         />
       </Row>
       <SetColumns logging={draft.logging} unit={unit} />
@@ -45,14 +45,14 @@ export const DraftExerciseCard = memo(function DraftExerciseCard({
           draft={draft}
           set={set}
           number={numbers[index] ?? 0}
-          onChange={onChange}
+          dispatch={dispatch}
         />
       ))}
       {noting && (
         <NoteField
           label="Exercise note"
           note={draft.note}
-          onChange={(note) => onChange({ ...draft, note })}
+          onChange={(note) => dispatch({ type: 'change-note', sessionExerciseId: draft.id, note })}
         />
       )}
       <Row gap="sm">
@@ -62,7 +62,7 @@ export const DraftExerciseCard = memo(function DraftExerciseCard({
           variant="secondary"
           small
           grow
-          onPress={() => onChange(withAnotherSet(draft))}
+          onPress={() => dispatch({ type: 'add-set', sessionExerciseId: draft.id })}
         />
         {!noting && (
           <Button label="Add note" variant="plain" small onPress={() => setNoting(true)} />
@@ -77,9 +77,11 @@ interface DraftSetRowProps extends DraftExerciseCardProps {
   number: number;
 }
 
-function DraftSetRow({ draft, set, number, onChange }: DraftSetRowProps): ReactNode {
+function DraftSetRow({ draft, set, number, dispatch }: DraftSetRowProps): ReactNode {
   const unit = useUnit();
   const [menuOpen, setMenuOpen] = useState(false);
+  const changeSet = (changed: SessionSet): void =>
+    dispatch({ type: 'change-set', sessionExerciseId: draft.id, set: changed });
   return (
     <>
       <SetRow
@@ -87,15 +89,15 @@ function DraftSetRow({ draft, set, number, onChange }: DraftSetRowProps): ReactN
         number={number}
         logging={draft.logging}
         unit={unit}
-        onType={(field, text) => onChange(withTyped(draft, set, { field, text, unit }))}
+        onType={(field, text) => changeSet(typeIntoSet(set, field, text, unit))}
         onMenu={() => setMenuOpen(true)}
       />
       {menuOpen && (
         <SetMenu
           set={set}
           number={number}
-          onMark={(marks) => onChange(withMarks(draft, set, marks))}
-          onRemove={() => onChange(withoutSet(draft, set.id))}
+          onMark={(marks) => changeSet({ ...set, ...marks })}
+          onRemove={() => dispatch({ type: 'remove', target: { kind: 'set', id: set.id } })}
           onClose={() => setMenuOpen(false)}
         />
       )}

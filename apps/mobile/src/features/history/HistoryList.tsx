@@ -1,17 +1,34 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { PastWorkout } from '../../db/historyRepo';
 import { readHistoryPage } from '../../queries/progress/history';
 import { space } from '../../theme/tokens';
 import { useTerms } from '../../theme/useTerms';
-import { Notice, Stack, Text } from '../../ui';
+import { Button, Notice, Stack, Text } from '../../ui';
 import { formatDate } from '../../utils/format';
 import { PagedCards } from '../character/PagedCards';
 import { usePagedRead } from '../data';
+import { LogWorkoutSheet } from './LogWorkoutSheet';
 import { WorkoutCard } from './WorkoutCard';
 
 const monthOf = ({ day }: PastWorkout): string => formatDate(day, 'MMMM YYYY');
+
+function LogWorkoutButton(): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button
+        label="Log a past workout"
+        icon="add"
+        variant="secondary"
+        small
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <LogWorkoutSheet onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
 
 export function HistoryList(): ReactNode {
   const { term } = useTerms();
@@ -21,6 +38,7 @@ export function HistoryList(): ReactNode {
       read={history}
       keyExtractor={({ sessionId }) => String(sessionId)}
       windowSize={7}
+      ListHeaderComponent={LogWorkoutButton}
       renderItem={({ item: workout, index }) => {
         const above = history.data?.[index - 1];
         return (

@@ -18,6 +18,7 @@ export function SessionSummary({ session }: { session: SessionDetail }): ReactNo
     Sets: formatNumber(setCount),
     Volume: volumeKg > 0 && formatVolume(volumeKg, unit),
   };
+  const isImported = session.kind === 'imported';
   const letters = supersetLetters(exercises);
 
   return (
@@ -27,7 +28,11 @@ export function SessionSummary({ session }: { session: SessionDetail }): ReactNo
       </Text>
       <Row gap="sm" wrap>
         {xp === null ? (
-          <Badge icon="download-outline" tone="muted" label="Imported · earns no XP" />
+          <Badge
+            icon={isImported ? 'download-outline' : 'time-outline'}
+            tone="muted"
+            label={isImported ? 'Imported · earns no XP' : 'Before you subscribed · no XP'}
+          />
         ) : (
           <Badge icon="sparkles" label={`+${xp} XP`} />
         )}

@@ -39,7 +39,7 @@ export const WorkoutCard = memo(function WorkoutCard({
         </Stack>
         <Stack gap="xs" align="flex-end" justify="space-between">
           {xp === null ? (
-            <Badge label="Imported" tone="muted" />
+            <Badge label={kind === 'imported' ? 'Imported' : 'No XP'} tone="muted" />
           ) : (
             <Text variant="figure" tone="accent">
               +{xp} XP

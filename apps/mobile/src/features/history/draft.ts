@@ -1,94 +1,115 @@
 import type { Exercise } from '@tokkun/contract';
 import {
+  DEFAULT_REST_SECONDS,
   EMPTY_SET,
-  typeIntoSet,
-  type Session,
-  type SessionExercise,
-  type SessionSet,
-  type SetField,
-  type Unit,
+  appendSet,
+  removeFromList,
+  restoreToList,
+  updateSets,
+} from '@tokkun/rules';
+import type {
+  ExerciseList,
+  Removal,
+  RemovalTarget,
+  SessionExercise,
+  SessionSet,
 } from '@tokkun/rules';
 
-import type { SetMarks } from '../../actions/workout';
+import { NO_GUIDANCE, type NewExercise } from '../../db/sessionExerciseRepo';
 
-export type DraftExercise = Pick<
-  SessionExercise,
-  'id' | 'exerciseId' | 'logging' | 'note' | 'superset' | 'sets'
->;
-
-/**
- * A finished workout while it is being corrected. Every set stays ticked, so that one with a bad
- * value stops the save instead of being dropped from it.
- */
-export interface SessionDraft extends Pick<Session, 'name' | 'note'> {
-  sessionId: number;
-  exercises: DraftExercise[];
+/** The exercises of a workout in the editor. Rows that are not stored yet have negative ids. */
+export interface Draft {
+  exercises: ExerciseList;
+  /** The undo stack, oldest first. */
+  removals: readonly Removal[];
+  lowestId: number;
 }
 
-export function draftOf({ id, name, note, exercises }: Session): SessionDraft {
-  return { sessionId: id, name, note, exercises };
+export type DraftAction =
+  | { type: 'add-exercise'; exercise: NewExercise }
+  | { type: 'add-set'; sessionExerciseId: number }
+  | { type: 'change-set'; sessionExerciseId: number; set: SessionSet }
+  | { type: 'change-note'; sessionExerciseId: number; note: string }
+  | { type: 'remove'; target: RemovalTarget }
+  | { type: 'undo' }
+  | { type: 'clear-undo' };
+
+export const createDraft = (exercises: ExerciseList): Draft => ({
+  exercises,
+  removals: [],
+  lowestId: 0,
+});
+
+export function createNewDraft(exercises: readonly NewExercise[]): Draft {
+  return exercises.reduce(
+    (draft, exercise) => reduceDraft(draft, { type: 'add-exercise', exercise }),
+    createDraft([]),
+  );
 }
 
-/** Below zero, where no stored row has one. */
-const freshId = (rows: { id: number }[]): number => Math.min(0, ...rows.map(({ id }) => id)) - 1;
-
-export function withExercise(
-  draft: SessionDraft,
-  { id: exerciseId, logging }: Exercise,
-): SessionDraft {
-  const added = {
-    id: freshId(draft.exercises),
-    exerciseId,
+export function createBlankExercise({ id, stat, logging, category }: Exercise): NewExercise {
+  const restSeconds = DEFAULT_REST_SECONDS[category];
+  return {
+    exerciseId: id,
+    stat,
     logging,
     note: '',
     superset: null,
-    sets: [],
+    restSeconds,
+    sets: [EMPTY_SET],
   };
-  return { ...draft, exercises: [...draft.exercises, withAnotherSet(added)] };
 }
 
-/** An exercise that is left with no sets leaves the workout. */
-export function withChanged(draft: SessionDraft, changed: DraftExercise): SessionDraft {
-  const exercises = draft.exercises.map((exercise) =>
-    exercise.id === changed.id ? changed : exercise,
-  );
-  return { ...draft, exercises: exercises.filter(({ sets }) => sets.length > 0) };
+function applyAction(
+  { exercises, removals, lowestId }: Draft,
+  action: DraftAction,
+): Partial<Draft> {
+  const id = lowestId - 1;
+  switch (action.type) {
+    case 'add-exercise': {
+      const sets = action.exercise.sets.map((set, index) => ({
+        ...set,
+        id: id - index - 1,
+        rejected: {},
+      }));
+      const added = { ...NO_GUIDANCE, ...action.exercise, id, sets };
+      return { exercises: [...exercises, added], lowestId: id - sets.length };
+    }
+    case 'add-set':
+      return { exercises: appendSet(exercises, action.sessionExerciseId, id), lowestId: id };
+    case 'change-set':
+      return {
+        exercises: updateSets(exercises, action.sessionExerciseId, ({ sets }) =>
+          sets.map((set) => (set.id === action.set.id ? action.set : set)),
+        ),
+      };
+    case 'change-note':
+      return {
+        exercises: exercises.map((exercise) =>
+          exercise.id === action.sessionExerciseId ? { ...exercise, note: action.note } : exercise,
+        ),
+      };
+    case 'remove': {
+      const result = removeFromList(exercises, action.target);
+      return { exercises: result.exercises, removals: removals.concat(result.removal ?? []) };
+    }
+    case 'undo': {
+      const removal = removals.at(-1);
+      if (!removal) return {};
+      return { exercises: restoreToList(exercises, removal), removals: removals.slice(0, -1) };
+    }
+    case 'clear-undo':
+      return { removals: [] };
+  }
 }
 
-export function withAnotherSet(exercise: DraftExercise): DraftExercise {
-  const { sets } = exercise;
-  const last = sets.at(-1) ?? EMPTY_SET;
-  const added = {
-    ...last,
-    id: freshId(sets),
-    done: true,
-    warmUp: false,
-    effort: null,
-    rejected: {},
-  };
-  return { ...exercise, sets: [...sets, added] };
+function tickAllSets(exercise: SessionExercise): SessionExercise {
+  if (exercise.sets.every((set) => set.done)) return exercise;
+  return { ...exercise, sets: exercise.sets.map((set) => ({ ...set, done: true })) };
 }
 
-export function withoutSet(exercise: DraftExercise, setId: number): DraftExercise {
-  return { ...exercise, sets: exercise.sets.filter(({ id }) => id !== setId) };
-}
-
-export function withMarks(
-  exercise: DraftExercise,
-  set: SessionSet,
-  marks: SetMarks,
-): DraftExercise {
-  return withSet(exercise, { ...set, ...marks });
-}
-
-export function withTyped(
-  exercise: DraftExercise,
-  set: SessionSet,
-  { field, text, unit }: { field: SetField; text: string; unit: Unit },
-): DraftExercise {
-  return withSet(exercise, { ...typeIntoSet(set, field, text, unit), done: true });
-}
-
-function withSet(exercise: DraftExercise, changed: SessionSet): DraftExercise {
-  return { ...exercise, sets: exercise.sets.map((set) => (set.id === changed.id ? changed : set)) };
+/** Every set stays ticked, so that one with a bad value stops the save instead of being dropped. */
+export function reduceDraft(draft: Draft, action: DraftAction): Draft {
+  const changed = { ...draft, ...applyAction(draft, action) };
+  return { ...changed, exercises: changed.exercises.map(tickAllSets) };
 }

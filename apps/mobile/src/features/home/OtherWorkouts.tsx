@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTerms } from '../../theme/useTerms';
 import { IconButton, MenuSheet } from '../../ui';
 import { useAccess } from '../data';
+import { LogWorkoutSheet } from '../history/LogWorkoutSheet';
 import { useStartSession } from './useStartSession';
 
 export function OtherWorkouts(): ReactNode {
@@ -11,19 +12,20 @@ export function OtherWorkouts(): ReactNode {
   const { term } = useTerms();
   const start = useStartSession();
   const locked = useAccess() === 'locked';
-  const [open, setOpen] = useState(false);
+  const [sheet, setSheet] = useState<'menu' | 'log' | null>(null);
 
   return (
     <>
       <IconButton
         icon="ellipsis-horizontal"
         label="Other ways to train"
-        onPress={() => (locked ? navigation.navigate('Paywall') : setOpen(true))}
+        onPress={() => (locked ? navigation.navigate('Paywall') : setSheet('menu'))}
       />
-      {open && (
+      {sheet === 'log' && <LogWorkoutSheet onClose={() => setSheet(null)} />}
+      {sheet === 'menu' && (
         <MenuSheet
           title="Other ways to train"
-          onClose={() => setOpen(false)}
+          onClose={() => setSheet(null)}
           items={[
             {
               label: `Light ${term('missions')}`,
@@ -41,6 +43,12 @@ export function OtherWorkouts(): ReactNode {
               label: 'Another day of your plan',
               icon: 'calendar-outline',
               onPress: () => navigation.navigate('Tabs', { screen: 'Plan' }),
+            },
+            {
+              label: 'Log a past workout',
+              detail: 'One that you did without the app',
+              icon: 'time-outline',
+              onPress: () => setSheet('log'),
             },
           ]}
         />

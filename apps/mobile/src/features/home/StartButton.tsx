@@ -7,13 +7,14 @@ import { useStartSession } from './useStartSession';
 
 interface StartButtonProps extends Pick<ButtonProps, 'variant' | 'small' | 'grow'> {
   source: SessionSource;
+  label?: string;
 }
 
-export function StartButton({ source, ...look }: StartButtonProps): ReactNode {
+export function StartButton({ source, label = 'Start', ...look }: StartButtonProps): ReactNode {
   const start = useStartSession();
   return (
     <Button
-      label="Start"
+      label={label}
       icon={useAccess() === 'active' ? 'play' : 'lock-closed'}
       onPress={() => start.run(source)}
       {...look}

@@ -1,16 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { estimateDayMinutes, weekdayOf } from '@tokkun/rules';
+import { estimateDayMinutes, type Pause } from '@tokkun/rules';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { HomeView } from '../../queries/game/readHome';
 import type { NextWorkout, TodayView } from '../../queries/game/todayView';
-import { colors, space } from '../../theme/tokens';
 import { useTerms } from '../../theme/useTerms';
 import { Button, Card, ProgressBar, Row, Stack, Text } from '../../ui';
-import { formatCount, weekdayName } from '../../utils/format';
+import { formatCount } from '../../utils/format';
+import { describePause, EndPauseButton } from '../calendar/PauseStatus';
+import { RescheduleButton } from '../calendar/RescheduleButton';
 import { StreakBadge } from '../character/StreakBadge';
-import { useAccess, useCatalog } from '../data';
+import { useAccess, useAccount, useCatalog } from '../data';
+import { DayOff } from './DayOff';
 import { OtherWorkouts } from './OtherWorkouts';
 import { StartButton } from './StartButton';
 import { playerOf } from './useStartSession';
@@ -22,13 +23,8 @@ export function TodayCard({ home }: { home: HomeView }): ReactNode {
     workout: `Today’s ${term('workout')}`,
     rest: `${capitalTerm('restDay')} today`,
     trained: 'Done for today',
+    paused: 'Taking a break',
   };
-  const offer =
-    today.kind === 'workout' && today.workout ? (
-      <TrainingDay workout={today.workout} />
-    ) : (
-      <DayOff today={today} />
-    );
 
   return (
     <Card tone="accent" gap="xs">
@@ -38,7 +34,7 @@ export function TodayCard({ home }: { home: HomeView }): ReactNode {
         </Text>
         {streak > 0 && <StreakBadge days={streak} trained={today.trained} />}
       </Row>
-      {activeSession ? <Running session={activeSession} /> : offer}
+      {activeSession ? <Running session={activeSession} /> : <Offer today={today} />}
     </Card>
   );
 }
@@ -60,61 +56,42 @@ function Running({ session }: { session: NonNullable<HomeView['activeSession']> 
   );
 }
 
+function Offer({ today }: { today: TodayView }): ReactNode {
+  if (today.kind === 'workout' && today.workout) return <TrainingDay workout={today.workout} />;
+  if (today.kind === 'paused' && today.pause) return <PausedDay pause={today.pause} />;
+  return <DayOff today={today} />;
+}
+
 function TrainingDay({ workout }: { workout: NextWorkout }): ReactNode {
   const minutes = estimateDayMinutes(workout, useCatalog().exercise);
+  const isLocked = useAccess() === 'locked';
   return (
     <Stack gap="md">
-      <Stack>
-        <Text variant="heading">{workout.name}</Text>
-        <Text tone="muted">
-          {formatCount(workout.items.length, 'exercise')} · {minutes} min · about {workout.xp} XP
-        </Text>
-      </Stack>
       <Row gap="xs">
+        <Stack grow>
+          <Text variant="heading">{workout.name}</Text>
+          <Text tone="muted">
+            {formatCount(workout.items.length, 'exercise')} · {minutes} min · about {workout.xp} XP
+          </Text>
+        </Stack>
+        <OtherWorkouts />
+      </Row>
+      <Row gap="sm">
         <StartButton source={{ kind: 'planned', routineId: workout.id }} grow />
-        <OtherWorkouts />
+        {!isLocked && <RescheduleButton name={workout.name} date={workout.date} />}
       </Row>
     </Stack>
   );
 }
 
-/** Leads with light work, since more lifting is not what a day off is for. */
-function DayOff({ today: { kind, restLine, workout } }: { today: TodayView }): ReactNode {
-  const navigation = useNavigation();
-  const { term } = useTerms();
-  const locked = useAccess() === 'locked';
+function PausedDay({ pause }: { pause: Pause }): ReactNode {
   return (
     <Stack gap="md">
-      <Text>{kind === 'rest' ? restLine : 'Good work. You grow stronger while you rest.'}</Text>
+      <Text>{describePause(pause, useAccount().today())}. Your streak is safe.</Text>
       <Row gap="xs">
-        <Button
-          label={`Light ${term('missions')}`}
-          icon={locked ? 'lock-closed' : 'leaf'}
-          grow
-          onPress={() => navigation.navigate(locked ? 'Paywall' : 'Missions')}
-        />
+        <EndPauseButton pause={pause} grow />
         <OtherWorkouts />
       </Row>
-      {workout && <NextWorkoutRow workout={workout} />}
     </Stack>
   );
 }
-
-function NextWorkoutRow({ workout }: { workout: NextWorkout }): ReactNode {
-  const minutes = estimateDayMinutes(workout, useCatalog().exercise);
-  return (
-    <Row gap="md" style={styles.next}>
-      <Stack grow>
-        <Text variant="figure">{workout.name}</Text>
-        <Text variant="caption">
-          Next: {weekdayName(weekdayOf(workout.date))} · {minutes} min
-        </Text>
-      </Stack>
-      <StartButton source={{ kind: 'planned', routineId: workout.id }} variant="secondary" small />
-    </Row>
-  );
-}
-
-const styles = StyleSheet.create({
-  next: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.control },
-});

@@ -75,7 +75,7 @@ export const ExerciseCard = memo(function ExerciseCard({ id }: { id: number }): 
             icon="remove"
             label="Remove last set"
             tone="muted"
-            onPress={() => logger.remove(lastSetId)}
+            onPress={() => logger.remove({ kind: 'set', id: lastSetId })}
             style={styles.dashed}
           />
         )}

@@ -2,7 +2,7 @@ import type { Exercise } from '@tokkun/contract';
 import { formatClock, supersetLetters } from '@tokkun/rules';
 import type { ReactNode } from 'react';
 
-import { addWarmUps, leaveSuperset, moveExercise, removeExercise } from '../../actions/workout';
+import { addWarmUps, leaveSuperset, moveExercise } from '../../actions/workout';
 import type { LoggerExercise } from '../../queries/workout/readLogger';
 import { MenuSheet } from '../../ui';
 import { useCatalog } from '../data';
@@ -16,7 +16,7 @@ export const takesPlates = ({ equipment, logging }: Exercise): boolean =>
   equipment.some((item) => ['barbell', 'ez-bar', 'machine'].includes(item));
 
 export function ExerciseMenu({ entry }: { entry: LoggerExercise }): ReactNode {
-  const { edit, show, closeSheet } = useLogger();
+  const { edit, remove, show, closeSheet } = useLogger();
   const exercises = useLoggerState(({ session }) => session.exercises);
   const exercise = useCatalog().exercise(entry.exerciseId);
   const { id } = entry;
@@ -72,9 +72,7 @@ export function ExerciseMenu({ entry }: { entry: LoggerExercise }): ReactNode {
           label: 'Remove exercise',
           icon: 'trash-outline',
           danger: true,
-          onPress: entry.sets.some((set) => set.done)
-            ? open('remove')
-            : () => edit(removeExercise, id),
+          onPress: () => remove({ kind: 'exercise', id }),
         },
       ]}
     />

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { joinSuperset, noteExercise, removeExercise, setExerciseRest } from '../../actions/workout';
+import { joinSuperset, noteExercise, setExerciseRest } from '../../actions/workout';
 import type { LoggerExercise } from '../../queries/workout/readLogger';
-import { ConfirmSheet, MenuSheet, Sheet, Text } from '../../ui';
+import { MenuSheet, Sheet, Text } from '../../ui';
 import { useCatalog } from '../data';
 import { DemoSheet } from '../library';
 import { ExerciseHistory } from '../progress/ExerciseHistory';
@@ -18,7 +18,7 @@ import { VersionSheet } from './VersionSheet';
 const REST_CHOICES = [0, 30, 45, 60, 90, 120, 150, 180, 240, 300];
 
 export function ExerciseSheet({ name, id }: { name: ExerciseSheetName; id: number }): ReactNode {
-  const { edit, choose, closeSheet } = useLogger();
+  const { edit, closeSheet } = useLogger();
   const catalog = useCatalog();
   const entry = useLoggerState(({ session }) => session.exercises.find((other) => other.id === id));
   if (!entry) return null;
@@ -65,17 +65,6 @@ export function ExerciseSheet({ name, id }: { name: ExerciseSheetName; id: numbe
         />
       );
     }
-    case 'remove':
-      return (
-        <ConfirmSheet
-          danger
-          title={`Remove ${exercise.name}?`}
-          message="The sets that you ticked for it are removed too."
-          confirmLabel="Remove"
-          onConfirm={() => choose(removeExercise, id)}
-          onClose={closeSheet}
-        />
-      );
   }
 }
 

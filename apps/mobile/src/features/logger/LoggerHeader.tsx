@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { SECOND, formatClock, sessionXp, workOf, type Instant } from '@tokkun/rules';
+import { SECOND, calculateSessionTimes, formatClock, sessionXp, workOf } from '@tokkun/rules';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -13,9 +13,8 @@ import { useLogger, useLoggerState } from './useLogger';
 export function LoggerHeader(): ReactNode {
   const logger = useLogger();
   const navigation = useNavigation();
-  const { name, startedAt, xp, ticked, total } = useLoggerState(({ session }) => ({
+  const { name, xp, ticked, total } = useLoggerState(({ session }) => ({
     name: session.name,
-    startedAt: session.startedAt,
     xp: sessionXp(workOf(session.exercises)).total,
     ...countSets(session),
   }));
@@ -34,7 +33,7 @@ export function LoggerHeader(): ReactNode {
             {name}
           </Text>
           <Text variant="caption" style={styles.figures}>
-            <Elapsed since={startedAt} /> · {ticked} of {formatCount(total, 'set')}
+            <Elapsed /> · {ticked} of {formatCount(total, 'set')}
           </Text>
         </Stack>
         <Badge label={`${xp} XP`} />
@@ -49,8 +48,12 @@ export function LoggerHeader(): ReactNode {
   );
 }
 
-function Elapsed({ since }: { since: Instant }): ReactNode {
-  return useClock((now) => formatClock(Math.max(0, now - since) / SECOND));
+function Elapsed(): ReactNode {
+  const logger = useLogger();
+  return useClock((now) => {
+    const { startedAt, endedAt } = calculateSessionTimes(logger.getState().session, now);
+    return formatClock((endedAt - startedAt) / SECOND);
+  });
 }
 
 const styles = StyleSheet.create({

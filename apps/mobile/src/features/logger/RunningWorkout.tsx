@@ -16,7 +16,7 @@ import type { Logger } from './loggerStore';
 import { SetSheet } from './SetSheet';
 import { TimerBar } from './TimerBar';
 import { UndoBar } from './UndoBar';
-import { LoggerContext, useLoggerState } from './useLogger';
+import { LoggerContext, useLogger, useLoggerState } from './useLogger';
 import { useTimerAlert } from './useTimerAlert';
 import { WorkoutSheet } from './WorkoutSheet';
 
@@ -43,7 +43,7 @@ export function RunningWorkout({ logger, onFinished }: RunningWorkoutProps): Rea
         <Screen ownScroll header={<LoggerHeader />}>
           <ExerciseList />
           <Stack gap="sm" style={styles.dock}>
-            <UndoBar />
+            <LoggerUndoBar />
             <TimerBar />
             <FinishButton onFinished={onFinished} />
           </Stack>
@@ -51,6 +51,17 @@ export function RunningWorkout({ logger, onFinished }: RunningWorkoutProps): Rea
       </KeyboardAvoidingView>
       <OpenSheet />
     </LoggerContext>
+  );
+}
+
+function LoggerUndoBar(): ReactNode {
+  const logger = useLogger();
+  return (
+    <UndoBar
+      removals={useLoggerState((state) => state.removals)}
+      onUndo={logger.undoRemoval}
+      onTimeout={() => logger.setState({ removals: [] })}
+    />
   );
 }
 

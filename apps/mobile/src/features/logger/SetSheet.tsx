@@ -28,7 +28,7 @@ export function SetSheet({ name, id }: { name: 'menu' | 'plates'; id: number }):
       onPlates={
         takesPlates(catalogExercise) ? () => show({ of: 'set', name: 'plates', id }) : undefined
       }
-      onRemove={() => remove(id)}
+      onRemove={() => remove({ kind: 'set', id })}
       onClose={closeSheet}
     />
   );

@@ -1,30 +1,48 @@
-import { SECOND } from '@tokkun/rules';
-import { useEffect, type ReactNode } from 'react';
+import { SECOND, type Removal } from '@tokkun/rules';
+import takeRightWhile from 'lodash/takeRightWhile';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import type { Catalog } from '../../account/catalog';
 import { Button, Row, Text } from '../../ui';
-import { useLogger, useLoggerState } from './useLogger';
+import { useCatalog } from '../data';
 
 const UNDO_TIMEOUT = 10 * SECOND;
 
-export function UndoBar(): ReactNode {
-  const logger = useLogger();
-  const removedCount = useLoggerState((state) => state.removedSets.length);
-  const message = removedCount === 1 ? 'Set removed' : `${removedCount} sets removed`;
+interface UndoBarProps {
+  /** The undo stack, oldest first. */
+  removals: readonly Removal[];
+  onUndo(): void;
+  onTimeout(): void;
+}
+
+function describeRemovals(removals: readonly Removal[], catalog: Catalog): string | null {
+  const latest = removals.at(-1);
+  if (!latest) return null;
+  if (latest.kind === 'exercise') {
+    return `${catalog.exercise(latest.exercise.exerciseId).name} removed`;
+  }
+  const setCount = takeRightWhile(removals, ({ kind }) => kind === 'set').length;
+  return setCount === 1 ? 'Set removed' : `${setCount} sets removed`;
+}
+
+export function UndoBar({ removals, onUndo, onTimeout }: UndoBarProps): ReactNode {
+  const message = describeRemovals(removals, useCatalog());
+  const handleTimeout = useEffectEvent(onTimeout);
   useEffect(() => {
-    if (removedCount === 0) return;
+    if (!message) return;
     AccessibilityInfo.announceForAccessibility(message);
-    const timer = setTimeout(() => logger.setState({ removedSets: [] }), UNDO_TIMEOUT);
+    const timer = setTimeout(() => handleTimeout(), UNDO_TIMEOUT);
     return () => clearTimeout(timer);
-  }, [logger, removedCount, message]);
-  if (removedCount === 0) return null;
+  }, [message]);
+  if (!message) return null;
 
   return (
-    <Row>
+    <Row gap="sm">
       <Text role="alert" grow>
         {message}
       </Text>
-      <Button small label="Undo" variant="secondary" onPress={logger.undoRemoval} />
+      <Button small label="Undo" variant="secondary" onPress={onUndo} />
     </Row>
   );
 }

@@ -1,21 +1,17 @@
-import { isWarmUpOrStretch, liveRecords, type RecordKind, type SessionSet } from '@tokkun/rules';
+import {
+  isWarmUpOrStretch,
+  liveRecords,
+  type RecordKind,
+  type Removal,
+  type SessionSet,
+} from '@tokkun/rules';
 import uniqBy from 'lodash/uniqBy';
 
-import type { RemovedSet } from '../../actions/workout';
 import type { LoggerExercise, LoggerSession } from '../../queries/workout/readLogger';
 
 export type WorkoutSheetName = 'menu' | 'add' | 'note' | 'name' | 'abandon';
 export type ExerciseSheetName =
-  | 'menu'
-  | 'demo'
-  | 'history'
-  | 'swap'
-  | 'version'
-  | 'note'
-  | 'rest'
-  | 'superset'
-  | 'plates'
-  | 'remove';
+  'menu' | 'demo' | 'history' | 'swap' | 'version' | 'note' | 'rest' | 'superset' | 'plates';
 
 export type OpenSheet =
   | { of: 'workout'; name: WorkoutSheetName }
@@ -27,7 +23,7 @@ export interface LoggerState {
   session: LoggerSession;
   sheet: OpenSheet | null;
   /** The undo stack, oldest first. */
-  removedSets: RemovedSet[];
+  removals: Removal[];
   /** The set to keep in view: the one being typed in, or the one that comes next. */
   spotlight: { setId: number } | null;
 }

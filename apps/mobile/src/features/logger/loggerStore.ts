@@ -1,16 +1,22 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { findNextSet, findSetFault, restSecondsLeft, type SessionSet } from '@tokkun/rules';
+import {
+  findNextSet,
+  findSetFault,
+  restSecondsLeft,
+  type Removal,
+  type RemovalTarget,
+  type SessionSet,
+} from '@tokkun/rules';
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Account } from '../../account/account';
 import {
-  removeSet,
-  restoreSet,
+  removeFromSession,
+  restoreToSession,
   tickSet,
   typeSetValue,
   untickSet,
-  type RemovedSet,
   type TypedValue,
 } from '../../actions/workout';
 import { readLogger, type LoggerSession } from '../../queries/workout/readLogger';
@@ -33,9 +39,9 @@ export interface Logger extends StoreApi<LoggerState> {
   /** True if the set became ticked. A set with a fault stays as it is; its row says why. */
   tick(setId: number): Promise<boolean | undefined>;
   untick(setId: number): Promise<unknown>;
-  /** Removes a set, and offers to undo it. */
-  remove(setId: number): Promise<void>;
-  /** Restores the most recently removed set. */
+  /** Removes a set or an exercise, and offers to undo it. */
+  remove(target: RemovalTarget): Promise<void>;
+  /** Undoes the latest removal. */
   undoRemoval(): Promise<void>;
   /** Waits for every change that is under way. */
   settled(): Promise<unknown>;
@@ -54,7 +60,7 @@ export async function openLogger(
   const store = createStore<LoggerState>(() => ({
     session,
     sheet: null,
-    removedSets: [],
+    removals: [],
     spotlight: null,
   }));
   const queue = new Mutex();
@@ -68,11 +74,12 @@ export async function openLogger(
   }
 
   function showSession(stored: LoggerSession): void {
-    const isRestorable = (removed: RemovedSet): boolean =>
+    const isRestorable = (removed: Removal): boolean =>
+      removed.kind === 'exercise' ||
       stored.exercises.some(({ id }) => id === removed.sessionExerciseId);
     store.setState((state) => ({
       session: replaceEqualDeep(state.session, stored),
-      removedSets: state.removedSets.filter(isRestorable),
+      removals: state.removals.filter(isRestorable),
     }));
   }
 
@@ -88,7 +95,8 @@ export async function openLogger(
     }
     const ticked = await tickSet(account, setId, before.rest);
     if (!ticked) return false;
-    const after = { ...withSets(before, [ticked.set]), rest: ticked.rest };
+    const ticks = [...before.ticks, { tickedAt: ticked.tickedAt, seconds: ticked.set.seconds }];
+    const after = { ...withSets(before, [ticked.set]), rest: ticked.rest, ticks };
     const next = findNextSet(after.exercises, setId);
     store.setState({ session: after, spotlight: next && { setId: next.id } });
     return true;
@@ -113,15 +121,15 @@ export async function openLogger(
     type: (typed) => inTurn(() => typeSetValue(account, typed).then(showSets)),
     tick: (setId) => inTurn(() => tick(setId)),
     untick: (setId) => inTurn(() => untickSet(account, setId).then(showSets)),
-    async remove(setId) {
-      const removed = await edit(removeSet, setId);
-      if (removed) store.setState((state) => ({ removedSets: [...state.removedSets, removed] }));
+    async remove(target) {
+      const removed = await edit(removeFromSession, target);
+      if (removed) store.setState((state) => ({ removals: [...state.removals, removed] }));
     },
     async undoRemoval() {
-      const { removedSets } = store.getState();
-      const removed = removedSets.at(-1);
-      store.setState({ removedSets: removedSets.slice(0, -1) });
-      if (removed) await edit(restoreSet, removed);
+      const { removals } = store.getState();
+      const removed = removals.at(-1);
+      store.setState({ removals: removals.slice(0, -1) });
+      if (removed) await edit(restoreToSession, removed);
     },
     settled: () => queue.waitForUnlock(),
     show: (sheet) => void queue.runExclusive(() => store.setState({ sheet, spotlight: null })),

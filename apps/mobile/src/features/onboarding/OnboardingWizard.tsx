@@ -1,11 +1,12 @@
-import { UNRESTRICTED, type Profile } from '@tokkun/rules';
+import { UNRESTRICTED, type Profile, type Weekday } from '@tokkun/rules';
 import { useState, type ReactNode } from 'react';
 
 import { completeOnboarding } from '../../actions/completeOnboarding';
 import { WorldProvider } from '../../theme/WorldProvider';
 import { useAction, useCatalog } from '../data';
 import { EquipmentChoice } from './EquipmentChoice';
-import { DaysChoice, ExperienceChoice, GoalChoice } from './ProfileChoices';
+import { ExperienceChoice, GoalChoice } from './ProfileChoices';
+import { isValidWeek, WeekChoice } from './WeekChoice';
 import { Wizard, type WizardStep } from './Wizard';
 import { WorldPicker } from './WorldPicker';
 import { WorldPreview } from './WorldPreview';
@@ -13,12 +14,13 @@ import { WorldPreview } from './WorldPreview';
 export function OnboardingWizard({ onDone }: { onDone(): void }): ReactNode {
   const [themeId, setThemeId] = useState<string | null>(null);
   const [draft, setDraft] = useState<Partial<Profile>>({});
+  const [weekdays, setWeekdays] = useState<Weekday[]>([]);
   const complete = useAction(completeOnboarding, onDone);
   const answer =
     <Key extends keyof Profile>(key: Key) =>
     (value: Profile[Key]) =>
       setDraft({ ...draft, [key]: value });
-  const { goal, experience, equipment, daysPerWeek } = draft;
+  const { goal, experience, equipment } = draft;
 
   const steps: WizardStep[] = [
     {
@@ -43,10 +45,14 @@ export function OnboardingWizard({ onDone }: { onDone(): void }): ReactNode {
     {
       title: 'Shape your week',
       subtitle: 'A patch of floor is enough to begin.',
-      answered: !!equipment && !!daysPerWeek,
+      answered: !!equipment && isValidWeek(weekdays),
       content: (
         <>
-          <DaysChoice value={daysPerWeek} onChange={answer('daysPerWeek')} />
+          <WeekChoice
+            weekdays={weekdays}
+            experience={experience ?? 'beginner'}
+            onChange={setWeekdays}
+          />
           <EquipmentChoice value={equipment} onChange={answer('equipment')} />
         </>
       ),
@@ -54,10 +60,11 @@ export function OnboardingWizard({ onDone }: { onDone(): void }): ReactNode {
   ];
 
   function finish(): void {
-    if (!themeId || !goal || !experience || !equipment || !daysPerWeek) return;
+    if (!themeId || !goal || !experience || !equipment) return;
     void complete.run({
       themeId,
-      profile: { ...UNRESTRICTED, goal, experience, equipment, daysPerWeek },
+      weekdays,
+      profile: { ...UNRESTRICTED, goal, experience, equipment, daysPerWeek: weekdays.length },
     });
   }
 

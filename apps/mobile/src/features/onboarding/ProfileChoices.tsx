@@ -1,8 +1,7 @@
 import { EXPERIENCES, GOALS, type Experience, type Goal } from '@tokkun/contract';
-import { DAYS_PER_WEEK } from '@tokkun/rules';
 import type { ReactNode } from 'react';
 
-import { ChoiceCard, Section, Segmented, Stack, Text, type IconName } from '../../ui';
+import { ChoiceCard, Stack, type IconName } from '../../ui';
 import { GOAL_LABELS, labelOf } from '../../utils/labels';
 
 export interface ChoiceProps<Value> {
@@ -57,26 +56,5 @@ export function ExperienceChoice({ value, onChange }: ChoiceProps<Experience>): 
         />
       ))}
     </Stack>
-  );
-}
-
-const DAY_OPTIONS = DAYS_PER_WEEK.map((days) => ({
-  value: days,
-  label: `${days}`,
-  spokenLabel: `${days} days`,
-}));
-
-export function DaysChoice({ value, onChange }: ChoiceProps<number>): ReactNode {
-  return (
-    <Section title="Training days a week">
-      <Segmented
-        kind="choice"
-        label="Training days a week"
-        options={DAY_OPTIONS}
-        value={value ?? null}
-        onChange={onChange}
-      />
-      <Text variant="caption">Three is plenty to start with: you grow on the days between.</Text>
-    </Section>
   );
 }

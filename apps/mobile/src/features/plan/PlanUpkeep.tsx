@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { regenerate } from '../../actions/plan';
 import { Button, ConfirmSheet, ListGroup, ListRow } from '../../ui';
 import { equipmentListLabel } from '../../utils/labels';
+import { PauseRow } from '../calendar/PauseRow';
 import { useAction, useServices } from '../data';
 
 export function PlanUpkeep({ profile: { equipment } }: { profile: Profile }): ReactNode {
@@ -27,6 +28,7 @@ export function PlanUpkeep({ profile: { equipment } }: { profile: Profile }): Re
           }
           onPress={() => navigation.navigate('TrainingSettings')}
         />
+        <PauseRow />
       </ListGroup>
       <Button
         label="Regenerate"

@@ -4,8 +4,9 @@ import { useState, type ReactNode } from 'react';
 
 import type { PlanView } from '../../queries/plan/readPlan';
 import { Button, PageTitle, Screen, Section } from '../../ui';
-import { StartButton } from '../home/StartButton';
 import { ClashCard } from './ClashCard';
+import { DayActions } from './DayActions';
+import { DayNote } from './DayNote';
 import { MoveSheet } from './MoveSheet';
 import { PlanUpkeep } from './PlanUpkeep';
 import { RestDay } from './RestDay';
@@ -21,9 +22,9 @@ export function PlanWeek({ view }: { view: PlanView }): ReactNode {
   const { profile, plan, today, clashes, trainedWeeks } = view;
   const days = [...view.week, ...view.nextWeek];
   const date = days.find((day) => day.date === chosen)?.date ?? view.nextDate;
-  const { routine, status } = days.find((day) => day.date === date) ?? {};
+  const selectedDay = days.find((day) => day.date === date);
+  const routine = selectedDay?.routine;
   const weekday = weekdayOf(date);
-  const makeUpFor = status === 'missed' ? date : undefined;
   const routineDays = plan.schedule.days.filter(({ routineId }) => routineId === routine?.id);
   const trainingDay = routineDays.find((day) => day.weekday === weekday) ?? routineDays[0];
 
@@ -33,11 +34,7 @@ export function PlanWeek({ view }: { view: PlanView }): ReactNode {
   }
 
   return (
-    <Screen
-      footer={
-        routine && <StartButton source={{ kind: 'planned', routineId: routine.id, makeUpFor }} />
-      }
-    >
+    <Screen footer={selectedDay && routine && <DayActions day={selectedDay} onMoved={setChosen} />}>
       <PageTitle
         title="Plan"
         subtitle={describeProfile(profile)}
@@ -52,6 +49,7 @@ export function PlanWeek({ view }: { view: PlanView }): ReactNode {
         }
       />
       <WeekPager view={view} selected={date} onSelect={setChosen} />
+      {selectedDay && <DayNote day={selectedDay} />}
       <ClashCard clashes={clashes.filter(({ weekdays }) => weekdays.includes(weekday))} />
       {routine ? (
         <WorkoutDay

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import type { Profile } from '@tokkun/rules';
+import type { Profile, Weekday } from '@tokkun/rules';
 import isEqual from 'lodash/isEqual';
 import { useEffect, useState, type ReactNode } from 'react';
 
@@ -7,19 +7,36 @@ import { changeTrainingSettings } from '../../actions/plan';
 import { useTerms } from '../../theme/useTerms';
 import { Button, ConfirmSheet, Header, Screen, Section } from '../../ui';
 import { DiscardSheet } from '../../ui/DiscardSheet';
+import { shortWeekdayName } from '../../utils/format';
 import { useAction } from '../data';
 import { EquipmentChoice } from '../onboarding/EquipmentChoice';
-import { DaysChoice, ExperienceChoice, GoalChoice } from '../onboarding/ProfileChoices';
+import { ExperienceChoice, GoalChoice } from '../onboarding/ProfileChoices';
+import { isValidWeek, WeekChoice } from '../onboarding/WeekChoice';
 
-export function TrainingSettingsForm({ profile }: { profile: Profile }): ReactNode {
+interface TrainingSettingsFormProps {
+  profile: Profile;
+  weekdays: Weekday[];
+}
+
+export function TrainingSettingsForm({
+  profile,
+  weekdays: savedWeekdays,
+}: TrainingSettingsFormProps): ReactNode {
   const navigation = useNavigation();
   const { term } = useTerms();
   const [draft, setDraft] = useState(profile);
+  const [weekdays, setWeekdays] = useState(savedWeekdays);
   const [stage, setStage] = useState<'editing' | 'confirming' | 'saved'>('editing');
   const [exit, setExit] = useState<NavigationAction | null>(null);
   const save = useAction(changeTrainingSettings, () => setStage('saved'));
   const edit = (change: Partial<Profile>): void => setDraft({ ...draft, ...change });
-  const unsaved = stage !== 'saved' && !isEqual(draft, profile);
+  const needsNewPlan = !isEqual(draft, profile);
+  const unsaved = stage !== 'saved' && (needsNewPlan || !isEqual(weekdays, savedWeekdays));
+
+  function changeWeekdays(changed: Weekday[]): void {
+    setWeekdays(changed);
+    edit({ daysPerWeek: changed.length });
+  }
 
   usePreventRemove(unsaved, ({ data }) => setExit(data.action));
   // Leaving waits for the render that lifts the guard above.
@@ -30,7 +47,14 @@ export function TrainingSettingsForm({ profile }: { profile: Profile }): ReactNo
   return (
     <Screen
       header={<Header title="Training settings" />}
-      footer={<Button label="Save" disabled={!unsaved} onPress={() => setStage('confirming')} />}
+      footer={
+        <Button
+          label="Save"
+          disabled={!unsaved || !isValidWeek(weekdays)}
+          busy={save.busy}
+          onPress={() => (needsNewPlan ? setStage('confirming') : save.run(draft, weekdays))}
+        />
+      }
     >
       <Section title="Goal">
         <GoalChoice value={draft.goal} onChange={(goal) => edit({ goal })} />
@@ -41,15 +65,15 @@ export function TrainingSettingsForm({ profile }: { profile: Profile }): ReactNo
           onChange={(experience) => edit({ experience })}
         />
       </Section>
-      <DaysChoice value={draft.daysPerWeek} onChange={(daysPerWeek) => edit({ daysPerWeek })} />
+      <WeekChoice weekdays={weekdays} experience={draft.experience} onChange={changeWeekdays} />
       <EquipmentChoice value={draft.equipment} onChange={(equipment) => edit({ equipment })} />
       {stage === 'confirming' && (
         <ConfirmSheet
           title="Build a new plan?"
-          message={`It replaces your current plan and its swaps from today. Your history and records stay, and so do this week’s ${term('boss')} and ${term('quests')}.`}
+          message={`It replaces your current plan and its swaps from today. You will train on ${weekdays.map(shortWeekdayName).join(', ')}. Your history and records stay, and so do this week’s ${term('boss')} and ${term('quests')}.`}
           confirmLabel="Build new plan"
           busy={save.busy}
-          onConfirm={() => save.run(draft)}
+          onConfirm={() => save.run(draft, weekdays)}
           onClose={() => setStage('editing')}
         />
       )}

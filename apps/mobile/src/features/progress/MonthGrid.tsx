@@ -13,7 +13,7 @@ import { DayMarker } from './DayMarker';
 interface MonthGridProps {
   days: MarkedDay[];
   today: LocalDate;
-  /** Called for a trained day. */
+  /** Called for any day that is trained or has begun. */
   onOpen(day: LocalDate): void;
 }
 
@@ -48,7 +48,7 @@ export function MonthGrid({ days, today, onOpen }: MonthGridProps): ReactNode {
             </View>
           ),
         };
-        return mark === 'trained' ? (
+        return mark === 'trained' || day <= today ? (
           <Touchable key={day} {...cell} onPress={() => onOpen(day)} />
         ) : (
           <View key={day} {...cell} accessible role="img" />

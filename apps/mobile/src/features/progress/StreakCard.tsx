@@ -22,9 +22,9 @@ export function StreakCard({ today }: { today: LocalDate }): ReactNode {
   return (
     <Card gap="xs">
       <Loaded read={useRead(readMonth, today, first)}>
-        {({ streak, firstDay, days }) => (
+        {({ streak, bestStreak, firstDay, days }) => (
           <>
-            <Row gap="sm">
+            <Row gap="sm" wrap>
               <Text variant="label" role="heading" grow>
                 {capitalTerm('streak')}
               </Text>
@@ -33,6 +33,9 @@ export function StreakCard({ today }: { today: LocalDate }): ReactNode {
                 tone={streak > 0 ? 'flame' : 'muted'}
                 label={streak > 0 ? `${formatNumber(streak)}-day streak` : 'No streak now'}
               />
+              {bestStreak > 0 && (
+                <Badge icon="trophy" tone="gold" label={`Best: ${formatNumber(bestStreak)}`} />
+              )}
             </Row>
             <Stack style={styles.wide}>
               <Row>

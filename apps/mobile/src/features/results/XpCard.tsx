@@ -29,7 +29,9 @@ export function XpCard({ result: { game, setCount }, progress }: XpCardProps): R
         <Text variant="label" role="heading" grow>
           Experience
         </Text>
-        {game.streak.extended && <StreakBadge days={game.streak.days} trained />}
+        {game.streak.extended && game.streak.days > 0 && (
+          <StreakBadge days={game.streak.days} trained />
+        )}
       </Row>
       <Stack gap="xs">
         {parts.map(({ name, xp }) => (

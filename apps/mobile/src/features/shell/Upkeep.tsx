@@ -1,45 +1,21 @@
 import { HOUR, MINUTE } from '@tokkun/rules';
-import { useEffect, useRef } from 'react';
 import { useStore } from 'zustand';
 
-import { rollPeriods } from '../../actions/game/rollPeriods';
 import { refreshEntitlement } from '../../actions/recordEntitlement';
 import { refreshCatalog } from '../../actions/refreshCatalog';
-import {
-  useAccess,
-  useAccount,
-  useBackend,
-  useClock,
-  useOnline,
-  useReportFailure,
-  useRereadAll,
-  useWhenActive,
-} from '../data';
+import type { SessionResult } from '../../actions/workout';
+import { useAccount, useBackend, useClock, useOnline, useRereadAll, useWhenActive } from '../data';
 import { useBilling } from '../paywall/useBilling';
 import { useScheduledReminders } from '../settings/useScheduledReminders';
+import { useGameClock } from './useGameClock';
 
 /** What the app keeps current by itself while someone is signed in. */
-export function Upkeep(): null {
-  useRolledPeriods();
+export function Upkeep({ idleResult }: { idleResult: SessionResult | null }): null {
+  useGameClock(idleResult);
   useCheckedEntitlement();
   useServerUpdates();
   useScheduledReminders();
   return null;
-}
-
-function useRolledPeriods(): void {
-  const account = useAccount();
-  const rereadAll = useRereadAll();
-  const reportFailure = useReportFailure();
-  const situation = `${useClock(account.today)} ${useAccess()}`;
-  // Start-up has rolled for the situation that the app opened in.
-  const rolledFor = useRef(situation);
-
-  useEffect(() => {
-    if (rolledFor.current === situation) return;
-    rolledFor.current = situation;
-    void rollPeriods(account).catch(reportFailure).then(rereadAll);
-  }, [account, situation, rereadAll, reportFailure]);
 }
 
 function useCheckedEntitlement(): void {

@@ -1,1 +1,1 @@
-export type PlanParams = { TrainingSettings: undefined };
+export type PlanParams = { Pause: undefined; TrainingSettings: undefined };

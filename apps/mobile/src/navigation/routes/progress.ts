@@ -1,4 +1,5 @@
 import { EditSessionScreen } from '../../screens/EditSessionScreen';
+import { LogWorkoutScreen } from '../../screens/LogWorkoutScreen';
 import { SessionDetailScreen } from '../../screens/SessionDetailScreen';
 import type { ProgressParams } from '../params/progress';
 import type { ScreensOf } from '../types';
@@ -6,4 +7,5 @@ import type { ScreensOf } from '../types';
 export const progressScreens: ScreensOf<ProgressParams> = {
   SessionDetail: SessionDetailScreen,
   EditSession: EditSessionScreen,
+  LogWorkout: LogWorkoutScreen,
 };

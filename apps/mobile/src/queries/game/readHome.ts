@@ -1,4 +1,11 @@
-import { COME_BACK_AFTER_DAYS, countDaysAway, currentStreak, worldLine } from '@tokkun/rules';
+import {
+  COME_BACK_AFTER_DAYS,
+  SHORT_WORKOUT_AFTER_DAYS,
+  isPaused,
+  countDaysAway,
+  currentStreak,
+  worldLine,
+} from '@tokkun/rules';
 
 import type { Account } from '../../account/account';
 import { readUnclaimedBefore } from '../../db/fightRepo';
@@ -13,6 +20,7 @@ import { todayView, type TodayView } from './todayView';
 export interface HomeView {
   character: CharacterView;
   streak: number;
+  bestStreak: number;
   today: TodayView;
   activeSession: ActiveSummary | null;
   fight: FightView;
@@ -24,18 +32,20 @@ export interface HomeView {
   unclaimed: { quests: number; bosses: number };
   /** The world's greeting for someone who has been away. */
   comeBackLine: string | null;
+  offersShortWorkout: boolean;
 }
 
 export function readHome(account: Account): Promise<HomeView> {
   return readGame(account, async (state, sql) => {
     const { today, theme, character, fight, calendar } = state;
-    const isComeBack = countDaysAway(calendar.run, today) >= COME_BACK_AFTER_DAYS;
+    const daysAway = isPaused(calendar, today) ? 0 : countDaysAway(calendar.run, today);
     const fights = [fight, ...(await readUnclaimedBefore(sql, fight.weekStart))];
     const quests = questViews(state);
     const chapters = chapterProgress(theme, character.story);
     return {
       character: await readCharacterView(sql, character, theme),
       streak: currentStreak(calendar, calendar.run),
+      bestStreak: calendar.bestStreak,
       today: todayView(state),
       activeSession: await readActiveSummary(sql),
       fight: fightView(account, fight, today),
@@ -45,7 +55,8 @@ export function readHome(account: Account): Promise<HomeView> {
         quests: quests.filter(({ status }) => status === 'complete').length,
         bosses: fights.filter(({ hp, claimed }) => hp === 0 && !claimed).length,
       },
-      comeBackLine: isComeBack ? worldLine(theme, 'comeBack', today) : null,
+      comeBackLine: daysAway >= COME_BACK_AFTER_DAYS ? worldLine(theme, 'comeBack', today) : null,
+      offersShortWorkout: daysAway >= SHORT_WORKOUT_AFTER_DAYS,
     };
   });
 }

@@ -1,31 +1,76 @@
-import { isTrained, listDueWorkouts, plannedWork, sessionXp, worldLine } from '@tokkun/rules';
-import type { ScheduledWorkout } from '@tokkun/rules';
+import {
+  findDayToMakeUp,
+  findPauseFrom,
+  isPaused,
+  isTrained,
+  listDueWorkouts,
+  plannedWork,
+  resolveFulfilment,
+  sessionXp,
+  worldLine,
+  type Pause,
+  type ScheduledWorkout,
+} from '@tokkun/rules';
 
 import type { GameState } from './gameState';
 
 export interface NextWorkout extends ScheduledWorkout {
   xp: number;
+  /** Done today, it would not fulfil its date, which is too far ahead. */
+  isExtra: boolean;
 }
 
 export interface TodayView {
   /** `workout` until today's planned one is done, whatever else was logged. */
-  kind: 'workout' | 'rest' | 'trained';
+  kind: 'workout' | 'rest' | 'trained' | 'paused';
   /** Some session already counts for today's streak. */
   trained: boolean;
   /** Today's workout, or else the next one. Null if a pause covers the rest of next week. */
   workout: NextWorkout | null;
+  /** The missed workout to offer as a make-up. */
+  makeUp: ScheduledWorkout | null;
+  /** The current pause, or one that has not started. */
+  pause: Pause | null;
   /** The world's word on a rest day. */
   restLine: string;
 }
 
-export function todayView({ today, theme, calendar, agenda }: GameState): TodayView {
+function findNextWorkout({ today, calendar, agenda }: GameState): NextWorkout | null {
   const [next] = listDueWorkouts(agenda);
-  const trained = isTrained(calendar, today);
-  const dayOff = trained ? 'trained' : 'rest';
+  if (!next) return null;
+  const { scheduledDay } = resolveFulfilment(calendar, {
+    routineId: next.id,
+    day: today,
+    makeUpFor: null,
+  });
+  return { ...next, xp: sessionXp(plannedWork(next)).total, isExtra: scheduledDay !== next.date };
+}
+
+function findMakeUp({ calendar, agenda }: GameState): ScheduledWorkout | null {
+  const date = findDayToMakeUp(calendar);
+  const routine = agenda.find((day) => day.date === date)?.routine;
+  return date && routine ? { ...routine, date } : null;
+}
+
+function getDayKind(
+  { today, calendar }: GameState,
+  workout: NextWorkout | null,
+): TodayView['kind'] {
+  if (isPaused(calendar, today)) return 'paused';
+  if (workout?.date === today) return 'workout';
+  return isTrained(calendar, today) ? 'trained' : 'rest';
+}
+
+export function todayView(state: GameState): TodayView {
+  const { today, theme, calendar } = state;
+  const workout = findNextWorkout(state);
+  const kind = getDayKind(state, workout);
   return {
-    kind: next?.date === today ? 'workout' : dayOff,
-    trained,
-    workout: next ? { ...next, xp: sessionXp(plannedWork(next)).total } : null,
+    kind,
+    trained: isTrained(calendar, today),
+    workout,
+    makeUp: kind === 'paused' ? null : findMakeUp(state),
+    pause: findPauseFrom(calendar, today),
     restLine: worldLine(theme, 'rest', today),
   };
 }

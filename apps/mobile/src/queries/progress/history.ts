@@ -9,6 +9,7 @@ import {
 } from '../../db/historyRepo';
 import { readRecordsOf } from '../../db/recordRepo';
 import { readFinishedSession } from '../../db/sessionReadRepo';
+import { readSessionStakes, type SessionStakes } from '../game/readSessionStakes';
 import { byKind } from './records';
 
 const WORKOUTS_PER_PAGE = 30;
@@ -27,6 +28,7 @@ export function readDay(account: Account, day: LocalDate): Promise<PastWorkout[]
 export interface SessionDetail extends Session, PastWorkout {
   /** Those of today's records that it holds. */
   records: PersonalRecord[];
+  stakes: SessionStakes;
 }
 
 /** Null once the workout has been deleted. */
@@ -46,6 +48,7 @@ export function readSessionDetail(
       ...session,
       ...totals,
       records: byKind(records).filter((record) => record.sessionId === sessionId),
+      stakes: await readSessionStakes(sql, account.today(), sessionId),
     };
   });
 }

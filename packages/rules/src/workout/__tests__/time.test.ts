@@ -1,8 +1,8 @@
 import moment from 'moment';
 
 import { getRestSecondsAfterSet, restSecondsLeft, shiftRest, startRest, supersetLetters } from '..';
-import { sessionEndAt, sessionStartAt, startsAfresh } from '..';
-import { SECOND } from '../../calendar';
+import { calculateSessionTimes, findAutoFinishTime, sessionStartAt } from '..';
+import { MINUTE, SECOND } from '../../calendar';
 
 const at = (time: string) => moment(time).valueOf();
 
@@ -55,28 +55,44 @@ describe('rest', () => {
   });
 });
 
-describe('when a session starts and ends', () => {
+describe('a session that starts on Wednesday at 23:00', () => {
   const start = sessionStartAt(at('2026-03-04T23:00'));
-
-  test('Wednesday 23:00 to 01:00 is one session on Wednesday', () => {
-    const session = { ...start, lastTickAt: at('2026-03-05T00:55') };
-    expect(start).toMatchObject({ day: '2026-03-04', startTime: '23:00:00' });
-    expect(startsAfresh(session, at('2026-03-05T01:00'))).toBe(false);
-    expect(sessionEndAt(session, at('2026-03-05T01:00'))).toBe(at('2026-03-05T01:00'));
+  const after = (minutes) => start.startedAt + minutes * MINUTE;
+  const createSession = (tickMinutes, seconds = null) => ({
+    ...start,
+    ticks: tickMinutes.map((minutes) => ({ tickedAt: after(minutes), seconds })),
   });
 
-  test('one finished hours after its last tick ends at that tick', () => {
-    const lastTickAt = at('2026-03-04T23:40');
-    expect(sessionEndAt({ ...start, lastTickAt }, at('2026-03-05T08:00'))).toBe(lastTickAt);
+  test.each([
+    { name: 'runs past midnight', ticks: [5, 60, 115], finish: 120, expected: 120 },
+    { name: 'is finished hours after its last tick', ticks: [40], finish: 540, expected: 40 },
+    { name: 'has a gap of over an hour', ticks: [10, 71, 80], finish: 85, expected: 24 },
+    { name: 'is a 90-minute run', ticks: [91], seconds: 5400, finish: 92, expected: 92 },
+    { name: 'is finished with the clock set back', ticks: [0], finish: -5000, expected: 0 },
+  ])('and $name lasts $expected minutes', ({ ticks, seconds, finish, expected }) => {
+    expect(calculateSessionTimes(createSession(ticks, seconds), after(finish))).toEqual({
+      ...start,
+      endedAt: after(expected),
+    });
   });
 
-  test('one resumed on a later day with nothing ticked starts then', () => {
-    expect(startsAfresh({ ...start, lastTickAt: null }, at('2026-03-04T23:50'))).toBe(false);
-    expect(startsAfresh({ ...start, lastTickAt: null }, at('2026-03-06T09:00'))).toBe(true);
+  test('and has its first tick on Thursday morning is Thursday’s', () => {
+    expect(calculateSessionTimes(createSession([540]), after(550))).toMatchObject({
+      day: '2026-03-05',
+      startTime: '08:00:00',
+    });
   });
 
-  test('a clock set back gives no negative length', () => {
-    const session = { ...start, lastTickAt: start.startedAt };
-    expect(sessionEndAt(session, at('2026-03-01T09:00'))).toBe(start.startedAt);
+  test('finishes itself four hours after its last tick, for the date of that tick', () => {
+    const session = createSession([5, 60, 115]);
+    expect(findAutoFinishTime(session, after(354))).toBeNull();
+    expect(findAutoFinishTime(session, after(355))).toEqual({
+      finishedAt: after(115),
+      finishedOn: '2026-03-05',
+    });
+  });
+
+  test('never finishes itself with nothing ticked', () => {
+    expect(findAutoFinishTime(createSession([]), after(5000))).toBeNull();
   });
 });

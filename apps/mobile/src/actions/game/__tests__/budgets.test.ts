@@ -6,11 +6,21 @@ import { readHome } from '../../../queries/game/readHome';
 import { readQuests } from '../../../queries/game/readQuests';
 import { readStory } from '../../../queries/game/readStory';
 import { readTitles } from '../../../queries/game/readTitles';
-import { deleteSession, finishSession } from '../../workout';
+import { readReminders } from '../../../queries/settings/readReminders';
+import { pauseTraining, rescheduleWorkout } from '../../plan';
+import { deleteSession, finishIdleSession, finishSession } from '../../workout';
 import { changeTheme } from '../changeTheme';
 import { claimBoss, claimQuest } from '../claims';
 import { rollPeriods } from '../rollPeriods';
-import { beginSquats, defeatBoss, march, openPlayer, trainOn } from './player';
+import {
+  beginSquats,
+  defeatBoss,
+  logPastSquats,
+  march,
+  openPlayer,
+  redate,
+  trainOn,
+} from './player';
 
 const GROWING = [
   'rewards',
@@ -43,8 +53,18 @@ test.each([
   ['claiming a boss in a new week', 21, 9, () => claimBoss(account, march(2))],
   ['changing world', 17, 5, () => changeTheme(account, 'inkbound')],
   ['rolling into a new week', 18, 9, () => rollPeriods(account)],
-  ['finishing in a new week', 40, 9, () => finishSession(account)],
+  ['finishing', 40, 4, () => finishSession(account)],
   ["deleting a streak's first day", 35, 9, () => deleteSession(account, monday.sessionId)],
+  ['finishing an idle session', 48, 9, () => finishIdleSession(account)],
+  [
+    'logging a past workout',
+    48,
+    4,
+    () => logPastSquats(account, march(3), { routineId: 'full-body-c' }),
+  ],
+  ['changing a date', 72, 4, () => redate(account, monday.sessionId, march(3))],
+  ['moving a workout', 36, 6, () => rescheduleWorkout(account, { from: march(6), to: march(7) })],
+  ['pausing', 36, 6, () => pauseTraining(account, { firstDay: march(6), lastDay: null })],
 ])('%s is all or nothing, in %i statements at most', async (_, budget, date, action) => {
   account.setNow(`${march(date)}T20:00`);
   await expectCheap(await failEachStatement(account, action), budget);
@@ -56,6 +76,7 @@ test.each([
   ['past fights', 1, () => readPastFights(account, null)],
   ['quests', 12, () => readQuests(account)],
   ['the story', 2, () => readStory(account)],
+  ['reminders', 9, () => readReminders(account)],
   ['titles', 2, () => readTitles(account, null)],
   ['the XP chart', 1, () => account.db.read((sql) => readWeeklyXp(sql, march(4)))],
   ['the calendar', 5, () => account.db.read((sql) => readStreakCalendar(sql, march(4), march(4)))],

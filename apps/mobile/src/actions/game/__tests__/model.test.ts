@@ -1,19 +1,20 @@
-import { HOUR } from '@tokkun/rules';
+/** @jest-environment ./dev/node/timeZoneEnvironment.js */
+import { HOUR, WEEKDAYS } from '@tokkun/rules';
 import fc from 'fast-check';
 import sortBy from 'lodash/sortBy';
 
-import { exerciseOf, logSession } from '../../../../../../dev/scenarios/sessions';
 import { readBoss } from '../../../queries/game/readBoss';
-import { deleteSession, editSession } from '../../workout';
 import { changeTheme } from '../changeTheme';
 import { claimBoss, claimQuest } from '../claims';
 import { rollPeriods } from '../rollPeriods';
+import { calendarMoves } from './calendarMoves';
 import { GameModel } from './gameModel';
-import { changeDays, characterOf, openPlayer, questsOf, select } from './player';
-import { weekOf } from './recount';
+import { characterOf, openPlayer, questsOf } from './player';
+import { sessionMoves } from './sessionMoves';
 
 // Near the end of a month, so that streaks soon cross into the next.
 const START = '2026-03-26T09:00';
+const ZONES = ['America/Los_Angeles', 'Australia/Sydney', 'Europe/Berlin'];
 const FOUR_YEARS = 4 * 365 * 24 * HOUR;
 
 const work = fc.record({
@@ -23,15 +24,8 @@ const work = fc.record({
   seconds: fc.integer({ min: 1, max: 600 }),
 });
 
-const exercisesOf = (account, { lifts, reps, holds, seconds }) => [
-  exerciseOf(account, lifts % 2 ? 'push-up' : 'reverse-lunge', lifts, { reps }),
-  exerciseOf(account, 'plank', holds, { seconds }),
-];
-
-async function pickSession(account, pick) {
-  const sessions = await select(account, 'SELECT id FROM sessions');
-  return sessions[pick % sessions.length]?.id;
-}
+const session = { work, pick: fc.nat() };
+const daysAgo = fc.integer({ min: -1, max: 12 });
 
 /** Checks that a claim is paid, ignored or refused as it should be. True if it was paid. */
 async function attemptClaim({ account, model }, key, earned, claim) {
@@ -45,32 +39,10 @@ async function attemptClaim({ account, model }, key, earned, claim) {
   return due;
 }
 
-/** A move that changes a session gives its id. */
+/** A move that changes a session returns the week whose fight it could win. */
 const moves = {
-  async finish({ account, model }, { work, waitHours, hours }) {
-    if (account.access() !== 'active') return;
-    const from = account.now() + waitHours * HOUR;
-    const { sessionId } = await logSession(account, {
-      source: { kind: 'empty' },
-      perform: () => exercisesOf(account, work),
-      from,
-      until: from + hours * HOUR,
-    });
-    const finishedOn = account.today();
-    model.finishes.set(sessionId, { finishedOn, week: weekOf(finishedOn), story: model.story });
-    return sessionId;
-  },
-  async edit({ account }, { pick, work }) {
-    const sessionId = await pickSession(account, pick);
-    const exercises = exercisesOf(account, work);
-    if (sessionId) await editSession(account, { sessionId, name: 'Edited', note: '', exercises });
-    return sessionId;
-  },
-  async delete({ account }, { pick }) {
-    const sessionId = await pickSession(account, pick);
-    if (sessionId) await deleteSession(account, sessionId);
-    return sessionId;
-  },
+  ...sessionMoves,
+  ...calendarMoves,
   async claimQuests(game, { scope }) {
     for (const { id, status, rewardXp } of await questsOf(game.account, scope)) {
       if (await attemptClaim(game, id, status !== 'open', claimQuest)) game.model.pay(id, rewardXp);
@@ -88,9 +60,6 @@ const moves = {
   async changeWorld({ account, model }, { themeId }) {
     await changeTheme(account, themeId);
     if (themeId !== model.story.themeId) model.story = { themeId, chaptersDone: 0 };
-  },
-  async changePlan({ account }, { days }) {
-    await changeDays(account, days);
   },
   async changeAccess({ account }, { access }) {
     await account.setAccess(access);
@@ -112,7 +81,18 @@ const move = (weight, name, fields = {}) => ({
 });
 
 const anyMove = fc.oneof(
-  move(14, 'finish', { work, waitHours: fc.nat(40), hours: fc.nat(8) }),
+  move(14, 'finish', { ...session, waitHours: fc.nat(40), hours: fc.nat(8) }),
+  move(4, 'leave', { ...session, hours: fc.integer({ min: 25, max: 200 }) }),
+  move(3, 'makeUp', { work }),
+  move(5, 'logPast', { ...session, daysAgo }),
+  move(5, 'redate', { ...session, daysAgo }),
+  move(4, 'reschedule', { pick: fc.nat(), weekday: fc.nat(6) }),
+  move(2, 'pause', { delayDays: fc.nat(3), days: fc.option(fc.nat(9)) }),
+  move(3, 'resume'),
+  move(2, 'chooseWeekdays', {
+    weekdays: fc.subarray([...WEEKDAYS], { minLength: 2, maxLength: 6 }),
+  }),
+  move(2, 'fly', { zone: fc.constantFrom(...ZONES) }),
   move(4, 'edit', { pick: fc.nat(), work }),
   move(4, 'delete', { pick: fc.nat() }),
   move(3, 'claimQuests', { scope: fc.constantFrom('daily', 'weekly') }),
@@ -127,7 +107,11 @@ const anyMove = fc.oneof(
 test('whatever is done, totals match a recount, rank never falls and nothing pays twice', async () => {
   const scripts = fc.array(anyMove, { maxLength: 100, size: 'max' });
   const property = fc.asyncProperty(scripts, async (script) => {
-    const game = { account: await openPlayer({ now: START }), model: new GameModel() };
+    setTimeZone(ZONES[0]);
+    const game = {
+      account: await openPlayer({ now: START }),
+      model: new GameModel(START.slice(0, 10)),
+    };
     for (const step of script) {
       await game.model.check(game.account, await moves[step.name](game, step));
     }

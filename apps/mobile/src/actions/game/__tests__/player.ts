@@ -6,8 +6,15 @@ import { exerciseOf, logSession, tickAll } from '../../../../../../dev/scenarios
 import { readStreakCalendar } from '../../../queries/game/progress';
 import { readHome } from '../../../queries/game/readHome';
 import { readQuests } from '../../../queries/game/readQuests';
+import { readPlan } from '../../../queries/plan/readPlan';
 import { changeTrainingSettings } from '../../plan';
-import { editSession, finishSession, startSession } from '../../workout';
+import {
+  editSession,
+  finishIdleSession,
+  finishSession,
+  logPastWorkout,
+  startSession,
+} from '../../workout';
 import { rollPeriods } from '../rollPeriods';
 
 /** A date in March 2026, whose 2nd and 9th are Mondays. */
@@ -21,8 +28,9 @@ export async function openPlayer({ profile = {}, ...options } = {}) {
 }
 
 /** Opens the app at that time. */
-export function visit(account, time) {
+export async function visit(account, time) {
   account.setNow(time);
+  await finishIdleSession(account);
   return rollPeriods(account);
 }
 
@@ -52,8 +60,29 @@ export async function trainOn(account, dates, sets = 5) {
   return sessions;
 }
 
-export const editSets = (account, sessionId, sets) =>
-  editSession(account, { sessionId, name: 'Squats', note: '', exercises: squats(account, sets) });
+export const editSets = (account, sessionId, sets, changes = {}) =>
+  editSession(account, {
+    sessionId,
+    name: 'Squats',
+    note: '',
+    exercises: squats(account, sets),
+    ...changes,
+  });
+
+export const redate = (account, sessionId, day, sets = 5) =>
+  editSets(account, sessionId, sets, { timing: { day, time: '08:00' } });
+
+/** Logs 40 minutes of squats from 08:00 on `day`. */
+export const logPastSquats = (account, day, { sets = 5, ...changes } = {}) =>
+  logPastWorkout(account, {
+    name: 'Squats',
+    note: '',
+    routineId: null,
+    exercises: squats(account, sets),
+    timing: { day, time: '08:00' },
+    durationMinutes: 40,
+    ...changes,
+  });
 
 /** Two sessions of 320 XP, of which the second fells a boss of 300 HP. */
 export const defeatBoss = async (account) => [await train(account, 90), await train(account, 90)];
@@ -61,6 +90,21 @@ export const defeatBoss = async (account) => [await train(account, 90), await tr
 export async function followPlan(account) {
   const { id: routineId } = (await readHome(account)).today.workout;
   return (await logSession(account, { source: { kind: 'planned', routineId } })).game;
+}
+
+/** Opens the app at 18:00 on that date of March, and does Full body A, B or C. */
+export async function doRoutine(account, date, letter, options = {}) {
+  await visit(account, `${march(date)}T18:00`);
+  const routineId = `full-body-${letter.toLowerCase()}`;
+  return logSession(account, { source: { kind: 'planned', routineId, ...options } });
+}
+
+/** This week on Plan, such as "2 A done, 4 B due". */
+export async function describeWeek(account) {
+  return (await readPlan(account)).week
+    .filter(({ routine }) => routine)
+    .map(({ date, routine, status }) => `${Number(date.slice(8))} ${routine.name.at(-1)} ${status}`)
+    .join(', ');
 }
 
 export async function playMission(account, missionId = missions[0].id) {

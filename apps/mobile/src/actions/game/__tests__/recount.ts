@@ -1,12 +1,14 @@
 // The game worked out the slow way, from the logged sets. It shares no code with the rules.
 import { STATS } from '@tokkun/contract';
+import memoize from 'lodash/memoize';
 import sumBy from 'lodash/sumBy';
 import moment from 'moment';
 
 import { select } from './player';
 
 export const weekOf = (day) => moment.utc(day).startOf('isoWeek').format('YYYY-MM-DD');
-const dayBefore = (day) => moment.utc(day).subtract(1, 'day').format('YYYY-MM-DD');
+export const shiftDate = (day, days) => moment.utc(day).add(days, 'days').format('YYYY-MM-DD');
+const dayBefore = (day) => shiftDate(day, -1);
 
 /** `finishes` holds what the test saw at each Finish: the date, and the story that was running. */
 export async function recountSessions(account, finishes) {
@@ -18,11 +20,13 @@ export async function recountSessions(account, finishes) {
        JOIN sets ON session_exercise_id = entry.id
      WHERE status = 'finished' GROUP BY sessions.id`,
   );
-  return rows.map((row) => {
-    const earned = 50 + 2 * row.sets + Math.floor(row.reps / 10) + Math.floor(row.seconds / 60);
-    const xp = Math.min(400, earned);
-    return { ...row, ...finishes.get(row.id), xp, damage: Math.floor(xp / 2) };
-  });
+  return rows
+    .filter(({ id }) => finishes.get(id).isInGame)
+    .map((row) => {
+      const earned = 50 + 2 * row.sets + Math.floor(row.reps / 10) + Math.floor(row.seconds / 60);
+      const xp = Math.min(400, earned);
+      return { ...row, ...finishes.get(row.id), xp, damage: Math.floor(xp / 2) };
+    });
 }
 
 export function recountWork(sessions) {
@@ -46,7 +50,7 @@ export async function recountStreak(account, sessions) {
   const pauses = await select(account, 'SELECT * FROM pauses');
   const today = account.today();
 
-  function isRequired(day) {
+  const isRequired = memoize((day) => {
     if (sessions.some((session) => session.scheduledDay === day && session.day < day)) return false;
     if (pauses.some((pause) => pause.first_day <= day && day <= (pause.last_day ?? day)))
       return false;
@@ -54,7 +58,7 @@ export async function recountStreak(account, sessions) {
     if (override) return override.is_training === 1;
     const weekday = moment.utc(day).isoWeekday() - 1;
     return [dayBefore(day), day].every((date) => weekdaysOn(date).includes(weekday));
-  }
+  });
 
   const trainedDays = new Set(sessions.map(({ day }) => day));
   function countRunTo(lastDay) {
@@ -65,8 +69,14 @@ export async function recountStreak(account, sessions) {
     }
   }
 
-  const tomorrow = moment.utc(today).add(1, 'day').format('YYYY-MM-DD');
-  return countRunTo(trainedDays.has(tomorrow) ? tomorrow : today);
+  const tomorrow = shiftDate(today, 1);
+  return {
+    streak: countRunTo(trainedDays.has(tomorrow) ? tomorrow : today),
+    // A run that lies in the future counts only once a later one exists.
+    ...(sessions.every(({ day }) => day <= tomorrow) && {
+      bestStreak: Math.max(0, ...[...trainedDays].map(countRunTo)),
+    }),
+  };
 }
 
 export function rankOfXp(xp) {

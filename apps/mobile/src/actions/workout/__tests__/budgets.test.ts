@@ -35,8 +35,9 @@ const operations: [string, number, Prepare][] = [
     'finishing in a new week',
     41,
     async (account) => {
+      account.setNow('2026-03-08T23:50');
       await workout.tickSet(account, (await startPlanned(account)).bench.setIds[0]);
-      account.setNow('2026-03-09T10:00');
+      account.setNow('2026-03-09T00:10');
       return () => workout.finishSession(account);
     },
   ],

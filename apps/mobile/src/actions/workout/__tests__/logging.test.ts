@@ -49,7 +49,7 @@ describe('starting', () => {
     const { sessionId } = await logSquats(account, '40');
     await logSquats(account, '60');
     await workout.startSession(account, { kind: 'repeat', sessionId });
-    expect(await active(account)).toMatchObject({ kind: 'free', lastTickAt: null });
+    expect(await active(account)).toMatchObject({ kind: 'free', ticks: [] });
     expect(await weights()).toEqual([40, 40, 40]);
   });
 
@@ -130,10 +130,10 @@ describe('sets', () => {
     const { squat } = await startPlanned(account);
     await typeWeight(squat.setIds[1], '50');
     await workout.tickSet(account, squat.setIds[1]);
-    const removed = await workout.removeSet(account, squat.setIds[1]);
+    const removed = await workout.removeFromSession(account, { kind: 'set', id: squat.setIds[1] });
     await workout.addSet(account, squat.id);
     expect(await weights()).toEqual([20, 20, 20]);
-    await workout.restoreSet(account, removed!);
+    await workout.restoreToSession(account, removed!);
     expect(await weights()).toEqual([20, 50, 20, 20]);
     expect((await exerciseAt(account, 0)).sets[1]!.done).toBe(true);
   });
@@ -193,7 +193,7 @@ describe('exercises', () => {
 
   test('adding, moving and removing', async () => {
     const { squat, bench } = await startPlanned(account);
-    await workout.removeExercise(account, bench.id);
+    await workout.removeFromSession(account, { kind: 'exercise', id: bench.id });
     await workout.addExercises(account, ['pull-up', 'crunch']);
     await workout.moveExercise(account, { sessionExerciseId: squat.id, toIndex: 2 });
     expect(await order()).toEqual(['plank', 'pull-up', SQUAT, 'crunch']);

@@ -1,44 +1,68 @@
+import { typeIntoSet } from '@tokkun/rules';
+
 import { editSession } from '../../../actions/workout';
 import { finished, logSquats, openLifter } from '../../../actions/workout/__tests__/lifter';
-import {
-  draftOf,
-  withAnotherSet,
-  withChanged,
-  withExercise,
-  withoutSet,
-  withTyped,
-} from '../draft';
+import { createBlankExercise, createDraft, reduceDraft } from '../draft';
 
-async function openDraft() {
-  const account = await openLifter();
-  const { sessionId } = await logSquats(account, '60');
-  const draft = draftOf(await finished(account, sessionId));
-  return { account, draft, squat: draft.exercises[0]! };
+let account;
+let sessionId;
+let draft;
+
+beforeEach(async () => {
+  account = await openLifter();
+  ({ sessionId } = await logSquats(account, '60'));
+  draft = createDraft((await finished(account, sessionId)).exercises);
+});
+
+const dispatch = (action) => (draft = reduceDraft(draft, action));
+const save = () => editSession(account, { sessionId, name: 'Legs', note: '', ...draft });
+
+function typeIntoFirstSet({ id, sets }, field, text) {
+  const set = typeIntoSet(sets[0], field, text, 'kg');
+  dispatch({ type: 'change-set', sessionExerciseId: id, set });
+}
+
+function addPlank() {
+  const exercise = createBlankExercise(account.catalog.getState().exercise('plank'));
+  typeIntoFirstSet(
+    dispatch({ type: 'add-exercise', exercise }).exercises.at(-1),
+    'seconds',
+    '1:30',
+  );
+  return draft.exercises.at(-1);
 }
 
 test.each([
   ['weightKg', '600', 'Enter 0 to 500 kg'],
   ['reps', '', 'Enter the reps first'],
-] as const)(
-  '%s of "%s" stops the save instead of dropping the set',
-  async (field, text, message) => {
-    const { account, draft, squat } = await openDraft();
-    const typed = withTyped(squat, squat.sets[0]!, { field, text, unit: 'kg' });
-    await expect(editSession(account, withChanged(draft, typed))).rejects.toThrow(message);
-  },
-);
+])('%s of "%s" stops the save instead of dropping the set', async (field, text, message) => {
+  typeIntoFirstSet(draft.exercises[0], field, text);
+  await expect(save()).rejects.toThrow(message);
+});
 
-test('added sets and exercises are saved, and an exercise goes with its last set', async () => {
-  const { account, draft, squat } = await openDraft();
-  const withPlank = withExercise(draft, account.catalog.getState().exercise('plank'));
-  const plank = withPlank.exercises[1]!;
-  const held = withAnotherSet(
-    withTyped(plank, plank.sets[0]!, { field: 'seconds', text: '1:30', unit: 'kg' }),
-  );
-  const emptied = squat.sets.reduce((exercise, { id }) => withoutSet(exercise, id), squat);
+test('added sets and exercises are saved', async () => {
+  dispatch({ type: 'add-set', sessionExerciseId: addPlank().id });
+  await save();
+  expect((await finished(account, sessionId)).exercises[1]).toMatchObject({
+    exerciseId: 'plank',
+    sets: [{ seconds: 90 }, { seconds: 90 }],
+  });
+});
 
-  await editSession(account, withChanged(withChanged(withPlank, held), emptied));
-  expect((await finished(account, draft.sessionId)).exercises).toMatchObject([
-    { exerciseId: 'plank', sets: [{ seconds: 90 }, { seconds: 90 }] },
-  ]);
+test('an exercise with no sets left is not saved', async () => {
+  for (const { id } of draft.exercises[0].sets)
+    dispatch({ type: 'remove', target: { kind: 'set', id } });
+  addPlank();
+  await save();
+  expect((await finished(account, sessionId)).exercises).toMatchObject([{ exerciseId: 'plank' }]);
+});
+
+test('undo restores a removed exercise, and then its removed set', () => {
+  addPlank();
+  const expectedExercises = draft.exercises;
+  const [squat] = expectedExercises;
+  dispatch({ type: 'remove', target: { kind: 'set', id: squat.sets[1].id } });
+  dispatch({ type: 'remove', target: { kind: 'exercise', id: squat.id } });
+  dispatch({ type: 'undo' });
+  expect(dispatch({ type: 'undo' }).exercises).toEqual(expectedExercises);
 });

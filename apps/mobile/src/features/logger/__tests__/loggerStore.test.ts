@@ -6,7 +6,6 @@ import {
   addWarmUps,
   finishSession,
   joinSuperset,
-  removeExercise,
   startCountdown,
   swapSessionExercise,
 } from '../../../actions/workout';
@@ -130,7 +129,7 @@ describe('a countdown', () => {
   test('stops when its exercise is removed', async () => {
     const { logger, plank } = await open();
     await logger.edit(startCountdown, plank.setIds[0]);
-    await logger.edit(removeExercise, plank.id);
+    await logger.remove({ kind: 'exercise', id: plank.id });
     expect(logger.getState().session.rest).toBeNull();
   });
 
@@ -148,8 +147,8 @@ describe('undo', () => {
     const { logger, sets, squat } = await open();
     await logger.tick(squat.setIds[1]);
     const expectedSets = sets();
-    await logger.remove(squat.setIds[0]);
-    await logger.remove(squat.setIds[1]);
+    await logger.remove({ kind: 'set', id: squat.setIds[0] });
+    await logger.remove({ kind: 'set', id: squat.setIds[1] });
     await logger.undoRemoval();
     await logger.undoRemoval();
     expect(sets()).toEqual(expectedSets);
@@ -158,16 +157,25 @@ describe('undo', () => {
   test('restores a working set below warm-ups that were added since', async () => {
     const { logger, sets, squat } = await open();
     await logger.type({ setId: squat.setIds[1], field: 'weightKg', text: '100' });
-    await logger.remove(squat.setIds[0]);
+    await logger.remove({ kind: 'set', id: squat.setIds[0] });
     await logger.edit(addWarmUps, squat.id);
     await logger.undoRemoval();
     expect(sets().slice(4, 7)).toMatchObject(squat.setIds.map((id) => ({ id })));
   });
 
-  test('is withdrawn when the exercise is removed', async () => {
+  test('of a set is withdrawn when its exercise is removed', async () => {
     const { logger, squat } = await open();
-    await logger.remove(squat.setIds[0]);
-    await logger.edit(removeExercise, squat.id);
-    expect(logger.getState().removedSets).toEqual([]);
+    await logger.remove({ kind: 'set', id: squat.setIds[0] });
+    await logger.remove({ kind: 'exercise', id: squat.id });
+    expect(logger.getState().removals).toMatchObject([{ kind: 'exercise' }]);
+  });
+
+  test('restores a removed exercise in its place, with its ticks and target', async () => {
+    const { logger, squat } = await open();
+    await logger.tick(squat.setIds[0]);
+    const expectedExercises = logger.getState().session.exercises;
+    await logger.remove({ kind: 'exercise', id: squat.id });
+    await logger.undoRemoval();
+    expect(logger.getState().session.exercises).toEqual(expectedExercises);
   });
 });

@@ -179,7 +179,7 @@ test.each<[string, number, Reads]>([
       readPastSetsPage(account, null, SQUAT),
     ],
   ],
-  ['a workout’s detail', 5, (account) => [readSessionDetail(account, 1)]],
+  ['a workout’s detail', 9, (account) => [readSessionDetail(account, 1)]],
 ])('%s takes %d statements at most, with no scan', async (_, budget, reads) => {
   const account = await openLifter();
   await logSquats(account, '60');

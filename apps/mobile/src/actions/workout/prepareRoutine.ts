@@ -1,0 +1,40 @@
+import { findRoutine, shortenRoutine } from '@tokkun/rules';
+
+import type { Account } from '../../account/account';
+import type { Sql } from '../../db/database';
+import type { NewExercise } from '../../db/sessionExerciseRepo';
+import { readTraining } from '../../db/trainingRepo';
+import { UserError } from '../errors';
+import { prepareExercises } from './prepareExercises';
+
+export const FREE_WORKOUT_NAME = 'Free workout';
+
+export interface RoutineChoice {
+  routineId: string;
+  /** About half of the work, for the first workout after a break. */
+  isShort?: boolean;
+}
+
+/** The routine's name, and its exercises with their suggested sets. */
+export async function prepareRoutine(
+  sql: Sql,
+  account: Account,
+  { routineId, isShort }: RoutineChoice,
+): Promise<{ name: string; exercises: NewExercise[] }> {
+  const { plan, profile } = await readTraining(sql, account.today());
+  const routine = findRoutine(plan, routineId);
+  if (!routine) throw new UserError('That workout is no longer in your plan.');
+  const { name, items } = isShort
+    ? shortenRoutine(routine, account.catalog.getState().exercise)
+    : routine;
+  const requestedExercises = items.map(
+    ({ exerciseId, restSeconds, superset, droppedAtStep, ...target }) => ({
+      exerciseId,
+      restSeconds,
+      superset,
+      target,
+    }),
+  );
+  const exercises = await prepareExercises(sql, account, requestedExercises, profile.equipment);
+  return { name, exercises };
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { WEEKDAYS, daysBetween, estimateDayMinutes } from '@tokkun/rules';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { NextWorkout, TodayView } from '../../queries/game/todayView';
+import { colors, space } from '../../theme/tokens';
+import { useTerms } from '../../theme/useTerms';
+import { Button, Row, Stack, Text } from '../../ui';
+import { formatDate } from '../../utils/format';
+import { useAccess, useAccount, useCatalog } from '../data';
+import { OtherWorkouts } from './OtherWorkouts';
+import { StartButton } from './StartButton';
+
+/** Leads with light work, since more lifting is not what a day off is for. */
+export function DayOff({ today: { kind, restLine, workout } }: { today: TodayView }): ReactNode {
+  const navigation = useNavigation();
+  const { term } = useTerms();
+  const locked = useAccess() === 'locked';
+  return (
+    <Stack gap="md">
+      <Text>{kind === 'rest' ? restLine : 'Good work. You grow stronger while you rest.'}</Text>
+      <Row gap="xs">
+        <Button
+          label={`Light ${term('missions')}`}
+          icon={locked ? 'lock-closed' : 'leaf'}
+          grow
+          onPress={() => navigation.navigate(locked ? 'Paywall' : 'Missions')}
+        />
+        <OtherWorkouts />
+      </Row>
+      {workout && <NextWorkoutRow workout={workout} />}
+    </Stack>
+  );
+}
+
+function NextWorkoutRow({ workout }: { workout: NextWorkout }): ReactNode {
+  const minutes = estimateDayMinutes(workout, useCatalog().exercise);
+  const isWithinWeek = daysBetween(useAccount().today(), workout.date) < WEEKDAYS.length;
+  return (
+    <Row gap="md" style={styles.next}>
+      <Stack grow>
+        <Text variant="figure">{workout.name}</Text>
+        <Text variant="caption">
+          Next: {formatDate(workout.date, isWithinWeek ? 'dddd' : 'ddd D MMM')} ·{' '}
+          {workout.isExtra ? 'an extra if done today' : `${minutes} min`}
+        </Text>
+      </Stack>
+      <StartButton source={{ kind: 'planned', routineId: workout.id }} variant="secondary" small />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  next: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.control },
+});

@@ -1,0 +1,67 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { MINUTE } from '@tokkun/rules';
+import { use, useCallback, useEffect, useRef } from 'react';
+
+import { rollPeriods } from '../../actions/game/rollPeriods';
+import { finishIdleSession, type SessionResult } from '../../actions/workout';
+import {
+  useAccess,
+  useAccount,
+  useClock,
+  useReportFailure,
+  useRereadAll,
+  useWhenActive,
+} from '../data';
+
+const SESSION_ROUTES = ['Logger', 'MissionPlayer', 'Results'];
+
+/** Opens Results, and closes any screen that still shows the session. */
+function useShowResult(): (result: SessionResult | null) => void {
+  const navigation = use(NavigationContainerRefContext);
+  return useCallback(
+    (result) => {
+      const state = navigation?.getRootState();
+      if (!result || !state) return;
+      const keptRoutes = state.routes.filter(({ name }) => !SESSION_ROUTES.includes(name));
+      const results = { key: `Results-${result.sessionId}`, name: 'Results', params: { result } };
+      navigation?.resetRoot({
+        ...state,
+        routes: [...keptRoutes, results],
+        index: keptRoutes.length,
+      });
+    },
+    [navigation],
+  );
+}
+
+/** Finishes an idle session and rolls the periods as time passes. Start-up has done both once. */
+export function useGameClock(startUpResult: SessionResult | null): void {
+  const account = useAccount();
+  const rereadAll = useRereadAll();
+  const reportFailure = useReportFailure();
+  const showResult = useShowResult();
+  const rollKey = `${useClock(account.today)} ${useAccess()}`;
+  const lastRollKey = useRef(rollKey);
+
+  useEffect(() => showResult(startUpResult), [showResult, startUpResult]);
+
+  useWhenActive(
+    async () => {
+      const result = await finishIdleSession(account);
+      showResult(result);
+      if (result) await rereadAll();
+    },
+    { every: MINUTE },
+  );
+
+  useEffect(() => {
+    if (lastRollKey.current === rollKey) return;
+    lastRollKey.current = rollKey;
+    // The session comes first, because new periods depend on what it won and fulfilled.
+    void finishIdleSession(account)
+      .then(showResult)
+      .then(() => rollPeriods(account))
+      .catch(reportFailure)
+      .then(rereadAll);
+  }, [account, rollKey, showResult, rereadAll, reportFailure]);
+}
