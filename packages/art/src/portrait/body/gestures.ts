@@ -1,9 +1,9 @@
 import { applyTransform, type Drawing } from '../../drawing';
-import { formatPoint } from '../../paths';
+import { formatPoint, getPolarPoint, type Point } from '../../paths';
 import type { Character, HandGestureId } from '../characterTypes';
 import { drawPiece, drawSkinPiece, type Piece } from '../piece';
 import { createSkinTones } from '../tones';
-import { BUILDS, getBuildTransform, scaleToBuild } from './builds';
+import { BUILDS, getBuildTransform, scaleToBuild, type BuildId } from './builds';
 import { BARE_FOREARM, CROSSED_ARMS, CUFF, SLEEVED_FOREARM, WRISTBAND } from './forearms';
 import {
   FIST,
@@ -52,6 +52,8 @@ export const RAISED_ARMS: Record<HandGestureId, RaisedArm> = {
 const NEAR_ARM_TRANSFORM = 'translate(42 0) scale(-1 1)';
 /** Degrees for each unit of the build's width: a narrow build tilts its prop away from the face. */
 const TILT_PER_WIDTH = 20;
+const FAR_ELBOW: Point = [-142, 460];
+const WRIST_Y = 56;
 
 /** Draws `piece` as cloth of `color`, or as bare skin if there is none. */
 function drawLimb(piece: Piece, color: string | undefined, { skinColor }: Character): Drawing {
@@ -78,6 +80,17 @@ function drawCrossedArms(character: Character): Drawing {
   ]);
 }
 
+function aimForearm(handPosition: Point, handAngle: number, build: BuildId): string {
+  const [wristX, wristY] = getPolarPoint(
+    handPosition,
+    WRIST_Y * BUILDS[build].handScale,
+    handAngle + 90,
+  );
+  const [elbowX, elbowY] = scaleToBuild(FAR_ELBOW, build);
+  const angle = (Math.atan2(wristX - elbowX, elbowY - wristY) * 180) / Math.PI;
+  return `translate(0 ${WRIST_Y}) rotate(${Math.round(angle - handAngle)})`;
+}
+
 export function drawRaisedArm(
   arm: HandGestureId | RaisedArm,
   prop: Drawing,
@@ -89,17 +102,20 @@ export function drawRaisedArm(
   const { scale, handScale } = BUILDS[build];
   const forearmColor = getForearmColor(character);
   const cuffColor = getCuffColor(character);
+  const handPosition = scaleToBuild(position, build);
+  const handAngle = Math.round(angle + (scale[0] - 1) * TILT_PER_WIDTH);
+  const wristTransform = forearmTransform ?? aimForearm(handPosition, handAngle, build);
   return applyTransform(
-    `translate(${formatPoint(scaleToBuild(position, build))}) rotate(${Math.round(angle + (scale[0] - 1) * TILT_PER_WIDTH)}) scale(${handScale})`,
+    `translate(${formatPoint(handPosition)}) rotate(${handAngle}) scale(${handScale})`,
     [
       isPropBehind && prop,
       applyTransform(
-        forearmTransform,
+        wristTransform,
         drawLimb(forearmColor ? SLEEVED_FOREARM : BARE_FOREARM, forearmColor, character),
       ),
       drawLimb(hand.palm, top.gloveColor, character),
       cuffColor !== undefined &&
-        applyTransform(forearmTransform, drawPiece(forearmColor ? CUFF : WRISTBAND, cuffColor)),
+        applyTransform(wristTransform, drawPiece(forearmColor ? CUFF : WRISTBAND, cuffColor)),
       !isPropBehind && prop,
       hand.fingers.map((piece) => drawLimb(piece, top.gloveColor, character)),
     ],

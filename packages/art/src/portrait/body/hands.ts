@@ -12,8 +12,8 @@ export interface RaisedArm {
   hand: Hand;
   position: Point;
   angle: number;
-  /** Places the forearm at the wrist, in the hand's coordinates. */
-  forearmTransform: string;
+  /** Places the forearm at the wrist, in the hand's coordinates. The default aims it at the elbow. */
+  forearmTransform?: string;
   /** The prop is drawn behind the whole arm, and not inside the hand. */
   isPropBehind?: boolean;
 }

@@ -2,9 +2,11 @@ import {
   applyTransform,
   createLayers,
   CROWBAR,
-  drawCharacter,
   drawParts,
+  FIST,
+  OPEN_HAND,
   POCKETS,
+  RAISED_ARMS,
   SCARF,
   STEEL,
   type Character,
@@ -13,6 +15,8 @@ import {
   type Part,
 } from '@tokkun/art';
 import type { Expression } from '@tokkun/contract';
+
+import { createArm, drawPosedCharacter, type BodyPoses } from '../../../parts/acting';
 
 const NAVY = '#38466E';
 
@@ -75,8 +79,10 @@ const DOT: Character = {
   rimColor: '#5AB8FF',
   facePoses: {
     calm: { mouth: 'smirk', lidDrop: [0.12, 0.16], irisScale: 0.86 },
-    happy: { mouth: 'grin' },
-    fierce: { mouth: 'snarl' },
+    happy: { mouth: 'grin', mouthScale: 1.25, tilt: 7 },
+    fierce: { mouth: 'snarl', mouthScale: 1.15 },
+    sad: { lidDrop: [0.24, 0.44] },
+    surprised: { lidDrop: [-0.45, -0.45], mouthScale: 1.2, tilt: 5 },
   },
   layers: {
     ...createLayers([
@@ -88,6 +94,18 @@ const DOT: Character = {
   },
 };
 
+const POSES: BodyPoses = {
+  happy: { nearGesture: { ...RAISED_ARMS.grip, position: [-156, 230], angle: -2 } },
+  fierce: {
+    lean: -4,
+    nearGesture: createArm(FIST, [-110, 262], 8),
+    gesture: { ...RAISED_ARMS.shoulder, position: [-92, 250], angle: -10 },
+    layers: { nearProp: null },
+  },
+  sad: { nearGesture: { ...RAISED_ARMS.grip, position: [-140, 370], angle: 4 } },
+  surprised: { nearGesture: createArm(OPEN_HAND, [-140, 290], -14), layers: { nearProp: null } },
+};
+
 export default function drawDot(expression: Expression): Drawing {
-  return drawCharacter(DOT, expression);
+  return drawPosedCharacter(DOT, POSES, expression);
 }
