@@ -4,6 +4,7 @@ const content = contentCopy();
 const WORLD = 'themes/riftfall/world.json';
 const STORY = 'themes/riftfall/story.json';
 const SCENES = 'themes/riftfall/scenes.json';
+const BOSSES = 'themes/riftfall/bosses.json';
 const CAST = 'themes/riftfall/cast.json';
 
 function createScript(wordCount: number) {
@@ -48,6 +49,22 @@ test.each([
 ])('a beat may not have %j', (fields, field, words) => {
   content.change(SCENES, 'prologue', [...createScript(60), { ...fields, text: 'Hello.' }]);
   expect(content.faults()).toEqual([faultAt(SCENES, `prologue[60].${field}`, words)]);
+});
+
+test.each([
+  [WORLD, 'backdrops'],
+  [WORLD, 'basicTechnique'],
+  [WORLD, 'techniques'],
+  [CAST, 'cast'],
+  [CAST, 'reactions'],
+  [SCENES, 'prologue'],
+  [SCENES, 'interludes'],
+  [SCENES, 'finale'],
+  [BOSSES, 'E[0].rage'],
+  [BOSSES, 'E[0].lastWords'],
+])('%s requires %s', (file, field) => {
+  content.change(file, field, undefined);
+  expect(content.faults()).toEqual([faultAt(file, field, 'Missing')]);
 });
 
 test('the first beat names a backdrop', () => {

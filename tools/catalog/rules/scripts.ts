@@ -19,7 +19,6 @@ interface LocatedScript {
 }
 
 function listScripts({ value, at }: Entry<Theme>): LocatedScript[] {
-  if (!value.interludes || !value.prologue || !value.finale) return [];
   const createLocator =
     (...prefix: PropertyKey[]): Locate =>
     (...path) =>
@@ -46,7 +45,7 @@ function joinBeats(beats: Beat[]): string {
 
 function checkSpeaker({ speaker, expression }: Beat, theme: Theme, at: Locate): Fault[] {
   const isSpeaker = ({ id }: { id: string }): boolean => id === speaker;
-  if (speaker === HERO_SPEAKER || theme.cast?.some(isSpeaker)) {
+  if (speaker === HERO_SPEAKER || theme.cast.some(isSpeaker)) {
     return faultIf(!expression, at('expression'), 'Missing');
   }
   if (speaker && !Object.values(theme.bossPool).flat().some(isSpeaker)) {
@@ -56,7 +55,7 @@ function checkSpeaker({ speaker, expression }: Beat, theme: Theme, at: Locate): 
 }
 
 function checkBackdrop({ backdrop }: Beat, theme: Theme, at: Locate): Fault[] {
-  const isUnknown = !!backdrop && !theme.backdrops?.some(({ id }) => id === backdrop);
+  const isUnknown = !!backdrop && !theme.backdrops.some(({ id }) => id === backdrop);
   return faultIf(isUnknown, at('backdrop'), `There is no backdrop "${backdrop}"`);
 }
 
@@ -75,7 +74,7 @@ function checkScript({ beats, length, at }: LocatedScript, theme: Theme): Fault[
   ];
 }
 
-function checkInterludeOrder({ value: { interludes = [] }, at }: Entry<Theme>): Fault[] {
+function checkInterludeOrder({ value: { interludes }, at }: Entry<Theme>): Fault[] {
   return interludes.flatMap(({ afterChapter }, index) => {
     const previous = interludes[index - 1]?.afterChapter ?? 1;
     const location = at('interludes', index, 'afterChapter');
@@ -84,7 +83,6 @@ function checkInterludeOrder({ value: { interludes = [] }, at }: Entry<Theme>): 
 }
 
 function checkRoles({ value: { cast, reactions }, at }: Entry<Theme>): Fault[] {
-  if (!cast || !reactions) return [];
   const leads = cast.filter(({ role }) => role !== 'supporting');
   const leadRoles = leads.map(({ role }) => role).toSorted();
   return [

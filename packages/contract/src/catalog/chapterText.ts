@@ -1,11 +1,12 @@
 import { formatScript, HERO_SPEAKER } from './script';
 import type { Chapter, Theme } from './theme';
+import type { World } from './world';
 
 /** A theme as it is written: a chapter has a script, and no text. */
 export type ThemeSource = Omit<Theme, 'chapters'> & { chapters: Omit<Chapter, 'text'>[] };
 
 export function getSpeakerNames(
-  { cast = [], bossPool }: Pick<Theme, 'cast' | 'bossPool'>,
+  { cast = [], bossPool }: Pick<World, 'cast' | 'bossPool'>,
   heroName: string,
 ): Map<string, string> {
   const speakers = [

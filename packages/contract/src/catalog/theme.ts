@@ -46,7 +46,7 @@ export const MOMENTS = [
 ] as const;
 export type Moment = (typeof MOMENTS)[number];
 
-/** `minutes` are of timed work; `weeks` are those with a finished session. */
+/** `sessions` exclude missions; `minutes` are of timed work; `weeks` are those with any session. */
 export const OBJECTIVE_TYPES = ['sessions', 'sets', 'reps', 'minutes', 'weeks'] as const;
 export type ObjectiveType = (typeof OBJECTIVE_TYPES)[number];
 
@@ -91,8 +91,8 @@ export const bossTemplateSchema = z.object({
   lore: textSchema,
   taunt: textSchema,
   /** Said below half of its HP. */
-  rage: textSchema.optional(),
-  lastWords: textSchema.optional(),
+  rage: textSchema,
+  lastWords: textSchema,
   title: textSchema,
   drawing: slugSchema,
 });
@@ -126,22 +126,17 @@ export const themeSchema = z.object({
     /** Filled and scattered through the air, in a 10 × 10 box. */
     particle: svgPathSchema,
   }),
-  backdrops: z
-    .array(z.object({ id: slugSchema, description: textSchema }))
-    .min(4)
-    .optional(),
+  backdrops: z.array(z.object({ id: slugSchema, description: textSchema })).min(4),
   /** The attack that the hero starts with. */
-  basicTechnique: techniqueSchema.optional(),
+  basicTechnique: techniqueSchema,
   /** In the order in which each stat unlocks them. */
-  techniques: z
-    .record(z.enum(STATS), z.array(techniqueSchema).length(TECHNIQUES_PER_STAT))
-    .optional(),
-  cast: z.array(castMemberSchema).min(4).optional(),
-  reactions: z.record(z.enum(SITUATIONS), z.array(reactionSchema).min(2)).optional(),
-  prologue: scriptSchema.optional(),
+  techniques: z.record(z.enum(STATS), z.array(techniqueSchema).length(TECHNIQUES_PER_STAT)),
+  cast: z.array(castMemberSchema).min(4),
+  reactions: z.record(z.enum(SITUATIONS), z.array(reactionSchema).min(2)),
+  prologue: scriptSchema,
   chapters: z.array(chapterSchema).length(CHAPTER_COUNT),
-  interludes: z.array(interludeSchema).length(INTERLUDE_COUNT).optional(),
-  finale: scriptSchema.optional(),
+  interludes: z.array(interludeSchema).length(INTERLUDE_COUNT),
+  finale: scriptSchema,
   bossPool: z.record(z.enum(RANKS), z.array(bossTemplateSchema).min(2)),
   /** The emblem and the bosses by name, each in a 512 × 512 box. */
   drawings: z.record(slugSchema, svgPathSchema),
