@@ -55,8 +55,9 @@ export function drawFigureLayers(
   return {
     figure: applyTransform(figureTransform, [
       placeOnBody(layers.back),
+      placeOnHead(layers.behindHead),
       placeOnHead(hair.back && drawHairLayers(hair.back, character)),
-      placeOnBody([layers.nape, drawTorso(character), layers.clothes]),
+      placeOnBody([layers.nape, layers.torso ?? drawTorso(character), layers.clothes]),
       hair.coversNeck ? [placeOnHead(head), necklace] : [necklace, placeOnHead(head)],
       layers.companion &&
         applyTransform(

@@ -31,8 +31,12 @@ export interface Top {
 export interface CharacterLayers {
   /** Body: behind the hair and the body, such as a cape. */
   back?: Drawing;
+  /** Head: behind the back hair, such as a veil. */
+  behindHead?: Drawing;
   /** Body: between the back hair and the neck, such as a hood. */
   nape?: Drawing;
+  /** Body: replaces the standard neck, torso and lowered arms. */
+  torso?: Drawing;
   /** Body: clipped to the torso and under its shadows, such as stripes or a shirt front. */
   pattern?: Drawing;
   /** Body: over the torso and the neck. */
