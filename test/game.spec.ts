@@ -72,7 +72,7 @@ test('acceptance 5: a defeated boss pays 300 XP and a title exactly once', async
   await expect(app.button(/^Claim rewards/)).toHaveCount(0);
   await app.tab('Profile').click();
   await app.tap(/^Titles/);
-  await expect(page.getByRole('radio', { name: 'Breaker of Hounds' })).toHaveCount(1);
+  await expect(page.getByRole('checkbox', { name: 'Breaker of Hounds' })).toHaveCount(1);
 });
 
 test('acceptance 6: a boss escapes after Sunday, and Monday brings another', async ({ app }) => {

@@ -1,6 +1,7 @@
 import { missions } from '@tokkun/content/missions';
 import type { Account } from '@tokkun/mobile/src/account/account';
 import { rollPeriods } from '@tokkun/mobile/src/actions/game/rollPeriods';
+import { updateHeroRow } from '@tokkun/mobile/src/db/heroRepo';
 import {
   HOUR,
   MINUTE,
@@ -58,6 +59,11 @@ export const scenarios = {
   subscribed: scenario('New beginner at home', (trainee) => onboard(trainee, HOME_BEGINNER)),
 
   gym: scenario('New lifter in a gym', (trainee) => onboard(trainee, GYM_REGULAR)),
+
+  'no-hero': scenario('No hero chosen yet', async (trainee) => {
+    await onboard(trainee, HOME_BEGINNER);
+    await trainee.db.write((sql) => updateHeroRow(sql, { identity: null }));
+  }),
 
   'xp-990': scenario('990 XP', async (trainee) => {
     await onboardWeeksAgo(trainee, HOME_BEGINNER, 3);

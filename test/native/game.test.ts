@@ -75,12 +75,12 @@ describe('the first workout', () => {
     await app.press('Done');
     await app.selectTab('Profile');
     await app.press(/^Titles/);
-    await app.selectRadio(/^Night Hire/);
+    await app.toggleCheckbox(/^Night Hire/);
     await app.goBack();
     expect(getCharacterText()).toContain('Night Hire');
 
     await app.press(/^Titles/);
-    await app.selectRadio(/^No title/);
+    await app.toggleCheckbox(/^Night Hire/);
     await app.goBack();
     expect(getCharacterText()).not.toContain('Night Hire');
   });

@@ -31,6 +31,7 @@ const STEPS_BY_ROUTE: Record<string, Step[]> = {
   Credits: [openSettings, /^Credits/],
   EditSession: [openHistory, pressFirst(/^Full body/), 'Edit'],
   ExerciseDetail: [(app) => openProgress(app, 'Records'), pressFirst(/\d kg/)],
+  HeroEditor: [selectTab('Profile'), /^Gear/],
   Home: [],
   Import: [openSettings, /^Import workouts/],
   Library: [selectTab('Progress'), 'Find an exercise'],
@@ -48,6 +49,7 @@ const STEPS_BY_ROUTE: Record<string, Step[]> = {
   Reward: [selectTab('Raids'), 'Past fights', /^Claim rewards/],
   SessionDetail: [openHistory, pressFirst(/^Full body/)],
   Settings: [openSettings],
+  Techniques: [selectTab('Profile'), /^Techniques/],
   Titles: [selectTab('Profile'), /^Titles/],
   TrainingSettings: [selectTab('Profile'), /^Training settings/],
 };
@@ -113,12 +115,12 @@ describe('each world uses only its own terms', () => {
   }
 
   test.each(themes)('$name', async (world) => {
-    const { terms, premise, rankNames, lines, quests, chapters, bossPool } = world;
+    const { terms, premise, rankNames, lines, cast, reactions, techniques, quests, chapters, bossPool } = world;
     const ownTermPattern = createTermPattern([world]);
     const foreignTermPattern = createTermPattern(themes.filter((theme) => theme !== world));
     // A world's own prose may use any word.
     const prose = sortLongestFirst(
-      collectStrings([premise, rankNames, lines, quests, chapters, bossPool]),
+      collectStrings([premise, rankNames, lines, cast, reactions, techniques, quests, chapters, bossPool]),
     ).filter((text) => /[A-Z]/.test(text));
     const app = await launchApp('subscribed');
 

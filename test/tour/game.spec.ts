@@ -62,7 +62,7 @@ test('tour: a victory and its rewards', async ({ app, inspect }) => {
   await inspect('reward-rank-up');
 });
 
-test('tour: a month in', async ({ app, inspect }) => {
+test('tour: a month in', async ({ app, page, inspect }) => {
   const game = new Game(app);
   await app.open('chapter-5');
   await game.open('story');
@@ -78,7 +78,7 @@ test('tour: a month in', async ({ app, inspect }) => {
 
   await app.tab('Profile').click();
   await app.tap(/^Titles/);
-  await app.choose('Night Hire');
+  await page.getByRole('checkbox', { name: 'Night Hire' }).click();
   await inspect('titles');
   await app.tap('Back');
   await inspect('profile');

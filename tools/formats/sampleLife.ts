@@ -1,4 +1,6 @@
+import { DEFAULT_HERO } from '@tokkun/art';
 import { changeSettings } from '@tokkun/mobile/src/actions/changeSettings';
+import { saveHero } from '@tokkun/mobile/src/actions/game/changeHero';
 import { claimBoss } from '@tokkun/mobile/src/actions/game/claims';
 import { equipTitle } from '@tokkun/mobile/src/actions/game/equipTitle';
 import { rollPeriods } from '@tokkun/mobile/src/actions/game/rollPeriods';
@@ -53,6 +55,7 @@ export async function seedSampleAccount(trainee: Trainee): Promise<void> {
   await changeSettings(trainee, { unit: 'lb', reminderTime: '07:30' });
   await importSample(trainee);
   await beatBoss(trainee);
+  await saveHero(trainee, { ...DEFAULT_HERO, name: 'Zoë 蓮', gearIds: ['cheek-plaster'] });
   await rollPeriods(trainee);
   await leaveWorkoutRunning(trainee);
 }

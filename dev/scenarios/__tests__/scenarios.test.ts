@@ -51,5 +51,5 @@ test('six months hold victories, escapes and a title, in few enough statements f
 
 test('the lapsed trainee has lost the streak and is welcomed back', async () => {
   const { home } = await play('lapsed', '2026-03-05T14:00');
-  expect(home).toMatchObject({ streak: 0, comeBackLine: expect.any(String) });
+  expect(home).toMatchObject({ streak: 0, isComeback: true });
 });

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { WorldChange } from '../features/character/WorldChange';
 import { useCatalog } from '../features/data';
+import { useHero } from '../features/hero/useHero';
 import { WorldPicker } from '../features/onboarding/WorldPicker';
 import { WorldPreview } from '../features/onboarding/WorldPreview';
 import { useWorld, WorldProvider } from '../theme/WorldProvider';
@@ -9,6 +10,7 @@ import { Header, Screen } from '../ui';
 
 export function ChangeWorldScreen(): ReactNode {
   const current = useWorld();
+  const hero = useHero();
   const [chosenId, setChosenId] = useState(current.id);
   const chosen = useCatalog().theme(chosenId);
 
@@ -23,7 +25,7 @@ export function ChangeWorldScreen(): ReactNode {
           </>
         }
       >
-        <WorldPicker value={chosenId} onChange={setChosenId} />
+        <WorldPicker hero={hero} value={chosenId} onChange={setChosenId} />
       </Screen>
     </WorldProvider>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { CharacterCard } from '../features/character/CharacterCard';
 import { Loaded, useRead } from '../features/data';
+import { CastLine } from '../features/hero/CastLine';
 import { BossCard } from '../features/home/BossCard';
 import { ChapterCard } from '../features/home/ChapterCard';
 import { HomePrompt } from '../features/home/prompts/HomePrompt';
@@ -11,15 +12,19 @@ import { readHome } from '../queries/game/readHome';
 import { Screen, Stack } from '../ui';
 
 export function HomeScreen(): ReactNode {
+  const read = useRead(readHome);
   return (
-    <Screen>
-      <Loaded read={useRead(readHome)}>
+    <Screen
+      hasBackdrop={false}
+      hero={read.data && <CharacterCard character={read.data.character} mood={read.data.mood} />}
+    >
+      <Loaded read={read}>
         {(home) => (
           <Stack gap="md">
-            <CharacterCard character={home.character} />
+            <CastLine reaction={home.reaction} />
             <TodayCard home={home} />
-            <HomePrompt home={home} />
             <BossCard fight={home.fight} />
+            <HomePrompt home={home} />
             <QuestChips quests={home.quests} />
             {home.chapter && <ChapterCard chapter={home.chapter} />}
           </Stack>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { GameOutcome } from '../actions/game/creditSession';
 import { BossHero } from '../features/boss/BossHero';
 import { useAccount } from '../features/data';
+import { CastLine } from '../features/hero/CastLine';
 import { termOfSession } from '../features/home/useStartSession';
 import { DoneButton } from '../features/results/DoneButton';
 import { Headline } from '../features/results/Headline';
@@ -15,14 +16,14 @@ import { Screen } from '../ui';
 import { formatDate } from '../utils/format';
 
 /** The biggest thing that happened takes the stage. */
-function highlightOf(game: GameOutcome): { hero: ReactNode; title?: string; line: string } {
+function highlightOf(game: GameOutcome): { hero: ReactNode; title?: string; line?: string } {
   const { rankUp, fight } = game;
   if (rankUp)
     return { hero: <RankUpHero rankUp={rankUp} />, title: rankUp.name, line: rankUp.line };
   if (game.hpBefore > 0 && fight.status === 'defeated') {
     return { hero: <BossHero fight={fight} struck />, title: 'Victory', line: fight.line };
   }
-  return { hero: <XpHero xp={game.xp.total} tone="accent" />, line: game.line };
+  return { hero: <XpHero xp={game.xp.total} tone="accent" /> };
 }
 
 export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): ReactNode {
@@ -37,6 +38,7 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
       footer={<DoneButton onPress={() => navigation.popTo('Tabs', { screen: 'Home' })} />}
     >
       <Headline label={label} title={title} line={line} />
+      <CastLine reaction={result.game.reaction} />
       <SessionGains result={result} />
     </Screen>
   );

@@ -6,6 +6,7 @@ import { Headline } from '../features/results/Headline';
 import { NewTitleCard } from '../features/results/NewTitleCard';
 import { RankUpHero } from '../features/results/RankUpHero';
 import { StatGains } from '../features/results/StatGains';
+import { Unlocks } from '../features/results/Unlocks';
 import { XpHero } from '../features/results/XpHero';
 import type { ScreenProps } from '../navigation/types';
 import { Card, Screen } from '../ui';
@@ -23,6 +24,7 @@ export function RewardScreen({ navigation, route }: ScreenProps<'Reward'>): Reac
         line={rankUp?.line}
       />
       {title && <NewTitleCard {...title} />}
+      <Unlocks growth={route.params.claim} />
       <Card>
         <XpBar progress={after} before={before} />
       </Card>

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { TitleList } from '../features/character/TitleList';
+import { TrophyShelf } from '../features/character/TrophyShelf';
 import { Header, Screen } from '../ui';
 
 export function TitlesScreen(): ReactNode {
   return (
     <Screen header={<Header title="Titles" />} ownScroll>
-      <TitleList />
+      <TrophyShelf />
     </Screen>
   );
 }

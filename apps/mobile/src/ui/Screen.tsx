@@ -17,13 +17,22 @@ interface ScreenProps {
   header?: ReactNode;
   /** Full-width art that takes the backdrop’s place, and scrolls away above the content. */
   hero?: ReactNode;
+  /** The world's gradient behind the content. Defaults to true unless `hero` is given. */
+  hasBackdrop?: boolean;
   /** The main action, under the thumb. */
   footer?: ReactNode;
   /** For a screen that brings its own list; pad it with `screenPadding`. */
   ownScroll?: boolean;
 }
 
-export function Screen({ children, header, hero, footer, ownScroll }: ScreenProps): ReactNode {
+export function Screen({
+  children,
+  header,
+  hero,
+  hasBackdrop = !hero,
+  footer,
+  ownScroll,
+}: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const { backdrop } = usePalette();
@@ -35,7 +44,9 @@ export function Screen({ children, header, hero, footer, ownScroll }: ScreenProp
         { paddingTop: insets.top, paddingBottom: aboveTabBar ? 0 : insets.bottom },
       ]}
     >
-      {!hero && <LinearGradient colors={[...backdrop, colors.page]} style={styles.backdrop} />}
+      {hasBackdrop && (
+        <LinearGradient colors={[...backdrop, colors.page]} style={styles.backdrop} />
+      )}
       {header}
       {ownScroll ? (
         <View style={styles.fill}>{children}</View>

@@ -35,16 +35,14 @@ export const TERMS = [
 ] as const;
 export type Term = (typeof TERMS)[number];
 
-export const MOMENTS = [
-  'rankUp',
-  'victory',
-  'escape',
-  'comeBack',
-  'finish',
-  'rest',
-  'reminder',
-] as const;
-export type Moment = (typeof MOMENTS)[number];
+const lineListSchema = z.array(textSchema).min(3);
+const linesSchema = z.object({
+  rankUp: lineListSchema,
+  victory: lineListSchema,
+  escape: lineListSchema,
+  reminder: lineListSchema,
+});
+export type Moment = keyof z.infer<typeof linesSchema>;
 
 /** `sessions` exclude missions; `minutes` are of timed work; `weeks` are those with any session. */
 export const OBJECTIVE_TYPES = ['sessions', 'sets', 'reps', 'minutes', 'weeks'] as const;
@@ -105,7 +103,7 @@ export const themeSchema = z.object({
   premise: textSchema,
   rankNames: z.record(z.enum(RANKS), textSchema),
   terms: z.record(z.enum(TERMS), textSchema),
-  lines: z.record(z.enum(MOMENTS), z.array(textSchema).min(3)),
+  lines: linesSchema,
   quests: z.record(
     z.enum(QUEST_TYPES),
     z.array(z.object({ name: textSchema, line: textSchema })).min(3),

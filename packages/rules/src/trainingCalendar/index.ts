@@ -4,3 +4,4 @@ export * from './days';
 export * from './fulfilment';
 export * from './model';
 export * from './moves';
+export * from './weeks';

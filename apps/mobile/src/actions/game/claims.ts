@@ -16,8 +16,9 @@ import { findFight, saveFight } from '../../db/fightRepo';
 import { insertRewards, readPaidKeys } from '../../db/rewardRepo';
 import { countTimesEarned } from '../../db/titleRepo';
 import type { GameState } from '../../queries/game/gameState';
+import { readMilestoneGear } from '../../queries/game/readGear';
 import { UserError, requireSubscription } from '../errors';
-import { growthOf, type Growth } from './growth';
+import { calculateGrowth, type Growth } from './growth';
 import { openPeriods } from './rollPeriods';
 
 export interface Claim extends Growth {
@@ -41,7 +42,8 @@ function claim(account: Account, findReward: FindReward): Promise<Claim | null> 
     const character = withReward(state.character, paid);
     await saveCharacter(sql, character);
     const title = paid.title && { id: paid.id, name: titleText(paid.title) };
-    return { ...growthOf(state, character), xp: paid.xp, title };
+    const newGear = paid.source === 'boss' ? await readMilestoneGear(sql, 'victories') : [];
+    return { ...calculateGrowth(state, character, newGear), xp: paid.xp, title };
   });
 }
 

@@ -1,10 +1,14 @@
+import { CHAPTER_COUNT, type Reaction } from '@tokkun/contract';
 import {
   NO_WORK,
   currentStreak,
   damageOf,
+  getSessionSituation,
   periodStartOf,
+  selectAttack,
+  selectReaction,
   sessionXp,
-  takeTurn,
+  type Attack,
   type LocalDate,
   type QuestWork,
   type Work,
@@ -19,10 +23,11 @@ import { readStreakSummary } from '../../db/streakRepo';
 import { fightView, type FightView } from '../../queries/game/fightView';
 import type { GameState } from '../../queries/game/gameState';
 import { questViews, type QuestView } from '../../queries/game/questView';
+import { listGearFor, readMilestoneGear } from '../../queries/game/readGear';
 import type { FinishedChapter } from './advanceStory';
 import { changeWork } from './changeWork';
 import { fulfilWorkout, type CalendarEntry } from './fulfilWorkout';
-import { growthOf, type Growth } from './growth';
+import { calculateGrowth, type Growth } from './growth';
 import { openPeriods } from './rollPeriods';
 
 /** All that Results shows of the game, as plain JSON. */
@@ -37,8 +42,8 @@ export interface GameOutcome extends Growth {
   chaptersFinished: FinishedChapter[];
   /** A day's second session does not extend it. */
   streak: { days: number; extended: boolean };
-  /** The world's word on a finished workout. */
-  line: string;
+  attack: Attack;
+  reaction: Reaction | null;
 }
 
 function questsCompletedBy(state: GameState, session: QuestWork): QuestView[] {
@@ -53,20 +58,21 @@ interface NewCredit {
   work: Work;
   /** The date whose fight and quests it counts for, even if they have closed. Null for none. */
   finishedOn: LocalDate | null;
+  beatsRecord?: boolean;
 }
 
 /** Counts a session that was just finished or logged, inside the caller's transaction. */
 export async function creditSession(
   sql: Sql,
   account: Account,
-  { session, work, finishedOn }: NewCredit,
+  { session, work, finishedOn, beatsRecord = false }: NewCredit,
 ): Promise<GameOutcome> {
   const today = account.today();
   const { id: sessionId, day } = session;
   const state = await openPeriods(sql, account, await readCharacter(sql), finishedOn ?? today);
   const calendar =
     finishedOn === today ? state.calendar : await readCalendar(sql, today, widenRange([day, day]));
-  const scheduledDay = await fulfilWorkout(sql, calendar, session);
+  const { scheduledDay, completesWeek } = await fulfilWorkout(sql, calendar, session);
   const storyNumber = account.access() === 'active' ? state.character.story.number : null;
   const credit = { sessionId, day, finishedOn, storyNumber, work: NO_WORK };
   const fight = finishedOn ? state.fight : null;
@@ -75,9 +81,20 @@ export async function creditSession(
   const sessions = [...calendar.sessions, { ...session, scheduledDay }];
   const quests = finishedOn ? questsCompletedBy(state, { ...work, day, finishedOn }) : [];
 
+  const endsStory = changed.chapters.some(
+    ({ number, reward }) => number === CHAPTER_COUNT && reward,
+  );
+  const newGear = [
+    ...(completesWeek ? await readMilestoneGear(sql, 'weeks') : []),
+    ...(endsStory ? listGearFor({ source: 'story', worldId: state.theme.id }) : []),
+  ];
+  const facts = { day, scheduledDay, beatsRecord, completesWeek };
+  const situation = getSessionSituation(calendar, calendar.run, facts);
+
+  const growth = calculateGrowth(state, changed.character, newGear);
   const xp = sessionXp(work);
   return {
-    ...growthOf(state, changed.character),
+    ...growth,
     xp,
     damage: fight ? damageOf(xp.total) : 0,
     hpBefore: fight?.hp ?? 0,
@@ -87,6 +104,7 @@ export async function creditSession(
     ),
     chaptersFinished: changed.chapters,
     streak: { days: currentStreak({ ...calendar, sessions }, run), extended: changed.dayChanged },
-    line: takeTurn(state.theme.lines.finish, sessionId),
+    attack: selectAttack(state.theme, growth.statGains, sessionId),
+    reaction: selectReaction(state.theme, situation, sessionId),
   };
 }

@@ -1,21 +1,37 @@
-import { resolveFulfilment } from '@tokkun/rules';
+import { isPlanWeekComplete, mondayOf, resolveFulfilment } from '@tokkun/rules';
 import type { LocalDate, SessionHead, TrainingCalendar } from '@tokkun/rules';
 
 import { saveOverrides } from '../../db/calendarRepo';
 import type { Sql } from '../../db/database';
+import { insertCompletedWeek } from '../../db/gearRepo';
 import { saveScheduledDay } from '../../db/sessionRepo';
 
 export type CalendarEntry = Pick<SessionHead, 'id' | 'day' | 'routineId' | 'scheduledDay'>;
+
+interface StoredFulfilment {
+  scheduledDay: LocalDate | null;
+  /** The session is the first to complete the plan week of `scheduledDay`. */
+  completesWeek: boolean;
+}
 
 /** Stores which scheduled workout `session` fulfils. `calendar` must not include the session. */
 export async function fulfilWorkout(
   sql: Sql,
   calendar: TrainingCalendar,
   { id, day, routineId, scheduledDay: makeUpFor }: CalendarEntry,
-): Promise<LocalDate | null> {
-  if (routineId === null) return null;
+): Promise<StoredFulfilment> {
+  if (routineId === null) return { scheduledDay: null, completesWeek: false };
   const { scheduledDay, overrides } = resolveFulfilment(calendar, { routineId, day, makeUpFor });
   await saveOverrides(sql, overrides);
   await saveScheduledDay(sql, id, scheduledDay);
-  return scheduledDay;
+
+  const updatedCalendar = {
+    ...calendar,
+    overrides: [...overrides, ...calendar.overrides],
+    sessions: [...calendar.sessions, { day, routineId, scheduledDay }],
+  };
+  if (!scheduledDay || !isPlanWeekComplete(updatedCalendar, scheduledDay)) {
+    return { scheduledDay, completesWeek: false };
+  }
+  return { scheduledDay, completesWeek: await insertCompletedWeek(sql, mondayOf(scheduledDay)) };
 }

@@ -1,14 +1,18 @@
 import type { Rank } from '@tokkun/contract';
 import {
+  getLevel,
+  listNewTechniques,
   rankProgress,
   statGains,
   worldLine,
   type Character,
   type RankProgress,
   type StatGain,
+  type StatTechnique,
 } from '@tokkun/rules';
 
 import type { GameState } from '../../queries/game/gameState';
+import type { GearPiece } from '../../queries/game/readGear';
 
 export interface RankUp {
   from: Rank;
@@ -24,19 +28,32 @@ export interface Growth {
   after: RankProgress;
   statGains: StatGain[];
   rankUp: RankUp | null;
+  /** Null unless the level rose. */
+  newLevel: number | null;
+  newTechniques: StatTechnique[];
+  newGear: GearPiece[];
 }
 
-export function growthOf({ character: before, theme, today }: GameState, after: Character): Growth {
+export function calculateGrowth(
+  { character: before, theme, today }: GameState,
+  after: Character,
+  newGear: GearPiece[],
+): Growth {
   const rankUp = {
     from: before.rank,
     to: after.rank,
     name: theme.rankNames[after.rank],
     line: worldLine(theme, 'rankUp', today),
   };
+  const gains = statGains(before, after);
+  const level = getLevel(after.xpTotal);
   return {
     before: rankProgress(before),
     after: rankProgress(after),
-    statGains: statGains(before, after),
+    statGains: gains,
     rankUp: after.rank === before.rank ? null : rankUp,
+    newLevel: level > getLevel(before.xpTotal) ? level : null,
+    newTechniques: listNewTechniques(theme, gains),
+    newGear,
   };
 }

@@ -47,7 +47,7 @@ export async function redateSession(
   };
   const isMakeUp = session.scheduledDay !== null && session.scheduledDay < session.day;
   const entry = { ...session, day, scheduledDay: isMakeUp ? session.scheduledDay : null };
-  const scheduledDay = await fulfilWorkout(sql, calendar, entry);
+  const { scheduledDay } = await fulfilWorkout(sql, calendar, entry);
   const fight = await findCreditedFight(sql, credit);
   await changeWork(sql, account, { today, character, fight, scheduledDay, credit, work });
 }

@@ -1,3 +1,4 @@
+import { heroLookSchema } from '@tokkun/art';
 import { EQUIPMENT, exerciseSchema, worldSchema, worldStorySchema } from '@tokkun/contract';
 import {
   LIMITS,
@@ -72,6 +73,8 @@ export const JSON_COLUMNS: Record<string, ZodType> = {
   'training.earned_exercise_ids': z.array(z.string()),
   'schedules.days': z.array(z.object({ weekday: count.max(6), routineId: z.string().nullable() })),
   'schedules.rotation': z.array(z.string()),
+  'hero.look': heroLookSchema,
+  'hero.gear_ids': z.array(z.string()),
   'imports.created_exercise_ids': z.array(z.string()),
   'imports.matches': z.array(z.tuple([z.string(), z.string()])),
   'sessions.import_key': fingerprintSchema,

@@ -30,6 +30,7 @@ export async function scoreSession(
   const { id: sessionId, kind, name, day, startedAt, endedAt, exercises } = session;
   const records = await deriveFromSessions(sql, [session]);
   const recordOrder = sortBy(exercises, ({ target = null }) => isWarmUpOrStretch(target));
+  const beatsRecord = kind !== 'mission' && records.some(({ previous }) => previous !== null);
   return {
     sessionId,
     kind,
@@ -42,6 +43,11 @@ export async function scoreSession(
       (record) => recordOrder.findIndex(({ exerciseId }) => exerciseId === record.exerciseId),
       (record) => RECORD_KINDS.indexOf(record.kind),
     ),
-    game: await creditSession(sql, account, { session, work: workOf(exercises), finishedOn }),
+    game: await creditSession(sql, account, {
+      session,
+      work: workOf(exercises),
+      finishedOn,
+      beatsRecord,
+    }),
   };
 }

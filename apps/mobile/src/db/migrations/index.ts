@@ -8,6 +8,7 @@ import { progressionColumns } from './006_progression';
 import { addRoutines } from './007_routines';
 import { calendarTables } from './008_calendar';
 import { addPlanFit } from './009_plan_fit';
+import { heroTables } from './010_hero';
 
 /** A database's format version is how many of these it has run. Never edit a released one. */
 export const migrations: readonly Migration[] = [
@@ -20,4 +21,5 @@ export const migrations: readonly Migration[] = [
   addRoutines,
   calendarTables,
   addPlanFit,
+  heroTables,
 ];

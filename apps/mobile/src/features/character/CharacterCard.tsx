@@ -1,75 +1,51 @@
-import type { StatLevel } from '@tokkun/rules';
-import clamp from 'lodash/clamp';
+import type { Mood, StatLevel } from '@tokkun/rules';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { CharacterView } from '../../queries/game/characterView';
 import { colors, radius, space } from '../../theme/tokens';
-import { Ring, Row, Scene, Stack, StatIcon, Text, useSurface } from '../../ui';
+import { AnimatedHero, Row, Stack, StatIcon, Text, useColumnWidth } from '../../ui';
 import { labelOf } from '../../utils/labels';
+import { HeroStage } from '../hero/HeroStage';
+import { Nameplate } from './Nameplate';
 import { XpBar } from './XpBar';
 
-const NARROW_SCREEN = 360;
-const SIZES = { narrow: { ring: 48, horizon: 60 }, roomy: { ring: 60, horizon: 80 } };
-/** What the margins, the ring and the longest word of a rank's name take from the screen. */
-const ROOM_BESIDE_SEAL = 262;
+const HERO_SIZE = { screenShare: 0.58, maxWidth: 228 };
+/** The share of the hero's width, on its left, that is mostly empty and that text may cover. */
+const HERO_MARGIN_SHARE = 0.14;
+/** The height of the XP bar and the stats. */
+const FADE_HEIGHT = 84;
 
-export function CharacterCard({ character }: { character: CharacterView }): ReactNode {
-  const { width } = useWindowDimensions();
-  const narrow = width < NARROW_SCREEN;
-  const seal = clamp(width - ROOM_BESIDE_SEAL, 96, 132);
-  const { ring, horizon } = SIZES[narrow ? 'narrow' : 'roomy'];
-  const sealCentre = seal / 2 + space.sm;
+interface CharacterCardProps {
+  character: CharacterView;
+  mood?: Mood;
+}
 
+/** Fills the width of the screen. */
+export function CharacterCard({ character, mood }: CharacterCardProps): ReactNode {
+  const heroWidth = Math.min(useColumnWidth() * HERO_SIZE.screenShare, HERO_SIZE.maxWidth);
   return (
-    <View role="group" aria-label="Character" style={[useSurface(), styles.card]}>
-      <Scene
-        shade="left"
-        ground={colors.card}
-        sealSize={seal}
-        sealTop={sealCentre}
-        sealRight={sealCentre}
+    <HeroStage
+      role="group"
+      aria-label="Character"
+      rank={character.rank}
+      figure={<AnimatedHero hero={character.hero} expression={mood} width={heroWidth} />}
+      hasTextOnLeft
+      fadeHeight={FADE_HEIGHT}
+      style={styles.stage}
+    >
+      <Stack
+        style={[styles.nameplate, { marginRight: heroWidth * (1 - HERO_MARGIN_SHARE) - space.lg }]}
       >
-        <Row
-          gap="md"
-          style={[styles.identity, { marginRight: seal + space.sm, marginBottom: horizon }]}
-        >
-          <View accessible role="img" aria-label={`Rank ${character.rank}`}>
-            <Ring size={ring} width={5} fraction={character.fraction}>
-              <Text variant="heading" allowFontScaling={false} style={!narrow && styles.rank}>
-                {character.rank}
-              </Text>
-            </Ring>
-          </View>
-          <Stack grow>
-            <Text variant="label" tone="accent">
-              {character.classTitle}
-            </Text>
-            <Text
-              variant={narrow ? 'figure' : 'heading'}
-              role="heading"
-              maxFontSizeMultiplier={1.1}
-              style={!narrow && styles.large}
-            >
-              {character.rankName}
-            </Text>
-            {character.title && (
-              <Text variant="caption" tone="gold">
-                {character.title}
-              </Text>
-            )}
-          </Stack>
-        </Row>
-      </Scene>
-      <Stack gap="md" style={styles.figures}>
-        <XpBar progress={character} />
-        <Row gap="xs">
-          {character.stats.map((stat) => (
-            <StatTile key={stat.stat} {...stat} />
-          ))}
-        </Row>
+        <Nameplate character={character} />
       </Stack>
-    </View>
+      <XpBar progress={character} />
+      <Row gap="xs">
+        {character.stats.map((stat) => (
+          <StatTile key={stat.stat} {...stat} />
+        ))}
+      </Row>
+    </HeroStage>
   );
 }
 
@@ -82,11 +58,11 @@ function StatTile({ stat, level }: StatLevel): ReactNode {
       align="center"
       style={styles.stat}
     >
-      <Text variant="figure" maxFontSizeMultiplier={1.1} style={styles.large}>
+      <Text variant="figure" maxFontSizeMultiplier={1.1} style={styles.statLevel}>
         {level}
       </Text>
       <Row style={styles.statName}>
-        <StatIcon stat={stat} size={15} />
+        <StatIcon stat={stat} size={13} />
         <Text variant="label" maxFontSizeMultiplier={1.1}>
           {stat.slice(0, 3)}
         </Text>
@@ -96,11 +72,16 @@ function StatTile({ stat, level }: StatLevel): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { overflow: 'hidden' },
-  identity: { marginTop: space.lg, marginLeft: space.md },
-  rank: { fontSize: 28, lineHeight: 34 },
-  large: { fontSize: 20, lineHeight: 23 },
-  figures: { padding: space.md, paddingTop: space.xs },
+  stage: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.md },
+  nameplate: { minHeight: 156, justifyContent: 'center' },
+  statLevel: { fontSize: 18, lineHeight: 20 },
   statName: { gap: 2 },
-  stat: { flex: 1, paddingVertical: 6, borderRadius: radius.md, backgroundColor: colors.page },
+  stat: {
+    flex: 1,
+    paddingVertical: space.xs,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
 });

@@ -4,17 +4,11 @@ import type { ReactNode } from 'react';
 import { useWorld } from '../../theme/WorldProvider';
 import { ListGroup, ListRow } from '../../ui';
 
-export function ProfileLinks({ title }: { title: string | null }): ReactNode {
+export function ProfileLinks(): ReactNode {
   const navigation = useNavigation();
 
   return (
     <ListGroup>
-      <ListRow
-        icon="ribbon-outline"
-        title="Titles"
-        subtitle={title ?? 'None equipped'}
-        onPress={() => navigation.navigate('Titles')}
-      />
       <ListRow
         icon="planet-outline"
         title="Change world"
@@ -25,7 +19,6 @@ export function ProfileLinks({ title }: { title: string | null }): ReactNode {
         icon="barbell-outline"
         title="Training settings"
         subtitle="Goal, experience, days and equipment"
-
         onPress={() => navigation.navigate('TrainingSettings')}
       />
       <ListRow

@@ -1,18 +1,8 @@
-import type { Stat } from '@tokkun/contract';
 import type { StatLevel } from '@tokkun/rules';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Card, ProgressBar, Row, Stack, StatIcon, Text } from '../../ui';
 import { labelOf } from '../../utils/labels';
-
-export const STAT_SOURCES: Record<Stat, string> = {
-  strength: 'Lifts',
-  agility: 'Jumps, one-leg work',
-  endurance: 'Cardio',
-  vitality: 'Stretches',
-  willpower: 'Core work, holds',
-};
 
 interface StatListProps<Line> {
   stats: readonly Line[];
@@ -30,25 +20,22 @@ export function StatList<Line extends StatLevel & { levelBefore?: number }>({
         const rose = level > levelBefore;
         return (
           <Row key={stat} accessible gap="md">
-            <StatIcon stat={stat} size={24} />
-            <Stack grow>
-              <Text variant="strong">{labelOf(stat)}</Text>
+            <StatIcon stat={stat} size={28} />
+            <Stack grow gap="xs">
+              <Row gap="sm">
+                <Text variant="strong" grow>
+                  {labelOf(stat)}
+                </Text>
+                <Text variant="figure" tone={rose ? 'accent' : 'text'}>
+                  {rose ? `${levelBefore} → ${level}` : level}
+                </Text>
+              </Row>
+              <ProgressBar fraction={fraction} height={4} />
               <Text variant="caption">{noteOf(line)}</Text>
             </Stack>
-            <View style={styles.level}>
-              <Text variant="figure" tone={rose ? 'accent' : 'text'} style={styles.figure}>
-                {rose ? `${levelBefore} → ${level}` : level}
-              </Text>
-              <ProgressBar fraction={fraction} height={5} />
-            </View>
           </Row>
         );
       })}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  level: { width: '36%', gap: 2 },
-  figure: { textAlign: 'right' },
-});

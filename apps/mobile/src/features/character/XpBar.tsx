@@ -1,6 +1,8 @@
 import type { RankProgress } from '@tokkun/rules';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { colors, radius } from '../../theme/tokens';
 import { MovingBar, ProgressBar, Row, Stack, Text } from '../../ui';
 import { formatNumber } from '../../utils/format';
 
@@ -16,7 +18,7 @@ export function XpBar({ progress, before }: XpBarProps): ReactNode {
     <Stack gap="xs">
       <Row gap="sm" justify="space-between" wrap>
         <Text variant="strong">{formatNumber(xpTotal)} XP</Text>
-        <Text variant="caption">
+        <Text variant="caption" style={styles.remaining}>
           {next ? `${formatNumber(next.xpToGo)} to rank ${next.rank}` : 'Top rank reached'}
         </Text>
       </Row>
@@ -28,3 +30,8 @@ export function XpBar({ progress, before }: XpBarProps): ReactNode {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  // On the character card, this text lies over the hero.
+  remaining: { paddingHorizontal: 6, borderRadius: radius.sm, backgroundColor: colors.card },
+});

@@ -13,13 +13,12 @@ import { OtherWorkouts } from './OtherWorkouts';
 import { StartButton } from './StartButton';
 
 /** Leads with light work, since more lifting is not what a day off is for. */
-export function DayOff({ today: { kind, restLine, workout } }: { today: TodayView }): ReactNode {
+export function DayOff({ today: { workout } }: { today: TodayView }): ReactNode {
   const navigation = useNavigation();
   const { term } = useTerms();
   const locked = useAccess() === 'locked';
   return (
-    <Stack gap="md">
-      <Text>{kind === 'rest' ? restLine : 'Good work. You grow stronger while you rest.'}</Text>
+    <Stack gap="md" style={styles.options}>
       <Row gap="xs">
         <Button
           label={`Light ${term('missions')}`}
@@ -52,5 +51,6 @@ function NextWorkoutRow({ workout }: { workout: NextWorkout }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  options: { marginTop: space.xs },
   next: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.control },
 });

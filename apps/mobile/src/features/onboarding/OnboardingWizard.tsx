@@ -1,9 +1,11 @@
+import { DEFAULT_HERO } from '@tokkun/art';
 import { UNRESTRICTED, type Profile, type Weekday } from '@tokkun/rules';
 import { useState, type ReactNode } from 'react';
 
 import { completeOnboarding } from '../../actions/completeOnboarding';
 import { WorldProvider } from '../../theme/WorldProvider';
 import { useAction, useCatalog } from '../data';
+import { ReadyHeroes } from '../hero/ReadyHeroes';
 import { EquipmentChoice } from './EquipmentChoice';
 import { ExperienceChoice, GoalChoice } from './ProfileChoices';
 import { isValidWeek, WeekChoice } from './WeekChoice';
@@ -11,8 +13,12 @@ import { Wizard, type WizardStep } from './Wizard';
 import { WorldPicker } from './WorldPicker';
 import { WorldPreview } from './WorldPreview';
 
+/** The first rank whose outfits tell the worlds' classes apart. */
+const PREVIEW_RANK = 'C';
+
 export function OnboardingWizard({ onDone }: { onDone(): void }): ReactNode {
   const [themeId, setThemeId] = useState<string | null>(null);
+  const [hero, setHero] = useState(DEFAULT_HERO);
   const [draft, setDraft] = useState<Partial<Profile>>({});
   const [weekdays, setWeekdays] = useState<Weekday[]>([]);
   const complete = useAction(completeOnboarding, onDone);
@@ -27,7 +33,16 @@ export function OnboardingWizard({ onDone }: { onDone(): void }): ReactNode {
       title: 'Choose your world',
       subtitle: 'It names your ranks, quests and bosses.',
       answered: !!themeId,
-      content: <WorldPicker value={themeId} onChange={setThemeId} />,
+      content: (
+        <>
+          <ReadyHeroes value={hero} onChange={setHero} />
+          <WorldPicker
+            hero={{ look: hero.look, rank: PREVIEW_RANK }}
+            value={themeId}
+            onChange={setThemeId}
+          />
+        </>
+      ),
       summary: themeId && <WorldPreview />,
     },
     {
@@ -63,6 +78,7 @@ export function OnboardingWizard({ onDone }: { onDone(): void }): ReactNode {
     if (!themeId || !goal || !experience || !equipment) return;
     void complete.run({
       themeId,
+      hero,
       weekdays,
       profile: { ...UNRESTRICTED, goal, experience, equipment, daysPerWeek: weekdays.length },
     });

@@ -1,18 +1,34 @@
+import { PORTRAIT_VIEW_BOXES } from '@tokkun/art';
 import type { World } from '@tokkun/contract';
 import chunk from 'lodash/chunk';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { colors, radius, space } from '../../theme/tokens';
-import { Row, Scene, Stack, Text, Touchable } from '../../ui';
+import {
+  Backdrop,
+  EdgeFade,
+  HeroPortrait,
+  Row,
+  Stack,
+  Text,
+  Touchable,
+  type HeroAppearance,
+} from '../../ui';
 import { useCatalog } from '../data';
 
+const PORTRAIT_WIDTH = 100;
+
 interface WorldPickerProps {
+  /** Shown in each world's outfit. */
+  hero: HeroAppearance | undefined;
   value: string | null;
   onChange(themeId: string): void;
 }
 
-export function WorldPicker({ value, onChange }: WorldPickerProps): ReactNode {
+export function WorldPicker({ hero, value, onChange }: WorldPickerProps): ReactNode {
+  // Nine portraits are slow to render, so the rest of the screen is shown first.
+  const deferredHero = useDeferredValue(hero ?? null, null);
   return (
     <Stack role="radiogroup" aria-label="World" gap="sm">
       {chunk(useCatalog().themes, 3).map((worlds, row) => (
@@ -21,6 +37,7 @@ export function WorldPicker({ value, onChange }: WorldPickerProps): ReactNode {
             <WorldCard
               key={world.id}
               world={world}
+              hero={deferredHero}
               selected={world.id === value}
               onSelect={() => onChange(world.id)}
             />
@@ -33,10 +50,12 @@ export function WorldPicker({ value, onChange }: WorldPickerProps): ReactNode {
 
 function WorldCard({
   world,
+  hero,
   selected,
   onSelect,
 }: {
   world: World;
+  hero: HeroAppearance | null;
   selected: boolean;
   onSelect(): void;
 }): ReactNode {
@@ -49,7 +68,21 @@ function WorldCard({
       onPress={onSelect}
       style={[styles.card, selected && { borderColor: accent }]}
     >
-      <Scene world={world} sealSize={78} sealTop={44} style={styles.scene} />
+      <Stack align="center" style={styles.scene}>
+        <Backdrop world={world} positionY={0.2} />
+        <Stack>
+          {hero && (
+            <HeroPortrait
+              hero={hero}
+              world={world}
+              expression={selected ? 'fierce' : 'calm'}
+              viewBox={PORTRAIT_VIEW_BOXES.bust}
+              width={PORTRAIT_WIDTH}
+            />
+          )}
+        </Stack>
+        <EdgeFade edge="bottom" size={16} />
+      </Stack>
       <Stack style={styles.caption}>
         <Text variant="figure" maxFontSizeMultiplier={1.1} style={styles.name}>
           {world.name}
@@ -71,7 +104,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.page,
   },
-  scene: { height: 96 },
+  scene: { height: 104, overflow: 'hidden' },
   caption: {
     flexGrow: 1,
     justifyContent: 'flex-end',

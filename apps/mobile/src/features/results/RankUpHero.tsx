@@ -1,71 +1,114 @@
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 
 import type { RankUp } from '../../actions/game/growth';
-import { colors } from '../../theme/tokens';
+import { colors, space } from '../../theme/tokens';
 import { usePalette } from '../../theme/WorldProvider';
-import { Burst, ENTRANCE_DELAY, Glyph, Hero, Slam, Stack, Text, useTimeline } from '../../ui';
+import {
+  AnimatedHero,
+  Burst,
+  EdgeFade,
+  ENTRANCE_DELAY,
+  Glyph,
+  HERO_ASPECT_RATIO,
+  HeroPortrait,
+  Scene,
+  Slam,
+  Text,
+  useTimeline,
+  type HeroAppearance,
+} from '../../ui';
+import { useHero } from '../hero/useHero';
 import { celebrate } from './celebrate';
 
-const CHARGE = 800;
-const IMPACT = ENTRANCE_DELAY + CHARGE;
+const CHARGE_MS = 1100;
+const FLASH_MS = 700;
+/** The flash is at its brightest this long after it starts, and hides the change of outfit. */
+const FLASH_RISE_MS = 110;
+const IMPACT_MS = ENTRANCE_DELAY + CHARGE_MS;
+const SCREEN_SHARE = 0.52;
+const BANNER_HEIGHT = 36;
 
-/** The old rank trembles and gives way, and the new one lands in a double shock wave. */
+/** The hero strains in the old outfit, a flash covers them, and they stand in the new one. */
 export function RankUpHero({ rankUp }: { rankUp: RankUp }): ReactNode {
-  const { accent } = usePalette();
-  useEffect(() => {
-    const timer = setTimeout(celebrate, IMPACT);
-    return () => clearTimeout(timer);
-  }, []);
-
+  const hero = useHero();
+  const height = Math.round(useWindowDimensions().height * SCREEN_SHARE);
+  const heroWidth = (height - BANNER_HEIGHT) * HERO_ASPECT_RATIO;
   return (
-    <Hero
-      share={0.32}
-      figure={(size) => (
-        <Stack
-          accessible
-          role="img"
-          aria-label={`Rank up: from ${rankUp.from} to ${rankUp.to}`}
-          align="center"
-          justify="center"
-        >
-          <Burst size={size * 1.8} color={accent} delay={IMPACT + 150} />
-          <Burst size={size * 1.4} color={colors.gold} delay={IMPACT + 400} />
-          <OldRank rank={rankUp.from} size={size * 0.42} />
-          <Slam delay={IMPACT + 350} from={1.6}>
-            <Text variant="label" tone="text" allowFontScaling={false} style={styles.banner}>
-              Rank up
-            </Text>
-          </Slam>
-          <Slam delay={IMPACT} from={4}>
-            <Glyph size={size * 0.52}>{rankUp.to}</Glyph>
-          </Slam>
-        </Stack>
-      )}
-    />
+    <View accessible role="img" aria-label={`Rank up: from ${rankUp.from} to ${rankUp.to}`}>
+      <Scene
+        shade="top"
+        sealSize={heroWidth}
+        sealTop={height * 0.47}
+        figure={false}
+        style={[styles.stage, { height }]}
+      >
+        {hero && <Transformation hero={hero} rankUp={rankUp} width={heroWidth} />}
+      </Scene>
+    </View>
   );
 }
 
-function OldRank({ rank, size }: { rank: string; size: number }): ReactNode {
-  const time = useTimeline(CHARGE);
-  const strain = useAnimatedStyle(() => ({
-    opacity: interpolate(time.get(), [0, 0.92, 1], [0.85, 1, 0]),
+interface TransformationProps {
+  hero: HeroAppearance;
+  rankUp: RankUp;
+  width: number;
+}
+
+function Transformation({ hero, rankUp, width }: TransformationProps): ReactNode {
+  const { accent } = usePalette();
+  const charge = useTimeline(CHARGE_MS);
+  const flash = useTimeline(FLASH_MS, IMPACT_MS - FLASH_RISE_MS);
+  useEffect(() => {
+    const timer = setTimeout(celebrate, IMPACT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  const beforeStyle = useAnimatedStyle(() => ({
+    opacity: charge.get() < 1 ? 1 : 0,
     transform: [
-      { translateX: Math.sin(time.get() * 70) * time.get() * 6 },
-      { scale: interpolate(time.get(), [0, 0.9, 1], [1, 1.15, 0.2]) },
+      { translateX: Math.sin(charge.get() ** 3 * 90) * charge.get() * 5 },
+      { scale: 1 + charge.get() * 0.1 },
     ],
   }));
+  const afterStyle = useAnimatedStyle(() => ({
+    opacity: charge.get() < 1 ? 0 : 1,
+    transform: [{ scale: interpolate(flash.get(), [0, 1], [1.35, 1]) }],
+  }));
+  const flashStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(flash.get(), [0, 0.25, 0.4, 1], [0, 1, 1, 0]),
+  }));
+
   return (
-    <Animated.View aria-hidden style={[styles.old, strain]}>
-      <Glyph size={size} glow="muted">
-        {rank}
-      </Glyph>
-    </Animated.View>
+    <>
+      <Burst size={width * 1.8} color={accent} delay={IMPACT_MS + 150} />
+      <Burst size={width * 1.4} color={colors.gold} delay={IMPACT_MS + 450} />
+      <Animated.View style={[styles.figure, beforeStyle]}>
+        <HeroPortrait hero={{ ...hero, rank: rankUp.from }} expression="shouting" width={width} />
+      </Animated.View>
+      <Animated.View style={[styles.figure, afterStyle]}>
+        <AnimatedHero hero={{ ...hero, rank: rankUp.to }} expression="fierce" width={width} />
+      </Animated.View>
+      <Animated.View style={[styles.flash, flashStyle]} />
+      <EdgeFade edge="bottom" size="24%" />
+      <Slam delay={IMPACT_MS + 350} from={1.6} style={styles.banner}>
+        <Text variant="figure" allowFontScaling={false} style={styles.bannerText}>
+          Rank up
+        </Text>
+      </Slam>
+      <Slam delay={IMPACT_MS + 250} from={4} style={styles.letter}>
+        <Glyph size={width * 0.28}>{rankUp.to}</Glyph>
+      </Slam>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  old: { position: 'absolute' },
-  banner: { letterSpacing: 4, marginRight: -4 },
+  stage: { alignItems: 'center', justifyContent: 'center' },
+  figure: { position: 'absolute', bottom: 0 },
+  flash: { position: 'absolute', inset: 0, backgroundColor: colors.text },
+  banner: { position: 'absolute', top: space.md },
+  bannerText: { letterSpacing: 6, marginRight: -6, textTransform: 'uppercase' },
+  letter: { position: 'absolute', bottom: 0 },
 });

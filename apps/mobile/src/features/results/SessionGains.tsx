@@ -10,6 +10,7 @@ import { FinishedChapterCard } from './FinishedChapterCard';
 import { HitCard } from './HitCard';
 import { Records } from './Records';
 import { StatGains } from './StatGains';
+import { Unlocks } from './Unlocks';
 import { XpCard } from './XpCard';
 
 export function SessionGains({ result }: { result: SessionResult }): ReactNode {
@@ -29,6 +30,7 @@ export function SessionGains({ result }: { result: SessionResult }): ReactNode {
         <FigureTile label="Damage" value={String(game.damage)} tone="danger" />
         <FigureTile label="Time" value={formatDuration(result.durationSeconds)} />
       </Row>
+      <Unlocks growth={game} />
       {hpBefore > 0 && <HitCard fight={{ ...fight, claimed: claimed.boss }} hpBefore={hpBefore} />}
       {records.length > 0 && <Records records={records} />}
       {game.chaptersFinished.map((chapter) => (

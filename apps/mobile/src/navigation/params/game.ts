@@ -9,5 +9,7 @@ export type GameParams = {
   PastFights: undefined;
   Chapter: { number: number };
   Titles: undefined;
+  Techniques: undefined;
+  HeroEditor: { tab: 'Hair' | 'Gear' };
   ChangeWorld: undefined;
 };

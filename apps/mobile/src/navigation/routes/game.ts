@@ -1,10 +1,12 @@
 import { ChangeWorldScreen } from '../../screens/ChangeWorldScreen';
 import { ChapterScreen } from '../../screens/ChapterScreen';
+import { HeroEditorScreen } from '../../screens/HeroEditorScreen';
 import { MissionPlayerScreen } from '../../screens/MissionPlayerScreen';
 import { MissionsScreen } from '../../screens/MissionsScreen';
 import { PastFightsScreen } from '../../screens/PastFightsScreen';
 import { ResultsScreen } from '../../screens/ResultsScreen';
 import { RewardScreen } from '../../screens/RewardScreen';
+import { TechniquesScreen } from '../../screens/TechniquesScreen';
 import { TitlesScreen } from '../../screens/TitlesScreen';
 import type { GameParams } from '../params/game';
 import type { ScreensOf } from '../types';
@@ -17,5 +19,7 @@ export const gameScreens: ScreensOf<GameParams> = {
   PastFights: PastFightsScreen,
   Chapter: ChapterScreen,
   Titles: TitlesScreen,
+  Techniques: TechniquesScreen,
+  HeroEditor: HeroEditorScreen,
   ChangeWorld: ChangeWorldScreen,
 };

@@ -10,8 +10,10 @@ import {
 
 import type { Sql } from '../../db/database';
 import { findEquippedTitle } from '../../db/titleRepo';
+import { readHeroView, type HeroView } from './readHero';
 
 export interface CharacterView extends RankProgress {
+  hero: HeroView;
   classTitle: string;
   rankName: string;
   /** The equipped one. */
@@ -27,6 +29,7 @@ export async function readCharacterView(
   const title = await findEquippedTitle(sql);
   return {
     ...rankProgress(character),
+    hero: await readHeroView(sql, character.rank),
     classTitle: theme.classTitle,
     rankName: theme.rankNames[character.rank],
     title: title && titleText(title),

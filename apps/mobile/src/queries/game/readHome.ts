@@ -1,10 +1,15 @@
+import type { Reaction } from '@tokkun/contract';
 import {
   COME_BACK_AFTER_DAYS,
   SHORT_WORKOUT_AFTER_DAYS,
   isPaused,
   countDaysAway,
   currentStreak,
-  worldLine,
+  dayNumber,
+  getDaySituation,
+  getMood,
+  selectReaction,
+  type Mood,
 } from '@tokkun/rules';
 
 import type { Account } from '../../account/account';
@@ -30,8 +35,10 @@ export interface HomeView {
   chapter: ChapterProgress | null;
   /** Rewards that wait for Claim. Earlier victories are counted up to a page of them. */
   unclaimed: { quests: number; bosses: number };
-  /** The world's greeting for someone who has been away. */
-  comeBackLine: string | null;
+  mood: Mood;
+  reaction: Reaction | null;
+  /** The user has been away for a week or more. */
+  isComeback: boolean;
   offersShortWorkout: boolean;
 }
 
@@ -55,7 +62,9 @@ export function readHome(account: Account): Promise<HomeView> {
         quests: quests.filter(({ status }) => status === 'complete').length,
         bosses: fights.filter(({ hp, claimed }) => hp === 0 && !claimed).length,
       },
-      comeBackLine: daysAway >= COME_BACK_AFTER_DAYS ? worldLine(theme, 'comeBack', today) : null,
+      mood: getMood(calendar),
+      reaction: selectReaction(theme, getDaySituation(calendar, calendar.run), dayNumber(today)),
+      isComeback: daysAway >= COME_BACK_AFTER_DAYS,
       offersShortWorkout: daysAway >= SHORT_WORKOUT_AFTER_DAYS,
     };
   });

@@ -6,6 +6,8 @@ import { findEquippedTitle, readTitlesBefore, type EarnedTitle } from '../../db/
 /** Its name includes its numeral, and its id is what `equipTitle` takes. */
 export interface TitleView extends EarnedTitle {
   worldName: string;
+  /** The boss that it was won from, if any. */
+  bossId: string | null;
   equipped: boolean;
 }
 
@@ -14,11 +16,16 @@ export function readTitles(account: Account, last: TitleView | null): Promise<Ti
   return account.db.read(async (sql) => {
     const equipped = await findEquippedTitle(sql);
     const titles = await readTitlesBefore(sql, last?.id ?? null);
-    return titles.map((title) => ({
-      ...title,
-      name: titleText(title),
-      worldName: account.catalog.getState().theme(title.themeId).name,
-      equipped: title.id === equipped?.id,
-    }));
+    return titles.map((title) => {
+      const world = account.catalog.getState().theme(title.themeId);
+      const bosses = title.source === 'boss' ? Object.values(world.bossPool).flat() : [];
+      return {
+        ...title,
+        name: titleText(title),
+        worldName: world.name,
+        bossId: bosses.find((boss) => boss.title === title.name)?.id ?? null,
+        equipped: title.id === equipped?.id,
+      };
+    });
   });
 }

@@ -7,7 +7,6 @@ import {
   plannedWork,
   resolveFulfilment,
   sessionXp,
-  worldLine,
   type Pause,
   type ScheduledWorkout,
 } from '@tokkun/rules';
@@ -31,8 +30,6 @@ export interface TodayView {
   makeUp: ScheduledWorkout | null;
   /** The current pause, or one that has not started. */
   pause: Pause | null;
-  /** The world's word on a rest day. */
-  restLine: string;
 }
 
 function findNextWorkout({ today, calendar, agenda }: GameState): NextWorkout | null {
@@ -62,7 +59,7 @@ function getDayKind(
 }
 
 export function todayView(state: GameState): TodayView {
-  const { today, theme, calendar } = state;
+  const { today, calendar } = state;
   const workout = findNextWorkout(state);
   const kind = getDayKind(state, workout);
   return {
@@ -71,6 +68,5 @@ export function todayView(state: GameState): TodayView {
     workout,
     makeUp: kind === 'paused' ? null : findMakeUp(state),
     pause: findPauseFrom(calendar, today),
-    restLine: worldLine(theme, 'rest', today),
   };
 }

@@ -7,7 +7,7 @@ import { useWorld } from '../../theme/WorldProvider';
 import { findWorldImage, WorldImage } from './WorldImage';
 
 /** The portrait's width and offsets, as multiples of the circle's size, that centre the head. */
-const HEAD_CROP = { width: 1.9, left: -0.42, top: -0.31 };
+const HEAD_CROP = { width: 1.8, left: -0.37, top: -0.32 };
 const NO_CROP = { width: 1, left: 0, top: -0.125 };
 
 interface CastFaceProps {

@@ -1,5 +1,4 @@
 import { drawHero, type HeroLayers, type HeroOptions, type PortraitExpression } from '@tokkun/art';
-import type { World } from '@tokkun/contract';
 import { useMemo } from 'react';
 
 import { useWorld } from '../../theme/WorldProvider';
@@ -10,7 +9,7 @@ export type HeroAppearance = Pick<HeroOptions, 'look' | 'rank' | 'gearIds'>;
 export interface HeroArtProps {
   hero: HeroAppearance;
   /** Defaults to the current world. */
-  world?: World;
+  world?: HeroOptions['world'];
   expression?: PortraitExpression;
   width: number;
 }

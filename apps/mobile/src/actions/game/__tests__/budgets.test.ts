@@ -2,6 +2,7 @@ import { failEachStatement } from '../../../__tests__/support/faultSweep';
 import { tableScans } from '../../../__tests__/support/tableScans';
 import { readStreakCalendar, readWeeklyXp } from '../../../queries/game/progress';
 import { readBoss, readPastFights } from '../../../queries/game/readBoss';
+import { readGear } from '../../../queries/game/readGear';
 import { readHome } from '../../../queries/game/readHome';
 import { readQuests } from '../../../queries/game/readQuests';
 import { readStory } from '../../../queries/game/readStory';
@@ -50,7 +51,7 @@ async function expectCheap(statements, budget) {
 
 test.each([
   ['claiming a quest', 17, 4, () => claimQuest(account, `daily:${march(4)}:sessions`)],
-  ['claiming a boss in a new week', 21, 9, () => claimBoss(account, march(2))],
+  ['claiming a boss in a new week', 22, 9, () => claimBoss(account, march(2))],
   ['changing world', 17, 5, () => changeTheme(account, 'inkbound')],
   ['rolling into a new week', 18, 9, () => rollPeriods(account)],
   ['finishing', 40, 4, () => finishSession(account)],
@@ -71,12 +72,13 @@ test.each([
 });
 
 test.each([
-  ['Home', 15, () => readHome(account)],
+  ['Home', 16, () => readHome(account)],
   ['the boss', 13, () => readBoss(account)],
   ['past fights', 1, () => readPastFights(account, null)],
   ['quests', 12, () => readQuests(account)],
   ['the story', 2, () => readStory(account)],
   ['reminders', 9, () => readReminders(account)],
+  ['gear', 2, () => readGear(account)],
   ['titles', 2, () => readTitles(account, null)],
   ['the XP chart', 1, () => account.db.read((sql) => readWeeklyXp(sql, march(4)))],
   ['the calendar', 5, () => account.db.read((sql) => readStreakCalendar(sql, march(4), march(4)))],

@@ -131,10 +131,10 @@ describe('with a wrong clock', () => {
 test('three months away leave one escaped boss, no streak, and only the current periods', async () => {
   const account = await openPlayer();
   await train(account);
-  expect((await readHome(account)).comeBackLine).toBeNull();
+  expect((await readHome(account)).isComeback).toBe(false);
   await visit(account, '2026-06-03');
   expect(await readPastFights(account, null)).toMatchObject([{ status: 'escaped' }]);
-  expect(await readHome(account)).toMatchObject({ streak: 0, comeBackLine: expect.any(String) });
+  expect(await readHome(account)).toMatchObject({ streak: 0, isComeback: true });
   expect(await storedPeriods(account)).toEqual({
     fights: [march(2), '2026-06-01'],
     days: [march(2), '2026-06-03'],

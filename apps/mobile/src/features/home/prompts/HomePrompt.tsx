@@ -2,7 +2,8 @@ import type { ComponentType, ReactNode } from 'react';
 
 import type { HomeView } from '../../../queries/game/readHome';
 import { AccessPrompt } from './AccessPrompt';
-import { ComeBackPrompt, MakeUpPrompt, ShortWorkoutPrompt } from './calendarPrompts';
+import { MakeUpPrompt, ShortWorkoutPrompt } from './calendarPrompts';
+import { HeroPrompt } from './HeroPrompt';
 import type { PromptProps } from './PromptCard';
 import { RewardsPrompt } from './RewardsPrompt';
 
@@ -12,7 +13,7 @@ const PROMPT_SOURCES: readonly ComponentType<PromptProps>[] = [
   RewardsPrompt,
   ShortWorkoutPrompt,
   MakeUpPrompt,
-  ComeBackPrompt,
+  HeroPrompt,
 ];
 
 /** Shows at most one prompt. */

@@ -25,7 +25,7 @@ export function ShortWorkoutPrompt({ home, fallback }: PromptProps): ReactNode {
 
 export function MakeUpPrompt({ home, fallback }: PromptProps): ReactNode {
   const start = useStartSession();
-  const { today, bestStreak, comeBackLine, activeSession } = home;
+  const { today, bestStreak, isComeback, activeSession } = home;
   if (!today.makeUp || activeSession) return fallback;
   const { id: routineId, name, date } = today.makeUp;
   const streakText =
@@ -33,15 +33,10 @@ export function MakeUpPrompt({ home, fallback }: PromptProps): ReactNode {
   return (
     <PromptCard
       icon="heart"
-      title={comeBackLine ? 'Welcome back' : `Missed ${formatDate(date, 'dddd')}? It happens.`}
+      title={isComeback ? 'Welcome back' : `Missed ${formatDate(date, 'dddd')}? It happens.`}
       message={`${streakText}Make up ${name} now.`}
       actionIcon="play"
       onPress={() => start.run({ kind: 'planned', routineId, makeUpFor: date })}
     />
   );
-}
-
-export function ComeBackPrompt({ home, fallback }: PromptProps): ReactNode {
-  if (!home.comeBackLine) return fallback;
-  return <PromptCard icon="sparkles" title="Welcome back" message={home.comeBackLine} />;
 }

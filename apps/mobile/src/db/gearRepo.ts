@@ -1,0 +1,20 @@
+import { GEAR_COUNT_LIMIT, type GearCounter, type LocalDate } from '@tokkun/rules';
+
+import type { Sql } from './database';
+import { insertMissingRows } from './rows';
+import { completedWeeksTable } from './tables';
+
+/** Returns false if the week was stored already. */
+export async function insertCompletedWeek(sql: Sql, weekStart: LocalDate): Promise<boolean> {
+  return (await insertMissingRows(sql, completedWeeksTable, [{ weekStart }])).length > 0;
+}
+
+/** Each count stops at `GEAR_COUNT_LIMIT`, so a long history costs no more. */
+export function readGearCounts(sql: Sql): Promise<Record<GearCounter, number>> {
+  return sql.one(
+    `SELECT
+       (SELECT count(*) FROM (SELECT 1 FROM completed_weeks LIMIT ?1)) AS weeks,
+       (SELECT count(*) FROM (SELECT 1 FROM rewards WHERE source = 'boss' LIMIT ?1)) AS victories`,
+    GEAR_COUNT_LIMIT,
+  );
+}
