@@ -9,6 +9,7 @@ import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono, type MiddlewareHandler } from 'hono';
 
 const DEV_APP = 'dev/app';
+export const EXPORT_DIRECTORY = `${DEV_APP}/dist`;
 
 /** Bundles the dev entry for a browser, in production mode. */
 export async function exportDevApp({ minify = true } = {}): Promise<void> {
@@ -28,7 +29,7 @@ const cacheForever: MiddlewareHandler = (c, next) => {
 
 /** Serves the exported app, and at the same origin any files in `dataDirectory`. */
 export async function serveDevApp(dataDirectory?: string): Promise<{ url: string; stop(): void }> {
-  const root = `${DEV_APP}/dist`;
+  const root = EXPORT_DIRECTORY;
   const app = new Hono()
     .use('/_expo/*', cacheForever)
     .use('/assets/*', cacheForever)

@@ -115,12 +115,33 @@ describe('each world uses only its own terms', () => {
   }
 
   test.each(themes)('$name', async (world) => {
-    const { terms, premise, rankNames, lines, cast, reactions, techniques, quests, chapters, bossPool } = world;
+    const {
+      terms,
+      premise,
+      rankNames,
+      lines,
+      cast,
+      reactions,
+      techniques,
+      quests,
+      chapters,
+      bossPool,
+    } = world;
     const ownTermPattern = createTermPattern([world]);
     const foreignTermPattern = createTermPattern(themes.filter((theme) => theme !== world));
     // A world's own prose may use any word.
     const prose = sortLongestFirst(
-      collectStrings([premise, rankNames, lines, cast, reactions, techniques, quests, chapters, bossPool]),
+      collectStrings([
+        premise,
+        rankNames,
+        lines,
+        cast,
+        reactions,
+        techniques,
+        quests,
+        chapters,
+        bossPool,
+      ]),
     ).filter((text) => /[A-Z]/.test(text));
     const app = await launchApp('subscribed');
 

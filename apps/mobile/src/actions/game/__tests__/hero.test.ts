@@ -188,7 +188,11 @@ describe.each([
   });
 
   test('has the gear of their history at once', async () => {
-    expect((await readGear(veteran)).progress).toEqual({ weeks: 19, victories: 9, finishedWorldIds: [] });
+    expect((await readGear(veteran)).progress).toEqual({
+      weeks: 19,
+      victories: 9,
+      finishedWorldIds: [],
+    });
   });
 
   test('is still invited to choose a hero after wearing gear', async () => {
