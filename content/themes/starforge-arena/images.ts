@@ -17,6 +17,36 @@ import backdropsInfirmary from './backdrops/infirmary.webp';
 import backdropsLaundry from './backdrops/laundry.webp';
 import backdropsRing from './backdrops/ring.webp';
 import backdropsRoof from './backdrops/roof.webp';
+import castDazzoCalm from './cast/dazzo-calm.webp';
+import castDazzoHappy from './cast/dazzo-happy.webp';
+import castDazzoFierce from './cast/dazzo-fierce.webp';
+import castDazzoSad from './cast/dazzo-sad.webp';
+import castDazzoSurprised from './cast/dazzo-surprised.webp';
+import castEmmetCalm from './cast/emmet-calm.webp';
+import castEmmetHappy from './cast/emmet-happy.webp';
+import castEmmetFierce from './cast/emmet-fierce.webp';
+import castEmmetSad from './cast/emmet-sad.webp';
+import castEmmetSurprised from './cast/emmet-surprised.webp';
+import castHobHallooCalm from './cast/hob-halloo-calm.webp';
+import castHobHallooHappy from './cast/hob-halloo-happy.webp';
+import castHobHallooFierce from './cast/hob-halloo-fierce.webp';
+import castHobHallooSad from './cast/hob-halloo-sad.webp';
+import castHobHallooSurprised from './cast/hob-halloo-surprised.webp';
+import castMaMangleCalm from './cast/ma-mangle-calm.webp';
+import castMaMangleHappy from './cast/ma-mangle-happy.webp';
+import castMaMangleFierce from './cast/ma-mangle-fierce.webp';
+import castMaMangleSad from './cast/ma-mangle-sad.webp';
+import castMaMangleSurprised from './cast/ma-mangle-surprised.webp';
+import castNoonCalm from './cast/noon-calm.webp';
+import castNoonHappy from './cast/noon-happy.webp';
+import castNoonFierce from './cast/noon-fierce.webp';
+import castNoonSad from './cast/noon-sad.webp';
+import castNoonSurprised from './cast/noon-surprised.webp';
+import castOssulineCalm from './cast/ossuline-calm.webp';
+import castOssulineHappy from './cast/ossuline-happy.webp';
+import castOssulineFierce from './cast/ossuline-fierce.webp';
+import castOssulineSad from './cast/ossuline-sad.webp';
+import castOssulineSurprised from './cast/ossuline-surprised.webp';
 
 export const images = {
   bosses: {
@@ -41,5 +71,36 @@ export const images = {
     ring: backdropsRing,
     roof: backdropsRoof,
   },
-  cast: {},
+  cast: {
+    'dazzo-calm': castDazzoCalm,
+    'dazzo-happy': castDazzoHappy,
+    'dazzo-fierce': castDazzoFierce,
+    'dazzo-sad': castDazzoSad,
+    'dazzo-surprised': castDazzoSurprised,
+    'emmet-calm': castEmmetCalm,
+    'emmet-happy': castEmmetHappy,
+    'emmet-fierce': castEmmetFierce,
+    'emmet-sad': castEmmetSad,
+    'emmet-surprised': castEmmetSurprised,
+    'hob-halloo-calm': castHobHallooCalm,
+    'hob-halloo-happy': castHobHallooHappy,
+    'hob-halloo-fierce': castHobHallooFierce,
+    'hob-halloo-sad': castHobHallooSad,
+    'hob-halloo-surprised': castHobHallooSurprised,
+    'ma-mangle-calm': castMaMangleCalm,
+    'ma-mangle-happy': castMaMangleHappy,
+    'ma-mangle-fierce': castMaMangleFierce,
+    'ma-mangle-sad': castMaMangleSad,
+    'ma-mangle-surprised': castMaMangleSurprised,
+    'noon-calm': castNoonCalm,
+    'noon-happy': castNoonHappy,
+    'noon-fierce': castNoonFierce,
+    'noon-sad': castNoonSad,
+    'noon-surprised': castNoonSurprised,
+    'ossuline-calm': castOssulineCalm,
+    'ossuline-happy': castOssulineHappy,
+    'ossuline-fierce': castOssulineFierce,
+    'ossuline-sad': castOssulineSad,
+    'ossuline-surprised': castOssulineSurprised,
+  },
 };

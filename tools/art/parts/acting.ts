@@ -67,6 +67,17 @@ export const RESTING_HAND: Hand = {
   fingers: [],
 };
 
+export const BACK_OF_FIST: Hand = {
+  palm: {
+    shape:
+      'M-22 62C-22 44 -38 30 -40 6L-40 -24Q-36 -38 -22 -34Q-14 -46 -2 -38Q10 -46 19 -34Q34 -38 37 -22L38 10C36 30 23 42 23 62',
+    shadow: 'M24 -34Q34 -36 37 -22L38 10C36 30 23 42 23 62L8 62Q28 14 24 -34Z',
+    lines:
+      'M-22 -36Q-21 -24 -20 -12M-2 -40Q-2 -26 -1 -14M19 -36Q18 -24 17 -12M-14 6Q-12 20 -8 32M8 6Q8 20 5 32',
+  },
+  fingers: [],
+};
+
 /** Its forearm points at the elbow. */
 export function createArm(hand: Hand, position: Point, angle: number): RaisedArm {
   return { hand, position, angle };
@@ -75,7 +86,7 @@ export function createArm(hand: Hand, position: Point, angle: number): RaisedArm
 /** A neck half as wide again, with `collar` widened to fit it. */
 export function drawThickNeck(skinColor: string, collar: ColoredItem): Drawing {
   const neck: Piece = {
-    shape: 'M-20 70L-21 140L-8 200L16 196L54 132L57 50Z',
+    shape: 'M-20 70L-21 140L-8 172L18 172L54 132L57 50Z',
     shadow: 'M-20 70L57 50L54 128Q20 168 -21 136Z',
   };
   return applyTransform('translate(-10 0) scale(1.5 1)', [

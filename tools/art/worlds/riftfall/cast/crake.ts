@@ -122,7 +122,7 @@ const CRAKE: Character = {
   build: 'lanky',
   top: { color: PLUM, sleeves: 'long', neckline: 'crew', cuffColor: IVORY },
   headTilt: 7,
-  gesture: createArm(TWO_FINGER_HAND, [-216, 260], -16),
+  gesture: createArm(TWO_FINGER_HAND, [-216, 286], -20),
   facePoses: {
     calm: {
       mouth: 'smirk',

@@ -106,7 +106,7 @@ const INES: Character = {
   top: { color: COAT, sleeves: 'long', neckline: 'crew', gloveColor: '#45446A', cuffColor: BLUE },
   headTilt: 7,
   lean: 1,
-  gesture: createArm(CLASPING_HAND, [-206, 190], -8),
+  gesture: createArm(CLASPING_HAND, [-214, 228], -8),
   hasHandOnHip: true,
   rimColor: '#5AB8FF',
   facePoses: {

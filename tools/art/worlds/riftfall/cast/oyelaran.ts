@@ -147,7 +147,7 @@ const OYELARAN: Character = {
   nearGesture: createArm(RESTING_HAND, [-146, 330], 22),
   rimColor: '#5AB8FF',
   facePoses: {
-    calm: { lidDrop: [0.16, 0.16], mouthScale: 1.2, tilt: 3 },
+    calm: { lidDrop: [0.04, 0.04], mouthScale: 1.4, tilt: 3 },
     happy: { mouthScale: 1.25, tilt: 6 },
     fierce: { mouth: 'snarl', lidDrop: [0.1, -0.4], tilt: -6 },
     sad: { mouth: 'sigh', lidDrop: [0, 0.3], hasSweat: true, tilt: -13 },
@@ -157,7 +157,7 @@ const OYELARAN: Character = {
 };
 
 const POSES: BodyPoses = {
-  happy: { gesture: createArm(FIST, [-190, 200], -4) },
+  happy: { gesture: createArm(FIST, [-200, 226], -4) },
   fierce: { gesture: createArm(POINTING_HAND, [-76, 176], 16) },
   sad: { gesture: undefined, lean: -4 },
   surprised: { gesture: 'palm', lean: 1 },

@@ -141,7 +141,7 @@ const TAM: Character = {
   gesture: { ...RAISED_ARMS.grip, position: [-156, 300], angle: -7 },
   rimColor: '#5AB8FF',
   facePoses: {
-    calm: { mouthScale: 1.2 },
+    calm: { mouth: 'grin', mouthScale: 1.1, lidDrop: [0.1, 0.2] },
     happy: { mouthScale: 1.5, tilt: 5 },
     fierce: { mouth: 'shout', mouthScale: 1.3, isFlushed: true, tilt: -8 },
     sad: { hasTears: true, tilt: -11 },

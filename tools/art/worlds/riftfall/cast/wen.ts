@@ -14,13 +14,13 @@ import {
   STEEL,
   type Character,
   type Drawing,
-  type Hand,
   type Item,
   type Part,
 } from '@tokkun/art';
 import type { Expression } from '@tokkun/contract';
 
 import {
+  BACK_OF_FIST,
   createArm,
   drawBushyBrows,
   drawPosedCharacter,
@@ -50,7 +50,7 @@ const FLAT_CAP: Item = {
       shadow: 'M-121 -53Q-20 -66 72 -50C10 -60 -60 -46 -122 -46Z',
     },
     { cord: 'M12 -137h12', width: 6 },
-    { cord: 'M66 8L126 -22', width: 7, color: '#F6CC48' },
+    { cord: 'M84 0L128 -26', width: 7, color: '#F6CC48' },
   ],
 };
 
@@ -81,17 +81,6 @@ const WRISTWATCH: Part[] = [
   { stripe: 'M-12 70L0 72L-4 82', width: 2.6, color: INK },
 ];
 
-const BACK_OF_FIST: Hand = {
-  palm: {
-    shape:
-      'M-22 62C-22 44 -38 30 -40 6L-40 -24Q-36 -38 -22 -34Q-14 -46 -2 -38Q10 -46 19 -34Q34 -38 37 -22L38 10C36 30 23 42 23 62',
-    shadow: 'M24 -34Q34 -36 37 -22L38 10C36 30 23 42 23 62L8 62Q28 14 24 -34Z',
-    lines:
-      'M-22 -36Q-21 -24 -20 -12M-2 -40Q-2 -26 -1 -14M19 -36Q18 -24 17 -12M-14 6Q-12 20 -8 32M8 6Q8 20 5 32',
-  },
-  fingers: [],
-};
-
 const WEN: Character = {
   skinColor: SKIN,
   browWidth: 1,
@@ -109,7 +98,7 @@ const WEN: Character = {
   gesture: createArm(BACK_OF_FIST, [-44, 300], 36),
   rimColor: '#5AB8FF',
   facePoses: {
-    calm: { lidDrop: [0.05, 0.2], mouthScale: 1.4 },
+    calm: { lidDrop: [0.05, 0.2], mouthScale: 1.7, tilt: 2 },
     happy: { mouthScale: 1.35, tilt: 5 },
     fierce: { mouth: 'snarl', mouthScale: 1.3, tilt: -7 },
     sad: { mouthScale: 1.3, tilt: -12 },
