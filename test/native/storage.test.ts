@@ -139,7 +139,7 @@ describe('a restored reminder', () => {
     await restoreBackup(backup);
     expect(app.getNotifications()).toEqual([]);
     await app.sheet.press('Turn it on');
-    expect(app.getNotifications()[0].trigger).toMatchObject({ hour: 18, minute: 0 });
+    expect(app.getNotifications()[0].trigger).toMatchObject({ date: new Date('2026-06-01T18:00') });
   });
 });
 
