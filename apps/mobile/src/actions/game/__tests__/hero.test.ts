@@ -120,14 +120,14 @@ describe('gear', () => {
     expect(getGearIds(await claimBoss(account, march(2)))).toEqual(['cheek-plaster']);
   });
 
-  test('is announced by a story’s last chapter, and can then be worn', async () => {
+  test('is announced by a story’s last chapter, which earns it', async () => {
     await beginSquats(account);
     await account.db.write((sql) =>
       sql.run(`UPDATE character SET story_sessions = 1e3, story_sets = 1e5, story_reps = 1e6,
         story_seconds = 1e7, story_weeks = 99`),
     );
-    expect(getGearIds((await finishSession(account)).game)).toEqual(['night-desk-headset']);
-    expect((await readGear(account)).earnedIds).toEqual(['night-desk-headset']);
+    expect(getGearIds((await finishSession(account)).game)).toEqual(['muttering-hinge']);
+    expect((await readGear(account)).earnedIds).toEqual(['muttering-hinge']);
   });
 
   test.each([
