@@ -54,6 +54,7 @@ function replayExercise(
       today: actual.day,
       barKg: barWeightKg({ unit, barKg: null }),
       ownedEquipment: [],
+      limits: [],
       catalog: [],
       inSession: [],
     });

@@ -1,3 +1,4 @@
+import type { Equipment } from '@tokkun/contract';
 import {
   mondayOf,
   type DateRange,
@@ -15,6 +16,7 @@ import { sessionsTable, type SessionRow } from './tables';
 export type SessionTotals = Pick<SessionRow, 'setCount' | 'volumeKg'>;
 
 export interface NewSession extends Omit<SessionHead, 'id'>, Partial<SessionTotals> {
+  equipment?: Equipment[];
   importId?: number;
   importKey?: string;
   exercises: readonly NewExercise[];
@@ -35,6 +37,7 @@ export async function insertSessions(
   const sessions = await withNewIds(sql, 'sessions', newSessions);
   const rows = sessions.map((session) => ({
     id: session.id,
+    equipment: session.equipment ?? null,
     importId: session.importId ?? null,
     importKey: session.importKey ?? null,
     ...toSessionFields(session),

@@ -1,11 +1,11 @@
 import { WEEKS_TO_FULL_VOLUME, atVolume, mondayOf } from '@tokkun/rules';
-import type { LocalDate, Plan, Profile, Routine, RoutineSource } from '@tokkun/rules';
+import type { Limit, LocalDate, Plan, Profile, Routine, RoutineSource } from '@tokkun/rules';
 import groupBy from 'lodash/groupBy';
 
 import { saveSchedule } from './calendarRepo';
 import type { Sql } from './database';
 import type { RawRow } from './defineTable';
-import { insertRows, selectRows, upsertRows } from './rows';
+import { insertRows, selectRow, selectRows, upsertRows } from './rows';
 import { routineItemsTable, routinesTable, schedulesTable, trainingTable } from './tables';
 
 export interface Training extends RoutineSource {
@@ -61,6 +61,11 @@ export async function readTraining(sql: Sql, today: LocalDate): Promise<Training
     trainedWeeks,
     lastRotationId: await findLastDoneRoutine(sql, rotation),
   };
+}
+
+export async function readLimits(sql: Sql): Promise<Limit[]> {
+  const training = await selectRow(sql, trainingTable);
+  return training?.profile.limits ?? [];
 }
 
 /** Takes a plan at its starting volume, whose schedule is in force from today. */

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { LegalLinks } from '../features/auth/LegalLinks';
 import { useOpenLink } from '../features/data';
+import { SAFETY_ADVICE } from '../features/plan/fitWording';
 import { Header, ListGroup, ListRow, Screen, Section, Text } from '../ui';
 
 const CREDITS = [
@@ -40,10 +41,7 @@ export function CreditsScreen(): ReactNode {
         </ListGroup>
       </Section>
       <Section title="Train safely">
-        <Text tone="muted">
-          Tokkun gives general training guidance, not medical advice. Stop if something hurts, and
-          ask a doctor first if you are injured, pregnant or unwell.
-        </Text>
+        <Text tone="muted">{SAFETY_ADVICE}</Text>
       </Section>
       <LegalLinks />
     </Screen>

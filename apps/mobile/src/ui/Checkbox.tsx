@@ -1,9 +1,11 @@
 import { Checkbox as ExpoCheckbox } from 'expo-checkbox';
+import chunk from 'lodash/chunk';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { colors, radius, space } from '../theme/tokens';
 import { usePalette } from '../theme/WorldProvider';
+import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useSurface } from './useSurface';
@@ -40,6 +42,19 @@ export function Checkbox({ label, checked, onChange }: CheckboxProps): ReactNode
       </Text>
     </Touchable>
   );
+}
+
+/** Rows of two checkboxes. */
+export function CheckboxGrid({ options }: { options: CheckboxProps[] }): ReactNode {
+  return chunk(options, 2).map((pair, rowIndex) => (
+    <Row key={rowIndex} gap="sm" align="stretch">
+      {pair.map((option) => (
+        <Stack key={option.label} grow>
+          <Checkbox {...option} />
+        </Stack>
+      ))}
+    </Row>
+  ));
 }
 
 const styles = StyleSheet.create({

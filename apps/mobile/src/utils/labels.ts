@@ -1,3 +1,4 @@
+import { EQUIPMENT } from '@tokkun/contract';
 import type { Category, Equipment, Experience, Goal, Muscle, Stat } from '@tokkun/contract';
 import upperFirst from 'lodash/upperFirst';
 
@@ -36,4 +37,9 @@ export function labelOf(id: Muscle | Category | Stat | Experience): string {
 
 export function equipmentListLabel(equipment: readonly Equipment[]): string {
   return equipment.map((item) => EQUIPMENT_LABELS[item]).join(', ') || 'No equipment';
+}
+
+/** What a user or a place has. */
+export function describeEquipment(equipment: readonly Equipment[]): string {
+  return equipment.length === EQUIPMENT.length ? 'Full gym' : equipmentListLabel(equipment);
 }

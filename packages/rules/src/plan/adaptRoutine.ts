@@ -1,4 +1,4 @@
-import type { Equipment } from '@tokkun/contract';
+import type { Equipment, Exercise } from '@tokkun/contract';
 
 import type { ExerciseCatalog, PlanItem, Profile, Routine } from './model';
 import { getSetsPerRound } from './planDay';
@@ -6,7 +6,7 @@ import { findSubstitute } from './substitute';
 import { groupBySuperset, numberSupersets } from './supersetGroups';
 import { createReplacement } from './swap';
 import { shortenItems } from './time/shortenItems';
-import { canEquip } from './traits';
+import { RESISTANCES, canEquip, isInGroup, resistanceOf } from './traits';
 import { isLift } from './volume';
 
 /** A saved set of equipment. */
@@ -24,34 +24,48 @@ export interface SessionChanges {
   minutes?: number;
 }
 
-function replaceItem(
+/** The same lift with a better kind of resistance, which the trainee does not usually have. */
+function isUpgrade(original: Exercise, candidate: Exercise, { equipment }: Profile): boolean {
+  return (
+    original.category === 'strength' &&
+    !isInGroup('core', original) &&
+    candidate.pattern === original.pattern &&
+    !canEquip(equipment, candidate) &&
+    resistanceOf(candidate) !== 'prop' &&
+    RESISTANCES.indexOf(resistanceOf(candidate)) < RESISTANCES.indexOf(resistanceOf(original))
+  );
+}
+
+function adaptToEquipment(
   routine: Routine,
-  item: PlanItem,
+  equipment: Equipment[],
   profile: Profile,
   catalog: ExerciseCatalog,
-): Routine {
-  const original = catalog.exercise(item.exerciseId);
-  const substitute = findSubstitute(original, {
-    abilities: profile,
-    exercises: catalog.exercises,
-    excludedIds: routine.items.map(({ exerciseId }) => exerciseId),
-  });
-  if (!substitute) return { ...routine, items: routine.items.filter((other) => other !== item) };
+): PlanItem[] {
+  const abilities = { ...profile, equipment };
+  const excludedIds = routine.items.map(({ exerciseId }) => exerciseId);
+  const items = routine.items.flatMap((item) => {
+    const original = catalog.exercise(item.exerciseId);
+    const isPossible = canEquip(equipment, original);
+    if (isPossible && routine.origin === 'own') return item;
+    const exercises = catalog.exercises.filter(
+      (candidate) => !isPossible || isUpgrade(original, candidate, profile),
+    );
+    const substitute = findSubstitute(original, { abilities, exercises, excludedIds });
+    if (!substitute) return isPossible ? item : [];
 
-  const replacement = createReplacement(routine, item, substitute, profile);
-  const roundCount = Math.ceil(item.sets / getSetsPerRound(item, original));
-  const sets = isLift(item)
-    ? roundCount * getSetsPerRound(replacement, substitute)
-    : replacement.sets;
-  return {
-    ...routine,
-    items: routine.items.map((other) => (other === item ? { ...replacement, sets } : other)),
-  };
+    excludedIds.push(substitute.id);
+    const replacement = createReplacement(routine, item, substitute, profile);
+    if (!isLift(item)) return replacement;
+    const roundCount = Math.ceil(item.sets / getSetsPerRound(item, original));
+    return { ...replacement, sets: roundCount * getSetsPerRound(replacement, substitute) };
+  });
+  return numberSupersets(groupBySuperset(items));
 }
 
 /**
  * The routine as it is done for one session. An exercise that `changes.equipment` rules out gets
- * its closest substitute, or is left out if it has none.
+ * its closest substitute, or is left out. A generated routine also makes use of extra equipment.
  */
 export function adaptRoutine(
   routine: Routine,
@@ -59,11 +73,12 @@ export function adaptRoutine(
   profile: Profile,
   catalog: ExerciseCatalog,
 ): Routine {
-  let adapted = routine;
-  for (const item of routine.items) {
-    if (!equipment || canEquip(equipment, catalog.exercise(item.exerciseId))) continue;
-    adapted = replaceItem(adapted, item, { ...profile, equipment }, catalog);
-  }
-  const items = numberSupersets(groupBySuperset(adapted.items));
-  return { ...routine, items: minutes ? shortenItems(items, minutes, catalog.exercise) : items };
+  const items = equipment ? adaptToEquipment(routine, equipment, profile, catalog) : routine.items;
+  // A one-sided substitute takes longer, so the plan's own time limit is applied again.
+  const maxMinutes =
+    minutes ?? (equipment && routine.origin === 'generated' ? profile.maxMinutes : null);
+  return {
+    ...routine,
+    items: maxMinutes === null ? items : shortenItems(items, maxMinutes, catalog.exercise),
+  };
 }

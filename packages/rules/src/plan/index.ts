@@ -1,5 +1,6 @@
 export * from './adaptMission';
 export * from './adaptRoutine';
+export { usesCircuits } from './doses';
 export * from './earnedVersions';
 export * from './estimateDayMinutes';
 export * from './generatePlan';
@@ -15,5 +16,6 @@ export * from './shortenRoutine';
 export * from './substitute';
 export * from './supersetGroups';
 export * from './swap';
+export { levelsBelow } from './traits';
 export * from './volume';
 export * from './weekdays';

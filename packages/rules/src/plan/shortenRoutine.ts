@@ -1,4 +1,5 @@
 import type { ExerciseLookup, PlanItem, Routine } from './model';
+import { getSetsPerRound } from './planDay';
 import { isLift } from './volume';
 
 /** Halves the lifts and the cardio, rounding up. The warm-up and the stretches stay. */
@@ -9,8 +10,7 @@ export function shortenRoutine(routine: Routine, exerciseOf: ExerciseLookup): Ro
     if (part === 'cardio' && sets === 1 && targetSeconds) {
       return { ...item, targetSeconds: Math.ceil(targetSeconds / 2) };
     }
-    // A timed one-sided exercise has a set for each side.
-    const setsPerRound = targetSeconds && exerciseOf(exerciseId).perSide ? 2 : 1;
+    const setsPerRound = getSetsPerRound(item, exerciseOf(exerciseId));
     return { ...item, sets: Math.ceil(sets / setsPerRound / 2) * setsPerRound };
   }
 

@@ -49,10 +49,8 @@ export function findSubstitute(
     ({ pattern }) => pattern !== original.pattern,
     ({ pattern }) => pattern === 'interval-cardio',
     (candidate) => original.category !== 'cardio' && getMuscleIndex(original, candidate),
-    (candidate) =>
-      original.equipment.length > 0
-        ? RESISTANCES.indexOf(resistanceOf(candidate))
-        : candidate.equipment.length,
+    ({ equipment }) => original.equipment.length === 0 && equipment.length > 0,
+    (candidate) => RESISTANCES.indexOf(resistanceOf(candidate)),
     (candidate) => Math.abs(levelsBelow(original.difficulty, candidate)),
     ({ role }) => PLAN_ROLES.indexOf(role),
     (candidate) => getMuscleIndex(original, candidate),

@@ -1,4 +1,3 @@
-import type { Equipment } from '@tokkun/contract';
 import {
   DEFAULT_REST_SECONDS,
   SET_FIELDS,
@@ -13,13 +12,14 @@ import type { Account } from '../../account/account';
 import type { Sql } from '../../db/database';
 import { readPreferences } from '../../db/exercisePreferenceRepo';
 import type { NewExercise } from '../../db/sessionExerciseRepo';
-import { readProgression } from '../../queries/workout/readProgression';
+import { readProgression, type VersionFilter } from '../../queries/workout/readProgression';
 
 export interface WantedExercise {
   exerciseId: string;
   target?: Target | null;
-  /** Gives way to a rest that the user has set for the exercise. */
+  /** Gives way to a rest that the user has set for the exercise, unless `ignoresSavedRest`. */
   restSeconds?: number;
+  ignoresSavedRest?: boolean;
   superset?: number | null;
   /** Used in place of suggested sets. */
   sets?: LoggedSet[];
@@ -30,16 +30,18 @@ export async function prepareExercises(
   sql: Sql,
   account: Account,
   wanted: readonly WantedExercise[],
-  ownedEquipment: readonly Equipment[] = [],
+  versionFilter: VersionFilter = { equipment: [], limits: [] },
 ): Promise<NewExercise[]> {
   const ids = wanted.map(({ exerciseId }) => exerciseId);
-  const { getHistory, suggest } = await readProgression(sql, account, ids, ownedEquipment);
+  const { getHistory, suggest } = await readProgression(sql, account, ids, versionFilter);
   const preferences = await readPreferences(sql, ids);
   const catalog = account.catalog.getState();
 
-  return wanted.map(({ exerciseId, target = null, restSeconds, superset = null, sets }) => {
+  return wanted.map((request) => {
+    const { exerciseId, target = null, restSeconds, superset = null, sets } = request;
     const exercise = catalog.exercise(exerciseId);
     const preference = preferences.get(exerciseId);
+    const savedRestSeconds = request.ignoresSavedRest ? null : preference?.restSeconds;
     const suggested = sets ? { sets } : suggest(exerciseId, target, ids);
     // A planned lift's suggestion holds working sets only.
     const warmUps =
@@ -54,8 +56,7 @@ export async function prepareExercises(
       stat: exercise.stat,
       logging: exercise.logging,
       note: preference?.note ?? '',
-      restSeconds:
-        preference?.restSeconds ?? restSeconds ?? DEFAULT_REST_SECONDS[exercise.category],
+      restSeconds: savedRestSeconds ?? restSeconds ?? DEFAULT_REST_SECONDS[exercise.category],
       superset,
       target,
       ...suggested,

@@ -1,4 +1,4 @@
-import { findRoutine, shortenRoutine } from '@tokkun/rules';
+import { adaptRoutine, findRoutine, shortenRoutine, type SessionChanges } from '@tokkun/rules';
 
 import type { Account } from '../../account/account';
 import type { Sql } from '../../db/database';
@@ -13,28 +13,34 @@ export interface RoutineChoice {
   routineId: string;
   /** About half of the work, for the first workout after a break. */
   isShort?: boolean;
+  changes?: SessionChanges;
 }
 
 /** The routine's name, and its exercises with their suggested sets. */
 export async function prepareRoutine(
   sql: Sql,
   account: Account,
-  { routineId, isShort }: RoutineChoice,
+  { routineId, isShort, changes = {} }: RoutineChoice,
 ): Promise<{ name: string; exercises: NewExercise[] }> {
   const { plan, profile } = await readTraining(sql, account.today());
   const routine = findRoutine(plan, routineId);
   if (!routine) throw new UserError('That workout is no longer in your plan.');
-  const { name, items } = isShort
-    ? shortenRoutine(routine, account.catalog.getState().exercise)
-    : routine;
+  const catalog = account.catalog.getState();
+  const adapted = adaptRoutine(routine, changes, profile, catalog);
+  const { name, items } = isShort ? shortenRoutine(adapted, catalog.exercise) : adapted;
   const requestedExercises = items.map(
     ({ exerciseId, restSeconds, superset, droppedAtStep, ...target }) => ({
       exerciseId,
       restSeconds,
       superset,
       target,
+      // A saved rest would overrun the minutes that the user has today.
+      ignoresSavedRest: changes.minutes !== undefined,
     }),
   );
-  const exercises = await prepareExercises(sql, account, requestedExercises, profile.equipment);
+  const exercises = await prepareExercises(sql, account, requestedExercises, {
+    limits: profile.limits,
+    equipment: changes.equipment ?? profile.equipment,
+  });
   return { name, exercises };
 }

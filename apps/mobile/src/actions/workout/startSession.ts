@@ -1,4 +1,3 @@
-import { missions } from '@tokkun/content/missions';
 import {
   EMPTY_SET,
   repeatSet,
@@ -12,6 +11,7 @@ import type { Account } from '../../account/account';
 import type { Sql } from '../../db/database';
 import { readActiveSummary, readFinishedSession } from '../../db/sessionReadRepo';
 import { insertSessions, type NewSession } from '../../db/sessionRepo';
+import { selectMissions } from '../../queries/workout/readMissions';
 import { requireSubscription, UserError } from '../errors';
 import { finishIfIdle } from './finishSession';
 import { prepareExercises } from './prepareExercises';
@@ -64,7 +64,7 @@ async function outlineOf(sql: Sql, account: Account, source: SessionSource): Pro
     case 'planned':
       return plannedOutline(sql, account, source);
     case 'mission':
-      return missionOutline(account, source.missionId);
+      return missionOutline(sql, account, source.missionId);
     case 'repeat':
       return repeatedOutline(sql, account, source.sessionId);
     case 'empty':
@@ -78,10 +78,12 @@ async function plannedOutline(sql: Sql, account: Account, source: PlannedSource)
     kind: 'planned',
     routineId: source.routineId,
     scheduledDay: source.makeUpFor ?? null,
+    equipment: source.changes?.equipment,
   };
 }
 
-function missionOutline(account: Account, missionId: string): Outline {
+async function missionOutline(sql: Sql, account: Account, missionId: string): Promise<Outline> {
+  const missions = await selectMissions(sql, account);
   const mission = missions.find(({ id }) => id === missionId);
   if (!mission) throw new UserError('That mission is no longer on offer.');
   const exercises = mission.steps.map(({ exerciseId, sets, seconds }) => {

@@ -16,6 +16,16 @@ const PLAN_COLUMNS = `
   ALTER TABLE routine_items ADD COLUMN dropped_at_step INTEGER CHECK (dropped_at_step > 0);
 `;
 
+const PLACES = `
+  CREATE TABLE places (
+    id INTEGER PRIMARY KEY,
+    name TEXT NOT NULL,
+    equipment TEXT NOT NULL CHECK (json_type(equipment) = 'array')
+  ) STRICT;
+  -- Null where the session had the usual equipment.
+  ALTER TABLE sessions ADD COLUMN equipment TEXT CHECK (json_type(equipment) = 'array');
+`;
+
 const MUSCLES_BY_JOINT = {
   knees: ['quads'],
   back: ['lower-back', 'abs', 'obliques'],
@@ -41,6 +51,6 @@ async function tagExercises(sql: Sql): Promise<void> {
 }
 
 export async function addPlanFit(sql: Sql): Promise<void> {
-  await sql.script(PLAN_COLUMNS);
+  await sql.script(PLAN_COLUMNS + PLACES);
   await tagExercises(sql);
 }

@@ -1,3 +1,4 @@
+import type { Equipment } from '@tokkun/contract';
 import type {
   DraftSet,
   Instant,
@@ -25,6 +26,8 @@ export interface SessionRow {
   /** The Monday of `head.day`. */
   week: LocalDate;
   rest: Rest | null;
+  /** That of the place where it was done. Null for the usual equipment. */
+  equipment: Equipment[] | null;
   importId: number | null;
   importKey: string | null;
   setCount: number;
@@ -54,6 +57,7 @@ export const sessionsTable = defineTable<SessionRow, 'rest' | 'withdrawnCreditOn
     seconds: column('rest_seconds'),
     timedSetId: column('timed_set_id'),
   }),
+  equipment: jsonColumn('equipment'),
   importId: column('import_id'),
   importKey: column('import_key'),
   setCount: column('set_count'),

@@ -74,7 +74,7 @@ function TrainingDay({ workout }: { workout: NextWorkout }): ReactNode {
             {formatCount(workout.items.length, 'exercise')} · {minutes} min · about {workout.xp} XP
           </Text>
         </Stack>
-        <OtherWorkouts />
+        <OtherWorkouts routine={workout} />
       </Row>
       <Row gap="sm">
         <StartButton source={{ kind: 'planned', routineId: workout.id }} grow />

@@ -1,3 +1,4 @@
+import type { Experience } from '@tokkun/contract';
 import pick from 'lodash/pick';
 import xor from 'lodash/xor';
 import { useCallback, useState, type ReactNode } from 'react';
@@ -18,6 +19,8 @@ interface ExercisePickerProps {
   recentIds?: readonly string[];
   /** The exercise being swapped out. A new custom exercise starts with its traits. */
   replacing?: StoredExercise;
+  /** The user's level. If given, each row shows its own. */
+  experience?: Experience;
   /** The caller closes the picker. */
   onPick(exercise: StoredExercise): void;
   /** Enables multiple selection. `exerciseIds` is in selection order. */
@@ -30,6 +33,7 @@ export function ExercisePicker({
   exercises,
   recentIds,
   replacing,
+  experience,
   onPick,
   onPickMany,
   onClose,
@@ -48,6 +52,7 @@ export function ExercisePicker({
     (exercise: StoredExercise) => (
       <PickerRow
         exercise={exercise}
+        experience={experience}
         recent={recentIds?.includes(exercise.id) ?? false}
         selected={selectedIds.includes(exercise.id)}
         onPress={onPress}
@@ -55,7 +60,7 @@ export function ExercisePicker({
         onToggle={onToggle}
       />
     ),
-    [recentIds, selectedIds, onPress, onToggle],
+    [experience, recentIds, selectedIds, onPress, onToggle],
   );
   const footer = hasSelection && (
     <Button

@@ -12,7 +12,7 @@ export function sortBySimilarity(
     exercises.filter(({ id }) => id !== original.id),
     [
       ({ category }) => category !== original.category,
-      ({ muscles }) => muscles[0] !== original.muscles[0],
+      ({ muscles }) => original.category !== 'cardio' && muscles[0] !== original.muscles[0],
       ({ equipment }) => !equipment.every((item) => ownedEquipment.includes(item)),
       ({ pattern }) => pattern !== original.pattern,
       ({ difficulty }) => Math.max(0, EXPERIENCES.indexOf(difficulty) - originalLevel),

@@ -1,9 +1,10 @@
+import { suitsLimits } from '@tokkun/rules';
 import { useMemo, type ReactNode } from 'react';
 
 import { addExercises, swapSessionExercise } from '../../actions/workout';
 import { readRecentExerciseIds } from '../../queries/library/exerciseHistory';
-import { readCurrentTraining } from '../../queries/settings/readCurrentTraining';
 import type { LoggerExercise } from '../../queries/workout/readLogger';
+import { readSessionAbilities } from '../../queries/workout/readSessionAbilities';
 import { useCatalog, useRead } from '../data';
 import { ExercisePicker } from '../library';
 import { sortBySimilarity } from '../library/sortBySimilarity';
@@ -37,20 +38,22 @@ export function AddPicker(): ReactNode {
 export function SwapPicker({ entry }: { entry: LoggerExercise }): ReactNode {
   const { choose, closeSheet } = useLogger();
   const catalog = useCatalog();
-  const training = useRead(readCurrentTraining);
+  const { data: abilities, isPending } = useRead(readSessionAbilities);
   const original = catalog.exercise(entry.exerciseId);
-  const ownedEquipment = training.data?.profile.equipment;
-  const candidates = useMemo(
-    () => sortBySimilarity(catalog.exercises, original, ownedEquipment ?? []),
-    [catalog, original, ownedEquipment],
-  );
-  if (training.isPending) return null;
+  const candidates = useMemo(() => {
+    const suitable = catalog.exercises.filter((exercise) =>
+      suitsLimits(exercise, abilities?.limits ?? []),
+    );
+    return sortBySimilarity(suitable, original, abilities?.equipment ?? []);
+  }, [catalog, original, abilities]);
+  if (isPending) return null;
 
   return (
     <ExercisePicker
       title="Swap exercise"
       exercises={candidates}
       replacing={original}
+      experience={abilities?.experience}
       onPick={({ id }) =>
         choose(swapSessionExercise, { sessionExerciseId: entry.id, exerciseId: id })
       }

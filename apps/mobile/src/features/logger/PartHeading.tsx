@@ -1,4 +1,4 @@
-import type { PlanPart } from '@tokkun/rules';
+import type { PlanPart, SessionExercise } from '@tokkun/rules';
 import findLast from 'lodash/findLast';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -16,6 +16,14 @@ const HEADINGS: Record<PlanPart, string> = {
   stretch: 'Cool-down',
 };
 
+function getHeading({
+  target,
+  superset,
+}: Pick<SessionExercise, 'target' | 'superset'>): string | null {
+  // A heading of its own would split core work from the rest of its superset.
+  return target && HEADINGS[target.part === 'core' && superset !== null ? 'main' : target.part];
+}
+
 /** Names a part of a planned workout above its first exercise. */
 export function PartHeading({ id }: { id: number }): ReactNode {
   const heading = useLoggerState(({ session: { exercises } }) => {
@@ -25,7 +33,7 @@ export function PartHeading({ id }: { id: number }): ReactNode {
       (exercise) => exercise.target !== null,
     );
     const [above, own] = [plannedAbove, exercises[index]].map(
-      (exercise) => exercise?.target && HEADINGS[exercise.target.part],
+      (exercise) => exercise && getHeading(exercise),
     );
     return own === above ? null : own;
   });

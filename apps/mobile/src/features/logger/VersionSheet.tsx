@@ -1,10 +1,12 @@
+import { findSwapFault, hasExercise } from '@tokkun/rules';
 import type { ReactNode } from 'react';
 
 import { swapPlanExercise } from '../../actions/plan';
 import { swapSessionExercise } from '../../actions/workout';
+import { readCurrentTraining } from '../../queries/settings/readCurrentTraining';
 import type { LoggerExercise } from '../../queries/workout/readLogger';
 import { Button, Sheet } from '../../ui';
-import { useCatalog } from '../data';
+import { useCatalog, useRead } from '../data';
 import { Demonstration } from '../library/DemoVideo';
 import { Instructions } from '../library/Instructions';
 import { useLogger } from './useLogger';
@@ -17,11 +19,17 @@ export function VersionSheet({
 }): ReactNode {
   const { choose, closeSheet } = useLogger();
   const catalog = useCatalog();
-  if (!advice || !('exerciseId' in advice)) return null;
+  const { data: training, isPending } = useRead(readCurrentTraining);
+  if (isPending || !advice || !('exerciseId' in advice)) return null;
   const version = catalog.exercise(advice.exerciseId);
   const swap = { sessionExerciseId: id, exerciseId: version.id };
 
-  const fitsPlan = version.muscles[0] === catalog.exercise(exerciseId).muscles[0];
+  // False for a substitute at another place, which the plan does not hold.
+  const fitsPlan = training?.plan.routines.some(
+    (routine) =>
+      hasExercise(routine, exerciseId) &&
+      !findSwapFault(routine, catalog.exercise(exerciseId), version, training.profile),
+  );
 
   const swapForGood = (): unknown =>
     choose(async (account) => {

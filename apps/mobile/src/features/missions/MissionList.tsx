@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { missions } from '@tokkun/content/missions';
 import { MISSION_KINDS, type Mission, type MissionKind } from '@tokkun/contract';
 import upperFirst from 'lodash/upperFirst';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -10,7 +9,7 @@ import { MissionSheet } from './MissionSheet';
 
 const KINDS = MISSION_KINDS.map((value) => ({ value, label: upperFirst(value) }));
 
-export function MissionList(): ReactNode {
+export function MissionList({ missions }: { missions: readonly Mission[] }): ReactNode {
   const navigation = useNavigation();
   const [kind, setKind] = useState<MissionKind>('mobility');
   const [opened, setOpened] = useState<Mission | null>(null);

@@ -1,8 +1,7 @@
 import { EQUIPMENT, type Equipment } from '@tokkun/contract';
-import chunk from 'lodash/chunk';
 import type { ReactNode } from 'react';
 
-import { Checkbox, Row, Section, Stack } from '../../ui';
+import { CheckboxGrid, Section } from '../../ui';
 import { EQUIPMENT_LABELS } from '../../utils/labels';
 import type { ChoiceProps } from './ProfileChoices';
 
@@ -26,15 +25,7 @@ export function EquipmentChoice({ value, onChange }: ChoiceProps<Equipment[]>): 
 
   return (
     <Section title="What you can train with">
-      {chunk(options, 2).map((pair, row) => (
-        <Row key={row} gap="sm" align="stretch">
-          {pair.map((option) => (
-            <Stack key={option.label} grow>
-              <Checkbox {...option} />
-            </Stack>
-          ))}
-        </Row>
-      ))}
+      <CheckboxGrid options={options} />
     </Section>
   );
 }

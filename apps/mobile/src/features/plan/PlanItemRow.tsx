@@ -34,7 +34,7 @@ export function PlanItemRow({ item, next, onSwap }: PlanItemRowProps): ReactNode
           <Text variant="strong">{exercise.name}</Text>
           <Text variant="caption">
             {describeDose(item, exercise)}
-            {restSeconds > 0 && ` · rest ${formatSeconds(restSeconds)}`}
+            {restSeconds > 0 && item.superset === null && ` · rest ${formatSeconds(restSeconds)}`}
           </Text>
           {nextSet && (
             <Text variant="caption" tone="accent">

@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { EQUIPMENT } from '@tokkun/contract';
 import type { Profile } from '@tokkun/rules';
+import compact from 'lodash/compact';
 import { useState, type ReactNode } from 'react';
 
 import { regenerate } from '../../actions/plan';
 import { Button, ConfirmSheet, ListGroup, ListRow } from '../../ui';
-import { equipmentListLabel } from '../../utils/labels';
+import { describeEquipment } from '../../utils/labels';
 import { PauseRow } from '../calendar/PauseRow';
 import { useAction, useServices } from '../data';
+import { PlacesRow } from '../places/PlacesRow';
+import { describeFit } from './fitWording';
 
-export function PlanUpkeep({ profile: { equipment } }: { profile: Profile }): ReactNode {
+export function PlanUpkeep({ profile }: { profile: Profile }): ReactNode {
   const navigation = useNavigation();
   const { toast } = useServices();
   const [confirming, setConfirming] = useState(false);
@@ -23,11 +25,12 @@ export function PlanUpkeep({ profile: { equipment } }: { profile: Profile }): Re
         <ListRow
           icon="options-outline"
           title="Training settings"
-          subtitle={
-            equipment.length === EQUIPMENT.length ? 'Full gym' : equipmentListLabel(equipment)
-          }
+          subtitle={compact([describeEquipment(profile.equipment), describeFit(profile)]).join(
+            ' · ',
+          )}
           onPress={() => navigation.navigate('TrainingSettings')}
         />
+        <PlacesRow />
         <PauseRow />
       </ListGroup>
       <Button
@@ -39,7 +42,7 @@ export function PlanUpkeep({ profile: { equipment } }: { profile: Profile }): Re
       {confirming && (
         <ConfirmSheet
           title="Regenerate your plan?"
-          message="You get a fresh choice of exercises for the same settings, and your swaps are replaced. Your weekdays, number of sets, history and records stay."
+          message="You get a fresh choice of exercises for the same settings, and your swaps are replaced. Your harder versions, weekdays, number of sets, history and records stay."
           confirmLabel="Regenerate"
           busy={rebuild.busy}
           onConfirm={rebuild.run}

@@ -8,6 +8,7 @@ import { ClashCard } from './ClashCard';
 import { DayActions } from './DayActions';
 import { DayNote } from './DayNote';
 import { MoveSheet } from './MoveSheet';
+import { OmissionsCard } from './OmissionsCard';
 import { PlanUpkeep } from './PlanUpkeep';
 import { RestDay } from './RestDay';
 import { VolumeCard } from './VolumeCard';
@@ -62,6 +63,7 @@ export function PlanWeek({ view }: { view: PlanView }): ReactNode {
         <RestDay />
       )}
       <Section title="Your programme">
+        <OmissionsCard plan={plan} profile={profile} />
         <VolumeCard plan={plan} trainedWeeks={trainedWeeks} />
         <PlanUpkeep profile={profile} />
       </Section>

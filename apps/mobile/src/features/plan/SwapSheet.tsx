@@ -42,13 +42,14 @@ export function SwapSheet({ routine, exerciseId, profile, onClose }: SwapSheetPr
       title={title}
       exercises={candidates}
       replacing={current}
+      experience={profile.experience}
       onPick={swapFor}
       onClose={onClose}
     />
   ) : (
     <ConfirmSheet
       title={title}
-      message="Nothing else in the library does the same job with your equipment. You can put an exercise of your own in its place."
+      message={`Nothing else in the library does the same job with your equipment${profile.limits.length > 0 ? ' and what you go easy on' : ''}. You can put an exercise of your own in its place.`}
       confirmLabel="Create exercise"
       cancelLabel="Keep it"
       onConfirm={() => setCreating(true)}

@@ -10,6 +10,7 @@ import { DiscardSheet } from '../../ui/DiscardSheet';
 import { shortWeekdayName } from '../../utils/format';
 import { useAction } from '../data';
 import { EquipmentChoice } from '../onboarding/EquipmentChoice';
+import { LimitsChoice, MinutesChoice } from '../onboarding/FitChoices';
 import { ExperienceChoice, GoalChoice } from '../onboarding/ProfileChoices';
 import { isValidWeek, WeekChoice } from '../onboarding/WeekChoice';
 
@@ -66,11 +67,15 @@ export function TrainingSettingsForm({
         />
       </Section>
       <WeekChoice weekdays={weekdays} experience={draft.experience} onChange={changeWeekdays} />
+      <MinutesChoice value={draft.maxMinutes} onChange={(maxMinutes) => edit({ maxMinutes })} />
+      <Section title="Go easy on">
+        <LimitsChoice value={draft.limits} onChange={(limits) => edit({ limits })} />
+      </Section>
       <EquipmentChoice value={draft.equipment} onChange={(equipment) => edit({ equipment })} />
       {stage === 'confirming' && (
         <ConfirmSheet
           title="Build a new plan?"
-          message={`It replaces your current plan and its swaps from today. You will train on ${weekdays.map(shortWeekdayName).join(', ')}. Your history and records stay, and so do this week’s ${term('boss')} and ${term('quests')}.`}
+          message={`It replaces your current plan and its swaps from today. You will train on ${weekdays.map(shortWeekdayName).join(', ')}. Your harder versions, history and records stay, and so do this week’s ${term('boss')} and ${term('quests')}.`}
           confirmLabel="Build new plan"
           busy={save.busy}
           onConfirm={() => save.run(draft, weekdays)}

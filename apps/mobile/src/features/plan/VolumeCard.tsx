@@ -13,6 +13,9 @@ export function VolumeCard({
 }): ReactNode {
   const { least, most } = setsPerLift(plan);
   const weeksToGo = weeksToNextSet(trainedWeeks);
+  const hasDrops = plan.routines.some(({ items }) =>
+    items.some(({ droppedAtStep }) => droppedAtStep !== null),
+  );
   return (
     <Card gap="sm">
       <Text variant="figure">{least === most ? most : `${least}–${most}`} sets of each lift</Text>
@@ -27,6 +30,7 @@ export function VolumeCard({
           <Text tone="muted">
             {formatCount(weeksToGo, 'more week')} of training until you add a set, up to{' '}
             {VOLUME.mostSets}. A week counts if you finish at least one planned day in it.
+            {hasDrops && ' To keep to your minutes, some exercises make way for the added sets.'}
           </Text>
         </Stack>
       )}

@@ -1,14 +1,13 @@
-import { estimateDayMinutes, plannedWork, sessionXp } from '@tokkun/rules';
 import type { PlanPart, Profile, Routine } from '@tokkun/rules';
 import groupBy from 'lodash/groupBy';
 import { useState, type ReactNode } from 'react';
 
 import type { NextTarget } from '../../queries/plan/readNextTargets';
-import { Button, ListGroup, Row, Section, Stack, Text } from '../../ui';
-import { formatCount } from '../../utils/format';
+import { Button, Row, Section, Stack, Text } from '../../ui';
 import { useCatalog } from '../data';
-import { PlanItemRow } from './PlanItemRow';
+import { PlanItemList } from './PlanItemList';
 import { SwapSheet } from './SwapSheet';
+import { describeRoutineSize } from './wording';
 
 const SECTION_OF: Record<PlanPart, string> = {
   'warm-up': 'Warm-up',
@@ -28,7 +27,7 @@ interface WorkoutDayProps {
 
 export function WorkoutDay({ routine, nextTargets, profile, onMove }: WorkoutDayProps): ReactNode {
   const [swapping, setSwapping] = useState<string | null>(null);
-  const minutes = estimateDayMinutes(routine, useCatalog().exercise);
+  const catalog = useCatalog();
   const sections = groupBy(routine.items, ({ part }) => SECTION_OF[part]);
   return (
     <Stack role="tabpanel" aria-label={routine.name} gap="lg">
@@ -41,23 +40,15 @@ export function WorkoutDay({ routine, nextTargets, profile, onMove }: WorkoutDay
             <Button label="Move" icon="calendar-outline" variant="plain" small onPress={onMove} />
           )}
         </Row>
-        <Text tone="muted">
-          {formatCount(routine.items.length, 'exercise')} · {minutes} min · about{' '}
-          {sessionXp(plannedWork(routine)).total} XP
-        </Text>
+        <Text tone="muted">{describeRoutineSize(routine, catalog.exercise)}</Text>
       </Stack>
       {Object.entries(sections).map(([title, items]) => (
         <Section key={title} title={title}>
-          <ListGroup>
-            {items.map((item) => (
-              <PlanItemRow
-                key={item.exerciseId}
-                item={item}
-                next={nextTargets[routine.items.indexOf(item)]}
-                onSwap={() => setSwapping(item.exerciseId)}
-              />
-            ))}
-          </ListGroup>
+          <PlanItemList
+            items={items}
+            getNextTarget={(item) => nextTargets[routine.items.indexOf(item)]}
+            onSwap={setSwapping}
+          />
         </Section>
       ))}
       {swapping && (

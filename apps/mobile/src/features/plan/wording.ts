@@ -1,20 +1,32 @@
 import type { Exercise } from '@tokkun/contract';
 import {
+  estimateDayMinutes,
   formatSeconds,
   formatTarget,
+  plannedWork,
+  sessionXp,
   type Clash,
+  type ExerciseLookup,
   type PlanItem,
   type Profile,
+  type Routine,
 } from '@tokkun/rules';
 import upperFirst from 'lodash/upperFirst';
 
-import { weekdayName } from '../../utils/format';
+import { formatCount, weekdayName } from '../../utils/format';
 import { GOAL_LABELS, labelOf } from '../../utils/labels';
 
 const MUSCLES_NAMED = 3;
 
 export function describeProfile({ goal, experience, daysPerWeek }: Profile): string {
   return `${GOAL_LABELS[goal]} · ${labelOf(experience)} · ${daysPerWeek} days`;
+}
+
+/** "12 exercises · 41 min · about 130 XP" */
+export function describeRoutineSize(routine: Routine, exerciseOf: ExerciseLookup): string {
+  const minutes = estimateDayMinutes(routine, exerciseOf);
+  const xp = sessionXp(plannedWork(routine)).total;
+  return `${formatCount(routine.items.length, 'exercise')} · ${minutes} min · about ${xp} XP`;
 }
 
 /** "3 × 8–12", "3 × 8–12 each side", "30 s each side", "12 min" */

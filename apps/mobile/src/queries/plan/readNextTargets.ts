@@ -28,7 +28,7 @@ export async function readNextTargets(
     sql,
     account,
     getIds(allItems.filter(isLift)),
-    profile.equipment,
+    profile,
   );
 
   function getTargets({ items }: Routine): NextTarget[] {

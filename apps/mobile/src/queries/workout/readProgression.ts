@@ -1,10 +1,12 @@
-import type { Equipment } from '@tokkun/contract';
 import { barWeightKg, suggestSets } from '@tokkun/rules';
-import type { Performance, SuggestedSets, Target } from '@tokkun/rules';
+import type { Abilities, Performance, SuggestedSets, Target } from '@tokkun/rules';
 
 import type { Account } from '../../account/account';
 import type { Sql } from '../../db/database';
 import { readPerformances, readRecentWorkoutDays } from '../../db/exerciseSummaryRepo';
+
+/** What decides which harder and easier versions may be advised. */
+export type VersionFilter = Pick<Abilities, 'equipment' | 'limits'>;
 
 export interface Progression {
   getHistory(exerciseId: string): Performance[];
@@ -17,7 +19,7 @@ export async function readProgression(
   sql: Sql,
   account: Account,
   exerciseIds: readonly string[],
-  ownedEquipment: readonly Equipment[],
+  { equipment, limits }: VersionFilter,
 ): Promise<Progression> {
   const histories = await readPerformances(sql, exerciseIds, account.now());
   const recentWorkoutDays = await readRecentWorkoutDays(sql, account.now());
@@ -35,7 +37,8 @@ export async function readProgression(
         today: account.today(),
         unit: settings.unit,
         barKg: barWeightKg(settings),
-        ownedEquipment,
+        ownedEquipment: equipment,
+        limits,
         catalog: catalog.exercises,
         inSession,
       }),

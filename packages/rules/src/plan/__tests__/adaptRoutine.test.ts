@@ -38,6 +38,16 @@ test('without equipment, each lift becomes the same movement with as many sets',
   ]);
 });
 
+test('a place with dumbbells loads a bodyweight plan', () => {
+  const { items } = adaptFirstRoutine({}, { equipment: ['dumbbell'] });
+  expect(items.find(isLift)?.exerciseId).toBe('goblet-squat');
+});
+
+test('a place with more equipment leaves an own routine alone', () => {
+  const routine = { ...planFor().routines[0]!, origin: 'own' as const };
+  expect(adaptRoutine(routine, { equipment: FULL_GYM }, profileOf(), catalog)).toEqual(routine);
+});
+
 test('a routine that already fits is unchanged', () => {
   const profile = { maxMinutes: 15 };
   expect(adaptFirstRoutine(profile, { minutes: 20, equipment: [] })).toEqual(

@@ -71,7 +71,15 @@ export function suggest(
   history: Performance[],
   more: Partial<ProgressionInput> = {},
 ) {
-  const setting = { target, today, unit: 'kg', barKg: 20, ownedEquipment: [], catalog } as const;
+  const setting = {
+    target,
+    today,
+    unit: 'kg',
+    barKg: 20,
+    ownedEquipment: [],
+    limits: [],
+    catalog,
+  } as const;
   const recentWorkoutDays = history.map(({ day }) => day);
   const { sets, advice } = suggestSets({
     exercise,

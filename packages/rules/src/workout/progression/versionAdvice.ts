@@ -1,5 +1,6 @@
 import type { Equipment, Exercise } from '@tokkun/contract';
 
+import { suitsLimits, type Limit } from '../../plan/limits';
 import { canEquip } from '../../plan/traits';
 import type { Advice, LoggedSet } from '../model';
 
@@ -9,22 +10,28 @@ const MIN_REPS_FOR_ONE_SIDED = 20;
 export interface VersionInput {
   exercise: Exercise;
   ownedEquipment: readonly Equipment[];
+  limits: readonly Limit[];
   catalog: readonly Exercise[];
   /** Exercises that are part of the session, and so are not advised as another version. */
   inSession: readonly string[];
 }
 
-/** The nearest version in `direction` that the user has the equipment for. */
+/** The nearest version in `direction` that suits the user's equipment and limits. */
 function findVersion(
   direction: 'harder' | 'easier',
-  { exercise, catalog, ownedEquipment, inSession }: VersionInput,
+  { exercise, catalog, ownedEquipment, limits, inSession }: VersionInput,
 ): Exercise | null {
   const seen = new Set([exercise.id]);
   let id = exercise[direction];
   while (id !== null && !seen.has(id)) {
     seen.add(id);
     const version = catalog.find((candidate) => candidate.id === id);
-    if (version && canEquip(ownedEquipment, version) && !inSession.includes(id)) {
+    if (
+      version &&
+      canEquip(ownedEquipment, version) &&
+      suitsLimits(version, limits) &&
+      !inSession.includes(id)
+    ) {
       return version;
     }
     id = version?.[direction] ?? null;
