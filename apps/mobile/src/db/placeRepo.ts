@@ -3,8 +3,7 @@ import type { Place } from '@tokkun/rules';
 
 import type { Sql } from './database';
 import { deleteRowsById, selectRow, selectRows, upsertRows } from './rows';
-import { sessionsTable } from './tables';
-import { placesTable } from './tables/places';
+import { placesTable, sessionsTable } from './tables';
 
 export const selectPlaces = (sql: Sql): Promise<Place[]> =>
   selectRows(sql, placesTable, 'ORDER BY id');

@@ -1,6 +1,6 @@
 import type { Equipment, Exercise } from '@tokkun/contract';
 
-import type { ExerciseCatalog, PlanItem, Profile, Routine } from './model';
+import type { ExerciseCatalog, PlanItem, PlanPart, Profile, Routine } from './model';
 import { getSetsPerRound } from './planDay';
 import { findSubstitute } from './substitute';
 import { groupBySuperset, numberSupersets } from './supersetGroups';
@@ -36,6 +36,11 @@ function isUpgrade(original: Exercise, candidate: Exercise, { equipment }: Profi
   );
 }
 
+/** Without a machine, a warm-up is a drill on the spot and not a walk outside. */
+function suitsPart({ pattern, equipment }: Exercise, part: PlanPart): boolean {
+  return part !== 'warm-up' || pattern !== 'steady-cardio' || equipment.length > 0;
+}
+
 function adaptToEquipment(
   routine: Routine,
   equipment: Equipment[],
@@ -48,8 +53,8 @@ function adaptToEquipment(
     const original = catalog.exercise(item.exerciseId);
     const isPossible = canEquip(equipment, original);
     if (isPossible && routine.origin === 'own') return item;
-    const exercises = catalog.exercises.filter(
-      (candidate) => !isPossible || isUpgrade(original, candidate, profile),
+    const exercises = catalog.exercises.filter((candidate) =>
+      isPossible ? isUpgrade(original, candidate, profile) : suitsPart(candidate, item.part),
     );
     const substitute = findSubstitute(original, { abilities, exercises, excludedIds });
     if (!substitute) return isPossible ? item : [];

@@ -51,8 +51,8 @@ export function findSubstitute(
     (candidate) => original.category !== 'cardio' && getMuscleIndex(original, candidate),
     ({ equipment }) => original.equipment.length === 0 && equipment.length > 0,
     (candidate) => RESISTANCES.indexOf(resistanceOf(candidate)),
-    (candidate) => Math.abs(levelsBelow(original.difficulty, candidate)),
     ({ role }) => PLAN_ROLES.indexOf(role),
+    (candidate) => Math.abs(levelsBelow(original.difficulty, candidate)),
     (candidate) => getMuscleIndex(original, candidate),
   ]);
   return closest;

@@ -1,4 +1,4 @@
-import type { Plan, PlanItem, Profile, Routine } from '@tokkun/rules';
+import type { Place, Plan, PlanItem, Profile, Routine } from '@tokkun/rules';
 
 import { defineTable } from '../defineTable';
 import { column, columnGroup, jsonColumn } from '../fields';
@@ -59,4 +59,10 @@ export const routineItemsTable = defineTable<RoutineItemRow>('routine_items', {
     superset: column('superset'),
     droppedAtStep: column('dropped_at_step'),
   }),
+});
+
+export const placesTable = defineTable<Place, 'id'>('places', {
+  id: column('id'),
+  name: column('name'),
+  equipment: jsonColumn('equipment'),
 });

@@ -61,6 +61,12 @@ test('on an assisted exercise progress is less help', () => {
   expect(suggest(assisted, [did(20, 30, [9, 9, 9])]).rows[0]).toBe('32.5×8');
 });
 
+test('a harder version that breaks a limit is skipped', () => {
+  const topped = [did(2, null, [12, 12, 12])];
+  const { advice } = suggest(pushUp, topped, { ownedEquipment: ['bench'], limits: ['shoulders'] });
+  expect(advice).toMatchObject({ kind: 'harder-version', exerciseId: 'archer' });
+});
+
 test('bodyweight work moves to the nearest version that the equipment allows', () => {
   const topped = [did(2, null, [12, 12, 12])];
   const missed = [did(2, null, [5, 4, 4]), did(4, null, [5, 5, 3])];

@@ -35,8 +35,8 @@ export const plank = anExercise('plank', { logging: 'time' });
 export const pushUp = anExercise('push-up', { harder: 'decline', easier: 'knee' });
 const catalog = [
   anExercise('knee', {}),
-  anExercise('decline', { equipment: ['bench'], harder: 'archer' }),
-  anExercise('archer', {}),
+  anExercise('decline', { equipment: ['bench'], stresses: ['shoulders'], harder: 'archer' }),
+  anExercise('archer', { stresses: [] }),
 ];
 
 export function did(
