@@ -110,6 +110,11 @@ export const scenarios = {
     await playWeeks(trainee, mondayOf(localDateOf(now)), ['steady']);
   }),
 
+  'story-end': scenario('One workout from the finale', async (trainee, now) => {
+    await onboardWeeksAgo(trainee, HOME_BEGINNER, 33);
+    await playWeeks(trainee, mondayOf(localDateOf(now)), ['steady']);
+  }),
+
   'six-months': scenario('Six months in', async (trainee, now) => {
     await onboardWeeksAgo(trainee, GYM_BEGINNER, 26);
     await playWeeks(trainee, localDateOf(now), REAL_LIFE);

@@ -47,6 +47,7 @@ const STEPS_BY_ROUTE: Record<string, Step[]> = {
   Progress: [selectTab('Progress')],
   Results: [(app) => logPushUps(app, 1, 10)],
   Reward: [selectTab('Raids'), 'Past fights', /^Claim rewards/],
+  Scene: [(app) => openBattles(app, 'story'), /Play scene$/],
   SessionDetail: [openHistory, pressFirst(/^Full body/)],
   Settings: [openSettings],
   Techniques: [selectTab('Profile'), /^Techniques/],
@@ -63,7 +64,8 @@ async function expectRendered(app: App, routeName: string) {
 
 describe('every screen renders', () => {
   test('each route of the stack has steps that open it', () => {
-    const coveredRoutes = [...Object.keys(STEPS_BY_ROUTE), 'Onboarding', 'Tabs'];
+    // story.test.ts opens Finale, which needs a scenario of its own.
+    const coveredRoutes = [...Object.keys(STEPS_BY_ROUTE), 'Finale', 'Onboarding', 'Tabs'];
     expect(Object.keys(stackScreens).filter((name) => !coveredRoutes.includes(name))).toEqual([]);
   });
 
@@ -167,6 +169,6 @@ describe('each world uses only its own terms', () => {
     await openBattles(app, 'quests');
     expectOwnTerms(`New ${terms.quests} arrive`);
     await openBattles(app, 'story');
-    expectOwnTerms(`${terms.chapter} 2 Read`);
+    expectOwnTerms(`${terms.chapter} 2 New`);
   });
 });

@@ -6,11 +6,10 @@ test('tour: a new trainee’s game', async ({ app, page, inspect }) => {
   await app.open('subscribed');
   await expect(app.button('Start')).toBeVisible();
   await inspect('home');
-  await app.tap(/Your chronicle/);
+  await game.open('story');
+  await app.tap(/^Case file 1/);
   await expect(game.heading('Objective')).toBeVisible();
   await inspect('chapter');
-  await app.text('Title: Night Hire').scrollIntoViewIfNeeded();
-  await inspect('chapter-objective');
   await app.tap('Back');
   await game.open('boss');
   await expect(game.heading('Within reach')).toBeVisible();

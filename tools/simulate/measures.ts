@@ -1,5 +1,5 @@
 import type { Rank, Theme } from '@tokkun/contract';
-import { NO_WORK, RANK_XP, chaptersMet, newStory, storyWithWork } from '@tokkun/rules';
+import { NO_WORK, RANK_XP, chaptersMet, newStory, storyWithWork, type Story } from '@tokkun/rules';
 import sumBy from 'lodash/sumBy';
 
 import type { PlayedWeek } from './playWeek';
@@ -13,17 +13,29 @@ export function questShare(weeks: readonly PlayedWeek[]): number {
   return sumBy(weeks, 'questXp') / Math.max(...weeks.map(({ character }) => character.xpTotal));
 }
 
+interface StoryStep {
+  /** Counts from 1. */
+  week: number;
+  isMission: boolean;
+  story: Story;
+}
+
+/** The story of `theme` after each session. */
+export function listStorySteps(weeks: readonly PlayedWeek[], theme: Theme): StoryStep[] {
+  let story = newStory(1);
+  return weeks.flatMap(({ sessions }, weekIndex) =>
+    sessions.map(({ isMission, ...work }, index) => {
+      story = storyWithWork(story, NO_WORK, work, { isMission, isAloneInWeek: index === 0 });
+      story.chaptersDone += chaptersMet(story, theme.chapters).length;
+      return { week: weekIndex + 1, isMission, story };
+    }),
+  );
+}
+
 /** The week in which each chapter of that world is finished, as far as the story gets. */
 export function chapterWeeks(weeks: readonly PlayedWeek[], theme: Theme): number[] {
-  const finishedIn: number[] = [];
-  let story = newStory(1);
-  for (const [index, { sessions }] of weeks.entries()) {
-    story = sessions.reduce(
-      (soFar, work, position) => storyWithWork(soFar, NO_WORK, work, position === 0),
-      story,
-    );
-    const met = chaptersMet({ ...story, chaptersDone: finishedIn.length }, theme.chapters);
-    finishedIn.push(...met.map(() => index + 1));
-  }
-  return finishedIn;
+  const steps = listStorySteps(weeks, theme);
+  return theme.chapters.flatMap(
+    (_, index) => steps.find(({ story }) => story.chaptersDone > index)?.week ?? [],
+  );
 }

@@ -49,10 +49,14 @@ interface WeekSetting {
   previousFight: Fight | null;
 }
 
+export interface PlayedSession extends QuestWork {
+  isMission: boolean;
+}
+
 export interface PlayedWeek {
   /** At the week's end, with every reward claimed. */
   character: Character;
-  sessions: QuestWork[];
+  sessions: PlayedSession[];
   questXp: number;
   /** At the week's end. */
   fight: Fight;
@@ -67,7 +71,7 @@ export function playWeek(setting: WeekSetting): PlayedWeek {
   const trainingWeekdays = getWeekdays(plan.schedule);
   const daysPerWeek = trainingWeekdays.length;
   const fight = currentFight(null, { today: monday, theme, rank, daysPerWeek });
-  const sessions: QuestWork[] = [];
+  const sessions: PlayedSession[] = [];
   const doneWorkouts: CalendarSession[] = [];
   const calendar: TrainingCalendar = {
     today: monday,
@@ -106,16 +110,17 @@ export function playWeek(setting: WeekSetting): PlayedWeek {
     defeatedHp,
   );
   for (const day of WEEKDAYS.map((weekday) => addDays(monday, weekday))) {
-    const finish = (work: WorkTotals): number => sessions.push({ ...work, day, finishedOn: day });
+    const finish = (work: WorkTotals & { isMission: boolean }): number =>
+      sessions.push({ ...work, day, finishedOn: day });
     const workouts = listWorkoutsLeft('daily', day);
     quests.push(...newQuests('daily', day, workouts.map(plannedWork)));
     for (const workout of workouts) {
-      finish(plannedWork(workout));
+      finish({ ...plannedWork(workout), isMission: false });
       doneWorkouts.push({ day, routineId: workout.id, scheduledDay: day });
     }
     const wanted = habit({ resting: workouts.length === 0, forecast: forecastOn(day) });
     for (let played = 0; played < wanted; played += 1) {
-      finish(missionWork(takeTurn(missions, sessions.length)));
+      finish({ ...missionWork(takeTurn(missions, sessions.length)), isMission: true });
     }
   }
 

@@ -1,6 +1,6 @@
 import { themes } from '@tokkun/content';
 import { CHAPTER_COUNT, RANKS } from '@tokkun/contract';
-import { DAYS_PER_WEEK, sessionXp } from '@tokkun/rules';
+import { DAYS_PER_WEEK, sessionXp, takeTurn } from '@tokkun/rules';
 import meanBy from 'lodash/meanBy';
 import range from 'lodash/range';
 import { format } from 'prettier';
@@ -80,11 +80,14 @@ function missionsSection(): string {
 }
 
 function chaptersSection(): string {
-  const weeks = beginnersYear(3, HABITS['Plan only']);
+  const theme = takeTurn(themes, 0);
   return section(
-    'Week in which each chapter ends, on a three-day plan alone',
-    ['World', ...range(1, CHAPTER_COUNT + 1)],
-    themes.map((theme) => [theme.name, ...chapterWeeks(weeks, theme)]),
+    'Week in which each chapter ends',
+    ['Days a week', ...range(1, CHAPTER_COUNT + 1)],
+    DAYS_PER_WEEK.map((days) => [
+      days,
+      ...chapterWeeks(beginnersYear(days, HABITS['Plan only']), theme),
+    ]),
   );
 }
 

@@ -51,20 +51,21 @@ test.each([
   expect(content.faults()).toEqual([faultAt(SCENES, `prologue[60].${field}`, words)]);
 });
 
-test.each([
-  [WORLD, 'backdrops'],
-  [WORLD, 'basicTechnique'],
-  [WORLD, 'techniques'],
-  [CAST, 'cast'],
-  [CAST, 'reactions'],
-  [SCENES, 'prologue'],
-  [SCENES, 'interludes'],
-  [SCENES, 'finale'],
-  [BOSSES, 'E[0].rage'],
-  [BOSSES, 'E[0].lastWords'],
-])('%s requires %s', (file, field) => {
-  content.change(file, field, undefined);
-  expect(content.faults()).toEqual([faultAt(file, field, 'Missing')]);
+test('a theme requires its cast, scenes, backdrops, techniques and boss lines', () => {
+  const fields = [
+    [WORLD, 'backdrops'],
+    [WORLD, 'basicTechnique'],
+    [WORLD, 'techniques'],
+    [CAST, 'cast'],
+    [CAST, 'reactions'],
+    [SCENES, 'prologue'],
+    [SCENES, 'interludes'],
+    [SCENES, 'finale'],
+    [BOSSES, 'E[0].rage'],
+    [BOSSES, 'E[0].lastWords'],
+  ];
+  for (const [file, field] of fields) content.change(file, field, undefined);
+  expect(content.faults()).toEqual(fields.map(([file, field]) => faultAt(file, field, 'Missing')));
 });
 
 test('the first beat names a backdrop', () => {

@@ -13,7 +13,7 @@ import { readQuests } from '../queries/game/readQuests';
 import { readStory } from '../queries/game/readStory';
 import { space } from '../theme/tokens';
 import { useTerms } from '../theme/useTerms';
-import { Hero, Screen, Segmented } from '../ui';
+import { Screen, Segmented } from '../ui';
 
 const SECTIONS = ['boss', 'quests', 'story'] as const;
 const PAGES = { boss: BossPage, quests: QuestsPage, story: StoryPage };
@@ -66,7 +66,7 @@ function QuestsPage({ header }: PageProps): ReactNode {
 
 function StoryPage({ header }: PageProps): ReactNode {
   return (
-    <Screen header={header} hero={<Hero share={0.19} />}>
+    <Screen header={header}>
       <AccessPrompt />
       <Loaded read={useRead(readStory)}>{(story) => <StoryPath {...story} />}</Loaded>
     </Screen>

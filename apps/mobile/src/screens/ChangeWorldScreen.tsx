@@ -5,10 +5,11 @@ import { useCatalog } from '../features/data';
 import { useHero } from '../features/hero/useHero';
 import { WorldPicker } from '../features/onboarding/WorldPicker';
 import { WorldPreview } from '../features/onboarding/WorldPreview';
+import type { ScreenProps } from '../navigation/types';
 import { useWorld, WorldProvider } from '../theme/WorldProvider';
 import { Header, Screen } from '../ui';
 
-export function ChangeWorldScreen(): ReactNode {
+export function ChangeWorldScreen({ navigation }: ScreenProps<'ChangeWorld'>): ReactNode {
   const current = useWorld();
   const hero = useHero();
   const [chosenId, setChosenId] = useState(current.id);
@@ -21,7 +22,7 @@ export function ChangeWorldScreen(): ReactNode {
         footer={
           <>
             <WorldPreview />
-            <WorldChange from={current} to={chosen} />
+            <WorldChange from={current} to={chosen} onChanged={() => navigation.goBack()} />
           </>
         }
       >

@@ -1,41 +1,45 @@
+import { getChapterSceneId } from '@tokkun/rules';
 import type { ReactNode } from 'react';
 
 import { Loaded, useRead } from '../features/data';
+import { useHero } from '../features/hero/useHero';
 import { AccessPrompt } from '../features/home/prompts/AccessPrompt';
-import { ChapterText } from '../features/story/ChapterText';
+import { buildFrames } from '../features/story/buildFrames';
+import { LockedNotice } from '../features/story/LockedNotice';
 import { ObjectiveCard } from '../features/story/ObjectiveCard';
 import { PageTurner } from '../features/story/PageTurner';
+import { SceneCard } from '../features/story/SceneCard';
+import { Transcript } from '../features/story/Transcript';
 import type { ScreenProps } from '../navigation/types';
-import { readUnlockedChapters } from '../queries/game/readStory';
+import { readScene } from '../queries/game/readScene';
 import { useTerms } from '../theme/useTerms';
-import { Glyph, Header, Hero, Notice, Screen } from '../ui';
+import { useWorld } from '../theme/WorldProvider';
+import { Header, Screen, Section } from '../ui';
 
 export function ChapterScreen({ navigation, route }: ScreenProps<'Chapter'>): ReactNode {
   const { number } = route.params;
-  const { term, capitalTerm } = useTerms();
+  const world = useWorld();
+  const hero = useHero();
   return (
     <Screen
       // A turned page starts at its top.
       key={number}
-      header={<Header title={`${capitalTerm('chapter')} ${number}`} />}
-      hero={<Hero share={0.16} figure={(size) => <Glyph size={size * 0.42}>{number}</Glyph>} />}
+      header={<Header title={`${useTerms().capitalTerm('chapter')} ${number}`} />}
     >
-      <Loaded read={useRead(readUnlockedChapters)}>
-        {(chapters) => {
-          const chapter = chapters[number - 1];
-          return chapter ? (
+      <Loaded read={useRead(readScene, getChapterSceneId(number))}>
+        {(view) => {
+          const chapter = view?.story.chapters[view.scene.index];
+          if (!view || !chapter) return <LockedNotice />;
+          return (
             <>
-              <ChapterText chapter={chapter} />
+              <SceneCard {...view} />
               <ObjectiveCard chapter={chapter} />
               {chapter.status === 'active' && <AccessPrompt />}
+              <Section title="Read as text">
+                <Transcript frames={buildFrames(view.script, world, hero?.name)} />
+              </Section>
               <PageTurner chapter={chapter} onTurn={(to) => navigation.setParams({ number: to })} />
             </>
-          ) : (
-            <Notice
-              icon="lock-closed-outline"
-              title="Still locked"
-              message={`Complete the ${term('chapter')} before it to read on.`}
-            />
           );
         }}
       </Loaded>

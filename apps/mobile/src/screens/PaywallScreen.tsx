@@ -2,17 +2,20 @@ import type { SubscriptionPlan } from '@tokkun/contract';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { LegalLinks } from '../features/auth/LegalLinks';
-import { useAccess } from '../features/data';
+import { useAccess, useRead } from '../features/data';
 import { billedPrice, Offer } from '../features/paywall/Offer';
 import { OwnPreview } from '../features/paywall/OwnPreview';
 import { usePurchases } from '../features/paywall/usePurchases';
+import { VersusStage } from '../features/paywall/VersusStage';
 import type { ScreenProps } from '../navigation/types';
+import { readPaywallPreview } from '../queries/game/readPaywallPreview';
 import { useWorld } from '../theme/WorldProvider';
-import { Button, PageTitle, Row, Scene, Screen, Stack, Text } from '../ui';
+import { Button, PageTitle, Row, Screen, Stack, Text } from '../ui';
 
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode {
   const { name, classTitle } = useWorld();
   const access = useAccess();
+  const preview = useRead(readPaywallPreview).data;
   const { products, buy, restore } = usePurchases();
   const [plan, setPlan] = useState<SubscriptionPlan>('annual');
   const product = products.data?.find((offered) => offered.plan === plan) ?? products.data?.[0];
@@ -23,7 +26,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
 
   return (
     <Screen
-      hero={<Scene sealSize={104} sealTop={60} style={{ height: 140 }} />}
+      hero={<VersusStage boss={preview?.fight.boss} />}
       footer={
         <>
           {product && (
@@ -57,7 +60,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
         }
       />
       <Offer products={products} selected={product?.plan} onSelect={setPlan} />
-      <OwnPreview />
+      {preview && <OwnPreview {...preview} />}
       <Stack>
         <Text variant="caption" center>
           Your app store account is charged when you confirm, and again for each new period unless

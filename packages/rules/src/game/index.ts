@@ -8,6 +8,7 @@ export * from './periods';
 export * from './quests';
 export * from './rank';
 export * from './rewards';
+export * from './scenes';
 export * from './situations';
 export * from './stats';
 export * from './story';

@@ -7,18 +7,29 @@ import { wholeMinutes, type WorkTotals } from './work';
 export interface Story extends WorkTotals {
   /** 1 for the first story, and one more after each change of world. */
   number: number;
+  /** Excludes missions, so that the story keeps to the pace of the plan. */
   sessions: number;
-  /** Those with a finished session. */
+  /** Those with a finished session of any kind. */
   weeks: number;
   /** Never falls, whatever is deleted. */
   chaptersDone: number;
+  seenSceneIds: string[];
 }
 
 export type ChapterStatus = 'done' | 'active' | 'locked';
 export type NumberedChapter = ChapterOutline & { number: number };
 
 export function newStory(number: number): Story {
-  return { number, sessions: 0, sets: 0, reps: 0, seconds: 0, weeks: 0, chaptersDone: 0 };
+  return {
+    number,
+    sessions: 0,
+    sets: 0,
+    reps: 0,
+    seconds: 0,
+    weeks: 0,
+    chaptersDone: 0,
+    seenSceneIds: [],
+  };
 }
 
 /** The counters after a session's work changes. Work with no sets stands for no session. */
@@ -26,13 +37,13 @@ export function storyWithWork(
   story: Story,
   before: WorkTotals,
   after: WorkTotals,
-  aloneInWeek: boolean,
+  { isMission, isAloneInWeek }: { isMission: boolean; isAloneInWeek: boolean },
 ): Story {
   const sessions = Math.sign(after.sets) - Math.sign(before.sets);
   return {
     ...story,
-    sessions: story.sessions + sessions,
-    weeks: story.weeks + (aloneInWeek ? sessions : 0),
+    sessions: story.sessions + (isMission ? 0 : sessions),
+    weeks: story.weeks + (isAloneInWeek ? sessions : 0),
     sets: story.sets + after.sets - before.sets,
     reps: story.reps + after.reps - before.reps,
     seconds: story.seconds + after.seconds - before.seconds,

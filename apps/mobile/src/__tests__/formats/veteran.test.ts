@@ -1,7 +1,12 @@
+import { themes } from '@tokkun/content';
+import { listScenes } from '@tokkun/rules';
+
 import { openNodeAccount } from '../../../../../dev/node/nodeAccount';
 import { createBackup } from '../../actions/transfer';
 import { importText, restore } from '../../actions/transfer/__tests__/files';
 import { openLifter } from '../../actions/workout/__tests__/lifter';
+import { readScene } from '../../queries/game/readScene';
+import { readStory } from '../../queries/game/readStory';
 import { addMigration } from '../support/addMigration';
 import { openDatabaseFixture, readFixture, restoreBackupFixture } from './fixtures';
 import { readFacts } from './readFacts';
@@ -31,6 +36,17 @@ describe.each([
 
   test.each(Object.keys(releasedFacts))('shows the same %s', (name) => {
     expect(facts[name]).toEqual(releasedFacts[name]);
+  });
+
+  test('plays the retired world’s chapters as scenes', async () => {
+    const { script } = await readScene(account, 'chapter-10');
+    expect(script.length).toBeGreaterThan(3);
+  });
+
+  test('announces no scene of a finished chapter as new', async () => {
+    const scenes = listScenes(themes[0], await readStory(account));
+    const newScenes = scenes.filter(({ status }) => status === 'new');
+    expect(newScenes.map(({ id }) => id)).toEqual(['chapter-10']);
   });
 });
 

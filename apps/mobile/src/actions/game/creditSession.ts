@@ -3,6 +3,7 @@ import {
   NO_WORK,
   currentStreak,
   damageOf,
+  findUnlockedSceneId,
   getSessionSituation,
   periodStartOf,
   selectAttack,
@@ -39,6 +40,7 @@ export interface GameOutcome extends Growth {
   fight: FightView;
   /** Without those whose reward has expired. */
   questsCompleted: QuestView[];
+  unlockedSceneId: string | null;
   chaptersFinished: FinishedChapter[];
   /** A day's second session does not extend it. */
   streak: { days: number; extended: boolean };
@@ -76,7 +78,14 @@ export async function creditSession(
   const storyNumber = account.access() === 'active' ? state.character.story.number : null;
   const credit = { sessionId, day, finishedOn, storyNumber, work: NO_WORK };
   const fight = finishedOn ? state.fight : null;
-  const changed = await changeWork(sql, account, { ...state, fight, scheduledDay, credit, work });
+  const changed = await changeWork(sql, account, {
+    ...state,
+    fight,
+    scheduledDay,
+    isMission: session.kind === 'mission',
+    credit,
+    work,
+  });
   const { run } = await readStreakSummary(sql, today);
   const sessions = [...calendar.sessions, { ...session, scheduledDay }];
   const quests = finishedOn ? questsCompletedBy(state, { ...work, day, finishedOn }) : [];
@@ -101,6 +110,11 @@ export async function creditSession(
     fight: fightView(account, changed.fight ?? state.fight, today),
     questsCompleted: quests.filter(
       ({ scope, periodStart }) => periodStart === periodStartOf(scope, today),
+    ),
+    unlockedSceneId: findUnlockedSceneId(
+      state.theme,
+      state.character.story,
+      changed.character.story,
     ),
     chaptersFinished: changed.chapters,
     streak: { days: currentStreak({ ...calendar, sessions }, run), extended: changed.dayChanged },

@@ -6,7 +6,7 @@ import type { Sql } from '../../db/database';
 import { insertCompletedWeek } from '../../db/gearRepo';
 import { saveScheduledDay } from '../../db/sessionRepo';
 
-export type CalendarEntry = Pick<SessionHead, 'id' | 'day' | 'routineId' | 'scheduledDay'>;
+export type CalendarEntry = Pick<SessionHead, 'id' | 'kind' | 'day' | 'routineId' | 'scheduledDay'>;
 
 interface StoredFulfilment {
   scheduledDay: LocalDate | null;

@@ -49,5 +49,14 @@ export async function redateSession(
   const entry = { ...session, day, scheduledDay: isMakeUp ? session.scheduledDay : null };
   const { scheduledDay } = await fulfilWorkout(sql, calendar, entry);
   const fight = await findCreditedFight(sql, credit);
-  await changeWork(sql, account, { today, character, fight, scheduledDay, credit, work });
+  const isMission = session.kind === 'mission';
+  await changeWork(sql, account, {
+    today,
+    character,
+    fight,
+    scheduledDay,
+    isMission,
+    credit,
+    work,
+  });
 }

@@ -68,6 +68,7 @@ export const JSON_COLUMNS: Record<string, ZodType> = {
   'exercises.data': z.union([exerciseSchema, customExerciseSchema]),
   'themes.data': worldSchema,
   'themes.story': worldStorySchema,
+  'character.seen_scene_ids': z.array(z.string()),
   'training.equipment': z.array(z.enum(EQUIPMENT)),
   'training.limits': z.array(z.enum(LIMITS)),
   'training.earned_exercise_ids': z.array(z.string()),

@@ -9,6 +9,7 @@ import { addRoutines } from './007_routines';
 import { calendarTables } from './008_calendar';
 import { addPlanFit } from './009_plan_fit';
 import { heroTables } from './010_hero';
+import { addScenes } from './011_scenes';
 
 /** A database's format version is how many of these it has run. Never edit a released one. */
 export const migrations: readonly Migration[] = [
@@ -22,4 +23,5 @@ export const migrations: readonly Migration[] = [
   calendarTables,
   addPlanFit,
   heroTables,
+  addScenes,
 ];

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { World } from '@tokkun/contract';
 import { useState, type ReactNode } from 'react';
 
@@ -6,11 +5,16 @@ import { changeTheme } from '../../actions/game/changeTheme';
 import { Button, ConfirmSheet } from '../../ui';
 import { useAction } from '../data';
 
+interface WorldChangeProps {
+  from: World;
+  to: World;
+  onChanged(): void;
+}
+
 /** The button that moves the character to another world, once they have been told the cost. */
-export function WorldChange({ from, to }: { from: World; to: World }): ReactNode {
-  const navigation = useNavigation();
+export function WorldChange({ from, to, onChanged }: WorldChangeProps): ReactNode {
   const [asking, setAsking] = useState(false);
-  const change = useAction(changeTheme, () => navigation.goBack());
+  const change = useAction(changeTheme, onChanged);
   const staying = from.id === to.id;
 
   return (

@@ -1,40 +1,56 @@
 import { CHAPTER_COUNT } from '@tokkun/contract';
-import { getWeekdays } from '@tokkun/rules';
+import {
+  estimateDayMinutes,
+  isWarmUpOrStretch,
+  weekdayOf,
+  type ScheduledWorkout,
+} from '@tokkun/rules';
 import type { ReactNode } from 'react';
 
-import { readCurrentTraining } from '../../queries/settings/readCurrentTraining';
-import { useTerms } from '../../theme/useTerms';
+import type { PaywallPreview } from '../../queries/game/readPaywallPreview';
 import { useWorld } from '../../theme/WorldProvider';
 import { ListGroup, ListRow } from '../../ui';
-import { shortWeekdayName } from '../../utils/format';
-import { GOAL_LABELS } from '../../utils/labels';
-import { useRead } from '../data';
+import { formatNumber, weekdayName } from '../../utils/format';
+import { useAccess, useCatalog } from '../data';
+
+const NAMED_EXERCISE_COUNT = 2;
 
 /** What a subscription opens, told with the user's own plan and world. */
-export function OwnPreview(): ReactNode {
-  const { bossPool, chapters } = useWorld();
-  const { term } = useTerms();
-  const training = useRead(readCurrentTraining).data;
-
+export function OwnPreview({ workout, fight }: PaywallPreview): ReactNode {
+  const { chapters, interludes = [] } = useWorld();
+  const isLapsed = useAccess() === 'lapsed';
   return (
     <ListGroup>
-      {training && (
-        <ListRow
-          icon="calendar"
-          title={`Your ${training.profile.daysPerWeek}-day ${GOAL_LABELS[training.profile.goal].toLowerCase()} plan`}
-          subtitle={`Built for you: ${getWeekdays(training.plan.schedule).map(shortWeekdayName).join(', ')}`}
-        />
+      {workout && (
+        <WorkoutRow label={isLapsed ? 'Next workout' : 'First workout'} workout={workout} />
       )}
       <ListRow
         icon="flame"
-        title={`A new ${term('boss')} every week`}
-        subtitle={`${bossPool.E[0]?.name} is one of many`}
+        title={`${isLapsed ? 'This week’s boss' : 'First boss'}: ${fight.boss.name}`}
+        subtitle={`${formatNumber(fight.maxHp)} HP · Every workout deals damage`}
       />
       <ListRow
         icon="book"
-        title={`Your ${term('story')} in ${CHAPTER_COUNT} parts`}
+        title={`A story in ${CHAPTER_COUNT + interludes.length} scenes`}
         subtitle={`It opens with “${chapters[0]?.title}”`}
       />
     </ListGroup>
+  );
+}
+
+function WorkoutRow({ label, workout }: { label: string; workout: ScheduledWorkout }): ReactNode {
+  const { exercise } = useCatalog();
+  const names = workout.items
+    .filter((item) => !isWarmUpOrStretch(item))
+    .slice(0, NAMED_EXERCISE_COUNT)
+    .map(({ exerciseId }) => exercise(exerciseId).name);
+  const otherCount = workout.items.length - names.length;
+  const details = [
+    weekdayName(weekdayOf(workout.date)),
+    `${estimateDayMinutes(workout, exercise)} min`,
+    names.join(', ') + (otherCount > 0 ? ` and ${otherCount} more` : ''),
+  ];
+  return (
+    <ListRow icon="barbell" title={`${label}: ${workout.name}`} subtitle={details.join(' · ')} />
   );
 }

@@ -1,17 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
-import { CHAPTER_COUNT } from '@tokkun/contract';
 import type { ReactNode } from 'react';
 
 import type { FinishedChapter } from '../../actions/game/advanceStory';
 import { useTerms } from '../../theme/useTerms';
-import { Button, Card, Crest, Row, Stack, Text } from '../../ui';
+import { Card, Crest, Row, Stack, Text } from '../../ui';
 import { rewardText } from '../story/rewardText';
 
 export function FinishedChapterCard({ number, title, reward }: FinishedChapter): ReactNode {
-  const navigation = useNavigation();
-  const { term, capitalTerm } = useTerms();
-  // Most people train before they have found the story, so it opens at its start the first time.
-  const toRead = number === 1 ? number : Math.min(number + 1, CHAPTER_COUNT);
+  const { capitalTerm } = useTerms();
   return (
     <Card tone="accent" padding="md">
       <Row gap="md">
@@ -26,12 +21,6 @@ export function FinishedChapterCard({ number, title, reward }: FinishedChapter):
           </Text>
         </Stack>
       </Row>
-      <Button
-        label={`Read ${term('chapter')} ${toRead}`}
-        variant="secondary"
-        small
-        onPress={() => navigation.navigate('Chapter', { number: toRead })}
-      />
     </Card>
   );
 }

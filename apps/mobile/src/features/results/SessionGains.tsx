@@ -5,6 +5,7 @@ import type { SessionResult } from '../../actions/workout';
 import { readClaimed } from '../../queries/game/readClaimed';
 import { FigureTile, Row, Stack } from '../../ui';
 import { useRead } from '../data';
+import { UnlockedScene } from '../story/UnlockedScene';
 import { CompletedQuests } from './CompletedQuests';
 import { FinishedChapterCard } from './FinishedChapterCard';
 import { HitCard } from './HitCard';
@@ -30,6 +31,7 @@ export function SessionGains({ result }: { result: SessionResult }): ReactNode {
         <FigureTile label="Damage" value={String(game.damage)} tone="danger" />
         <FigureTile label="Time" value={formatDuration(result.durationSeconds)} />
       </Row>
+      {game.unlockedSceneId && <UnlockedScene sceneId={game.unlockedSceneId} />}
       <Unlocks growth={game} />
       {hpBefore > 0 && <HitCard fight={{ ...fight, claimed: claimed.boss }} hpBefore={hpBefore} />}
       {records.length > 0 && <Records records={records} />}

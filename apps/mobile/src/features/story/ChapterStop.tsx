@@ -1,78 +1,90 @@
 import { useNavigation } from '@react-navigation/native';
-import { CHAPTER_COUNT } from '@tokkun/contract';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { StoryScene } from '@tokkun/rules';
+import { useState, type ReactNode } from 'react';
 
 import type { ChapterView } from '../../queries/game/readStory';
-import { colors, layout, space } from '../../theme/tokens';
+import { space } from '../../theme/tokens';
 import { useTerms } from '../../theme/useTerms';
-import { usePalette } from '../../theme/WorldProvider';
-import { Card, Icon, Row, Stack, Text, Touchable } from '../../ui';
+import { Badge, Card, Icon, Row, Stack, Text, Touchable } from '../../ui';
+import { formatCount } from '../../utils/format';
 import { Medal } from '../character/Medal';
 import { Tally } from '../quests/Tally';
+import { PathStop, stopRowStyle } from './PathStop';
 import { rewardText } from './rewardText';
+import { LockedRow, SceneStop } from './SceneStop';
 
-/** One chapter on the line that runs down the story. */
-export function ChapterStop({ chapter }: { chapter: ChapterView }): ReactNode {
+interface ChapterStopProps {
+  chapter: ChapterView;
+  /** The chapter's own scene, then its interludes. */
+  scenes: StoryScene[];
+}
+
+export function ChapterStop({
+  chapter,
+  scenes: [scene, ...interludes],
+}: ChapterStopProps): ReactNode {
   const { number, status } = chapter;
   return (
-    <Row gap="md" align="stretch">
-      <Stack aria-hidden align="center">
-        <Line lit={status !== 'locked'} hidden={number === 1} />
-        <Medal mark={String(number)} status={status} />
-        <Line lit={status === 'done'} hidden={number === CHAPTER_COUNT} />
-      </Stack>
-      <Stack grow style={styles.summary}>
-        <Summary chapter={chapter} />
-      </Stack>
-    </Row>
+    <>
+      <PathStop
+        isUnlocked={status !== 'locked'}
+        marker={<Medal mark={String(number)} status={status} />}
+      >
+        <Summary chapter={chapter} isNew={scene?.status === 'new'} />
+      </PathStop>
+      {status === 'active' &&
+        interludes.map((interlude) => <SceneStop key={interlude.id} scene={interlude} />)}
+      {status === 'done' && interludes.length > 0 && <PastInterludes interludes={interludes} />}
+    </>
   );
 }
 
-function Line({ lit, hidden }: { lit: boolean; hidden: boolean }): ReactNode {
-  const { accent } = usePalette();
+/** Collapsed unless one is new, so that the path stays short. */
+function PastInterludes({ interludes }: { interludes: StoryScene[] }): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(interludes.some(({ status }) => status === 'new'));
   return (
-    <View style={[styles.line, !hidden && { backgroundColor: lit ? accent : colors.control }]} />
+    <>
+      <PathStop isUnlocked>
+        <Touchable
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={stopRowStyle}
+        >
+          <Text tone="accent">{formatCount(interludes.length, 'interlude')}</Text>
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={14} tone="accent" />
+        </Touchable>
+      </PathStop>
+      {isExpanded && interludes.map((scene) => <SceneStop key={scene.id} scene={scene} />)}
+    </>
   );
 }
 
-/** A locked chapter keeps its title, objective and reward to itself, since they spoil twists. */
-function Summary({ chapter }: { chapter: ChapterView }): ReactNode {
+function Summary({ chapter, isNew }: { chapter: ChapterView; isNew: boolean }): ReactNode {
   const navigation = useNavigation();
   const { number, status, title, objective, progress, unit, reward } = chapter;
   const name = `${useTerms().capitalTerm('chapter')} ${number}`;
-  const read = (): void => navigation.navigate('Chapter', { number });
+  const openChapter = (): void => navigation.navigate('Chapter', { number });
+  const badge = isNew && <Badge label="New" tone="gold" />;
 
-  if (status === 'locked') {
-    return (
-      <Row accessible role="group" aria-label={`${name}, locked`} style={styles.row}>
-        <Text tone="muted" grow>
-          {name}
-        </Text>
-        <Icon name="lock-closed" size={14} tone="muted" />
-      </Row>
-    );
-  }
+  if (status === 'locked') return <LockedRow label={name} />;
   if (status === 'done') {
     return (
-      <Touchable onPress={read} style={styles.row}>
+      <Touchable onPress={openChapter} style={stopRowStyle}>
         <Stack grow>
           <Text variant="figure">{title}</Text>
           <Text variant="caption">Done · {rewardText(reward)}</Text>
         </Stack>
-        <Icon name="checkmark-circle" size={18} tone="done" />
+        {badge || <Icon name="checkmark-circle" size={18} tone="done" />}
       </Touchable>
     );
   }
   return (
-    <Card onPress={read} tone="accent" gap="sm">
+    <Card onPress={openChapter} tone="accent" gap="sm" style={{ marginVertical: space.xs }}>
       <Row gap="xs">
         <Text variant="label" grow>
           {name}
         </Text>
-        <Text variant="label" tone="accent">
-          Read
-        </Text>
+        {badge}
         <Icon name="chevron-forward" size={14} tone="accent" />
       </Row>
       <Text variant="heading">{title}</Text>
@@ -81,15 +93,3 @@ function Summary({ chapter }: { chapter: ChapterView }): ReactNode {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { flex: 1, width: 2 },
-  summary: { paddingVertical: space.xs },
-  row: {
-    minHeight: layout.touch,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingRight: space.lg,
-  },
-});

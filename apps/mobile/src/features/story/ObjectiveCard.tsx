@@ -1,18 +1,16 @@
 import type { ReactNode } from 'react';
 
 import type { ChapterView } from '../../queries/game/readStory';
-import { useTerms } from '../../theme/useTerms';
 import { Badge, Card, Row, Text } from '../../ui';
 import { Tally } from '../quests/Tally';
 import { rewardText } from './rewardText';
 
 export function ObjectiveCard({ chapter }: { chapter: ChapterView }): ReactNode {
-  const { term, capitalTerm } = useTerms();
   const { objective, progress, unit, reward, rewardPaid } = chapter;
   const done = chapter.status === 'done';
   const tone = done ? 'done' : 'accent';
   const counted = {
-    sessions: `${capitalTerm('workouts')} and light ${term('missions')} finished`,
+    sessions: 'Workouts finished',
     sets: 'Sets done',
     reps: 'Reps done',
     minutes: 'Minutes of timed work',
@@ -28,7 +26,8 @@ export function ObjectiveCard({ chapter }: { chapter: ChapterView }): ReactNode 
       <Text variant="subtitle">{objective.label}</Text>
       <Tally progress={progress} target={objective.target} unit={unit} tone={tone} />
       <Text variant="caption">
-        {counted[objective.type]} since this {term('story')} began.
+        {counted[objective.type]} since this story began.
+        {objective.type === 'sessions' && ' Easy sessions do not count.'}
       </Text>
       <Row gap="sm" justify="space-between" wrap>
         <Text variant="label">{rewardPaid ? paidWord : 'Reward'}</Text>

@@ -8,6 +8,8 @@ export type GameParams = {
   MissionPlayer: undefined;
   PastFights: undefined;
   Chapter: { number: number };
+  Scene: { sceneId: string };
+  Finale: undefined;
   Titles: undefined;
   Techniques: undefined;
   HeroEditor: { tab: 'Hair' | 'Gear' };

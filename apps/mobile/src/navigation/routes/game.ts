@@ -1,11 +1,13 @@
 import { ChangeWorldScreen } from '../../screens/ChangeWorldScreen';
 import { ChapterScreen } from '../../screens/ChapterScreen';
+import { FinaleScreen } from '../../screens/FinaleScreen';
 import { HeroEditorScreen } from '../../screens/HeroEditorScreen';
 import { MissionPlayerScreen } from '../../screens/MissionPlayerScreen';
 import { MissionsScreen } from '../../screens/MissionsScreen';
 import { PastFightsScreen } from '../../screens/PastFightsScreen';
 import { ResultsScreen } from '../../screens/ResultsScreen';
 import { RewardScreen } from '../../screens/RewardScreen';
+import { SceneScreen } from '../../screens/SceneScreen';
 import { TechniquesScreen } from '../../screens/TechniquesScreen';
 import { TitlesScreen } from '../../screens/TitlesScreen';
 import type { GameParams } from '../params/game';
@@ -18,6 +20,8 @@ export const gameScreens: ScreensOf<GameParams> = {
   MissionPlayer: MissionPlayerScreen,
   PastFights: PastFightsScreen,
   Chapter: ChapterScreen,
+  Scene: SceneScreen,
+  Finale: FinaleScreen,
   Titles: TitlesScreen,
   Techniques: TechniquesScreen,
   HeroEditor: HeroEditorScreen,

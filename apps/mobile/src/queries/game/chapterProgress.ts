@@ -1,14 +1,16 @@
 import type { World } from '@tokkun/contract';
 import {
   chapterStatus,
+  listScenes,
   numberChapters,
   storyCount,
   type ChapterStatus,
   type NumberedChapter,
   type Story,
+  type StoryScene,
 } from '@tokkun/rules';
 
-import { unitOf } from './units';
+import { getUnit } from './units';
 
 export interface ChapterProgress extends NumberedChapter {
   status: ChapterStatus;
@@ -16,9 +18,12 @@ export interface ChapterProgress extends NumberedChapter {
   progress: number;
   /** The word after "3 / 8". */
   unit: string;
+  /** For the active chapter, the earliest scene of the story that has not been seen. */
+  newScene: StoryScene | null;
 }
 
 export function chapterProgress(theme: World, story: Story): ChapterProgress[] {
+  const newScene = listScenes(theme, story).find(({ status }) => status === 'new') ?? null;
   return numberChapters(theme.chapters).map((chapter) => {
     const { type, target } = chapter.objective;
     const status = chapterStatus(story, chapter.number);
@@ -26,7 +31,8 @@ export function chapterProgress(theme: World, story: Story): ChapterProgress[] {
       ...chapter,
       status,
       progress: status === 'done' ? target : Math.min(target, storyCount(story, type)),
-      unit: unitOf(theme, type, target),
+      unit: getUnit(type, target),
+      newScene: status === 'active' ? newScene : null,
     };
   });
 }

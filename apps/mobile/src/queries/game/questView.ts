@@ -12,7 +12,7 @@ import {
 import without from 'lodash/without';
 
 import type { GameState } from './gameState';
-import { unitOf } from './units';
+import { getUnit } from './units';
 
 export interface QuestView extends Omit<Quest, 'claimed'> {
   /** What `claimQuest` takes. */
@@ -37,8 +37,8 @@ function wordingOf(theme: World, quest: Quest): Pick<QuestView, 'name' | 'line'>
   return takeTurn(without(wordings, weekly), Math.floor(weekdayOf(quest.periodStart) / 2));
 }
 
-function objectiveOf(theme: World, { type, target, scope }: Quest): string {
-  const amount = `${target} ${unitOf(theme, type, target)}`;
+function objectiveOf({ type, target, scope }: Quest): string {
+  const amount = `${target} ${getUnit(type, target)}`;
   const tasks = {
     sessions: `Finish ${amount}`,
     reps: `Do ${amount}`,
@@ -60,8 +60,8 @@ export function questViews(
       ...wordingOf(state.theme, quest),
       ...questStanding(quest, sessions, state.calendar),
       id: questId(quest),
-      objective: objectiveOf(state.theme, quest),
-      unit: unitOf(state.theme, quest.type, quest.target),
+      objective: objectiveOf(quest),
+      unit: getUnit(quest.type, quest.target),
     };
   });
 }

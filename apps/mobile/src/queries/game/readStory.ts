@@ -1,8 +1,6 @@
-import type { Chapter } from '@tokkun/contract';
-import { chapterKey } from '@tokkun/rules';
+import { chapterKey, listScenes, type Story, type StoryScene } from '@tokkun/rules';
 
 import type { Account } from '../../account/account';
-import { readWorldStory } from '../../db/catalogRepo';
 import { readCharacter } from '../../db/characterRepo';
 import { readPaidKeys } from '../../db/rewardRepo';
 import { chapterProgress, type ChapterProgress } from './chapterProgress';
@@ -12,10 +10,10 @@ export interface ChapterView extends ChapterProgress {
   rewardPaid: boolean;
 }
 
-export interface StoryView {
+export interface StoryView extends Story {
   themeId: string;
   chapters: ChapterView[];
-  chaptersDone: number;
+  scenes: StoryScene[];
   /** The story stands still without a subscription. */
   paused: boolean;
 }
@@ -28,23 +26,14 @@ export function readStory(account: Account): Promise<StoryView> {
     const keyOf = ({ number }: ChapterProgress): string => chapterKey(theme.id, number);
     const paidKeys = await readPaidKeys(sql, 'story', chapters.map(keyOf));
     return {
+      ...story,
       themeId: theme.id,
       chapters: chapters.map((chapter) => ({
         ...chapter,
         rewardPaid: paidKeys.includes(keyOf(chapter)),
       })),
-      chaptersDone: story.chaptersDone,
+      scenes: listScenes(theme, story),
       paused: account.access() !== 'active',
     };
-  });
-}
-
-/** The chapters that can be read, with their scripts. Unlike `readStory`, this loads the story. */
-export async function readUnlockedChapters(account: Account): Promise<(ChapterView & Chapter)[]> {
-  const { themeId, chapters: views } = await readStory(account);
-  const { chapters } = await account.db.read((sql) => readWorldStory(sql, themeId));
-  return chapters.flatMap((chapter, index) => {
-    const view = views[index];
-    return view && view.status !== 'locked' ? { ...chapter, ...view } : [];
   });
 }

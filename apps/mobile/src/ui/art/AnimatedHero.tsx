@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useHeroLayers, type HeroArtProps } from './useHeroLayers';
-import { useIdleLoop } from './useIdleLoop';
+import { calculateWave, useIdleLoop } from './useIdleLoop';
 import { VectorArt } from './VectorArt';
 
 const { full: FULL_BOX, eyes: EYES_BOX } = PORTRAIT_VIEW_BOXES;
@@ -14,12 +14,6 @@ export const HERO_ASPECT_RATIO = FULL_BOX[2] / FULL_BOX[3];
 const LOOP = { durationMs: 8000, breathCount: 2, flickerCount: 7 };
 /** As fractions of the loop: a single blink, then a double one. */
 const BLINKS = { starts: [0.28, 0.76, 0.8], length: 0.016 };
-
-/** Goes from 0 to 1 and back `cycleCount` times as `phase` goes from 0 to 1. */
-function calculateWave(phase: number, cycleCount: number): number {
-  'worklet';
-  return Math.sin(phase * cycleCount * Math.PI) ** 2;
-}
 
 /** The hero, breathing and blinking. Only the views around the drawings are animated. Decorative. */
 export function AnimatedHero(props: HeroArtProps): ReactNode {

@@ -22,3 +22,9 @@ export function useIdleLoop(duration: number): SharedValue<number> {
   );
   return phase;
 }
+
+/** Goes from 0 to 1 and back `cycleCount` times as `phase` goes from 0 to 1. */
+export function calculateWave(phase: number, cycleCount: number): number {
+  'worklet';
+  return Math.sin(phase * cycleCount * Math.PI) ** 2;
+}

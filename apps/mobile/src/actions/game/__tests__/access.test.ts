@@ -76,9 +76,11 @@ test('a session begun before the lapse earns its XP and damage, while the story 
 
 test('a chapter met by a correction during a lapse completes when the subscription is back', async () => {
   const account = await openPlayer();
+  const { objective } = account.catalog.getState().theme('riftfall').chapters[1];
+  Object.assign(objective, { type: 'sets', target: 60 });
   const { sessionId } = await train(account);
   await account.setAccess('lapsed');
-  await editSets(account, sessionId, (await readStory(account)).chapters[1].objective.target);
+  await editSets(account, sessionId, 60);
   expect(await rollPeriods(account)).toBe(false);
   expect((await readStory(account)).chaptersDone).toBe(1);
   await account.setAccess('active');
