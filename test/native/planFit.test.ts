@@ -17,6 +17,28 @@ async function openPlanWithLimit(label) {
   return app;
 }
 
+test('step 4 takes minutes and limits, beside the safety advice', async () => {
+  const app = await launchApp(null);
+  for (const choice of [/Riftfall/, /^Muscle/, /^Beginner/]) {
+    await app.selectRadio(choice);
+    await app.press('Next');
+  }
+  expect(app.get('radio', 'No limit')).toBeChecked();
+  await app.selectRadio('3 days');
+  await app.selectRadio('20 minutes');
+  await app.press(/^Go easy on/);
+  expect(app.sheet.getText()).toContain('ask a doctor first');
+  await app.toggleCheckbox('Knees');
+  await app.press('Done');
+  await app.toggleCheckbox('Bodyweight only');
+  await app.press('Finish');
+  await app.restart();
+  await app.selectTab('Profile');
+  await app.press(/^Training settings/);
+  expect(app.get('radio', '20 minutes')).toBeChecked();
+  expect(app.get('checkbox', 'Knees')).toBeChecked();
+});
+
 test('15 minutes make each day a circuit', async () => {
   const app = await openPlan('subscribed');
   await app.press(/^Training settings/);

@@ -28,6 +28,9 @@ test('tour: from Welcome to locked Home', async ({ app, page, inspect }) => {
   await app.choose('3 days');
   await page.getByRole('checkbox', { name: 'Dumbbells' }).click();
   await inspect('onboarding-week');
+  await app.tap(/^Go easy on/);
+  await inspect('onboarding-go-easy');
+  await app.tap('Done');
   await app.tap('Finish');
 
   await expect(app.button('Subscribe')).toBeVisible();

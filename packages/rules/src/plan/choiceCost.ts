@@ -36,7 +36,7 @@ const CIRCUIT_COST = {
   /** Nobody can hold several stations of a gym at once. */
   station: 20,
   /** It takes nearly twice as long, which five rounds in 15 minutes cannot afford. */
-  perSide: { upTo15Minutes: 90, longer: 25 },
+  perSide: { upTo15Minutes: 150, longer: 25 },
 };
 
 export interface ChoiceContext {

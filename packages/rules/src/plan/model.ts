@@ -20,12 +20,6 @@ export interface Profile {
 /** What decides whether a trainee can do an exercise. */
 export type Abilities = Pick<Profile, 'experience' | 'equipment' | 'limits'>;
 
-/** The defaults of the optional answers. */
-export const UNRESTRICTED: Pick<Profile, 'maxMinutes' | 'limits'> = {
-  maxMinutes: null,
-  limits: [],
-};
-
 export const PLAN_PARTS = ['warm-up', 'main', 'accessory', 'core', 'cardio', 'stretch'] as const;
 export type PlanPart = (typeof PLAN_PARTS)[number];
 

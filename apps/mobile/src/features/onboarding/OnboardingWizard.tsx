@@ -1,5 +1,5 @@
 import { DEFAULT_HERO } from '@tokkun/art';
-import { UNRESTRICTED, type Profile, type Weekday } from '@tokkun/rules';
+import type { Profile, Weekday } from '@tokkun/rules';
 import { useState, type ReactNode } from 'react';
 
 import { completeOnboarding } from '../../actions/completeOnboarding';
@@ -7,6 +7,7 @@ import { WorldProvider } from '../../theme/WorldProvider';
 import { useAction, useCatalog } from '../data';
 import { ReadyHeroes } from '../hero/ReadyHeroes';
 import { EquipmentChoice } from './EquipmentChoice';
+import { LimitsRow, MinutesChoice } from './FitChoices';
 import { ExperienceChoice, GoalChoice } from './ProfileChoices';
 import { isValidWeek, WeekChoice } from './WeekChoice';
 import { Wizard, type WizardStep } from './Wizard';
@@ -26,7 +27,7 @@ export function OnboardingWizard({ onDone }: { onDone(): void }): ReactNode {
     <Key extends keyof Profile>(key: Key) =>
     (value: Profile[Key]) =>
       setDraft({ ...draft, [key]: value });
-  const { goal, experience, equipment } = draft;
+  const { goal, experience, equipment, maxMinutes = null, limits = [] } = draft;
 
   const steps: WizardStep[] = [
     {
@@ -68,6 +69,8 @@ export function OnboardingWizard({ onDone }: { onDone(): void }): ReactNode {
             experience={experience ?? 'beginner'}
             onChange={setWeekdays}
           />
+          <MinutesChoice value={maxMinutes} onChange={answer('maxMinutes')} />
+          <LimitsRow value={limits} onChange={answer('limits')} />
           <EquipmentChoice value={equipment} onChange={answer('equipment')} />
         </>
       ),
@@ -80,7 +83,7 @@ export function OnboardingWizard({ onDone }: { onDone(): void }): ReactNode {
       themeId,
       hero,
       weekdays,
-      profile: { ...UNRESTRICTED, goal, experience, equipment, daysPerWeek: weekdays.length },
+      profile: { goal, experience, equipment, maxMinutes, limits, daysPerWeek: weekdays.length },
     });
   }
 

@@ -2,14 +2,7 @@ import { exercises } from '@tokkun/content';
 import { EQUIPMENT, EXPERIENCES, GOALS } from '@tokkun/contract';
 import memoize from 'lodash/memoize';
 
-import {
-  DAYS_PER_WEEK,
-  FIRST_CHOICE_SEED,
-  UNRESTRICTED,
-  generatePlan,
-  getPlanDays,
-  lookupIn,
-} from '..';
+import { DAYS_PER_WEEK, FIRST_CHOICE_SEED, generatePlan, getPlanDays, lookupIn } from '..';
 import type { Plan, Profile, Routine } from '..';
 
 export const exerciseOf = lookupIn(exercises);
@@ -28,7 +21,8 @@ export function profileOf(change: Partial<Profile> = {}): Profile {
     experience: 'beginner',
     equipment: [],
     daysPerWeek: 3,
-    ...UNRESTRICTED,
+    maxMinutes: null,
+    limits: [],
     ...change,
   };
 }
