@@ -19,7 +19,7 @@ export * from './hero/look';
 export * from './hero/palettes';
 export * from './hero/readyHeroes';
 export * from './item';
-export { placePath, repeatAlongPath, taperLines } from './pathData';
+export { mapPath, placePath, repeatAlongPath, taperLines } from './pathData';
 export { drawPiece, drawSkinPiece, type Piece } from './piece';
 export { createCelTones, createSkinTones } from './tones';
 export * from './viewBoxes';
