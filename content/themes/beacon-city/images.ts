@@ -17,6 +17,36 @@ import backdropsDispatch from './backdrops/dispatch.webp';
 import backdropsHarbourGate from './backdrops/harbour-gate.webp';
 import backdropsParadiseTowers from './backdrops/paradise-towers.webp';
 import backdropsTheSinks from './backdrops/the-sinks.webp';
+import castAbaraCalm from './cast/abara-calm.webp';
+import castAbaraHappy from './cast/abara-happy.webp';
+import castAbaraFierce from './cast/abara-fierce.webp';
+import castAbaraSad from './cast/abara-sad.webp';
+import castAbaraSurprised from './cast/abara-surprised.webp';
+import castConnieCalm from './cast/connie-calm.webp';
+import castConnieHappy from './cast/connie-happy.webp';
+import castConnieFierce from './cast/connie-fierce.webp';
+import castConnieSad from './cast/connie-sad.webp';
+import castConnieSurprised from './cast/connie-surprised.webp';
+import castGusCalm from './cast/gus-calm.webp';
+import castGusHappy from './cast/gus-happy.webp';
+import castGusFierce from './cast/gus-fierce.webp';
+import castGusSad from './cast/gus-sad.webp';
+import castGusSurprised from './cast/gus-surprised.webp';
+import castHoldupCalm from './cast/holdup-calm.webp';
+import castHoldupHappy from './cast/holdup-happy.webp';
+import castHoldupFierce from './cast/holdup-fierce.webp';
+import castHoldupSad from './cast/holdup-sad.webp';
+import castHoldupSurprised from './cast/holdup-surprised.webp';
+import castMarqueeCalm from './cast/marquee-calm.webp';
+import castMarqueeHappy from './cast/marquee-happy.webp';
+import castMarqueeFierce from './cast/marquee-fierce.webp';
+import castMarqueeSad from './cast/marquee-sad.webp';
+import castMarqueeSurprised from './cast/marquee-surprised.webp';
+import castPimCalm from './cast/pim-calm.webp';
+import castPimHappy from './cast/pim-happy.webp';
+import castPimFierce from './cast/pim-fierce.webp';
+import castPimSad from './cast/pim-sad.webp';
+import castPimSurprised from './cast/pim-surprised.webp';
 
 export const images = {
   bosses: {
@@ -41,5 +71,36 @@ export const images = {
     'paradise-towers': backdropsParadiseTowers,
     'the-sinks': backdropsTheSinks,
   },
-  cast: {},
+  cast: {
+    'abara-calm': castAbaraCalm,
+    'abara-happy': castAbaraHappy,
+    'abara-fierce': castAbaraFierce,
+    'abara-sad': castAbaraSad,
+    'abara-surprised': castAbaraSurprised,
+    'connie-calm': castConnieCalm,
+    'connie-happy': castConnieHappy,
+    'connie-fierce': castConnieFierce,
+    'connie-sad': castConnieSad,
+    'connie-surprised': castConnieSurprised,
+    'gus-calm': castGusCalm,
+    'gus-happy': castGusHappy,
+    'gus-fierce': castGusFierce,
+    'gus-sad': castGusSad,
+    'gus-surprised': castGusSurprised,
+    'holdup-calm': castHoldupCalm,
+    'holdup-happy': castHoldupHappy,
+    'holdup-fierce': castHoldupFierce,
+    'holdup-sad': castHoldupSad,
+    'holdup-surprised': castHoldupSurprised,
+    'marquee-calm': castMarqueeCalm,
+    'marquee-happy': castMarqueeHappy,
+    'marquee-fierce': castMarqueeFierce,
+    'marquee-sad': castMarqueeSad,
+    'marquee-surprised': castMarqueeSurprised,
+    'pim-calm': castPimCalm,
+    'pim-happy': castPimHappy,
+    'pim-fierce': castPimFierce,
+    'pim-sad': castPimSad,
+    'pim-surprised': castPimSurprised,
+  },
 };
