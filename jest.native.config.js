@@ -25,6 +25,7 @@ function createProject(platform, otherPlatform) {
     testEnvironment: '<rootDir>/test/native/jest/environment.js',
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: {
+      '\\.wav$': '<rootDir>/test/native/jest/soundTransformer.js',
       ...preset.transform,
       [SOURCE_FILE_PATTERN]: ['<rootDir>/test/native/jest/transformer.js', { platform }],
     },

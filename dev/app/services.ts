@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { movableClock } from './controls';
 import { localBillingFor } from './standIns/billing';
 import { browserFiles } from './standIns/browserFiles';
+import { browserSound } from './standIns/browserSound';
 import { switchableNetwork } from './standIns/network';
 import { memoryReminders, memoryRestAlert } from './standIns/notifications';
 import { scenarioSqlite } from './standIns/scenarioSqlite';
@@ -16,6 +17,7 @@ const browserStandIns: Partial<Services> = {
   reminders: memoryReminders,
   restAlert: memoryRestAlert,
   secureStorage: AsyncStorage,
+  sound: browserSound,
 };
 
 export const devServices: Services = {

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { expo } from '../app.json';
 import type { Services } from '../src/services';
+import { deviceSound, deviceSpeech } from './audio';
 import { deviceAuthBrowser } from './authBrowser';
 import { deviceFiles } from './files';
 import { deviceNetwork } from './network';
@@ -21,6 +22,8 @@ export const deviceServices: Omit<Services, 'apiUrl' | 'toast'> = {
   reminders: deviceReminders,
   restAlert: deviceRestAlert,
   secureStorage: deviceSecureStorage,
+  sound: deviceSound,
+  speech: deviceSpeech,
   sqlite: deviceSqlite,
   storage: AsyncStorage,
 };

@@ -10,7 +10,7 @@ import { controls, type Controls } from '../../../dev/app/controls';
 import { expireSubscription } from '../../../dev/app/standIns/billing';
 import { Region } from './region';
 import { clock, dispatchEvent, recordCommit, waitUntilIdle } from './scheduler';
-import { emitAppState, scheduledNotifications } from './system';
+import { emitAppState, playedSounds, scheduledNotifications, spokenTexts } from './system';
 
 /** The whole screen, and the phone around it. */
 export class App extends Region {
@@ -108,6 +108,16 @@ export class App extends Region {
   /** Oldest first. */
   getToasts(): string[] {
     return jest.mocked(Toast.showWithGravity).mock.calls.map(([message]) => message);
+  }
+
+  /** Sound names, oldest first. */
+  getPlayedSounds() {
+    return [...playedSounds];
+  }
+
+  /** Oldest first. */
+  getSpokenTexts() {
+    return [...spokenTexts];
   }
 
   /** The pending expo-notifications requests whose identifier starts with `prefix`. */

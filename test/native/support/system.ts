@@ -9,6 +9,8 @@ export const WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 /** By identifier. */
 export const scheduledNotifications = new Map<string, NotificationRequestInput>();
+export const playedSounds: string[] = [];
+export const spokenTexts: string[] = [];
 
 export function emitAppState(state: AppStateStatus) {
   AppState.currentState = state;
@@ -18,6 +20,8 @@ export function emitAppState(state: AppStateStatus) {
 /** Returns the mocked operating system to the state of a new phone. */
 export async function resetSystem() {
   scheduledNotifications.clear();
+  playedSounds.length = 0;
+  spokenTexts.length = 0;
   await controls.setState(controls.getInitialState());
   await AsyncStorage.clear();
 

@@ -17,7 +17,11 @@ const introspectConfig = memoize((appDirectory) => {
     encoding: 'utf8',
   });
   const { ios, android } = JSON.parse(output)._internal.modResults;
-  return { infoPlist: ios.infoPlist, manifest: android.manifest.manifest };
+  return {
+    infoPlist: ios.infoPlist,
+    entitlements: ios.entitlements,
+    manifest: android.manifest.manifest,
+  };
 });
 
 function getAndroidPermissions({ removed }) {
@@ -40,9 +44,20 @@ describe('permissions', () => {
     expect(keys.filter((key) => key.endsWith('UsageDescription'))).toEqual([]);
   });
 
+  test('iOS declares no background audio', () => {
+    expect(introspectConfig(RELEASE_APP).infoPlist.UIBackgroundModes ?? []).not.toContain('audio');
+  });
+
+  test('iOS lets a rest alert through a Focus', () => {
+    expect(introspectConfig(RELEASE_APP).entitlements).toMatchObject({
+      'com.apple.developer.usernotifications.time-sensitive': true,
+    });
+  });
+
   test('Android requests only what the app uses', () => {
     expect(getAndroidPermissions({ removed: false })).toEqual([
       'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
       'SCHEDULE_EXACT_ALARM',
       'VIBRATE',
     ]);

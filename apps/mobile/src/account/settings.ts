@@ -8,6 +8,10 @@ export const settingsSchema = z.object({
   lastBackupAt: z.number().nullable().default(null),
   /** The plate calculator's bar; null is the standard bar of the unit. */
   barKg: z.number().nonnegative().nullable().default(null),
+  isSoundOn: z.boolean().default(true),
+  isVoiceOn: z.boolean().default(true),
+  /** Silences sounds and voice without changing their switches. */
+  isMuted: z.boolean().default(false),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

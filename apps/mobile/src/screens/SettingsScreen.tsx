@@ -4,6 +4,7 @@ import { useServices } from '../features/data';
 import { AccountSection } from '../features/settings/AccountSection';
 import { ErrorLogRow } from '../features/settings/ErrorLogRow';
 import { ReminderSection } from '../features/settings/ReminderSection';
+import { SoundSection } from '../features/settings/SoundSection';
 import { SubscriptionSection } from '../features/settings/SubscriptionSection';
 import { DataSection } from '../features/transfer/DataSection';
 import type { ScreenProps } from '../navigation/types';
@@ -14,6 +15,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
   return (
     <Screen header={<Header title="Settings" />}>
       <ReminderSection />
+      <SoundSection />
       <DataSection />
       <SubscriptionSection />
       <AccountSection />

@@ -1,6 +1,7 @@
 import type { Entitlement } from '@tokkun/contract';
 
 import type { LocalServices } from '../account/account';
+import type { SoundService, SpeechService } from './audio';
 import type { AuthBrowser } from './authBrowser';
 import type { BillingService } from './billing';
 import type { FileService } from './files';
@@ -24,5 +25,7 @@ export interface Services extends LocalServices {
   reminders: ReminderService;
   restAlert: RestAlertService;
   secureStorage: KeyValueStore;
+  sound: SoundService;
+  speech: SpeechService;
   toast(message: string): void;
 }

@@ -1,0 +1,2 @@
+export * from './MuteButton';
+export * from './useAudio';
