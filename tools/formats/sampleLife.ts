@@ -1,9 +1,11 @@
 import { DEFAULT_HERO } from '@tokkun/art';
+import type { Equipment } from '@tokkun/contract';
 import { changeSettings } from '@tokkun/mobile/src/actions/changeSettings';
 import { saveHero } from '@tokkun/mobile/src/actions/game/changeHero';
 import { claimBoss } from '@tokkun/mobile/src/actions/game/claims';
 import { equipTitle } from '@tokkun/mobile/src/actions/game/equipTitle';
 import { rollPeriods } from '@tokkun/mobile/src/actions/game/rollPeriods';
+import { savePlace } from '@tokkun/mobile/src/actions/plan/places';
 import { importWorkouts, openImport, previewImport } from '@tokkun/mobile/src/actions/transfer';
 import * as workout from '@tokkun/mobile/src/actions/workout';
 import { readLogger } from '@tokkun/mobile/src/queries/workout/readLogger';
@@ -37,7 +39,13 @@ async function beatBoss(trainee: Trainee): Promise<void> {
 }
 
 async function leaveWorkoutRunning(trainee: Trainee): Promise<void> {
-  await workout.startSession(trainee, { kind: 'planned', routineId: 'full-body-a' });
+  const equipment: Equipment[] = ['dumbbell', 'barbell'];
+  await savePlace(trainee, { name: 'Hotel', equipment });
+  await workout.startSession(trainee, {
+    kind: 'planned',
+    routineId: 'full-body-a',
+    changes: { equipment },
+  });
   await workout.addExercises(trainee, ['barbell-shrug']);
   const shrug = (await readLogger(trainee))?.exercises.at(-1);
   const [first, second] = shrug?.sets ?? [];

@@ -14,6 +14,7 @@ import { z, type ZodType } from 'zod';
 import { customExerciseSchema } from '../library';
 
 const count = z.int().nonnegative();
+const equipmentSchema = z.array(z.enum(EQUIPMENT));
 
 const targetSchema: ZodType<Target> = z.object({
   part: z.enum(PLAN_PARTS),
@@ -69,15 +70,17 @@ export const JSON_COLUMNS: Record<string, ZodType> = {
   'themes.data': worldSchema,
   'themes.story': worldStorySchema,
   'character.seen_scene_ids': z.array(z.string()),
-  'training.equipment': z.array(z.enum(EQUIPMENT)),
+  'training.equipment': equipmentSchema,
   'training.limits': z.array(z.enum(LIMITS)),
   'training.earned_exercise_ids': z.array(z.string()),
+  'places.equipment': equipmentSchema,
   'schedules.days': z.array(z.object({ weekday: count.max(6), routineId: z.string().nullable() })),
   'schedules.rotation': z.array(z.string()),
   'hero.look': heroLookSchema,
   'hero.gear_ids': z.array(z.string()),
   'imports.created_exercise_ids': z.array(z.string()),
   'imports.matches': z.array(z.tuple([z.string(), z.string()])),
+  'sessions.equipment': equipmentSchema,
   'sessions.import_key': fingerprintSchema,
   'session_exercises.target': targetSchema,
   'session_exercises.advice': z.union(
