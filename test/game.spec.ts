@@ -8,7 +8,7 @@ test('acceptance 2: without a subscription, Start opens the Paywall', async ({ a
   await expect(app.text('Unlock your training')).toBeVisible();
   await inspect('home-locked');
 
-  const locked = ['Start', 'Other ways to train', /^Rift lord/, /^0 \/ 1 hunt/, /Your chronicle/];
+  const locked = ['Start', 'Other ways to train', /^Rift lord/, /^Train once/, /Your chronicle/];
   for (const control of [...locked.map((name) => app.button(name)), app.tab('Raids, locked')]) {
     await control.click();
     await expect(app.button('Subscribe')).toBeVisible();

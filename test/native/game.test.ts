@@ -155,14 +155,16 @@ describe('a mission', () => {
     await app.press('Back');
 
     await openBattles(app, 'boss');
-    await app.press('Light patrols');
+    await app.press('Patrols (easy sessions)');
     await app.press(/^Desk reset/);
     await app.press('Start');
-    expect(app.getToasts()).toEqual([expect.stringContaining('This patrol is still running')]);
+    expect(app.getToasts()).toEqual([
+      expect.stringContaining('This easy session is still running'),
+    ]);
     expect(app.getNames('heading')).toContain('Morning wake-up');
     await app.press('Abandon');
     await app.sheet.press('Abandon');
-    expect(app.getNames('heading')).toContain('Light patrols');
+    expect(app.getNames('heading')).toContain('Patrols (easy sessions)');
     await app.goBack();
     expect(await readXpOnHome(app)).toBe(0);
     expect(app.has('button', 'Start')).toBe(true);

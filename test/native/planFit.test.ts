@@ -70,7 +70,7 @@ test('the logger’s swap obeys a limit', async () => {
 test('no floor work hides the missions that are done lying down', async () => {
   const app = await openPlanWithLimit('No floor work');
   await app.selectTab(/^Tue 2/);
-  await app.press(/^Light /);
+  await app.press(/\(easy sessions\)/);
   expect(app.getText()).toContain('Morning wake-up');
   expect(app.getText()).not.toContain('Evening wind-down');
 });

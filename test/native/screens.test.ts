@@ -1,5 +1,7 @@
 import { themes } from '@tokkun/content';
 import { stackScreens } from '@tokkun/mobile/src/navigation/AppStack';
+import { PLAIN_WORDS } from '@tokkun/mobile/src/utils/terms';
+import compact from 'lodash/compact';
 import escapeRegExp from 'lodash/escapeRegExp';
 import { View } from 'react-native';
 
@@ -103,9 +105,10 @@ test('a render error shows the recovery screen, and trying again carries on', as
   expect(app.getText()).toContain('990 XP');
 });
 
-describe('each world uses only its own terms', () => {
+describe('each world uses only its own terms and the plain words', () => {
   /** What i18next shows for a term that it does not have. */
-  const UNTRANSLATED = /\b(quests?|boss(es)?|missions?|story|chapter|streak|restDay|battles)\b/i;
+  const UNTRANSLATED = /\b(missions?|chapter|restDay|battles)\b/i;
+  const PLAIN_WORD_PATTERN = new RegExp(compact(Object.values(PLAIN_WORDS)).join('|'), 'gi');
 
   const sortLongestFirst = (texts: string[]) => texts.sort((a, b) => b.length - a.length);
   const collectStrings = (value: unknown): string[] =>
@@ -149,8 +152,8 @@ describe('each world uses only its own terms', () => {
 
     function expectOwnTerms(expectedPhrase: string) {
       const wording = prose.reduce((rest, text) => rest.replaceAll(text, ''), app.getWording());
-      expect(wording).toMatch(new RegExp(expectedPhrase, 'i'));
-      const otherWording = wording.replace(ownTermPattern, '');
+      expect(wording).toMatch(new RegExp(escapeRegExp(expectedPhrase), 'i'));
+      const otherWording = wording.replace(ownTermPattern, '').replace(PLAIN_WORD_PATTERN, '');
       expect(otherWording.match(foreignTermPattern)).toBeNull();
       expect(otherWording.match(UNTRANSLATED)).toBeNull();
     }
@@ -162,12 +165,12 @@ describe('each world uses only its own terms', () => {
     await logPushUps(app, 1, 1);
     expectOwnTerms(`${terms.chapter} 1 complete`);
     await app.press('Done');
-    expectOwnTerms(`Today’s ${terms.workout}`);
+    expectOwnTerms(`Today’s ${terms.workout} (workout)`);
     await openBattles(app, 'boss');
     await app.emitLayout();
-    expectOwnTerms(`Rank E ${terms.boss}`);
+    expectOwnTerms(`Rank E ${terms.boss} (boss)`);
     await openBattles(app, 'quests');
-    expectOwnTerms(`New ${terms.quests} arrive`);
+    expectOwnTerms(`${terms.quests} Quests`);
     await openBattles(app, 'story');
     expectOwnTerms(`${terms.chapter} 2 New`);
   });

@@ -103,7 +103,7 @@ describe('reminders', () => {
     await enableReminders(app);
     expect(getNextTimes()).toEqual(['Mon 1 18:00', 'Wed 3 18:00', 'Fri 5 18:00']);
     expect(app.getNotifications('reminder')[0].content).toMatchObject({
-      title: expect.stringMatching(/^Hunt today/),
+      title: expect.stringMatching(/^Hunt \(workout\) today/),
       body: worldLine(themes[0], 'reminder', '2026-06-01'),
     });
   });

@@ -15,7 +15,7 @@ test('tour: a new trainee’s game', async ({ app, page, inspect }) => {
   await expect(game.heading('Within reach')).toBeVisible();
   await inspect('boss');
 
-  await app.tap('Light patrols');
+  await app.tap('Patrols (easy sessions)');
   await inspect('missions');
   await app.tap(/^Morning wake-up/);
   await inspect('mission-preview');
@@ -25,13 +25,13 @@ test('tour: a new trainee’s game', async ({ app, page, inspect }) => {
   await inspect('mission-player');
   await app.tap('Abandon');
   await app.tap('Abandon', page.getByRole('dialog'));
-  await expect(game.heading('Light patrols')).toBeVisible();
+  await expect(game.heading('Patrols (easy sessions)')).toBeVisible();
   await app.tap('Back');
 
   await app.setNow('2026-06-07T09:00-04:00');
   await expect(game.heading('Out of reach this week')).toBeVisible();
   await app.tab('Home').click();
-  await expect(game.heading('Night off today')).toBeVisible();
+  await expect(game.heading('Night off (rest day) today')).toBeVisible();
   await inspect('home-rest-day');
   await app.expireSubscription();
   await expect(app.text('Your subscription has ended')).toBeVisible();

@@ -31,7 +31,7 @@ export function logPushUps(app: App, setCount: number, reps: number) {
 /** From Home to the list of missions. */
 export async function openMissions(app: App) {
   await app.press('Other ways to train');
-  await app.sheet.press(/^Light /);
+  await app.sheet.press(/\(easy sessions\)/);
 }
 
 /** From Home to the player. */

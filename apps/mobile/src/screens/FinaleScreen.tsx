@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Loaded, useRead } from '../features/data';
+import { WorldChange } from '../features/character/WorldChange';
+import { Loaded, useCatalog, useRead } from '../features/data';
 import { useHero } from '../features/hero/useHero';
-import { DoneButton } from '../features/results/DoneButton';
 import { Headline } from '../features/results/Headline';
 import { FinaleStage } from '../features/story/FinaleStage';
 import { FinaleTotals } from '../features/story/FinaleTotals';
@@ -10,10 +10,13 @@ import { NextWorld } from '../features/story/NextWorld';
 import type { ScreenProps } from '../navigation/types';
 import { readFinale } from '../queries/game/readFinale';
 import { useWorld } from '../theme/WorldProvider';
-import { Screen } from '../ui';
+import { Button, DoubleTapGuard, Screen } from '../ui';
 
 export function FinaleScreen({ navigation }: ScreenProps<'Finale'>): ReactNode {
-  const { name, rankNames } = useWorld();
+  const world = useWorld();
+  const catalog = useCatalog();
+  const read = useRead(readFinale);
+  const nextWorld = read.data?.nextWorldId ? catalog.theme(read.data.nextWorldId) : null;
   const hero = useHero();
   const goHome = (): void => navigation.popTo('Tabs', { screen: 'Home' });
 
@@ -24,26 +27,27 @@ export function FinaleScreen({ navigation }: ScreenProps<'Finale'>): ReactNode {
   }
 
   return (
-    <Screen hero={<FinaleStage hero={hero} />} footer={<DoneButton onPress={navigation.goBack} />}>
-      <Loaded read={useRead(readFinale)}>
+    <Screen
+      hero={<FinaleStage hero={hero} />}
+      footer={
+        <DoubleTapGuard>
+          {nextWorld && <WorldChange from={world} to={nextWorld} onChanged={goHome} />}
+          <Button label="Done" variant="plain" small onPress={navigation.goBack} />
+        </DoubleTapGuard>
+      }
+    >
+      <Loaded read={read}>
         {(finale) =>
           finale &&
           hero && (
             <>
               <Headline
-                label={`${name} complete`}
-                title={`${hero.name}, ${rankNames[finale.rank]}`}
+                label={`${world.name} complete`}
+                title={`${hero.name}, ${world.rankNames[finale.rank]}`}
                 line="You did every bit of this yourself."
               />
               <FinaleTotals {...finale} />
-              {finale.nextWorldId && (
-                <NextWorld
-                  worldId={finale.nextWorldId}
-                  hero={hero}
-                  onEntered={goHome}
-                  onBrowse={browseWorlds}
-                />
-              )}
+              {nextWorld && <NextWorld world={nextWorld} hero={hero} onBrowse={browseWorlds} />}
             </>
           )
         }

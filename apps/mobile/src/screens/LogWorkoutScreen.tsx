@@ -11,7 +11,6 @@ import { SessionEditor } from '../features/history/SessionEditor';
 import type { SessionForm } from '../features/history/SessionFields';
 import { BEFORE_FIRST_DAY_HINT } from '../features/history/stakes';
 import type { ScreenProps } from '../navigation/types';
-import { useTerms } from '../theme/useTerms';
 import { Header, Screen } from '../ui';
 
 const TITLE = 'Log a past workout';
@@ -30,7 +29,6 @@ export function LogWorkoutScreen({ navigation, route }: ScreenProps<'LogWorkout'
   const { routineId } = route.params;
   const { now } = useAccount();
   const { toast } = useServices();
-  const { term } = useTerms();
   const read = useRead(preparePastWorkout, routineId);
   if (!read.data) {
     return (
@@ -44,7 +42,7 @@ export function LogWorkoutScreen({ navigation, route }: ScreenProps<'LogWorkout'
   function getHint(day: LocalDate): string {
     if (isBeforeFirstDay(stakes, day)) return BEFORE_FIRST_DAY_HINT;
     return getOpenCreditDate(day, stakes.today)
-      ? `It counts for your XP, your streak and this week’s ${term('boss')}. Remove anything that you did not do.`
+      ? 'It counts for your XP, your streak and this week’s boss. Remove anything that you did not do.'
       : 'It counts for your XP and your streak. That week is over, so it deals no damage.';
   }
 

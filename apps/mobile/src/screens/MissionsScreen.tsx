@@ -8,7 +8,7 @@ import { Header, Screen } from '../ui';
 
 export function MissionsScreen(): ReactNode {
   return (
-    <Screen header={<Header title={`Light ${useTerms().term('missions')}`} />}>
+    <Screen header={<Header title={useTerms().capitalTerm('missions')} />}>
       <Loaded read={useRead(readMissions)}>
         {(missions) => <MissionList missions={missions} />}
       </Loaded>

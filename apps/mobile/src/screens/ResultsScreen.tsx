@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
 
 import type { GameOutcome } from '../actions/game/creditSession';
@@ -28,7 +29,9 @@ function highlightOf(game: GameOutcome): { hero: ReactNode; title?: string; line
 
 export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): ReactNode {
   const { result } = route.params;
-  const complete = `${useTerms().capitalTerm(termOfSession(result.kind))} complete`;
+  const sessionTerm = useTerms().splitTerm(termOfSession(result.kind));
+  const plainWord = /workout/i.test(result.name) ? undefined : sessionTerm.caption;
+  const complete = `${sessionTerm.label} complete`;
   const isToday = result.day === useAccount().today();
   const label = isToday ? result.name : `${result.name} · ${formatDate(result.day, 'ddd D MMM')}`;
   const { hero, title = complete, line } = highlightOf(result.game);
@@ -37,7 +40,7 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
       hero={hero}
       footer={<DoneButton onPress={() => navigation.popTo('Tabs', { screen: 'Home' })} />}
     >
-      <Headline label={label} title={title} line={line} />
+      <Headline label={compact([plainWord, label]).join(' · ')} title={title} line={line} />
       <CastLine reaction={result.game.reaction} />
       <SessionGains result={result} />
     </Screen>

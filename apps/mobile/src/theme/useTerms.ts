@@ -2,24 +2,26 @@ import type { Term } from '@tokkun/contract';
 import upperFirst from 'lodash/upperFirst';
 import { useTranslation } from 'react-i18next';
 
-import { formatCount } from '../utils/format';
+import { findPlainWord, formatTerm } from '../utils/terms';
 
-const PLURALS = { workout: 'workouts', quest: 'quests', boss: 'bosses', mission: 'missions' };
-
+/** For headings and buttons. Sentences and counts use the plain word alone. */
 export interface Terms {
-  /** "hunt" */
+  /** "hunt (workout)" */
   term(key: Term): string;
-  /** "Hunt" */
+  /** "Hunt (workout)" */
   capitalTerm(key: Term): string;
-  /** "3 hunts" */
-  countedTerm(count: number, key: keyof typeof PLURALS): string;
+  /** "Hunt" and "Workout", for a layout that gives each its own line. */
+  splitTerm(key: Term): { label: string; caption: string | undefined };
 }
 
 export function useTerms(): Terms {
   const { t } = useTranslation();
   return {
-    term: (key) => t(key),
-    capitalTerm: (key) => upperFirst(t(key)),
-    countedTerm: (count, key) => formatCount(count, t(key), t(PLURALS[key])),
+    term: (key) => formatTerm(key, t(key)),
+    capitalTerm: (key) => upperFirst(formatTerm(key, t(key))),
+    splitTerm(key) {
+      const plainWord = findPlainWord(key, t(key));
+      return { label: upperFirst(t(key)), caption: plainWord && upperFirst(plainWord) };
+    },
   };
 }

@@ -13,7 +13,7 @@ interface SegmentedProps<Value> {
   label: string;
   /** Tabs switch what is shown; a choice sets a value. */
   kind?: 'tabs' | 'choice';
-  options: readonly { value: Value; label: string; spokenLabel?: string }[];
+  options: readonly { value: Value; label: string; caption?: string; spokenLabel?: string }[];
   value: Value | null;
   onChange(value: NoInfer<Value>): void;
 }
@@ -48,6 +48,11 @@ export function Segmented<Value extends string | number>({
             <Text variant="strong" tone={selected ? 'accent' : 'muted'} center>
               {option.label}
             </Text>
+            {option.caption && (
+              <Text variant="caption" tone={selected ? 'text' : 'muted'} center>
+                {option.caption}
+              </Text>
+            )}
           </Touchable>
         );
       })}

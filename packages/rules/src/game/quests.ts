@@ -1,8 +1,8 @@
-import { QUEST_TYPES, type QuestType } from '@tokkun/contract';
+import { QUEST_TYPES, type QuestType, type World } from '@tokkun/contract';
 import sumBy from 'lodash/sumBy';
 import without from 'lodash/without';
 
-import type { LocalDate } from '../calendar';
+import { weekdayOf, type LocalDate } from '../calendar';
 import type { TrainingCalendar } from '../trainingCalendar';
 import { QUESTS } from './balance';
 import { periodStartOf, type QuestScope } from './periods';
@@ -30,6 +30,8 @@ export interface QuestWork extends WorkTotals {
 }
 
 type QuestCounts = Record<QuestType, number>;
+
+const MAX_DAILY_WORDINGS_PER_WEEK = 3;
 
 const ONE_MISSION: QuestCounts = { sessions: 1, reps: 0, streak: 1, minutes: QUESTS.restMinutes };
 
@@ -75,6 +77,20 @@ export function newQuests(
     rewardXp: getQuestXp(scope, workouts.length, defeatedHp),
     claimed: false,
   }));
+}
+
+/**
+ * The world's name and line for `quest`. A daily quest shares them with neither yesterday's nor the
+ * week's: it cycles through those that follow the week's, and Sunday takes the first of them.
+ */
+export function selectQuestWording(
+  world: World,
+  { type, scope, periodStart }: Pick<Quest, 'type' | 'scope' | 'periodStart'>,
+): { name: string; line: string } {
+  const wordings = world.quests[type];
+  const cycleLength = Math.min(MAX_DAILY_WORDINGS_PER_WEEK, wordings.length - 1);
+  const offset = scope === 'daily' ? 1 + (weekdayOf(periodStart) % cycleLength) : 0;
+  return takeTurn(wordings, weekNumber(periodStart) + offset);
 }
 
 function countWork(

@@ -54,7 +54,7 @@ export function claimQuest(account: Account, id: string): Promise<Claim | null> 
     const quest = quests.find((candidate) => questId(candidate) === id);
     if (!quest) throw new UserError('This reward has expired.');
     if (questStanding(quest, sessions, calendar).status === 'open') {
-      throw new UserError(`This ${theme.terms.quest} is not complete yet.`);
+      throw new UserError('This quest is not complete yet.');
     }
     return questReward(theme.id, quest);
   });
@@ -62,11 +62,11 @@ export function claimQuest(account: Account, id: string): Promise<Claim | null> 
 
 /** Pays for that week's defeated boss, however long ago. Null when it has been paid already. */
 export function claimBoss(account: Account, weekStart: LocalDate): Promise<Claim | null> {
-  return claim(account, async (sql, { character, theme, today }) => {
+  return claim(account, async (sql, { character, today }) => {
     const fight = await findFight(sql, weekStart);
     if (fight?.claimed) return null;
     if (!fight || fight.hp > 0 || weekStart > today) {
-      throw new UserError(`This ${theme.terms.boss} has not been defeated.`);
+      throw new UserError('This boss has not been defeated.');
     }
     await saveFight(sql, { ...fight, claimed: true });
     const earlierVictories = await countTimesEarned(sql, fight.boss.title);

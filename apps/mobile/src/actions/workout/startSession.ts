@@ -85,7 +85,7 @@ async function plannedOutline(sql: Sql, account: Account, source: PlannedSource)
 async function missionOutline(sql: Sql, account: Account, missionId: string): Promise<Outline> {
   const missions = await selectMissions(sql, account);
   const mission = missions.find(({ id }) => id === missionId);
-  if (!mission) throw new UserError('That mission is no longer on offer.');
+  if (!mission) throw new UserError('That easy session is no longer on offer.');
   const exercises = mission.steps.map(({ exerciseId, sets, seconds }) => {
     const { stat, logging } = account.catalog.getState().exercise(exerciseId);
     const timedSets = times(sets, () => ({ ...EMPTY_SET, seconds }));

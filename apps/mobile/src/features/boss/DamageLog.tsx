@@ -2,21 +2,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { BossView } from '../../queries/game/readBoss';
-import { useTerms } from '../../theme/useTerms';
 import { Card, Row, Text } from '../../ui';
 import { formatDate } from '../../utils/format';
 
 export function DamageLog({ hits }: { hits: BossView['damageLog'] }): ReactNode {
-  const { term } = useTerms();
   return (
     <Card>
       <Text variant="label" role="heading">
         Damage log
       </Text>
       {hits.length === 0 && (
-        <Text tone="muted">
-          Not a scratch yet. Every {term('workout')} deals half its XP as damage.
-        </Text>
+        <Text tone="muted">Not a scratch yet. Every workout deals half its XP as damage.</Text>
       )}
       {hits.map(({ sessionId, finishedOn, name, damage }) => (
         <Row key={sessionId} accessible gap="md">

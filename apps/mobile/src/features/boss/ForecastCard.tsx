@@ -8,8 +8,8 @@ import { forecastText } from './forecastText';
 
 export function ForecastCard({ forecast }: { forecast: Forecast }): ReactNode {
   const navigation = useNavigation();
-  const terms = useTerms();
-  const { title, message } = forecastText(forecast, terms);
+  const { capitalTerm } = useTerms();
+  const { title, message } = forecastText(forecast);
   return (
     <Card tone={forecast.outlook === 'out-of-reach' ? undefined : 'accent'}>
       <Stack gap="xs">
@@ -19,7 +19,7 @@ export function ForecastCard({ forecast }: { forecast: Forecast }): ReactNode {
         <Text tone="muted">{message}</Text>
       </Stack>
       <Button
-        label={`Light ${terms.term('missions')}`}
+        label={capitalTerm('missions')}
         icon="leaf"
         variant={forecast.missionsToday > 0 ? 'primary' : 'secondary'}
         small

@@ -33,7 +33,7 @@ export function Spoils({ fight }: { fight: FightView }): ReactNode {
         <Badge
           tone="gold"
           icon="trending-up"
-          label={`+${BOSS.statBonus} to ${BOSS.statsRaised} stats`}
+          label={`Your ${BOSS.statsRaised} lowest stats each rise by ${BOSS.statBonus}`}
         />
         <Badge tone="gold" icon="ribbon" label={`Title: ${fight.boss.title}`} />
       </Row>

@@ -3,7 +3,6 @@ import { addDays, type LocalDate } from '@tokkun/rules';
 import { useState, type ReactNode } from 'react';
 
 import { pauseTraining } from '../../actions/plan';
-import { useTerms } from '../../theme/useTerms';
 import { Button, Header, Screen, Section, Segmented, Text } from '../../ui';
 import { DateField } from '../../ui/DateField';
 import { useAccount, useAction, useClock, useServices } from '../data';
@@ -17,7 +16,6 @@ const END_OPTIONS = [
 
 export function PauseForm(): ReactNode {
   const navigation = useNavigation();
-  const { term } = useTerms();
   const { toast } = useServices();
   const today = useClock(useAccount().today);
   const [chosenFirstDay, setFirstDay] = useState(today);
@@ -44,7 +42,7 @@ export function PauseForm(): ReactNode {
     >
       <Text tone="muted">
         Ill, injured or away? Paused days are rest days: your streak is safe, and you get no
-        reminders. Each week’s {term('boss')} comes and goes as usual.
+        reminders. Each week’s boss comes and goes as usual.
       </Text>
       <DateField label="First day" value={firstDay} minDate={today} onChange={setFirstDay} />
       <Section title="Until">

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { equipTitle } from '../../actions/game/equipTitle';
 import { readTitles, type TitleView } from '../../queries/game/readTitles';
 import { colors, radius } from '../../theme/tokens';
-import { useTerms } from '../../theme/useTerms';
 import { Notice, Text } from '../../ui';
 import { useAction, usePagedRead } from '../data';
 import { PagedCards } from './PagedCards';
@@ -13,7 +12,6 @@ import { TROPHIES_PER_SHELF, Trophy } from './Trophy';
 const SHELF_COLOR = '#7A4E2D';
 
 export function TrophyShelf(): ReactNode {
-  const { term } = useTerms();
   const titles = usePagedRead(readTitles);
   const equip = useAction(equipTitle);
 
@@ -39,7 +37,7 @@ export function TrophyShelf(): ReactNode {
         <Notice
           icon="trophy-outline"
           title="No titles yet"
-          message={`Your first ${term('workout')} earns one. More come from the ${term('story')} and from the ${term('bosses')} you defeat.`}
+          message="Your first workout earns one. More come from the story and from the bosses you defeat."
         />
       }
     />

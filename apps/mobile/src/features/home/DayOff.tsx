@@ -15,17 +15,19 @@ import { StartButton } from './StartButton';
 /** Leads with light work, since more lifting is not what a day off is for. */
 export function DayOff({ today: { workout } }: { today: TodayView }): ReactNode {
   const navigation = useNavigation();
-  const { term } = useTerms();
+  const { capitalTerm } = useTerms();
   const locked = useAccess() === 'locked';
   return (
     <Stack gap="md" style={styles.options}>
       <Row gap="xs">
-        <Button
-          label={`Light ${term('missions')}`}
-          icon={locked ? 'lock-closed' : 'leaf'}
-          grow
-          onPress={() => navigation.navigate(locked ? 'Paywall' : 'Missions')}
-        />
+        <Stack grow>
+          <Button
+            label={capitalTerm('missions')}
+            icon={locked ? 'lock-closed' : 'leaf'}
+            small
+            onPress={() => navigation.navigate(locked ? 'Paywall' : 'Missions')}
+          />
+        </Stack>
         <OtherWorkouts />
       </Row>
       {workout && <NextWorkoutRow workout={workout} />}

@@ -14,7 +14,7 @@ const [SHORTEST_MINUTES] = SESSION_MINUTES_OPTIONS;
 /** `routine` is the workout that is due today, if any. */
 export function OtherWorkouts({ routine }: { routine?: Routine }): ReactNode {
   const navigation = useNavigation();
-  const { term } = useTerms();
+  const { capitalTerm } = useTerms();
   const start = useStartSession();
   const locked = useAccess() === 'locked';
   const [sheet, setSheet] = useState<'menu' | 'log' | 'time' | 'place' | null>(null);
@@ -52,7 +52,7 @@ export function OtherWorkouts({ routine }: { routine?: Routine }): ReactNode {
               onPress: () => setSheet('place'),
             },
             {
-              label: `Light ${term('missions')}`,
+              label: capitalTerm('missions'),
               detail: 'Guided mobility, easy cardio or core',
               icon: 'leaf-outline',
               onPress: () => navigation.navigate('Missions'),

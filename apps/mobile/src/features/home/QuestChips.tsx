@@ -34,13 +34,13 @@ function QuestChip({ quest }: { quest: QuestView }): ReactNode {
   const { status } = quest;
   const claimable = status === 'complete';
   const texts = {
-    open: tallyText(quest),
+    open: quest.task,
     complete: `Claim ${quest.rewardXp} XP`,
     claimed: 'Claimed',
   };
   return (
     <Card
-      aria-label={`${texts[status]}: ${quest.name}`}
+      aria-label={`${texts[status]}: ${quest.name}, ${tallyText(quest)}`}
       tone={claimable ? 'gold' : undefined}
       gap="sm"
       padding="md"

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { SessionKind } from '@tokkun/rules';
 
 import { startSession, type SessionSource } from '../../actions/workout';
-import { useTerms } from '../../theme/useTerms';
+import { PLAIN_WORDS } from '../../utils/terms';
 import { useAction, useServices, type Task } from '../data';
 
 export const playerOf = (kind: SessionKind): 'MissionPlayer' | 'Logger' =>
@@ -15,12 +15,13 @@ export const termOfSession = (kind: SessionKind): 'mission' | 'workout' =>
 export function useStartSession(): Task<[SessionSource]> {
   const navigation = useNavigation();
   const { toast } = useServices();
-  const { term } = useTerms();
   return useAction(startSession, ({ kind, resumed }) => {
     // The second tap of a double tap finds the session that the first one began.
     if (resumed && !navigation.isFocused()) return;
     if (resumed) {
-      toast(`This ${term(termOfSession(kind))} is still running. Finish or abandon it first.`);
+      toast(
+        `This ${PLAIN_WORDS[termOfSession(kind)]} is still running. Finish or abandon it first.`,
+      );
     }
     navigation.navigate(playerOf(kind));
   });

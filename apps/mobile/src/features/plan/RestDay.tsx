@@ -6,7 +6,7 @@ import { Button, Card, Text } from '../../ui';
 
 export function RestDay(): ReactNode {
   const navigation = useNavigation();
-  const { term, capitalTerm } = useTerms();
+  const { capitalTerm } = useTerms();
   return (
     <Card role="tabpanel" aria-label={capitalTerm('restDay')}>
       <Text variant="heading" role="heading">
@@ -17,7 +17,7 @@ export function RestDay(): ReactNode {
         keep it easy.
       </Text>
       <Button
-        label={`Light ${term('missions')}`}
+        label={capitalTerm('missions')}
         icon="leaf"
         variant="secondary"
         small

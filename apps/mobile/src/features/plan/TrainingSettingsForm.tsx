@@ -4,7 +4,6 @@ import isEqual from 'lodash/isEqual';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { changeTrainingSettings } from '../../actions/plan';
-import { useTerms } from '../../theme/useTerms';
 import { Button, ConfirmSheet, Header, Screen, Section } from '../../ui';
 import { DiscardSheet } from '../../ui/DiscardSheet';
 import { shortWeekdayName } from '../../utils/format';
@@ -24,7 +23,6 @@ export function TrainingSettingsForm({
   weekdays: savedWeekdays,
 }: TrainingSettingsFormProps): ReactNode {
   const navigation = useNavigation();
-  const { term } = useTerms();
   const [draft, setDraft] = useState(profile);
   const [weekdays, setWeekdays] = useState(savedWeekdays);
   const [stage, setStage] = useState<'editing' | 'confirming' | 'saved'>('editing');
@@ -75,7 +73,7 @@ export function TrainingSettingsForm({
       {stage === 'confirming' && (
         <ConfirmSheet
           title="Build a new plan?"
-          message={`It replaces your current plan and its swaps from today. You will train on ${weekdays.map(shortWeekdayName).join(', ')}. Your harder versions, history and records stay, and so do this week’s ${term('boss')} and ${term('quests')}.`}
+          message={`It replaces your current plan and its swaps from today. You will train on ${weekdays.map(shortWeekdayName).join(', ')}. Your harder versions, history and records stay, and so do this week’s boss and quests.`}
           confirmLabel="Build new plan"
           busy={save.busy}
           onConfirm={() => save.run(draft, weekdays)}

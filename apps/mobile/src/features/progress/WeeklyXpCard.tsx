@@ -5,16 +5,14 @@ import { BarChart } from 'react-native-chart-kit/v2';
 
 import type { WeekXp } from '../../db/xpRepo';
 import { space } from '../../theme/tokens';
-import { useTerms } from '../../theme/useTerms';
 import { Card, Stack, Text } from '../../ui';
-import { formatDate, formatNumber } from '../../utils/format';
+import { formatCount, formatDate, formatNumber } from '../../utils/format';
 import { ChartFrame } from './ChartFrame';
 
 /** Keeps the axis sensible before there is much to draw. */
 const LOWEST_CEILING = 200;
 
 export function WeeklyXpCard({ weeks }: { weeks: WeekXp[] }): ReactNode {
-  const { countedTerm, term } = useTerms();
   const thisWeek = weeks.length - 1;
   const [chosen, setChosen] = useState(thisWeek);
   const bars = weeks.map((week) => ({ ...week, label: formatDate(week.weekStart, 'D MMM') }));
@@ -23,7 +21,7 @@ export function WeeklyXpCard({ weeks }: { weeks: WeekXp[] }): ReactNode {
   if (!week) return null;
 
   const sources = compact([
-    countedTerm(week.sessions, 'workout'),
+    formatCount(week.sessions, 'workout'),
     week.rewardXp > 0 && `${formatNumber(week.rewardXp)} XP from rewards`,
   ]);
   return (
@@ -36,7 +34,7 @@ export function WeeklyXpCard({ weeks }: { weeks: WeekXp[] }): ReactNode {
           {formatNumber(week.xp)} XP
         </Text>
         <Text variant="caption">
-          {most > 0 ? sources.join(' · ') : `Your next ${term('workout')} starts this chart.`}
+          {most > 0 ? sources.join(' · ') : 'Your next workout starts this chart.'}
         </Text>
       </Stack>
       <ChartFrame>

@@ -3,7 +3,6 @@ import upperFirst from 'lodash/upperFirst';
 import { useState, type ReactNode } from 'react';
 
 import type { QuestList } from '../../queries/game/readQuests';
-import { useTerms } from '../../theme/useTerms';
 import { Badge, Row, Segmented, Stack, Text } from '../../ui';
 import { QuestCard } from './QuestCard';
 import { useTimeLeft } from './useTimeLeft';
@@ -14,7 +13,6 @@ const countClaimable = ({ quests }: QuestList): number =>
   quests.filter(({ status }) => status === 'complete').length;
 
 export function QuestBoard({ lists }: { lists: Record<QuestScope, QuestList> }): ReactNode {
-  const { term } = useTerms();
   const [scope, setScope] = useState(
     QUEST_SCOPES.find((candidate) => countClaimable(lists[candidate]) > 0) ?? 'daily',
   );
@@ -41,7 +39,7 @@ export function QuestBoard({ lists }: { lists: Record<QuestScope, QuestList> }):
         <QuestCard key={quest.id} quest={quest} />
       ))}
       <Text variant="caption" center>
-        New {term('quests')} arrive {RENEWALS[scope]}. Rewards not claimed by then expire.
+        New quests arrive {RENEWALS[scope]}. Rewards not claimed by then expire.
       </Text>
     </Stack>
   );

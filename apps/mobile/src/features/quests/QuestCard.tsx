@@ -17,6 +17,13 @@ export const QUEST_ICONS: Record<QuestType, IconName> = {
   minutes: 'stopwatch',
 };
 
+const QUEST_HINTS: Record<QuestType, string> = {
+  sessions: 'Any workout or easy session counts.',
+  reps: 'Every rep of every exercise counts.',
+  streak: 'Each day you train adds one. Rest days do not break it.',
+  minutes: 'Cardio, stretches and holds count. Lifting and resting do not.',
+};
+
 export function QuestCard({ quest }: { quest: QuestView }): ReactNode {
   const claim = useClaim(claimQuest);
   const { name, status, progress, target, unit } = quest;
@@ -38,6 +45,7 @@ export function QuestCard({ quest }: { quest: QuestView }): ReactNode {
           <Badge label={`+${quest.rewardXp} XP`} tone={tone} />
         </Row>
         <Tally progress={progress} target={target} unit={unit} tone={tone} />
+        {status === 'open' && <Text variant="caption">{QUEST_HINTS[quest.type]}</Text>}
       </Stack>
       {status !== 'open' && (
         <ClaimButton

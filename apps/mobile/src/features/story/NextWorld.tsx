@@ -1,21 +1,17 @@
+import type { World } from '@tokkun/contract';
 import type { ReactNode } from 'react';
 
-import { useWorld, WorldProvider } from '../../theme/WorldProvider';
+import { WorldProvider } from '../../theme/WorldProvider';
 import { Button, HeroPortrait, Section, Text, type HeroAppearance } from '../../ui';
-import { WorldChange } from '../character/WorldChange';
-import { useCatalog } from '../data';
 import { Poster, POSTER_FIGURE_WIDTH } from './Poster';
 
 interface NextWorldProps {
-  worldId: string;
+  world: World;
   hero: HeroAppearance | undefined;
-  onEntered(): void;
   onBrowse(): void;
 }
 
-export function NextWorld({ worldId, hero, onEntered, onBrowse }: NextWorldProps): ReactNode {
-  const currentWorld = useWorld();
-  const world = useCatalog().theme(worldId);
+export function NextWorld({ world, hero, onBrowse }: NextWorldProps): ReactNode {
   return (
     <WorldProvider world={world}>
       <Section title="Your next world">
@@ -27,7 +23,6 @@ export function NextWorld({ worldId, hero, onEntered, onBrowse }: NextWorldProps
           }
         />
         <Text tone="muted">{world.premise}</Text>
-        <WorldChange from={currentWorld} to={world} onChanged={onEntered} />
         <Button label="See all worlds" variant="plain" small onPress={onBrowse} />
       </Section>
     </WorldProvider>

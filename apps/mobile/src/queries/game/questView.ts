@@ -1,16 +1,13 @@
-import type { World } from '@tokkun/contract';
 import {
   questId,
   questStanding,
-  takeTurn,
-  weekNumber,
-  weekdayOf,
+  selectQuestWording,
   type Quest,
   type QuestStatus,
   type QuestWork,
 } from '@tokkun/rules';
-import without from 'lodash/without';
 
+import { formatCount } from '../../utils/format';
 import type { GameState } from './gameState';
 import { getUnit } from './units';
 
@@ -19,6 +16,8 @@ export interface QuestView extends Omit<Quest, 'claimed'> {
   id: string;
   name: string;
   line: string;
+  /** "Do 100 reps". */
+  task: string;
   /** "Do 100 reps today". */
   objective: string;
   /** The word after "60 / 100". */
@@ -28,24 +27,14 @@ export interface QuestView extends Omit<Quest, 'claimed'> {
   status: QuestStatus;
 }
 
-/** A daily quest never shares its name with that week's weekly one. */
-function wordingOf(theme: World, quest: Quest): Pick<QuestView, 'name' | 'line'> {
-  const wordings = theme.quests[quest.type];
-  const weekly = takeTurn(wordings, weekNumber(quest.periodStart));
-  if (quest.scope === 'weekly') return weekly;
-  // Training days tend to be two apart, so the wording moves on every second day.
-  return takeTurn(without(wordings, weekly), Math.floor(weekdayOf(quest.periodStart) / 2));
-}
-
-function objectiveOf({ type, target, scope }: Quest): string {
-  const amount = `${target} ${getUnit(type, target)}`;
+function describeTask({ type, target }: Quest): string {
   const tasks = {
-    sessions: `Finish ${amount}`,
-    reps: `Do ${amount}`,
-    minutes: `Do ${amount} of timed work`,
-    streak: `Add ${amount} to your streak`,
+    sessions: target === 1 ? 'Train once' : `Train ${target} times`,
+    reps: `Do ${formatCount(target, 'rep')}`,
+    minutes: `Do ${target} min of timed exercise`,
+    streak: target === 1 ? 'Train to grow your streak' : `Grow your streak by ${target} days`,
   };
-  return `${tasks[type]} ${scope === 'daily' ? 'today' : 'this week'}`;
+  return tasks[type];
 }
 
 /** Today's quests and then the week's. */
@@ -55,13 +44,16 @@ export function questViews(
 ): QuestView[] {
   return state.quests.map((quest) => {
     const { claimed, ...frozen } = quest;
+    const task = describeTask(quest);
     return {
       ...frozen,
-      ...wordingOf(state.theme, quest),
+      ...selectQuestWording(state.theme, quest),
       ...questStanding(quest, sessions, state.calendar),
       id: questId(quest),
-      objective: objectiveOf(quest),
-      unit: getUnit(quest.type, quest.target),
+      task,
+      objective: `${task} ${quest.scope === 'daily' ? 'today' : 'this week'}`,
+      // Missions count for this quest, so its unit is not workouts.
+      unit: quest.type === 'sessions' ? 'done' : getUnit(quest.type, quest.target),
     };
   });
 }

@@ -2,6 +2,7 @@ import { addDays, buildAgenda, getSlot, listDueWorkouts, worldLine } from '@tokk
 import type { DateRange } from '@tokkun/rules';
 import upperFirst from 'lodash/upperFirst';
 
+import { formatTerm } from '../../utils/terms';
 import type { Account } from '../../account/account';
 import { readCalendar } from '../../db/calendarRepo';
 import { readThemeId } from '../../db/characterRepo';
@@ -22,7 +23,7 @@ export function readReminders(account: Account): Promise<DatedReminder[]> {
     const range: DateRange = [today, addDays(today, HORIZON_DAYS)];
     const calendar = await readCalendar(sql, today, range);
     const workouts = listDueWorkouts(buildAgenda(calendar, await readTraining(sql, today), range));
-    const heading = `${upperFirst(world.terms.workout)} today`;
+    const heading = `${upperFirst(formatTerm('workout', world.terms.workout))} today`;
     return workouts.slice(0, MAX_REMINDERS).map(({ date, name }) => ({
       date,
       // The routine of a rotation day is not known until the workouts before it are done.
