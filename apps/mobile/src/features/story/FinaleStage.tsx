@@ -40,12 +40,14 @@ export function FinaleStage({ hero }: { hero: HeroAppearance | undefined }): Rea
           ),
       )}
       {hero && (
-        <HeroPortrait
-          viewBox={PORTRAIT_VIEW_BOXES.torso}
-          hero={hero}
-          expression="happy"
-          width={width * LAYOUT.heroWidth}
-        />
+        <View>
+          <HeroPortrait
+            viewBox={PORTRAIT_VIEW_BOXES.torso}
+            hero={hero}
+            expression="happy"
+            width={width * LAYOUT.heroWidth}
+          />
+        </View>
       )}
       <EdgeFade edge="bottom" size={72} />
     </View>

@@ -37,7 +37,7 @@ export function Dialogue({ frame, showsHint, onAdvance }: DialogueProps): ReactN
         style={styles.picture}
       />
       {speaker && <NameTag {...speaker} />}
-      <ScenePanel>
+      <ScenePanel contentKey={text}>
         <Pressable
           role="button"
           aria-label={spokenText}

@@ -1,14 +1,29 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { colors, radius, withAlpha } from '../../../theme/tokens';
 import { usePalette } from '../../../theme/WorldProvider';
 
+interface ScenePanelProps {
+  /** A change scrolls back to the top, without the remount that would move a screen reader's focus. */
+  contentKey?: string;
+  children: ReactNode;
+}
+
 /** The dark box over the picture. It grows with its content, and scrolls once it has no more room. */
-export function ScenePanel({ children }: { children: ReactNode }): ReactNode {
+export function ScenePanel({ contentKey, children }: ScenePanelProps): ReactNode {
   const borderColor = withAlpha(usePalette().accent, 0.6);
+  const scrollRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [contentKey]);
   return (
-    <ScrollView tabIndex={0} alwaysBounceVertical={false} style={[styles.panel, { borderColor }]}>
+    <ScrollView
+      ref={scrollRef}
+      tabIndex={0}
+      alwaysBounceVertical={false}
+      style={[styles.panel, { borderColor }]}
+    >
       {children}
     </ScrollView>
   );
