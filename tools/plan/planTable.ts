@@ -17,7 +17,7 @@ function itemLine(item: PlanItem, exercise: Exercise): string {
   return line([
     item.part,
     item.superset === null ? exercise.name : `[${item.superset}] ${exercise.name}`,
-    describeDose(item, exercise),
+    describeDose(item, exercise, 'kg'),
     rest,
     muscle,
     exercise.equipment.join(', '),

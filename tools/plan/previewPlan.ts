@@ -104,7 +104,7 @@ export function previewPlan(args: string[], now: Instant): string {
       weekday,
       name,
       minutes: estimateDayMinutes({ items }, catalog.exercise),
-      items: items.map(({ droppedAtStep, ...item }) => item),
+      items: items.map(({ droppedAtStep, hasFixedSets, note, targetMeters, ...item }) => item),
     })),
     leftOut,
   };

@@ -1,18 +1,28 @@
 import type { Sql } from './database';
-import { IN_LIST, selectRows, upsertRows } from './rows';
+import { IN_LIST, selectRows, updateRows, upsertRows } from './rows';
 import { exercisePreferencesTable, type ExercisePreference } from './tables';
+
+/** By exercise id. */
+export type Preferences = ReadonlyMap<string, ExercisePreference>;
+
+const indexRows = (rows: ExercisePreference[]): Preferences =>
+  new Map(rows.map((row) => [row.exerciseId, row]));
+
+export async function readAllPreferences(sql: Sql): Promise<Preferences> {
+  return indexRows(await selectRows(sql, exercisePreferencesTable));
+}
 
 export async function readPreferences(
   sql: Sql,
   exerciseIds: readonly string[],
-): Promise<Map<string, ExercisePreference>> {
+): Promise<Preferences> {
   const rows = await selectRows(
     sql,
     exercisePreferencesTable,
     `WHERE exercise_id ${IN_LIST}`,
     JSON.stringify(exerciseIds),
   );
-  return new Map(rows.map((row) => [row.exerciseId, row]));
+  return indexRows(rows);
 }
 
 export function savePreference(
@@ -21,4 +31,14 @@ export function savePreference(
   changes: Partial<Omit<ExercisePreference, 'exerciseId'>>,
 ): Promise<void> {
   return upsertRows(sql, exercisePreferencesTable, [{ ...changes, exerciseId }]);
+}
+
+export function clearSavedRests(sql: Sql, exerciseIds: readonly string[]): Promise<void> {
+  return updateRows(
+    sql,
+    exercisePreferencesTable,
+    { restSeconds: null },
+    `exercise_id ${IN_LIST}`,
+    JSON.stringify(exerciseIds),
+  );
 }

@@ -5,6 +5,7 @@ import { DeleteSessionButton } from '../features/history/DeleteSessionButton';
 import { MissingSession } from '../features/history/MissingSession';
 import { SessionSummary } from '../features/history/SessionSummary';
 import { useStartSession } from '../features/home/useStartSession';
+import { SaveAsRoutineButton } from '../features/routines/SaveAsRoutineButton';
 import type { ScreenProps } from '../navigation/types';
 import { readSessionDetail } from '../queries/progress/history';
 import { Button, Header, Row, Screen } from '../ui';
@@ -48,6 +49,7 @@ export function SessionDetailScreen({
       }
     >
       <SessionSummary session={session} />
+      <SaveAsRoutineButton sessionId={sessionId} />
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { getWeekdays } from '@tokkun/rules';
 import type { ReactNode } from 'react';
 
 import { Loaded, useRead } from '../features/data';
@@ -10,7 +9,7 @@ export function TrainingSettingsScreen(): ReactNode {
   const read = useRead(readCurrentTraining);
   if (read.data) {
     const { profile, plan } = read.data;
-    return <TrainingSettingsForm profile={profile} weekdays={getWeekdays(plan.schedule)} />;
+    return <TrainingSettingsForm profile={profile} plan={plan} />;
   }
   return (
     <Screen header={<Header title="Training settings" />}>

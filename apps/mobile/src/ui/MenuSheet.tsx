@@ -25,9 +25,9 @@ export function MenuSheet({ title, items, onClose }: MenuSheetProps): ReactNode 
   return (
     <Sheet title={title} onClose={onClose}>
       <ListGroup>
-        {compact(items).map((item) => (
+        {compact(items).map((item, index) => (
           <ListRow
-            key={item.label}
+            key={index}
             title={item.label}
             subtitle={item.detail}
             icon={item.icon}

@@ -1,7 +1,7 @@
 import type { Equipment, Exercise } from '@tokkun/contract';
 
 import type { ExerciseCatalog, PlanItem, PlanPart, Profile, Routine } from './model';
-import { getSetsPerRound } from './planDay';
+import { getRoundCount, getSetsPerRound } from './planDay';
 import { findSubstitute } from './substitute';
 import { groupBySuperset, numberSupersets } from './supersetGroups';
 import { createReplacement } from './swap';
@@ -62,7 +62,7 @@ function adaptToEquipment(
     excludedIds.push(substitute.id);
     const replacement = createReplacement(routine, item, substitute, profile);
     if (!isLift(item)) return replacement;
-    const roundCount = Math.ceil(item.sets / getSetsPerRound(item, original));
+    const roundCount = getRoundCount(item, original);
     return { ...replacement, sets: roundCount * getSetsPerRound(replacement, substitute) };
   });
   return numberSupersets(groupBySuperset(items));

@@ -7,10 +7,24 @@ import { groupBySuperset } from './supersetGroups';
 const SECONDS_PER_REP = 3;
 const SETUP_SECONDS = { sameExercise: 5, inSuperset: 10 };
 
-function estimateWorkSeconds(item: PlanItem, { perSide }: Exercise): number {
+const SECONDS_PER_KM = { bike: 150, machine: 300, run: 390, walk: 720 };
+
+function getSecondsPerKm({ equipment, highImpact }: Exercise): number {
+  if (equipment.includes('bike')) return SECONDS_PER_KM.bike;
+  if (equipment.includes('rower') || equipment.includes('machine')) return SECONDS_PER_KM.machine;
+  return SECONDS_PER_KM[highImpact ? 'run' : 'walk'];
+}
+
+/** The time of one set of a timed item, at an easy pace if it goes by distance. Null for reps. */
+export function estimateTimedSeconds(item: PlanItem, exercise: Exercise): number | null {
+  if (item.targetMeters === null) return item.targetSeconds;
+  return Math.round((item.targetMeters / 1000) * getSecondsPerKm(exercise));
+}
+
+function estimateWorkSeconds(item: PlanItem, exercise: Exercise): number {
   const meanReps = ((item.targetReps ?? 0) + (item.maxReps ?? 0)) / 2;
-  const sideCount = perSide ? 2 : 1;
-  return item.targetSeconds ?? meanReps * sideCount * SECONDS_PER_REP;
+  const sideCount = exercise.perSide ? 2 : 1;
+  return estimateTimedSeconds(item, exercise) ?? meanReps * sideCount * SECONDS_PER_REP;
 }
 
 /** The rest after the last round covers the transition to the next exercise. */

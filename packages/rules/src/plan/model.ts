@@ -32,19 +32,33 @@ export interface PlanItem {
   /** The top of the rep range. */
   maxReps: number | null;
   targetSeconds: number | null;
+  /** For a run or a ride that goes by distance. It then has neither reps nor seconds. */
+  targetMeters: number | null;
   /** In a superset, the rest after a round. */
   restSeconds: number;
   /** Adjacent items with the same number are done in rounds, one set of each. */
   superset: number | null;
   /** The volume step from which it is left out, so that a generated day keeps to `maxMinutes`. */
   droppedAtStep: number | null;
+  /** The user chose the set count, so it never grows. */
+  hasFixedSets: boolean;
+  /** Null where the exercise's own note, from the logger, applies. */
+  note: string | null;
 }
+
+export const ITEM_DEFAULTS = {
+  targetMeters: null,
+  superset: null,
+  droppedAtStep: null,
+  hasFixedSets: false,
+  note: null,
+} satisfies Partial<PlanItem>;
 
 export interface Routine {
   /** Sessions keep it after the routine is deleted, so another routine must never reuse it. */
   id: string;
   name: string;
-  /** Regenerate replaces only generated routines, and only their sets grow. */
+  /** Regenerate replaces only generated routines. An edit makes a routine `own`. */
   origin: 'generated' | 'own';
   items: PlanItem[];
 }

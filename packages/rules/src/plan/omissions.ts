@@ -4,7 +4,8 @@ import minBy from 'lodash/minBy';
 import { isPlannable } from './choose';
 import { GOAL_DOSES } from './doses';
 import { suitsLimits, type Limit } from './limits';
-import type { ExerciseCatalog, Plan, Profile, Routine } from './model';
+import type { ExerciseCatalog, Plan, Profile } from './model';
+import { listScheduledRoutines } from './schedule';
 
 const MOVEMENT_PATTERNS = {
   squat: ['squat'],
@@ -29,11 +30,6 @@ export interface Omission {
 function isExpected(movement: Movement, { goal }: Profile): boolean {
   if (movement === 'cardio') return GOAL_DOSES[goal].cardioMinutes.lifting > 0;
   return movement !== 'overheadPull';
-}
-
-function listScheduledRoutines({ routines, schedule }: Plan): Routine[] {
-  const ids = [...schedule.rotation, ...schedule.days.map(({ routineId }) => routineId)];
-  return routines.filter(({ id }) => ids.includes(id));
 }
 
 /** The fewest limits that the trainee would have to lift to be given one of `exercises`. */

@@ -3,7 +3,7 @@ import type { Exercise } from '@tokkun/contract';
 import type { DayKind } from './doses';
 import type { PlanItem, Routine } from './model';
 
-export function hasExercise({ items }: Routine, id: string): boolean {
+export function hasExercise({ items }: Pick<Routine, 'items'>, id: string): boolean {
   return items.some(({ exerciseId }) => exerciseId === id);
 }
 
@@ -14,4 +14,9 @@ export function dayKindOf({ items }: Pick<Routine, 'items'>): DayKind {
 /** A one-sided hold has a set for each side. */
 export function getSetsPerRound({ targetSeconds }: PlanItem, { perSide }: Exercise): number {
   return targetSeconds !== null && perSide ? 2 : 1;
+}
+
+/** The sets as the user counts them, where both sides of a one-sided hold are one. */
+export function getRoundCount(item: PlanItem, exercise: Exercise): number {
+  return Math.ceil(item.sets / getSetsPerRound(item, exercise));
 }

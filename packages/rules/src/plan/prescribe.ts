@@ -20,11 +20,11 @@ import {
   type LiftKind,
   type RepRange,
 } from './doses';
-import type { PlanItem, PlanPart, Profile } from './model';
+import { ITEM_DEFAULTS, type PlanItem, type PlanPart, type Profile } from './model';
 import { isBigBarbellLift, isContinuous, isInGroup, resistanceOf } from './traits';
 import { VOLUME } from './volume';
 
-type Dose = Omit<PlanItem, 'exerciseId' | 'part' | 'superset' | 'droppedAtStep'>;
+type Dose = Omit<PlanItem, 'exerciseId' | 'part' | keyof typeof ITEM_DEFAULTS>;
 
 /** A one-sided exercise gets a set for each side. */
 function timed({ perSide }: Exercise, rounds: number, seconds: number, restSeconds = 0): Dose {
@@ -131,7 +131,7 @@ export function prescribe(
   dayKind: DayKind,
   profile: Profile,
 ): PlanItem {
-  const base = { exerciseId: exercise.id, part, superset: null, droppedAtStep: null };
+  const base = { exerciseId: exercise.id, part, ...ITEM_DEFAULTS };
   if (exercise.category === 'strength' || !logsTime(exercise.logging)) {
     return { ...base, ...liftDose(exercise, part, profile) };
   }

@@ -1,11 +1,27 @@
+import uniq from 'lodash/uniq';
+
 import type { Weekday } from '../calendar';
 import type { Plan, PlanDay, Routine, Schedule } from './model';
 
-export function findRoutine({ routines }: Plan, routineId: string | null): Routine | null {
+/** Starts the id of each routine that the user created. An edited generated one keeps its id. */
+export const CREATED_ID_PREFIX = 'own:';
+
+export function findRoutine(
+  { routines }: Pick<Plan, 'routines'>,
+  routineId: string | null,
+): Routine | null {
   return routines.find(({ id }) => id === routineId) ?? null;
 }
 
 export const getWeekdays = ({ days }: Schedule): Weekday[] => days.map(({ weekday }) => weekday);
+
+export function listScheduledIds({ days, rotation }: Schedule): string[] {
+  return uniq([...rotation, ...days.flatMap(({ routineId }) => routineId ?? [])]);
+}
+
+export function listScheduledRoutines(plan: Plan): Routine[] {
+  return listScheduledIds(plan.schedule).flatMap((id) => findRoutine(plan, id) ?? []);
+}
 
 /** The weekdays that have a fixed routine. Days of the rotation are omitted. */
 export function getPlanDays(plan: Plan): PlanDay[] {

@@ -1,9 +1,11 @@
 import type { Exercise } from '@tokkun/contract';
 import sortBy from 'lodash/sortBy';
 
+import type { Target } from '../workout/model';
+import { logsTime } from '../workout/setLimits';
 import { suitsLimits } from './limits';
 import type { PlanItem, Profile, Routine } from './model';
-import { dayKindOf, hasExercise } from './planDay';
+import { dayKindOf, getRoundCount, getSetsPerRound, hasExercise } from './planDay';
 import { prescribe } from './prescribe';
 import { canEquip, levelsBelow } from './traits';
 
@@ -20,8 +22,9 @@ export function findSwapFault(
   replacement: Exercise,
   profile: Profile,
 ): SwapFault | null {
-  if (current.category !== 'cardio' && replacement.muscles[0] !== current.muscles[0])
-    return 'other-muscle';
+  // An imported exercise may have no muscles.
+  const muscle = current.category === 'cardio' ? undefined : current.muscles[0];
+  if (muscle && replacement.muscles[0] !== muscle) return 'other-muscle';
   if (replacement.category !== current.category) return 'other-category';
   if (!canEquip(profile.equipment, replacement)) return 'missing-equipment';
   if (!suitsLimits(replacement, profile.limits)) return 'against-limits';
@@ -57,17 +60,51 @@ export function createReplacement(
   };
 }
 
+/** False where the target would mislead, such as a 20-minute walk's on a plank or on sprints. */
+export function canShareTarget(
+  target: Target | null,
+  original: Exercise,
+  replacement: Exercise,
+): boolean {
+  return (
+    original.category === replacement.category &&
+    logsTime(original.logging) === logsTime(replacement.logging) &&
+    (original.category !== 'cardio' || original.pattern === replacement.pattern) &&
+    (!target?.targetMeters || replacement.logging === 'time-distance')
+  );
+}
+
+/** Keeps as much of what the user chose for `item` as suits `replacement`, over `defaults`. */
+export function transferItem(
+  item: PlanItem,
+  { current, replacement }: { current: Exercise; replacement: Exercise },
+  defaults: PlanItem,
+): PlanItem {
+  const { superset, hasFixedSets } = item;
+  const keepsTarget = canShareTarget(item, current, replacement);
+  const areBothLifts = current.category === 'strength' && replacement.category === 'strength';
+  if (!keepsTarget && !areBothLifts) return { ...defaults, superset };
+  const transferred = keepsTarget
+    ? { ...item, exerciseId: replacement.id, note: null }
+    : { ...defaults, superset, hasFixedSets };
+  const sets = getRoundCount(item, current) * getSetsPerRound(transferred, replacement);
+  return { ...transferred, sets };
+}
+
 export function swapInDay(
   day: Routine,
   current: Exercise,
   replacement: Exercise,
   profile: Profile,
 ): Routine {
+  function swapItem(item: PlanItem): PlanItem {
+    const defaults = createReplacement(day, item, replacement, profile);
+    return day.origin === 'own' ? transferItem(item, { current, replacement }, defaults) : defaults;
+  }
+
   const items = day.items
     // A time limit may have dropped the replacement from this day at an earlier volume step.
     .filter(({ exerciseId }) => exerciseId !== replacement.id)
-    .map((item) =>
-      item.exerciseId === current.id ? createReplacement(day, item, replacement, profile) : item,
-    );
+    .map((item) => (item.exerciseId === current.id ? swapItem(item) : item));
   return { ...day, items };
 }

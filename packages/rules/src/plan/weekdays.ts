@@ -7,9 +7,10 @@ import unionBy from 'lodash/unionBy';
 import xor from 'lodash/xor';
 
 import { WEEKDAYS, type Weekday } from '../calendar';
+import { DAYS_PER_WEEK } from './model';
 import type { ExerciseLookup, Plan, Profile, TrainingDay } from './model';
 import { findClashes, type Clash } from './recovery';
-import { findRoutine, getWeekdays } from './schedule';
+import { CREATED_ID_PREFIX, findRoutine, getWeekdays, listScheduledIds } from './schedule';
 import { splitFor } from './splits';
 
 function mapWeekdays(
@@ -61,9 +62,28 @@ export function assignWeekdays(
   return minBy(candidates, (candidate) => findClashes(candidate, exerciseOf).length) ?? plan;
 }
 
+/** The days that `plan` has once it is moved to `weekdays`, which may be more or fewer. */
+function listKeptDays(plan: Plan, weekdays: readonly Weekday[]): TrainingDay[] {
+  const { days } = changeWeekdays(plan, weekdays).schedule;
+  return days.filter(({ weekday }) => weekdays.includes(weekday));
+}
+
 /**
- * Replaces the generated routines of `previous`. Its schedule is kept if all of its routines still
- * exist. Otherwise the new split takes `weekdays`, except those that hold an own routine.
+ * The `weekdays` that a split is generated for: those without a routine that the user created, so
+ * that a Saturday run takes no day out of the split. All of them if too few are left for a split.
+ */
+export function listSplitWeekdays(plan: Plan, weekdays: readonly Weekday[]): readonly Weekday[] {
+  const takenWeekdays = listKeptDays(plan, weekdays)
+    .filter(({ routineId }) => routineId?.startsWith(CREATED_ID_PREFIX))
+    .map(({ weekday }) => weekday);
+  const freeWeekdays = difference(weekdays, takenWeekdays);
+  return freeWeekdays.length < Math.min(...DAYS_PER_WEEK) ? weekdays : freeWeekdays;
+}
+
+/**
+ * Replaces the generated routines of `previous` with those of `generated`, which was made for
+ * `listSplitWeekdays`. The schedule is kept if its days and routines still exist. Otherwise own
+ * routines keep their weekdays, and the rotation, or else the new split, takes the other days.
  */
 export function replaceGeneratedRoutines(
   previous: Plan,
@@ -73,17 +93,21 @@ export function replaceGeneratedRoutines(
 ): Plan {
   const ownRoutines = previous.routines.filter(({ origin }) => origin === 'own');
   const plan = { ...generated, routines: unionBy(ownRoutines, generated.routines, 'id') };
+  const hasRoutine = (id: string | null): boolean => findRoutine(plan, id) !== null;
   const { days, rotation } = previous.schedule;
-  const scheduledIds = [...rotation, ...days.flatMap(({ routineId }) => routineId ?? [])];
-  if (days.length === weekdays.length && scheduledIds.every((id) => findRoutine(plan, id))) {
+  if (days.length === weekdays.length && listScheduledIds(previous.schedule).every(hasRoutine)) {
     return changeWeekdays({ ...plan, schedule: previous.schedule }, weekdays);
   }
 
-  const ownDays = days.filter(({ routineId }) => findRoutine(plan, routineId)?.origin === 'own');
-  const preferOwnDay = (day: TrainingDay): TrainingDay =>
-    ownDays.find(({ weekday }) => weekday === day.weekday) ?? day;
-  const { schedule } = assignWeekdays(plan, weekdays, exerciseOf);
-  return { ...plan, schedule: { ...schedule, days: schedule.days.map(preferOwnDay) } };
+  const keepsRotation = rotation.length > 0 && rotation.every(hasRoutine);
+  const keptDays = listKeptDays(previous, weekdays).filter(({ routineId }) =>
+    keepsRotation ? hasRoutine(routineId) : findRoutine(plan, routineId)?.origin === 'own',
+  );
+  const schedule = keepsRotation
+    ? { rotation, days: weekdays.map((weekday) => ({ weekday, routineId: null })) }
+    : assignWeekdays(plan, listSplitWeekdays(previous, weekdays), exerciseOf).schedule;
+  const mergedDays = sortBy(unionBy(keptDays, schedule.days, 'weekday'), 'weekday');
+  return { ...plan, schedule: { ...schedule, days: mergedDays } };
 }
 
 /** The sum of the squared gaps between sorted `weekdays`, which is lowest for an even spread. */

@@ -69,8 +69,15 @@ export function formatSet(
   return `${loadSign(logging)}${load} × ${amount}`;
 }
 
+/** What one set asks for: "8–12", "30 s", "5 km" */
+export function formatGoal(target: Target, unit: Unit): string {
+  const { targetReps, maxReps, targetSeconds, targetMeters } = target;
+  if (targetMeters) return formatDistance(targetMeters, unit);
+  if (targetReps === null) return formatSeconds(targetSeconds ?? 0);
+  return `${targetReps}${maxReps && maxReps > targetReps ? `–${maxReps}` : ''}`;
+}
+
 /** "3 × 8–12", "2 × 30 s" */
-export function formatTarget({ sets, targetReps, maxReps, targetSeconds }: Target): string {
-  if (targetReps === null) return `${sets} × ${formatSeconds(targetSeconds ?? 0)}`;
-  return `${sets} × ${targetReps}${maxReps && maxReps > targetReps ? `–${maxReps}` : ''}`;
+export function formatTarget(target: Target, unit: Unit): string {
+  return `${target.sets} × ${formatGoal(target, unit)}`;
 }

@@ -41,7 +41,8 @@ export interface SessionSet extends DraftSet {
 }
 
 /** What the plan asked of an exercise when the session began. */
-export type Target = Pick<PlanItem, 'part' | 'sets' | 'targetReps' | 'maxReps' | 'targetSeconds'>;
+export type Target = Pick<PlanItem, 'part' | 'sets' | 'targetReps' | 'maxReps' | 'targetSeconds'> &
+  Partial<Pick<PlanItem, 'targetMeters'>>;
 
 /** The reps or seconds that a target asks of each set. */
 export type TargetRange = Pick<Target, 'targetReps' | 'maxReps' | 'targetSeconds'>;
@@ -116,6 +117,8 @@ export interface SessionHead extends SessionStart {
   routineId: string | null;
   /** The date of the scheduled workout that it fulfils. Before Finish, set only for a make-up. */
   scheduledDay: LocalDate | null;
+  /** It started from a version of its routine that was changed for that day alone. */
+  isAdapted: boolean;
   missionId: string | null;
 }
 

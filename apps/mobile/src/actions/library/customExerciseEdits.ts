@@ -12,6 +12,7 @@ import {
   updateCustomExercise,
 } from '../../db/customExerciseRepo';
 import type { Sql } from '../../db/database';
+import { deleteItemsOfExercise } from '../../db/routineRepo';
 import { requireUnlocked, UserError } from '../errors';
 import { buildCustomExercise, customExerciseId, type ExerciseDraft } from './customExercise';
 
@@ -68,11 +69,14 @@ async function rewrite(sql: Sql, original: Exercise, changed: Exercise): Promise
   await updateCustomExercise(sql, changed);
 }
 
-/** Takes it out of the library. History and records still show it. */
+/** Takes it out of the library and the routines. History and records still show it. */
 export async function removeCustomExercise(account: Account, exerciseId: string): Promise<void> {
   requireUnlocked(account);
   requireCustom(account, exerciseId);
-  await account.writeWithCatalog((sql) => retireCustomExercise(sql, exerciseId));
+  await account.writeWithCatalog(async (sql) => {
+    await retireCustomExercise(sql, exerciseId);
+    await deleteItemsOfExercise(sql, exerciseId);
+  });
 }
 
 function requireCustom(account: Account, exerciseId: string): Exercise {

@@ -3,9 +3,11 @@ import {
   changeWeekdays,
   generatePlan,
   getWeekdays,
+  listSplitWeekdays,
   regeneratePlan,
   replaceGeneratedRoutines,
   suggestWeekdays,
+  type Plan,
   type Profile,
   type Weekday,
 } from '@tokkun/rules';
@@ -16,13 +18,18 @@ import { requireUnlocked } from '../errors';
 import { planRequest } from './planRequest';
 import { updatePlan } from './updatePlan';
 
+function getSplitProfile(profile: Profile, plan: Plan, weekdays: readonly Weekday[]): Profile {
+  return { ...profile, daysPerWeek: listSplitWeekdays(plan, weekdays).length };
+}
+
 /** Other exercises for the same settings, on the same weekdays. */
 export async function regenerate(account: Account): Promise<void> {
   requireUnlocked(account);
   const { exercise } = account.catalog.getState();
   await updatePlan(account, ({ profile, plan }) => {
-    const generated = regeneratePlan(planRequest(account, profile, account.now(), plan), plan);
     const weekdays = getWeekdays(plan.schedule);
+    const splitProfile = getSplitProfile(profile, plan, weekdays);
+    const generated = regeneratePlan(planRequest(account, splitProfile, account.now(), plan), plan);
     return { profile, plan: replaceGeneratedRoutines(plan, generated, weekdays, exercise) };
   });
 }
@@ -40,7 +47,8 @@ export function changeTrainingSettings(
   return updatePlan(account, ({ profile: previousProfile, plan }) => {
     const weekdays = suggestWeekdays(chosenWeekdays ?? getWeekdays(plan.schedule), profile);
     if (isEqual(profile, previousProfile)) return { profile, plan: changeWeekdays(plan, weekdays) };
-    const generated = generatePlan(planRequest(account, profile, FIRST_CHOICE_SEED, plan));
+    const splitProfile = getSplitProfile(profile, plan, weekdays);
+    const generated = generatePlan(planRequest(account, splitProfile, FIRST_CHOICE_SEED, plan));
     return { profile, plan: replaceGeneratedRoutines(plan, generated, weekdays, exercise) };
   });
 }

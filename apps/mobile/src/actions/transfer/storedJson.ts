@@ -22,6 +22,7 @@ const targetSchema: ZodType<Target> = z.object({
   targetReps: count.nullable(),
   maxReps: count.nullable(),
   targetSeconds: count.nullable(),
+  targetMeters: z.number().positive().nullish(),
 });
 
 const setValuesSchema = z.object({

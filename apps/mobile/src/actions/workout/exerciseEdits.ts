@@ -4,6 +4,7 @@ import without from 'lodash/without';
 
 import type { Account } from '../../account/account';
 import { savePreference } from '../../db/exercisePreferenceRepo';
+import { updateItemNote } from '../../db/routineRepo';
 import { saveOrder } from '../../db/rowOrder';
 import { updateSessionExercise } from '../../db/sessionExerciseRepo';
 import { UserError } from '../errors';
@@ -13,23 +14,19 @@ interface OfExercise {
   sessionExerciseId: number;
 }
 
-function changeAndRemember(
-  account: Account,
-  sessionExerciseId: number,
-  change: { note: string } | { restSeconds: number },
-): Promise<void> {
-  return changeActiveExercise(account, sessionExerciseId, async (sql, exercise) => {
-    await updateSessionExercise(sql, { ...exercise, ...change });
-    await savePreference(sql, exercise.exerciseId, change);
-  });
-}
-
-/** The note shows again the next time the exercise comes up. */
+/** The note shows again next time: in this routine if it has a note of its own, or else anywhere. */
 export async function noteExercise(
   account: Account,
   { sessionExerciseId, note }: OfExercise & { note: string },
 ): Promise<void> {
-  return changeAndRemember(account, sessionExerciseId, { note: checkedNote(note) });
+  const change = { note: checkedNote(note) };
+  return changeActiveExercise(account, sessionExerciseId, async (sql, exercise, { routineId }) => {
+    const { exerciseId } = exercise;
+    await updateSessionExercise(sql, { ...exercise, ...change });
+    const isRoutineNote =
+      routineId !== null && (await updateItemNote(sql, { routineId, exerciseId }, change.note));
+    if (!isRoutineNote) await savePreference(sql, exerciseId, change);
+  });
 }
 
 /** The rest is used whenever the exercise comes up, in place of the plan's. 0 turns the timer off. */
@@ -40,7 +37,10 @@ export async function setExerciseRest(
   if (!Number.isInteger(restSeconds) || restSeconds < 0 || restSeconds > MAX_REST_SECONDS) {
     throw new UserError(`A rest can last up to ${formatDuration(MAX_REST_SECONDS)}.`);
   }
-  return changeAndRemember(account, sessionExerciseId, { restSeconds });
+  return changeActiveExercise(account, sessionExerciseId, async (sql, exercise) => {
+    await updateSessionExercise(sql, { ...exercise, restSeconds });
+    await savePreference(sql, exercise.exerciseId, { restSeconds });
+  });
 }
 
 /** Brings the partner into this exercise's superset, and moves it to the end of the group. */

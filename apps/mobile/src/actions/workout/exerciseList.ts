@@ -1,5 +1,12 @@
 import type { Exercise } from '@tokkun/contract';
-import { EMPTY_SET, isSameRange, isWorkingSet, logsTime, repeatSet } from '@tokkun/rules';
+import {
+  EMPTY_SET,
+  canShareTarget,
+  isSameRange,
+  isWorkingSet,
+  logsTime,
+  repeatSet,
+} from '@tokkun/rules';
 import type { LoggedSet, Session, SessionExercise, Target } from '@tokkun/rules';
 import findLast from 'lodash/findLast';
 import partition from 'lodash/partition';
@@ -55,15 +62,6 @@ export function addExercises(account: Account, exerciseIds: readonly string[]): 
   });
 }
 
-/** False where the target would mislead, such as a 20-minute walk's on a plank or on sprints. */
-function canShareTarget(original: Exercise, replacement: Exercise): boolean {
-  return (
-    original.category === replacement.category &&
-    logsTime(original.logging) === logsTime(replacement.logging) &&
-    (original.category !== 'cardio' || original.pattern === replacement.pattern)
-  );
-}
-
 function countRemainingSets({ sets }: SessionExercise): number {
   return Math.max(1, sets.filter((set) => !set.done && !set.warmUp).length);
 }
@@ -87,7 +85,7 @@ export function swapSessionExercise(
   return changeActiveExercise(account, sessionExerciseId, async (sql, old, session) => {
     const catalog = account.catalog.getState();
     const replacement = catalog.exercise(exerciseId);
-    const target = canShareTarget(catalog.exercise(old.exerciseId), replacement)
+    const target = canShareTarget(old.target, catalog.exercise(old.exerciseId), replacement)
       ? getRemainingTarget(old, replacement)
       : null;
     const started = findStartedEntries(session, exerciseId).find(

@@ -1,4 +1,10 @@
-import { calculateSessionTimes, findAutoFinishTime, findSetFault, tickedOnly } from '@tokkun/rules';
+import {
+  calculateSessionTimes,
+  findAutoFinishTime,
+  findSetFault,
+  inferItems,
+  tickedOnly,
+} from '@tokkun/rules';
 import type { Session, SetTick } from '@tokkun/rules';
 import difference from 'lodash/difference';
 
@@ -49,7 +55,16 @@ async function finishActiveSession(sql: Sql, account: Account): Promise<SessionR
     exercises,
   };
   await updateSession(sql, { ...finished, ...totalsOf(exercises) });
-  return scoreSession(sql, account, finished, autoFinish?.finishedOn ?? account.today());
+  const result = await scoreSession(
+    sql,
+    account,
+    finished,
+    autoFinish?.finishedOn ?? account.today(),
+  );
+  const { routineId, isAdapted } = session;
+  if (routineId === null || isAdapted) return result;
+  const items = inferItems(session, account.catalog.getState().exercise);
+  return { ...result, performedRoutine: { routineId, day: finished.day, items } };
 }
 
 /** Keeps the ticked sets and drops the rest. Null when no session is running, as on a second tap. */

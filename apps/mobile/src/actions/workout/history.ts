@@ -27,7 +27,7 @@ import {
 // These run inside the caller's transaction. They keep what is derived from sets (totals,
 // summaries and records) true, and leave the game alone.
 
-type Origin = Pick<SessionHead, 'routineId' | 'scheduledDay' | 'missionId'>;
+type Origin = Pick<SessionHead, 'routineId' | 'scheduledDay' | 'isAdapted' | 'missionId'>;
 
 /** Every set in it is ticked. */
 export type FinishedSession = Omit<NewSession, 'status' | keyof SessionTotals | keyof Origin> &
@@ -67,6 +67,7 @@ export async function insertFinishedSessions(
     sessions.map((session) => ({
       routineId: null,
       scheduledDay: null,
+      isAdapted: false,
       missionId: null,
       ...session,
       ...totalsOf(session.exercises),

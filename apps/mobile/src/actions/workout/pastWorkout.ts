@@ -55,6 +55,7 @@ export function logPastWorkout(
       endedAt: start.startedAt + validateDuration(input.durationMinutes),
       routineId: input.routineId,
       scheduledDay: null,
+      isAdapted: false,
       missionId: null,
     };
 

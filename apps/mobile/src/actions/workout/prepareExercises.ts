@@ -21,6 +21,8 @@ export interface WantedExercise {
   restSeconds?: number;
   ignoresSavedRest?: boolean;
   superset?: number | null;
+  /** Replaces the note that the user has set for the exercise. */
+  note?: string | null;
   /** Used in place of suggested sets. */
   sets?: LoggedSet[];
 }
@@ -55,7 +57,7 @@ export async function prepareExercises(
       exerciseId,
       stat: exercise.stat,
       logging: exercise.logging,
-      note: preference?.note ?? '',
+      note: request.note ?? preference?.note ?? '',
       restSeconds: savedRestSeconds ?? restSeconds ?? DEFAULT_REST_SECONDS[exercise.category],
       superset,
       target,

@@ -1,4 +1,5 @@
 import { adaptRoutine, findRoutine, shortenRoutine, type SessionChanges } from '@tokkun/rules';
+import isEqual from 'lodash/isEqual';
 
 import type { Account } from '../../account/account';
 import type { Sql } from '../../db/database';
@@ -21,7 +22,7 @@ export async function prepareRoutine(
   sql: Sql,
   account: Account,
   { routineId, isShort, changes = {} }: RoutineChoice,
-): Promise<{ name: string; exercises: NewExercise[] }> {
+): Promise<{ name: string; exercises: NewExercise[]; isAdapted: boolean }> {
   const { plan, profile } = await readTraining(sql, account.today());
   const routine = findRoutine(plan, routineId);
   if (!routine) throw new UserError('That workout is no longer in your plan.');
@@ -29,10 +30,11 @@ export async function prepareRoutine(
   const adapted = adaptRoutine(routine, changes, profile, catalog);
   const { name, items } = isShort ? shortenRoutine(adapted, catalog.exercise) : adapted;
   const requestedExercises = items.map(
-    ({ exerciseId, restSeconds, superset, droppedAtStep, ...target }) => ({
+    ({ exerciseId, restSeconds, superset, note, droppedAtStep, hasFixedSets, ...target }) => ({
       exerciseId,
       restSeconds,
       superset,
+      note,
       target,
       // A saved rest would overrun the minutes that the user has today.
       ignoresSavedRest: changes.minutes !== undefined,
@@ -42,5 +44,5 @@ export async function prepareRoutine(
     limits: profile.limits,
     equipment: changes.equipment ?? profile.equipment,
   });
-  return { name, exercises };
+  return { name, exercises, isAdapted: !isEqual(items, routine.items) };
 }

@@ -5,6 +5,7 @@ import sortBy from 'lodash/sortBy';
 import type { Account } from '../../account/account';
 import type { Sql } from '../../db/database';
 import type { NewSession, SessionTotals } from '../../db/sessionRepo';
+import type { PerformedRoutine } from '../../queries/routines/readRoutineUpdate';
 import { creditSession, type GameOutcome } from '../game/creditSession';
 import { deriveFromSessions, totalsOf } from './history';
 
@@ -18,6 +19,8 @@ export interface SessionResult extends SessionTotals {
   /** In the order of the session's exercises, with a plan's warm-up and stretches last. */
   records: NewRecord[];
   game: GameOutcome;
+  /** Set for a routine that was started as planned, and finished in the logger. */
+  performedRoutine?: PerformedRoutine;
 }
 
 /** Counts a session that was just stored as finished, for the records and the game. */

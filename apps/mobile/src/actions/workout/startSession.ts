@@ -50,6 +50,7 @@ export function startSession(account: Account, source: SessionSource): Promise<S
         endedAt: null,
         routineId: null,
         scheduledDay: null,
+        isAdapted: false,
         missionId: null,
         ...sessionStartAt(account.now()),
         ...outline,

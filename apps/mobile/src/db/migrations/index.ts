@@ -10,6 +10,7 @@ import { calendarTables } from './008_calendar';
 import { addPlanFit } from './009_plan_fit';
 import { heroTables } from './010_hero';
 import { addScenes } from './011_scenes';
+import { ownRoutineColumns } from './012_own_routines';
 
 /** A database's format version is how many of these it has run. Never edit a released one. */
 export const migrations: readonly Migration[] = [
@@ -24,4 +25,5 @@ export const migrations: readonly Migration[] = [
   addPlanFit,
   heroTables,
   addScenes,
+  ownRoutineColumns,
 ];

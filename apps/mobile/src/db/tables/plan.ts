@@ -1,7 +1,7 @@
 import type { Place, Plan, PlanItem, Profile, Routine } from '@tokkun/rules';
 
 import { defineTable } from '../defineTable';
-import { column, columnGroup, jsonColumn } from '../fields';
+import { booleanColumn, column, columnGroup, jsonColumn } from '../fields';
 
 interface TrainingRow {
   id: 1;
@@ -55,9 +55,12 @@ export const routineItemsTable = defineTable<RoutineItemRow>('routine_items', {
     targetReps: column('target_reps'),
     maxReps: column('max_reps'),
     targetSeconds: column('target_seconds'),
+    targetMeters: column('target_meters'),
     restSeconds: column('rest_seconds'),
     superset: column('superset'),
     droppedAtStep: column('dropped_at_step'),
+    hasFixedSets: booleanColumn('has_fixed_sets'),
+    note: column('note'),
   }),
 });
 

@@ -49,6 +49,7 @@ export const sessionsTable = defineTable<SessionRow, 'rest' | 'withdrawnCreditOn
     startTime: column('start_time'),
     routineId: column('routine_id'),
     scheduledDay: column('scheduled_day'),
+    isAdapted: booleanColumn('is_adapted'),
     missionId: column('mission_id'),
   }),
   week: column('week'),

@@ -69,6 +69,11 @@ export function OtherWorkouts({ routine }: { routine?: Routine }): ReactNode {
               onPress: () => navigation.navigate('Tabs', { screen: 'Plan' }),
             },
             {
+              label: 'One of your routines',
+              icon: 'albums-outline',
+              onPress: () => navigation.navigate('Routines'),
+            },
+            {
               label: 'Log a past workout',
               detail: 'One that you did without the app',
               icon: 'time-outline',

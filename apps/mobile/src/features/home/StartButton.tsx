@@ -5,7 +5,7 @@ import { Button, type ButtonProps } from '../../ui';
 import { useAccess } from '../data';
 import { useStartSession } from './useStartSession';
 
-interface StartButtonProps extends Pick<ButtonProps, 'variant' | 'small' | 'grow'> {
+interface StartButtonProps extends Pick<ButtonProps, 'spokenLabel' | 'variant' | 'small' | 'grow'> {
   source: SessionSource;
   label?: string;
 }

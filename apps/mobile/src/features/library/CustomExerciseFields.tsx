@@ -1,11 +1,11 @@
-import type { Category, LoggingKind } from '@tokkun/contract';
+import type { Category, Equipment, LoggingKind } from '@tokkun/contract';
 import compact from 'lodash/compact';
 import union from 'lodash/union';
 import type { ReactNode } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, useFormState, type Control } from 'react-hook-form';
 
 import type { ExerciseDraft } from '../../actions/library';
-import { Segmented, TextField } from '../../ui';
+import { FieldError, Segmented, Text, TextField } from '../../ui';
 import { DropdownField } from '../../ui/Dropdown';
 import { CATEGORY_OPTIONS, EQUIPMENT_OPTIONS, MUSCLE_OPTIONS } from './options';
 
@@ -25,7 +25,15 @@ const WAYS_TO_LOG: Record<Category, LoggingKind[]> = {
   stretch: ['time'],
 };
 
-export function CustomExerciseFields({ control }: { control: Control<ExerciseDraft> }): ReactNode {
+interface CustomExerciseFieldsProps {
+  control: Control<ExerciseDraft>;
+  getEquipmentWarning?(equipment: Equipment[]): string | null;
+}
+
+export function CustomExerciseFields({
+  control,
+  getEquipmentWarning,
+}: CustomExerciseFieldsProps): ReactNode {
   const name = useController({ control, name: 'name' });
   const muscles = useController({ control, name: 'muscles' });
   const instructions = useController({ control, name: 'instructions' });
@@ -33,6 +41,8 @@ export function CustomExerciseFields({ control }: { control: Control<ExerciseDra
   const logging = useController({ control, name: 'logging' }).field;
   const equipment = useController({ control, name: 'equipment' }).field;
   const [mainMuscle = null, secondMuscle = null] = muscles.field.value;
+  const { errors } = useFormState({ control });
+  const equipmentWarning = getEquipmentWarning?.(equipment.value);
 
   return (
     <>
@@ -53,6 +63,7 @@ export function CustomExerciseFields({ control }: { control: Control<ExerciseDra
           category.onChange(chosen);
         }}
       />
+      {errors.category?.message && <FieldError>{errors.category.message}</FieldError>}
       <DropdownField
         label="Main muscle"
         options={MUSCLE_OPTIONS}
@@ -82,7 +93,13 @@ export function CustomExerciseFields({ control }: { control: Control<ExerciseDra
         options={EQUIPMENT_OPTIONS}
         value={equipment.value[0] ?? 'none'}
         onChange={(item) => equipment.onChange(item === 'none' ? [] : [item])}
+        error={errors.equipment?.message}
       />
+      {equipmentWarning && (
+        <Text variant="caption" tone="gold" role="alert">
+          {equipmentWarning}
+        </Text>
+      )}
       <TextField
         label="Instructions (optional)"
         multiline

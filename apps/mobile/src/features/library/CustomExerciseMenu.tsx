@@ -2,9 +2,11 @@ import { useState, type ReactNode } from 'react';
 
 import { removeCustomExercise } from '../../actions/library';
 import type { StoredExercise } from '../../db/catalogRepo';
+import { readCurrentTraining } from '../../queries/settings/readCurrentTraining';
 import { ConfirmSheet, IconButton, MenuSheet } from '../../ui';
-import { useAction } from '../data';
+import { useAction, useRead } from '../data';
 import { CustomExerciseSheet } from './CustomExerciseSheet';
+import { describeEquipmentConflict, describeRemoval } from './planUsage';
 
 interface CustomExerciseMenuProps {
   exercise: StoredExercise;
@@ -14,7 +16,9 @@ interface CustomExerciseMenuProps {
 export function CustomExerciseMenu({ exercise, onRemoved }: CustomExerciseMenuProps): ReactNode {
   const [sheet, setSheet] = useState<'menu' | 'edit' | 'remove' | null>(null);
   const remove = useAction(removeCustomExercise, onRemoved);
+  const training = useRead(readCurrentTraining).data;
   const close = (): void => setSheet(null);
+  if (!training) return null;
 
   return (
     <>
@@ -38,11 +42,19 @@ export function CustomExerciseMenu({ exercise, onRemoved }: CustomExerciseMenuPr
           onClose={close}
         />
       )}
-      {sheet === 'edit' && <CustomExerciseSheet start={exercise} onClose={close} />}
+      {sheet === 'edit' && (
+        <CustomExerciseSheet
+          start={exercise}
+          getEquipmentWarning={(equipment) =>
+            describeEquipmentConflict(exercise, equipment, training)
+          }
+          onClose={close}
+        />
+      )}
       {sheet === 'remove' && (
         <ConfirmSheet
           title="Remove this exercise?"
-          message={`${exercise.name} leaves your library. The sets and records that you logged stay in your history.`}
+          message={describeRemoval(exercise, training)}
           confirmLabel="Remove"
           danger
           busy={remove.busy}

@@ -25,15 +25,25 @@ const BLANK: ExerciseDraft = {
   instructions: '',
 };
 
+export interface DraftError {
+  field: 'category' | 'muscles' | 'equipment';
+  message: string;
+}
+
 interface CustomExerciseSheetProps {
   /** What the form begins with. With an id it edits that exercise. */
   start: Partial<ExerciseDraft> & { id?: string };
+  /** A further rule of the caller's, such as a swap's. It is checked before anything is saved. */
+  validateDraft?(draft: ExerciseDraft): DraftError | null;
+  getEquipmentWarning?(equipment: ExerciseDraft['equipment']): string | null;
   onSaved?(exercise: StoredExercise): void;
   onClose(): void;
 }
 
 export function CustomExerciseSheet({
   start,
+  validateDraft,
+  getEquipmentWarning,
   onSaved,
   onClose,
 }: CustomExerciseSheetProps): ReactNode {
@@ -43,10 +53,16 @@ export function CustomExerciseSheet({
   const { control, handleSubmit, formState } = useForm<ExerciseDraft>({
     defaultValues: { ...BLANK, ...start, name: start.id ? start.name : upperFirst(start.name) },
     resolver: zodResolver(
-      exerciseDraftSchema.extend({
-        name: name.refine((text) => !isNameTaken(exercises, text, start.id), NAME_TAKEN),
-        muscles: muscles.min(1, 'Choose the muscle that works hardest'),
-      }),
+      exerciseDraftSchema
+        .extend({
+          name: name.refine((text) => !isNameTaken(exercises, text, start.id), NAME_TAKEN),
+          muscles: muscles.min(1, 'Choose the muscle that works hardest'),
+        })
+        .superRefine((draft, context) => {
+          const error = validateDraft?.(draft);
+          if (error)
+            context.addIssue({ code: 'custom', path: [error.field], message: error.message });
+        }),
     ),
   });
   const save = useAction(saveCustomExercise, (exercise) => {
@@ -62,7 +78,7 @@ export function CustomExerciseSheet({
         onClose={formState.isDirty ? () => setLeaving(true) : onClose}
         footer={<Button label="Save exercise" busy={save.busy} onPress={submit} />}
       >
-        <CustomExerciseFields control={control} />
+        <CustomExerciseFields control={control} getEquipmentWarning={getEquipmentWarning} />
       </Sheet>
       {leaving && <DiscardSheet onDiscard={onClose} onClose={() => setLeaving(false)} />}
     </>

@@ -3,10 +3,11 @@ import pick from 'lodash/pick';
 import xor from 'lodash/xor';
 import { useCallback, useState, type ReactNode } from 'react';
 
+import type { ExerciseDraft } from '../../actions/library';
 import type { StoredExercise } from '../../db/catalogRepo';
 import { Button, Sheet } from '../../ui';
 import { formatCount } from '../../utils/format';
-import { CustomExerciseSheet } from './CustomExerciseSheet';
+import { CustomExerciseSheet, type DraftError } from './CustomExerciseSheet';
 import { DemoSheet } from './DemoSheet';
 import { ExerciseBrowser } from './ExerciseBrowser';
 import { PickerRow } from './PickerRow';
@@ -21,6 +22,8 @@ interface ExercisePickerProps {
   replacing?: StoredExercise;
   /** The user's level. If given, each row shows its own. */
   experience?: Experience;
+  /** Keeps a new custom exercise from being saved if `onPick` would refuse it. */
+  validateDraft?(draft: ExerciseDraft): DraftError | null;
   /** The caller closes the picker. */
   onPick(exercise: StoredExercise): void;
   /** Enables multiple selection. `exerciseIds` is in selection order. */
@@ -34,6 +37,7 @@ export function ExercisePicker({
   recentIds,
   replacing,
   experience,
+  validateDraft,
   onPick,
   onPickMany,
   onClose,
@@ -87,6 +91,7 @@ export function ExercisePicker({
             name: newName,
             muscles: replacing?.muscles.slice(0, 1) ?? [],
           }}
+          validateDraft={validateDraft}
           onSaved={onPress}
           onClose={() => setNewName(null)}
         />

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 
 import { space } from '../../theme/tokens';
 import { IconButton, Row, Stack, Text } from '../../ui';
+import { useUnit } from '../data';
 import { DemoButton } from '../library';
 import { DragHandle } from './DragHandle';
 import { useLogger } from './useLogger';
@@ -23,8 +24,9 @@ export function ExerciseHeading({
   restSeconds,
 }: ExerciseHeadingProps): ReactNode {
   const logger = useLogger();
+  const unit = useUnit();
   const facts = compact([
-    target && formatTarget(target),
+    target && formatTarget(target, unit),
     exercise.perSide && (logsTime(exercise.logging) ? 'a set for each side' : 'each side'),
     restSeconds > 0 && `rest\u00A0${formatClock(restSeconds)}`,
   ]);

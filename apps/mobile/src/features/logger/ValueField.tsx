@@ -6,7 +6,7 @@ import { colors, fonts, layout, radius } from '../../theme/tokens';
 import { usePalette } from '../../theme/WorldProvider';
 import { columns } from './setLayout';
 
-const KEYPADS: Record<SetField, KeyboardTypeOptions> = {
+export const KEYPADS: Record<SetField, KeyboardTypeOptions> = {
   weightKg: 'decimal-pad',
   distanceMeters: 'decimal-pad',
   reps: 'number-pad',

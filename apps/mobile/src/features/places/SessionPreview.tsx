@@ -3,7 +3,7 @@ import differenceBy from 'lodash/differenceBy';
 import type { ReactNode } from 'react';
 
 import { Notice, Row, Section, Stack, Text } from '../../ui';
-import { useCatalog } from '../data';
+import { useCatalog, useUnit } from '../data';
 import { ExercisePoster } from '../library';
 import { joinWords } from '../plan/fitWording';
 import { describeDose } from '../plan/wording';
@@ -15,6 +15,7 @@ interface SessionPreviewProps {
 
 export function SessionPreview({ items, plannedItems }: SessionPreviewProps): ReactNode {
   const catalog = useCatalog();
+  const unit = useUnit();
   if (items.length === 0) {
     return (
       <Notice
@@ -38,7 +39,7 @@ export function SessionPreview({ items, plannedItems }: SessionPreviewProps): Re
             <Stack grow>
               <Text variant="strong">{exercise.name}</Text>
               <Text variant="caption">
-                {describeDose(item, exercise)}
+                {describeDose(item, exercise, unit)}
                 {item.superset !== null && ' · in rounds'}
               </Text>
             </Stack>

@@ -1,3 +1,4 @@
+import type { Equipment } from '@tokkun/contract';
 import { formatSeconds, groupBySuperset, type PlanItem } from '@tokkun/rules';
 import type { ReactNode } from 'react';
 
@@ -8,6 +9,7 @@ import { PlanItemRow } from './PlanItemRow';
 
 interface PlanItemListProps {
   items: PlanItem[];
+  ownedEquipment: readonly Equipment[];
   getNextTarget(item: PlanItem): NextTarget | undefined;
   onSwap(exerciseId: string): void;
 }
@@ -18,7 +20,12 @@ function splitIntoCards(items: PlanItem[]): PlanItem[][] {
   return groupBySuperset(keyedItems).map((group) => group.map(({ item }) => item));
 }
 
-export function PlanItemList({ items, getNextTarget, onSwap }: PlanItemListProps): ReactNode {
+export function PlanItemList({
+  items,
+  ownedEquipment,
+  getNextTarget,
+  onSwap,
+}: PlanItemListProps): ReactNode {
   return splitIntoCards(items).map((group, index) => {
     const last = group.at(-1);
     return (
@@ -31,6 +38,7 @@ export function PlanItemList({ items, getNextTarget, onSwap }: PlanItemListProps
             key={item.exerciseId}
             item={item}
             next={getNextTarget(item)}
+            ownedEquipment={ownedEquipment}
             onSwap={() => onSwap(item.exerciseId)}
           />
         ))}

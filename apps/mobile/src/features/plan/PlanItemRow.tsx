@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { Equipment } from '@tokkun/contract';
 import { findHardestSet, formatSeconds, formatSet, type PlanItem } from '@tokkun/rules';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -8,15 +9,17 @@ import { space } from '../../theme/tokens';
 import { IconButton, Row, Stack, Text, Touchable } from '../../ui';
 import { useCatalog, useUnit } from '../data';
 import { ExercisePoster } from '../library';
+import { ExerciseWarning } from '../routines/ExerciseWarning';
 import { describeDose } from './wording';
 
 interface PlanItemRowProps {
   item: PlanItem;
   next?: NextTarget;
+  ownedEquipment: readonly Equipment[];
   onSwap(): void;
 }
 
-export function PlanItemRow({ item, next, onSwap }: PlanItemRowProps): ReactNode {
+export function PlanItemRow({ item, next, ownedEquipment, onSwap }: PlanItemRowProps): ReactNode {
   const navigation = useNavigation();
   const unit = useUnit();
   const { exerciseId } = item;
@@ -33,7 +36,7 @@ export function PlanItemRow({ item, next, onSwap }: PlanItemRowProps): ReactNode
         <Stack grow>
           <Text variant="strong">{exercise.name}</Text>
           <Text variant="caption">
-            {describeDose(item, exercise)}
+            {describeDose(item, exercise, unit)}
             {restSeconds > 0 && item.superset === null && ` · rest ${formatSeconds(restSeconds)}`}
           </Text>
           {nextSet && (
@@ -41,6 +44,7 @@ export function PlanItemRow({ item, next, onSwap }: PlanItemRowProps): ReactNode
               Next: {formatSet(nextSet, exercise.logging, unit)}
             </Text>
           )}
+          <ExerciseWarning exercise={exercise} ownedEquipment={ownedEquipment} />
         </Stack>
       </Touchable>
       <IconButton

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Profile } from '@tokkun/rules';
+import type { Plan, Profile } from '@tokkun/rules';
 import compact from 'lodash/compact';
 import { useState, type ReactNode } from 'react';
 
@@ -9,9 +9,10 @@ import { describeEquipment } from '../../utils/labels';
 import { PauseRow } from '../calendar/PauseRow';
 import { useAction, useServices } from '../data';
 import { PlacesRow } from '../places/PlacesRow';
+import { describeRebuild } from '../routines/wording';
 import { describeFit } from './fitWording';
 
-export function PlanUpkeep({ profile }: { profile: Profile }): ReactNode {
+export function PlanUpkeep({ plan, profile }: { plan: Plan; profile: Profile }): ReactNode {
   const navigation = useNavigation();
   const { toast } = useServices();
   const [confirming, setConfirming] = useState(false);
@@ -22,6 +23,12 @@ export function PlanUpkeep({ profile }: { profile: Profile }): ReactNode {
   return (
     <>
       <ListGroup>
+        <ListRow
+          icon="albums-outline"
+          title="Routines and schedule"
+          subtitle="Build your own, or start any of them"
+          onPress={() => navigation.navigate('Routines')}
+        />
         <ListRow
           icon="options-outline"
           title="Training settings"
@@ -42,7 +49,7 @@ export function PlanUpkeep({ profile }: { profile: Profile }): ReactNode {
       {confirming && (
         <ConfirmSheet
           title="Regenerate your plan?"
-          message="You get a fresh choice of exercises for the same settings, and your swaps are replaced. Your harder versions, weekdays, number of sets, history and records stay."
+          message={`${describeRebuild(plan) ?? 'You get a fresh choice of exercises for the same settings, and your swaps are replaced.'} Your harder versions, weekdays, number of sets, history and records stay.`}
           confirmLabel="Regenerate"
           busy={rebuild.busy}
           onConfirm={rebuild.run}

@@ -65,7 +65,7 @@ export function PlanWeek({ view }: { view: PlanView }): ReactNode {
       <Section title="Your programme">
         <OmissionsCard plan={plan} profile={profile} />
         <VolumeCard plan={plan} trainedWeeks={trainedWeeks} />
-        <PlanUpkeep profile={profile} />
+        <PlanUpkeep plan={plan} profile={profile} />
       </Section>
       {moving && routine && trainingDay && (
         <MoveSheet

@@ -6,6 +6,7 @@ import { ConfirmSheet } from '../../ui';
 import { useAction, useCatalog } from '../data';
 import { ExercisePicker } from '../library';
 import { CustomExerciseSheet } from '../library/CustomExerciseSheet';
+import { createSwapValidator } from './swapValidator';
 
 interface SwapSheetProps {
   routine: Routine;
@@ -25,6 +26,7 @@ export function SwapSheet({ routine, exerciseId, profile, onClose }: SwapSheetPr
   const swap = useAction(swapPlanExercise, onClose);
   const swapFor = ({ id }: { id: string }): Promise<void> =>
     swap.run({ routineId: routine.id, exerciseId, replacementId: id });
+  const validateDraft = createSwapValidator(routine, current, profile);
   const title = `Swap ${current.name}`;
 
   if (creating) {
@@ -32,6 +34,7 @@ export function SwapSheet({ routine, exerciseId, profile, onClose }: SwapSheetPr
     return (
       <CustomExerciseSheet
         start={{ name: '', category, logging, muscles: muscles.slice(0, 1) }}
+        validateDraft={validateDraft}
         onSaved={swapFor}
         onClose={onClose}
       />
@@ -43,6 +46,7 @@ export function SwapSheet({ routine, exerciseId, profile, onClose }: SwapSheetPr
       exercises={candidates}
       replacing={current}
       experience={profile.experience}
+      validateDraft={validateDraft}
       onPick={swapFor}
       onClose={onClose}
     />

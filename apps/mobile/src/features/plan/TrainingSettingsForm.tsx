@@ -1,32 +1,28 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import type { Profile, Weekday } from '@tokkun/rules';
+import { getWeekdays, type Plan, type Profile, type Weekday } from '@tokkun/rules';
 import isEqual from 'lodash/isEqual';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { changeTrainingSettings } from '../../actions/plan';
 import { Button, ConfirmSheet, Header, Screen, Section } from '../../ui';
-import { DiscardSheet } from '../../ui/DiscardSheet';
+import { ExitGuard } from '../../ui/ExitGuard';
 import { shortWeekdayName } from '../../utils/format';
 import { useAction } from '../data';
 import { EquipmentChoice } from '../onboarding/EquipmentChoice';
 import { LimitsChoice, MinutesChoice } from '../onboarding/FitChoices';
 import { ExperienceChoice, GoalChoice } from '../onboarding/ProfileChoices';
 import { isValidWeek, WeekChoice } from '../onboarding/WeekChoice';
+import { describeRebuild } from '../routines/wording';
 
 interface TrainingSettingsFormProps {
   profile: Profile;
-  weekdays: Weekday[];
+  plan: Plan;
 }
 
-export function TrainingSettingsForm({
-  profile,
-  weekdays: savedWeekdays,
-}: TrainingSettingsFormProps): ReactNode {
-  const navigation = useNavigation();
+export function TrainingSettingsForm({ profile, plan }: TrainingSettingsFormProps): ReactNode {
+  const savedWeekdays = getWeekdays(plan.schedule);
   const [draft, setDraft] = useState(profile);
   const [weekdays, setWeekdays] = useState(savedWeekdays);
   const [stage, setStage] = useState<'editing' | 'confirming' | 'saved'>('editing');
-  const [exit, setExit] = useState<NavigationAction | null>(null);
   const save = useAction(changeTrainingSettings, () => setStage('saved'));
   const edit = (change: Partial<Profile>): void => setDraft({ ...draft, ...change });
   const needsNewPlan = !isEqual(draft, profile);
@@ -36,12 +32,6 @@ export function TrainingSettingsForm({
     setWeekdays(changed);
     edit({ daysPerWeek: changed.length });
   }
-
-  usePreventRemove(unsaved, ({ data }) => setExit(data.action));
-  // Leaving waits for the render that lifts the guard above.
-  useEffect(() => {
-    if (stage === 'saved') navigation.goBack();
-  }, [stage, navigation]);
 
   return (
     <Screen
@@ -73,16 +63,14 @@ export function TrainingSettingsForm({
       {stage === 'confirming' && (
         <ConfirmSheet
           title="Build a new plan?"
-          message={`It replaces your current plan and its swaps from today. You will train on ${weekdays.map(shortWeekdayName).join(', ')}. Your harder versions, history and records stay, and so do this week’s boss and quests.`}
+          message={`${describeRebuild(plan) ?? 'It replaces your current plan and its swaps from today.'} You will train on ${weekdays.map(shortWeekdayName).join(', ')}. Your harder versions, history and records stay, and so do this week’s boss and quests.`}
           confirmLabel="Build new plan"
           busy={save.busy}
           onConfirm={() => save.run(draft, weekdays)}
           onClose={() => setStage('editing')}
         />
       )}
-      {exit && (
-        <DiscardSheet onDiscard={() => navigation.dispatch(exit)} onClose={() => setExit(null)} />
-      )}
+      <ExitGuard hasChanges={unsaved} isSaved={stage === 'saved'} />
     </Screen>
   );
 }

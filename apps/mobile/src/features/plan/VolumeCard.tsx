@@ -11,7 +11,9 @@ export function VolumeCard({
   plan: Plan;
   trainedWeeks: number;
 }): ReactNode {
-  const { least, most } = setsPerLift(plan);
+  const setCounts = setsPerLift(plan);
+  if (!setCounts) return null;
+  const { least, most } = setCounts;
   const weeksToGo = weeksToNextSet(trainedWeeks);
   const hasDrops = plan.routines.some(({ items }) =>
     items.some(({ droppedAtStep }) => droppedAtStep !== null),

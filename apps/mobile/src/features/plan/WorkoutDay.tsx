@@ -1,9 +1,10 @@
-import type { PlanPart, Profile, Routine } from '@tokkun/rules';
-import groupBy from 'lodash/groupBy';
+import { useNavigation } from '@react-navigation/native';
+import { groupBySuperset } from '@tokkun/rules';
+import type { PlanItem, PlanPart, Profile, Routine } from '@tokkun/rules';
 import { useState, type ReactNode } from 'react';
 
 import type { NextTarget } from '../../queries/plan/readNextTargets';
-import { Button, Row, Section, Stack, Text } from '../../ui';
+import { Button, IconButton, Row, Section, Stack, Text } from '../../ui';
 import { useCatalog } from '../data';
 import { PlanItemList } from './PlanItemList';
 import { SwapSheet } from './SwapSheet';
@@ -18,6 +19,18 @@ const SECTION_OF: Record<PlanPart, string> = {
   stretch: 'Stretches',
 };
 
+/** Keeps the routine's order and its supersets, so an own routine may have two sections with one title. */
+function splitIntoSections(items: readonly PlanItem[]): [title: string, items: PlanItem[]][] {
+  const sections: [string, PlanItem[]][] = [];
+  for (const group of groupBySuperset(items)) {
+    const title = SECTION_OF[group[0]?.part ?? 'main'];
+    const [lastTitle, lastItems] = sections.at(-1) ?? [];
+    if (lastTitle === title) lastItems?.push(...group);
+    else sections.push([title, group]);
+  }
+  return sections;
+}
+
 interface WorkoutDayProps {
   routine: Routine;
   nextTargets: readonly NextTarget[];
@@ -26,9 +39,9 @@ interface WorkoutDayProps {
 }
 
 export function WorkoutDay({ routine, nextTargets, profile, onMove }: WorkoutDayProps): ReactNode {
+  const navigation = useNavigation();
   const [swapping, setSwapping] = useState<string | null>(null);
   const catalog = useCatalog();
-  const sections = groupBy(routine.items, ({ part }) => SECTION_OF[part]);
   return (
     <Stack role="tabpanel" aria-label={routine.name} gap="lg">
       <Stack>
@@ -39,14 +52,23 @@ export function WorkoutDay({ routine, nextTargets, profile, onMove }: WorkoutDay
           {onMove && (
             <Button label="Move" icon="calendar-outline" variant="plain" small onPress={onMove} />
           )}
+          <IconButton
+            icon="create-outline"
+            label={`Edit ${routine.name}`}
+            tone="accent"
+            onPress={() =>
+              navigation.navigate('EditRoutine', { kind: 'routine', routineId: routine.id })
+            }
+          />
         </Row>
         <Text tone="muted">{describeRoutineSize(routine, catalog.exercise)}</Text>
       </Stack>
-      {Object.entries(sections).map(([title, items]) => (
-        <Section key={title} title={title}>
+      {splitIntoSections(routine.items).map(([title, items], index) => (
+        <Section key={index} title={title}>
           <PlanItemList
             items={items}
             getNextTarget={(item) => nextTargets[routine.items.indexOf(item)]}
+            ownedEquipment={profile.equipment}
             onSwap={setSwapping}
           />
         </Section>

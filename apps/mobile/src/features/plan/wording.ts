@@ -1,8 +1,9 @@
 import type { Exercise } from '@tokkun/contract';
 import {
   estimateDayMinutes,
-  formatSeconds,
+  formatGoal,
   formatTarget,
+  getRoundCount,
   plannedWork,
   sessionXp,
   type Clash,
@@ -10,6 +11,7 @@ import {
   type PlanItem,
   type Profile,
   type Routine,
+  type Unit,
 } from '@tokkun/rules';
 import upperFirst from 'lodash/upperFirst';
 
@@ -22,20 +24,24 @@ export function describeProfile({ goal, experience, daysPerWeek }: Profile): str
   return `${GOAL_LABELS[goal]} · ${labelOf(experience)} · ${daysPerWeek} days`;
 }
 
-/** "12 exercises · 41 min · about 130 XP" */
-export function describeRoutineSize(routine: Routine, exerciseOf: ExerciseLookup): string {
-  const minutes = estimateDayMinutes(routine, exerciseOf);
-  const xp = sessionXp(plannedWork(routine)).total;
-  return `${formatCount(routine.items.length, 'exercise')} · ${minutes} min · about ${xp} XP`;
+/** "6 exercises · 45 min" */
+export function describeLength(items: PlanItem[], exerciseOf: ExerciseLookup): string {
+  const minutes = Math.max(1, estimateDayMinutes({ items }, exerciseOf));
+  return `${formatCount(items.length, 'exercise')} · ${minutes} min`;
 }
 
-/** "3 × 8–12", "3 × 8–12 each side", "30 s each side", "12 min" */
-export function describeDose(item: PlanItem, { perSide }: Exercise): string {
-  const { targetSeconds } = item;
-  const sets = perSide && targetSeconds ? Math.ceil(item.sets / 2) : item.sets;
-  const dose =
-    sets === 1 && targetSeconds ? formatSeconds(targetSeconds) : formatTarget({ ...item, sets });
-  return perSide ? `${dose} each side` : dose;
+/** "12 exercises · 41 min · about 130 XP" */
+export function describeRoutineSize(routine: Routine, exerciseOf: ExerciseLookup): string {
+  const xp = sessionXp(plannedWork(routine)).total;
+  return `${describeLength(routine.items, exerciseOf)} · about ${xp} XP`;
+}
+
+/** "3 × 8–12", "3 × 8–12 each side", "30 s each side", "12 min", "5 km" */
+export function describeDose(item: PlanItem, exercise: Exercise, unit: Unit): string {
+  const sets = getRoundCount(item, exercise);
+  const isSingleEffort = sets === 1 && item.targetReps === null;
+  const dose = isSingleEffort ? formatGoal(item, unit) : formatTarget({ ...item, sets }, unit);
+  return exercise.perSide ? `${dose} each side` : dose;
 }
 
 /** "Quads, glutes, chest and more: trained hard on both Monday and Tuesday." */

@@ -5,6 +5,8 @@ import type { SessionResult } from '../../actions/workout';
 import { readClaimed } from '../../queries/game/readClaimed';
 import { FigureTile, Row, Stack } from '../../ui';
 import { useRead } from '../data';
+import { RoutineUpdateOffer } from '../routines/RoutineUpdateOffer';
+import { SaveAsRoutineButton } from '../routines/SaveAsRoutineButton';
 import { UnlockedScene } from '../story/UnlockedScene';
 import { CompletedQuests } from './CompletedQuests';
 import { FinishedChapterCard } from './FinishedChapterCard';
@@ -33,6 +35,7 @@ export function SessionGains({ result }: { result: SessionResult }): ReactNode {
       </Row>
       {game.unlockedSceneId && <UnlockedScene sceneId={game.unlockedSceneId} />}
       <Unlocks growth={game} />
+      <RoutineUpdateOffer performed={result.performedRoutine} />
       {hpBefore > 0 && <HitCard fight={{ ...fight, claimed: claimed.boss }} hpBefore={hpBefore} />}
       {records.length > 0 && <Records records={records} />}
       {game.chaptersFinished.map((chapter) => (
@@ -43,6 +46,7 @@ export function SessionGains({ result }: { result: SessionResult }): ReactNode {
       )}
       <XpCard result={result} progress={claimed.progress} />
       <StatGains gains={game.statGains} />
+      {result.kind === 'free' && <SaveAsRoutineButton sessionId={result.sessionId} />}
     </Stack>
   );
 }

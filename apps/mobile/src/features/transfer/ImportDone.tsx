@@ -4,10 +4,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ScreenProps } from '../../navigation/types';
+import { readImportedPlan } from '../../queries/routines/readImportedPlan';
 import { colors, radius } from '../../theme/tokens';
-import { Button, Stack, Text } from '../../ui';
+import { Button, Card, Spinner, Stack, Text } from '../../ui';
 import { Scene } from '../../ui/art/Scene';
 import { formatCount } from '../../utils/format';
+import { useRead } from '../data';
+import { AdoptPlanButton } from '../routines/imported/AdoptPlanButton';
+import { ImportedPlanSummary } from '../routines/imported/ImportedPlanSummary';
 import { ImportFigures } from './ImportFigures';
 import { ImportPage } from './ImportPage';
 import { PastImports } from './PastImports';
@@ -19,19 +23,36 @@ interface ImportDoneProps {
 
 export function ImportDone({ summary, onStartOver }: ImportDoneProps): ReactNode {
   const navigation = useNavigation<ScreenProps<'Import'>['navigation']>();
+  const { data: plan, isPending } = useRead(readImportedPlan);
+  const openTab = (screen: 'Home' | 'Progress'): void => navigation.popTo('Tabs', { screen });
+  // Waiting keeps the main button from changing under a tap.
+  if (isPending) {
+    return (
+      <ImportPage footer={null}>
+        <Spinner />
+      </ImportPage>
+    );
+  }
+
+  const startOverButton = (
+    <Button label="Import another file" variant="plain" small onPress={onStartOver} />
+  );
   return (
     <ImportPage
       footer={
         <>
+          {plan && <AdoptPlanButton plan={plan} onAdopted={() => openTab('Home')} />}
           <Button
             label="See your progress"
-            onPress={() => navigation.popTo('Tabs', { screen: 'Progress' })}
+            variant={plan ? 'plain' : 'primary'}
+            small={!!plan}
+            onPress={() => openTab('Progress')}
           />
-          <Button label="Import another file" variant="plain" small onPress={onStartOver} />
+          {!plan && startOverButton}
         </>
       }
     >
-      <Scene sealSize={104} sealTop={68} style={styles.scene} />
+      {!plan && <Scene sealSize={104} sealTop={68} style={styles.scene} />}
       <Stack gap="xs">
         <Text variant="heading" role="heading">
           {formatCount(summary.workouts, 'workout')} imported
@@ -41,8 +62,17 @@ export function ImportDone({ summary, onStartOver }: ImportDoneProps): ReactNode
           last.
         </Text>
       </Stack>
+      {plan && (
+        <Card tone="accent" gap="xs">
+          <Text variant="label" role="heading">
+            Your programme
+          </Text>
+          <ImportedPlanSummary plan={plan} />
+        </Card>
+      )}
       <ImportFigures summary={summary} />
       <PastImports onUndone={onStartOver} />
+      {plan && startOverButton}
     </ImportPage>
   );
 }

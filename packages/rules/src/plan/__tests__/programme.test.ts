@@ -5,6 +5,7 @@ import {
   atVolume,
   estimateDayMinutes,
   regeneratePlan,
+  ITEM_DEFAULTS,
   setsPerLift,
   weeksToNextSet,
   type Plan,
@@ -112,7 +113,7 @@ test.each([
   ['reverse-lunge', 8],
 ])('four sets of the %s are estimated at %i minutes', (exerciseId, expected) => {
   const dose = { sets: 4, targetReps: 8, maxReps: 12, targetSeconds: null, restSeconds: 55 };
-  const items = [{ exerciseId, part: 'main' as const, superset: null, ...dose }];
+  const items = [{ exerciseId, part: 'main' as const, ...ITEM_DEFAULTS, ...dose }];
   expect(estimateDayMinutes({ id: 'legs', name: 'Legs', origin: 'own', items }, exerciseOf)).toBe(
     expected,
   );

@@ -2,7 +2,7 @@ import maxBy from 'lodash/maxBy';
 import range from 'lodash/range';
 
 import { getMaxCardioMinutes, getWarmUpMinutes, usesCircuits } from '../doses';
-import { estimateSeconds } from '../estimateDayMinutes';
+import { estimateSeconds, estimateTimedSeconds } from '../estimateDayMinutes';
 import type { ExerciseLookup, PlanItem } from '../model';
 import { dayKindOf, getSetsPerRound } from '../planDay';
 import { getCardioDose } from '../prescribe';
@@ -22,10 +22,13 @@ function shortenCardio(items: PlanItem[], minutes: number, exerciseOf: ExerciseL
     : Math.floor(minutes * CARDIO_ONLY_SHARE);
   return items.map((item) => {
     const exercise = exerciseOf(item.exerciseId);
-    if (exercise.category !== 'cardio' || item.targetSeconds === null) return item;
+    const seconds = estimateTimedSeconds(item, exercise);
+    if (exercise.category !== 'cardio' || seconds === null) return item;
     const maxMinutes = item.part === 'warm-up' ? getWarmUpMinutes(minutes) : cardioMinutes;
-    const isTooLong = item.sets * (item.targetSeconds + item.restSeconds) > maxMinutes * 60;
-    return isTooLong ? { ...item, ...getCardioDose(exercise, maxMinutes) } : item;
+    const isTooLong = item.sets * (seconds + item.restSeconds) > maxMinutes * 60;
+    return isTooLong
+      ? { ...item, ...getCardioDose(exercise, maxMinutes), targetMeters: null }
+      : item;
   });
 }
 

@@ -7,7 +7,8 @@ export function getLoading({ exercise, unit, barKg }: ProgressionInput): Loading
 }
 
 export function resetToTarget(set: LoggedSet, target: Target): LoggedSet {
-  return { ...set, reps: target.targetReps, seconds: target.targetSeconds };
+  const distanceMeters = target.targetMeters ?? set.distanceMeters;
+  return { ...set, reps: target.targetReps, seconds: target.targetSeconds, distanceMeters };
 }
 
 export function raiseToTarget(set: LoggedSet, { targetReps, targetSeconds }: Target): LoggedSet {

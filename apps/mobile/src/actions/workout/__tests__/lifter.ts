@@ -1,5 +1,12 @@
 import { themes } from '@tokkun/content';
-import { EMPTY_SET, HOUR, sessionStartAt, type PlanItem, type Profile } from '@tokkun/rules';
+import {
+  EMPTY_SET,
+  HOUR,
+  ITEM_DEFAULTS,
+  sessionStartAt,
+  type PlanItem,
+  type Profile,
+} from '@tokkun/rules';
 
 import * as workout from '..';
 import { openNodeAccount, type NodeAccount } from '../../../../../../dev/node/nodeAccount';
@@ -12,14 +19,13 @@ import { beginGame } from '../../game/beginGame';
 export const SQUAT = 'barbell-back-squat';
 export const BENCH = 'barbell-bench-press';
 
-const unpaired = { superset: null, droppedAtStep: null };
 const lift = {
   part: 'main',
   sets: 3,
   targetReps: 8,
   maxReps: 12,
   targetSeconds: null,
-  ...unpaired,
+  ...ITEM_DEFAULTS,
 } as const;
 const hold = {
   part: 'core',
@@ -27,7 +33,7 @@ const hold = {
   targetReps: null,
   maxReps: null,
   targetSeconds: 30,
-  ...unpaired,
+  ...ITEM_DEFAULTS,
 } as const;
 const items: PlanItem[] = [
   { ...lift, exerciseId: SQUAT, restSeconds: 90 },

@@ -1,0 +1,4 @@
+export * from './adoptImportedPlan';
+export * from './saveRoutine';
+export * from './schedule';
+export * from './validation';
