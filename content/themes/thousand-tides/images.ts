@@ -17,6 +17,31 @@ import backdropsHold from './backdrops/hold.webp';
 import backdropsIsland from './backdrops/island.webp';
 import backdropsNightFleet from './backdrops/night-fleet.webp';
 import backdropsSandbar from './backdrops/sandbar.webp';
+import castFlorianCalm from './cast/florian-calm.webp';
+import castFlorianHappy from './cast/florian-happy.webp';
+import castFlorianFierce from './cast/florian-fierce.webp';
+import castFlorianSad from './cast/florian-sad.webp';
+import castFlorianSurprised from './cast/florian-surprised.webp';
+import castGullCalm from './cast/gull-calm.webp';
+import castGullHappy from './cast/gull-happy.webp';
+import castGullFierce from './cast/gull-fierce.webp';
+import castGullSad from './cast/gull-sad.webp';
+import castGullSurprised from './cast/gull-surprised.webp';
+import castLatitudeCalm from './cast/latitude-calm.webp';
+import castLatitudeHappy from './cast/latitude-happy.webp';
+import castLatitudeFierce from './cast/latitude-fierce.webp';
+import castLatitudeSad from './cast/latitude-sad.webp';
+import castLatitudeSurprised from './cast/latitude-surprised.webp';
+import castOddCalm from './cast/odd-calm.webp';
+import castOddHappy from './cast/odd-happy.webp';
+import castOddFierce from './cast/odd-fierce.webp';
+import castOddSad from './cast/odd-sad.webp';
+import castOddSurprised from './cast/odd-surprised.webp';
+import castTallyCalm from './cast/tally-calm.webp';
+import castTallyHappy from './cast/tally-happy.webp';
+import castTallyFierce from './cast/tally-fierce.webp';
+import castTallySad from './cast/tally-sad.webp';
+import castTallySurprised from './cast/tally-surprised.webp';
 
 export const images = {
   bosses: {
@@ -41,5 +66,31 @@ export const images = {
     'night-fleet': backdropsNightFleet,
     sandbar: backdropsSandbar,
   },
-  cast: {},
+  cast: {
+    'florian-calm': castFlorianCalm,
+    'florian-happy': castFlorianHappy,
+    'florian-fierce': castFlorianFierce,
+    'florian-sad': castFlorianSad,
+    'florian-surprised': castFlorianSurprised,
+    'gull-calm': castGullCalm,
+    'gull-happy': castGullHappy,
+    'gull-fierce': castGullFierce,
+    'gull-sad': castGullSad,
+    'gull-surprised': castGullSurprised,
+    'latitude-calm': castLatitudeCalm,
+    'latitude-happy': castLatitudeHappy,
+    'latitude-fierce': castLatitudeFierce,
+    'latitude-sad': castLatitudeSad,
+    'latitude-surprised': castLatitudeSurprised,
+    'odd-calm': castOddCalm,
+    'odd-happy': castOddHappy,
+    'odd-fierce': castOddFierce,
+    'odd-sad': castOddSad,
+    'odd-surprised': castOddSurprised,
+    'tally-calm': castTallyCalm,
+    'tally-happy': castTallyHappy,
+    'tally-fierce': castTallyFierce,
+    'tally-sad': castTallySad,
+    'tally-surprised': castTallySurprised,
+  },
 };
