@@ -1,0 +1,1 @@
+export const RIM_COLOR = '#C4ACFF';
