@@ -5,11 +5,13 @@ import { faultIf } from '../entry';
 import type { Entry, Fault } from '../entry';
 import { checkClassification } from './classification';
 import { countWords, findSharedSentences } from './prose';
+import { checkRange } from './range';
 import { findRepeatedField, findRepeats, plainWords } from './repeats';
 import type { Use } from './repeats';
 import { checkStresses } from './stresses';
 
 const MIN_INSTRUCTION_WORDS = 40;
+const CUE_WORDS = { min: 3, max: 12, unit: 'words' };
 
 /** Search and import ignore word order, so "Squat (Barbell)" and "Barbell squat" are one name. */
 function nameKey(name: string): string {
@@ -43,6 +45,17 @@ function checkInstructionLength({ text, place }: Use): Fault[] {
   );
 }
 
+function checkCues(entries: Entry<Exercise>[]): Fault[] {
+  const cues = entries.flatMap(({ value, at }) =>
+    value.cue ? { text: value.cue, place: at('cue') } : [],
+  );
+  return [
+    ...entries.flatMap(({ value, at }) => faultIf(!value.cue, at('cue'), 'Missing')),
+    ...cues.flatMap(({ text, place }) => checkRange(countWords(text), CUE_WORDS, place)),
+    ...findRepeats(cues),
+  ];
+}
+
 export function checkExercises(entries: Entry<Exercise>[]): Fault[] {
   const instructions = entries.map(({ value, at }) => ({
     text: value.instructions,
@@ -54,6 +67,7 @@ export function checkExercises(entries: Entry<Exercise>[]): Fault[] {
     ...checkNames(entries),
     ...instructions.flatMap(checkInstructionLength),
     ...findSharedSentences(instructions),
+    ...checkCues(entries),
     ...entries.flatMap(checkClassification),
     ...entries.flatMap(checkStresses),
   ];

@@ -119,6 +119,8 @@ export const exerciseSchema = z.object({
   stat: z.enum(STATS),
   videoId: slugSchema,
   instructions: textSchema,
+  /** The guided player's coaching line. Custom exercises and older stored entries have none. */
+  cue: textSchema.optional(),
   pattern: z.enum(PATTERNS),
   difficulty: z.enum(EXPERIENCES),
   logging: z.enum(LOGGING_KINDS),
