@@ -50,7 +50,7 @@ function GearRow({ group: { source, title, hint }, gear, ...choice }: GearRowPro
   const pieces = GEAR_PIECES.filter(({ requirement }) => requirement.source === source);
   const isEarned = ({ id }: GearPiece): boolean => gear.earnedIds.includes(id);
   const earnedCount = pieces.filter(isEarned).length;
-  const showsCount = source !== 'story' && earnedCount < pieces.length;
+  const showsCount = source !== 'story' && earnedCount > 0 && earnedCount < pieces.length;
   return (
     <Section
       title={title}
