@@ -27,8 +27,8 @@ test('acceptance 3: five sets of ten at 990 XP earn 65 XP and rank D', async ({ 
   const sizes = await page.evaluateHandle(() => {
     const seen = new Set<number>();
     new MutationObserver(() => {
-      const letter = document.querySelector('[aria-label^="Rank up"] > :last-child');
-      if (letter) seen.add(letter.getBoundingClientRect().height);
+      const letter = document.querySelector('[aria-label^="Rank up"] > * > :last-child');
+      if (letter?.textContent === 'D') seen.add(letter.getBoundingClientRect().height);
     }).observe(document.body, { subtree: true, childList: true, attributeFilter: ['style'] });
     return seen;
   });
@@ -36,7 +36,7 @@ test('acceptance 3: five sets of ten at 990 XP earn 65 XP and rank D', async ({ 
 
   await expect(game.group('XP earned: +65')).toBeVisible();
   await expect(game.heading('Rift Scout')).toBeVisible();
-  const letter = game.picture('Rank up: from E to D').locator('> :last-child');
+  const letter = game.picture('Rank up: from E to D').locator('> * > :last-child');
   await expect(letter).toHaveText('D');
   await expect(letter).toHaveCSS('opacity', '1');
   expect(await sizes.evaluate((seen) => seen.size), 'the letter moved').toBeGreaterThan(1);
