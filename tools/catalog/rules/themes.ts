@@ -8,17 +8,13 @@ import { findRepeatedField, findRepeats } from './repeats';
 import type { Use } from './repeats';
 import { checkScripts } from './scripts';
 
-function bossFields({ value, at }: Entry<Theme>, field: 'id' | 'title' | 'drawing'): Use[] {
+function bossFields({ value, at }: Entry<Theme>, field: 'id' | 'title'): Use[] {
   return RANKS.flatMap((rank) =>
     value.bossPool[rank].map((boss, index) => ({
       text: boss[field],
       place: at('bossPool', rank, index, field),
     })),
   );
-}
-
-function drawingNames(theme: Entry<Theme>): Use[] {
-  return [{ text: theme.value.emblem, place: theme.at('emblem') }, ...bossFields(theme, 'drawing')];
 }
 
 function earnableTitles(theme: Entry<Theme>): Use[] {
@@ -30,10 +26,12 @@ function earnableTitles(theme: Entry<Theme>): Use[] {
   return [...storyTitles, ...bossFields(theme, 'title')];
 }
 
-function checkDrawingsExist(theme: Entry<Theme>): Fault[] {
-  return drawingNames(theme)
-    .filter(({ text }) => !Object.hasOwn(theme.value.drawings, text))
-    .map(({ text, place }) => `${place}: drawings.json lacks "${text}"; run npm run art:extract`);
+function checkEmblemExists({ value, at }: Entry<Theme>): Fault[] {
+  return faultIf(
+    !Object.hasOwn(value.drawings, value.emblem),
+    at('emblem'),
+    `drawings.json lacks "${value.emblem}"; run npm run art:extract`,
+  );
 }
 
 /** Counters run from the start of the story, so a target that does not rise is met already. */
@@ -56,8 +54,8 @@ export function checkThemes(themes: Entry<Theme>[]): Fault[] {
     ...findRepeatedField(themes, 'name'),
     ...findRepeats(themes.flatMap((theme) => bossFields(theme, 'id'))),
     ...findRepeats(themes.flatMap(earnableTitles)),
-    ...findRepeats(themes.flatMap(drawingNames)),
-    ...themes.flatMap(checkDrawingsExist),
+    ...findRepeatedField(themes, 'emblem'),
+    ...themes.flatMap(checkEmblemExists),
     ...checkScripts(themes),
     ...themes.flatMap(checkTargetsRise),
     ...checkContrast(themes),

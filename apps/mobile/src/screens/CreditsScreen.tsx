@@ -7,7 +7,7 @@ import { Header, ListGroup, ListRow, Screen, Section, Text } from '../ui';
 
 const CREDITS = [
   {
-    title: 'Emblems, enemies and stat icons',
+    title: 'Emblems and stat icons',
     subtitle: 'By Lorc, Delapouite and the other artists of game-icons.net, recoloured. CC BY 3.0.',
     url: 'https://game-icons.net/about.html',
   },

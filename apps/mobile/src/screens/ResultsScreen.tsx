@@ -22,7 +22,11 @@ function highlightOf(game: GameOutcome): { hero: ReactNode; title?: string; line
   if (rankUp)
     return { hero: <RankUpHero rankUp={rankUp} />, title: rankUp.name, line: rankUp.line };
   if (game.hpBefore > 0 && fight.status === 'defeated') {
-    return { hero: <BossHero fight={fight} struck />, title: 'Victory', line: fight.line };
+    return {
+      hero: <BossHero fight={fight} struck />,
+      title: 'Victory',
+      line: fight.line ?? undefined,
+    };
   }
   return { hero: <XpHero xp={game.xp.total} tone="accent" /> };
 }

@@ -92,7 +92,6 @@ export const bossTemplateSchema = z.object({
   rage: textSchema,
   lastWords: textSchema,
   title: textSchema,
-  drawing: slugSchema,
 });
 export type BossTemplate = z.infer<typeof bossTemplateSchema>;
 

@@ -16,6 +16,8 @@ export interface Fight {
   boss: Omit<BossTemplate, 'rage' | 'lastWords'>;
   maxHp: number;
   hp: number;
+  /** The boss's entrance has been shown. An account's first fight has none. */
+  isIntroduced: boolean;
   /** Its HP reached 0 before the deadline. This stays true if an edit takes the damage away. */
   wonInTime: boolean;
   claimed: boolean;
@@ -57,6 +59,7 @@ export function currentFight(latest: Fight | null, setting: FightSetting): Fight
     ...selectBoss(theme, rank, turn),
     maxHp,
     hp: maxHp,
+    isIntroduced: latest === null,
     wonInTime: false,
     claimed: false,
   };
@@ -65,6 +68,15 @@ export function currentFight(latest: Fight | null, setting: FightSetting): Fight
 export function fightStatus(fight: Fight, today: LocalDate): FightStatus {
   if (fight.hp === 0) return 'defeated';
   return fight.weekStart === mondayOf(today) ? 'active' : 'escaped';
+}
+
+export const isEnraged = ({ hp, maxHp }: Fight): boolean => hp > 0 && hp < maxHp / 2;
+
+/** What the boss says at its current HP. One that has left the catalog has only its taunt. */
+export function getBossQuote(world: World, fight: Fight): string | null {
+  const template = world.bossPool[fight.rank].find(({ id }) => id === fight.boss.id);
+  if (fight.hp === 0) return template?.lastWords ?? null;
+  return isEnraged(fight) && template?.rage ? template.rage : fight.boss.taunt;
 }
 
 /**

@@ -23,8 +23,8 @@ const ROW_QUERIES: Record<number, Record<string, string>> = {
   },
 };
 
-/** `sessions.routine_id` replaces it. */
-const DROPPED_COLUMNS = ['sessions.plan_weekday'];
+/** `sessions.routine_id` and `fights.boss_id` replace them. */
+const DROPPED_COLUMNS = ['sessions.plan_weekday', 'fights.drawing'];
 
 const CATALOG_TABLES = ['catalog_version', 'exercises', 'themes'];
 const CUSTOM_EXERCISES = "SELECT id, retired, data ->> 'name' AS name FROM exercises WHERE custom";

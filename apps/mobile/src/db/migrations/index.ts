@@ -11,6 +11,7 @@ import { addPlanFit } from './009_plan_fit';
 import { heroTables } from './010_hero';
 import { addScenes } from './011_scenes';
 import { ownRoutineColumns } from './012_own_routines';
+import { addBattles } from './013_battles';
 
 /** A database's format version is how many of these it has run. Never edit a released one. */
 export const migrations: readonly Migration[] = [
@@ -26,4 +27,5 @@ export const migrations: readonly Migration[] = [
   heroTables,
   addScenes,
   ownRoutineColumns,
+  addBattles,
 ];

@@ -79,10 +79,10 @@ export const fightsTable = defineTable<Fight>('fights', {
     lore: column('lore'),
     taunt: column('taunt'),
     title: column('title'),
-    drawing: column('drawing'),
   }),
   maxHp: column('max_hp'),
   hp: column('hp'),
+  isIntroduced: booleanColumn('is_introduced'),
   wonInTime: booleanColumn('won_in_time'),
   claimed: booleanColumn('claimed'),
 });

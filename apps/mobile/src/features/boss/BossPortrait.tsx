@@ -1,34 +1,37 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { FightStatus } from '@tokkun/rules';
+import { LinearGradient } from 'expo-linear-gradient';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { FightView } from '../../queries/game/fightView';
 import { colors, radius } from '../../theme/tokens';
-import { Drawing, Scene } from '../../ui';
-import { FallenBoss } from './FallenBoss';
-import { Recoil } from './Recoil';
-import { useArena } from './useArena';
+import { VICTORY_LIGHTING } from './Arena';
+import { BossImage } from './BossImage';
 
-const SIZE = 76;
-const FIGURE_SIZE = 58;
+const IMAGE_SCALE = 1.16;
+const GRADIENTS: Record<FightStatus, [string, string]> = {
+  active: ['#C22F4E', '#47091C'],
+  defeated: [colors.gold, VICTORY_LIGHTING.glow],
+  escaped: [colors.control, colors.raised],
+};
 
-export function BossPortrait({ fight, struck }: { fight: FightView; struck?: boolean }): ReactNode {
-  const arena = useArena(fight);
-  const figure =
-    fight.status === 'defeated' ? (
-      <FallenBoss art={fight.art} size={FIGURE_SIZE} />
-    ) : (
-      <Drawing path={fight.art} size={FIGURE_SIZE} color={arena.palette.accent} />
-    );
-  return (
-    <Scene
-      {...arena}
-      sealSize={SIZE + 16}
-      figure={struck ? <Recoil size={FIGURE_SIZE}>{figure}</Recoil> : figure}
-      style={styles.portrait}
-    />
-  );
+interface BossPortraitProps {
+  fight: FightView;
+  size?: number;
 }
 
+export const BossPortrait = memo(function BossPortrait({
+  fight,
+  size = 76,
+}: BossPortraitProps): ReactNode {
+  return (
+    <View style={[styles.frame, { width: size, height: size }]}>
+      <LinearGradient colors={GRADIENTS[fight.status]} style={StyleSheet.absoluteFill} />
+      <BossImage fight={fight} size={size * IMAGE_SCALE} />
+    </View>
+  );
+});
+
 const styles = StyleSheet.create({
-  portrait: { width: SIZE, height: SIZE, borderRadius: radius.md, backgroundColor: colors.page },
+  frame: { alignItems: 'center', overflow: 'hidden', borderRadius: radius.md },
 });

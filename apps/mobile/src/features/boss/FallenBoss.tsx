@@ -1,32 +1,42 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useAnimatedStyle } from 'react-native-reanimated';
 
 import { colors } from '../../theme/tokens';
-import { Drawing, ENTRANCE_DELAY, useTimeline } from '../../ui';
+import { useTimeline } from '../../ui';
+import { BossImage, type BossImageProps } from './BossImage';
+import { FragmentFrame, PictureFragment } from './PictureFragment';
 
-const ABOVE_THE_CUT = 'M-12 -12H524V137L-12 375Z';
-const BELOW_THE_CUT = 'M-12 524H524V133L-12 371Z';
+const UPPER_HALF = { x: -0.2, y: -0.2, width: 1.4, height: 0.74 };
+const LOWER_HALF = { x: -0.2, y: 0.55, width: 1.4, height: 0.65 };
 
-/** A boss turned to stone and cut in two; the upper half slides down the cut. */
-export function FallenBoss({ art, size }: { art: string | undefined; size: number }): ReactNode {
-  const time = useTimeline(1100, ENTRANCE_DELAY + 500);
-  const fade = useAnimatedStyle(() => ({ opacity: 1 - time.get() * 0.3 }));
-  const slide = useAnimatedStyle(() => ({
+/** A boss darkened and cut in two. The upper half slides down the cut. */
+export function FallenBoss({ fight, size }: BossImageProps): ReactNode {
+  const time = useTimeline(1100);
+  const slideStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: time.get() * size * -0.08 },
-      { translateY: time.get() * size * -0.01 },
-      { rotate: `${time.get() * -4}deg` },
+      { translateX: time.get() * size * -0.07 },
+      { translateY: time.get() * size * -0.015 },
     ],
   }));
-  return (
-    <Animated.View style={fade}>
-      <Animated.View style={slide}>
-        <Drawing path={art} size={size} color={colors.muted} clip={ABOVE_THE_CUT} />
-      </Animated.View>
-      <View style={StyleSheet.absoluteFill}>
-        <Drawing path={art} size={size} color={colors.muted} clip={BELOW_THE_CUT} />
+  const picture = (
+    <>
+      <BossImage fight={fight} size={size} />
+      <View style={styles.shade}>
+        <BossImage fight={fight} size={size} tintColor={colors.raised} />
       </View>
-    </Animated.View>
+    </>
+  );
+  return (
+    <FragmentFrame size={size}>
+      <PictureFragment size={size} bounds={LOWER_HALF}>
+        {picture}
+      </PictureFragment>
+      <PictureFragment size={size} bounds={UPPER_HALF} style={slideStyle}>
+        {picture}
+      </PictureFragment>
+    </FragmentFrame>
   );
 }
+
+const styles = StyleSheet.create({ shade: { position: 'absolute', opacity: 0.45 } });

@@ -1,26 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { SECOND, calculateSessionTimes, formatClock, sessionXp, workOf } from '@tokkun/rules';
+import { SECOND, calculateSessionTimes, formatClock } from '@tokkun/rules';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { space } from '../../theme/tokens';
-import { Badge, IconButton, ProgressBar, Row, Stack, Text } from '../../ui';
+import { Badge, IconButton, Row, Stack, Text } from '../../ui';
 import { formatCount } from '../../utils/format';
 import { useClock } from '../data';
+import { LiveBossStrip, useSessionXp } from './LiveBossStrip';
 import { countSets } from './loggerState';
 import { useLogger, useLoggerState } from './useLogger';
 
 export function LoggerHeader(): ReactNode {
   const logger = useLogger();
   const navigation = useNavigation();
-  const { name, xp, ticked, total } = useLoggerState(({ session }) => ({
-    name: session.name,
-    xp: sessionXp(workOf(session.exercises)).total,
-    ...countSets(session),
-  }));
+  const name = useLoggerState(({ session }) => session.name);
 
   return (
-    <Stack gap="xs" style={styles.header}>
+    <Stack style={styles.header}>
       <Row gap="xs" style={styles.bar}>
         <IconButton
           icon="chevron-down"
@@ -33,19 +30,28 @@ export function LoggerHeader(): ReactNode {
             {name}
           </Text>
           <Text variant="caption" style={styles.figures}>
-            <Elapsed /> · {ticked} of {formatCount(total, 'set')}
+            <Elapsed /> · <SetCount />
           </Text>
         </Stack>
-        <Badge label={`${xp} XP`} />
+        <XpBadge />
         <IconButton
           icon="ellipsis-vertical"
           label="Workout options"
           onPress={() => logger.show({ of: 'workout', name: 'menu' })}
         />
       </Row>
-      <ProgressBar fraction={total ? ticked / total : 0} height={4} />
+      <LiveBossStrip />
     </Stack>
   );
+}
+
+function SetCount(): ReactNode {
+  const { ticked, total } = useLoggerState(({ session }) => countSets(session));
+  return `${ticked} of ${formatCount(total, 'set')}`;
+}
+
+function XpBadge(): ReactNode {
+  return <Badge label={`${useSessionXp()} XP`} />;
 }
 
 function Elapsed(): ReactNode {
@@ -57,7 +63,7 @@ function Elapsed(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: space.md, paddingBottom: space.xs },
+  header: { paddingHorizontal: space.md, paddingBottom: space.sm },
   bar: { minHeight: 52, marginHorizontal: -space.sm },
   figures: { fontVariant: ['tabular-nums'] },
 });

@@ -13,7 +13,7 @@ export function HitCard({ fight, hpBefore }: { fight: FightView; hpBefore: numbe
   return (
     <Card tone={defeated ? 'gold' : undefined} padding="md">
       <Row gap="md">
-        <BossPortrait fight={fight} struck />
+        <BossPortrait fight={fight} />
         <Stack gap="xs" grow>
           <Text variant="label" tone={defeated ? 'gold' : 'danger'}>
             {capitalTerm('boss')} {defeated ? 'defeated' : 'hit'}

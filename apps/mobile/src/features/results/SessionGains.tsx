@@ -5,13 +5,12 @@ import type { SessionResult } from '../../actions/workout';
 import { readClaimed } from '../../queries/game/readClaimed';
 import { FigureTile, Row, Stack } from '../../ui';
 import { useRead } from '../data';
-import { RoutineUpdateOffer } from '../routines/RoutineUpdateOffer';
 import { SaveAsRoutineButton } from '../routines/SaveAsRoutineButton';
-import { UnlockedScene } from '../story/UnlockedScene';
 import { CompletedQuests } from './CompletedQuests';
 import { FinishedChapterCard } from './FinishedChapterCard';
 import { HitCard } from './HitCard';
 import { Records } from './Records';
+import { ResultsOffer } from './ResultsOffer';
 import { StatGains } from './StatGains';
 import { Unlocks } from './Unlocks';
 import { XpCard } from './XpCard';
@@ -33,9 +32,8 @@ export function SessionGains({ result }: { result: SessionResult }): ReactNode {
         <FigureTile label="Damage" value={String(game.damage)} tone="danger" />
         <FigureTile label="Time" value={formatDuration(result.durationSeconds)} />
       </Row>
-      {game.unlockedSceneId && <UnlockedScene sceneId={game.unlockedSceneId} />}
+      <ResultsOffer result={result} />
       <Unlocks growth={game} />
-      <RoutineUpdateOffer performed={result.performedRoutine} />
       {hpBefore > 0 && <HitCard fight={{ ...fight, claimed: claimed.boss }} hpBefore={hpBefore} />}
       {records.length > 0 && <Records records={records} />}
       {game.chaptersFinished.map((chapter) => (

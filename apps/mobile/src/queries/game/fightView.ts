@@ -1,5 +1,6 @@
 import {
   fightStatus,
+  getBossQuote,
   periodDeadline,
   takeTurn,
   type Fight,
@@ -13,28 +14,26 @@ import type { Account } from '../../account/account';
 /** `weekStart` is what `claimBoss` takes. A past fight stays in the world where it was fought. */
 export interface FightView extends Fight {
   status: FightStatus;
-  /** The boss's drawing, as SVG path data. */
-  art: string | undefined;
   /** The last instant of its Sunday. */
   deadline: Instant;
-  /** The boss's taunt while it stands, then the world's word on the victory or the escape. */
-  line: string;
+  /** The boss's taunt, rage or last words. */
+  quote: string | null;
+  /** The world's narration of the victory or the escape. Null while the fight is active. */
+  line: string | null;
 }
 
 export function fightView(account: Account, fight: Fight, today: LocalDate): FightView {
   const theme = account.catalog.getState().theme(fight.themeId);
   const status = fightStatus(fight, today);
   const lines = {
-    active: [fight.boss.taunt],
     defeated: theme.lines.victory,
     escaped: theme.lines.escape,
   };
   return {
     ...fight,
-    // A boss that left the catalog took its drawing along.
-    art: theme.drawings[fight.boss.drawing] ?? theme.drawings[theme.emblem],
     status,
     deadline: periodDeadline('weekly', fight.weekStart),
-    line: takeTurn(lines[status], fight.turn),
+    quote: getBossQuote(theme, fight),
+    line: status === 'active' ? null : takeTurn(lines[status], fight.turn),
   };
 }

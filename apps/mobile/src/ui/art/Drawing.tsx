@@ -1,19 +1,16 @@
 import { memo, useId, type ReactNode } from 'react';
-import Svg, { ClipPath, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
+import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
 interface DrawingProps {
   /** Path data in a 512 × 512 box. */
   path: string | undefined;
   size: number;
   color: string;
-  /** Path data of the part to show. */
-  clip?: string;
 }
 
-/** An emblem or a boss: lit from above, with a hard shadow. */
-export const Drawing = memo(function Drawing({ path, size, color, clip }: DrawingProps): ReactNode {
+/** An emblem: lit from above, with a hard shadow. */
+export const Drawing = memo(function Drawing({ path, size, color }: DrawingProps): ReactNode {
   const light = useId();
-  const part = useId();
   return (
     <Svg aria-hidden width={size} height={size} viewBox="-12 -12 536 536">
       <Defs>
@@ -21,16 +18,9 @@ export const Drawing = memo(function Drawing({ path, size, color, clip }: Drawin
           <Stop offset="0" stopColor="#FFFFFF" />
           <Stop offset="0.65" stopColor={color} />
         </LinearGradient>
-        {clip && (
-          <ClipPath id={part}>
-            <Path d={clip} />
-          </ClipPath>
-        )}
       </Defs>
-      <G clipPath={clip && `url(#${part})`}>
-        <Path d={path} fill="#000000" opacity={0.6} transform="translate(9 11)" />
-        <Path d={path} fill={`url(#${light})`} />
-      </G>
+      <Path d={path} fill="#000000" opacity={0.6} transform="translate(9 11)" />
+      <Path d={path} fill={`url(#${light})`} />
     </Svg>
   );
 });

@@ -23,10 +23,18 @@ interface WorldImageProps {
   /** A boss's id, or `<cast id>-<expression>`. */
   name: string;
   width: number;
+  /** Draws a silhouette in this colour. */
+  tintColor?: string;
 }
 
 /** A boss or a cast member, or the world's emblem if the app lacks the image. Decorative. */
-export function WorldImage({ world: givenWorld, kind, name, width }: WorldImageProps): ReactNode {
+export function WorldImage({
+  world: givenWorld,
+  kind,
+  name,
+  width,
+  tintColor,
+}: WorldImageProps): ReactNode {
   const currentWorld = useWorld();
   const { id, drawings, emblem, palette } = givenWorld ?? currentWorld;
   const source = findWorldImage(id, kind, name);
@@ -34,9 +42,13 @@ export function WorldImage({ world: givenWorld, kind, name, width }: WorldImageP
   return (
     <Stack aria-hidden align="center" justify="center" style={size}>
       {source ? (
-        <Image source={source} fadeDuration={0} style={size} />
+        <Image source={source} fadeDuration={0} tintColor={tintColor} style={size} />
       ) : (
-        <Drawing path={drawings[emblem]} size={width * EMBLEM_SCALE} color={palette.accent} />
+        <Drawing
+          path={drawings[emblem]}
+          size={width * EMBLEM_SCALE}
+          color={tintColor ?? palette.accent}
+        />
       )}
     </Stack>
   );
