@@ -48,6 +48,7 @@ test('a missing folder is named', () => {
 });
 
 test('the command succeeds on sound content, and prints faults and fails otherwise', () => {
+  content.copyImages();
   expect(runCommand()).toMatchObject({ status: 0, stdout: expect.stringContaining('No faults') });
 
   content.change('exercises/squats.json', '[1].name', undefined);

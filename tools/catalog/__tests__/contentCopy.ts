@@ -29,6 +29,8 @@ export function contentCopy() {
   const write = (file: string, text: string) => writeFileSync(join(folder, file), text);
   return {
     folder: () => folder,
+    copyImages: () =>
+      cpSync(join(CONTENT_FOLDER, 'themes'), join(folder, 'themes'), { recursive: true }),
     read,
     write,
     remove: (path: string) => rmSync(join(folder, path), { recursive: true }),
