@@ -49,3 +49,40 @@ test('logger: exercises are reordered by menu and by drag', async ({ app, page }
   await logger.resume();
   await expect(logger.names).toHaveText(['Brisk walk', 'Jumping jacks']);
 });
+
+test.describe('a double tap', () => {
+  test.beforeEach(async ({ app }) => {
+    const logger = new Logger(app);
+    await app.open('subscribed');
+    await logger.startEmpty();
+    await (await logger.add('Brisk walk')).log(1, { Time: '5:00' });
+  });
+
+  /** Two taps at the centre of `control`, the second as soon as the first has changed the sheets. */
+  async function doubleTap(page, control) {
+    await control.click({ trial: true });
+    const { x, y, width, height } = await control.boundingBox();
+    const dialogCount = await page.getByRole('dialog').count();
+    await page.mouse.click(x + width / 2, y + height / 2);
+    await page.waitForFunction(
+      (count) => document.querySelectorAll('[role="dialog"]').length !== count,
+      dialogCount,
+    );
+    await page.mouse.click(x + width / 2, y + height / 2);
+  }
+
+  test('does not dismiss the sheet that it opens', async ({ app, page }) => {
+    await doubleTap(page, app.button('Workout options'));
+    await app.tap('Rename');
+    await expect(app.field('Name')).toBeVisible();
+  });
+
+  test('on a sheet’s Done does not reach Finish', async ({ app, page }) => {
+    await app.tap('Workout options');
+    await app.tap('Add note');
+    await app.field('Note').fill('Felt good');
+    await doubleTap(page, app.button('Done'));
+    await app.tap('Workout options');
+    await expect(app.button('Edit note')).toBeVisible();
+  });
+});

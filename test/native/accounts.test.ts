@@ -1,4 +1,5 @@
 import { readdirSync } from 'node:fs';
+import { Platform } from 'react-native';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
@@ -8,6 +9,7 @@ import { allowErrors, createEmail, launchApp, launchSignedOut, type App } from '
 import { completeOnboarding, enableReminders, signIn, signOut, signUp } from './support/account';
 import { readXpOnHome } from './support/game';
 import { postToApi } from './support/network';
+import { dispatchEvent } from './support/scheduler';
 
 const getFetchMock = (app: App) => jest.mocked(app.services.network.fetch);
 const respondAsCaptivePortal = async () => new Response('<h1>Hotel</h1>');
@@ -63,6 +65,16 @@ describe('a signed-in account', () => {
     expect(app.getText()).toContain('the store keeps billing');
     await app.press('Delete for good');
   }
+
+  test('cannot dismiss the sheet while its deletion is pending', async () => {
+    getFetchMock(app).mockReturnValue(new Promise(() => {}));
+    await deleteAccount();
+    expect(app.sheet.get('button', 'Cancel')).toBeDisabled();
+    expect(app.sheet.get('button', 'Close')).toBeDisabled();
+    if (Platform.OS === 'android') await app.pressAndroidBack();
+    else await dispatchEvent(app.get('dialog').props.onAccessibilityEscape);
+    expect(app.sheet.has('button', 'Delete for good')).toBe(true);
+  });
 
   test('opens Home while the backend hangs', async () => {
     getFetchMock(app).mockReturnValue(new Promise(() => {}));

@@ -133,6 +133,80 @@ describe('sets', () => {
   });
 });
 
+describe('a typing mistake', () => {
+  test('of 201 reps carries on as the corrected 12', async () => {
+    const pushUp = await logger.addExercise('Push-up');
+    for (const text of ['201', '12']) {
+      await pushUp.typeCharacters('Reps, set 1', text);
+      await pushUp.blurField('Reps, set 1');
+    }
+    expect([1, 2, 3].map((set) => pushUp.getSetValue('Reps', set))).toEqual(['12', '12', '12']);
+  });
+
+  test.each([
+    [
+      ['65', '600'],
+      ['600', '65', '65'],
+    ],
+    [
+      ['65', '600', '70'],
+      ['70', '70', '70'],
+    ],
+  ])('in the weights %j leaves %j', async (texts, expected) => {
+    for (const text of texts) {
+      await squat.typeCharacters('Weight, set 1', text);
+      await squat.blurField('Weight, set 1');
+    }
+    expect([1, 2, 3].map((set) => squat.getSetValue('Weight', set))).toEqual(expected);
+  });
+
+  test('that erases the workout’s name keeps the old one', async () => {
+    await app.press('Workout options');
+    await app.press('Rename');
+    for (const text of ['Fr', 'F', '']) await app.typeText('Name', text);
+    await app.sheet.press('Close');
+    expect(app.getText()).toContain('Free workout');
+  });
+});
+
+describe('a 20:00 countdown at minute 15', () => {
+  let walk: Card;
+
+  beforeEach(async () => {
+    walk = await logger.addExercise('Brisk walk');
+    await walk.typeSet(1, { Time: '20:00' });
+    await walk.press('Start countdown, set 1');
+    await app.advanceClock(15 * MINUTE);
+  });
+
+  test('is logged after Stop', async () => {
+    await app.press('Stop');
+    await app.press('Log 15:00');
+    expect(walk.getCheckbox(1)).toBeChecked();
+    expect(walk.getSetValue('Time', 1)).toBe('15:00');
+  });
+
+  test('is logged before another starts', async () => {
+    await walk.press('Add set');
+    await walk.press('Start countdown, set 2');
+    await app.press('Log 15:00');
+    expect(walk.getSetValue('Time', 1)).toBe('15:00');
+    expect(walk.within('timer').getText()).toBe('20:00');
+  });
+
+  test('is logged at Finish, even as the only set', async () => {
+    await app.press('Finish');
+    await app.press('Log 15:00');
+    await app.sheet.press('Finish');
+    expect(app.getRouteName()).toBe('Results');
+  });
+
+  test('is offered before its exercise is swapped', async () => {
+    await walk.selectMenuItem('Swap exercise');
+    expect(app.sheet.has('button', 'Log 15:00')).toBe(true);
+  });
+});
+
 describe('the rest timer', () => {
   /** The notification is scheduled for one second after the deadline. */
   const getAlertDelays = () =>

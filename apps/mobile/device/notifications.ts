@@ -100,7 +100,8 @@ export const deviceRestAlert: RestAlertService = {
       Notifications.setNotificationHandler({ handleNotification: getForegroundBehavior });
       await Notifications.scheduleNotificationAsync({
         identifier: REST_ALERT_ID,
-        content: { ...text, sound: true },
+        // Passes an iOS Focus, together with the entitlement in app.json.
+        content: { ...text, sound: true, interruptionLevel: 'timeSensitive' },
         trigger: {
           type: SchedulableTriggerInputTypes.TIME_INTERVAL,
           channelId: 'rest',

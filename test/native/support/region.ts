@@ -100,6 +100,15 @@ export class Region {
     await dispatchEvent(() => fireEvent.changeText(field, text));
   }
 
+  /** Like `typeText`, with one change event for each character. */
+  async typeCharacters(label: Name, text: string) {
+    await this.typeText(label, text[0]);
+    for (let length = 2; length <= text.length; length += 1) {
+      const field = this.get('textbox', label);
+      await dispatchEvent(() => fireEvent.changeText(field, text.slice(0, length)));
+    }
+  }
+
   blurField(label: Name) {
     const field = this.get('textbox', label);
     return dispatchEvent(() => fireEvent(field, 'blur'));

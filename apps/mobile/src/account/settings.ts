@@ -5,6 +5,11 @@ export const settingsSchema = z.object({
   unit: z.enum(UNITS).default('kg'),
   /** HH:MM, or null while reminders are off. */
   reminderTime: z.iso.time({ precision: -1 }).nullable().default(null),
+  /** The time that the training reminder returns to when it is switched back on. */
+  lastReminderTime: z.iso.time({ precision: -1 }).default('18:00'),
+  hasAnsweredReminderOffer: z.boolean().default(false),
+  /** While `unasked`, it is on if notifications are already allowed. */
+  restReminder: z.enum(['unasked', 'on', 'off']).default('unasked'),
   lastBackupAt: z.number().nullable().default(null),
   /** The plate calculator's bar; null is the standard bar of the unit. */
   barKg: z.number().nonnegative().nullable().default(null),

@@ -82,6 +82,16 @@ export function saveRest(sql: Sql, rest: Rest | null): Promise<void> {
   return updateRows(sql, sessionsTable, { rest }, "status = 'active'");
 }
 
+/** Leaves a countdown running. */
+export function clearRest(sql: Sql): Promise<void> {
+  return updateRows(
+    sql,
+    sessionsTable,
+    { rest: null },
+    "status = 'active' AND timed_set_id IS NULL",
+  );
+}
+
 export function deleteActiveSession(sql: Sql): Promise<void> {
   return sql.run("DELETE FROM sessions WHERE status = 'active'");
 }

@@ -25,6 +25,8 @@ export const stackScreens: ScreensOf<AppParams> = {
 };
 
 const RISING_SCREENS = ['Logger', 'MissionPlayer', 'Results', 'Paywall'];
+/** From iOS 26, a sideways swipe anywhere goes back by default, even one that starts on a set. */
+const RISING_OPTIONS = { animation: 'slide_from_bottom', fullScreenGestureEnabled: false } as const;
 
 export function AppStack({ firstRoute }: { firstRoute: keyof AppParams }): ReactNode {
   return (
@@ -34,7 +36,7 @@ export function AppStack({ firstRoute }: { firstRoute: keyof AppParams }): React
           key={name}
           name={name as keyof AppParams}
           component={screen as ComponentType}
-          options={{ animation: RISING_SCREENS.includes(name) ? 'slide_from_bottom' : 'default' }}
+          options={RISING_SCREENS.includes(name) ? RISING_OPTIONS : undefined}
         />
       ))}
     </Stack.Navigator>

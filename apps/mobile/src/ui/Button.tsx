@@ -6,6 +6,7 @@ import { layout, radius, space, typography } from '../theme/tokens';
 import { useTone, type Tone } from '../theme/useTone';
 import { Icon, type IconName } from './Icon';
 import { MAX_FONT_SCALE } from './Text';
+import { useSheetBusy } from './useSheetBusy';
 
 const VARIANTS = {
   primary: { fill: 'accent', ink: 'onBright' },
@@ -25,6 +26,7 @@ export interface ButtonProps {
   icon?: IconName;
   small?: boolean;
   grow?: boolean;
+  /** In a sheet, this also disables the other buttons and prevents dismissal. */
   busy?: boolean;
   disabled?: boolean;
 }
@@ -40,13 +42,15 @@ export function Button({
   busy,
   disabled,
 }: ButtonProps): ReactNode {
+  const isSheetBusy = useSheetBusy(busy);
+  const isDisabled = disabled || (isSheetBusy && !busy);
   const { fill, ink } = VARIANTS[variant];
   const fillColor = useTone(fill ?? 'page');
   const inkColor = useTone(ink);
   const leading = busy ? (
     <ActivityIndicator accessibilityLabel="Working" color={inkColor} />
   ) : (
-    icon && <Icon name={icon} size={18} tone={disabled ? 'muted' : ink} />
+    icon && <Icon name={icon} size={18} tone={isDisabled ? 'muted' : ink} />
   );
 
   return (
@@ -56,7 +60,7 @@ export function Button({
       buttonColor={fill ? fillColor : undefined}
       textColor={inkColor}
       icon={leading ? () => leading : undefined}
-      disabled={disabled}
+      disabled={isDisabled}
       onPress={() => !busy && onPress()}
       compact
       maxFontSizeMultiplier={MAX_FONT_SCALE}

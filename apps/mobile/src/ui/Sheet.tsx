@@ -1,6 +1,6 @@
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -13,10 +13,11 @@ import { useSheetStackEntry } from './SheetHost';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { useBackButton } from './useBackButton';
+import { SheetBusyContext } from './useSheetBusy';
 
 export interface SheetProps {
   title: string;
-  /** Leave out for a sheet that the user has to wait for. */
+  /** Leave out for a sheet that the user has to wait for. Never called while a button in it is busy. */
   onClose?(): void;
   children: ReactNode;
   footer?: ReactNode;
@@ -41,7 +42,15 @@ function SheetPanel({ title, onClose, children, footer, ownScroll }: SheetProps)
   const offset = useSharedValue(48);
   const rise = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withTiming(0, { duration: 160 })), [offset]);
-  useBackButton(() => onClose?.());
+  const [busyCount, setBusyCount] = useState(0);
+  const isBusy = busyCount > 0;
+  const busyState = useMemo(() => ({ isBusy, setBusyCount }), [isBusy]);
+
+  function dismissSheet(): void {
+    if (!isBusy) onClose?.();
+  }
+
+  useBackButton(dismissSheet);
   const { isCovered } = useSheetStackEntry();
   const titleRef = useScreenReaderFocus(!isCovered);
 
@@ -51,13 +60,13 @@ function SheetPanel({ title, onClose, children, footer, ownScroll }: SheetProps)
       aria-modal
       aria-hidden={isCovered}
       aria-label={title}
-      onAccessibilityEscape={onClose}
+      onAccessibilityEscape={dismissSheet}
       style={styles.layer}
     >
       <Pressable
         accessible={false}
         tabIndex={-1}
-        onPress={() => onClose?.()}
+        onPress={dismissSheet}
         style={StyleSheet.absoluteFill}
       />
       <KeyboardAvoidingView
@@ -74,21 +83,29 @@ function SheetPanel({ title, onClose, children, footer, ownScroll }: SheetProps)
               {title}
             </Text>
             {onClose && (
-              <IconButton icon="close" label="Close" tone="muted" onPress={() => onClose()} />
+              <IconButton
+                icon="close"
+                label="Close"
+                tone="muted"
+                disabled={isBusy}
+                onPress={dismissSheet}
+              />
             )}
           </Row>
-          {ownScroll ? (
-            <View style={styles.fill}>{children}</View>
-          ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              tabIndex={0}
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-          )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          <SheetBusyContext value={busyState}>
+            {ownScroll ? (
+              <View style={styles.fill}>{children}</View>
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                tabIndex={0}
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            )}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </SheetBusyContext>
         </Animated.View>
       </KeyboardAvoidingView>
     </View>

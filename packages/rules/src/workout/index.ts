@@ -1,4 +1,5 @@
 export * from './advice';
+export * from './exerciseOrder';
 export * from './format';
 export * from './listEdits';
 export * from './loads';
@@ -14,6 +15,7 @@ export * from './rest';
 export * from './sessionTimes';
 export * from './setInput';
 export * from './setLimits';
+export * from './sides';
 export * from './summary';
 export * from './supersets';
 export * from './units';

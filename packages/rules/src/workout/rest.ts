@@ -11,6 +11,9 @@ export const DEFAULT_REST_SECONDS: Record<Category, number> = {
 };
 export const MAX_REST_SECONDS = 600;
 export const REST_STEP_SECONDS = 15;
+/** A countdown that is ended sooner than this was not used to time the set. */
+const MIN_HELD_SECONDS = 3;
+const STALE_TIMER_MS = 3 * SECOND;
 
 /** A rest is a deadline, so it keeps running while the phone is locked or the app is closed. */
 export function startRest(seconds: number, now: Instant): Rest | null {
@@ -22,6 +25,16 @@ export function restSecondsLeft(rest: Rest | null, now: Instant): number {
   if (!rest) return 0;
   return Math.max(0, Math.min(rest.seconds, Math.ceil((rest.endsAt - now) / SECOND)));
 }
+
+/** The time to log for a countdown that ends at `now`. Null if it has only just started. */
+export function getHeldSeconds(countdown: Rest, now: Instant): number | null {
+  const heldSeconds = countdown.seconds - restSecondsLeft(countdown, now);
+  return heldSeconds < MIN_HELD_SECONDS ? null : heldSeconds;
+}
+
+/** True if `timer` ran out too long ago to signal, as while the app was closed. */
+export const isTimerStale = (timer: Rest, now: Instant): boolean =>
+  now - timer.endsAt > STALE_TIMER_MS;
 
 /** Null when the rest was over already, or is now. */
 export function shiftRest(rest: Rest | null, bySeconds: number, now: Instant): Rest | null {

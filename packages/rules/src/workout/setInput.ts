@@ -7,8 +7,12 @@ import { isWithinLimit } from './setLimits';
 import { fromMeters, shownWeight, toKg, toMeters } from './units';
 
 const DECIMAL = /^(\d+[.,]?\d*|[.,]\d+)$/;
-/** A comma separates thousands only before a decimal point, as in the limit "1,102.3". */
-const THOUSANDS_SEPARATOR = /^(\d),(?=\d{3}\.)/;
+const INTEGER = /^\d+$/;
+/** "1,050" is a thousand and fifty as a weight, but distances do have three decimals. */
+const THOUSANDS_SEPARATORS = {
+  weightKg: /^([1-9]),(?=\d{3}(\.|$))/,
+  distanceMeters: /^([1-9]),(?=\d{3}\.)/,
+};
 const CLOCK = /^\d+(:[0-5]\d){1,2}$/;
 const CLOCK_PREFIX = /^\d+(:[0-5]\d)?:[0-5]?$/;
 
@@ -18,10 +22,11 @@ function readNumber(field: SetField, text: string, unit: Unit): number {
   if (field === 'seconds' && CLOCK.test(text)) {
     return text.split(':').reduce((total, part) => total * 60 + Number(part), 0);
   }
-  const ungrouped = text.replace(THOUSANDS_SEPARATOR, '$1');
+  // "3.00" as a time could mean three minutes or three seconds.
+  if (field === 'reps' || field === 'seconds') return INTEGER.test(text) ? Number(text) : NaN;
+  const ungrouped = text.replace(THOUSANDS_SEPARATORS[field], '$1');
   const typed = DECIMAL.test(ungrouped) ? Number(ungrouped.replace(',', '.')) : NaN;
-  if (field === 'weightKg') return toKg(typed, unit);
-  return field === 'distanceMeters' ? toMeters(typed, unit) : typed;
+  return field === 'weightKg' ? toKg(typed, unit) : toMeters(typed, unit);
 }
 
 /** The stored value that typed text stands for: null for an empty field, undefined for a bad one. */

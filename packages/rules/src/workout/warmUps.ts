@@ -27,6 +27,17 @@ export function warmUpSets(workingKg: number, loading: Loading): LoggedSet[] {
   );
 }
 
+/** The steps of `ramp` that are heavier than every ticked warm-up in `sets`. */
+export function findMissingWarmUps(
+  ramp: readonly LoggedSet[],
+  sets: readonly LoggedSet[],
+): LoggedSet[] {
+  const tickedWeights = sets
+    .filter((set) => set.warmUp && set.done)
+    .map((set) => set.weightKg ?? 0);
+  return ramp.filter((step) => (step.weightKg ?? 0) > Math.max(...tickedWeights));
+}
+
 /** Unticked copies of the warm-ups in `previous` that are lighter than `workingKg`. */
 export function repeatWarmUps(previous: readonly LoggedSet[], workingKg: number): LoggedSet[] {
   return previous

@@ -11,7 +11,7 @@ import {
 } from '@tokkun/rules';
 
 import type { Account } from '../../account/account';
-import { saveRest } from '../../db/sessionRepo';
+import { clearRest, saveRest } from '../../db/sessionRepo';
 import { readActiveSets, readSetContext, saveTick, updateSet } from '../../db/setRepo';
 import { UserError } from '../errors';
 import { changeActiveSession, restartIfIdle } from './activeSession';
@@ -73,8 +73,14 @@ function changeSets(
   });
 }
 
-export function untickSet(account: Account, setId: number): Promise<SessionSet[]> {
-  return changeSets(account, [setId], (set) => ({ ...set, done: false }));
+/** Also stops the rest. */
+export function untickSet(account: Account, setId: number): Promise<void> {
+  return account.db.write(async (sql) => {
+    const [set] = await readActiveSets(sql, [setId]);
+    if (!set?.done) return;
+    await updateSet(sql, { ...set, done: false });
+    await clearRest(sql);
+  });
 }
 
 export interface TypedValue {
@@ -84,17 +90,23 @@ export interface TypedValue {
   text: string;
   /** Sets that take the same value if it is valid and they are still unticked. */
   followerIds?: readonly number[];
+  /** The field's values before typing began, by set id. Invalid text restores them. */
+  initialValues?: Readonly<Record<number, number | null>>;
 }
 
 export function typeSetValue(
   account: Account,
-  { setId, field, text, followerIds = [] }: TypedValue,
+  { setId, field, text, followerIds = [], initialValues = {} }: TypedValue,
 ): Promise<SessionSet[]> {
   const { unit } = account.settings.getState();
   return changeSets(account, [setId, ...followerIds], (set) => {
+    const isFollower = set.id !== setId;
+    if (isFollower && set.done) return set;
     const typed = typeIntoSet(set, field, text, unit);
-    const follows = !set.done && typed.rejected[field] === undefined;
-    return set.id === setId || follows ? typed : set;
+    if (typed.rejected[field] === undefined) return typed;
+    // "600" was typed by way of "60", which must not stay behind in any set.
+    const { [set.id]: initialValue = set[field] } = initialValues;
+    return { ...(isFollower ? set : typed), [field]: initialValue };
   });
 }
 

@@ -1,6 +1,7 @@
 import {
   appendSet,
   barWeightKg,
+  findMissingWarmUps,
   removeFromList,
   restoreToList,
   updateSets,
@@ -67,7 +68,7 @@ export function restoreToSession(account: Account, removal: Removal): Promise<vo
   );
 }
 
-/** Builds warm-ups for the first working weight, in place of any that are still unticked. */
+/** Adds the warm-ups still needed for the first working weight, in place of any unticked ones. */
 export function addWarmUps(account: Account, sessionExerciseId: number): Promise<void> {
   return changeActiveExercise(account, sessionExerciseId, async (sql, exercise, session) => {
     const sets = exercise.sets.filter((set) => set.done || !set.warmUp);
@@ -81,7 +82,10 @@ export function addWarmUps(account: Account, sessionExerciseId: number): Promise
       barKg: barWeightKg(settings),
     });
     if (warmUps.length === 0) throw new UserError('This weight is light enough to start with.');
-    const insertion = { exercise: { ...exercise, sets }, sets: warmUps, index };
+    const missingWarmUps = findMissingWarmUps(warmUps, sets);
+    if (missingWarmUps.length === 0)
+      throw new UserError('You have already warmed up for this weight.');
+    const insertion = { exercise: { ...exercise, sets }, sets: missingWarmUps, index };
     await insertNewSets(sql, account, session, insertion);
   });
 }

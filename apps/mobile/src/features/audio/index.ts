@@ -1,2 +1,3 @@
 export * from './MuteButton';
 export * from './useAudio';
+export * from './useCountdownCue';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { abandonSession } from '../../actions/workout';
 import { useTerms } from '../../theme/useTerms';
 import { ConfirmSheet } from '../../ui';
-import { useAction, useServices } from '../data';
+import { useAction, useLogError, useServices } from '../data';
 
 interface AbandonSheetProps {
   kind: 'workout' | 'mission';
@@ -16,8 +16,9 @@ export function AbandonSheet({ kind, onClose }: AbandonSheetProps): ReactNode {
   const navigation = useNavigation();
   const { term } = useTerms();
   const { restAlert } = useServices();
+  const logError = useLogError('background');
   const abandon = useAction(abandonSession, () => {
-    restAlert.cancel().catch(console.warn);
+    restAlert.cancel().catch(logError);
     navigation.goBack();
   });
   return (

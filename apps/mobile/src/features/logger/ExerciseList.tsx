@@ -1,12 +1,14 @@
 import {
   startTransition,
   useCallback,
+  useMemo,
   useOptimistic,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, {
   reorderItems,
   type ReorderableListDragEndEvent,
@@ -25,6 +27,8 @@ import { RowViewsContext, useSpotlight } from './useSpotlight';
 
 /** The mounted region, in screen heights. A dragged card must stay mounted as the list scrolls. */
 const WINDOW_SIZE = { idle: 5, reordering: 41 };
+/** Horizontal movement below this is left to the system's back swipe. */
+const BACK_SWIPE_OFFSET = 20;
 
 const renderCard = ({ item }: { item: number }): ReactElement => (
   <>
@@ -42,6 +46,11 @@ export function ExerciseList(): ReactNode {
     useLoggerState(({ session }) => session.exercises.map(({ id }) => id)),
   );
 
+  const panGesture = useMemo(
+    () =>
+      Gesture.Pan().activeOffsetX([-BACK_SWIPE_OFFSET, BACK_SWIPE_OFFSET]).activeOffsetY([0, 0]),
+    [],
+  );
   const [isReordering, setIsReordering] = useState(false);
   const handleDragStart = useCallback(() => {
     'worklet';
@@ -71,6 +80,7 @@ export function ExerciseList(): ReactNode {
           data={order}
           keyExtractor={String}
           renderItem={renderCard}
+          panGesture={panGesture}
           onDragStart={handleDragStart}
           onDragEnd={handleDragEnd}
           onReorder={reorder}

@@ -16,20 +16,26 @@ export const takesPlates = ({ equipment, logging }: Exercise): boolean =>
   equipment.some((item) => ['barbell', 'ez-bar', 'machine'].includes(item));
 
 export function ExerciseMenu({ entry }: { entry: LoggerExercise }): ReactNode {
-  const { edit, remove, show, closeSheet } = useLogger();
+  const { edit, remove, show, closeSheet, stopCountdown } = useLogger();
   const exercises = useLoggerState(({ session }) => session.exercises);
+  const timedSetId = useLoggerState(({ session }) => session.rest?.timedSetId);
   const exercise = useCatalog().exercise(entry.exerciseId);
   const { id } = entry;
   const index = exercises.findIndex((other) => other.id === id);
   const open = (name: ExerciseSheetName) => () => show({ of: 'exercise', name, id });
   const moveTo = (toIndex: number) => () => edit(moveExercise, { sessionExerciseId: id, toIndex });
 
+  async function openSwap(): Promise<void> {
+    const isCountingDown = entry.sets.some((set) => set.id === timedSetId);
+    if (!isCountingDown || (await stopCountdown())) show({ of: 'exercise', name: 'swap', id });
+  }
+
   return (
     <MenuSheet
       title={exercise.name}
       onClose={closeSheet}
       items={[
-        { label: 'Swap exercise', icon: 'swap-horizontal', onPress: open('swap') },
+        { label: 'Swap exercise', icon: 'swap-horizontal', onPress: openSwap },
         { label: 'Your history', icon: 'trending-up', onPress: open('history') },
         {
           label: entry.note ? 'Edit note' : 'Add note',

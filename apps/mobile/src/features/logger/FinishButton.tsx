@@ -5,7 +5,7 @@ import { finishSession, type SessionResult } from '../../actions/workout';
 import { useTerms } from '../../theme/useTerms';
 import { Button, ConfirmSheet, Text } from '../../ui';
 import { formatCount } from '../../utils/format';
-import { useAction, useServices } from '../data';
+import { useAction, useLogError, useServices } from '../data';
 import { countSets } from './loggerState';
 import { useLogger, useLoggerState } from './useLogger';
 
@@ -17,19 +17,22 @@ export function FinishButton({
   const logger = useLogger();
   const { term } = useTerms();
   const { restAlert } = useServices();
+  const logError = useLogError('background');
   const typing = useKeyboardState((keyboard) => keyboard.isVisible);
-  const anyTicked = useLoggerState(({ session }) => countSets(session).ticked > 0);
+  const hasWork = useLoggerState(
+    ({ session }) => countSets(session).ticked > 0 || !!session.rest?.timedSetId,
+  );
   // Above 0 while the user is asked whether to drop that many.
   const [unticked, setUnticked] = useState(0);
   const finish = useAction(finishSession, (result) => {
-    restAlert.cancel().catch(console.warn);
+    restAlert.cancel().catch(logError);
     if (result) onFinished(result);
   });
 
   async function askOrFinish(): Promise<void> {
-    await logger.settled();
+    if (!(await logger.stopCountdown())) return;
     const { ticked, total } = countSets(logger.getState().session);
-    if (ticked < total) setUnticked(total - ticked);
+    if (ticked > 0 && ticked < total) setUnticked(total - ticked);
     else await finish.run();
   }
 
@@ -37,12 +40,12 @@ export function FinishButton({
   if (typing) return null;
   return (
     <>
-      {!anyTicked && (
+      {!hasWork && (
         <Text variant="caption" center>
           Tick each set once you have done it.
         </Text>
       )}
-      <Button label="Finish" disabled={!anyTicked} busy={finish.busy} onPress={askOrFinish} />
+      <Button label="Finish" disabled={!hasWork} busy={finish.busy} onPress={askOrFinish} />
       {unticked > 0 && (
         <ConfirmSheet
           title={`Finish this ${term('workout')}?`}

@@ -4,7 +4,7 @@ import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
 import { memo, useRef, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { skipRest, startCountdown } from '../../actions/workout';
+import { startCountdown, type TypedValue } from '../../actions/workout';
 import { useUnit } from '../data';
 import { findLiveRecord, findSet } from './loggerState';
 import { SetRow } from './SetRow';
@@ -26,7 +26,7 @@ export const LiveSet = memo(function LiveSet({
   const unit = useUnit();
   const spotlightRef = useSpotlightRef(setId);
   // Chosen at focus, so that a set is not swept along because "100" passed through "10".
-  const followerIds = useRef<number[]>([]);
+  const carryOver = useRef<Pick<TypedValue, 'followerIds' | 'initialValues'>>({});
   const row = useLoggerState(({ session }) => {
     const exercise = session.exercises.find(({ id }) => id === sessionExerciseId);
     const set = exercise?.sets.find(({ id }) => id === setId);
@@ -47,7 +47,10 @@ export const LiveSet = memo(function LiveSet({
 
   function focus(field: SetField): void {
     const sets = findSet(logger.getState().session, setId)?.exercise.sets ?? [];
-    followerIds.current = followersOf(sets, setId, field);
+    carryOver.current = {
+      followerIds: followersOf(sets, setId, field),
+      initialValues: Object.fromEntries(sets.map((set) => [set.id, set[field]])),
+    };
     logger.setState({ spotlight: { setId } });
   }
 
@@ -57,9 +60,10 @@ export const LiveSet = memo(function LiveSet({
     else if (await logger.tick(setId)) await impactAsync(ImpactFeedbackStyle.Medium);
   }
 
-  function toggleCountdown(): void {
+  async function toggleCountdown(): Promise<void> {
     Keyboard.dismiss();
-    void (timer ? logger.edit(skipRest) : logger.edit(startCountdown, setId));
+    const isStopped = await logger.stopCountdown();
+    if (isStopped && !timer) await logger.edit(startCountdown, setId);
   }
 
   return (
@@ -72,9 +76,7 @@ export const LiveSet = memo(function LiveSet({
         }
         clock={timer && <TimeLeft timer={timer} />}
         onFocus={focus}
-        onType={(field, text) =>
-          logger.type({ setId, field, text, followerIds: followerIds.current })
-        }
+        onType={(field, text) => logger.type({ setId, field, text, ...carryOver.current })}
         onTick={toggleTick}
         onMenu={() => logger.show({ of: 'set', name: 'menu', id: setId })}
       />

@@ -8,6 +8,7 @@ import { resumeSession, type SessionResult } from '../../actions/workout';
 import { colors, space } from '../../theme/tokens';
 import { Screen, Stack } from '../../ui';
 import { useRereadAll, useWhenActive } from '../data';
+import { CountdownSheet } from './CountdownSheet';
 import { ExerciseList } from './ExerciseList';
 import { ExerciseSheet } from './ExerciseSheet';
 import { FinishButton } from './FinishButton';
@@ -17,6 +18,7 @@ import { SetSheet } from './SetSheet';
 import { TimerBar } from './TimerBar';
 import { UndoBar } from './UndoBar';
 import { LoggerContext, useLogger, useLoggerState } from './useLogger';
+import { useSetCues } from './useSetCues';
 import { useTimerAlert } from './useTimerAlert';
 import { WorkoutSheet } from './WorkoutSheet';
 
@@ -29,6 +31,7 @@ export function RunningWorkout({ logger, onFinished }: RunningWorkoutProps): Rea
   const rereadAll = useRereadAll();
   const insets = useSafeAreaInsets();
   useTimerAlert(logger);
+  useSetCues(logger);
   useWhenActive(() => logger.edit(resumeSession), { enabled: useIsFocused() });
   // Other screens read again once, on leaving, and not after every tick.
   useEffect(() => () => void logger.settled().then(rereadAll), [logger, rereadAll]);
@@ -50,6 +53,7 @@ export function RunningWorkout({ logger, onFinished }: RunningWorkoutProps): Rea
         </Screen>
       </KeyboardAvoidingView>
       <OpenSheet />
+      <CountdownSheet />
     </LoggerContext>
   );
 }

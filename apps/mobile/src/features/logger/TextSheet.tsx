@@ -8,7 +8,7 @@ interface TextSheetProps {
   kind: keyof typeof TEXT_LIMITS;
   initial: string;
   hint?: string;
-  /** Called at each keystroke, so closing the sheet in any way loses nothing. */
+  /** Called at each keystroke, so closing loses nothing. Invalid text saves the original again. */
   onSave(text: string): void;
   onClose(): void;
 }
@@ -21,6 +21,8 @@ export function TextSheet({
   onSave,
   onClose,
 }: TextSheetProps): ReactNode {
+  // `initial` follows each save, so the first value is kept here.
+  const [originalText] = useState(initial);
   const [text, setText] = useState(initial);
   const errorOf = (typed: string): string | null =>
     kind === 'name' && typed.trim() === '' ? 'Enter a name' : null;
@@ -29,7 +31,7 @@ export function TextSheet({
       <TextField
         label={kind === 'name' ? 'Name' : 'Note'}
         // Uncontrolled, since a value that travels through the sheet's portal arrives a frame late.
-        defaultValue={initial}
+        defaultValue={originalText}
         autoFocus
         multiline={kind === 'note'}
         maxLength={TEXT_LIMITS[kind]}
@@ -37,7 +39,7 @@ export function TextSheet({
         error={errorOf(text)}
         onChangeText={(typed) => {
           setText(typed);
-          if (!errorOf(typed)) onSave(typed.trim());
+          onSave(errorOf(typed) ? originalText : typed.trim());
         }}
       />
     </Sheet>

@@ -1,20 +1,32 @@
-import { REST_STEP_SECONDS, formatClock, type Rest } from '@tokkun/rules';
+import { REST_STEP_SECONDS, formatClock, isTimerStale, type Rest } from '@tokkun/rules';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { memo, useDeferredValue, useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { adjustRest, skipRest } from '../../actions/workout';
 import { Button, Ring, Row, Stack, Text } from '../../ui';
+import { useAudio, useCountdownCue } from '../audio';
+import { useServices } from '../data';
 import type { Logger } from './loggerStore';
+import { RestReminderOffer } from './RestReminderOffer';
 import { useSecondsLeft } from './TimeLeft';
 import { useLogger, useLoggerState } from './useLogger';
 import { timerAlertText } from './useTimerAlert';
 
 export function TimerBar(): ReactNode {
-  const timer = useLoggerState(({ session }) => session.rest);
+  // A countdown must not run out and tick its set while the user is asked about it.
+  const timer = useLoggerState(({ session, countdownOffer }) =>
+    countdownOffer ? null : session.rest,
+  );
   // The bar mounts in a deferred render, so that the tick that starts the timer is painted first.
   const isVisible = useDeferredValue(timer !== null);
-  return timer && isVisible && <RunningTimer timer={timer} />;
+  if (!timer || !isVisible) return null;
+  return (
+    <>
+      {timer.timedSetId === null && <RestReminderOffer />}
+      <RunningTimer timer={timer} />
+    </>
+  );
 }
 
 async function endTimer(logger: Logger, timer: Rest): Promise<void> {
@@ -27,12 +39,17 @@ async function endTimer(logger: Logger, timer: Rest): Promise<void> {
 
 function RunningTimer({ timer }: { timer: Rest }): ReactNode {
   const logger = useLogger();
+  const { clock } = useServices();
+  const { playSound } = useAudio();
   const left = useSecondsLeft(timer);
   const over = left === 0;
   const resting = timer.timedSetId === null;
+  useCountdownCue(left);
   useEffect(() => {
-    if (over) void endTimer(logger, timer);
-  }, [over, logger, timer]);
+    if (!over) return;
+    if (resting && !isTimerStale(timer, clock.now())) playSound('restEnd');
+    void endTimer(logger, timer);
+  }, [over, resting, logger, timer, clock, playSound]);
 
   return (
     <Row gap="sm" role="group" aria-label={resting ? 'Rest' : 'Countdown'}>
@@ -69,7 +86,7 @@ const TimerControls = memo(function TimerControls({ resting }: { resting: boolea
         small
         variant="secondary"
         label={resting ? 'Skip' : 'Stop'}
-        onPress={() => logger.edit(skipRest)}
+        onPress={() => (resting ? logger.edit(skipRest) : logger.stopCountdown())}
       />
     </Row>
   );

@@ -3,6 +3,7 @@ import {
   liveRecords,
   type RecordKind,
   type Removal,
+  type Rest,
   type SessionSet,
 } from '@tokkun/rules';
 import uniqBy from 'lodash/uniqBy';
@@ -18,6 +19,15 @@ export type OpenSheet =
   | { of: 'exercise'; name: ExerciseSheetName; id: number }
   | { of: 'set'; name: 'menu' | 'plates'; id: number };
 
+export type CountdownChoice = 'log' | 'discard' | 'resume';
+
+export interface CountdownOffer {
+  exerciseId: string;
+  heldSeconds: number;
+  targetSeconds: number;
+  resolve(choice: CountdownChoice): void;
+}
+
 export interface LoggerState {
   /** Only ever what is stored. */
   session: LoggerSession;
@@ -26,6 +36,10 @@ export interface LoggerState {
   removals: Removal[];
   /** The set to keep in view: the one being typed in, or the one that comes next. */
   spotlight: { setId: number } | null;
+  /** The latest tick since the logger opened, with the countdown that it ended. */
+  lastTick: { setId: number; countdown: Rest | null } | null;
+  /** Set while the user is asked about an interrupted countdown, which stays stored meanwhile. */
+  countdownOffer: CountdownOffer | null;
 }
 
 /** Everything untouched keeps its identity, so only the rows of these sets are drawn again. */

@@ -2,7 +2,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import {
   findNextSet,
   findSetFault,
-  restSecondsLeft,
+  getHeldSeconds,
   type Removal,
   type RemovalTarget,
   type SessionSet,
@@ -14,13 +14,20 @@ import type { Account } from '../../account/account';
 import {
   removeFromSession,
   restoreToSession,
+  skipRest,
   tickSet,
   typeSetValue,
   untickSet,
   type TypedValue,
 } from '../../actions/workout';
 import { readLogger, type LoggerSession } from '../../queries/workout/readLogger';
-import { findSet, withSets, type LoggerState, type OpenSheet } from './loggerState';
+import {
+  findSet,
+  withSets,
+  type CountdownChoice,
+  type LoggerState,
+  type OpenSheet,
+} from './loggerState';
 
 /**
  * The open session in memory. Changes are stored one after another and shown only once stored. None
@@ -34,11 +41,16 @@ export interface Logger extends StoreApi<LoggerState> {
   ): Promise<Result | undefined>;
   /** Closes the open sheet and makes its edit, once however often the choice is tapped. */
   choose: Logger['edit'];
-  // The next three come at every tap and keystroke, so they read nothing again.
+  // The next two come at every tap and keystroke, so they read nothing again.
   type(typed: TypedValue): Promise<unknown>;
   /** True if the set became ticked. A set with a fault stays as it is; its row says why. */
   tick(setId: number): Promise<boolean | undefined>;
   untick(setId: number): Promise<unknown>;
+  /**
+   * Call before anything that would end a countdown. Offers to log the time so far, through
+   * `CountdownSheet`, and resolves to true if no countdown is running afterwards.
+   */
+  stopCountdown(): Promise<boolean>;
   /** Removes a set or an exercise, and offers to undo it. */
   remove(target: RemovalTarget): Promise<void>;
   /** Undoes the latest removal. */
@@ -62,10 +74,12 @@ export async function openLogger(
     sheet: null,
     removals: [],
     spotlight: null,
+    lastTick: null,
+    countdownOffer: null,
   }));
   const queue = new Mutex();
 
-  function inTurn<Result>(change: () => Promise<Result>): Promise<Result | undefined> {
+  function enqueueMutation<Result>(change: () => Promise<Result>): Promise<Result | undefined> {
     return queue.runExclusive(change).catch((error: unknown) => void reportFailure(error));
   }
 
@@ -83,44 +97,70 @@ export async function openLogger(
     }));
   }
 
-  async function tick(setId: number): Promise<boolean> {
+  async function tick(setId: number, stoppedAt = account.now()): Promise<boolean> {
     const before = store.getState().session;
     const place = findSet(before, setId);
     const { unit } = account.settings.getState();
     if (!place || findSetFault(place.set, place.exercise.logging, unit)) return false;
-    if (before.rest?.timedSetId === setId) {
-      // A countdown that is cut short logs the time that was really held.
-      const held = before.rest.seconds - restSecondsLeft(before.rest, account.now());
-      showSets(await typeSetValue(account, { setId, field: 'seconds', text: String(held) }));
+    const countdown = before.rest?.timedSetId === setId ? before.rest : null;
+    const heldSeconds = countdown && getHeldSeconds(countdown, stoppedAt);
+    if (heldSeconds !== null) {
+      showSets(await typeSetValue(account, { setId, field: 'seconds', text: String(heldSeconds) }));
     }
     const ticked = await tickSet(account, setId, before.rest);
     if (!ticked) return false;
     const ticks = [...before.ticks, { tickedAt: ticked.tickedAt, seconds: ticked.set.seconds }];
     const after = { ...withSets(before, [ticked.set]), rest: ticked.rest, ticks };
     const next = findNextSet(after.exercises, setId);
-    store.setState({ session: after, spotlight: next && { setId: next.id } });
+    store.setState({
+      session: after,
+      spotlight: next && { setId: next.id },
+      lastTick: { setId, countdown },
+    });
     return true;
   }
 
   const edit: Logger['edit'] = (action, ...args) =>
-    inTurn(async () => {
+    enqueueMutation(async () => {
       const result = await action(account, ...args);
       const stored = await readLogger(account);
       if (stored) showSession(stored);
       return result;
     });
 
+  async function stopCountdown(): Promise<boolean> {
+    await queue.waitForUnlock();
+    const { session: current, countdownOffer } = store.getState();
+    if (countdownOffer) return false;
+    const countdown = current.rest;
+    const timed = countdown?.timedSetId && findSet(current, countdown.timedSetId);
+    if (!timed) return true;
+
+    const stoppedAt = account.now();
+    const heldSeconds = getHeldSeconds(countdown, stoppedAt);
+    const offer = { exerciseId: timed.exercise.exerciseId, targetSeconds: countdown.seconds };
+    const choice = await new Promise<CountdownChoice>((resolve) => {
+      if (heldSeconds === null) resolve('discard');
+      else store.setState({ countdownOffer: { ...offer, heldSeconds, resolve } });
+    });
+    if (choice === 'log') await enqueueMutation(() => tick(timed.set.id, stoppedAt));
+    if (choice === 'discard') await edit(skipRest);
+    store.setState({ countdownOffer: null });
+    return !store.getState().session.rest?.timedSetId;
+  }
+
   return {
     ...store,
     edit,
+    stopCountdown,
     async choose(action, ...args) {
       if (!store.getState().sheet) return undefined;
       store.setState({ sheet: null });
       return edit(action, ...args);
     },
-    type: (typed) => inTurn(() => typeSetValue(account, typed).then(showSets)),
-    tick: (setId) => inTurn(() => tick(setId)),
-    untick: (setId) => inTurn(() => untickSet(account, setId).then(showSets)),
+    type: (typed) => enqueueMutation(() => typeSetValue(account, typed).then(showSets)),
+    tick: (setId) => enqueueMutation(() => tick(setId)),
+    untick: (setId) => edit(untickSet, setId),
     async remove(target) {
       const removed = await edit(removeFromSession, target);
       if (removed) store.setState((state) => ({ removals: [...state.removals, removed] }));

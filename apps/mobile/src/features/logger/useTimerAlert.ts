@@ -2,7 +2,7 @@ import { restSecondsLeft, type Rest } from '@tokkun/rules';
 import { useEffect } from 'react';
 
 import type { NotificationText } from '../../services/reminders';
-import { useServices } from '../data';
+import { useAccount, useLogError, useServices } from '../data';
 import type { Logger } from './loggerStore';
 
 export function timerAlertText(timer: Rest): NotificationText {
@@ -14,15 +14,28 @@ export function timerAlertText(timer: Rest): NotificationText {
 /** Keeps the phone's alert on the stored deadline. Leaving the logger leaves the alert in place. */
 export function useTimerAlert(logger: Logger): void {
   const { clock, restAlert } = useServices();
-  useEffect(
-    () =>
-      logger.subscribe(({ session: { rest } }, before) => {
-        if (rest === before.session.rest) return;
-        const left = restSecondsLeft(rest, clock.now());
-        const request =
-          rest && left > 0 ? restAlert.schedule(left, timerAlertText(rest)) : restAlert.cancel();
-        request.catch(console.warn);
+  const { settings } = useAccount();
+  const logError = useLogError('background');
+
+  useEffect(() => {
+    function syncAlert(): void {
+      const { rest } = logger.getState().session;
+      const secondsLeft = restSecondsLeft(rest, clock.now());
+      const request =
+        rest && secondsLeft > 0 && settings.getState().restReminder !== 'off'
+          ? restAlert.schedule(secondsLeft, timerAlertText(rest))
+          : restAlert.cancel();
+      request.catch(logError);
+    }
+
+    const unsubscribers = [
+      logger.subscribe(({ session }, previous) => {
+        if (session.rest !== previous.session.rest) syncAlert();
       }),
-    [logger, clock, restAlert],
-  );
+      settings.subscribe(({ restReminder }, previous) => {
+        if (restReminder !== previous.restReminder) syncAlert();
+      }),
+    ];
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  }, [logger, settings, clock, restAlert, logError]);
 }

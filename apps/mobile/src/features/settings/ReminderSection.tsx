@@ -1,31 +1,28 @@
 import { useState, type ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
 
-import { changeSettings } from '../../actions/changeSettings';
 import { ListGroup, ListRow, Section, Text, ToggleRow } from '../../ui';
-import { useAccount, useSettings, useTask } from '../data';
+import { useSettings, useTask } from '../data';
 import { TimeSheet } from './TimeSheet';
-import { useNotificationPermission } from './useNotificationPermission';
+import { useReminderSettings } from './useReminderSettings';
 
-const FIRST_REMINDER_TIME = '18:00';
 /** From Android 14 (API level 34), notifications are delayed until the user allows exact alarms. */
 const NEEDS_EXACT_ALARM_OPT_IN = Platform.OS === 'android' && Platform.Version >= 34;
 
 export function ReminderSection(): ReactNode {
-  const account = useAccount();
-  const { reminderTime } = useSettings();
-  const { permission, request } = useNotificationPermission();
+  const { reminderTime, lastReminderTime, restReminder } = useSettings();
+  const { permission, setTrainingReminder, setRestReminder } = useReminderSettings();
   const [choosingTime, setChoosingTime] = useState(false);
-  const setTime = useTask(async (time: string | null) => {
-    setChoosingTime(false);
-    if (time && permission !== 'granted' && (await request()) !== 'granted') return;
-    await changeSettings(account, { reminderTime: time });
-  });
   const openExactAlarmSettings = useTask(() =>
     Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM'),
   );
   const refused = permission === 'refused';
   const time = permission === 'granted' ? reminderTime : null;
+
+  function saveTime(chosenTime: string): void {
+    setChoosingTime(false);
+    void setTrainingReminder.run(chosenTime);
+  }
 
   return (
     <Section title="Reminders">
@@ -40,7 +37,15 @@ export function ReminderSection(): ReactNode {
           }
           value={time !== null}
           disabled={refused}
-          onChange={(on) => setTime.run(on ? (reminderTime ?? FIRST_REMINDER_TIME) : null)}
+          onChange={(on) => setTrainingReminder.run(on ? (reminderTime ?? lastReminderTime) : null)}
+        />
+        <ToggleRow
+          icon="timer-outline"
+          title="Remind me when a rest ends"
+          subtitle="When your phone is locked or you are in another app"
+          value={permission === 'granted' && restReminder !== 'off'}
+          disabled={refused}
+          onChange={setRestReminder.run}
         />
         {refused && (
           <ListRow
@@ -67,7 +72,7 @@ export function ReminderSection(): ReactNode {
         )}
       </ListGroup>
       {choosingTime && time && (
-        <TimeSheet time={time} onSave={setTime.run} onClose={() => setChoosingTime(false)} />
+        <TimeSheet time={time} onSave={saveTime} onClose={() => setChoosingTime(false)} />
       )}
     </Section>
   );

@@ -19,10 +19,12 @@ interface TimeSheetProps {
   /** HH:MM */
   time: string;
   onSave(time: string): void;
+  /** Adds a button that refuses the reminder. */
+  onDecline?(): void;
   onClose(): void;
 }
 
-export function TimeSheet({ time, onSave, onClose }: TimeSheetProps): ReactNode {
+export function TimeSheet({ time, onSave, onDecline, onClose }: TimeSheetProps): ReactNode {
   const [hour, setHour] = useState(time.slice(0, 2));
   const [minute, setMinute] = useState(time.slice(3));
   const chosen = `${hour}:${minute}`;
@@ -31,7 +33,12 @@ export function TimeSheet({ time, onSave, onClose }: TimeSheetProps): ReactNode 
     <Sheet
       title="Reminder time"
       onClose={onClose}
-      footer={<Button label={`Remind me at ${chosen}`} onPress={() => onSave(chosen)} />}
+      footer={
+        <>
+          <Button label={`Remind me at ${chosen}`} onPress={() => onSave(chosen)} />
+          {onDecline && <Button label="No reminder" variant="secondary" onPress={onDecline} />}
+        </>
+      }
     >
       <Section title="Hour">
         {HOUR_ROWS.map((hours, row) => (

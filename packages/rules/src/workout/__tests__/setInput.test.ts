@@ -9,7 +9,7 @@ describe('typing a value', () => {
     expect(parseField('weightKg', text, 'kg')).toBe(62.5);
   });
 
-  test.each(['8.5', '-1', '1e3', 'abc', '201', '0x10', 'Infinity', '.', '1:30'])(
+  test.each(['8.5', '-1', '1e3', 'abc', '201', '0x10', 'Infinity', '.', '1:30', '1,000'])(
     '%p is no number of reps',
     (text) => {
       const set = typeIntoSet(aSet(), 'reps', text, 'kg');
@@ -21,6 +21,7 @@ describe('typing a value', () => {
   test.each([
     ['500', 'kg', undefined],
     ['600', 'kg', 'Enter 0 to 500 kg'],
+    ['1,050', 'kg', 'Enter 0 to 500 kg'],
     ['1102.3', 'lb', undefined],
     ['1,102.3', 'lb', undefined],
     ['1,102.4', 'lb', 'Enter 0 to 1,102.3 lb'],
@@ -38,8 +39,20 @@ describe('typing a value', () => {
     ['7201', undefined],
     ['1:75', undefined],
     ['1.5', undefined],
+    ['3.00', undefined],
+    ['3,00', undefined],
+    ['1,000', undefined],
   ])('a time of %s is %p seconds', (text, seconds) => {
     expect(parseField('seconds', text, 'kg')).toBe(seconds);
+  });
+
+  test.each([
+    ['1,050', 'lb', '1050'],
+    ['1,05', 'lb', '1.05'],
+    ['0,500', 'kg', '0.5'],
+    ['62,500', 'kg', '62.5'],
+  ] as const)('a weight of %s %s is %s', (text, unit, expected) => {
+    expect(fieldText(typeIntoSet(aSet(), 'weightKg', text, unit), 'weightKg', unit)).toBe(expected);
   });
 
   test('distance is in kilometres or miles', () => {

@@ -2,6 +2,7 @@ import times from 'lodash/times';
 
 import { EMPTY_SET, type LoggedSet, type Target } from '../model';
 import { repeatSet } from '../previous';
+import { roundUpSetCount } from '../sides';
 import { findComparablePerformances, type ComparedPerformance } from './comparison';
 import { convertToFewerReps, convertToMoreReps } from './convertRange';
 import { getBestMaxKg, limitReps } from './maxLimit';
@@ -89,8 +90,12 @@ function applyVerdict(
 function repeatLastTime(input: ProgressionInput): SuggestedSets {
   const { logging, category } = input.exercise;
   const [last] = input.history;
-  if (last) return { sets: last.sets.map((set) => repeatSet(set, logging)), advice: null };
-  const count = category === 'strength' ? UNPLANNED_SETS : 1;
+  if (last) {
+    const isSideMissing = roundUpSetCount(last.sets.length, input.exercise) > last.sets.length;
+    const sets = isSideMissing ? [...last.sets, ...last.sets.slice(-1)] : last.sets;
+    return { sets: sets.map((set) => repeatSet(set, logging)), advice: null };
+  }
+  const count = roundUpSetCount(category === 'strength' ? UNPLANNED_SETS : 1, input.exercise);
   return suggestFirstTime(Array<LoggedSet>(count).fill(EMPTY_SET), input);
 }
 

@@ -148,6 +148,16 @@ describe('sets', () => {
     expect(await weights()).toEqual([20, 40, 60, 80, 100, 100, 100]);
   });
 
+  test('adding warm-ups after two are ticked adds only the missing ones', async () => {
+    const { squat } = await startPlanned(account);
+    await typeWeight(squat.setIds[0], '100', squat.setIds);
+    await workout.addWarmUps(account, squat.id);
+    const { sets } = await exerciseAt(account, 0);
+    for (const { id } of sets.slice(0, 2)) await workout.tickSet(account, id);
+    await workout.addWarmUps(account, squat.id);
+    expect(await weights()).toEqual([20, 40, 60, 80, 100, 100, 100]);
+  });
+
   test('ticked warm-ups are prefilled in the next planned workout', async () => {
     const { squat } = await startPlanned(account);
     await typeWeight(squat.setIds[0], '100', squat.setIds);

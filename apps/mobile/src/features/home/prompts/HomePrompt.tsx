@@ -5,6 +5,7 @@ import { AccessPrompt } from './AccessPrompt';
 import { MakeUpPrompt, ShortWorkoutPrompt } from './calendarPrompts';
 import { HeroPrompt } from './HeroPrompt';
 import type { PromptProps } from './PromptCard';
+import { ReminderPrompt } from './ReminderPrompt';
 import { RewardsPrompt } from './RewardsPrompt';
 
 /** Highest priority first. A source is mounted only if all those before it have nothing to show. */
@@ -14,6 +15,7 @@ const PROMPT_SOURCES: readonly ComponentType<PromptProps>[] = [
   ShortWorkoutPrompt,
   MakeUpPrompt,
   HeroPrompt,
+  ReminderPrompt,
 ];
 
 /** Shows at most one prompt. */

@@ -56,6 +56,8 @@ test('a tick that cannot be stored is reported and not shown', async () => {
 });
 
 test.each([
+  [0, 30],
+  [2, 30],
   [22, 22],
   [500, 30],
 ])('ticking %d s into a 30 s countdown logs %d s', async (elapsed, seconds) => {
@@ -139,6 +141,52 @@ describe('a countdown', () => {
     account.setNow(account.now() + 20 * HOUR);
     await logger.tick(plank.setIds[0]);
     expect(await finishSession(account)).toMatchObject({ durationSeconds: 30 });
+  });
+});
+
+describe('stopping a countdown', () => {
+  async function startPlank(elapsedSeconds) {
+    const context = await open();
+    await context.logger.edit(startCountdown, context.plank.setIds[1]);
+    context.account.setNow(context.account.now() + elapsedSeconds * SECOND);
+    return context;
+  }
+
+  test.each([
+    ['log', true, { seconds: 22, done: true }],
+    ['discard', true, { seconds: 30, done: false }],
+    ['resume', false, { seconds: 30, done: false }],
+  ])('at 22 s and choosing %s 5 s later', async (choice, expectedResult, expectedSet) => {
+    const { account, logger, sets } = await startPlank(22);
+    const result = logger.stopCountdown();
+    await new Promise(setImmediate);
+    account.setNow(account.now() + 5 * SECOND);
+    logger.getState().countdownOffer.resolve(choice);
+    expect(await result).toBe(expectedResult);
+    expect(sets().at(-1)).toMatchObject(expectedSet);
+  });
+
+  test('that has only just started asks nothing', async () => {
+    const { logger } = await startPlank(1);
+    expect(await logger.stopCountdown()).toBe(true);
+    expect(logger.getState().session.rest).toBeNull();
+  });
+});
+
+describe('unticking a set', () => {
+  test('stops the rest', async () => {
+    const { logger, squat } = await open();
+    await logger.tick(squat.setIds[0]);
+    await logger.untick(squat.setIds[0]);
+    expect(logger.getState().session).toMatchObject({ rest: null, ticks: [] });
+  });
+
+  test('leaves a countdown running', async () => {
+    const { logger, squat, plank } = await open();
+    await logger.tick(squat.setIds[0]);
+    await logger.edit(startCountdown, plank.setIds[0]);
+    await logger.untick(squat.setIds[0]);
+    expect(logger.getState().session.rest).toMatchObject({ timedSetId: plank.setIds[0] });
   });
 });
 
