@@ -143,7 +143,7 @@ describe('the schedule', () => {
     await app.press(/^Schedule/);
     for (const weekday of [/^Mon /, /^Tue /, /^Thu /]) {
       await app.press(weekday);
-      await app.sheet.press('Night off');
+      await app.sheet.press(/rest day/);
     }
     expect(app.getText()).toContain('A plan needs at least 2 training days');
     expect(app.get('button', 'Save schedule')).toBeDisabled();
