@@ -1,4 +1,5 @@
 export * from './access';
+export * from './body';
 export * from './calendar';
 export * from './game';
 export * from './plan';

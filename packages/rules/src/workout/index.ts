@@ -1,4 +1,5 @@
 export * from './advice';
+export * from './distanceEfforts';
 export * from './exerciseOrder';
 export * from './format';
 export * from './listEdits';

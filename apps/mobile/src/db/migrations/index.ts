@@ -12,6 +12,7 @@ import { heroTables } from './010_hero';
 import { addScenes } from './011_scenes';
 import { ownRoutineColumns } from './012_own_routines';
 import { addBattles } from './013_battles';
+import { measurementTables } from './014_measurements';
 
 /** A database's format version is how many of these it has run. Never edit a released one. */
 export const migrations: readonly Migration[] = [
@@ -28,4 +29,5 @@ export const migrations: readonly Migration[] = [
   addScenes,
   ownRoutineColumns,
   addBattles,
+  measurementTables,
 ];

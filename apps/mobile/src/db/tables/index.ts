@@ -1,3 +1,4 @@
+export * from './body';
 export * from './calendar';
 export * from './catalog';
 export * from './game';
