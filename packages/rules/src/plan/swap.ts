@@ -74,6 +74,23 @@ export function canShareTarget(
   );
 }
 
+/** For a swap in mid-workout that cannot share `remaining`: the same part, with the replacement's dose. */
+export function prescribeSwapTarget(
+  remaining: Target,
+  replacement: Exercise,
+  profile: Profile,
+): Target {
+  // A light day, because some goals give a lifting day no minutes of cardio.
+  const { part, sets, targetReps, maxReps, targetSeconds } = prescribe(
+    replacement,
+    remaining.part,
+    'light',
+    profile,
+  );
+  const setCount = replacement.category === 'cardio' ? sets : remaining.sets;
+  return { part, sets: setCount, targetReps, maxReps, targetSeconds };
+}
+
 /** Keeps as much of what the user chose for `item` as suits `replacement`, over `defaults`. */
 export function transferItem(
   item: PlanItem,

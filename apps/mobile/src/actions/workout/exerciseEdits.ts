@@ -1,4 +1,4 @@
-import { MAX_REST_SECONDS, formatDuration } from '@tokkun/rules';
+import { MAX_REST_SECONDS, formatDuration, gatherSupersets } from '@tokkun/rules';
 import findLastIndex from 'lodash/findLastIndex';
 import without from 'lodash/without';
 
@@ -61,8 +61,12 @@ export function joinSuperset(
   });
 }
 
+/** An exercise that leaves from the middle moves below the superset. */
 export function leaveSuperset(account: Account, sessionExerciseId: number): Promise<void> {
-  return changeActiveExercise(account, sessionExerciseId, (sql, exercise) =>
-    updateSessionExercise(sql, { ...exercise, superset: null }),
-  );
+  return changeActiveExercise(account, sessionExerciseId, async (sql, exercise, session) => {
+    const detached = { ...exercise, superset: null };
+    await updateSessionExercise(sql, detached);
+    const exercises = session.exercises.map((entry) => (entry === exercise ? detached : entry));
+    await saveOrder(sql, 'session_exercises', idsOf(gatherSupersets(exercises)));
+  });
 }

@@ -4,14 +4,15 @@ import {
   canShareTarget,
   isSameRange,
   isWorkingSet,
-  logsTime,
+  prescribeSwapTarget,
+  reorderExercises,
   repeatSet,
+  roundUpSetCount,
 } from '@tokkun/rules';
-import type { LoggedSet, Session, SessionExercise, Target } from '@tokkun/rules';
+import type { LoggedSet, Session, SessionExercise } from '@tokkun/rules';
 import findLast from 'lodash/findLast';
 import partition from 'lodash/partition';
 import times from 'lodash/times';
-import without from 'lodash/without';
 
 import type { Account } from '../../account/account';
 import type { Sql } from '../../db/database';
@@ -22,6 +23,7 @@ import {
   updateSessionExercise,
 } from '../../db/sessionExerciseRepo';
 import { deleteSets } from '../../db/setRepo';
+import { readTraining } from '../../db/trainingRepo';
 import { changeActiveExercise, changeActiveSession, idsOf } from './activeSession';
 import { prepareExercises, type WantedExercise } from './prepareExercises';
 import { insertNewSets } from './setList';
@@ -56,22 +58,16 @@ export function addExercises(account: Account, exerciseIds: readonly string[]): 
   return changeActiveSession(account, (sql, session) => {
     const requestedExercises = exerciseIds.map((exerciseId) => {
       const started = findStartedEntries(session, exerciseId).at(-1);
-      return { exerciseId, sets: started && [getContinuationSet(started)] };
+      const setCount = roundUpSetCount(1, account.catalog.getState().exercise(exerciseId));
+      return { exerciseId, sets: started && times(setCount, () => getContinuationSet(started)) };
     });
     return insertExercisesAt(sql, account, session, session.exercises.length, requestedExercises);
   });
 }
 
-function countRemainingSets({ sets }: SessionExercise): number {
-  return Math.max(1, sets.filter((set) => !set.done && !set.warmUp).length);
-}
-
-/** The plan's target, less the ticked sets. A timed one-sided exercise needs a set for each side. */
-function getRemainingTarget(old: SessionExercise, replacement: Exercise): Target | null {
-  if (!old.target) return null;
-  const remainingCount = countRemainingSets(old);
-  const setsPerRound = replacement.perSide && logsTime(replacement.logging) ? 2 : 1;
-  return { ...old.target, sets: Math.ceil(remainingCount / setsPerRound) * setsPerRound };
+function countRemainingSets({ sets }: SessionExercise, replacement: Exercise): number {
+  const untickedCount = sets.filter((set) => !set.done && !set.warmUp).length;
+  return roundUpSetCount(Math.max(1, untickedCount), replacement);
 }
 
 /**
@@ -85,18 +81,27 @@ export function swapSessionExercise(
   return changeActiveExercise(account, sessionExerciseId, async (sql, old, session) => {
     const catalog = account.catalog.getState();
     const replacement = catalog.exercise(exerciseId);
-    const target = canShareTarget(old.target, catalog.exercise(old.exerciseId), replacement)
-      ? getRemainingTarget(old, replacement)
+    const setCount = countRemainingSets(old, replacement);
+    const remaining = old.target && { ...old.target, sets: setCount };
+    const sharedTarget = canShareTarget(old.target, catalog.exercise(old.exerciseId), replacement)
+      ? remaining
       : null;
     const started = findStartedEntries(session, exerciseId).find(
-      (entry) => entry !== old && (!target || isSameRange(entry.target, target)),
+      (entry) => entry !== old && (!sharedTarget || isSameRange(entry.target, sharedTarget)),
     );
     if (started) {
-      const setCount = target?.sets ?? countRemainingSets(old);
       const sets = times(setCount, () => getContinuationSet(started));
       await insertNewSets(sql, account, session, { exercise: started, sets });
     } else {
-      const restSeconds = target ? old.restSeconds : undefined;
+      const target =
+        remaining && !sharedTarget
+          ? prescribeSwapTarget(
+              remaining,
+              replacement,
+              (await readTraining(sql, account.today())).profile,
+            )
+          : sharedTarget;
+      const restSeconds = sharedTarget ? old.restSeconds : undefined;
       await insertExercisesAt(sql, account, session, session.exercises.indexOf(old) + 1, [
         { exerciseId, target, restSeconds, superset: old.superset },
       ]);
@@ -108,13 +113,13 @@ export function swapSessionExercise(
   });
 }
 
+/** A superset moves as one. */
 export function moveExercise(
   account: Account,
   { sessionExerciseId, toIndex }: { sessionExerciseId: number; toIndex: number },
 ): Promise<void> {
-  return changeActiveExercise(account, sessionExerciseId, (sql, { id }, session) => {
-    const order = without(idsOf(session.exercises), id);
-    order.splice(Math.max(0, toIndex), 0, id);
-    return saveOrder(sql, 'session_exercises', order);
+  return changeActiveExercise(account, sessionExerciseId, (sql, exercise, session) => {
+    const order = reorderExercises(session.exercises, exercise, toIndex);
+    return saveOrder(sql, 'session_exercises', idsOf(order));
   });
 }

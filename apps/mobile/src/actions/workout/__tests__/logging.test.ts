@@ -188,10 +188,76 @@ describe('exercises', () => {
     expect(await order()).toEqual([SQUAT, BENCH, 'plank']);
   });
 
-  test("a swap to another category drops the plan's target", async () => {
+  test('a swap to another category gets a target of its own', async () => {
     const sessionExerciseId = (await startPlanned(account)).plank.id;
     await workout.swapSessionExercise(account, { sessionExerciseId, exerciseId: 'brisk-walk' });
-    expect((await exerciseAt(account, 2)).target).toBeNull();
+    expect((await exerciseAt(account, 2)).target).toMatchObject({ sets: 1, targetSeconds: 900 });
+  });
+
+  test('a swap from reps to a hold keeps its part and set count, with a time', async () => {
+    const sessionExerciseId = (await startPlanned(account)).squat.id;
+    await workout.swapSessionExercise(account, { sessionExerciseId, exerciseId: 'wall-sit' });
+    expect(await exerciseAt(account, 0)).toMatchObject({
+      exerciseId: 'wall-sit',
+      target: { part: 'main', sets: 3, targetReps: null, targetSeconds: 20 },
+      sets: [{ seconds: 20 }, { seconds: 20 }, { seconds: 20 }],
+    });
+  });
+
+  describe('an added one-sided hold has an even number of sets', () => {
+    async function addSidePlank() {
+      await workout.addExercises(account, ['side-plank']);
+      return (await active(account)).exercises.at(-1).sets;
+    }
+
+    async function logOneSide() {
+      const [{ id: setId }] = await addSidePlank();
+      await workout.typeSetValue(account, { setId, field: 'seconds', text: '20' });
+      await workout.tickSet(account, setId);
+    }
+
+    beforeEach(() => startPlanned(account));
+
+    test('the first time', async () => {
+      expect(await addSidePlank()).toHaveLength(4);
+    });
+
+    test('when it is added again', async () => {
+      await logOneSide();
+      expect(await addSidePlank()).toHaveLength(2);
+    });
+
+    test('after an odd number last time', async () => {
+      await logOneSide();
+      await workout.finishSession(account);
+      account.setNow(account.now() + 1);
+      await startPlanned(account);
+      expect(await addSidePlank()).toHaveLength(2);
+    });
+  });
+
+  test.each([
+    ['bench', 2, ['plank', SQUAT, BENCH]],
+    ['squat', 2, ['plank', SQUAT, BENCH]],
+    ['plank', 1, ['plank', SQUAT, BENCH]],
+    ['bench', 0, [BENCH, SQUAT, 'plank']],
+  ])('moving %s to index %d keeps a superset together', async (name, toIndex, expected) => {
+    const entries = await startPlanned(account);
+    await workout.joinSuperset(account, {
+      sessionExerciseId: entries.squat.id,
+      partnerId: entries.bench.id,
+    });
+    await workout.moveExercise(account, { sessionExerciseId: entries[name].id, toIndex });
+    expect(await order()).toEqual(expected);
+  });
+
+  test('leaving the middle of a superset keeps the others together', async () => {
+    const { squat, bench, plank } = await startPlanned(account);
+    for (const { id: partnerId } of [bench, plank]) {
+      await workout.joinSuperset(account, { sessionExerciseId: squat.id, partnerId });
+    }
+    await workout.leaveSuperset(account, bench.id);
+    expect(await order()).toEqual([SQUAT, 'plank', BENCH]);
   });
 
   test('a swap to a one-sided hold leaves a set for each side', async () => {
