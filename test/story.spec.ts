@@ -15,7 +15,7 @@ test('acceptance 10: a new world restarts the story and keeps the XP', async ({ 
   await expect(game.character).toContainText(/Pirate.*Deck Rascal/);
   await expect(app.text('Monarch of Tides')).toBeVisible();
   await game.open('story');
-  await expect(app.button(/^Landfall 1 New/)).toBeVisible();
-  await expect(game.group(/^Landfall \d+, locked/)).toHaveCount(14);
+  await expect(app.button(/^Episode 1 New/)).toBeVisible();
+  await expect(game.group(/^Episode \d+, locked/)).toHaveCount(14);
   await game.expectXpOnHome(before);
 });
