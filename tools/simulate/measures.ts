@@ -25,7 +25,8 @@ export function listStorySteps(weeks: readonly PlayedWeek[], theme: Theme): Stor
   let story = newStory(1);
   return weeks.flatMap(({ sessions }, weekIndex) =>
     sessions.map(({ isMission, ...work }, index) => {
-      story = storyWithWork(story, NO_WORK, work, { isMission, isAloneInWeek: index === 0 });
+      const isFirstWorkout = index === sessions.findIndex((session) => !session.isMission);
+      if (!isMission) story = storyWithWork(story, NO_WORK, work, isFirstWorkout);
       story.chaptersDone += chaptersMet(story, theme.chapters).length;
       return { week: weekIndex + 1, isMission, story };
     }),

@@ -7,9 +7,8 @@ import { wholeMinutes, type WorkTotals } from './work';
 export interface Story extends WorkTotals {
   /** 1 for the first story, and one more after each change of world. */
   number: number;
-  /** Excludes missions, so that the story keeps to the pace of the plan. */
   sessions: number;
-  /** Those with a finished session of any kind. */
+  /** The weeks that hold one of `sessions`. */
   weeks: number;
   /** Never falls, whatever is deleted. */
   chaptersDone: number;
@@ -37,12 +36,12 @@ export function storyWithWork(
   story: Story,
   before: WorkTotals,
   after: WorkTotals,
-  { isMission, isAloneInWeek }: { isMission: boolean; isAloneInWeek: boolean },
+  isAloneInWeek: boolean,
 ): Story {
   const sessions = Math.sign(after.sets) - Math.sign(before.sets);
   return {
     ...story,
-    sessions: story.sessions + (isMission ? 0 : sessions),
+    sessions: story.sessions + sessions,
     weeks: story.weeks + (isAloneInWeek ? sessions : 0),
     sets: story.sets + after.sets - before.sets,
     reps: story.reps + after.reps - before.reps,

@@ -11,11 +11,6 @@ const PLAN_DAYS = `SELECT day.value ->> 'weekday' AS weekday, routines.id AS rou
 const ROW_QUERIES: Record<number, Record<string, string>> = {
   4: {
     training: `SELECT *, (SELECT count(*) FROM (${PLAN_DAYS})) AS days_per_week FROM training`,
-    // Of two columns with one name, SQLite selects the first.
-    character: `SELECT story_sessions + (
-      SELECT count(*) FROM session_credits credit JOIN sessions ON sessions.id = session_id
-      WHERE kind = 'mission' AND credit.story_number = character.story_number) AS story_sessions, *
-      FROM character`,
     plan_days: PLAN_DAYS,
     plan_items: `SELECT * FROM routine_items JOIN (${PLAN_DAYS}) USING (routine_id)`,
     schedules: `SELECT since,

@@ -25,7 +25,6 @@ interface WorkChange {
   /** The one that the session counts for, if any. */
   fight: Fight | null;
   scheduledDay: LocalDate | null;
-  isMission: boolean;
   /** As it was; `NO_WORK` for a session being finished. */
   credit: Credit;
   /** As it is now; `NO_WORK` for a session being deleted. */
@@ -42,7 +41,7 @@ interface ChangedGame extends StoryAdvance {
 export async function changeWork(
   sql: Sql,
   account: Account,
-  { today, character, fight, scheduledDay, isMission, credit, work }: WorkChange,
+  { today, character, fight, scheduledDay, credit, work }: WorkChange,
 ): Promise<ChangedGame> {
   const others = await readOtherCredits(sql, credit);
   const existed = credit.work.sets > 0;
@@ -60,7 +59,7 @@ export async function changeWork(
   const isAloneInWeek = others.storySessionsThatWeek === 0;
   const story =
     credit.storyNumber === character.story.number
-      ? storyWithWork(character.story, credit.work, work, { isMission, isAloneInWeek })
+      ? storyWithWork(character.story, credit.work, work, isAloneInWeek)
       : character.story;
   const worked = { ...withWork(character, credit.work, work), story };
   const advance = await advanceStory(sql, account, worked);

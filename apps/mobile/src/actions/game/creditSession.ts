@@ -30,6 +30,7 @@ import { changeWork } from './changeWork';
 import { fulfilWorkout, type CalendarEntry } from './fulfilWorkout';
 import { calculateGrowth, type Growth } from './growth';
 import { openPeriods } from './rollPeriods';
+import { getCreditedStoryNumber } from './storyCredit';
 
 /** All that Results shows of the game, as plain JSON. */
 export interface GameOutcome extends Growth {
@@ -75,17 +76,10 @@ export async function creditSession(
   const calendar =
     finishedOn === today ? state.calendar : await readCalendar(sql, today, widenRange([day, day]));
   const { scheduledDay, completesWeek } = await fulfilWorkout(sql, calendar, session);
-  const storyNumber = account.access() === 'active' ? state.character.story.number : null;
+  const storyNumber = getCreditedStoryNumber(account, state.character.story, session.kind);
   const credit = { sessionId, day, finishedOn, storyNumber, work: NO_WORK };
   const fight = finishedOn ? state.fight : null;
-  const changed = await changeWork(sql, account, {
-    ...state,
-    fight,
-    scheduledDay,
-    isMission: session.kind === 'mission',
-    credit,
-    work,
-  });
+  const changed = await changeWork(sql, account, { ...state, fight, scheduledDay, credit, work });
   const { run } = await readStreakSummary(sql, today);
   const sessions = [...calendar.sessions, { ...session, scheduledDay }];
   const quests = finishedOn ? questsCompletedBy(state, { ...work, day, finishedOn }) : [];

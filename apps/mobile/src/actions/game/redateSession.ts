@@ -16,6 +16,7 @@ import { changeWork } from './changeWork';
 import { fulfilWorkout, type CalendarEntry } from './fulfilWorkout';
 import { reviseSession } from './reviseSession';
 import { advanceGameToToday } from './rollPeriods';
+import { getCreditedStoryNumber } from './storyCredit';
 
 /**
  * Takes `session` out of the game and counts it again on `day`, unless that is before the first
@@ -37,7 +38,7 @@ export async function redateSession(
 
   const { character } = await advanceGameToToday(sql, account, await readCharacter(sql));
   const isSubscribed = account.access() === 'active';
-  const currentStoryNumber = isSubscribed ? character.story.number : null;
+  const currentStoryNumber = getCreditedStoryNumber(account, character.story, session.kind);
   const credit = {
     sessionId,
     day,
@@ -49,14 +50,5 @@ export async function redateSession(
   const entry = { ...session, day, scheduledDay: isMakeUp ? session.scheduledDay : null };
   const { scheduledDay } = await fulfilWorkout(sql, calendar, entry);
   const fight = await findCreditedFight(sql, credit);
-  const isMission = session.kind === 'mission';
-  await changeWork(sql, account, {
-    today,
-    character,
-    fight,
-    scheduledDay,
-    isMission,
-    credit,
-    work,
-  });
+  await changeWork(sql, account, { today, character, fight, scheduledDay, credit, work });
 }

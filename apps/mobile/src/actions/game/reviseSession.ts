@@ -25,7 +25,6 @@ export async function reviseSession(
     character: await readCharacter(sql),
     fight: await findCreditedFight(sql, credit),
     scheduledDay: session.scheduledDay,
-    isMission: session.kind === 'mission',
     credit,
     work: work ?? NO_WORK,
   });

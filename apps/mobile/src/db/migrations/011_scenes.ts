@@ -5,9 +5,6 @@ import type { Sql } from '../database';
 const STORY_COLUMNS = `
   ALTER TABLE character ADD COLUMN seen_scene_ids TEXT NOT NULL DEFAULT '[]'
     CHECK (json_type(seen_scene_ids) = 'array');
-  UPDATE character SET story_sessions = story_sessions - (
-    SELECT count(*) FROM session_credits JOIN sessions ON sessions.id = session_id
-    WHERE kind = 'mission' AND session_credits.story_number = character.story_number);
 `;
 
 // The catalog is replaced after migrations run, so these describe the one that will arrive.
@@ -15,8 +12,8 @@ const CHAPTER_TARGETS = [1, 3, 6, 10, 15, 21, 27, 33, 38, 46, 58, 67, 76, 88, 10
 const MAX_INTERLUDES_PER_CHAPTER = 5;
 
 /**
- * Takes missions out of the story's session count. The scenes of chapters that the user has already
- * trained past are stored as seen, so that they can be played but are not announced as new.
+ * The scenes of chapters that the user has already trained past are stored as seen, so that they
+ * can be played but are not announced as new.
  */
 export async function addScenes(sql: Sql): Promise<void> {
   await sql.script(STORY_COLUMNS);
