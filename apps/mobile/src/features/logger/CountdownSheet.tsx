@@ -19,14 +19,15 @@ export function CountdownSheet(): ReactNode {
       onClose={() => resolve('resume')}
       footer={
         <>
-          <Button label={`Log ${heldTime}`} onPress={() => resolve('log')} />
-          <Button label="Keep going" variant="secondary" onPress={() => resolve('resume')} />
+          {/* First, so that it is not where Stop or Finish was just tapped. */}
           <Button
             small
             label="Discard time"
             variant="plainDanger"
             onPress={() => resolve('discard')}
           />
+          <Button label={`Log ${heldTime}`} onPress={() => resolve('log')} />
+          <Button label="Keep going" variant="secondary" onPress={() => resolve('resume')} />
         </>
       }
     >

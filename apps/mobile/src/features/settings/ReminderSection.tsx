@@ -39,14 +39,6 @@ export function ReminderSection(): ReactNode {
           disabled={refused}
           onChange={(on) => setTrainingReminder.run(on ? (reminderTime ?? lastReminderTime) : null)}
         />
-        <ToggleRow
-          icon="timer-outline"
-          title="Remind me when a rest ends"
-          subtitle="When your phone is locked or you are in another app"
-          value={permission === 'granted' && restReminder !== 'off'}
-          disabled={refused}
-          onChange={setRestReminder.run}
-        />
         {refused && (
           <ListRow
             icon="settings-outline"
@@ -62,6 +54,14 @@ export function ReminderSection(): ReactNode {
             onPress={() => setChoosingTime(true)}
           />
         )}
+        <ToggleRow
+          icon="timer-outline"
+          title="Remind me when a rest ends"
+          subtitle="When your phone is locked or you are in another app"
+          value={permission === 'granted' && restReminder !== 'off'}
+          disabled={refused}
+          onChange={setRestReminder.run}
+        />
         {NEEDS_EXACT_ALARM_OPT_IN && permission === 'granted' && (
           <ListRow
             icon="alarm-outline"
