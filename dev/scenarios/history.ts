@@ -1,4 +1,3 @@
-import { missions } from '@tokkun/content/missions';
 import { claimBoss, claimQuest } from '@tokkun/mobile/src/actions/game/claims';
 import { equipTitle } from '@tokkun/mobile/src/actions/game/equipTitle';
 import type { SessionResult } from '@tokkun/mobile/src/actions/workout';
@@ -10,6 +9,8 @@ import {
   addDays,
   dayNumber,
   getPlanDays,
+  isExtraSession,
+  listSessionsOn,
   startOfDay,
   takeTurn,
   weekNumber,
@@ -52,11 +53,11 @@ async function playWorkout(
 
 async function playSuggestedMissions(trainee: Trainee, day: LocalDate): Promise<void> {
   trainee.setNow(startOfDay(day) + 20 * HOUR);
-  const { forecast } = await readBoss(trainee);
-  for (let played = 0; played < (forecast?.missionsToday ?? 0); played += 1) {
+  const { weekPlan } = await readBoss(trainee);
+  for (const { id, minutes } of listSessionsOn(weekPlan, day).filter(isExtraSession)) {
     const result = await logSession(trainee, {
-      source: { kind: 'mission', missionId: takeTurn(missions, 2 * dayNumber(day) + played).id },
-      until: trainee.now() + 12 * MINUTE,
+      source: { kind: 'mission', missionId: id },
+      until: trainee.now() + minutes * MINUTE,
     });
     await collectRewards(trainee, result);
   }

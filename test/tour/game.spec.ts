@@ -12,7 +12,7 @@ test('tour: a new trainee’s game', async ({ app, page, inspect }) => {
   await inspect('chapter');
   await app.tap('Back');
   await game.open('boss');
-  await expect(game.heading('Within reach')).toBeVisible();
+  await expect(game.heading('How to win this week')).toBeVisible();
   await inspect('boss');
 
   await app.tap('Patrols (easy sessions)');

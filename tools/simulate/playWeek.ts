@@ -1,51 +1,53 @@
-import { missions } from '@tokkun/content';
-import type { Theme } from '@tokkun/contract';
+import { exercises, missions } from '@tokkun/content';
+import type { Exercise, Theme } from '@tokkun/contract';
 import {
   NO_WORK,
   WEEKDAYS,
+  adaptMissions,
   addDays,
   bossReward,
   buildAgenda,
   currentFight,
   damageOf,
-  forecastFight,
   getHpDefeatedLastWeek,
   getPeriodEnd,
-  getWeekdays,
   listDueWorkouts,
+  listSessionsOn,
   missionWork,
   newQuests,
+  planWeek,
   plannedWork,
   questReward,
   questStanding,
   sessionXp,
-  takeTurn,
   withDamage,
   withReward,
   withWork,
+  type AgendaDay,
   type CalendarSession,
   type Character,
   type Fight,
-  type Forecast,
   type LocalDate,
   type Plan,
+  type Profile,
   type QuestScope,
   type QuestWork,
   type ScheduledWorkout,
   type TrainingCalendar,
+  type WeekPlan,
   type WorkTotals,
 } from '@tokkun/rules';
 import sumBy from 'lodash/sumBy';
 
-/** How many light missions a trainee plays on a day. The forecast is null once the boss is down. */
-export type Habit = (day: { resting: boolean; forecast: Forecast | null }) => number;
+import type { Trainee } from './trainees';
 
 interface WeekSetting {
   monday: LocalDate;
   character: Character;
   plan: Plan;
   theme: Theme;
-  habit: Habit;
+  profile: Profile;
+  trainee: Trainee;
   previousFight: Fight | null;
 }
 
@@ -61,15 +63,25 @@ export interface PlayedWeek {
   /** At the week's end. */
   fight: Fight;
   /** As it stood on Monday morning. */
-  forecast: Forecast | null;
+  weekPlan: WeekPlan;
   won: boolean;
 }
 
+const EXERCISES_BY_ID = new Map(exercises.map((exercise) => [exercise.id, exercise]));
+
+function getExercise(id: string): Exercise {
+  const exercise = EXERCISES_BY_ID.get(id);
+  if (!exercise) throw new Error(`Unknown exercise ${id}`);
+  return exercise;
+}
+
+const getDamage = (work: WorkTotals): number => damageOf(sessionXp(work).total);
+
 export function playWeek(setting: WeekSetting): PlayedWeek {
-  const { monday, character, plan, theme, habit, previousFight } = setting;
+  const { monday, character, plan, profile, theme, trainee, previousFight } = setting;
   const { rank } = character;
-  const trainingWeekdays = getWeekdays(plan.schedule);
-  const daysPerWeek = trainingWeekdays.length;
+  const { daysPerWeek, limits } = profile;
+  const offeredMissions = adaptMissions(missions, limits, { exercises, exercise: getExercise });
   const fight = currentFight(null, { today: monday, theme, rank, daysPerWeek });
   const sessions: PlayedSession[] = [];
   const doneWorkouts: CalendarSession[] = [];
@@ -82,26 +94,33 @@ export function playWeek(setting: WeekSetting): PlayedWeek {
     sessions: doneWorkouts,
   };
 
-  function listWorkoutsLeft(scope: QuestScope, today: LocalDate): ScheduledWorkout[] {
+  function getAgenda(scope: QuestScope, today: LocalDate): AgendaDay[] {
     const range = [today, getPeriodEnd(scope, today)] as const;
-    return listDueWorkouts(
-      buildAgenda({ ...calendar, today }, { plan, lastRotationId: null }, range),
-    );
+    return buildAgenda({ ...calendar, today }, { plan, lastRotationId: null }, range);
   }
 
-  function getDamagedFight(): Fight {
-    const totalDamage = sumBy(sessions, (session) => damageOf(sessionXp(session).total));
-    return withDamage(fight, totalDamage, monday);
+  const listWorkoutsLeft = (scope: QuestScope, today: LocalDate): ScheduledWorkout[] =>
+    listDueWorkouts(getAgenda(scope, today));
+
+  const getDamagedFight = (): Fight => withDamage(fight, sumBy(sessions, getDamage), monday);
+
+  function planWeekOn(today: LocalDate): WeekPlan {
+    return planWeek({
+      fight: getDamagedFight(),
+      sessions: sessions.map((session) => ({
+        day: session.day,
+        kind: session.isMission ? 'mission' : 'planned',
+        damage: getDamage(session),
+      })),
+      calendar: { ...calendar, today },
+      agenda: getAgenda('weekly', today),
+      profile,
+      missions: offeredMissions,
+      getExercise,
+    });
   }
 
-  function forecastOn(today: LocalDate): Forecast | null {
-    const { hp } = getDamagedFight();
-    if (hp === 0) return null;
-    const workouts = listWorkoutsLeft('weekly', today).map(plannedWork);
-    return forecastFight({ hp, today, workouts, trainingWeekdays, missions, missionsDoneToday: 0 });
-  }
-
-  const forecast = forecastOn(monday);
+  const weekPlan = planWeekOn(monday);
   const defeatedHp = getHpDefeatedLastWeek(previousFight, monday);
   const quests = newQuests(
     'weekly',
@@ -113,24 +132,25 @@ export function playWeek(setting: WeekSetting): PlayedWeek {
     const finish = (work: WorkTotals & { isMission: boolean }): number =>
       sessions.push({ ...work, day, finishedOn: day });
     const workouts = listWorkoutsLeft('daily', day);
+    const chosenMissions = trainee({
+      isRestDay: workouts.length === 0,
+      listHomeSessions: () => listSessionsOn(planWeekOn(day), day),
+    });
     quests.push(...newQuests('daily', day, workouts.map(plannedWork)));
     for (const workout of workouts) {
       finish({ ...plannedWork(workout), isMission: false });
       doneWorkouts.push({ day, routineId: workout.id, scheduledDay: day });
     }
-    const wanted = habit({ resting: workouts.length === 0, forecast: forecastOn(day) });
-    for (let played = 0; played < wanted; played += 1) {
-      finish({ ...missionWork(takeTurn(missions, sessions.length)), isMission: true });
-    }
+    for (const mission of chosenMissions) finish({ ...missionWork(mission), isMission: true });
   }
 
   const questRewards = quests
     .filter((quest) => questStanding(quest, sessions, calendar).status === 'complete')
     .map((quest) => questReward(theme.id, quest));
-  const won = forecastOn(monday) === null;
+  const won = getDamagedFight().hp === 0;
   const rewards = won ? [...questRewards, bossReward(fight, character, 0)] : questRewards;
   const worked = sessions.reduce(
-    (trainee, work) => withWork(trainee, NO_WORK, { ...NO_WORK, ...work }),
+    (current, work) => withWork(current, NO_WORK, { ...NO_WORK, ...work }),
     character,
   );
   return {
@@ -138,7 +158,7 @@ export function playWeek(setting: WeekSetting): PlayedWeek {
     sessions,
     questXp: sumBy(questRewards, 'xp'),
     fight: getDamagedFight(),
-    forecast,
+    weekPlan,
     won,
   };
 }

@@ -10,19 +10,13 @@ import {
   type Profile,
 } from '@tokkun/rules';
 
-import { playWeek, type Habit, type PlayedWeek } from './playWeek';
+import { playWeek, type PlayedWeek } from './playWeek';
+import type { Trainee } from './trainees';
 
 const FIRST_MONDAY = '2026-01-05';
 const WEEKS_IN_YEAR = 52;
 
-/** Each trainee does every planned workout at its lowest targets, and claims every reward. */
-export const HABITS = {
-  'Plan only': () => 0,
-  'Rest-day missions': ({ resting }) => Number(resting),
-  'Follows the forecast': ({ forecast }) => forecast?.missionsToday ?? 0,
-} satisfies Record<string, Habit>;
-
-export function playYear(profile: Profile, habit: Habit): PlayedWeek[] {
+export function playYear(profile: Profile, trainee: Trainee): PlayedWeek[] {
   const basePlan = generatePlan({ profile, exercises, now: 0, seed: FIRST_CHOICE_SEED });
   const theme = takeTurn(themes, 0);
   const weeks: PlayedWeek[] = [];
@@ -31,7 +25,7 @@ export function playYear(profile: Profile, habit: Habit): PlayedWeek[] {
     const character = weeks.at(-1)?.character ?? newCharacter(theme.id, monday);
     const previousFight = weeks.at(-1)?.fight ?? null;
     const plan = atVolume(basePlan, week);
-    weeks.push(playWeek({ monday, character, plan, theme, habit, previousFight }));
+    weeks.push(playWeek({ monday, character, plan, profile, theme, trainee, previousFight }));
   }
   return weeks;
 }

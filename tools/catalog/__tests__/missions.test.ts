@@ -18,12 +18,16 @@ test.each([
 });
 
 test.each([
-  [19, 30, '97 XP'],
-  [24, 30, '110 XP'],
-  [20, 45, '16.67 minutes'],
-])('%i sets of %i s are refused as %s', (sets, seconds, words) => {
+  [9, 30, '5 minutes of work'],
+  [36, 30, '21 minutes'],
+])('%i sets of %i s are refused, naming %s', (sets, seconds, words) => {
   content.change(FILE, '[0].steps', [{ exerciseId: 'march-in-place', sets, seconds }]);
   expect(content.faults()).toEqual([faultAt(FILE, '[0].steps', words)]);
+});
+
+test('a cool-down must be short', () => {
+  content.change(FILE, '[0].kind', 'cool-down');
+  expect(content.faults()).toEqual([faultAt(FILE, '[0].steps', '12 minutes')]);
 });
 
 test('a one-sided exercise takes an even number of sets', () => {

@@ -1,17 +1,14 @@
 import type { Exercise, Mission } from '@tokkun/contract';
-import { sessionXp } from '@tokkun/rules';
-import round from 'lodash/round';
-import sumBy from 'lodash/sumBy';
+import { QUESTS, estimateMissionMinutes, missionWork } from '@tokkun/rules';
 
 import { faultIf, valuesById } from '../entry';
 import type { Entry, Fault } from '../entry';
 import { checkRange } from './range';
 import { findRepeatedField } from './repeats';
 
-const LENGTH = { min: 8, max: 15, unit: 'minutes' };
-// The boss forecast counts on every mission being worth about the same.
-const REWARD = { min: 100, max: 108, unit: 'XP' };
-const SECONDS_BETWEEN_SETS = 5;
+// The longest must fit a 20-minute limit, or the week plan could not list it under one.
+const LENGTH = { min: 5, max: 20, unit: 'minutes' };
+const COOL_DOWN_LENGTH = { ...LENGTH, max: 6 };
 
 /** Any trainee must be able to do any mission, at home and on a rest day. */
 function checkIsLight(exercise: Exercise, place: string): Fault[] {
@@ -41,12 +38,14 @@ function checkSteps({ value, at }: Entry<Mission>, catalog: Map<string, Exercise
 }
 
 function checkSize({ value, at }: Entry<Mission>): Fault[] {
-  const sets = sumBy(value.steps, (step) => step.sets);
-  const seconds = sumBy(value.steps, (step) => step.sets * step.seconds);
-  const minutes = round((seconds + sets * SECONDS_BETWEEN_SETS) / 60, 2);
+  const lengthRange = value.kind === 'cool-down' ? COOL_DOWN_LENGTH : LENGTH;
   return [
-    ...checkRange(minutes, LENGTH, at('steps')),
-    ...checkRange(sessionXp({ sets, seconds, reps: 0 }).total, REWARD, at('steps')),
+    ...checkRange(estimateMissionMinutes(value), lengthRange, at('steps')),
+    ...faultIf(
+      missionWork(value).seconds < QUESTS.restMinutes * 60,
+      at('steps'),
+      `Must hold ${QUESTS.restMinutes} minutes of work, to complete a rest day's quests`,
+    ),
   ];
 }
 

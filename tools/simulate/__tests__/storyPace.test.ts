@@ -1,23 +1,17 @@
 import { themes } from '@tokkun/content';
 import { EQUIPMENT } from '@tokkun/contract';
-import { listScenes, newStory, UNRESTRICTED } from '@tokkun/rules';
+import { listScenes, newStory } from '@tokkun/rules';
 import difference from 'lodash/difference';
 import range from 'lodash/range';
 import uniq from 'lodash/uniq';
 
 import { listStorySteps } from '../measures';
-import { HABITS, playYear } from '../playYear';
+import { playYear } from '../playYear';
+import { BEGINNER } from '../runs';
+import { TRAINEES } from '../trainees';
 
-const BEGINNER = {
-  ...UNRESTRICTED,
-  goal: 'general',
-  experience: 'beginner',
-  equipment: [],
-  daysPerWeek: 3,
-};
-
-const playPlan = (profile, habit = 'Plan only') =>
-  playYear({ ...BEGINNER, ...profile }, HABITS[habit]);
+const playPlan = (profile, trainee = 'plan-only') =>
+  playYear({ ...BEGINNER, ...profile }, TRAINEES[trainee]);
 
 const mapSessions = (weeks, change) =>
   weeks.map((week, index) => ({ ...week, sessions: change(week.sessions, index) }));
@@ -47,7 +41,7 @@ const THREE_DAY_YEARS = {
   'a 15-minute fat-loss plan': () => playPlan({ goal: 'fat-loss', maxMinutes: 15 }),
   'an advanced lifter in a gym': () =>
     playPlan({ goal: 'muscle', experience: 'advanced', equipment: EQUIPMENT }),
-  'a trainee who adds missions': () => playPlan({}, 'Follows the forecast'),
+  'a trainee who adds missions': () => playPlan({}, 'follows-home'),
   'a trainee who starts on a Friday': () =>
     mapSessions(playPlan({}), (sessions, index) => (index === 0 ? sessions.slice(-1) : sessions)),
   'routines of a single rep': () =>

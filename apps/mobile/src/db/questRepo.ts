@@ -25,6 +25,17 @@ export interface QuestBoard {
   sessions: WeekSession[];
 }
 
+export function readWeekSessions(sql: Sql, today: LocalDate): Promise<WeekSession[]> {
+  return sql.all<WeekSession>(
+    `SELECT session_id AS sessionId, name, kind, credit.day, finished_on AS finishedOn,
+       sets, reps, seconds, damage
+     FROM session_credits credit JOIN sessions ON sessions.id = session_id
+     WHERE fight_week = ?
+     ORDER BY finished_on DESC, session_id DESC`,
+    mondayOf(today),
+  );
+}
+
 export async function readQuestBoard(sql: Sql, today: LocalDate): Promise<QuestBoard> {
   const quests = await sql.all<RawRow>(
     `SELECT ${questsTable.columns}, rewards.id AS rewardId
@@ -34,17 +45,9 @@ export async function readQuestBoard(sql: Sql, today: LocalDate): Promise<QuestB
     today,
     mondayOf(today),
   );
-  const sessions = await sql.all<WeekSession>(
-    `SELECT session_id AS sessionId, name, kind, credit.day, finished_on AS finishedOn,
-       sets, reps, seconds, damage
-     FROM session_credits credit JOIN sessions ON sessions.id = session_id
-     WHERE fight_week = ?
-     ORDER BY finished_on DESC, session_id DESC`,
-    mondayOf(today),
-  );
   return {
     quests: quests.map((row) => ({ ...questsTable.decode(row), claimed: row.rewardId !== null })),
-    sessions,
+    sessions: await readWeekSessions(sql, today),
   };
 }
 

@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import { slugSchema, textSchema } from './vocabulary';
 
-export const MISSION_KINDS = ['mobility', 'cardio', 'core'] as const;
+/** A `cool-down` is offered after a workout, as its finisher. */
+export const MISSION_KINDS = ['mobility', 'cardio', 'core', 'cool-down'] as const;
 export type MissionKind = (typeof MISSION_KINDS)[number];
 
 export const missionSchema = z.object({

@@ -26,7 +26,13 @@ export const BOSS = {
   rewardXp: 300,
   statsRaised: 2,
   statBonus: 1,
-  missionsPerDay: 2,
+} as const;
+
+/** The most sessions that the week plan lists for one day, including those already done. */
+export const DAILY_SESSION_LIMIT = {
+  standard: 2,
+  frequent: 3,
+  frequentFromDaysPerWeek: 5,
 } as const;
 
 export const QUESTS = {

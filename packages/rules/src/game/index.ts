@@ -1,9 +1,9 @@
 export * from './balance';
 export * from './boss';
 export * from './character';
-export * from './forecast';
 export * from './gear';
 export * from './levels';
+export * from './missions';
 export * from './periods';
 export * from './quests';
 export * from './rank';
@@ -17,4 +17,5 @@ export * from './streakCalendar';
 export * from './techniques';
 export * from './titles';
 export * from './turns';
+export * from './weekPlan';
 export * from './work';

@@ -31,9 +31,11 @@ export async function scoreSession(
   finishedOn: LocalDate | null,
 ): Promise<SessionResult> {
   const { id: sessionId, kind, name, day, startedAt, endedAt, exercises } = session;
-  const records = await deriveFromSessions(sql, [session]);
+  const storedRecords = await deriveFromSessions(sql, [session]);
+  // A mission's times are prescribed, so its records are stored but not announced.
+  const records = kind === 'mission' ? [] : storedRecords;
   const recordOrder = sortBy(exercises, ({ target = null }) => isWarmUpOrStretch(target));
-  const beatsRecord = kind !== 'mission' && records.some(({ previous }) => previous !== null);
+  const beatsRecord = records.some(({ previous }) => previous !== null);
   return {
     sessionId,
     kind,

@@ -4,20 +4,20 @@ import type { ReactNode } from 'react';
 import { readPastFights, type BossView } from '../../queries/game/readBoss';
 import { Card, ListGroup, ListRow, Section, Stack, Text } from '../../ui';
 import { useRead } from '../data';
+import { WeekPlanCard } from '../weekPlan/WeekPlanCard';
 import { BossHeading } from './BossHeading';
 import { DamageLog } from './DamageLog';
-import { ForecastCard } from './ForecastCard';
 import { PastFightCard } from './PastFightCard';
 import { Spoils } from './Spoils';
 
-export function BossDetails({ fight, forecast, damageLog, unclaimed }: BossView): ReactNode {
+export function BossDetails({ fight, weekPlan, damageLog, unclaimed }: BossView): ReactNode {
   const navigation = useNavigation();
   const previous = useRead(readPastFights, null).data?.[0];
 
   return (
     <Stack gap="md">
       <BossHeading fight={fight} />
-      {forecast ? <ForecastCard forecast={forecast} /> : <Spoils fight={fight} />}
+      {fight.hp > 0 ? <WeekPlanCard plan={weekPlan} hasMissionsButton /> : <Spoils fight={fight} />}
       {unclaimed.map((victory) => (
         <PastFightCard key={victory.weekStart} fight={victory} />
       ))}
@@ -28,7 +28,7 @@ export function BossDetails({ fight, forecast, damageLog, unclaimed }: BossView)
         </Text>
         <Text>{fight.boss.lore}</Text>
       </Card>
-      {forecast && <Spoils fight={fight} />}
+      {fight.hp > 0 && <Spoils fight={fight} />}
       {previous?.status === 'escaped' && (
         <Section title="The one that got away">
           <PastFightCard fight={previous} />

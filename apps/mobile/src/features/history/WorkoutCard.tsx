@@ -45,7 +45,7 @@ export const WorkoutCard = memo(function WorkoutCard({
               +{xp} XP
             </Text>
           )}
-          {recordCount > 0 && (
+          {recordCount > 0 && kind !== 'mission' && (
             <Badge icon="trophy" tone="gold" label={formatCount(recordCount, 'record')} />
           )}
         </Stack>

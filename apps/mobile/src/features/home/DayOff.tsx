@@ -9,24 +9,30 @@ import { useTerms } from '../../theme/useTerms';
 import { Button, Row, Stack, Text } from '../../ui';
 import { formatDate } from '../../utils/format';
 import { useAccess, useAccount, useCatalog } from '../data';
+import { ExtraRow } from '../weekPlan/ExtraRow';
 import { OtherWorkouts } from './OtherWorkouts';
 import { StartButton } from './StartButton';
 
 /** Leads with light work, since more lifting is not what a day off is for. */
-export function DayOff({ today: { workout } }: { today: TodayView }): ReactNode {
+export function DayOff({ today: { workout, extras } }: { today: TodayView }): ReactNode {
   const navigation = useNavigation();
   const { capitalTerm } = useTerms();
   const locked = useAccess() === 'locked';
   return (
     <Stack gap="md" style={styles.options}>
       <Row gap="xs">
-        <Stack grow>
-          <Button
-            label={capitalTerm('missions')}
-            icon={locked ? 'lock-closed' : 'leaf'}
-            small
-            onPress={() => navigation.navigate(locked ? 'Paywall' : 'Missions')}
-          />
+        <Stack gap="xs" grow>
+          {extras.map((session, index) => (
+            <ExtraRow key={index} session={session} />
+          ))}
+          {extras.length === 0 && (
+            <Button
+              label={capitalTerm('missions')}
+              icon={locked ? 'lock-closed' : 'leaf'}
+              small
+              onPress={() => navigation.navigate(locked ? 'Paywall' : 'Missions')}
+            />
+          )}
         </Stack>
         <OtherWorkouts />
       </Row>

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { estimateDayMinutes, type Pause } from '@tokkun/rules';
+import { damageOf, estimateDayMinutes, type Pause } from '@tokkun/rules';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { HomeView } from '../../queries/game/readHome';
-import type { NextWorkout, TodayView } from '../../queries/game/todayView';
+import type { NextWorkout } from '../../queries/game/todayView';
+import { space } from '../../theme/tokens';
 import { useTerms } from '../../theme/useTerms';
 import { Button, Card, ProgressBar, Row, Stack, Text } from '../../ui';
 import { formatCount } from '../../utils/format';
@@ -11,6 +13,8 @@ import { describePause, EndPauseButton } from '../calendar/PauseStatus';
 import { RescheduleButton } from '../calendar/RescheduleButton';
 import { StreakBadge } from '../character/StreakBadge';
 import { useAccess, useAccount, useCatalog } from '../data';
+import { QueuedExtraRow } from '../weekPlan/ExtraRow';
+import { describeOutlook } from '../weekPlan/weekPlanText';
 import { DayOff } from './DayOff';
 import { OtherWorkouts } from './OtherWorkouts';
 import { StartButton } from './StartButton';
@@ -19,10 +23,11 @@ import { playerOf } from './useStartSession';
 export function TodayCard({ home }: { home: HomeView }): ReactNode {
   const { today, activeSession, streak } = home;
   const { term, capitalTerm } = useTerms();
+  const { summary } = describeOutlook(home.weekPlan);
   const headings = {
     workout: `Today’s ${term('workout')}`,
     rest: `${capitalTerm('restDay')} today`,
-    trained: 'Done for today',
+    trained: today.extras.length > 0 ? 'If you feel like more' : 'Done for today',
     paused: 'Taking a break',
   };
 
@@ -34,7 +39,12 @@ export function TodayCard({ home }: { home: HomeView }): ReactNode {
         </Text>
         {streak > 0 && <StreakBadge days={streak} trained={today.trained} />}
       </Row>
-      {activeSession ? <Running session={activeSession} /> : <Offer today={today} />}
+      {activeSession ? <Running session={activeSession} /> : <Offer home={home} />}
+      {summary && !activeSession && today.kind !== 'paused' && (
+        <Text variant="caption" style={styles.summary}>
+          {summary}
+        </Text>
+      )}
     </Card>
   );
 }
@@ -56,22 +66,27 @@ function Running({ session }: { session: NonNullable<HomeView['activeSession']> 
   );
 }
 
-function Offer({ today }: { today: TodayView }): ReactNode {
-  if (today.kind === 'workout' && today.workout) return <TrainingDay workout={today.workout} />;
+function Offer({ home }: { home: HomeView }): ReactNode {
+  const { today } = home;
+  if (today.kind === 'workout' && today.workout) {
+    return <TrainingDay home={home} workout={today.workout} />;
+  }
   if (today.kind === 'paused' && today.pause) return <PausedDay pause={today.pause} />;
   return <DayOff today={today} />;
 }
 
-function TrainingDay({ workout }: { workout: NextWorkout }): ReactNode {
+function TrainingDay({ home, workout }: { home: HomeView; workout: NextWorkout }): ReactNode {
+  const { extras } = home.today;
+  const reward = home.fight.hp > 0 ? `${damageOf(workout.xp)} damage` : `about ${workout.xp} XP`;
   const minutes = estimateDayMinutes(workout, useCatalog().exercise);
   const isLocked = useAccess() === 'locked';
   return (
-    <Stack gap="md">
+    <Stack gap="sm">
       <Row gap="xs">
         <Stack grow>
           <Text variant="heading">{workout.name}</Text>
           <Text tone="muted">
-            {formatCount(workout.items.length, 'exercise')} · {minutes} min · about {workout.xp} XP
+            {formatCount(workout.items.length, 'exercise')} · {minutes} min · {reward}
           </Text>
         </Stack>
         <OtherWorkouts routine={workout} />
@@ -80,6 +95,9 @@ function TrainingDay({ workout }: { workout: NextWorkout }): ReactNode {
         <StartButton source={{ kind: 'planned', routineId: workout.id }} grow />
         {!isLocked && <RescheduleButton name={workout.name} date={workout.date} />}
       </Row>
+      {extras.map((session, index) => (
+        <QueuedExtraRow key={index} session={session} />
+      ))}
     </Stack>
   );
 }
@@ -95,3 +113,5 @@ function PausedDay({ pause }: { pause: Pause }): ReactNode {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ summary: { marginTop: space.xs } });

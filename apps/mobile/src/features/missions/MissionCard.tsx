@@ -1,5 +1,5 @@
 import type { Mission } from '@tokkun/contract';
-import { damageOf, formatDuration, missionWork, sessionXp, takeTurn } from '@tokkun/rules';
+import { damageOf, estimateMissionMinutes, missionWork, sessionXp, takeTurn } from '@tokkun/rules';
 import type { ReactNode } from 'react';
 
 import { Badge, Card, Icon, Row, Stack, Text } from '../../ui';
@@ -7,13 +7,15 @@ import { useCatalog } from '../data';
 import { ExercisePoster } from '../library';
 
 export function MissionWorth({ mission }: { mission: Mission }): ReactNode {
-  const work = missionWork(mission);
-  const xp = sessionXp(work).total;
+  const catalog = useCatalog();
+  const xp = sessionXp(missionWork(mission)).total;
+  const isStanding = mission.steps.every(({ exerciseId }) => !catalog.exercise(exerciseId).onFloor);
   return (
     <Row gap="xs" wrap>
-      <Badge tone="text" label={formatDuration(work.seconds)} />
+      <Badge tone="text" label={`${estimateMissionMinutes(mission)} min`} />
       <Badge label={`+${xp} XP`} />
       <Badge tone="danger" label={`${damageOf(xp)} damage`} />
+      {isStanding && <Badge tone="text" label="Standing" />}
     </Row>
   );
 }

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 
 import type { PlanView } from '../../queries/plan/readPlan';
 import { Button, PageTitle, Screen, Section } from '../../ui';
+import { WeekPlanCard } from '../weekPlan/WeekPlanCard';
 import { ClashCard } from './ClashCard';
 import { DayActions } from './DayActions';
 import { DayNote } from './DayNote';
@@ -62,6 +63,7 @@ export function PlanWeek({ view }: { view: PlanView }): ReactNode {
       ) : (
         <RestDay />
       )}
+      <WeekPlanCard plan={view.weekPlan} />
       <Section title="Your programme">
         <OmissionsCard plan={plan} profile={profile} />
         <VolumeCard plan={plan} trainedWeeks={trainedWeeks} />

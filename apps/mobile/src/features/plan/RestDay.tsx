@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useTerms } from '../../theme/useTerms';
-import { Button, Card, Text } from '../../ui';
+import { Card, Text } from '../../ui';
+import { MissionsButton } from '../missions/MissionsButton';
 
 export function RestDay(): ReactNode {
-  const navigation = useNavigation();
   const { capitalTerm } = useTerms();
   return (
     <Card role="tabpanel" aria-label={capitalTerm('restDay')}>
@@ -16,13 +15,7 @@ export function RestDay(): ReactNode {
         Muscles rebuild on rest days, and a rest day never breaks your streak. If you want to move,
         keep it easy.
       </Text>
-      <Button
-        label={capitalTerm('missions')}
-        icon="leaf"
-        variant="secondary"
-        small
-        onPress={() => navigation.navigate('Missions')}
-      />
+      <MissionsButton />
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import { readScene } from '../../queries/game/readScene';
 import { useRead } from '../data';
 import { RoutineUpdateOffer } from '../routines/RoutineUpdateOffer';
 import { UnlockedScene } from '../story/UnlockedScene';
+import { FinisherOffer } from '../weekPlan/FinisherOffer';
 
 interface OfferProps {
   result: SessionResult;
@@ -13,7 +14,11 @@ interface OfferProps {
 }
 
 /** Highest priority first. */
-const OFFER_SOURCES: readonly ComponentType<OfferProps>[] = [RoutineOffer, SceneOffer];
+const OFFER_SOURCES: readonly ComponentType<OfferProps>[] = [
+  RoutineOffer,
+  FinisherOffer,
+  SceneOffer,
+];
 
 /** Shows at most one offer. */
 export function ResultsOffer({ result }: { result: SessionResult }): ReactNode {

@@ -10,6 +10,7 @@ import {
   getMood,
   selectReaction,
   type Mood,
+  type WeekPlan,
 } from '@tokkun/rules';
 
 import type { Account } from '../../account/account';
@@ -21,12 +22,14 @@ import { fightView, type FightView } from './fightView';
 import { readGame } from './gameState';
 import { questViews, type QuestView } from './questView';
 import { todayView, type TodayView } from './todayView';
+import { getWeekPlan } from './weekPlanView';
 
 export interface HomeView {
   character: CharacterView;
   streak: number;
   bestStreak: number;
   today: TodayView;
+  weekPlan: WeekPlan;
   activeSession: ActiveSummary | null;
   fight: FightView;
   /** Today's three. */
@@ -47,13 +50,15 @@ export function readHome(account: Account): Promise<HomeView> {
     const { today, theme, character, fight, calendar } = state;
     const daysAway = isPaused(calendar, today) ? 0 : countDaysAway(calendar.run, today);
     const fights = [fight, ...(await readUnclaimedBefore(sql, fight.weekStart))];
+    const weekPlan = getWeekPlan(account, state);
     const quests = questViews(state);
     const chapters = chapterProgress(theme, character.story);
     return {
       character: await readCharacterView(sql, character, theme),
       streak: currentStreak(calendar, calendar.run),
       bestStreak: calendar.bestStreak,
-      today: todayView(state),
+      today: todayView(state, weekPlan),
+      weekPlan,
       activeSession: await readActiveSummary(sql),
       fight: fightView(account, fight, today),
       quests: quests.filter(({ scope }) => scope === 'daily'),

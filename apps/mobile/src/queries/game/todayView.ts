@@ -1,14 +1,18 @@
 import {
   findDayToMakeUp,
   findPauseFrom,
+  isExtraSession,
   isPaused,
   isTrained,
   listDueWorkouts,
+  listSessionsOn,
   plannedWork,
   resolveFulfilment,
   sessionXp,
+  type ListedSession,
   type Pause,
   type ScheduledWorkout,
+  type WeekPlan,
 } from '@tokkun/rules';
 
 import type { GameState } from './gameState';
@@ -26,6 +30,8 @@ export interface TodayView {
   trained: boolean;
   /** Today's workout, or else the next one. Null if a pause covers the rest of next week. */
   workout: NextWorkout | null;
+  /** The finishers and missions that the week plan has left for today. */
+  extras: ListedSession[];
   /** The missed workout to offer as a make-up. */
   makeUp: ScheduledWorkout | null;
   /** The current pause, or one that has not started. */
@@ -58,7 +64,7 @@ function getDayKind(
   return isTrained(calendar, today) ? 'trained' : 'rest';
 }
 
-export function todayView(state: GameState): TodayView {
+export function todayView(state: GameState, weekPlan: WeekPlan): TodayView {
   const { today, calendar } = state;
   const workout = findNextWorkout(state);
   const kind = getDayKind(state, workout);
@@ -66,6 +72,7 @@ export function todayView(state: GameState): TodayView {
     kind,
     trained: isTrained(calendar, today),
     workout,
+    extras: listSessionsOn(weekPlan, today).filter(isExtraSession),
     makeUp: kind === 'paused' ? null : findMakeUp(state),
     pause: findPauseFrom(calendar, today),
   };

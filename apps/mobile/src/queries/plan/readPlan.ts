@@ -1,10 +1,11 @@
 import { WEEKDAYS, findClashes, listDueWorkouts, mondayOf } from '@tokkun/rules';
-import type { AgendaDay, Clash, LocalDate } from '@tokkun/rules';
+import type { AgendaDay, Clash, LocalDate, WeekPlan } from '@tokkun/rules';
 import chunk from 'lodash/chunk';
 
 import type { Account } from '../../account/account';
 import type { Training } from '../../db/trainingRepo';
 import { readGame } from '../game/gameState';
+import { getWeekPlan } from '../game/weekPlanView';
 import { readNextTargets, type NextTargets } from './readNextTargets';
 
 export interface PlanView extends Pick<Training, 'profile' | 'plan' | 'trainedWeeks'> {
@@ -17,10 +18,12 @@ export interface PlanView extends Pick<Training, 'profile' | 'plan' | 'trainedWe
   /** Those of the usual week. */
   clashes: Clash[];
   nextTargets: NextTargets;
+  weekPlan: WeekPlan;
 }
 
 export function readPlan(account: Account): Promise<PlanView> {
-  return readGame(account, async ({ today, training, agenda }, sql) => {
+  return readGame(account, async (state, sql) => {
+    const { today, training, agenda } = state;
     const { profile, plan, trainedWeeks } = training;
     const days = agenda.filter(({ date }) => date >= mondayOf(today));
     const [week = [], nextWeek = []] = chunk(days, WEEKDAYS.length);
@@ -34,6 +37,7 @@ export function readPlan(account: Account): Promise<PlanView> {
       nextDate: listDueWorkouts(agenda)[0]?.date ?? today,
       clashes: findClashes(plan, account.catalog.getState().exercise),
       nextTargets: await readNextTargets(sql, account, training),
+      weekPlan: getWeekPlan(account, state),
     };
   });
 }

@@ -8,12 +8,12 @@ import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
 
 import { plannedWork, type PlanDay, type Profile } from '..';
-import { bossHp, forecastFight, sessionXp } from '../../game';
+import { bossHp, damageOf, getMissionDamage, sessionXp } from '../../game';
 import { itemsOf, liftsOf, type PlanWithDays } from './plans';
 
 // These rules read catalog fields directly, so a defect in a planner helper cannot hide itself.
 
-const A_MONDAY = '2026-03-02';
+const MIN_MISSION_DAMAGE = Math.min(...missions.map(getMissionDamage));
 const MOVEMENTS = [/^squat$/, /^hinge$/, /-push$/, /-pull$/, /^core-/];
 const MAIN_MUSCLES = [/chest/, /lats|upper-back/, /shoulders/, /quads/, /hamstrings|glutes/];
 const CARDIO_MACHINES: Equipment[] = ['treadmill', 'bike', 'rower', 'machine'];
@@ -188,13 +188,7 @@ export const RULES: Record<string, Rule> = {
     ),
 
   'beats the first boss with one mission a day, and never alone': ({ days }) => {
-    const forecast = forecastFight({
-      hp: bossHp(days.length, 'E'),
-      today: A_MONDAY,
-      workouts: days.map(plannedWork),
-      missions,
-      missionsDoneToday: 0,
-    });
-    return isInRange(forecast.missions, 1, 7);
+    const planDamage = sumBy(days, (day) => damageOf(sessionXp(plannedWork(day)).total));
+    return isInRange(bossHp(days.length, 'E') - planDamage, 1, 7 * MIN_MISSION_DAMAGE);
   },
 };

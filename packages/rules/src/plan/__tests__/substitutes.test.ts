@@ -9,7 +9,7 @@ import {
   findJointSparingSubstitute,
   swapCandidates,
 } from '..';
-import { missionWork } from '../../game';
+import { estimateMissionMinutes, isCoolDown, missionWork } from '../../game';
 import { FULL_GYM, breaksLimits, catalog, exerciseOf, planFor, profileOf } from './plans';
 
 const EVERY_LIMIT_COMBINATION = range(2 ** LIMITS.length).map((bits) =>
@@ -112,6 +112,13 @@ describe('missions', () => {
     const lacking = offers.filter(
       ({ offered }) => new Set(offered.map(({ kind }) => kind)).size < MISSION_KINDS.length,
     );
+    expect(lacking.map(({ limits }) => limits)).toEqual([]);
+  });
+
+  test.each([6, 12, 20])('of %i minutes leave a choice under any limits', (minutes) => {
+    const isMatch = (mission) =>
+      !isCoolDown(mission) && estimateMissionMinutes(mission) === minutes;
+    const lacking = offers.filter(({ offered }) => offered.filter(isMatch).length < 2);
     expect(lacking.map(({ limits }) => limits)).toEqual([]);
   });
 

@@ -98,7 +98,7 @@ describe('a pause', () => {
     expect(await readHome(account)).toMatchObject({
       streak: 1,
       today: { kind: 'paused' },
-      comeBackLine: null,
+      isComeback: false,
     });
     expect(await fightOf(account)).toMatchObject({ weekStart: march(16), hp: 300 });
   });
