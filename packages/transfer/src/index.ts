@@ -1,13 +1,12 @@
 export { checkFileSize, FileError, MAX_FILE_BYTES, MAX_FILE_MEGABYTES } from './errors';
 export * from './history/identity';
 export * from './history/logging';
-export * from './history/matchExercises';
-export * from './history/matchFileExercises';
 export * from './history/model';
 export * from './history/openFile';
 export * from './history/readHistory';
 export * from './history/summarize';
 export type { DateQuestion } from './history/surveyDates';
+export * from './matching';
 export * from './pace';
 export { SOURCE_NAMES, SOURCES, type Source } from './table/columns';
 export { DATE_ORDERS, type DateOrder } from './values/dates';

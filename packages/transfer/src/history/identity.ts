@@ -6,7 +6,7 @@ import round from 'lodash/round';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 
-import type { Matcher } from './matchExercises';
+import type { Matcher } from '../matching/matchExercises';
 import type { FileWorkout } from './model';
 
 /**

@@ -2,7 +2,7 @@ import { volumeOf, type LocalDate } from '@tokkun/rules';
 import sumBy from 'lodash/sumBy';
 
 import { splitByLogging } from './logging';
-import type { Matcher } from './matchExercises';
+import type { Matcher } from '../matching/matchExercises';
 import type { FileEntry, FileWorkout } from './model';
 
 export interface HistorySummary {

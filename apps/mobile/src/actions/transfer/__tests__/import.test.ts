@@ -24,7 +24,7 @@ import { importText, preview } from './files';
 
 const log = (...rows: string[]) => ['Date,Exercise Name,Weight,Reps,Seconds', ...rows].join('\n');
 const SQUATS = '2026-02-27 18:00:30,Squat (Barbell),100,5,0';
-const ODD_LIFT = '2026-02-28 18:00:00,Kniebeuge,110,3,0';
+const ODD_LIFT = '2026-02-28 18:00:00,Kyykky,110,3,0';
 
 let account: NodeAccount;
 beforeEach(async () => {
@@ -114,14 +114,14 @@ test('unknown names become custom exercises, which a later import reuses', async
 
 test('a name that the user matched joins that exercise, and is offered so next time', async () => {
   expect((await preview(account, log(SQUATS, ODD_LIFT))).unmatched).toEqual([
-    { name: 'Kniebeuge', key: 'kniebeuge', sets: 1 },
+    { name: 'Kyykky', key: 'kyykky', sets: 1 },
   ]);
-  await importText(account, log(ODD_LIFT), [['kniebeuge', SQUAT]]);
+  await importText(account, log(ODD_LIFT), [['kyykky', SQUAT]]);
   expect((await squatRecord(account))?.value).toBe(110);
   expect(customExercises()).toEqual([]);
 
-  const later = await preview(account, log(ODD_LIFT, '2026-03-01,Kniebeuge,115,1,0'));
-  expect([later.workouts.length, ...later.pastMatches]).toEqual([1, ['kniebeuge', SQUAT]]);
+  const later = await preview(account, log(ODD_LIFT, '2026-03-01,Kyykky,115,1,0'));
+  expect([later.workouts.length, ...later.pastMatches]).toEqual([1, ['kyykky', SQUAT]]);
 });
 
 test('assistance sets no weight record when matched to an unassisted exercise', async () => {
@@ -164,10 +164,10 @@ test('import and undo are whole or nothing, and together leave no trace', async 
 
 test('undo keeps another import, and an exercise that it has used since', async () => {
   await importText(account, log(ODD_LIFT));
-  await importText(account, log('2026-03-01,Kniebeuge,115,1,0'));
+  await importText(account, log('2026-03-01,Kyykky,115,1,0'));
   await undoImport(account, 1);
   expect(await readHistoryPage(account, null)).toMatchObject([{ day: '2026-03-01' }]);
-  expect(customExercises()).toMatchObject([{ name: 'Kniebeuge' }]);
+  expect(customExercises()).toMatchObject([{ name: 'Kyykky' }]);
 });
 
 test('a lapsed subscriber can import; someone who never subscribed cannot', async () => {
