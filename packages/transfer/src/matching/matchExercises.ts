@@ -42,7 +42,8 @@ export function createMatcher(
     const exactMatch = usage ? ownMatch : (catalogByName.get(key) ?? ownMatch);
     if (exactMatch) return exactMatch;
 
-    const inferredMatch = matchName(getCatalogIndex(library), exercise.name, usage)?.exercise ?? null;
+    const inferredMatch =
+      matchName(getCatalogIndex(library), exercise.name, usage)?.exercise ?? null;
     const pastMatch = libraryById.get(pastMatches?.get(key) ?? '');
     // Left unmatched, the name is previewed with the user's own choice.
     return pastMatch && pastMatch !== inferredMatch ? null : inferredMatch;

@@ -26,7 +26,9 @@ const MIN_SETS_FOR_MEDIAN = 3;
 
 function haveDifferentWeights(first: MatchedLift, second: MatchedLift): boolean {
   const ratio = first.medianWeightKg / second.medianWeightKg;
-  const usesMachine = first.exercise.equipment.some((item) => item === 'machine' || item === 'cable');
+  const usesMachine = first.exercise.equipment.some(
+    (item) => item === 'machine' || item === 'cable',
+  );
   const maxRatio = usesMachine ? MAX_SAME_MACHINE_WEIGHT_RATIO : MAX_SAME_FREE_WEIGHT_RATIO;
   return Math.max(ratio, 1 / ratio) > maxRatio;
 }

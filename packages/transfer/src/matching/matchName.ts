@@ -9,7 +9,9 @@ import { toTerm } from './vocabulary';
 
 /** The size of the longest spelling of `entry` that `terms` contain, or 0. */
 function countSpelledTerms({ spellings }: IndexedExercise, terms: Terms): number {
-  return max(spellings.filter((spelling) => isSubset(spelling, terms)).map(({ size }) => size)) ?? 0;
+  return (
+    max(spellings.filter((spelling) => isSubset(spelling, terms)).map(({ size }) => size)) ?? 0
+  );
 }
 
 /** The exercises that allow all of `terms`, and have the longest spelling within them. */
@@ -26,7 +28,8 @@ function findCandidates(index: CatalogIndex, terms: Terms): IndexedExercise[] {
 function findPlausible(index: CatalogIndex, terms: Terms, usage?: Usage): IndexedExercise[] {
   const isPlausible = (entry: IndexedExercise): boolean => fitsUsage(entry, terms, usage);
   const candidates = findCandidates(index, terms);
-  if (candidates.length === 0 || candidates.some(isPlausible)) return candidates.filter(isPlausible);
+  if (candidates.length === 0 || candidates.some(isPlausible))
+    return candidates.filter(isPlausible);
   // The weights rule out the usual meaning, as 60 kg does for "Glute Bridge".
   return COMMON_IMPLEMENTS.flatMap((implement) =>
     findCandidates(index, new Set([...terms, toTerm(implement)])),
@@ -34,7 +37,11 @@ function findPlausible(index: CatalogIndex, terms: Terms, usage?: Usage): Indexe
 }
 
 /** The one catalog exercise that `name` can mean. Null if there is none, or more than one. */
-export function matchName(index: CatalogIndex, name: string, usage?: Usage): IndexedExercise | null {
+export function matchName(
+  index: CatalogIndex,
+  name: string,
+  usage?: Usage,
+): IndexedExercise | null {
   const [match = null, ...otherMatches] = uniq(
     index.listReadings(name).flatMap((terms) => findPlausible(index, terms, usage)),
   );

@@ -21,7 +21,9 @@ function measureCoverage(index: CatalogIndex, terms: Terms, otherTerms: Terms): 
   const getRarity = (term: string): number =>
     Math.log(1 + index.entries.length / (index.entriesByTerm.get(term)?.length ?? 1));
   const sharedTerms = [...terms].filter((term) => otherTerms.has(term));
-  return sharedTerms.length === 0 ? 0 : sumBy(sharedTerms, getRarity) / sumBy([...terms], getRarity);
+  return sharedTerms.length === 0
+    ? 0
+    : sumBy(sharedTerms, getRarity) / sumBy([...terms], getRarity);
 }
 
 function compareWording(index: CatalogIndex, entry: IndexedExercise, terms: Terms): number {

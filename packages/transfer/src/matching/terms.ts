@@ -50,7 +50,9 @@ export function parseName(name: string, catalogTerms: Terms): Terms[] {
       lexicon.rewriteWords(splitCompounds((part) => lexicon.hasWord(part) || isEnglish(part))),
     ),
   ];
-  const unknownCounts = readings.map((reading) => reading.filter((word) => !isEnglish(word)).length);
+  const unknownCounts = readings.map(
+    (reading) => reading.filter((word) => !isEnglish(word)).length,
+  );
   const minUnknownCount = Math.min(...unknownCounts);
   return readings.filter((_, index) => unknownCounts[index] === minUnknownCount).map(toTerms);
 }

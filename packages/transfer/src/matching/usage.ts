@@ -34,6 +34,9 @@ export function measureFileUsage(workouts: readonly FileWorkout[]): Map<FileExer
     setListsByExercise.set(exercise, setLists);
   }
   return new Map(
-    [...setListsByExercise].map(([exercise, setLists]) => [exercise, measureUsage(setLists.flat())]),
+    [...setListsByExercise].map(([exercise, setLists]) => [
+      exercise,
+      measureUsage(setLists.flat()),
+    ]),
   );
 }

@@ -26,17 +26,16 @@ export const toTerm = createStemmer(/es|e|(?<!s)s/);
 
 /* eslint-disable @typescript-eslint/no-require-imports */
 /** Inline requires: Metro evaluates the JSON at the first call, which start-up never makes. */
-export const loadVocabulary = once(
-  (): Vocabulary => ({
-    english: createLexicon(require('./english.json'), toTerm),
-    translations: [
-      createLexicon(require('./portuguese.json'), createStemmer(/[aeo]s?|s/)),
-      createLexicon(require('./spanish.json'), createStemmer(/[aeo]s?|s/)),
-      createLexicon(require('./italian.json'), createStemmer(/[aeios]/)),
-      createLexicon(require('./french.json'), createStemmer(/ee?s?|s|x/)),
-      createLexicon(require('./german.json'), createStemmer(/e[mnrs]?|s/)),
-      createLexicon(require('./turkish.json'), toTerm),
-    ],
-    traits: require('./traits.json'),
-  }),
-);
+export const loadVocabulary = once((): Vocabulary => ({
+  english: createLexicon(require('./english.json'), toTerm),
+  translations: [
+    createLexicon(require('./portuguese.json'), createStemmer(/[aeo]s?|s/)),
+    createLexicon(require('./spanish.json'), createStemmer(/[aeo]s?|s/)),
+    // The English "press" must differ from both "presa" and "pressa".
+    createLexicon(require('./italian.json'), createStemmer(/(?<!ss)[aeio]/)),
+    createLexicon(require('./french.json'), createStemmer(/ee?s?|s|x/)),
+    createLexicon(require('./german.json'), createStemmer(/e[mnrs]?|s/)),
+    createLexicon(require('./turkish.json'), toTerm),
+  ],
+  traits: require('./traits.json'),
+}));
