@@ -95,6 +95,14 @@ export function addStandInAccountRoutes(api: Api, book: AccountBook, inbox: Inbo
 
   api.openapi(accountEndpoints.show, (c) => c.json(describe(caller(c)), 200));
 
+  api.openapi(accountEndpoints.status, (c) => {
+    const { userId } = c.req.valid('json');
+    return c.json(
+      { exists: [...book.byEmail.values()].some(({ user }) => user.id === userId) },
+      200,
+    );
+  });
+
   api.openapi(accountEndpoints.remove, (c) => {
     book.byEmail.delete(caller(c).user.email);
     return c.body(null, 204);

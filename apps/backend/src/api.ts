@@ -8,6 +8,7 @@ import { createShell, type Api } from './http/shell';
 import { addMediaRoutes } from './media/routes';
 import { addOperationsRoutes } from './operations/routes';
 import type { Services } from './services';
+import { redirectErrorsToApp } from './social/redirectErrors';
 import { addSocialRoutes } from './social/routes';
 
 /**
@@ -32,6 +33,7 @@ export function limitPerClient({ limits, settings }: Services): MiddlewareHandle
 export function createApi(services: Services): Api {
   const { logger, settings } = services;
   const api = createShell(logger, (origin) => settings.CORS_ORIGINS.includes(origin));
+  api.use('/auth/social/:provider/*', redirectErrorsToApp(settings));
   for (const path of LIMITED_PATHS) api.use(path, limitPerClient(services));
   addAuthRoutes(api, services);
   addSocialRoutes(api, services);

@@ -2,17 +2,23 @@ const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-nat
 const { randomUUID } = require('node:crypto');
 const { join } = require('node:path');
 
-/** Runs the stand-in API outside the sandbox, where Expo has replaced fetch, URL and streams. */
+/**
+ * Runs an API outside the sandbox, where Expo has replaced fetch, URL and streams: the stand-in,
+ * or the real backend on PostgreSQL for a test file with the docblock pragma `@api backend`.
+ */
 module.exports = class NativeEnvironment extends ReactNativeEnvironment {
   constructor(config, context) {
     super(config, context);
+    const startServer = context.docblockPragmas.api === 'backend' ? startBackend : startStandIn;
+    const getServer = () => (this.server ??= startServer());
     // Babel inlines this variable, and SWC does not.
     this.global.process.env.EXPO_OS = config.projectConfig.haste.defaultPlatform;
-    this.global.fetchFromStandInApi = async (path, init) => {
-      this.server ??= startServer();
+    this.global.getApiServer = getServer;
+    this.global.fetchFromApi = async (path, init) => {
       // A long render blocks the event loop, so a kept-alive socket could time out as it is reused.
       const headers = { ...init?.headers, Connection: 'close' };
-      return globalThis.fetch(`${(await this.server).url}${path}`, { ...init, headers });
+      const url = new globalThis.URL(path, (await getServer()).url);
+      return globalThis.fetch(url, { ...init, headers });
     };
   }
 
@@ -22,10 +28,18 @@ module.exports = class NativeEnvironment extends ReactNativeEnvironment {
   }
 };
 
-let standInApi;
+let standInModule;
+let backendModule;
 
-function startServer() {
-  standInApi ??= require('tsx/cjs/api').require('../../../dev/stand-in-api', module.filename);
+const requireTypeScript = (path) => require('tsx/cjs/api').require(path, module.filename);
+
+function startStandIn() {
+  standInModule ??= requireTypeScript('../../../dev/stand-in-api');
   const accountsFile = join(process.env.NATIVE_TEMP_DIRECTORY, `accounts-${randomUUID()}.json`);
-  return standInApi.startStandInApi({ port: 0, quiet: true, accountsFile });
+  return standInModule.startStandInApi({ port: 0, quiet: true, accountsFile });
+}
+
+function startBackend() {
+  backendModule ??= requireTypeScript('./startBackend');
+  return backendModule.startBackend();
 }

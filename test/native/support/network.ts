@@ -5,9 +5,9 @@ import { trackRequest } from './scheduler';
 
 export const API_URL = 'https://api.tokkun.test';
 
-/** Calls the stand-in API, and buffers the body so that nothing is in flight afterwards. */
+/** Calls the test file's API, and buffers the body so that nothing is in flight afterwards. */
 export async function requestApi(path: string, init?: RequestInit) {
-  const response: Response = await globalThis.fetchFromStandInApi(path, init);
+  const response: Response = await globalThis.fetchFromApi(path, init);
   return new Response((await response.text()) || null, response);
 }
 

@@ -25,6 +25,10 @@ export async function findAccount(db: Queryable, condition: SQL): Promise<Accoun
   return account;
 }
 
+export function findAccountById(db: Queryable, userId: string): Promise<Account | undefined> {
+  return findAccount(db, eq(users.id, userId));
+}
+
 export function findAccountByEmail(db: Queryable, email: string): Promise<Account | undefined> {
   return findAccount(db, eq(users.email, email));
 }

@@ -1,5 +1,10 @@
 import { createRoute } from '@hono/zod-openapi';
-import { accountReplySchema, confirmEmailSchema } from '@tokkun/contract';
+import {
+  accountReplySchema,
+  accountStatusRequestSchema,
+  accountStatusSchema,
+  confirmEmailSchema,
+} from '@tokkun/contract';
 
 import { NEEDS_ACCESS_TOKEN, failures, json, jsonRequest } from '../http/describe';
 
@@ -11,6 +16,18 @@ export const show = createRoute({
   summary: 'Read the account',
   security: NEEDS_ACCESS_TOKEN,
   responses: { 200: accountReply, ...failures('access_token_invalid', 'sign_in_ended') },
+});
+
+/** Needs no token, because a deletion ends every sign-in. The id is random, and POST keeps it out of logs. */
+export const status = createRoute({
+  method: 'post',
+  path: '/account/status',
+  summary: 'Check whether an account still exists',
+  request: jsonRequest(accountStatusRequestSchema),
+  responses: {
+    200: json(accountStatusSchema, 'Whether the account exists'),
+    ...failures('invalid_request'),
+  },
 });
 
 export const remove = createRoute({

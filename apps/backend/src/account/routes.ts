@@ -1,7 +1,7 @@
 import { authenticate, isCallerDeleted } from '../auth/authenticate';
 import type { Api } from '../http/shell';
 import type { Services } from '../services';
-import { describeAccount } from './accounts';
+import { describeAccount, findAccountById } from './accounts';
 import { confirmEmail, resendConfirmation } from './confirmEmail';
 import { deleteAccount } from './deleteAccount';
 import * as endpoints from './endpoints';
@@ -10,6 +10,11 @@ export function addAccountRoutes(api: Api, services: Services): void {
   api.openapi(endpoints.show, async (c) => {
     const account = await authenticate(services, c);
     return c.json(describeAccount(account, services.now()), 200);
+  });
+
+  api.openapi(endpoints.status, async (c) => {
+    const account = await findAccountById(services.db, c.req.valid('json').userId);
+    return c.json({ exists: account !== undefined }, 200);
   });
 
   api.openapi(endpoints.remove, async (c) => {

@@ -1,8 +1,6 @@
-import { eq } from 'drizzle-orm';
 import type { Context } from 'hono';
 
-import { findAccount, type Account } from '../account/accounts';
-import { users } from '../db/schema';
+import { findAccountById, type Account } from '../account/accounts';
 import { ApiError } from '../http/errors';
 import type { Services } from '../services';
 import { readAccessToken } from './accessTokens';
@@ -24,5 +22,5 @@ export async function authenticate({ keys, signIns, now }: Services, c: Context)
 /** Returns true if the request's access token is valid and its user no longer exists. */
 export async function isCallerDeleted({ db, keys, now }: Services, c: Context): Promise<boolean> {
   const { userId } = await readAccessToken(keys, bearerToken(c), now());
-  return (await findAccount(db, eq(users.id, userId))) === undefined;
+  return (await findAccountById(db, userId)) === undefined;
 }

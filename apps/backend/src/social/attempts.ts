@@ -5,6 +5,7 @@ import { socialAttempts } from '../db/schema';
 import { randomToken, sha256 } from '../secrets';
 import type { Services } from '../services';
 import { MINUTE, later } from '../time';
+import { createState } from './returnUrl';
 
 const LIFETIME = 10 * MINUTE;
 
@@ -15,7 +16,7 @@ export async function openAttempt(
   providerId: string,
   { challenge, returnTo }: SocialStart,
 ): Promise<{ state: string; attempt: Attempt }> {
-  const state = randomToken();
+  const state = createState(returnTo);
   const attempt = {
     stateHash: sha256(state),
     providerId,

@@ -1,19 +1,18 @@
 import { createRoute } from '@hono/zod-openapi';
 import {
-  opaqueTokenSchema,
   slugSchema,
   socialExchangeSchema,
+  socialReplySchema,
   socialStartSchema,
 } from '@tokkun/contract';
 import { z } from 'zod';
 
-import { signedIn } from '../auth/endpoints';
-import { failures, jsonRequest } from '../http/describe';
+import { failures, json, jsonRequest } from '../http/describe';
 
 const params = z.object({ provider: slugSchema });
 
 const providerAnswerSchema = z.object({
-  state: opaqueTokenSchema,
+  state: z.string().regex(/^[!-~]{1,1024}$/, 'The state is not valid'),
   code: z
     .string()
     .regex(/^[ -~]{1,4096}$/, "The provider's code is not valid")
@@ -28,8 +27,8 @@ export const start = createRoute({
   summary: 'Begin a social sign-in in an auth browser',
   request: { params, query: socialStartSchema },
   responses: {
-    303: { description: 'To the provider' },
-    ...failures('invalid_request', 'not_found'),
+    303: { description: 'To the provider, or to the app with `error` in the query' },
+    ...failures('invalid_request'),
   },
 });
 
@@ -65,5 +64,8 @@ export const exchange = createRoute({
   path: '/auth/social',
   summary: "Finish a social sign-in by exchanging the provider's code",
   request: jsonRequest(socialExchangeSchema),
-  responses: { 200: signedIn, ...failures('social_failed', 'email_taken', 'unavailable') },
+  responses: {
+    200: json(socialReplySchema, 'An auth reply, and whether a password was removed'),
+    ...failures('social_failed', 'email_taken', 'unavailable'),
+  },
 });

@@ -1,13 +1,14 @@
-import type { AuthReply, SocialExchange, SocialReturn, SocialStart } from '@tokkun/contract';
+import type { SocialExchange, SocialReply, SocialStart } from '@tokkun/contract';
 
 import { startSignIn } from '../auth/signIns';
 import { ApiError } from '../http/errors';
+import { writePasswordRemovedMail } from '../mail/passwordRemovedMail';
 import type { Services } from '../services';
-import type { Settings } from '../settings/settings';
 import { answerAttempt, openAttempt, takeAttempt } from './attempts';
 import type { ProviderAnswer } from './endpoints';
 import { linkIdentity } from './linkIdentity';
 import type { Provider } from './provider';
+import { buildReturnUrl, isAllowedReturnUrl } from './returnUrl';
 
 /** The standard's word for it, and Apple's. */
 const CANCELLATIONS = ['access_denied', 'user_cancelled_authorize'];
@@ -18,32 +19,18 @@ function findProvider({ providers }: Services, id: string): Provider {
   return provider;
 }
 
-function belongsToApp({ APP_RETURN_URLS, CORS_ORIGINS }: Settings, address: string): boolean {
-  if (APP_RETURN_URLS.includes(address)) return true;
-  return CORS_ORIGINS.some((origin) => address === origin || address.startsWith(`${origin}/`));
-}
-
-function backToApp(returnTo: string, outcome: SocialReturn): string {
-  const url = new URL(returnTo);
-  url.search = new URLSearchParams(outcome).toString();
-  return url.href;
-}
-
-/** Answers where to send the browser: to the provider, or back if the provider is down. */
+/** Returns the provider's authorization URL. */
 export async function beginSocialSignIn(
   services: Services,
   providerId: string,
   start: SocialStart,
 ): Promise<string> {
   const provider = findProvider(services, providerId);
-  if (!belongsToApp(services.settings, start.returnTo)) {
+  if (!isAllowedReturnUrl(services.settings, start.returnTo)) {
     throw new ApiError('invalid_request', { message: 'That return address is not allowed.' });
   }
   const { state, attempt } = await openAttempt(services, providerId, start);
-  return provider.authorizationUrl(state, attempt).catch((error: Error) => {
-    services.logger.error({ providerId, err: error.cause ?? error }, 'provider discovery failed');
-    return backToApp(start.returnTo, { error: 'failed' });
-  });
+  return provider.authorizationUrl(state, attempt);
 }
 
 /** Answers the app's address, with a ticket or the reason that there is none. */
@@ -57,21 +44,27 @@ export async function receiveProviderAnswer(
     const message = 'This sign-in has expired. Close this page and try again.';
     throw new ApiError('social_failed', { message });
   }
-  if (answer.code) return backToApp(attempt.returnTo, { ticket: attempt.ticket });
+  if (answer.code) return buildReturnUrl(attempt.returnTo, { ticket: attempt.ticket });
   const error = CANCELLATIONS.includes(answer.error ?? '') ? 'cancelled' : 'failed';
-  return backToApp(attempt.returnTo, { error });
+  return buildReturnUrl(attempt.returnTo, { error });
 }
 
 export async function finishSocialSignIn(
   services: Services,
   exchange: SocialExchange,
-): Promise<AuthReply> {
+): Promise<SocialReply> {
   const attempt = await takeAttempt(services, exchange);
   if (!attempt?.providerCode) throw new ApiError('social_failed');
-  const identity = await findProvider(services, attempt.providerId)
+  const provider = findProvider(services, attempt.providerId);
+  const identity = await provider
     .exchange(attempt.providerCode, attempt)
     .catch((cause: unknown) => {
       throw cause instanceof ApiError ? cause : new ApiError('social_failed', { cause });
     });
-  return startSignIn(services, await linkIdentity(services, identity));
+  const { account, passwordRemoved } = await linkIdentity(services, identity);
+  if (passwordRemoved) {
+    const mail = writePasswordRemovedMail(account.user.email, provider.name);
+    services.background.run('mail password removal', () => services.mailer.send(mail));
+  }
+  return { ...(await startSignIn(services, account)), passwordRemoved };
 }

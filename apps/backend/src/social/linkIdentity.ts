@@ -9,28 +9,37 @@ import type { Services } from '../services';
 import { sealGrant } from './grants';
 import type { ProviderIdentity } from './provider';
 
-async function accountForNewIdentity(
+interface LinkResult {
+  account: Account;
+  passwordRemoved: boolean;
+}
+
+async function resolveAccount(
   tx: Queryable,
   { email, emailVouched }: ProviderIdentity,
   now: Date,
-): Promise<Account> {
+): Promise<LinkResult> {
   if (!email) {
     const message = 'That account shared no e-mail address. Please sign up with your e-mail.';
     throw new ApiError('social_failed', { message });
   }
   const created = await createAccount(tx, { email, emailConfirmedAt: emailVouched ? now : null });
-  if (created) return created;
+  if (created) return { account: created, passwordRemoved: false };
 
   const existing = emailVouched && (await lockAccount(tx, email));
   if (!existing) throw new ApiError('email_taken');
-  return existing.user.emailConfirmedAt ? existing : reclaimAccount(tx, existing, null, now);
+  if (existing.user.emailConfirmedAt) return { account: existing, passwordRemoved: false };
+  return {
+    account: await reclaimAccount(tx, existing, null, now),
+    passwordRemoved: existing.user.passwordHash !== null,
+  };
 }
 
 /** Finds the identity's account, or links or makes one. A known subject outranks the address. */
 export async function linkIdentity(
   { db, keys, now }: Services,
   identity: ProviderIdentity,
-): Promise<Account> {
+): Promise<LinkResult> {
   const { providerId, subject, grant } = identity;
   const sealedGrant = grant && (await sealGrant(keys, grant));
   const isThisIdentity = and(
@@ -47,12 +56,12 @@ export async function linkIdentity(
     const known = await findAccount(tx, inArray(users.id, owner));
     if (known) {
       if (sealedGrant) await tx.update(identities).set({ sealedGrant }).where(isThisIdentity);
-      return known;
+      return { account: known, passwordRemoved: false };
     }
-    const account = await accountForNewIdentity(tx, identity, now());
+    const result = await resolveAccount(tx, identity, now());
     await tx
       .insert(identities)
-      .values({ providerId, subject, userId: account.user.id, sealedGrant });
-    return account;
+      .values({ providerId, subject, userId: result.account.user.id, sealedGrant });
+    return result;
   });
 }

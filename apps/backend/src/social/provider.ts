@@ -23,6 +23,7 @@ export interface ProviderIdentity {
 }
 
 export interface Provider {
+  name: string;
   authorizationUrl(state: string, secrets: AttemptSecrets): Promise<string>;
   exchange(code: string, secrets: AttemptSecrets): Promise<ProviderIdentity>;
   revoke(grant: string): Promise<void>;
@@ -61,6 +62,8 @@ export function createProvider(settings: ProviderSettings, publicUrl: string): P
   }
 
   return {
+    name,
+
     async authorizationUrl(state, { nonce, providerVerifier }) {
       const url = new URL((await metadata()).authorization_endpoint);
       const parameters = {

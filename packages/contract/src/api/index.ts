@@ -1,3 +1,4 @@
+export * from './accountStatus';
 export * from './auth';
 export * from './catalog';
 export * from './config';

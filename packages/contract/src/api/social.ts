@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { opaqueTokenSchema } from './auth';
+import { authReplySchema, opaqueTokenSchema } from './auth';
 
 /** The query of `GET /auth/social/{provider}/start`, which the app opens in an auth browser. */
 export const socialStartSchema = z.object({
@@ -10,10 +10,13 @@ export const socialStartSchema = z.object({
 });
 export type SocialStart = z.infer<typeof socialStartSchema>;
 
+const socialErrorSchema = z.enum(['cancelled', 'expired', 'rate_limited', 'failed']);
+export type SocialError = z.infer<typeof socialErrorSchema>;
+
 /** The query with which the browser comes back to `returnTo`. */
 export const socialReturnSchema = z.union([
   z.object({ ticket: opaqueTokenSchema }),
-  z.object({ error: z.enum(['cancelled', 'failed']) }),
+  z.object({ error: socialErrorSchema }),
 ]);
 export type SocialReturn = z.infer<typeof socialReturnSchema>;
 
@@ -24,3 +27,9 @@ export const socialExchangeSchema = z.object({
   verifier: z.string().regex(/^[\w.~-]{43,128}$/, 'The verifier must have 43 to 128 characters'),
 });
 export type SocialExchange = z.infer<typeof socialExchangeSchema>;
+
+export const socialReplySchema = authReplySchema.extend({
+  /** This sign-in reclaimed an unconfirmed account, and removed its password. */
+  passwordRemoved: z.boolean().default(false),
+});
+export type SocialReply = z.infer<typeof socialReplySchema>;

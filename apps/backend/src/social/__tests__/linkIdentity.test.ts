@@ -34,7 +34,10 @@ test('a confirmed account gains the identity and keeps its password and sign-ins
     { code: await backend.mailedCode(email, 1) },
     bearer(owner),
   );
-  expect((await signIn('local', email.toUpperCase())).body.user.id).toBe(id);
+  expect((await signIn('local', email.toUpperCase())).body).toMatchObject({
+    user: { id },
+    passwordRemoved: false,
+  });
   expect((await backend.logIn(email)).status).toBe(200);
   expect((await backend.account(owner)).status).toBe(200);
 });
@@ -43,6 +46,31 @@ test('an address that the provider has not verified opens no existing account', 
   const { user } = await backend.signUp();
   expect(await signIn('local', user.email, UNVERIFIED)).toMatchObject(failure('email_taken'));
   expect((await backend.logIn(user.email)).status).toBe(200);
+});
+
+describe('a removed password', () => {
+  test('is reported by that sign-in alone', async () => {
+    const { email } = (await backend.signUp()).user;
+    expect((await signIn('local', email)).body.passwordRemoved).toBe(true);
+    expect((await signIn('local', email)).body.passwordRemoved).toBe(false);
+  });
+
+  test('is explained in a mail that names the provider', async () => {
+    const { email } = (await backend.signUp()).user;
+    await backend.mailedCode(email, 1);
+    await signIn('local', email);
+    await backend.mailedCode(email, 2);
+    expect(backend.inbox.read(email)[0]).toMatchObject({
+      subject: 'Your Tokkun password was removed',
+      text: expect.stringContaining('with Local ID'),
+    });
+  });
+
+  test('is not reported for an account that had none', async () => {
+    const email = newEmail();
+    await signIn('local', email, UNVERIFIED);
+    expect((await signIn('apple', email)).body.passwordRemoved).toBe(false);
+  });
 });
 
 describe("someone who made an account with another person's address", () => {
