@@ -1,6 +1,7 @@
 import { createApp } from '@tokkun/mobile/src/App';
 import { useEffect, useState, type ReactNode } from 'react';
 
+import { BareButton } from './BareButton';
 import { controls } from './controls';
 import { DevPanel } from './panel/DevPanel';
 import { devServices } from './services';
@@ -22,6 +23,7 @@ export function DevRoot(): ReactNode {
   return (
     App && (
       <App>
+        <BareButton />
         <DevPanel />
         <SnackbarToast />
       </App>

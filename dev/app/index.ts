@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { Platform } from 'react-native';
 
+import { showBareButton } from './BareButton';
 import { configureBrowser } from './configureBrowser';
 import { controls } from './controls';
 import { DevRoot } from './DevRoot';
@@ -12,7 +13,7 @@ import { scheduled } from './standIns/notifications';
 
 // The handle through which the browser tests and the benchmark steer the stand-ins.
 Object.assign(globalThis, {
-  tokkunDev: { controls, scheduled, expireSubscription, installDatabase },
+  tokkunDev: { controls, scheduled, expireSubscription, installDatabase, showBareButton },
 });
 quietSvgPropWarnings();
 if (Platform.OS === 'web') configureBrowser();

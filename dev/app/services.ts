@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { movableClock } from './controls';
 import { localBillingFor } from './standIns/billing';
 import { browserFiles } from './standIns/browserFiles';
+import { browserImages } from './standIns/browserImages';
 import { browserSound } from './standIns/browserSound';
 import { switchableNetwork } from './standIns/network';
 import { memoryReminders, memoryRestAlert } from './standIns/notifications';
@@ -14,6 +15,7 @@ import { snackbarToast } from './standIns/SnackbarToast';
 
 const browserStandIns: Partial<Services> = {
   files: browserFiles,
+  images: browserImages,
   reminders: memoryReminders,
   restAlert: memoryRestAlert,
   secureStorage: AsyncStorage,

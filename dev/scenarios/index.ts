@@ -1,5 +1,6 @@
 import { missions } from '@tokkun/content/missions';
 import type { Account } from '@tokkun/mobile/src/account/account';
+import { introduceFight } from '@tokkun/mobile/src/actions/game/introduceFight';
 import { rollPeriods } from '@tokkun/mobile/src/actions/game/rollPeriods';
 import { updateHeroRow } from '@tokkun/mobile/src/db/heroRepo';
 import {
@@ -33,6 +34,7 @@ function scenario(
       const now = account.now();
       await script({ ...account, setNow }, now).finally(() => setNow(now));
       await rollPeriods(account);
+      await introduceFight(account);
     },
   };
 }

@@ -28,6 +28,7 @@ const openHistory = (app: App) => openProgress(app, 'History');
 /** The steps from Home to each route, six months in. */
 const STEPS_BY_ROUTE: Record<string, Step[]> = {
   Battles: [selectTab('Raids')],
+  Bestiary: [(app) => openBattles(app, 'boss'), /^Bestiary/],
   ChangeWorld: [selectTab('Profile'), /^Change world/],
   Chapter: [(app) => openBattles(app, 'story'), /^Nights, Some Lifting/],
   Credits: [openSettings, /^Credits/],
@@ -69,8 +70,14 @@ async function expectRendered(app: App, routeName: string) {
 
 describe('every screen renders', () => {
   test('each route of the stack has steps that open it', () => {
-    // story.test.ts opens Finale, which needs a scenario of its own.
-    const coveredRoutes = [...Object.keys(STEPS_BY_ROUTE), 'Finale', 'Onboarding', 'Tabs'];
+    // story.test.ts opens Finale, and battle.test.ts opens NewWeek.
+    const coveredRoutes = [
+      ...Object.keys(STEPS_BY_ROUTE),
+      'Finale',
+      'NewWeek',
+      'Onboarding',
+      'Tabs',
+    ];
     expect(Object.keys(stackScreens).filter((name) => !coveredRoutes.includes(name))).toEqual([]);
   });
 

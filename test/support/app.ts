@@ -63,6 +63,11 @@ export class App {
     });
   }
 
+  /** The opening of a week is skipped unless a test removes this locator's handler. */
+  get newWeekButton() {
+    return this.button('Meet the new boss');
+  }
+
   button(name: string | RegExp, within: Page | Locator = this.page) {
     return within.getByRole('button', { name, exact: true });
   }

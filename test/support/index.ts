@@ -38,7 +38,14 @@ export const test = base.extend<Fixtures>({
     await context.close();
   },
   page: ({ context }, use) => use(context.pages()[0]),
-  app: ({ page }, use) => use(new App(page)),
+  app: async ({ page }, use) => {
+    const app = new App(page);
+    await page.addLocatorHandler(app.newWeekButton, async (button) => {
+      await button.click();
+      await app.tap('Start the week');
+    });
+    await use(app);
+  },
   inspect: ({ page }, use, info) =>
     use((name) => inspectScreen(page, name, info.project.name === 'screenshots')),
   allowErrors: [

@@ -5,6 +5,7 @@ import type { Services } from '../src/services';
 import { deviceSound, deviceSpeech } from './audio';
 import { deviceAuthBrowser } from './authBrowser';
 import { deviceFiles } from './files';
+import { deviceImages } from './images';
 import { deviceNetwork } from './network';
 import { deviceReminders, deviceRestAlert } from './notifications';
 import { recordedBillingFor } from './recordedBilling';
@@ -18,6 +19,7 @@ export const deviceServices: Omit<Services, 'apiUrl' | 'toast'> = {
   billingFor: recordedBillingFor,
   clock: Date,
   files: deviceFiles,
+  images: deviceImages,
   network: deviceNetwork,
   reminders: deviceReminders,
   restAlert: deviceRestAlert,

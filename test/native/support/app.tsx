@@ -8,6 +8,7 @@ import Toast from 'react-native-simple-toast';
 
 import { controls, type Controls } from '../../../dev/app/controls';
 import { expireSubscription } from '../../../dev/app/standIns/billing';
+import { cutscenes } from './cutscenes';
 import { Region } from './region';
 import { clock, dispatchEvent, recordCommit, waitUntilIdle } from './scheduler';
 import { emitAppState, playedSounds, scheduledNotifications, spokenTexts } from './system';
@@ -16,6 +17,8 @@ import { emitAppState, playedSounds, scheduledNotifications, spokenTexts } from 
 export class App extends Region {
   /** The topmost sheet. */
   readonly sheet = this.within('dialog');
+  /** Set this before `start` to see the attack and the opening of a week. */
+  playsCutscenes = false;
 
   constructor(
     readonly services: Services,
@@ -26,6 +29,7 @@ export class App extends Region {
   }
 
   async start() {
+    cutscenes.areSkipped = !this.playsCutscenes;
     const Root = createApp(this.services);
     await renderAsync(
       <Profiler id="app" onRender={recordCommit}>
@@ -37,6 +41,7 @@ export class App extends Region {
 
   /** Unmounts the app, which closes its database. */
   async stop() {
+    cutscenes.areSkipped = false;
     await screen.unmountAsync();
     await waitUntilIdle();
   }

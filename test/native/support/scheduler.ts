@@ -1,5 +1,7 @@
 import { act } from '@testing-library/react-native';
 
+import { findCutsceneExit } from './cutscenes';
+
 const REQUIRED_IDLE_ROUNDS = 2;
 const MAX_ROUNDS = 200;
 
@@ -44,4 +46,6 @@ export async function waitUntilIdle() {
     const isIdle = !hasCommitted && requests.length + pendingRequests.length === 0;
     idleRounds = isIdle ? idleRounds + 1 : 0;
   }
+  const exitCutscene = findCutsceneExit();
+  if (exitCutscene) await dispatchEvent(exitCutscene);
 }

@@ -1,4 +1,4 @@
-import type { Fight, LocalDate } from '@tokkun/rules';
+import { sundayOf, type Fight, type LocalDate } from '@tokkun/rules';
 
 import { getFightWeek, type Credit } from './creditRepo';
 import type { Sql } from './database';
@@ -23,12 +23,45 @@ export function findLatestFight(sql: Sql, today: LocalDate): Promise<Fight | nul
   return selectRow(sql, fightsTable, `WHERE week_start <= ? ${NEWEST_FIRST} LIMIT 1`, today);
 }
 
+export function findPreviousFight(sql: Sql, week: LocalDate): Promise<Fight | null> {
+  return selectRow(sql, fightsTable, `WHERE week_start < ? ${NEWEST_FIRST} LIMIT 1`, week);
+}
+
 export function readFightsBefore(sql: Sql, week: LocalDate): Promise<Fight[]> {
   return selectRows(sql, fightsTable, `WHERE ${PAGE_BEFORE}`, week);
 }
 
 export function readUnclaimedBefore(sql: Sql, week: LocalDate): Promise<Fight[]> {
   return selectRows(sql, fightsTable, `WHERE hp = 0 AND claimed = 0 AND ${PAGE_BEFORE}`, week);
+}
+
+/** Has no entry for a boss that was never fought. */
+export async function readLowestHpByBoss(
+  sql: Sql,
+  bossIds: readonly string[],
+): Promise<Map<string, number>> {
+  const rows = await sql.all<{ bossId: string; lowestHp: number }>(
+    `SELECT value AS bossId, (SELECT min(hp) FROM fights WHERE boss_id = value) AS lowestHp
+     FROM json_each(?) WHERE lowestHp IS NOT NULL`,
+    JSON.stringify(bossIds),
+  );
+  return new Map(rows.map(({ bossId, lowestHp }) => [bossId, lowestHp]));
+}
+
+interface DailyTotals {
+  day: LocalDate;
+  sessionCount: number;
+  setCount: number;
+}
+
+/** One row for each trained day of the week. */
+export function readDailyTotals(sql: Sql, weekStart: LocalDate): Promise<DailyTotals[]> {
+  return sql.all(
+    `SELECT day, count(*) AS sessionCount, sum(sets) AS setCount
+     FROM session_credits WHERE day BETWEEN ? AND ? GROUP BY day`,
+    weekStart,
+    sundayOf(weekStart),
+  );
 }
 
 export function saveFight(sql: Sql, fight: Fight): Promise<void> {

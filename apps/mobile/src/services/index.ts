@@ -5,6 +5,7 @@ import type { SoundService, SpeechService } from './audio';
 import type { AuthBrowser } from './authBrowser';
 import type { BillingService } from './billing';
 import type { FileService } from './files';
+import type { ImageService } from './images';
 import type { NetworkService } from './network';
 import type { ReminderService, RestAlertService } from './reminders';
 import type { KeyValueStore } from './storage';
@@ -21,6 +22,7 @@ export interface Services extends LocalServices {
   authBrowser: AuthBrowser;
   billingFor(customer: BillingCustomer): BillingService;
   files: FileService;
+  images: ImageService;
   network: NetworkService;
   reminders: ReminderService;
   restAlert: RestAlertService;

@@ -1,4 +1,5 @@
 import type { BossTemplate, Rank, World } from '@tokkun/contract';
+import sumBy from 'lodash/sumBy';
 
 import { WEEKDAYS, addDays, mondayOf, type LocalDate } from '../calendar';
 import { BOSS } from './balance';
@@ -88,6 +89,14 @@ export function withDamage(fight: Fight, totalDamage: number, today: LocalDate):
   const isWinnable = fight.wonInTime || fight.weekStart === mondayOf(today);
   const hp = Math.max(isWinnable ? 0 : 1, fight.maxHp - totalDamage);
   return { ...fight, hp, wonInTime: fight.wonInTime || hp === 0 };
+}
+
+/** Leaves out the sessions that came after the boss fell. `hits` and the result are newest first. */
+export function listLandedHits<Hit extends { damage: number }>(
+  fight: Fight,
+  hits: readonly Hit[],
+): Hit[] {
+  return hits.filter((_, index) => sumBy(hits.slice(index + 1), 'damage') < fight.maxHp);
 }
 
 /** Returns `fight.maxHp` if `fight` is a victory in the week before `today`, and 0 otherwise. */

@@ -1,17 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
+import { listLandedHits } from '@tokkun/rules';
 import type { ReactNode } from 'react';
 
 import { readPastFights, type BossView } from '../../queries/game/readBoss';
-import { Card, ListGroup, ListRow, Section, Stack, Text } from '../../ui';
+import { Card, Section, Stack, Text } from '../../ui';
 import { useRead } from '../data';
 import { WeekPlanCard } from '../weekPlan/WeekPlanCard';
 import { BossHeading } from './BossHeading';
+import { BossLinks } from './BossLinks';
 import { DamageLog } from './DamageLog';
 import { PastFightCard } from './PastFightCard';
 import { Spoils } from './Spoils';
 
 export function BossDetails({ fight, weekPlan, damageLog, unclaimed }: BossView): ReactNode {
-  const navigation = useNavigation();
   const previous = useRead(readPastFights, null).data?.[0];
 
   return (
@@ -21,7 +21,7 @@ export function BossDetails({ fight, weekPlan, damageLog, unclaimed }: BossView)
       {unclaimed.map((victory) => (
         <PastFightCard key={victory.weekStart} fight={victory} />
       ))}
-      <DamageLog hits={damageLog} />
+      <DamageLog hits={listLandedHits(fight, damageLog)} />
       <Card gap="sm">
         <Text variant="label" role="heading">
           What is known
@@ -34,15 +34,7 @@ export function BossDetails({ fight, weekPlan, damageLog, unclaimed }: BossView)
           <PastFightCard fight={previous} />
         </Section>
       )}
-      {previous && (
-        <ListGroup>
-          <ListRow
-            icon="time-outline"
-            title="Past fights"
-            onPress={() => navigation.navigate('PastFights')}
-          />
-        </ListGroup>
-      )}
+      <BossLinks weekStart={fight.weekStart} hasPastFights={previous !== undefined} />
     </Stack>
   );
 }

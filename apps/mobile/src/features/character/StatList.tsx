@@ -9,12 +9,20 @@ interface StatListProps<Line> {
   noteOf(line: Line): string;
 }
 
-export function StatList<Line extends StatLevel & { levelBefore?: number }>({
+export function StatList<Line extends StatLevel>(props: StatListProps<Line>): ReactNode {
+  return (
+    <Card>
+      <StatRows {...props} />
+    </Card>
+  );
+}
+
+export function StatRows<Line extends StatLevel & { levelBefore?: number }>({
   stats,
   noteOf,
 }: StatListProps<Line>): ReactNode {
   return (
-    <Card>
+    <>
       {stats.map((line) => {
         const { stat, level, fraction, levelBefore = level } = line;
         const rose = level > levelBefore;
@@ -36,6 +44,6 @@ export function StatList<Line extends StatLevel & { levelBefore?: number }>({
           </Row>
         );
       })}
-    </Card>
+    </>
   );
 }

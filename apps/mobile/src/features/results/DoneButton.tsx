@@ -1,12 +1,23 @@
 import type { ReactNode } from 'react';
 
-import { DoubleTapGuard, Button } from '../../ui';
+import { Button, DoubleTapGuard, Row } from '../../ui';
+import { ShareButton } from '../sharing/ShareButton';
+import type { ShareSubject } from '../sharing/ShareCard';
 
-/** It appears where Finish or Claim just was. */
-export function DoneButton({ onPress }: { onPress(): void }): ReactNode {
+interface DoneButtonProps {
+  /** Adds a Share button beside it. */
+  shareSubject?: ShareSubject;
+  onPress(): void;
+}
+
+/** It appears where Finish, Skip or Claim just was. */
+export function DoneButton({ shareSubject, onPress }: DoneButtonProps): ReactNode {
   return (
     <DoubleTapGuard>
-      <Button label="Done" onPress={onPress} />
+      <Row gap="sm">
+        {shareSubject && <ShareButton subject={shareSubject} />}
+        <Button label="Done" grow onPress={onPress} />
+      </Row>
     </DoubleTapGuard>
   );
 }

@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 
 import type { FinishedChapter } from '../../actions/game/advanceStory';
 import { useTerms } from '../../theme/useTerms';
-import { Card, Crest, Row, Stack, Text } from '../../ui';
+import { Crest, Row, Stack, Text } from '../../ui';
 import { rewardText } from '../story/rewardText';
+import { SummarySection } from './RewardSummary';
 
 export function FinishedChapterCard({ number, title, reward }: FinishedChapter): ReactNode {
   const { capitalTerm } = useTerms();
   return (
-    <Card tone="accent" padding="md">
+    <SummarySection>
       <Row gap="md">
         <Crest icon="book" />
         <Stack grow>
@@ -21,6 +22,6 @@ export function FinishedChapterCard({ number, title, reward }: FinishedChapter):
           </Text>
         </Stack>
       </Row>
-    </Card>
+    </SummarySection>
   );
 }

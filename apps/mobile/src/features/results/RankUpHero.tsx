@@ -19,6 +19,7 @@ import {
   useTimeline,
   type HeroAppearance,
 } from '../../ui';
+import { useCues, type Cue } from '../attack/useCues';
 import { useHero } from '../hero/useHero';
 import { celebrate } from './celebrate';
 
@@ -27,6 +28,8 @@ const FLASH_MS = 700;
 /** The flash is at its brightest this long after it starts, and hides the change of outfit. */
 const FLASH_RISE_MS = 110;
 const IMPACT_MS = ENTRANCE_DELAY + CHARGE_MS;
+/** The sound's own impact comes 660 ms after its start. */
+const CUES: Cue[] = [{ at: IMPACT_MS - 660, sound: 'rankUp' }];
 const SCREEN_SHARE = 0.52;
 const BANNER_HEIGHT = 36;
 
@@ -60,6 +63,7 @@ function Transformation({ hero, rankUp, width }: TransformationProps): ReactNode
   const { accent } = usePalette();
   const charge = useTimeline(CHARGE_MS);
   const flash = useTimeline(FLASH_MS, IMPACT_MS - FLASH_RISE_MS);
+  useCues(CUES);
   useEffect(() => {
     const timer = setTimeout(celebrate, IMPACT_MS);
     return () => clearTimeout(timer);

@@ -2,23 +2,33 @@ import { formatRecord, type NewRecord } from '@tokkun/rules';
 import partition from 'lodash/partition';
 import { useState, type ReactNode } from 'react';
 
-import { Button, Card, Icon, Row, Stack, Text } from '../../ui';
+import { Button, Icon, Row, Stack, Text } from '../../ui';
 import { formatCount } from '../../utils/format';
 import { useCatalog, useUnit } from '../data';
+import { ShareButton } from '../sharing/ShareButton';
+import { SummarySection } from './RewardSummary';
 
 const ALWAYS_SHOWN = 2;
 
 /** Every beaten record shows. First records, of which a first workout has a dozen, fold away. */
 export function Records({ records }: { records: NewRecord[] }): ReactNode {
+  const catalog = useCatalog();
   const [unfolded, setUnfolded] = useState(false);
   const [firsts, beaten] = partition(records, ({ previous }) => previous === null);
   const count = unfolded ? records.length : Math.max(ALWAYS_SHOWN, beaten.length);
   const folded = records.length - count;
 
   return (
-    <Card role="group" aria-label="Records" tone="gold">
+    <SummarySection role="group" aria-label="Records">
       {[...beaten, ...firsts].slice(0, count).map((record) => (
-        <RecordRow key={`${record.exerciseId} ${record.kind}`} {...record} />
+        <Row key={`${record.exerciseId} ${record.kind}`}>
+          <RecordRow {...record} />
+          <ShareButton
+            variant="icon"
+            label={`Share record: ${catalog.exercise(record.exerciseId).name}`}
+            subject={{ kind: 'record', record }}
+          />
+        </Row>
       ))}
       {folded > 0 && (
         <Button
@@ -28,14 +38,14 @@ export function Records({ records }: { records: NewRecord[] }): ReactNode {
           onPress={() => setUnfolded(true)}
         />
       )}
-    </Card>
+    </SummarySection>
   );
 }
 
 function RecordRow({ exerciseId, kind, value, previous }: NewRecord): ReactNode {
   const unit = useUnit();
   return (
-    <Row accessible gap="md">
+    <Row accessible gap="md" grow>
       <Icon name={previous === null ? 'trophy-outline' : 'trophy'} size={24} tone="gold" />
       <Stack grow>
         <Text variant="label" tone="gold">

@@ -4,6 +4,7 @@ import type { SessionResult } from '../../actions/workout';
 import { readScene } from '../../queries/game/readScene';
 import { useRead } from '../data';
 import { RoutineUpdateOffer } from '../routines/RoutineUpdateOffer';
+import { SaveAsRoutineButton } from '../routines/SaveAsRoutineButton';
 import { UnlockedScene } from '../story/UnlockedScene';
 import { FinisherOffer } from '../weekPlan/FinisherOffer';
 
@@ -18,6 +19,7 @@ const OFFER_SOURCES: readonly ComponentType<OfferProps>[] = [
   RoutineOffer,
   FinisherOffer,
   SceneOffer,
+  SaveRoutineOffer,
 ];
 
 /** Shows at most one offer. */
@@ -30,6 +32,10 @@ export function ResultsOffer({ result }: { result: SessionResult }): ReactNode {
 
 function RoutineOffer({ result, fallback }: OfferProps): ReactNode {
   return <RoutineUpdateOffer performed={result.performedRoutine} fallback={fallback} />;
+}
+
+function SaveRoutineOffer({ result, fallback }: OfferProps): ReactNode {
+  return result.kind === 'free' ? <SaveAsRoutineButton sessionId={result.sessionId} /> : fallback;
 }
 
 function SceneOffer({ result, fallback }: OfferProps): ReactNode {

@@ -4,13 +4,16 @@ import type { ReactNode } from 'react';
 import type { SessionResult } from '../../actions/workout';
 import { readClaimed } from '../../queries/game/readClaimed';
 import { FigureTile, Row, Stack } from '../../ui';
+import { BossClaim } from '../boss/Spoils';
 import { useRead } from '../data';
-import { SaveAsRoutineButton } from '../routines/SaveAsRoutineButton';
+import { CastLine } from '../hero/CastLine';
 import { CompletedQuests } from './CompletedQuests';
 import { FinishedChapterCard } from './FinishedChapterCard';
 import { HitCard } from './HitCard';
+import { hasHitBoss, hasWonFight } from './outcome';
 import { Records } from './Records';
 import { ResultsOffer } from './ResultsOffer';
+import { RewardSummary } from './RewardSummary';
 import { StatGains } from './StatGains';
 import { Unlocks } from './Unlocks';
 import { XpCard } from './XpCard';
@@ -27,24 +30,31 @@ export function SessionGains({ result }: { result: SessionResult }): ReactNode {
 
   return (
     <Stack gap="md">
+      {hasWonFight(game) && <BossClaim fight={{ ...fight, claimed: claimed.boss }} />}
       <Row gap="sm" align="stretch">
         <FigureTile label="XP earned" value={`+${game.xp.total}`} tone="accent" />
-        <FigureTile label="Damage" value={String(game.damage)} tone="danger" />
+        {hasHitBoss(game) ? (
+          <FigureTile label="Damage" value={String(game.damage)} tone="danger" />
+        ) : (
+          <FigureTile label="Sets" value={String(result.setCount)} />
+        )}
         <FigureTile label="Time" value={formatDuration(result.durationSeconds)} />
       </Row>
+      <CastLine reaction={game.reaction} />
       <ResultsOffer result={result} />
-      <Unlocks growth={game} />
-      {hpBefore > 0 && <HitCard fight={{ ...fight, claimed: claimed.boss }} hpBefore={hpBefore} />}
-      {records.length > 0 && <Records records={records} />}
-      {game.chaptersFinished.map((chapter) => (
-        <FinishedChapterCard key={chapter.number} {...chapter} />
-      ))}
-      {questsCompleted.length > 0 && (
-        <CompletedQuests quests={questsCompleted} claimedIds={claimed.questIds} />
-      )}
-      <XpCard result={result} progress={claimed.progress} />
-      <StatGains gains={game.statGains} />
-      {result.kind === 'free' && <SaveAsRoutineButton sessionId={result.sessionId} />}
+      <RewardSummary>
+        <Unlocks growth={game} />
+        {hasHitBoss(game) && <HitCard fight={fight} hpBefore={hpBefore} />}
+        {records.length > 0 && <Records records={records} />}
+        {game.chaptersFinished.map((chapter) => (
+          <FinishedChapterCard key={chapter.number} {...chapter} />
+        ))}
+        {questsCompleted.length > 0 && (
+          <CompletedQuests quests={questsCompleted} claimedIds={claimed.questIds} />
+        )}
+        <XpCard result={result} progress={claimed.progress} />
+        <StatGains gains={game.statGains} />
+      </RewardSummary>
     </Stack>
   );
 }

@@ -1,9 +1,9 @@
 import type { StatGain } from '@tokkun/rules';
 import type { ReactNode } from 'react';
 
-import { Section } from '../../ui';
 import { formatCount } from '../../utils/format';
-import { StatList } from '../character/StatList';
+import { StatRows } from '../character/StatList';
+import { SummarySection } from './RewardSummary';
 
 const noteOf = ({ points }: StatGain): string =>
   points > 0 ? `+${formatCount(points, 'point')}` : 'Bonus';
@@ -11,8 +11,8 @@ const noteOf = ({ points }: StatGain): string =>
 export function StatGains({ gains }: { gains: StatGain[] }): ReactNode {
   if (gains.length === 0) return null;
   return (
-    <Section title="Stat gains">
-      <StatList stats={gains} noteOf={noteOf} />
-    </Section>
+    <SummarySection title="Stat gains">
+      <StatRows stats={gains} noteOf={noteOf} />
+    </SummarySection>
   );
 }

@@ -7,10 +7,11 @@ import type { Growth, RankUp } from '../../actions/game/growth';
 import type { GearPiece } from '../../queries/game/readGear';
 import { colors, radius } from '../../theme/tokens';
 import { useWorld } from '../../theme/WorldProvider';
-import { Badge, Button, Card, Crest, HeroPortrait, Row, Stack, Text } from '../../ui';
+import { Badge, Button, Crest, HeroPortrait, Row, Stack, Text } from '../../ui';
 import { useAction, useCatalog } from '../data';
 import { describeRequirement, GEAR_VIEW_BOXES } from '../hero/gearDisplay';
 import { useHero } from '../hero/useHero';
+import { SummarySection } from './RewardSummary';
 
 const PICTURE_SIZE = 52;
 
@@ -19,7 +20,7 @@ export function Unlocks({ growth }: { growth: Growth }): ReactNode {
   const { rankUp, newLevel, newTechniques, newGear } = growth;
   if (!rankUp && !newLevel && newTechniques.length + newGear.length === 0) return null;
   return (
-    <Card role="group" aria-label="Unlocked" tone="gold" gap="sm" padding="md">
+    <SummarySection role="group" aria-label="Unlocked">
       {rankUp && <OutfitRow rankUp={rankUp} />}
       {newGear.map((piece) => (
         <GearRow key={piece.id} piece={piece} />
@@ -40,7 +41,7 @@ export function Unlocks({ growth }: { growth: Growth }): ReactNode {
           name={`Level ${newLevel}`}
         />
       )}
-    </Card>
+    </SummarySection>
   );
 }
 

@@ -3,10 +3,11 @@ import sumBy from 'lodash/sumBy';
 import type { ReactNode } from 'react';
 
 import type { SessionResult } from '../../actions/workout';
-import { Card, Row, Stack, Text } from '../../ui';
+import { Row, Text } from '../../ui';
 import { formatCount } from '../../utils/format';
 import { StreakBadge } from '../character/StreakBadge';
 import { XpBar } from '../character/XpBar';
+import { SummarySection } from './RewardSummary';
 
 interface XpCardProps {
   result: SessionResult;
@@ -24,7 +25,7 @@ export function XpCard({ result: { game, setCount }, progress }: XpCardProps): R
   const overCap = sumBy(parts, 'xp') - game.xp.total;
 
   return (
-    <Card>
+    <SummarySection>
       <Row gap="sm">
         <Text variant="label" role="heading" grow>
           Experience
@@ -33,26 +34,11 @@ export function XpCard({ result: { game, setCount }, progress }: XpCardProps): R
           <StreakBadge days={game.streak.days} trained />
         )}
       </Row>
-      <Stack gap="xs">
-        {parts.map(({ name, xp }) => (
-          <Part key={name} name={name} amount={`+${xp}`} />
-        ))}
-        {overCap > 0 && (
-          <Part name={`Over the ${SESSION_XP.cap} XP limit`} amount={`−${overCap}`} />
-        )}
-      </Stack>
       <XpBar progress={progress} before={game.before} />
-    </Card>
-  );
-}
-
-function Part({ name, amount }: { name: string; amount: string }): ReactNode {
-  return (
-    <Row accessible gap="sm">
-      <Text tone="muted" grow>
-        {name}
+      <Text variant="caption">
+        {parts.map(({ name, xp }) => `${name} +${xp}`).join(' · ')}
+        {overCap > 0 && ` · Over the ${SESSION_XP.cap} XP limit −${overCap}`}
       </Text>
-      <Text variant="figure">{amount}</Text>
-    </Row>
+    </SummarySection>
   );
 }

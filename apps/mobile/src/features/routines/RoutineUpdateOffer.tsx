@@ -18,7 +18,7 @@ const CHANGE_ICONS: Record<RoutineChange['kind'], IconName> = {
 
 interface RoutineUpdateOfferProps {
   performed: PerformedRoutine | undefined;
-  /** The next offer, which is shown only if the workout followed its routine. */
+  /** The next offer, which is shown once this one is answered, or if the workout followed its routine. */
   fallback?: ReactNode;
 }
 
@@ -31,8 +31,8 @@ export function RoutineUpdateOffer({ performed, fallback }: RoutineUpdateOfferPr
     setIsAnswered(true);
     toast('Your routine is updated.');
   });
-  if (isAnswered || isPending) return null;
-  if (!update) return fallback;
+  if (isPending) return null;
+  if (isAnswered || !update) return fallback;
   const { routine, changes, items } = update;
 
   return (

@@ -1,9 +1,11 @@
+import { BestiaryScreen } from '../../screens/BestiaryScreen';
 import { ChangeWorldScreen } from '../../screens/ChangeWorldScreen';
 import { ChapterScreen } from '../../screens/ChapterScreen';
 import { FinaleScreen } from '../../screens/FinaleScreen';
 import { HeroEditorScreen } from '../../screens/HeroEditorScreen';
 import { MissionPlayerScreen } from '../../screens/MissionPlayerScreen';
 import { MissionsScreen } from '../../screens/MissionsScreen';
+import { NewWeekScreen } from '../../screens/NewWeekScreen';
 import { PastFightsScreen } from '../../screens/PastFightsScreen';
 import { ResultsScreen } from '../../screens/ResultsScreen';
 import { RewardScreen } from '../../screens/RewardScreen';
@@ -18,6 +20,8 @@ export const gameScreens: ScreensOf<GameParams> = {
   Reward: RewardScreen,
   Missions: MissionsScreen,
   MissionPlayer: MissionPlayerScreen,
+  NewWeek: NewWeekScreen,
+  Bestiary: BestiaryScreen,
   PastFights: PastFightsScreen,
   Chapter: ChapterScreen,
   Scene: SceneScreen,

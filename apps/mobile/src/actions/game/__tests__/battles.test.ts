@@ -1,0 +1,73 @@
+import { themes } from '@tokkun/content';
+import { getBossQuote, listLandedHits } from '@tokkun/rules';
+
+import { readBestiary } from '../../../queries/game/readBestiary';
+import { readBoss } from '../../../queries/game/readBoss';
+import { readWeekSummary } from '../../../queries/game/readWeekSummary';
+import { introduceFight } from '../introduceFight';
+import { beginSquats, march, openPlayer, trainOn, visit } from './player';
+
+const [riftfall] = themes;
+const [hound] = riftfall.bossPool.E;
+
+test.each([
+  [300, hound.taunt],
+  [150, hound.taunt],
+  [149, hound.rage],
+  [0, hound.lastWords],
+])('a boss at %i of 300 HP says "%s"', (hp, expected) => {
+  expect(getBossQuote(riftfall, { rank: 'E', boss: hound, hp, maxHp: 300 })).toBe(expected);
+});
+
+test('sessions after the final blow are not hits', async () => {
+  const account = await openPlayer();
+  await trainOn(account, [2, 3, 4, 5], 50);
+  const { fight, damageLog } = await readBoss(account);
+  expect(listLandedHits(fight, damageLog).map(({ day }) => day)).toEqual([4, 3, 2].map(march));
+});
+
+describe('introduceFight', () => {
+  test('skips the first fight', async () => {
+    expect(await introduceFight(await openPlayer())).toBeNull();
+  });
+
+  test('returns the opening only once', async () => {
+    const account = await openPlayer();
+    await visit(account, `${march(9)}T08:00`);
+    expect(await introduceFight(account)).toMatchObject({ fight: { weekStart: march(9) } });
+    expect(await introduceFight(account)).toBeNull();
+  });
+
+  test('names the last fight after weeks away', async () => {
+    const account = await openPlayer();
+    await visit(account, `${march(26)}T08:00`);
+    expect(await introduceFight(account)).toMatchObject({ previousWeekStart: march(2) });
+  });
+
+  test('waits while a session is running', async () => {
+    const account = await openPlayer();
+    await visit(account, `${march(9)}T08:00`);
+    await beginSquats(account);
+    expect(await introduceFight(account)).toBeNull();
+  });
+});
+
+test('a boss stays defeated in the bestiary when it returns', async () => {
+  const account = await openPlayer();
+  await trainOn(account, [2, 3, 4], 50);
+  await visit(account, `${march(9)}T08:00`);
+  await visit(account, `${march(16)}T08:00`);
+  const { entries } = await readBestiary(account, riftfall.id);
+  expect(entries.slice(0, 3).map(({ status }) => status)).toEqual(['defeated', 'met', 'unknown']);
+});
+
+test('a week’s summary counts only its own sessions', async () => {
+  const account = await openPlayer();
+  await trainOn(account, [2, 8, 9]);
+  expect(await readWeekSummary(account, march(2))).toMatchObject({
+    sessionCount: 2,
+    setCount: 10,
+    damage: 64,
+    trainedWeekdays: [0, 6],
+  });
+});

@@ -1,0 +1,34 @@
+import { weekdayOf, type LocalDate, type Weekday } from '@tokkun/rules';
+import sumBy from 'lodash/sumBy';
+
+import type { Account } from '../../account/account';
+import { findFight, readDailyTotals } from '../../db/fightRepo';
+import { fightView, type FightView } from './fightView';
+
+export interface WeekSummary {
+  fight: FightView;
+  sessionCount: number;
+  setCount: number;
+  /** The HP that the boss lost. */
+  damage: number;
+  trainedWeekdays: Weekday[];
+}
+
+/** Null if no fight is stored for the week. */
+export function readWeekSummary(
+  account: Account,
+  weekStart: LocalDate,
+): Promise<WeekSummary | null> {
+  return account.db.read(async (sql) => {
+    const fight = await findFight(sql, weekStart);
+    if (!fight) return null;
+    const days = await readDailyTotals(sql, weekStart);
+    return {
+      fight: fightView(account, fight, account.today()),
+      sessionCount: sumBy(days, 'sessionCount'),
+      setCount: sumBy(days, 'setCount'),
+      damage: fight.maxHp - fight.hp,
+      trainedWeekdays: days.map(({ day }) => weekdayOf(day)),
+    };
+  });
+}
