@@ -13,6 +13,8 @@ export const settingsSchema = z.object({
   lastBackupAt: z.number().nullable().default(null),
   /** The plate calculator's bar; null is the standard bar of the unit. */
   barKg: z.number().nonnegative().nullable().default(null),
+  /** The view that a workout opens in. `unasked` opens the rows, and offers guided mode. */
+  workoutView: z.enum(['unasked', 'guided', 'rows']).default('unasked'),
   isSoundOn: z.boolean().default(true),
   isVoiceOn: z.boolean().default(true),
   /** Silences sounds and voice without changing their switches. */

@@ -41,8 +41,11 @@ export async function readSessions(
       id,
       ...head,
       rest,
-      ticks: sessionSets.flatMap(({ tickedAt, values }) =>
-        tickedAt === null ? [] : { tickedAt, seconds: values.seconds },
+      ticks: sessionSets.flatMap(({ id: setId, tickedAt, values }) =>
+        tickedAt === null ? [] : { setId, tickedAt, seconds: values.seconds },
+      ),
+      skips: sessionSets.flatMap(({ id: setId, skippedAt }) =>
+        skippedAt === null ? [] : { setId, skippedAt },
       ),
       exercises: entries.map((entry) => ({
         id: entry.id,

@@ -64,12 +64,23 @@ export async function saveTick(
   tickedAt: Instant,
 ): Promise<SessionSet | null> {
   const row = await sql.get<RawRow>(
-    `UPDATE sets SET ticked_at = ? WHERE id = ? AND ticked_at IS NULL AND ${IN_ACTIVE_SESSION}
+    `UPDATE sets SET ticked_at = ?, skipped_at = NULL
+     WHERE id = ? AND ticked_at IS NULL AND ${IN_ACTIVE_SESSION}
      RETURNING ${setsTable.columns}`,
     tickedAt,
     setId,
   );
   return row && decodeSet(row);
+}
+
+/** Skips those of `ids` that are neither ticked nor skipped already. */
+export function saveSkips(sql: Sql, ids: readonly number[], skippedAt: Instant): Promise<void> {
+  const condition = `id ${IN_LIST} AND ticked_at IS NULL AND skipped_at IS NULL`;
+  return updateRows(sql, setsTable, { skippedAt }, condition, JSON.stringify(ids));
+}
+
+export function clearSkips(sql: Sql, ids: readonly number[]): Promise<void> {
+  return updateRows(sql, setsTable, { skippedAt: null }, `id ${IN_LIST}`, JSON.stringify(ids));
 }
 
 export interface SetContext extends Omit<TickedInRound, 'warmUp'> {
@@ -82,7 +93,7 @@ export async function readSetContext(sql: Sql, setId: number): Promise<SetContex
     RoundProgress & Pick<SetContext, 'logging' | 'restSeconds'>
   >(
     `SELECT entry.logging, entry.rest_seconds AS restSeconds, entry.position,
-       count(sets.ticked_at) AS ticked, count(sets.id) AS total
+       count(coalesce(sets.ticked_at, sets.skipped_at)) AS ticked, count(sets.id) AS total
      FROM session_exercises own
      JOIN session_exercises entry ON entry.session_id = own.session_id
        AND (entry.id = own.id OR entry.superset = own.superset)

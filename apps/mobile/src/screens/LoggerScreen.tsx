@@ -4,19 +4,19 @@ import type { ReactNode } from 'react';
 import { Loaded } from '../features/data';
 import { RunningWorkout } from '../features/logger/RunningWorkout';
 import { useOpenLogger } from '../features/logger/useOpenLogger';
+import { SessionView } from '../features/player/SessionView';
 import type { ScreenProps } from '../navigation/types';
 import { Header, Notice, Screen } from '../ui';
 
-export function LoggerScreen({ navigation }: ScreenProps<'Logger'>): ReactNode {
+export function LoggerScreen({ navigation }: ScreenProps<'Logger' | 'MissionPlayer'>): ReactNode {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const read = useOpenLogger();
 
   if (read.data) {
     return (
-      <RunningWorkout
-        logger={read.data}
-        onFinished={(result) => navigation.replace('Results', { result })}
-      />
+      <RunningWorkout logger={read.data}>
+        <SessionView onFinished={(result) => navigation.replace('Results', { result })} />
+      </RunningWorkout>
     );
   }
   return (

@@ -2,6 +2,7 @@ export * from './advice';
 export * from './distanceEfforts';
 export * from './exerciseOrder';
 export * from './format';
+export * from './guided';
 export * from './listEdits';
 export * from './loads';
 export * from './model';

@@ -96,6 +96,8 @@ export interface Rest {
   seconds: number;
   /** The set that is being counted down, or null between sets. */
   timedSetId: number | null;
+  /** Null while it runs. Resuming moves `endsAt` on by the length of the pause. */
+  pausedAt: Instant | null;
 }
 
 /** When a session began, with the local date and time frozen so that travel moves nothing. */
@@ -131,7 +133,9 @@ export interface SetTick {
 export interface Session extends SessionHead {
   rest: Rest | null;
   /** One for each ticked set, in no particular order. */
-  ticks: SetTick[];
+  ticks: (SetTick & { setId: number })[];
+  /** The unticked sets that the guided player leaves out. */
+  skips: { setId: number; skippedAt: Instant }[];
   exercises: SessionExercise[];
 }
 

@@ -17,13 +17,25 @@ const STALE_TIMER_MS = 3 * SECOND;
 
 /** A rest is a deadline, so it keeps running while the phone is locked or the app is closed. */
 export function startRest(seconds: number, now: Instant): Rest | null {
-  return seconds > 0 ? { endsAt: now + seconds * SECOND, seconds, timedSetId: null } : null;
+  return seconds > 0
+    ? { endsAt: now + seconds * SECOND, seconds, timedSetId: null, pausedAt: null }
+    : null;
 }
 
 /** Never more than the whole rest, even if the clock is set back. */
 export function restSecondsLeft(rest: Rest | null, now: Instant): number {
   if (!rest) return 0;
-  return Math.max(0, Math.min(rest.seconds, Math.ceil((rest.endsAt - now) / SECOND)));
+  const remainingMs = rest.endsAt - (rest.pausedAt ?? now);
+  return Math.max(0, Math.min(rest.seconds, Math.ceil(remainingMs / SECOND)));
+}
+
+/** A timer that has run out stays as it is. */
+export function pauseTimer(timer: Rest, now: Instant): Rest {
+  return timer.pausedAt === null && now < timer.endsAt ? { ...timer, pausedAt: now } : timer;
+}
+
+export function resumeTimer(timer: Rest, now: Instant): Rest {
+  return { ...timer, endsAt: timer.endsAt + now - (timer.pausedAt ?? now), pausedAt: null };
 }
 
 /** The time to log for a countdown that ends at `now`. Null if it has only just started. */

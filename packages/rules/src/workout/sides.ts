@@ -13,3 +13,11 @@ export function hasSetPerSide({ perSide, logging }: SidedExercise): boolean {
 export function roundUpSetCount(setCount: number, exercise: SidedExercise): number {
   return hasSetPerSide(exercise) ? setCount + (setCount % 2) : setCount;
 }
+
+export type Side = 'left' | 'right';
+
+/** Null unless the exercise has a set for each side. */
+export function getSide(exercise: SidedExercise, setIndex: number): Side | null {
+  if (!hasSetPerSide(exercise)) return null;
+  return setIndex % 2 === 0 ? 'left' : 'right';
+}

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
 
 import type { LoggedExercise, SessionExercise, SessionSet } from './model';
@@ -6,6 +7,7 @@ import type { LoggedExercise, SessionExercise, SessionSet } from './model';
 export interface RoundProgress {
   /** The exercise's sort position in the session. */
   position: number;
+  /** Includes skipped sets. */
   ticked: number;
   total: number;
 }
@@ -55,6 +57,32 @@ export function supersetLetters(
   return numbers.map((number) =>
     shared.includes(number) ? String.fromCharCode(65 + (shared.indexOf(number) % 26)) : null,
   );
+}
+
+export function getSupersetName(exerciseCount: number): string {
+  return exerciseCount > 2 ? 'Circuit' : 'Superset';
+}
+
+/** "Superset A" or "Circuit" for each exercise in a group. A circuit has a letter only among several groups. */
+export function getSupersetLabels(
+  exercises: readonly Pick<LoggedExercise, 'superset'>[],
+): (string | null)[] {
+  const letters = supersetLetters(exercises);
+  const hasOneGroup = uniq(compact(letters)).length === 1;
+  return letters.map((letter) => {
+    if (!letter) return null;
+    const name = getSupersetName(letters.filter((other) => other === letter).length);
+    return name === 'Circuit' && hasOneGroup ? name : `${name} ${letter}`;
+  });
+}
+
+/** `entry` and its superset partners, in list order. */
+export function listSuperset<Entry extends Pick<LoggedExercise, 'superset'>>(
+  entries: readonly Entry[],
+  entry: Entry,
+): Entry[] {
+  if (entry.superset === null) return [entry];
+  return entries.filter(({ superset }) => superset === entry.superset);
 }
 
 /** The unticked set that follows `setId`. A superset rotates after each working set. */

@@ -1,3 +1,4 @@
+export { addLimit } from './addLimit';
 export { moveWorkout } from './moveWorkout';
 export { pauseTraining, resumeTraining } from './pauseTraining';
 export { changeTrainingSettings, regenerate } from './rebuildPlan';

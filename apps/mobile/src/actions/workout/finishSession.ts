@@ -3,6 +3,7 @@ import {
   findAutoFinishTime,
   findSetFault,
   inferItems,
+  restSecondsLeft,
   tickedOnly,
 } from '@tokkun/rules';
 import type { Session, SetTick } from '@tokkun/rules';
@@ -24,7 +25,7 @@ function findCountdownTick(
   account: Account,
   { rest, exercises }: Session,
 ): (SetTick & { setId: number }) | null {
-  if (!rest || rest.endsAt > account.now()) return null;
+  if (!rest || restSecondsLeft(rest, account.now()) > 0) return null;
   const { unit } = account.settings.getState();
   const [set] = exercises.flatMap(({ sets, logging }) =>
     sets.filter((other) => other.id === rest.timedSetId && !findSetFault(other, logging, unit)),

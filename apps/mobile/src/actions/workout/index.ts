@@ -1,3 +1,5 @@
+export { adjustRemainingSets, stepSetValue } from './adjustments';
+export { pauseCountdown, resumeCountdown } from './countdownPause';
 export { deleteSession, editSession, type SessionEdit } from './editSession';
 export { joinSuperset, leaveSuperset, noteExercise, setExerciseRest } from './exerciseEdits';
 export { addExercises, moveExercise, swapSessionExercise } from './exerciseList';
@@ -29,4 +31,5 @@ export {
   type TypedValue,
 } from './setEdits';
 export { addSet, addWarmUps, removeFromSession, restoreToSession } from './setList';
+export { skipExercise, skipSets, undoSkip } from './skips';
 export { startSession, type SessionSource, type StartedSession } from './startSession';

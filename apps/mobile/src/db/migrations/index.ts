@@ -13,6 +13,7 @@ import { addScenes } from './011_scenes';
 import { ownRoutineColumns } from './012_own_routines';
 import { addBattles } from './013_battles';
 import { measurementTables } from './014_measurements';
+import { guidedColumns } from './015_guided';
 
 /** A database's format version is how many of these it has run. Never edit a released one. */
 export const migrations: readonly Migration[] = [
@@ -30,4 +31,5 @@ export const migrations: readonly Migration[] = [
   ownRoutineColumns,
   addBattles,
   measurementTables,
+  guidedColumns,
 ];

@@ -57,6 +57,7 @@ export const sessionsTable = defineTable<SessionRow, 'rest' | 'withdrawnCreditOn
     endsAt: column('rest_ends_at'),
     seconds: column('rest_seconds'),
     timedSetId: column('timed_set_id'),
+    pausedAt: column('rest_paused_at'),
   }),
   equipment: jsonColumn('equipment'),
   importId: column('import_id'),
@@ -96,9 +97,11 @@ export interface SetRow extends Pick<DraftSet, 'rejected'> {
   position: number;
   values: Omit<LoggedSet, 'done'>;
   tickedAt: Instant | null;
+  /** Null once the set is ticked. */
+  skippedAt: Instant | null;
 }
 
-export const setsTable = defineTable<SetRow, 'id'>('sets', {
+export const setsTable = defineTable<SetRow, 'id' | 'skippedAt'>('sets', {
   id: column('id'),
   sessionExerciseId: column('session_exercise_id'),
   position: column('position'),
@@ -112,6 +115,7 @@ export const setsTable = defineTable<SetRow, 'id'>('sets', {
     effort: column('effort'),
   }),
   tickedAt: column('ticked_at'),
+  skippedAt: column('skipped_at'),
   rejected: customColumn(
     'rejected',
     (rejected) => (isEmpty(rejected) ? null : JSON.stringify(rejected)),

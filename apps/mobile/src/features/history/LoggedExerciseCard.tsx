@@ -35,7 +35,7 @@ export function LoggedExerciseCard({
           <Text variant="subtitle">{exercise.name}</Text>
           {superset ? (
             <Text variant="label" tone="accent">
-              Superset {superset}
+              {superset}
             </Text>
           ) : null}
         </Stack>

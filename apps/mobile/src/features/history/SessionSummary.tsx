@@ -1,4 +1,4 @@
-import { findRecordHolder, formatVolume, supersetLetters } from '@tokkun/rules';
+import { findRecordHolder, formatVolume, getSupersetLabels } from '@tokkun/rules';
 import pickBy from 'lodash/pickBy';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -19,7 +19,7 @@ export function SessionSummary({ session }: { session: SessionDetail }): ReactNo
     Volume: volumeKg > 0 && formatVolume(volumeKg, unit),
   };
   const isImported = session.kind === 'imported';
-  const letters = supersetLetters(exercises);
+  const supersetLabels = getSupersetLabels(exercises);
 
   return (
     <Stack gap="md">
@@ -58,7 +58,7 @@ export function SessionSummary({ session }: { session: SessionDetail }): ReactNo
         <LoggedExerciseCard
           key={logged.id}
           logged={logged}
-          superset={letters[index]}
+          superset={supersetLabels[index]}
           records={records.filter((record) => findRecordHolder(exercises, record) === logged)}
         />
       ))}

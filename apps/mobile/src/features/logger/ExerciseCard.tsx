@@ -1,4 +1,4 @@
-import { supersetLetters } from '@tokkun/rules';
+import { getSupersetLabels } from '@tokkun/rules';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -27,9 +27,9 @@ export const ExerciseCard = memo(function ExerciseCard({ id }: { id: number }): 
     const entry = exercises.find((exercise) => exercise.id === id);
     if (!entry) return null;
     const { sets, ...rest } = entry;
-    const letter =
-      entry.superset === null ? null : supersetLetters(exercises)[exercises.indexOf(entry)];
-    return { ...rest, letter, setIds: sets.map((set) => set.id) };
+    const supersetLabel =
+      entry.superset === null ? null : getSupersetLabels(exercises)[exercises.indexOf(entry)];
+    return { ...rest, supersetLabel, setIds: sets.map((set) => set.id) };
   });
   if (!card) return null;
   const exercise = catalog.exercise(card.exerciseId);
@@ -44,12 +44,12 @@ export const ExerciseCard = memo(function ExerciseCard({ id }: { id: number }): 
       style={[
         styles.card,
         { marginHorizontal: space[gutter] },
-        !!card.letter && { borderColor: accent },
+        !!card.supersetLabel && { borderColor: accent },
       ]}
     >
-      {card.letter && (
+      {card.supersetLabel && (
         <Row>
-          <Badge icon="link" label={`Superset ${card.letter}`} />
+          <Badge icon="link" label={card.supersetLabel} />
         </Row>
       )}
       <ExerciseHeading

@@ -1,33 +1,30 @@
 import { useState, type ReactNode } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { finishSession, type SessionResult } from '../../actions/workout';
+import type { SessionResult } from '../../actions/workout';
 import { useTerms } from '../../theme/useTerms';
-import { Button, ConfirmSheet, Text } from '../../ui';
+import { Button, ConfirmSheet, Row, Text } from '../../ui';
 import { formatCount } from '../../utils/format';
-import { useAction, useLogError, useServices } from '../data';
 import { countSets } from './loggerState';
+import { useFinishSession } from './useFinishSession';
 import { useLogger, useLoggerState } from './useLogger';
 
-export function FinishButton({
-  onFinished,
-}: {
+interface FinishButtonProps {
+  /** A button to the left of Finish. */
+  leading: ReactNode;
   onFinished(result: SessionResult): void;
-}): ReactNode {
+}
+
+export function FinishButton({ leading, onFinished }: FinishButtonProps): ReactNode {
   const logger = useLogger();
   const { term } = useTerms();
-  const { restAlert } = useServices();
-  const logError = useLogError('background');
   const typing = useKeyboardState((keyboard) => keyboard.isVisible);
   const hasWork = useLoggerState(
     ({ session }) => countSets(session).ticked > 0 || !!session.rest?.timedSetId,
   );
   // Above 0 while the user is asked whether to drop that many.
   const [unticked, setUnticked] = useState(0);
-  const finish = useAction(finishSession, (result) => {
-    restAlert.cancel().catch(logError);
-    if (result) onFinished(result);
-  });
+  const finish = useFinishSession(onFinished);
 
   async function askOrFinish(): Promise<void> {
     if (!(await logger.stopCountdown())) return;
@@ -45,7 +42,10 @@ export function FinishButton({
           Tick each set once you have done it.
         </Text>
       )}
-      <Button label="Finish" disabled={!hasWork} busy={finish.busy} onPress={askOrFinish} />
+      <Row gap="sm">
+        {leading}
+        <Button grow label="Finish" disabled={!hasWork} busy={finish.busy} onPress={askOrFinish} />
+      </Row>
       {unticked > 0 && (
         <ConfirmSheet
           title={`Finish this ${term('workout')}?`}

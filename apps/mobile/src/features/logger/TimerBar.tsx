@@ -1,17 +1,11 @@
-import { REST_STEP_SECONDS, formatClock, isTimerStale, type Rest } from '@tokkun/rules';
-import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
-import { memo, useDeferredValue, useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { REST_STEP_SECONDS, formatClock, type Rest } from '@tokkun/rules';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 
-import { adjustRest, skipRest } from '../../actions/workout';
+import { adjustRest, resumeCountdown, skipRest } from '../../actions/workout';
 import { Button, Ring, Row, Stack, Text } from '../../ui';
-import { useAudio, useCountdownCue } from '../audio';
-import { useServices } from '../data';
-import type { Logger } from './loggerStore';
 import { RestReminderOffer } from './RestReminderOffer';
-import { useSecondsLeft } from './TimeLeft';
 import { useLogger, useLoggerState } from './useLogger';
-import { timerAlertText } from './useTimerAlert';
+import { useRunningTimer } from './useRunningTimer';
 
 export function TimerBar(): ReactNode {
   // A countdown must not run out and tick its set while the user is asked about it.
@@ -29,37 +23,23 @@ export function TimerBar(): ReactNode {
   );
 }
 
-async function endTimer(logger: Logger, timer: Rest): Promise<void> {
-  AccessibilityInfo.announceForAccessibility(timerAlertText(timer).title);
-  if (timer.timedSetId !== null) await logger.tick(timer.timedSetId);
-  // Clears a timer that has run out, and spares one that a tick has started since.
-  await logger.edit(adjustRest, 0);
-  await notificationAsync(NotificationFeedbackType.Success);
-}
-
 function RunningTimer({ timer }: { timer: Rest }): ReactNode {
   const logger = useLogger();
-  const { clock } = useServices();
-  const { playSound } = useAudio();
-  const left = useSecondsLeft(timer);
-  const over = left === 0;
+  const left = useRunningTimer(timer);
   const resting = timer.timedSetId === null;
-  useCountdownCue(left);
-  useEffect(() => {
-    if (!over) return;
-    if (resting && !isTimerStale(timer, clock.now())) playSound('restEnd');
-    void endTimer(logger, timer);
-  }, [over, resting, logger, timer, clock, playSound]);
+  const isPaused = timer.pausedAt !== null;
+  const countdownLabel = isPaused ? 'Paused' : 'Keep going';
 
   return (
     <Row gap="sm" role="group" aria-label={resting ? 'Rest' : 'Countdown'}>
       <Ring size={36} width={5} fraction={left / timer.seconds} />
       <Stack grow>
-        <Text variant="label">{resting ? 'Rest' : 'Keep going'}</Text>
+        <Text variant="label">{resting ? 'Rest' : countdownLabel}</Text>
         <Text role="timer" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1}>
           {formatClock(left)}
         </Text>
       </Stack>
+      {isPaused && <Button small label="Resume" onPress={() => logger.edit(resumeCountdown)} />}
       <TimerControls resting={resting} />
     </Row>
   );

@@ -1,6 +1,7 @@
 import {
   isWarmUpOrStretch,
   liveRecords,
+  type Advice,
   type RecordKind,
   type Removal,
   type Rest,
@@ -17,7 +18,10 @@ export type ExerciseSheetName =
 export type OpenSheet =
   | { of: 'workout'; name: WorkoutSheetName }
   | { of: 'exercise'; name: ExerciseSheetName; id: number }
-  | { of: 'set'; name: 'menu' | 'plates'; id: number };
+  | { of: 'set'; name: 'menu' | 'plates'; id: number }
+  | { of: 'player'; name: 'menu' | 'finish' | 'abandon' }
+  | { of: 'player'; name: 'pain'; id: number }
+  | { of: 'player'; name: 'version'; id: number; advice: Advice };
 
 export type CountdownChoice = 'log' | 'discard' | 'resume';
 

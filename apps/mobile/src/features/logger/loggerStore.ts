@@ -109,8 +109,12 @@ export async function openLogger(
     }
     const ticked = await tickSet(account, setId, before.rest);
     if (!ticked) return false;
-    const ticks = [...before.ticks, { tickedAt: ticked.tickedAt, seconds: ticked.set.seconds }];
-    const after = { ...withSets(before, [ticked.set]), rest: ticked.rest, ticks };
+    const ticks = [
+      ...before.ticks,
+      { setId, tickedAt: ticked.tickedAt, seconds: ticked.set.seconds },
+    ];
+    const skips = before.skips.filter((skip) => skip.setId !== setId);
+    const after = { ...withSets(before, [ticked.set]), rest: ticked.rest, ticks, skips };
     const next = findNextSet(after.exercises, setId);
     store.setState({
       session: after,

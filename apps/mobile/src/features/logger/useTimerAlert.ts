@@ -22,7 +22,7 @@ export function useTimerAlert(logger: Logger): void {
       const { rest } = logger.getState().session;
       const secondsLeft = restSecondsLeft(rest, clock.now());
       const request =
-        rest && secondsLeft > 0 && settings.getState().restReminder !== 'off'
+        rest?.pausedAt === null && secondsLeft > 0 && settings.getState().restReminder !== 'off'
           ? restAlert.schedule(secondsLeft, timerAlertText(rest))
           : restAlert.cancel();
       request.catch(logError);

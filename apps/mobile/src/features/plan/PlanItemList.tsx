@@ -1,5 +1,5 @@
 import type { Equipment } from '@tokkun/contract';
-import { formatSeconds, groupBySuperset, type PlanItem } from '@tokkun/rules';
+import { formatSeconds, getSupersetName, groupBySuperset, type PlanItem } from '@tokkun/rules';
 import type { ReactNode } from 'react';
 
 import type { NextTarget } from '../../queries/plan/readNextTargets';
@@ -53,7 +53,7 @@ function RoundsRow({ group, restSeconds }: { group: PlanItem[]; restSeconds: num
     <ListRow
       icon="repeat"
       tone="accent"
-      title={`${group.length > 2 ? 'Circuit' : 'Superset'} · ${formatCount(roundCount, 'round')}`}
+      title={`${getSupersetName(group.length)} · ${formatCount(roundCount, 'round')}`}
       subtitle={`One set of each${restSeconds > 0 ? `, then rest ${formatSeconds(restSeconds)}` : ' in turn'}`}
     />
   );

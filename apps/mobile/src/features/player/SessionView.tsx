@@ -1,0 +1,66 @@
+import { findCurrentSetId } from '@tokkun/rules';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+
+import { changeSettings } from '../../actions/changeSettings';
+import type { SessionResult } from '../../actions/workout';
+import { Button } from '../../ui';
+import { useAccount, useReportFailure, useSettings } from '../data';
+import { countSets } from '../logger/loggerState';
+import { SetRows } from '../logger/SetRows';
+import { useLogger, useLoggerState } from '../logger/useLogger';
+import { GuidedOffer } from './GuidedOffer';
+import { Player } from './Player';
+
+/** Scrolls the rows to the player's set when the user comes from the player. */
+function useRevealCurrentSet(isGuided: boolean): void {
+  const logger = useLogger();
+  const { catalog } = useAccount();
+  const wasGuided = useRef(false);
+  useEffect(() => {
+    const setId = findCurrentSetId(logger.getState().session, catalog.getState().exercise);
+    if (wasGuided.current && !isGuided && setId) logger.setState({ spotlight: { setId } });
+    wasGuided.current = isGuided;
+  }, [isGuided, logger, catalog]);
+}
+
+/** Switches between the player and the rows. Workouts remember the view; missions open guided. */
+export function SessionView({
+  onFinished,
+}: {
+  onFinished(result: SessionResult): void;
+}): ReactNode {
+  const account = useAccount();
+  const reportFailure = useReportFailure();
+  const { workoutView } = useSettings();
+  const { isMission, hasSets, isOffered } = useLoggerState(({ session }) => {
+    const { ticked, total } = countSets(session);
+    return {
+      isMission: session.kind === 'mission',
+      hasSets: total > 0,
+      isOffered: workoutView === 'unasked' && session.kind === 'planned' && ticked === 0,
+    };
+  });
+  const [isGuided, setIsGuided] = useState(isMission || (workoutView === 'guided' && hasSets));
+  useRevealCurrentSet(isGuided);
+
+  function selectView(view: 'guided' | 'rows'): void {
+    setIsGuided(view === 'guided');
+    if (!isMission) changeSettings(account, { workoutView: view }).catch(reportFailure);
+  }
+  const showPlayer = (): void => selectView('guided');
+  const showRows = (): void => selectView('rows');
+
+  if (isGuided) return <Player onShowRows={showRows} onFinished={onFinished} />;
+  return (
+    <SetRows
+      offer={isOffered && <GuidedOffer onAccept={showPlayer} onDecline={showRows} />}
+      viewSwitch={
+        hasSets &&
+        !isOffered && (
+          <Button label="Guide me" icon="play" variant="secondary" onPress={showPlayer} />
+        )
+      }
+      onFinished={onFinished}
+    />
+  );
+}

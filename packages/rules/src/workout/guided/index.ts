@@ -1,0 +1,4 @@
+export * from './adjustment';
+export * from './playOrder';
+export * from './step';
+export * from './stepValue';
