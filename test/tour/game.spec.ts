@@ -20,10 +20,15 @@ test('tour: a new trainee’s game', async ({ app, page, inspect }) => {
   await app.tap(/^Morning wake-up/);
   await inspect('mission-preview');
   await app.tap('Start');
+  for (let position = 2; position <= 4; position += 1) {
+    await app.tap('Skip set');
+    await expect(app.text(`Exercise ${position} of`)).toBeVisible();
+  }
   await app.tap('Pause');
-  for (let skipped = 0; skipped < 3; skipped += 1) await app.tap('Skip');
   await inspect('mission-player');
+  await app.tap('More options');
   await app.tap('Abandon');
+  await expect(app.button('Keep training')).toBeVisible();
   await app.tap('Abandon', page.getByRole('dialog'));
   await expect(game.heading('Patrols (easy sessions)')).toBeVisible();
   await app.tap('Back');

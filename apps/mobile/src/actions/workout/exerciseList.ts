@@ -92,6 +92,15 @@ export function swapSessionExercise(
     if (started) {
       const sets = times(setCount, () => getContinuationSet(started));
       await insertNewSets(sql, account, session, { exercise: started, sets });
+    } else if (session.kind === 'mission' && replacement.logging === old.logging) {
+      // A mission has no targets, and keeps its set lengths and its pace.
+      const sets = times(setCount, () => ({
+        ...EMPTY_SET,
+        seconds: old.sets.at(-1)?.seconds ?? null,
+      }));
+      await insertExercisesAt(sql, account, session, session.exercises.indexOf(old) + 1, [
+        { exerciseId, sets, restSeconds: old.restSeconds, ignoresSavedRest: true },
+      ]);
     } else {
       const target =
         remaining && !sharedTarget
