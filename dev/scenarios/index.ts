@@ -14,6 +14,7 @@ import {
   type Instant,
 } from '@tokkun/rules';
 
+import { seedFatLoss } from './body';
 import { playWeeks, type WeekKind } from './history';
 import { GYM_BEGINNER, GYM_REGULAR, HOME_BEGINNER, onboard, onboardWeeksAgo } from './onboarding';
 import { exerciseOf, logSession, type Trainee } from './sessions';
@@ -120,6 +121,11 @@ export const scenarios = {
   'six-months': scenario('Six months in', async (trainee, now) => {
     await onboardWeeksAgo(trainee, GYM_BEGINNER, 26);
     await playWeeks(trainee, localDateOf(now), REAL_LIFE);
+  }),
+
+  'fat-loss': scenario('Ten weeks of weigh-ins and runs', async (trainee, now) => {
+    await onboardWeeksAgo(trainee, { ...HOME_BEGINNER, goal: 'fat-loss' }, 10);
+    await seedFatLoss(trainee, localDateOf(now));
   }),
 
   lapsed: scenario('Two months, then ten days away', async (trainee, now) => {

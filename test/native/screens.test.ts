@@ -29,6 +29,7 @@ const openHistory = (app: App) => openProgress(app, 'History');
 const STEPS_BY_ROUTE: Record<string, Step[]> = {
   Battles: [selectTab('Raids')],
   Bestiary: [(app) => openBattles(app, 'boss'), /^Bestiary/],
+  Body: [selectTab('Progress'), 'Body'],
   ChangeWorld: [selectTab('Profile'), /^Change world/],
   Chapter: [(app) => openBattles(app, 'story'), /^Nights, Some Lifting/],
   Credits: [openSettings, /^Credits/],

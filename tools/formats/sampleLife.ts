@@ -1,5 +1,6 @@
 import { DEFAULT_HERO } from '@tokkun/art';
 import type { Equipment } from '@tokkun/contract';
+import { saveMeasurement, saveMeasurementGoal } from '@tokkun/mobile/src/actions/body';
 import { changeSettings } from '@tokkun/mobile/src/actions/changeSettings';
 import { saveHero } from '@tokkun/mobile/src/actions/game/changeHero';
 import { claimBoss } from '@tokkun/mobile/src/actions/game/claims';
@@ -62,6 +63,8 @@ export async function seedSampleAccount(trainee: Trainee): Promise<void> {
   await onboard(trainee, GYM_BEGINNER);
   await changeSettings(trainee, { unit: 'lb', reminderTime: '07:30' });
   await importSample(trainee);
+  await saveMeasurement(trainee, { kind: 'weight', day: trainee.today(), value: toKg(181, 'lb') });
+  await saveMeasurementGoal(trainee, 'weight', toKg(170, 'lb'));
   await beatBoss(trainee);
   await saveHero(trainee, { ...DEFAULT_HERO, name: 'Zoë 蓮', gearIds: ['cheek-plaster'] });
   await rollPeriods(trainee);

@@ -1,6 +1,7 @@
 export * from './access';
 export * from './body';
 export * from './calendar';
+export * from './comparison';
 export * from './game';
 export * from './plan';
 export * from './routines';

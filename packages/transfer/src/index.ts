@@ -12,3 +12,4 @@ export { SOURCE_NAMES, SOURCES, type Source } from './table/columns';
 export { DATE_ORDERS, type DateOrder } from './values/dates';
 export { nameKeyOf, shortened } from './values/text';
 export * from './writeCsv';
+export * from './writeMeasurementsCsv';

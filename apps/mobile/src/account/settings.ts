@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 export const settingsSchema = z.object({
   unit: z.enum(UNITS).default('kg'),
+  isBodyShown: z.boolean().default(true),
   /** HH:MM, or null while reminders are off. */
   reminderTime: z.iso.time({ precision: -1 }).nullable().default(null),
   /** The time that the training reminder returns to when it is switched back on. */

@@ -1,5 +1,5 @@
 import type { LoggingKind } from '@tokkun/contract';
-import type { ExerciseSummary, Instant, LocalDate, SessionSet } from '@tokkun/rules';
+import type { DatedSummary, LocalDate, SessionSet } from '@tokkun/rules';
 
 import type { Sql } from './database';
 import type { RawRow } from './defineTable';
@@ -8,13 +8,7 @@ import { selectRows } from './rows';
 import { decodeSet } from './setRepo';
 import { exerciseSummariesTable, setsTable, type ExerciseSummaryRow } from './tables';
 
-/** One exercise in one workout, as a point on its charts. */
-export interface TrendPoint extends ExerciseSummary {
-  startedAt: Instant;
-  day: LocalDate;
-}
-
-function toTrendPoint({ startedAt, day, summary }: ExerciseSummaryRow): TrendPoint {
+export function toDatedSummary({ startedAt, day, summary }: ExerciseSummaryRow): DatedSummary {
   return { startedAt, day, ...summary };
 }
 
@@ -23,7 +17,7 @@ export async function readRecentTrend(
   sql: Sql,
   exerciseId: string,
   count: number,
-): Promise<TrendPoint[]> {
+): Promise<DatedSummary[]> {
   const rows = await selectRows(
     sql,
     exerciseSummariesTable,
@@ -31,37 +25,43 @@ export async function readRecentTrend(
     exerciseId,
     count,
   );
-  return rows.map(toTrendPoint).reverse();
+  return rows.map(toDatedSummary).reverse();
 }
 
 /**
- * The whole history at a fixed cost, oldest first: one index seek at each of `steps` even steps
- * from the first workout to the last, and the workouts that hold a record.
+ * The whole history at a fixed cost, oldest first. Past `maxCount` workouts it is a sample: the
+ * newest `recentCount`, the record holders, and one index seek at each step through the rest. A step
+ * divides the time that remains, so a long gap costs only one.
  */
 export async function readSampledTrend(
   sql: Sql,
   exerciseId: string,
-  steps: number,
-): Promise<TrendPoint[]> {
+  { maxCount, recentCount }: { maxCount: number; recentCount: number },
+): Promise<DatedSummary[]> {
   const ofExercise = 'FROM exercise_summaries WHERE exercise_id = ?1';
   const rows = await sql.all<RawRow>(
     `WITH RECURSIVE
-       step (number) AS (SELECT 0 UNION ALL SELECT number + 1 FROM step WHERE number < ?2),
-       span (earliest, latest) AS MATERIALIZED (
-         SELECT (SELECT min(started_at) ${ofExercise}), (SELECT max(started_at) ${ofExercise})),
+       recent (id, time) AS MATERIALIZED (
+         SELECT session_id, started_at ${ofExercise} ORDER BY started_at DESC, session_id DESC
+         LIMIT iif((SELECT count(*) FROM (SELECT 1 ${ofExercise} LIMIT ?2 + 1)) > ?2, ?3, ?2)),
+       step (time, end_time, remaining) AS (
+         SELECT (SELECT min(started_at) ${ofExercise}), (SELECT min(time) FROM recent), ?2 - ?3
+         UNION ALL
+         SELECT (SELECT min(started_at) ${ofExercise}
+           AND started_at >= time + (end_time - time) / remaining), end_time, remaining - 1
+         FROM step WHERE remaining > 1 AND time < end_time),
        chosen (id) AS (
-         SELECT (SELECT session_id ${ofExercise}
-           AND started_at <= earliest + (latest - earliest) * number / ?2
-           ORDER BY started_at DESC, session_id DESC LIMIT 1)
-         FROM span, step
+         SELECT (SELECT min(session_id) ${ofExercise} AND started_at = time) FROM step
+         UNION SELECT id FROM recent
          UNION SELECT session_id FROM records WHERE exercise_id = ?1)
      SELECT ${exerciseSummariesTable.columns} FROM chosen
      CROSS JOIN exercise_summaries ON session_id = chosen.id AND exercise_id = ?1
      ORDER BY started_at, session_id`,
     exerciseId,
-    steps,
+    maxCount,
+    recentCount,
   );
-  return rows.map(exerciseSummariesTable.decode).map(toTrendPoint);
+  return rows.map(exerciseSummariesTable.decode).map(toDatedSummary);
 }
 
 /** An exercise that came up twice in a workout has two of these. */

@@ -31,14 +31,18 @@ export function insertSummaries(
   return insertRows(sql, exerciseSummariesTable, rows);
 }
 
-/** Gives the exercises that those sessions held. */
-export async function deleteSummaries(sql: Sql, sessionIds: readonly number[]): Promise<string[]> {
-  const rows = await sql.all<{ exerciseId: string }>(
+/** A summary that was inserted or deleted. */
+export interface SummaryChange {
+  exerciseId: string;
+  day: LocalDate;
+}
+
+export function deleteSummaries(sql: Sql, sessionIds: readonly number[]): Promise<SummaryChange[]> {
+  return sql.all(
     `DELETE FROM exercise_summaries WHERE session_id ${IN_LIST}
-     RETURNING exercise_id AS exerciseId`,
+     RETURNING exercise_id AS exerciseId, day`,
     JSON.stringify(sessionIds),
   );
-  return rows.map((row) => row.exerciseId);
 }
 
 type PerformanceRow = RawRow & {

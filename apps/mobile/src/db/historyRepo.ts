@@ -8,6 +8,7 @@ import uniq from 'lodash/uniq';
 
 import type { SqlValue } from '../services/sqlite';
 import type { Sql } from './database';
+import { EARNS_TROPHY } from './recordRepo';
 
 /** Pages go on from a place, not an offset, so that the oldest costs no more than the newest. */
 export interface HistoryPlace {
@@ -41,7 +42,8 @@ async function readWhere(sql: Sql, clauses: string, ...params: SqlValue[]): Prom
   const rows = await sql.all<WorkoutRow>(
     `SELECT sessions.id AS sessionId, kind, name, sessions.day, started_at AS startedAt,
        ended_at AS endedAt, set_count AS setCount, volume_kg AS volumeKg, xp, damage,
-       (SELECT count(*) FROM records WHERE records.session_id = sessions.id) AS recordCount,
+       (SELECT count(*) FROM records
+        WHERE records.session_id = sessions.id AND ${EARNS_TROPHY}) AS recordCount,
        (SELECT json_group_array(exercise_id ORDER BY ${IS_WARM_UP_OR_STRETCH}, position)
         FROM session_exercises entry WHERE entry.session_id = sessions.id) AS exerciseIds
      FROM sessions LEFT JOIN session_credits credit ON credit.session_id = sessions.id

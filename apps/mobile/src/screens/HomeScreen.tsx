@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { WeighInButton } from '../features/body/WeighInButton';
 import { CharacterCard } from '../features/character/CharacterCard';
 import { Loaded, useRead } from '../features/data';
 import { CastLine } from '../features/hero/CastLine';
@@ -16,7 +17,14 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen
       hasBackdrop={false}
-      hero={read.data && <CharacterCard character={read.data.character} mood={read.data.mood} />}
+      hero={
+        read.data && (
+          <Stack>
+            <CharacterCard character={read.data.character} mood={read.data.mood} />
+            <WeighInButton />
+          </Stack>
+        )
+      }
     >
       <Loaded read={read}>
         {(home) => (

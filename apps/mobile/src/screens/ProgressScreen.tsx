@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { useSettings } from '../features/data';
 import { HistoryList } from '../features/history/HistoryList';
 import { Overview } from '../features/progress/Overview';
 import { RecordList } from '../features/progress/RecordList';
@@ -15,6 +16,7 @@ const SECTIONS = [
 
 export function ProgressScreen({ navigation }: TabProps<'Progress'>): ReactNode {
   const [section, setSection] = useState<(typeof SECTIONS)[number]['value']>('overview');
+  const { isBodyShown } = useSettings();
   return (
     <Screen
       ownScroll={section !== 'overview'}
@@ -23,11 +25,20 @@ export function ProgressScreen({ navigation }: TabProps<'Progress'>): ReactNode 
           <PageTitle
             title="Progress"
             right={
-              <IconButton
-                icon="search"
-                label="Find an exercise"
-                onPress={() => navigation.navigate('Library')}
-              />
+              <>
+                {isBodyShown && (
+                  <IconButton
+                    icon="scale-outline"
+                    label="Body"
+                    onPress={() => navigation.navigate('Body', { kind: 'weight' })}
+                  />
+                )}
+                <IconButton
+                  icon="search"
+                  label="Find an exercise"
+                  onPress={() => navigation.navigate('Library')}
+                />
+              </>
             }
           />
           <Segmented label="Progress" options={SECTIONS} value={section} onChange={setSection} />

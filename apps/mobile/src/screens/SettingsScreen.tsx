@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { BodySettings } from '../features/body/BodySettings';
 import { useServices } from '../features/data';
 import { AccountSection } from '../features/settings/AccountSection';
 import { ErrorLogRow } from '../features/settings/ErrorLogRow';
@@ -16,6 +17,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
     <Screen header={<Header title="Settings" />}>
       <ReminderSection />
       <SoundSection />
+      <BodySettings />
       <DataSection />
       <SubscriptionSection />
       <AccountSection />

@@ -16,6 +16,9 @@ export function formatDate(date: LocalDate, pattern = 'ddd D MMM YYYY'): string 
   return moment.utc(date).format(pattern);
 }
 
+/** "2 Mar 2026" */
+export const formatShortDate = (date: LocalDate): string => formatDate(date, 'D MMM YYYY');
+
 export const weekdayName = (weekday: Weekday): string => moment.weekdays((weekday + 1) % 7);
 export const shortWeekdayName = (weekday: Weekday): string =>
   moment.weekdaysShort((weekday + 1) % 7);

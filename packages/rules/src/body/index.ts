@@ -1,1 +1,4 @@
+export * from './goals';
+export * from './input';
 export * from './measurements';
+export * from './trend';

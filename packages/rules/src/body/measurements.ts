@@ -15,6 +15,16 @@ export const MEASUREMENT_KINDS = [
 ] as const;
 export type MeasurementKind = (typeof MEASUREMENT_KINDS)[number];
 
+export const MEASUREMENT_NAMES: Record<MeasurementKind, string> = {
+  weight: 'Weight',
+  'body-fat': 'Body fat',
+  waist: 'Waist',
+  hips: 'Hips',
+  chest: 'Chest',
+  arm: 'Arm',
+  thigh: 'Thigh',
+};
+
 /** There is at most one of each kind a day. */
 export interface Measurement {
   kind: MeasurementKind;

@@ -17,3 +17,11 @@ export function isPlanWeekComplete(calendar: TrainingCalendar, date: LocalDate):
     (isTrainingRequired(calendar, day) && !isBeforeFirstDay(calendar, day));
   return doneDays.length >= MIN_WORKOUTS_PER_WEEK && !otherDays.some(hasWorkout);
 }
+
+/** The workouts that the plan asks for in the week of `date`, done or not. */
+export function countPlannedWorkouts(calendar: TrainingCalendar, date: LocalDate): number {
+  return listDates(mondayOf(date), sundayOf(date)).filter(
+    (day) =>
+      !isBeforeFirstDay(calendar, day) && !['rest', 'paused'].includes(getDayStatus(calendar, day)),
+  ).length;
+}

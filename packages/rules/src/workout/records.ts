@@ -1,13 +1,13 @@
-import type { LoggingKind } from '@tokkun/contract';
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 
 import type { Instant, LocalDate } from '../calendar';
-import { formatSeconds, formatWeight } from './format';
-import type { LoggedExercise, LoggedSet, SessionSet, Unit } from './model';
-import { isWorkingSet, liftedKg } from './summary';
+import { RACES, RACE_KINDS, isRaceKind, summarizeDistance } from './distanceSummary';
+import { formatClock, formatDistance, formatSeconds, formatWeight } from './format';
+import type { LoggedExercise, Unit } from './model';
 
-export const RECORD_KINDS = ['weight', 'reps', 'seconds'] as const;
+/** The first that an exercise has is its headline. */
+export const RECORD_KINDS = ['weight', 'reps', ...RACE_KINDS, 'distance', 'seconds'] as const;
 export type RecordKind = (typeof RECORD_KINDS)[number];
 
 /**
@@ -19,7 +19,7 @@ export const RECORD_MARGIN = 0.05 - 1e-9;
 export interface PersonalRecord {
   exerciseId: string;
   kind: RecordKind;
-  /** Kilograms, reps or seconds. */
+  /** Kilograms, reps, metres or seconds. */
   value: number;
   sessionId: number;
   startedAt: Instant;
@@ -31,13 +31,17 @@ export interface NewRecord extends Pick<PersonalRecord, 'exerciseId' | 'kind' | 
   previous: number | null;
 }
 
-const beats = (value: number, best: number): boolean => value - best >= RECORD_MARGIN;
+export const beatsRecord = (kind: RecordKind, value: number, best: number): boolean =>
+  (isRaceKind(kind) ? best - value : value - best) >= RECORD_MARGIN;
+
 const keyOf = (record: PersonalRecord): string => `${record.exerciseId} ${record.kind}`;
 
 /** Replays sessions' bests in order of time, and gives the holder for each exercise and kind. */
 export function standingRecords(contenders: readonly PersonalRecord[]): PersonalRecord[] {
   return Object.values(groupBy(sortBy(contenders, 'startedAt', 'sessionId'), keyOf)).map((bests) =>
-    bests.reduce((holder, next) => (beats(next.value, holder.value) ? next : holder)),
+    bests.reduce((holder, next) =>
+      beatsRecord(next.kind, next.value, holder.value) ? next : holder,
+    ),
   );
 }
 
@@ -49,7 +53,7 @@ export function newRecords(
   return after.flatMap((record) => {
     const { exerciseId, kind, value } = record;
     const previous = bests.get(keyOf(record)) ?? null;
-    return previous === null || beats(value, previous)
+    return previous === null || beatsRecord(kind, value, previous)
       ? [{ exerciseId, kind, value, previous }]
       : [];
   });
@@ -57,45 +61,27 @@ export function newRecords(
 
 export type RecordValues = Partial<Record<RecordKind, number>>;
 
-function recordValueOf(set: LoggedSet, logging: LoggingKind, kind: RecordKind): number {
-  return kind === 'weight' ? liftedKg(set, logging) : (set[kind] ?? 0);
+/** Over a distance, a longer time may only be a slower one. `entries` are one exercise in a session. */
+export function earnsTrophy(
+  kind: RecordKind,
+  entries: readonly Pick<LoggedExercise, 'logging' | 'sets'>[],
+): boolean {
+  return kind !== 'seconds' || summarizeDistance(entries).bestDistanceMeters === null;
 }
 
-/** The first of a session's exercises with a working set that reached `record`. */
-export function findRecordHolder<Entry extends LoggedExercise>(
-  exercises: readonly Entry[],
-  { exerciseId, kind, value }: PersonalRecord,
-): Entry | undefined {
-  return exercises.find(
-    (entry) =>
-      entry.exerciseId === exerciseId &&
-      entry.sets.some(
-        (set) => isWorkingSet(set) && !beats(value, recordValueOf(set, entry.logging, kind)),
-      ),
-  );
+/** Those of a session's `records` that are announced and counted. */
+export function filterTrophies<Held extends Pick<PersonalRecord, 'exerciseId' | 'kind'>>(
+  records: readonly Held[],
+  exercises: readonly LoggedExercise[],
+): Held[] {
+  const entries = groupBy(exercises, 'exerciseId');
+  return records.filter(({ exerciseId, kind }) => earnsTrophy(kind, entries[exerciseId] ?? []));
 }
 
-/** The ticked sets of one exercise that beat its records and every set before them, by set id. */
-export function liveRecords(
-  sets: readonly SessionSet[],
-  logging: LoggingKind,
-  records: RecordValues,
-): Map<number, RecordKind> {
-  const marks = new Map<number, RecordKind>();
-  const bests = { ...records };
-  for (const set of sets.filter(isWorkingSet)) {
-    for (const kind of RECORD_KINDS) {
-      const value = recordValueOf(set, logging, kind);
-      if (!beats(value, bests[kind] ?? 0)) continue;
-      bests[kind] = value;
-      if (!marks.has(set.id)) marks.set(set.id, kind);
-    }
-  }
-  return marks;
-}
-
-/** "65 kg", "12 reps", "1:30" */
+/** "65 kg", "12 reps", "1:30", "8 km", "5 km in 25:25" */
 export function formatRecord(kind: RecordKind, value: number, unit: Unit): string {
+  if (isRaceKind(kind)) return `${RACES[kind].name} in ${formatClock(value)}`;
+  if (kind === 'distance') return formatDistance(value, unit);
   if (kind === 'weight') return formatWeight(value, unit);
   return kind === 'seconds' ? formatSeconds(value) : `${value} ${value === 1 ? 'rep' : 'reps'}`;
 }

@@ -18,14 +18,17 @@ const CLOCK_PREFIX = /^\d+(:[0-5]\d)?:[0-5]?$/;
 
 const isRequired = (field: SetField): boolean => field === 'reps' || field === 'seconds';
 
+/** Takes a point or a comma. NaN for any other text. */
+export const parseDecimal = (text: string): number =>
+  DECIMAL.test(text) ? Number(text.replace(',', '.')) : NaN;
+
 function readNumber(field: SetField, text: string, unit: Unit): number {
   if (field === 'seconds' && CLOCK.test(text)) {
     return text.split(':').reduce((total, part) => total * 60 + Number(part), 0);
   }
   // "3.00" as a time could mean three minutes or three seconds.
   if (field === 'reps' || field === 'seconds') return INTEGER.test(text) ? Number(text) : NaN;
-  const ungrouped = text.replace(THOUSANDS_SEPARATORS[field], '$1');
-  const typed = DECIMAL.test(ungrouped) ? Number(ungrouped.replace(',', '.')) : NaN;
+  const typed = parseDecimal(text.replace(THOUSANDS_SEPARATORS[field], '$1'));
   return field === 'weightKg' ? toKg(typed, unit) : toMeters(typed, unit);
 }
 

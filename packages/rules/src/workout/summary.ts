@@ -5,6 +5,7 @@ import min from 'lodash/min';
 import sumBy from 'lodash/sumBy';
 
 import { totalWork, type Work } from '../game/work';
+import { summarizeDistance, type DistanceSummary } from './distanceSummary';
 import type { LoggedExercise, LoggedSet, SetValues } from './model';
 
 /** Past this, a set says more about endurance than about one heavy lift. */
@@ -56,7 +57,7 @@ export function workOf(exercises: readonly Pick<LoggedExercise, 'stat' | 'sets'>
 }
 
 /** One exercise in one session. The bests are of working sets, and null where there is none. */
-export interface ExerciseSummary {
+export interface ExerciseSummary extends DistanceSummary {
   exerciseId: string;
   bestWeightKg: number | null;
   bestReps: number | null;
@@ -85,6 +86,7 @@ export function summarizeExercises(exercises: readonly LoggedExercise[]): Exerci
       leastHelpKg: min(assisted.map(({ set }) => set.weightKg ?? 0)) ?? null,
       volumeKg: volumeOf(entries),
       workingSets: sets.length,
+      ...summarizeDistance(entries),
     };
   });
 }

@@ -9,6 +9,7 @@ import { readHistoryPage, readSessionDetail } from '../../queries/progress/histo
 import { readMonth, readOverview } from '../../queries/progress/overview';
 import { readRecordsByExercise } from '../../queries/progress/records';
 
+const RELEASED_RECORD_KINDS = ['weight', 'reps', 'seconds'];
 const SET_FIELDS = ['reps', 'weightKg', 'seconds', 'distanceMeters', 'warmUp', 'effort'];
 const PLAN_ITEM_FIELDS = [
   'exerciseId',
@@ -78,6 +79,7 @@ export async function readFacts(account) {
     workouts: await Promise.all(history.map(({ sessionId }) => readWorkout(account, sessionId))),
     records: (await readRecordsByExercise(account))
       .flatMap(({ records }) => records)
+      .filter(({ kind }) => RELEASED_RECORD_KINDS.includes(kind))
       .map(({ exerciseId, kind, value, day }) => `${exerciseId} ${kind} ${value} ${day}`)
       .sort(),
     fights: fights.map((fight) =>

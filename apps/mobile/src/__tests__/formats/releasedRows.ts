@@ -11,6 +11,7 @@ const PLAN_DAYS = `SELECT day.value ->> 'weekday' AS weekday, routines.id AS rou
 const ROW_QUERIES: Record<number, Record<string, string>> = {
   4: {
     training: `SELECT *, (SELECT count(*) FROM (${PLAN_DAYS})) AS days_per_week FROM training`,
+    records: "SELECT * FROM records WHERE kind IN ('weight', 'reps', 'seconds')",
     plan_days: PLAN_DAYS,
     plan_items: `SELECT * FROM routine_items JOIN (${PLAN_DAYS}) USING (routine_id)`,
     schedules: `SELECT since,

@@ -1,4 +1,5 @@
 import {
+  filterTrophies,
   newRecords,
   standingRecords,
   summarizeExercises,
@@ -14,6 +15,7 @@ import type { Sql } from '../../db/database';
 import {
   deleteSummaries,
   insertSummaries,
+  type SummaryChange,
   type SummarizedSession,
 } from '../../db/exerciseSummaryRepo';
 import { readRecordContenders, replaceRecords } from '../../db/recordRepo';
@@ -23,6 +25,7 @@ import {
   type NewSession,
   type SessionTotals,
 } from '../../db/sessionRepo';
+import { refreshMonthlyTotals } from '../../db/totalsRepo';
 
 // These run inside the caller's transaction. They keep what is derived from sets (totals,
 // summaries and records) true, and leave the game alone.
@@ -37,24 +40,39 @@ export function totalsOf(exercises: readonly LoggedExercise[]): SessionTotals {
   return { setCount: sumBy(exercises, ({ sets }) => sets.length), volumeKg: volumeOf(exercises) };
 }
 
-/** Works out these exercises' records afresh, and gives those that are better than before. */
-async function refreshRecords(sql: Sql, exerciseIds: readonly string[]): Promise<NewRecord[]> {
-  const ids = uniq(exerciseIds);
+/** Recomputes the months and records that `changes` affect, and returns the improved records. */
+async function refreshAggregates(
+  sql: Sql,
+  changes: readonly SummaryChange[],
+): Promise<NewRecord[]> {
+  await refreshMonthlyTotals(
+    sql,
+    changes.map(({ day }) => day),
+  );
+  const ids = uniq(changes.map(({ exerciseId }) => exerciseId));
   const standing = standingRecords(await readRecordContenders(sql, ids));
   return newRecords(await replaceRecords(sql, ids, standing), standing);
 }
 
-/** Summarizes stored sessions, then refreshes their exercises' records and those of `alsoFor`. */
+/** Summarizes stored sessions, then refreshes what depends on them and on `deleted`. */
 export async function deriveFromSessions(
   sql: Sql,
   sessions: readonly (SummarizedSession & { exercises: readonly LoggedExercise[] })[],
-  alsoFor: readonly string[] = [],
+  deleted: readonly SummaryChange[] = [],
 ): Promise<NewRecord[]> {
   const rows = sessions.flatMap((session) =>
     summarizeExercises(session.exercises).map((summary) => ({ session, summary })),
   );
   await insertSummaries(sql, rows);
-  return refreshRecords(sql, rows.map(({ summary }) => summary.exerciseId).concat(alsoFor));
+  const inserted = rows.map(({ session, summary }) => ({
+    exerciseId: summary.exerciseId,
+    day: session.day,
+  }));
+  const records = await refreshAggregates(sql, [...inserted, ...deleted]);
+  return filterTrophies(
+    records,
+    sessions.flatMap(({ exercises }) => exercises),
+  );
 }
 
 /** Gives the new ids in the same order. The sessions may be of any age and in any order. */
@@ -79,7 +97,7 @@ export async function insertFinishedSessions(
 }
 
 export async function deleteFinishedSessions(sql: Sql, ids: readonly number[]): Promise<void> {
-  const exerciseIds = await deleteSummaries(sql, ids);
+  const deleted = await deleteSummaries(sql, ids);
   await deleteSessionRows(sql, ids);
-  await refreshRecords(sql, exerciseIds);
+  await refreshAggregates(sql, deleted);
 }

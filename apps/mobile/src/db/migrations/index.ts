@@ -14,6 +14,7 @@ import { ownRoutineColumns } from './012_own_routines';
 import { addBattles } from './013_battles';
 import { measurementTables } from './014_measurements';
 import { guidedColumns } from './015_guided';
+import { addDistanceRecords } from './016_distance';
 
 /** A database's format version is how many of these it has run. Never edit a released one. */
 export const migrations: readonly Migration[] = [
@@ -32,4 +33,5 @@ export const migrations: readonly Migration[] = [
   addBattles,
   measurementTables,
   guidedColumns,
+  addDistanceRecords,
 ];

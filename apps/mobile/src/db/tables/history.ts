@@ -26,6 +26,15 @@ export const exerciseSummariesTable = defineTable<ExerciseSummaryRow>('exercise_
     leastHelpKg: column('least_help_kg'),
     volumeKg: column('volume_kg'),
     workingSets: column('working_sets'),
+    distanceMeters: column('distance_meters'),
+    bestDistanceMeters: column('best_distance_meters'),
+    speed: column('speed'),
+    raceSeconds: columnGroup({
+      'fastest-1k': column('seconds_1k'),
+      'fastest-mile': column('seconds_mile'),
+      'fastest-5k': column('seconds_5k'),
+      'fastest-10k': column('seconds_10k'),
+    }),
   }),
 });
 
@@ -36,6 +45,31 @@ export const recordsTable = defineTable<PersonalRecord>('records', {
   sessionId: column('session_id'),
   startedAt: column('started_at'),
   day: column('day'),
+});
+
+export interface TrainingTotals {
+  /** Without missions. The sums below include them. */
+  workouts: number;
+  missions: number;
+  setCount: number;
+  seconds: number;
+  volumeKg: number;
+  distanceMeters: number;
+}
+
+export interface MonthTotals extends TrainingTotals {
+  /** Its first day. */
+  month: LocalDate;
+}
+
+export const monthlyTotalsTable = defineTable<MonthTotals>('monthly_totals', {
+  month: column('month'),
+  workouts: column('workouts'),
+  missions: column('missions'),
+  setCount: column('set_count'),
+  seconds: column('seconds'),
+  volumeKg: column('volume_kg'),
+  distanceMeters: column('distance_meters'),
 });
 
 /** What the user set for an exercise, kept for the next time it comes up. */

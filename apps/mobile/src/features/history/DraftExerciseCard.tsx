@@ -85,6 +85,7 @@ function DraftSetRow({ draft, set, number, dispatch }: DraftSetRowProps): ReactN
   return (
     <>
       <SetRow
+        exerciseId={draft.exerciseId}
         set={set}
         number={number}
         logging={draft.logging}

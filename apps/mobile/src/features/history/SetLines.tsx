@@ -6,13 +6,16 @@ import { colors, layout, radius } from '../../theme/tokens';
 import { Row, Stack, Text } from '../../ui';
 import { useUnit } from '../data';
 import { SET_TAG_LABELS } from '../logger/setTags';
+import { PaceText } from '../progress/PaceText';
 
 interface SetLinesProps {
-  exercise: Pick<SessionExercise, 'sets' | 'logging' | 'note'>;
+  exercise: Pick<SessionExercise, 'exerciseId' | 'sets' | 'logging' | 'note'>;
 }
 
 /** The sets and the note of one exercise in a finished workout. */
-export function SetLines({ exercise: { sets, logging, note } }: SetLinesProps): ReactNode {
+export function SetLines({
+  exercise: { exerciseId, sets, logging, note },
+}: SetLinesProps): ReactNode {
   const unit = useUnit();
   const numbers = setNumbers(sets);
   return (
@@ -22,7 +25,10 @@ export function SetLines({ exercise: { sets, logging, note } }: SetLinesProps): 
           <Text tone={set.warmUp ? 'flame' : 'muted'} center style={styles.number}>
             {set.warmUp ? 'W' : numbers[index]}
           </Text>
-          <Text grow>{formatSet(set, logging, unit)}</Text>
+          <Stack grow>
+            <Text>{formatSet(set, logging, unit)}</Text>
+            {logging === 'time-distance' && <PaceText exerciseId={exerciseId} set={set} />}
+          </Stack>
           {set.warmUp && <Text variant="caption">Warm-up</Text>}
           {set.tag && <Text variant="caption">{SET_TAG_LABELS[set.tag].name}</Text>}
           {set.effort !== null && <Text variant="caption">RPE {set.effort}</Text>}

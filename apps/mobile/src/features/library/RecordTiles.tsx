@@ -1,41 +1,31 @@
-import { formatRecord, type RecordKind } from '@tokkun/rules';
 import type { ReactNode } from 'react';
 
 import { readExerciseRecords } from '../../queries/library/exerciseHistory';
-import { Card, Icon, Row, Stack, Text } from '../../ui';
-import { formatDate } from '../../utils/format';
-import { Loaded, useRead, useUnit } from '../data';
-
-const RECORD_NAMES: Record<RecordKind, string> = {
-  weight: 'Heaviest',
-  reps: 'Most reps',
-  seconds: 'Longest',
-};
+import { Card, Icon, Row, Text } from '../../ui';
+import { Loaded, useRead } from '../data';
+import { RecordLines } from '../progress/RecordLines';
 
 export function RecordTiles({ exerciseId }: { exerciseId: string }): ReactNode {
-  const unit = useUnit();
   return (
     <Loaded read={useRead(readExerciseRecords, exerciseId)}>
       {(records) => (
         <Card
           role="group"
           aria-label="Your records"
+          gap="sm"
           padding="md"
           tone={records.length > 0 ? 'gold' : undefined}
         >
           {records.length > 0 ? (
-            <Row gap="md">
-              <Icon name="trophy" size={26} tone="gold" />
-              {records.map(({ kind, value, day }) => (
-                <Stack key={kind} grow accessible>
-                  <Text variant="label" tone="gold">
-                    {RECORD_NAMES[kind]}
-                  </Text>
-                  <Text variant="heading">{formatRecord(kind, value, unit)}</Text>
-                  <Text variant="caption">{formatDate(day, 'D MMM YYYY')}</Text>
-                </Stack>
-              ))}
-            </Row>
+            <>
+              <Row gap="sm">
+                <Icon name="trophy" size={16} tone="gold" />
+                <Text variant="label" tone="gold">
+                  Your records
+                </Text>
+              </Row>
+              <RecordLines records={records} />
+            </>
           ) : (
             <Row gap="md">
               <Icon name="trophy-outline" tone="muted" />

@@ -31,9 +31,10 @@ export const LiveSet = memo(function LiveSet({
     const exercise = session.exercises.find(({ id }) => id === sessionExerciseId);
     const set = exercise?.sets.find(({ id }) => id === setId);
     if (!exercise || !set) return null;
-    const { sets, logging } = exercise;
+    const { exerciseId, sets, logging } = exercise;
     const number = setNumbers(sets)[sets.indexOf(set)] ?? 1;
     return {
+      exerciseId,
       set,
       number,
       logging,

@@ -1,5 +1,13 @@
 import type { LoggingKind } from '@tokkun/contract';
-import { LOGGED_FIELDS, fieldText, findSetFault, formatSet, isPartialInput } from '@tokkun/rules';
+import {
+  LOGGED_FIELDS,
+  RACES,
+  fieldText,
+  findSetFault,
+  formatSet,
+  isPartialInput,
+  isRaceKind,
+} from '@tokkun/rules';
 import type { DraftSet, RecordKind, SetField, SetValues, Unit } from '@tokkun/rules';
 import isEmpty from 'lodash/isEmpty';
 import { useState, type ReactNode } from 'react';
@@ -7,11 +15,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, space, withAlpha } from '../../theme/tokens';
 import { FieldError, Icon, Row, Stack, Text } from '../../ui';
+import { PaceText } from '../progress/PaceText';
 import { CountdownButton, SetNumber, Tick, type Countdown } from './SetControls';
 import { columns, fieldName, hasPreviousColumn, setName } from './setLayout';
 import { ValueField } from './ValueField';
 
 export interface SetRowProps {
+  exerciseId: string;
   set: DraftSet;
   /** From `setNumbers`. */
   number: number;
@@ -29,7 +39,13 @@ export interface SetRowProps {
   clock?: ReactNode;
 }
 
+function describeRecordKind(kind: RecordKind): string {
+  if (isRaceKind(kind)) return RACES[kind].name;
+  return kind === 'seconds' ? 'time' : kind;
+}
+
 export function SetRow({
+  exerciseId,
   set,
   number,
   logging,
@@ -94,6 +110,9 @@ export function SetRow({
             />
           )}
         </Row>
+        {logging === 'time-distance' && !hasBadText && (
+          <PaceText exerciseId={exerciseId} set={set} tone="text" center style={styles.lastTime} />
+        )}
         {previous && !hasPreviousColumn(logging) && (
           <Text variant="caption" center style={styles.lastTime}>
             Previous: {formatSet(previous, logging, unit)}
@@ -103,7 +122,7 @@ export function SetRow({
           <View
             accessible
             role="img"
-            aria-label={`New ${record === 'seconds' ? 'time' : record} record`}
+            aria-label={`New ${describeRecordKind(record)} record`}
             style={styles.medal}
           >
             <Icon name="trophy" size={12} tone="onBright" />

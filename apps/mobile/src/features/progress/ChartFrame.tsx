@@ -1,9 +1,13 @@
+import type { LocalDate } from '@tokkun/rules';
+import uniq from 'lodash/uniq';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { CartesianChartTheme } from 'react-native-chart-kit/v2';
 
 import { colors, fonts, typography } from '../../theme/tokens';
 import { usePalette } from '../../theme/WorldProvider';
+import { Row, Text } from '../../ui';
+import { formatShortDate } from '../../utils/format';
 
 const HEIGHT = 170;
 
@@ -31,5 +35,21 @@ export function ChartFrame({ children }: ChartFrameProps): ReactNode {
     >
       {width > 0 && children({ width, height: HEIGHT, theme })}
     </View>
+  );
+}
+
+/** The dates at the two ends of a line chart. */
+export function ChartDates({
+  firstDay,
+  lastDay,
+}: Record<'firstDay' | 'lastDay', LocalDate>): ReactNode {
+  return (
+    <Row aria-hidden justify="space-between">
+      {uniq([firstDay, lastDay]).map((day) => (
+        <Text key={day} variant="caption">
+          {formatShortDate(day)}
+        </Text>
+      ))}
+    </Row>
   );
 }

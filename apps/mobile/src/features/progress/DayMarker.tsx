@@ -8,17 +8,20 @@ import { Icon, Row, Stack, Text } from '../../ui';
 
 const SIZE = 16;
 
+export type CalendarMark = DayMark | 'imported';
+
 /** Each mark has its own shape, so that none depends on colour. */
 const MARKS = {
   trained: { name: 'flame', tone: 'flame', size: SIZE },
+  imported: { name: 'download', tone: 'accent', size: SIZE },
   rest: { name: 'remove', tone: 'muted', size: 12 },
   missed: { name: 'close', tone: 'danger', size: SIZE },
   'made-up': { name: 'checkmark', tone: 'done', size: SIZE },
   paused: { name: 'pause', tone: 'muted', size: 13 },
   planned: { name: 'ellipse-outline', tone: 'accent', size: 13 },
-} satisfies Partial<Record<DayMark, ComponentProps<typeof Icon>>>;
+} satisfies Partial<Record<CalendarMark, ComponentProps<typeof Icon>>>;
 
-export function DayMarker({ mark }: { mark: DayMark }): ReactNode {
+export function DayMarker({ mark }: { mark: CalendarMark }): ReactNode {
   return (
     <Stack align="center" justify="center" style={styles.slot}>
       {mark !== 'blank' && <Icon {...MARKS[mark]} />}
@@ -26,10 +29,13 @@ export function DayMarker({ mark }: { mark: DayMark }): ReactNode {
   );
 }
 
-export function MarkLegend(): ReactNode {
+export function MarkLegend({ hasImports }: { hasImports: boolean }): ReactNode {
+  const marks = (Object.keys(MARKS) as CalendarMark[]).filter(
+    (mark) => hasImports || mark !== 'imported',
+  );
   return (
     <Row aria-hidden wrap gap="sm" justify="center">
-      {(Object.keys(MARKS) as DayMark[]).map((mark) => (
+      {marks.map((mark) => (
         <Row key={mark}>
           <DayMarker mark={mark} />
           <Text variant="caption">{upperFirst(lowerCase(mark))}</Text>

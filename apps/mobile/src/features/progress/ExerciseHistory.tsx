@@ -50,7 +50,7 @@ export function ExerciseHistory({ exercise, onOpenSession }: ExerciseHistoryProp
             </Stack>
             {onOpenSession && <Icon name="chevron-forward" size={16} tone="muted" />}
           </Row>
-          <SetLines exercise={past} />
+          <SetLines exercise={{ ...past, exerciseId: exercise.id }} />
         </Card>
       )}
     />

@@ -12,12 +12,13 @@ import { DayMarker } from './DayMarker';
 
 interface MonthGridProps {
   days: MarkedDay[];
+  importedDays: LocalDate[];
   today: LocalDate;
-  /** Called for any day that is trained or has begun. */
+  /** Called for any day that has a workout or has begun. */
   onOpen(day: LocalDate): void;
 }
 
-export function MonthGrid({ days, today, onOpen }: MonthGridProps): ReactNode {
+export function MonthGrid({ days, importedDays, today, onOpen }: MonthGridProps): ReactNode {
   return (
     <Row wrap align="stretch">
       {WEEKDAYS.map((weekday) => (
@@ -28,7 +29,9 @@ export function MonthGrid({ days, today, onOpen }: MonthGridProps): ReactNode {
       {times(days[0] ? weekdayOf(days[0].day) : 0, (gap) => (
         <View key={gap} style={styles.column} />
       ))}
-      {days.map(({ day, mark }) => {
+      {days.map(({ day, mark: gameMark }) => {
+        const mark = gameMark !== 'trained' && importedDays.includes(day) ? 'imported' : gameMark;
+        const hasWorkout = mark === 'trained' || mark === 'imported';
         const isToday = day === today;
         const cell = {
           'aria-label': compact([
@@ -41,14 +44,14 @@ export function MonthGrid({ days, today, onOpen }: MonthGridProps): ReactNode {
             <View
               style={[styles.tile, mark === 'trained' && styles.trained, isToday && styles.today]}
             >
-              <Text variant="caption" tone={isToday || mark === 'trained' ? 'text' : 'muted'}>
+              <Text variant="caption" tone={isToday || hasWorkout ? 'text' : 'muted'}>
                 {formatDate(day, 'D')}
               </Text>
               <DayMarker mark={mark} />
             </View>
           ),
         };
-        return mark === 'trained' || day <= today ? (
+        return hasWorkout || day <= today ? (
           <Touchable key={day} {...cell} onPress={() => onOpen(day)} />
         ) : (
           <View key={day} {...cell} accessible role="img" />

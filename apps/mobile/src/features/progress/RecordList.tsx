@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatRecord } from '@tokkun/rules';
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { readRecordsByExercise, type ExerciseRecords } from '../../queries/progress/records';
 import { space } from '../../theme/tokens';
-import { ListRow, Notice, Stack, Text } from '../../ui';
-import { formatDate } from '../../utils/format';
-import { Loaded, useCatalog, useRead, useUnit } from '../data';
+import { Card, Icon, Notice, Row, Text } from '../../ui';
+import { Loaded, useCatalog, useRead } from '../data';
 import { ExercisePoster } from '../library/ExercisePoster';
+import { RecordLines } from './RecordLines';
 
 export function RecordList(): ReactNode {
   return (
@@ -33,27 +32,30 @@ export function RecordList(): ReactNode {
   );
 }
 
-function RecordRow({ exerciseId, day, records }: ExerciseRecords): ReactNode {
+function RecordRow({ exerciseId, records }: ExerciseRecords): ReactNode {
   const navigation = useNavigation();
   const exercise = useCatalog().exercise(exerciseId);
-  const unit = useUnit();
-  const [best, ...others] = records.map(({ kind, value }) => formatRecord(kind, value, unit));
   return (
-    <ListRow
-      title={exercise.name}
-      subtitle={formatDate(day, 'D MMM YYYY')}
-      left={<ExercisePoster exercise={exercise} size={44} />}
-      right={
-        <Stack align="flex-end">
-          <Text variant="figure" tone="gold">
-            {best}
+    <View style={styles.cell}>
+      <Card
+        gap="sm"
+        padding="md"
+        onPress={() => navigation.navigate('ExerciseDetail', { exerciseId, section: 'history' })}
+      >
+        <Row gap="md">
+          <ExercisePoster exercise={exercise} size={36} />
+          <Text variant="subtitle" grow>
+            {exercise.name}
           </Text>
-          {others.length > 0 && <Text variant="caption">best {others.join(', ')}</Text>}
-        </Stack>
-      }
-      onPress={() => navigation.navigate('ExerciseDetail', { exerciseId, section: 'history' })}
-    />
+          <Icon name="chevron-forward" size={16} tone="muted" />
+        </Row>
+        <RecordLines records={records} />
+      </Card>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, paddingVertical: space.sm } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: space.lg, paddingVertical: space.md },
+  cell: { paddingVertical: space.xs },
+});

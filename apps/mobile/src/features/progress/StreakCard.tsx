@@ -1,4 +1,4 @@
-import type { LocalDate } from '@tokkun/rules';
+import { getMonthRange, type LocalDate } from '@tokkun/rules';
 import moment from 'moment';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -13,16 +13,23 @@ import { DaySheet } from '../history/DaySheet';
 import { MarkLegend } from './DayMarker';
 import { MonthGrid } from './MonthGrid';
 
-export function StreakCard({ today }: { today: LocalDate }): ReactNode {
+interface StreakCardProps {
+  today: LocalDate;
+  /** Its first day. */
+  month: LocalDate;
+  onSelectMonth(month: LocalDate): void;
+}
+
+export function StreakCard({ today, month, onSelectMonth }: StreakCardProps): ReactNode {
   const { capitalTerm } = useTerms();
-  const [monthsBack, setMonthsBack] = useState(0);
   const [openDay, setOpenDay] = useState<LocalDate | null>(null);
-  const first = moment.utc(today).subtract(monthsBack, 'months').format('YYYY-MM-01');
+  const shiftMonth = (count: number): void =>
+    onSelectMonth(moment.utc(month).add(count, 'months').format('YYYY-MM-DD'));
 
   return (
     <Card gap="xs">
-      <Loaded read={useRead(readMonth, today, first)}>
-        {({ streak, bestStreak, firstDay, days }) => (
+      <Loaded read={useRead(readMonth, today, month)}>
+        {({ streak, bestStreak, firstDay, firstWorkoutDay, days, importedDays }) => (
           <>
             <Row gap="sm" wrap>
               <Text variant="label" role="heading" grow>
@@ -42,22 +49,27 @@ export function StreakCard({ today }: { today: LocalDate }): ReactNode {
                 <IconButton
                   icon="chevron-back"
                   label="Previous month"
-                  disabled={first <= (firstDay ?? today)}
-                  onPress={() => setMonthsBack(monthsBack + 1)}
+                  disabled={[firstDay, firstWorkoutDay].every((day) => month <= (day ?? today))}
+                  onPress={() => shiftMonth(-1)}
                 />
                 <Text variant="figure" aria-live="polite" center grow>
-                  {formatDate(first, 'MMMM YYYY')}
+                  {formatDate(month, 'MMMM YYYY')}
                 </Text>
                 <IconButton
                   icon="chevron-forward"
                   label="Next month"
-                  disabled={monthsBack === 0}
-                  onPress={() => setMonthsBack(monthsBack - 1)}
+                  disabled={today <= getMonthRange(month)[1]}
+                  onPress={() => shiftMonth(1)}
                 />
               </Row>
-              <MonthGrid days={days} today={today} onOpen={setOpenDay} />
+              <MonthGrid
+                days={days}
+                importedDays={importedDays}
+                today={today}
+                onOpen={setOpenDay}
+              />
             </Stack>
-            <MarkLegend />
+            <MarkLegend hasImports={importedDays.length > 0} />
           </>
         )}
       </Loaded>

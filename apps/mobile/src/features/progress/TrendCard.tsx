@@ -9,7 +9,7 @@ import {
 import { Card, Segmented } from '../../ui';
 import { Loaded, useRead, useUnit } from '../data';
 import { TrendChart } from './TrendChart';
-import { seriesOf } from './trendMetrics';
+import { buildSeries } from './trendMetrics';
 
 const RANGES = [
   { value: 'recent', label: `Last ${RECENT_WORKOUTS}` },
@@ -24,7 +24,7 @@ export function TrendCard({ exercise }: { exercise: Exercise }): ReactNode {
   return (
     <Loaded read={useRead(readExerciseTrend, exercise.id, range ?? 'recent')}>
       {(trend) => {
-        const charts = seriesOf(trend, exercise.logging, unit);
+        const charts = buildSeries(trend, exercise, unit);
         const series = charts.find((chart) => chart.tab === tab) ?? charts[0];
         if (!series) return null;
         return (

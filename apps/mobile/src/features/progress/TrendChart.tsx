@@ -1,19 +1,20 @@
-import uniq from 'lodash/uniq';
 import { useState, type ReactNode } from 'react';
 import { LineChart } from 'react-native-chart-kit/v2';
 
 import { RECENT_WORKOUTS } from '../../queries/library/exerciseHistory';
 import { Row, Stack, Text } from '../../ui';
-import { formatDate } from '../../utils/format';
-import { ChartFrame } from './ChartFrame';
+import { formatShortDate } from '../../utils/format';
+import { ChartDates, ChartFrame } from './ChartFrame';
+import { compressGaps } from './compressGaps';
 import type { Series } from './trendMetrics';
 
 export function TrendChart({ series }: { series: Series }): ReactNode {
   const [tapped, setTapped] = useState<number | null>(null);
-  const points = series.points.map((point) => ({
+  const positions = compressGaps(series.points.map(({ startedAt }) => startedAt));
+  const points = series.points.map((point, index) => ({
     ...point,
-    time: new Date(point.startedAt),
-    date: formatDate(point.day, 'D MMM YYYY'),
+    time: new Date(positions[index] ?? 0),
+    date: formatShortDate(point.day),
   }));
   const [first] = points;
   const last = points.at(-1);
@@ -62,13 +63,7 @@ export function TrendChart({ series }: { series: Series }): ReactNode {
               />
             )}
           </ChartFrame>
-          <Row aria-hidden justify="space-between">
-            {uniq([first.date, last.date]).map((date) => (
-              <Text key={date} variant="caption">
-                {date}
-              </Text>
-            ))}
-          </Row>
+          <ChartDates firstDay={first.day} lastDay={last.day} />
         </>
       )}
     </Stack>

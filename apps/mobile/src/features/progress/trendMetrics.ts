@@ -1,20 +1,25 @@
-import type { LoggingKind } from '@tokkun/contract';
+import type { Exercise, LoggingKind } from '@tokkun/contract';
 import {
   formatClock,
+  formatDistance,
   formatRecord,
   formatSeconds,
   formatVolume,
   formatWeight,
   fromKg,
+  fromMeters,
+  getPaceScale,
+  type ComparedMetric,
+  type DatedSummary,
   type Instant,
   type LocalDate,
   type Unit,
 } from '@tokkun/rules';
 
-import type { TrendPoint } from '../../db/exerciseHistoryRepo';
 import { formatNumber } from '../../utils/format';
 
-type MetricKey = Exclude<keyof TrendPoint, 'exerciseId' | 'workingSets' | 'startedAt' | 'day'>;
+type MetricKey = Exclude<ComparedMetric, 'bestDistanceMeters'> | 'volumeKg' | 'distanceMeters';
+type ChartedExercise = Pick<Exercise, 'logging' | 'name' | 'equipment'>;
 
 interface Metric {
   tab: string;
@@ -31,7 +36,7 @@ const whole = (format: (value: number) => string): Pick<Metric, 'plot' | 'format
   formatAxis: (value) => (Number.isInteger(value) ? format(value) : ''),
 });
 
-const METRICS: Record<MetricKey, Metric> = {
+const METRICS: Record<Exclude<MetricKey, 'speed'>, Metric> = {
   bestWeightKg: { ...weighed, tab: 'Weight', title: 'Best weight' },
   estimatedMaxKg: { ...weighed, tab: 'Est. 1RM', title: 'Estimated one-rep max' },
   volumeKg: { ...weighed, tab: 'Volume', title: 'Volume', describe: formatVolume },
@@ -48,7 +53,25 @@ const METRICS: Record<MetricKey, Metric> = {
     title: 'Longest set',
     describe: formatSeconds,
   },
+  distanceMeters: {
+    tab: 'Distance',
+    title: 'Distance',
+    plot: fromMeters,
+    describe: formatDistance,
+    formatAxis: formatNumber,
+  },
 };
+
+function createPaceMetric(exercise: ChartedExercise, unit: Unit): Metric {
+  const scale = getPaceScale(exercise, unit);
+  return {
+    tab: scale.name,
+    title: scale.name,
+    plot: scale.toDisplayed,
+    describe: scale.format,
+    formatAxis: scale.formatNumber,
+  };
+}
 
 const CHARTED: Record<LoggingKind, MetricKey[]> = {
   'weight-reps': ['bestWeightKg', 'estimatedMaxKg', 'volumeKg', 'bestReps'],
@@ -56,7 +79,7 @@ const CHARTED: Record<LoggingKind, MetricKey[]> = {
   'assisted-reps': ['leastHelpKg', 'bestReps'],
   time: ['bestSeconds'],
   'weight-time': ['bestWeightKg', 'bestSeconds'],
-  'time-distance': ['bestSeconds'],
+  'time-distance': ['speed', 'distanceMeters', 'bestSeconds'],
 };
 const MOST_CHARTS = 3;
 
@@ -65,10 +88,15 @@ export interface Series extends Pick<Metric, 'tab' | 'title' | 'formatAxis'> {
 }
 
 /** The charts that suit how an exercise is logged, leaving out any with nothing to draw. */
-export function seriesOf(trend: TrendPoint[], logging: LoggingKind, unit: Unit): Series[] {
-  return CHARTED[logging]
+export function buildSeries(
+  trend: DatedSummary[],
+  exercise: ChartedExercise,
+  unit: Unit,
+): Series[] {
+  return CHARTED[exercise.logging]
     .map((key) => {
-      const { plot, describe, ...labels } = METRICS[key];
+      const { plot, describe, ...labels } =
+        key === 'speed' ? createPaceMetric(exercise, unit) : METRICS[key];
       const points = trend.flatMap(({ startedAt, day, [key]: stored }) =>
         // No help at all is an achievement, but no volume only means that nothing was loaded.
         stored === null || (stored === 0 && key === 'volumeKg')

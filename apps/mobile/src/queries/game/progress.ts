@@ -16,12 +16,15 @@ import { readXpOfWeeks, type WeekXp } from '../../db/xpRepo';
 
 const CHART_WEEKS = 12;
 
-/** The last 12 weeks, oldest first, in one statement. */
-export function readWeeklyXp(sql: Sql, today: LocalDate): Promise<WeekXp[]> {
-  const mondays = rangeRight(CHART_WEEKS).map((weeksAgo) =>
+/** The Mondays of the last 12 weeks, oldest first. */
+export function listChartWeeks(today: LocalDate): LocalDate[] {
+  return rangeRight(CHART_WEEKS).map((weeksAgo) =>
     addDays(mondayOf(today), -weeksAgo * WEEKDAYS.length),
   );
-  return readXpOfWeeks(sql, mondays);
+}
+
+export function readWeeklyXp(sql: Sql, today: LocalDate): Promise<WeekXp[]> {
+  return readXpOfWeeks(sql, listChartWeeks(today));
 }
 
 export interface StreakCalendar {

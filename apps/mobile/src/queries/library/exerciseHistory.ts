@@ -1,4 +1,4 @@
-import type { PersonalRecord } from '@tokkun/rules';
+import type { DatedSummary } from '@tokkun/rules';
 
 import type { Account } from '../../account/account';
 import {
@@ -6,14 +6,13 @@ import {
   readRecentTrend,
   readSampledTrend,
   type PastSets,
-  type TrendPoint,
 } from '../../db/exerciseHistoryRepo';
 import { readLatestExerciseIds } from '../../db/historyRepo';
-import { readRecordsOf } from '../../db/recordRepo';
-import { byKind } from '../progress/records';
+import { readRecordsWithSets, type RecordWithSet } from '../../db/recordSetRepo';
+import { sortByKind } from '../progress/records';
 
 export const RECENT_WORKOUTS = 24;
-const ALL_TIME_STEPS = 120;
+const ALL_TIME_SAMPLE = { maxCount: 120, recentCount: RECENT_WORKOUTS };
 const WORKOUTS_PER_PAGE = 8;
 /** One full week of the longest split. */
 const RECENT_EXERCISE_WORKOUT_COUNT = 6;
@@ -23,19 +22,19 @@ export type TrendRange = 'recent' | 'all';
 export function readExerciseRecords(
   account: Account,
   exerciseId: string,
-): Promise<PersonalRecord[]> {
-  return account.db.read((sql) => readRecordsOf(sql, [exerciseId])).then(byKind);
+): Promise<RecordWithSet[]> {
+  return account.db.read((sql) => readRecordsWithSets(sql, exerciseId)).then(sortByKind);
 }
 
 export function readExerciseTrend(
   account: Account,
   exerciseId: string,
   range: TrendRange,
-): Promise<TrendPoint[]> {
+): Promise<DatedSummary[]> {
   return account.db.read((sql) =>
     range === 'recent'
       ? readRecentTrend(sql, exerciseId, RECENT_WORKOUTS)
-      : readSampledTrend(sql, exerciseId, ALL_TIME_STEPS),
+      : readSampledTrend(sql, exerciseId, ALL_TIME_SAMPLE),
   );
 }
 

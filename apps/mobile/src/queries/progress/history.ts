@@ -1,4 +1,4 @@
-import type { LocalDate, PersonalRecord, Session } from '@tokkun/rules';
+import { filterTrophies, type LocalDate, type PersonalRecord, type Session } from '@tokkun/rules';
 
 import type { Account } from '../../account/account';
 import {
@@ -10,7 +10,7 @@ import {
 import { readRecordsOf } from '../../db/recordRepo';
 import { readFinishedSession } from '../../db/sessionReadRepo';
 import { readSessionStakes, type SessionStakes } from '../game/readSessionStakes';
-import { byKind } from './records';
+import { sortByKind } from './records';
 
 const WORKOUTS_PER_PAGE = 30;
 
@@ -47,7 +47,10 @@ export function readSessionDetail(
     return {
       ...session,
       ...totals,
-      records: byKind(records).filter((record) => record.sessionId === sessionId),
+      records: filterTrophies(
+        sortByKind(records).filter((record) => record.sessionId === sessionId),
+        session.exercises,
+      ),
       stakes: await readSessionStakes(sql, account.today(), sessionId),
     };
   });

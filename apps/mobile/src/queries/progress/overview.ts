@@ -1,10 +1,12 @@
 import type { Muscle } from '@tokkun/contract';
-import { addDays, mondayOf, type LocalDate } from '@tokkun/rules';
+import { addDays, getMonthRange, type LocalDate } from '@tokkun/rules';
 import orderBy from 'lodash/orderBy';
 
 import type { Account } from '../../account/account';
 import type { Catalog } from '../../account/catalog';
 import { readWorkingSetsBetween, type ExerciseSets } from '../../db/historyRepo';
+import type { TrainingTotals } from '../../db/tables';
+import { readLifetimeTotals, readLoggedDays, type LoggedDays } from '../../db/totalsRepo';
 import type { WeekXp } from '../../db/xpRepo';
 import { readStreakCalendar, readWeeklyXp, type StreakCalendar } from '../game/progress';
 
@@ -17,18 +19,13 @@ export interface MuscleSets {
 
 export interface Overview {
   weeks: WeekXp[];
-  /** This week's, the hardest worked first. */
-  muscles: MuscleSets[];
+  totals: TrainingTotals;
 }
 
 export function readOverview(account: Account, today: LocalDate): Promise<Overview> {
-  const monday = mondayOf(today);
   return account.db.read(async (sql) => ({
     weeks: await readWeeklyXp(sql, today),
-    muscles: setsByMuscle(
-      await readWorkingSetsBetween(sql, monday, addDays(monday, 6)),
-      account.catalog.getState(),
-    ),
+    totals: await readLifetimeTotals(sql),
   }));
 }
 
@@ -36,12 +33,27 @@ export function readMonth(
   account: Account,
   today: LocalDate,
   inMonth: LocalDate,
-): Promise<StreakCalendar> {
-  return account.db.read((sql) => readStreakCalendar(sql, today, inMonth));
+): Promise<StreakCalendar & LoggedDays> {
+  return account.db.read(async (sql) => ({
+    ...(await readStreakCalendar(sql, today, inMonth)),
+    ...(await readLoggedDays(sql, getMonthRange(inMonth))),
+  }));
+}
+
+/** For the `dayCount` days that end with `today`, the hardest worked first. */
+export async function readMuscleSets(
+  account: Account,
+  today: LocalDate,
+  dayCount: number,
+): Promise<MuscleSets[]> {
+  const sets = await account.db.read((sql) =>
+    readWorkingSetsBetween(sql, addDays(today, 1 - dayCount), today),
+  );
+  return countSetsByMuscle(sets, account.catalog.getState());
 }
 
 /** Strength work only: a hamstring stretch is no set for the hamstrings. */
-function setsByMuscle(done: ExerciseSets[], catalog: Catalog): MuscleSets[] {
+function countSetsByMuscle(done: ExerciseSets[], catalog: Catalog): MuscleSets[] {
   const totals = new Map<Muscle, number>();
   for (const { exerciseId, sets } of done) {
     const { category, muscles } = catalog.exercise(exerciseId);

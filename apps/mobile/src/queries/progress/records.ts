@@ -1,31 +1,28 @@
-import { RECORD_KINDS, type LocalDate, type PersonalRecord } from '@tokkun/rules';
+import { RECORD_KINDS, type PersonalRecord } from '@tokkun/rules';
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
 import type { Account } from '../../account/account';
-import { readAllRecords } from '../../db/recordRepo';
+import { readRecordsWithSets, type RecordWithSet } from '../../db/recordSetRepo';
 
 export interface ExerciseRecords {
   exerciseId: string;
-  /** Of the newest. */
-  day: LocalDate;
-  records: PersonalRecord[];
+  records: RecordWithSet[];
 }
 
-export const byKind = (records: PersonalRecord[] = []): PersonalRecord[] =>
+export const sortByKind = <Held extends PersonalRecord>(records: Held[] = []): Held[] =>
   sortBy(records, ({ kind }) => RECORD_KINDS.indexOf(kind));
 
 /** The exercise with the newest record comes first, and within a workout the lifts lead. */
 export async function readRecordsByExercise(account: Account): Promise<ExerciseRecords[]> {
   const records = sortBy(
-    byKind(await account.db.read(readAllRecords)),
+    sortByKind(await account.db.read((sql) => readRecordsWithSets(sql))),
     ({ startedAt }) => -startedAt,
   );
-  const ofExercise = groupBy(records, 'exerciseId');
-  return uniqBy(records, 'exerciseId').map(({ exerciseId, day }) => ({
+  const recordsByExercise = groupBy(records, 'exerciseId');
+  return uniqBy(records, 'exerciseId').map(({ exerciseId }) => ({
     exerciseId,
-    day,
-    records: byKind(ofExercise[exerciseId]),
+    records: sortByKind(recordsByExercise[exerciseId]),
   }));
 }

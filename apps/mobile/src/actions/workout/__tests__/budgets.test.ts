@@ -33,7 +33,7 @@ const operations: [string, number, Prepare][] = [
   ],
   [
     'finishing in a new week',
-    42,
+    43,
     async (account) => {
       account.setNow('2026-03-08T23:50');
       await workout.tickSet(account, (await startPlanned(account)).bench.setIds[0]);

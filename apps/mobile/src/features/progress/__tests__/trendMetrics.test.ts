@@ -1,7 +1,16 @@
 import type { LoggingKind } from '@tokkun/contract';
-import { EMPTY_SET, summarizeExercises, toKg, type LoggedSet, type Unit } from '@tokkun/rules';
+import {
+  EMPTY_SET,
+  HOUR,
+  summarizeExercises,
+  toKg,
+  type LoggedSet,
+  type Unit,
+} from '@tokkun/rules';
+import range from 'lodash/range';
 
-import { seriesOf } from '../trendMetrics';
+import { compressGaps } from '../compressGaps';
+import { buildSeries } from '../trendMetrics';
 
 /** Each set is a workout of its own. */
 function chartsOf(logging: LoggingKind, sets: Partial<LoggedSet>[], unit: Unit = 'kg') {
@@ -18,7 +27,10 @@ function chartsOf(logging: LoggingKind, sets: Partial<LoggedSet>[], unit: Unit =
     day: '2026-03-02',
   }));
   return Object.fromEntries(
-    seriesOf(trend, logging, unit).map(({ tab, points }) => [tab, points.map(({ text }) => text)]),
+    buildSeries(trend, { logging, name: 'Run', equipment: [] }, unit).map(({ tab, points }) => [
+      tab,
+      points.map(({ text }) => text),
+    ]),
   );
 }
 
@@ -46,4 +58,18 @@ test('help is charted all the way down to none', () => {
     '20 kg',
     '0 kg',
   ]);
+});
+
+test('a run charts pace, distance and time', () => {
+  expect(chartsOf('time-distance', [{ distanceMeters: 5000, seconds: 1525 }])).toEqual({
+    Pace: ['5:05 /km'],
+    Distance: ['5 km'],
+    Time: ['25:25'],
+  });
+});
+
+test('a gap of 25 years takes a fraction of a chart’s width', () => {
+  const week = 7 * 24 * HOUR;
+  const positions = compressGaps([-1300 * week, ...range(25).map((index) => index * week)]);
+  expect(positions[1] / positions.at(-1)).toBeLessThan(0.2);
 });

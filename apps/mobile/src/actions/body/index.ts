@@ -1,0 +1,2 @@
+export * from './exportMeasurements';
+export * from './measurements';

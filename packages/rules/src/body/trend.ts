@@ -1,0 +1,86 @@
+import clamp from 'lodash/clamp';
+import findLast from 'lodash/findLast';
+import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
+import sumBy from 'lodash/sumBy';
+
+import { daysBetween, type LocalDate } from '../calendar';
+import type { Measurement, MeasurementKind } from './measurements';
+
+export type Reading = Omit<Measurement, 'kind'>;
+
+/** The trend on a day depends only on the readings of this many days, that day included. */
+export const TREND_WINDOW_DAYS = 60;
+const HALF_LIFE_DAYS = 10;
+/** Ridge penalty in days². It flattens the line through readings that span only a few days. */
+const SLOPE_PENALTY = 10;
+
+const RATE_WINDOW_DAYS = 28;
+const DAYS_PER_WEEK = 7;
+const FAST_LOSS = { sharePerWeek: 0.01, minDays: 14 };
+
+interface WeightedPoint {
+  x: number;
+  y: number;
+  weight: number;
+}
+
+/** Weighted least squares. */
+function fitLine(points: WeightedPoint[], slopePenalty = 0): { slope: number; intercept: number } {
+  const sumWeighted = (getTerm: (point: WeightedPoint) => number): number =>
+    sumBy(points, (point) => point.weight * getTerm(point));
+  const totalWeight = sumBy(points, 'weight');
+  const meanX = sumWeighted(({ x }) => x) / totalWeight;
+  const meanY = sumWeighted(({ y }) => y) / totalWeight;
+  const slope =
+    sumWeighted(({ x, y }) => (x - meanX) * (y - meanY)) /
+    (sumWeighted(({ x }) => (x - meanX) ** 2) + slopePenalty);
+  return { slope, intercept: meanY - slope * meanX };
+}
+
+/** The smoothed value on `day`. `readings` are oldest first, and must include one on `day`. */
+export function calculateTrend(readings: readonly Reading[], day: LocalDate): number {
+  const end = sortedLastIndexBy<Pick<Reading, 'day'>>(readings, { day }, 'day');
+  const points = readings
+    .slice(Math.max(0, end - TREND_WINDOW_DAYS), end)
+    .map((reading) => {
+      const x = daysBetween(day, reading.day);
+      return { x, y: reading.value, weight: 2 ** (x / HALF_LIFE_DAYS) };
+    })
+    .filter(({ x }) => x > -TREND_WINDOW_DAYS);
+  const values = points.map(({ y }) => y);
+  // A line overshoots a sudden change, to a value that was never measured.
+  return clamp(fitLine(points, SLOPE_PENALTY).intercept, Math.min(...values), Math.max(...values));
+}
+
+export interface WeeklyRate {
+  changePerWeek: number;
+  /** The days of the first and last readings that it rests on. */
+  firstDay: LocalDate;
+  lastDay: LocalDate;
+}
+
+/** Null until `readings`, which are oldest first, span a week. */
+export function calculateWeeklyRate(readings: readonly Reading[]): WeeklyRate | null {
+  const lastDay = readings.at(-1)?.day;
+  if (lastDay === undefined) return null;
+  const points = readings.map(({ day, value }) => ({
+    day,
+    x: daysBetween(lastDay, day),
+    y: value,
+    weight: 1,
+  }));
+  const weekOld = findLast(points, ({ x }) => x <= -DAYS_PER_WEEK);
+  if (!weekOld) return null;
+  const fitted = points.filter(({ x }) => x >= Math.min(weekOld.x, -RATE_WINDOW_DAYS));
+  const firstDay = (fitted[0] ?? weekOld).day;
+  return { changePerWeek: fitLine(fitted).slope * DAYS_PER_WEEK, firstDay, lastDay };
+}
+
+/** Whether weight has fallen by over 1% a week, for long enough to be more than water. */
+export function isFastLoss(kind: MeasurementKind, trend: number, rate: WeeklyRate): boolean {
+  return (
+    kind === 'weight' &&
+    daysBetween(rate.firstDay, rate.lastDay) >= FAST_LOSS.minDays &&
+    rate.changePerWeek < -FAST_LOSS.sharePerWeek * trend
+  );
+}
