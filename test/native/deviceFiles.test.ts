@@ -1,4 +1,5 @@
 import { deviceFiles } from '@tokkun/mobile/device/files';
+import { readWholeText } from '@tokkun/transfer';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -17,7 +18,12 @@ function pickCsv() {
 
 test('a picked file has its original name, its size in bytes and its text', async () => {
   const file = await pickCsv();
-  expect([file.name, file.size, await file.text()]).toEqual([CSV.name, 14, CSV.text]);
+  expect([file.name, file.size, await readWholeText(file)]).toEqual([CSV.name, 14, CSV.text]);
+});
+
+test('a picked file can be read from any offset', async () => {
+  const file = await pickCsv();
+  expect(Buffer.from(await file.slice(4, 6).arrayBuffer()).toString()).toBe('ge');
 });
 
 test('cancelling the picker gives null', async () => {

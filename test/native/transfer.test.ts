@@ -132,7 +132,7 @@ describe('an import', () => {
     expect(app.getNames('group')).toEqual(
       expect.arrayContaining(['Workouts: 2', 'Sets: 8', 'Volume: 1,855 kg']),
     );
-    expect(app.getText()).toMatch(/Line 10.*Neither reps nor time/);
+    expect(app.getText()).toMatch(/2024.*Line 10: No reps, time or distance/);
   });
 
   test('joins a matched name to that exercise’s records, and earns no XP', async () => {
@@ -165,6 +165,32 @@ describe('an import', () => {
     await app.press(/^Import workouts/);
     await pickFile(app, 'Choose a file', ownExport);
     expect(app.getText()).toContain('Already in your history: 2 workouts.');
+  });
+
+  describe('that is repeated', () => {
+    beforeEach(async () => {
+      await chooseKilograms();
+      await app.press('Import 2 workouts');
+      await app.press('Import another file');
+    });
+
+    test('shows a corrected set beside the stored one, and takes it when asked', async () => {
+      await pickFile(app, 'Choose a file', { ...file, text: file.text.replace('122.5', '125') });
+      await chooseKilograms();
+      expect(app.getText()).toMatch(/Yours: .*122\.5\skg.*File: .*125\skg/);
+      await app.selectRadio('Take the file’s');
+      await app.press('Correct 1 workout');
+      expect(app.getText()).toContain('1 correction from Strong');
+    });
+
+    test('in another unit offers to correct it', async () => {
+      await pickFile(app, 'Choose a file', file);
+      await app.selectRadio(/^Pounds/);
+      await app.press('Next');
+      await app.selectRadio('Correct the unit');
+      await app.press('Correct 2 workouts');
+      expect(app.getText()).toContain('2 workouts corrected');
+    });
   });
 
   test('can be undone', async () => {

@@ -39,6 +39,45 @@ test('tour: import, backup and restore', async ({ app, inspect }) => {
   await inspect('restore-undone');
 });
 
+test('tour: importing again', { tag: '@screenshots' }, async ({ app, inspect }) => {
+  const transfer = new Transfer(app);
+  const file = csvFixture('strong-no-unit');
+  await app.open('squat-60');
+  await transfer.openImport();
+  await transfer.pick('Choose a file', file);
+  await transfer.answer('Kilograms');
+  await transfer.confirmImport('2 workouts');
+  await app.tap('Import another file');
+
+  await transfer.pick('Choose a file', file);
+  await transfer.answer('Pounds');
+  await expect(app.text(/^File: /)).toBeVisible();
+  await inspect('import-other-unit');
+  await app.tap('Done');
+
+  await transfer.pick('Choose a file', { ...file, text: file.text.replace('122.5', '125') });
+  await transfer.answer('Kilograms');
+  await app.choose('Take the file’s');
+  await inspect('import-changed');
+  await app.tap('Correct 1 workout');
+  await app.tap('Import another file');
+
+  const text = 'Date,Exercise,kg,Reps,Tempo\n2026-05-04,Pull Up,68.2,8,slow\n2062-05-06,Dip,,9,';
+  await transfer.pick('Choose a file', { name: 'my-log.csv', text });
+  await expect(app.text(/your body weight\?/)).toBeVisible();
+  await inspect('import-body-weight');
+  await app.tap('Cancel');
+
+  await transfer.pick('Choose a file', {
+    name: 'measurement_data.csv',
+    text: 'date,weight_kg,fat_percent,abdomen_cm,waist_cm\n4 May 2026,68.2,210,81,76',
+  });
+  await expect(app.button('Import 2 measurements')).toBeVisible();
+  await inspect('import-measurements');
+  await transfer.confirmImport('2 measurements');
+  await inspect('import-measurements-done');
+});
+
 test('tour: a returning account on a new phone', async ({ app, page, inspect }) => {
   const data = { email: app.email, password: PASSWORD };
   await page.request.post(`${app.apiUrl}/auth/signup`, { data });

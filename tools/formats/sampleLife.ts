@@ -19,7 +19,7 @@ export const SAMPLE_IMPORT = `Date,Exercise,Category,Weight (kg),Reps,Time,Comme
 2025-11-20,Zercher carry,Legs,42.5,,0:00:40,"Träge, 重い 💪"`;
 
 async function importSample(trainee: Trainee): Promise<void> {
-  const file = { name: 'old-log.csv', size: SAMPLE_IMPORT.length, text: async () => SAMPLE_IMPORT };
+  const file = new File([SAMPLE_IMPORT], 'old-log.csv');
   await importWorkouts(trainee, await previewImport(trainee, await openImport(file)));
 }
 

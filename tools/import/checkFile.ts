@@ -1,11 +1,11 @@
-import { readFile, stat } from 'node:fs/promises';
+import { openAsBlob } from 'node:fs';
+import { access } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { exercises } from '@tokkun/content';
 import { UNITS } from '@tokkun/rules';
 import {
-  checkFileSize,
   createFileMatcher,
   DATE_ORDERS,
   openFile,
@@ -29,7 +29,7 @@ const argumentsSchema = z.object({
   values: z.object({ unit: z.enum(UNITS).optional(), dates: z.enum(DATE_ORDERS).optional() }),
 });
 
-type Report = HistorySummary & { source: Source; skipped: number };
+type Report = HistorySummary & { source: Source; skipped: number; measurements: number };
 
 /** What importing a file into an empty account would bring. Its path is relative to `folder`. */
 export async function checkFile(args: string[], folder: string): Promise<Report> {
@@ -38,8 +38,9 @@ export async function checkFile(args: string[], folder: string): Promise<Report>
   if (!data) throw new Error(USAGE);
 
   const path = resolve(folder, data.positionals[0]);
-  checkFileSize((await stat(path)).size);
-  const file = await openFile(await readFile(path, 'utf8'));
+  // The error of `openAsBlob` names neither the path nor the cause.
+  await access(path);
+  const file = await openFile(await openAsBlob(path));
   const history = await readHistory(file, { unit: data.values.unit, dateOrder: data.values.dates });
   const match = createFileMatcher(exercises, history.workouts);
   const { workouts, sets, ...rest } = summarize(history.workouts, match);
@@ -47,9 +48,10 @@ export async function checkFile(args: string[], folder: string): Promise<Report>
     source: history.source,
     workouts,
     sets,
-    skipped: history.skipped.length,
+    skipped: history.skippedCount,
     ...rest,
     volumeKg: round(rest.volumeKg, 2),
+    measurements: history.measurements.length,
   };
 }
 

@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { openAsBlob } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
@@ -29,8 +29,8 @@ async function main(): Promise<void> {
   const planned: Comparison[][] = [];
   for (const unit of UNITS) {
     for (const path of values[unit] ?? []) {
-      const text = await readFile(resolve(process.env.INIT_CWD ?? '.', path), 'utf8');
-      const { workouts } = await readHistory(await openFile(text), { unit });
+      const file = await openAsBlob(resolve(process.env.INIT_CWD ?? '.', path));
+      const { workouts } = await readHistory(await openFile(file), { unit });
       imported.push(replayWorkouts(workouts, { unit, isPlanned: false }));
       planned.push(replayWorkouts(workouts, { unit, isPlanned: true }));
     }

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
@@ -22,6 +22,17 @@ function openTransferDirectory(): Directory {
   const directory = new Directory(Paths.cache, 'transfer');
   directory.create({ idempotent: true });
   return directory;
+}
+
+/** Expo's own `File.slice` reads the whole file first. */
+function readRange(file: File, start: number, end: number): ArrayBuffer {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = start;
+    return handle.readBytes(end - start).buffer;
+  } finally {
+    handle.close();
+  }
 }
 
 function writeCachedCopy({ name, text }: OutgoingFile): string {
@@ -65,7 +76,11 @@ export const deviceFiles: FileService = {
     if (!asset) return null;
     const file = new File(asset.uri);
     await file.move(openTransferDirectory(), { overwrite: true });
-    return { name: asset.name, size: file.size, text: () => file.text() };
+    return {
+      name: asset.name,
+      size: file.size,
+      slice: (start, end) => ({ arrayBuffer: async () => readRange(file, start, end) }),
+    };
   },
   share: (file) =>
     shareAsync(writeCachedCopy(file), { mimeType: file.mimeType, UTI: APPLE_TYPES[file.mimeType] }),

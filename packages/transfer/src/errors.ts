@@ -13,6 +13,14 @@ export function checkFileSize(bytes: number): void {
   }
 }
 
+const MAX_WORKOUT_COUNT = 100_000;
+
+export function checkWorkoutCount(count: number): void {
+  if (count > MAX_WORKOUT_COUNT) {
+    throw new FileError('This file has over 100,000 workouts, the most that Tokkun reads at once.');
+  }
+}
+
 const LONGEST_QUOTE = 40;
 
 export function quoted(text: string): string {

@@ -19,6 +19,8 @@ test('prints what a file holds', () => {
     workouts: 2,
     sets: 8,
     skipped: 1,
+    warmUpSets: 1,
+    measurements: 0,
     unmatchedSets: 3,
     volumeKg: 1855,
     firstDate: '2024-03-04',

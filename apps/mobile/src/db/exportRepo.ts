@@ -13,6 +13,6 @@ export async function readFinishedSessionIds(sql: Sql): Promise<number[]> {
   return rows.map(({ id }) => id);
 }
 
-export function readExportedSessions(sql: Sql, ids: readonly number[]): Promise<Session[]> {
+export function readWholeSessions(sql: Sql, ids: readonly number[]): Promise<Session[]> {
   return readSessions(sql, `WHERE id ${IN_LIST} ${OLDEST_FIRST}`, JSON.stringify(ids));
 }

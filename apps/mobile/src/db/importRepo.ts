@@ -1,9 +1,11 @@
-import type { LocalDate } from '@tokkun/rules';
-import { startMinuteOf, type Fingerprint, type StoredFingerprints } from '@tokkun/transfer';
-
 import type { Sql } from './database';
-import { insertRows, selectRows } from './rows';
-import { importsTable, type ImportHead } from './tables';
+import { IN_LIST, insertRows, selectRows } from './rows';
+import {
+  importCorrectionsTable,
+  importsTable,
+  type CorrectionRow,
+  type ImportHead,
+} from './tables';
 
 /** Exercise ids by the key of the name that a file gave. */
 export type Matches = ReadonlyMap<string, string>;
@@ -12,6 +14,8 @@ export interface PastImport extends ImportHead {
   id: number;
   /** Those that are still in the history. */
   workouts: number;
+  measurements: number;
+  corrections: number;
 }
 
 export async function insertImport(
@@ -29,7 +33,9 @@ export async function insertImport(
 export function readImports(sql: Sql): Promise<PastImport[]> {
   return sql.all(
     `SELECT id, imported_at AS importedAt, source, file_name AS fileName,
-       (SELECT count(*) FROM sessions WHERE import_id = imports.id) AS workouts
+       (SELECT count(*) FROM sessions WHERE import_id = imports.id) AS workouts,
+       (SELECT count(*) FROM measurements WHERE import_id = imports.id) AS measurements,
+       (SELECT count(*) FROM import_corrections WHERE import_id = imports.id) AS corrections
      FROM imports ORDER BY id DESC`,
   );
 }
@@ -40,36 +46,32 @@ export async function readPastMatches(sql: Sql): Promise<Matches> {
   return new Map(rows.flatMap(({ matches }) => matches));
 }
 
-/** For each finished session of those days: as it stands, and as it was imported if it was. */
-export async function readFingerprints(
+export function insertCorrections(sql: Sql, rows: readonly CorrectionRow[]): Promise<void> {
+  return insertRows(sql, importCorrectionsTable, rows);
+}
+
+export function readCorrections(
   sql: Sql,
-  days: readonly LocalDate[],
-): Promise<StoredFingerprints[]> {
-  const rows = await sql.all<{
-    day: LocalDate;
-    startTime: string;
-    setCount: number;
-    reps: number;
-    seconds: number;
-    weightKg: number;
-    exerciseIds: string;
-    importKey: string | null;
-  }>(
-    `SELECT day, start_time AS startTime, import_key AS importKey,
-       count(*) AS setCount, total(reps) AS reps, total(seconds) AS seconds,
-       total(weight_kg) AS weightKg, json_group_array(DISTINCT exercise_id) AS exerciseIds
-     FROM sessions INDEXED BY sessions_by_day
-     CROSS JOIN session_exercises entry ON entry.session_id = sessions.id
-     CROSS JOIN sets ON sets.session_exercise_id = entry.id
-     WHERE status = 'finished' AND day IN (SELECT value FROM json_each(?))
-     GROUP BY day, started_at, sessions.id`,
-    JSON.stringify(days),
+  importId: number,
+  sessionIds: readonly number[],
+): Promise<CorrectionRow[]> {
+  const clauses = `WHERE session_id ${IN_LIST} AND import_id = ?`;
+  return selectRows(sql, importCorrectionsTable, clauses, JSON.stringify(sessionIds), importId);
+}
+
+/** The sessions that this import was the last to correct, if their earlier exercises still exist. */
+export async function readRevertibleSessionIds(sql: Sql, importId: number): Promise<number[]> {
+  const rows = await sql.all<{ id: number }>(
+    `SELECT session_id AS id FROM import_corrections correction
+     WHERE import_id = ?1
+       AND NOT EXISTS (
+         SELECT 1 FROM import_corrections WHERE session_id = correction.session_id AND import_id > ?1)
+       AND NOT EXISTS (
+         SELECT 1 FROM json_each(previous, '$.exercises')
+         WHERE value ->> 'exerciseId' NOT IN (SELECT id FROM exercises))`,
+    importId,
   );
-  return rows.map((row) => {
-    const totals = [row.setCount, row.reps, row.seconds, row.weightKg] as const;
-    const current: Fingerprint = [startMinuteOf(row), ...totals, ...JSON.parse(row.exerciseIds)];
-    return row.importKey === null ? [current] : [current, JSON.parse(row.importKey)];
-  });
+  return rows.map(({ id }) => id);
 }
 
 export async function readImportedSessionIds(sql: Sql, importId: number): Promise<number[]> {

@@ -18,7 +18,6 @@ export type SessionTotals = Pick<SessionRow, 'setCount' | 'volumeKg'>;
 export interface NewSession extends Omit<SessionHead, 'id'>, Partial<SessionTotals> {
   equipment?: Equipment[];
   importId?: number;
-  importKey?: string;
   exercises: readonly NewExercise[];
 }
 
@@ -39,7 +38,6 @@ export async function insertSessions(
     id: session.id,
     equipment: session.equipment ?? null,
     importId: session.importId ?? null,
-    importKey: session.importKey ?? null,
     ...toSessionFields(session),
   }));
   await insertRows(sql, sessionsTable, rows);

@@ -1,4 +1,10 @@
-import { MINUTE, isBeforeFirstDay, type LocalDate, type Session } from '@tokkun/rules';
+import {
+  MINUTE,
+  hasStartTime,
+  isBeforeFirstDay,
+  type LocalDate,
+  type Session,
+} from '@tokkun/rules';
 import isEqual from 'lodash/isEqual';
 import type { ReactNode } from 'react';
 
@@ -13,9 +19,11 @@ import type { ScreenProps } from '../navigation/types';
 import { readSessionDetail, type SessionDetail } from '../queries/progress/history';
 import { useTerms } from '../theme/useTerms';
 
-function createForm({ name, note, day, startTime, startedAt, endedAt }: Session): SessionForm {
+function createForm(session: Session): SessionForm {
+  const { name, note, day, startTime, startedAt, endedAt } = session;
+  const time = hasStartTime(session) ? startTime.slice(0, 'HH:mm'.length) : '';
   const minutes = endedAt === null ? '' : String(Math.round((endedAt - startedAt) / MINUTE));
-  return { name, note, timing: { day, time: startTime.slice(0, 'HH:mm'.length) }, minutes };
+  return { name, note, timing: { day, time }, minutes };
 }
 
 function getHint({ kind, stakes }: SessionDetail, day: LocalDate): string {

@@ -20,7 +20,7 @@ export function ImportScreen(): ReactNode {
       {step.name === 'preview' && (
         <ImportReview preview={step.preview} onConfirm={confirm} onCancel={startOver} />
       )}
-      {step.name === 'done' && <ImportDone summary={step.summary} onStartOver={startOver} />}
+      {step.name === 'done' && <ImportDone outcome={step.outcome} onStartOver={startOver} />}
       {busy && (
         <WorkingSheet
           title={step.name === 'preview' ? 'Importing' : 'Reading the file'}

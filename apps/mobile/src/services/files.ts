@@ -1,8 +1,7 @@
-export interface PickedFile {
+import type { ByteSource } from '@tokkun/transfer';
+
+export interface PickedFile extends ByteSource {
   name: string;
-  /** In bytes, known before the file is read. */
-  size: number;
-  text(): Promise<string>;
 }
 
 export interface OutgoingFile {

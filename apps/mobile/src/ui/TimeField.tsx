@@ -8,12 +8,12 @@ import { Sheet } from './Sheet';
 
 const TIME_FORMAT = 'HH:mm';
 
-/** `value` is HH:mm. */
+/** `value` is HH:mm, or empty if there is none. */
 export function TimeField({ onChange, ...field }: PickerProps<string>): ReactNode {
   // Null while the sheet is closed.
   const [draft, setDraft] = useState<{ hours: number; minutes: number } | null>(null);
   const [focused, setFocused] = useState<'hours' | 'minutes'>('hours');
-  const time = moment.utc(field.value, TIME_FORMAT);
+  const time = moment.utc(field.value || '12:00', TIME_FORMAT);
 
   function confirmDraft(): void {
     onChange(moment.utc(draft).format(TIME_FORMAT));
@@ -24,6 +24,7 @@ export function TimeField({ onChange, ...field }: PickerProps<string>): ReactNod
     <>
       <PickerField
         {...field}
+        value={field.value || 'Not set'}
         icon="time-outline"
         onPress={() => setDraft({ hours: time.hours(), minutes: time.minutes() })}
       />

@@ -19,6 +19,11 @@ export function sessionStartAt(startedAt: Instant): SessionStart {
   };
 }
 
+/** A workout imported with only a date is stored as starting at midnight. */
+export function hasStartTime({ kind, startTime }: Pick<Session, 'kind' | 'startTime'>): boolean {
+  return kind !== 'imported' || startTime !== '00:00:00';
+}
+
 /** True if nothing has been done since Start and it has been idle, so that it starts again now. */
 export function shouldRestart({ startedAt, ticks, rest }: Session, now: Instant): boolean {
   return ticks.length === 0 && !rest?.timedSetId && Math.abs(now - startedAt) > MAX_GAP_MS;

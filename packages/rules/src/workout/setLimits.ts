@@ -66,3 +66,7 @@ export function findSetFault(
     : { field: 'reps', message: 'Enter the reps first' };
   return set[missing.field] === null ? missing : null;
 }
+
+/** `findSetFault` for a past workout, where a run or a carry may have a distance and no time. */
+export const findPastSetFault: typeof findSetFault = (set, logging, unit) =>
+  findSetFault(set.distanceMeters ? { ...set, seconds: set.seconds ?? 0 } : set, logging, unit);

@@ -45,7 +45,7 @@ test('a row in which the file is truncated is skipped', async () => {
   const truncatedRow = '2024-01-15 10:00:00,"Legs",45m,"Step-up",2,12,1';
   const text = [STRONG_HEADER, createStrongRow('""'), truncatedRow].join('\n');
   const { skipped } = await read(text, { unit: 'kg' });
-  expect(skipped).toEqual([{ line: 3, reason: 'The file ends in the middle of this row' }]);
+  expect(skipped).toMatchObject([{ line: 3, reason: 'The file ends in the middle of this row' }]);
 });
 
 test('rows that omit their trailing empty cells are not truncated', async () => {

@@ -53,15 +53,18 @@ describe.each(Object.entries(RIGHT_RESULTS))('%s', (name, expected) => {
   });
 
   test('needs a unit only if it states none', async () => {
-    const { numbers } = await openFile(fixture(name));
-    expect(numbers.needsUnit).toBe(['strong-no-unit', 'strong-french'].includes(name));
+    const { numbers } = await openFile(new Blob([fixture(name)]));
+    expect(numbers.needsUnit).toBe(
+      ['strong-no-unit', 'strong-french', 'fitnotes-workouts'].includes(name),
+    );
   });
 
   test.each(Object.entries(SAVED_AGAIN))('reads the same with %s', async (_, change) => {
     const clean = await read(fixture(name), KG);
     expect(await read(change(fixture(name)), KG)).toEqual({
       ...clean,
-      skipped: clean.skipped.map(({ reason }) => ({ reason, line: expect.any(Number) })),
+      unusedColumns: expect.any(Array),
+      skipped: clean.skipped.map((row) => ({ ...row, line: expect.any(Number) })),
     });
   });
 });
@@ -133,24 +136,32 @@ test('a long file keeps every row and line number, and reports its progress', as
   const text = `Date,Exercise,Weight (kg),Reps,Comment\n${row.repeat(30_000)}2024-01-15,Dip,10,,\n`;
   const { workouts, skipped } = await read(text);
   expect(workouts[0]!.entries[0]!.sets).toHaveLength(30_000);
-  expect(skipped).toEqual([{ line: 60_002, reason: 'Neither reps nor time' }]);
+  expect(skipped).toMatchObject([{ line: 60_002, reason: 'No reps, time or distance' }]);
 
   const fractions: number[] = [];
-  await openFile(text, async (fraction) => void fractions.push(fraction));
+  await openFile(new Blob([text]), async (fraction) => void fractions.push(fraction));
   expect(fractions.length).toBeGreaterThan(3);
   expect(fractions).toEqual([...fractions].sort());
 });
 
 test.each([
   [' \n', /empty/],
-  ['Item,Price\nMilk,2', /not a workout export/],
-  ['Date,Exercise,Weight (kg),Reps\n', /no sets below/],
+  ['Item,Price\nMilk,2', /not a layout that Tokkun reads\. .*Fitbod, JEFIT/],
+  [
+    'Date,Exercise 1,Weight (KG),Set 1,Set 2\n1/15/24,Squat,60,5,5',
+    /not a layout that Tokkun reads/,
+  ],
+  ['Date,Exercise,Weight (kg),Reps\n', /no rows below/],
   ['Log\nDate,Exercise,Reps\n2024-01-15,Dip,8', /line 2 has no weight column/],
   ['Date,Exercise,kg,Reps\n2024-01-15,Dip,5,8\n2024-01-15,"Di', /Line 3 opens a quotation mark/],
   ['Date,Exercise,kg,Reps\nsoon,Dip,5,8', /Line 2: “soon” is not a date/],
   ['{"app":"tokkun","format":1}', /Tokkun backup/],
   ['PK\x03\x04', /Save the sheet in it as CSV/],
-  [Buffer.from('\uFEFFDate,Exercise', 'utf16le').toString(), /not UTF-8/],
+  [Buffer.from('\uFEFFDate,Exercise', 'utf16le'), /not UTF-8/],
+  [
+    Buffer.from('Date,Exercise,kg,Reps\n2024-01-15,Élévation,5,8', 'latin1'),
+    /not UTF-8.*CSV UTF-8/,
+  ],
 ])('%j is refused, naming the cause', async (text, message) => {
   await expect(read(text)).rejects.toThrow(message);
 });

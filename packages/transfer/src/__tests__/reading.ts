@@ -6,8 +6,8 @@ import { openFile, readHistory, type Answers } from '..';
 export const fixture = (name: string) =>
   readFileSync(join(__dirname, 'fixtures', `${name}.csv`), 'utf8');
 
-export const read = async (text: string, answers?: Answers) =>
-  readHistory(await openFile(text), answers);
+export const read = async (text: BlobPart, answers?: Answers) =>
+  readHistory(await openFile(new Blob([text])), answers);
 
 const LB = 0.45359237;
 
@@ -21,5 +21,7 @@ export const RIGHT_RESULTS = {
   'hevy-pounds': ['hevy', 2, 4, [6], 1800 * LB, '2024-04-02', '2024-09-19'],
   'hevy-portuguese': ['hevy', 3, 4, [], 2255, '2023-02-14', '2023-12-05'],
   'fitnotes-unit-column': ['fitnotes', 2, 5, [], 1400, '2022-07-18', '2022-07-21'],
-  'fitnotes-unit-heading': ['fitnotes', 2, 3, [5], 700 * LB, '2019-01-30', '2019-02-02'],
+  'fitnotes-unit-heading': ['fitnotes', 2, 4, [], 700 * LB, '2019-01-30', '2019-02-02'],
+  'fitnotes-workouts': ['fitnotes', 2, 5, [], 951, '2025-04-08', '2025-04-10'],
+  fitbod: ['fitbod', 3, 8, [], 900, '2024-06-11', '2024-06-15'],
 } as const;

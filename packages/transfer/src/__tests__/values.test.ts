@@ -26,16 +26,20 @@ test.each([
   '2024. 3. 19. 오후 6:05',
   '19 thg 3 2024, 18:05',
   '45370.7534722222',
+  '45370 18:05:00',
 ])('%s is the evening of 19 March 2024', async (date) => {
   expect((await read(onDates(date))).workouts).toMatchObject([
     { day: '2024-03-19', startTime: '18:05:00', startedAt: new Date(2024, 2, 19, 18, 5).getTime() },
   ]);
 });
 
-test('a time marked as UTC is that instant', async () => {
-  const [workout] = (await read(onDates('2024-03-19T23:30:00Z'))).workouts;
-  expect(workout!.startedAt).toBe(Date.UTC(2024, 2, 19, 23, 30));
-});
+test.each(['2024-03-19T23:30:00Z', '2024-03-19 23:30:00 +0000', '2024-03-19 11:30:00 PM +0000'])(
+  '%s is an instant in UTC',
+  async (date) => {
+    const [workout] = (await read(onDates(date))).workouts;
+    expect(workout!.startedAt).toBe(Date.UTC(2024, 2, 19, 23, 30));
+  },
+);
 
 test('the other months of a file settle a name that two languages share', async () => {
   expect(await daysOf(onDates('1 paź 2024', '1 lis 2024'))).toEqual(['2024-10-01', '2024-11-01']);
@@ -65,6 +69,8 @@ test.each([
   ['6.25E+01;８;;', { weightKg: 62.5, reps: 8 }],
   ['100 lbs;200;;', { weightKg: 45.359237, reps: 200 }],
   ['1,102.3 lb;1;;', { weightKg: expect.closeTo(499.99, 2) }],
+  [';;;5000', { seconds: null, distanceMeters: 5000 }],
+  ['32;;;40', { weightKg: 32, distanceMeters: 40 }],
   [';;1:30;', { seconds: 90 }],
   [';;12:01:30 AM;', { seconds: 90 }],
   [';;1 min 30 s;', { seconds: 90 }],
@@ -80,12 +86,15 @@ test.each([
   ['9 stone;8;;', '“stone” is not a weight unit that Tokkun knows'],
   ['5;201;;', '“201” is not a whole number of reps from 0 to 200'],
   ['5;8.5;;', '“8.5” is not a whole number of reps from 0 to 200'],
-  [';;7201;', '“7201” is not a time from 0 to 2 hours'],
-  ['5;0;0;', 'Neither reps nor time'],
+  [';8;7201;', '“7201” is not a time from 0 to 2 hours'],
+  [';;86401;', '“86401” is not a time from 0 to 24 hours'],
+  ['5;0;0;', 'No reps, time or distance'],
   ['5;8;;;9', 'More cells than the header has columns'],
   [';;600;1,200', '“1,200” could be 1.2 or 1200; write one of those'],
-])('%s is skipped with its line and reason', async (cells, reason) => {
-  expect((await withSet(cells)).skipped).toEqual([{ line: 3, reason }]);
+])('%s is skipped with its line, date, exercise and reason', async (cells, reason) => {
+  expect((await withSet(cells)).skipped).toEqual([
+    { line: 3, day: '2024-03-19', subject: 'Dip', reason },
+  ]);
 });
 
 test.each([

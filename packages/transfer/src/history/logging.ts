@@ -14,7 +14,9 @@ export function loggingOfSets(name: string, sets: readonly SetValues[]): Logging
     if (ASSISTED.test(name)) return 'assisted-reps';
     return weighted ? 'weight-reps' : 'bodyweight-reps';
   }
-  if (sets.some(({ distanceMeters }) => distanceMeters)) return 'time-distance';
+  // A carry keeps its distance, and its weight is what progresses.
+  const isCarry = weighted && sets.every(({ seconds }) => seconds === null);
+  if (!isCarry && sets.some(({ distanceMeters }) => distanceMeters)) return 'time-distance';
   return weighted ? 'weight-time' : 'time';
 }
 
@@ -30,8 +32,9 @@ export function splitByLogging(
   // An assisted set's weight is not a load, even if the user matches it to the unassisted exercise.
   const libraryLogging = ASSISTED.test(name) ? undefined : exercise?.logging;
   const usual = entry.logging ?? libraryLogging ?? loggingOfSets(name, entry.sets);
-  const needed = logsTime(usual) ? 'seconds' : 'reps';
-  const [fitting, others] = partition(entry.sets, (set) => set[needed] !== null);
+  const [fitting, others] = partition(entry.sets, ({ reps, seconds }) =>
+    logsTime(usual) ? seconds !== null || reps === null : reps !== null,
+  );
   // Plain time has no column for a load or a distance that came with it.
   const widen = usual === 'time' && entry.logging === null;
   const timesAlone = (): SetValues[] => fitting.map((set) => ({ ...set, reps: null }));

@@ -1,13 +1,15 @@
 import type { Category, Equipment, LoggingKind, Muscle } from '@tokkun/contract';
-import type { Instant, LoggedSet, SessionStart, Unit } from '@tokkun/rules';
+import type { Instant, LocalDate, LoggedSet, Measurement, SessionStart, Unit } from '@tokkun/rules';
 
-import type { Source } from '../table/columns';
+import type { Source } from '../sources';
 import type { DateOrder } from '../values/dates';
 
 /** What a file says about an exercise. Other apps say little beyond its name. */
 export interface FileExercise {
   name: string;
   category: Category | null;
+  /** The app's own categories, as written, such as "Back" or "Gluteals". */
+  categories?: string[];
   muscles: Muscle[];
   equipment: Equipment[];
   /** The user made it in Tokkun, so it is not the catalog's exercise of a similar name. */
@@ -21,26 +23,41 @@ export interface FileEntry {
   logging: LoggingKind | null;
   note: string;
   superset: number | null;
+  /** Equal sets may be one shared object. */
   sets: LoggedSet[];
 }
 
-export interface FileWorkout extends SessionStart {
+export interface WorkoutHead extends SessionStart {
   name: string;
-  note: string;
   endedAt: Instant | null;
+}
+
+export interface FileWorkout extends WorkoutHead {
+  note: string;
   entries: FileEntry[];
 }
 
 export interface SkippedRow {
   line: number;
+  day: LocalDate | null;
+  /** Its exercise or measurement. Empty if it names none. */
+  subject: string;
   reason: string;
 }
 
-export interface FileHistory {
-  source: Source;
+export interface FileContents {
   /** Oldest first. */
   workouts: FileWorkout[];
+  measurements: Measurement[];
+  /** The first rows of `skippedCount`. */
   skipped: SkippedRow[];
+  skippedCount: number;
+}
+
+export interface FileHistory extends FileContents {
+  source: Source;
+  /** The headings of columns that hold data and were not read. */
+  unusedColumns: string[];
 }
 
 /** What the user says where the file leaves it open. What the file states always wins. */

@@ -1,83 +1,83 @@
-import { CATEGORIES, EQUIPMENT, LOGGING_KINDS, MUSCLES, type LoggingKind } from '@tokkun/contract';
-import { HOUR, SECOND, TEXT_LIMITS, type Instant, type SessionStart } from '@tokkun/rules';
+import { CATEGORIES, EQUIPMENT, LOGGING_KINDS, MUSCLES } from '@tokkun/contract';
+import { SECOND, type SessionStart } from '@tokkun/rules';
 
-import { quoted, RowError } from '../errors';
-import type { Field } from '../table/columns';
 import type { Row } from '../table/csv';
-import type { Table } from '../table/readTable';
+import type { Table } from '../table/openTable';
 import type { DateOrder } from '../values/dates';
 import { readDuration } from '../values/durations';
-import { unescapeFormula } from '../values/formulas';
-import { keywordOf, shortened, tidyName } from '../values/text';
-import type { FileExercise, FileWorkout } from './model';
-import type { OpenedFile } from './openFile';
-import { startText } from './surveyDates';
+import { keywordOf } from '../values/text';
+import type { FileEntry, FileExercise, WorkoutHead } from './model';
+import type { SurveyedTable } from './surveyTable';
+import { createWorkoutHead } from './workoutHead';
 
-/** In another app, a workout longer than this is one where nobody pressed Finish. */
-const LONGEST_WORKOUT = 12 * HOUR;
-const UNNAMED_WORKOUT = 'Workout';
+const NO_EQUIPMENT = /^(none|other|noequipment)?$|[,;]/;
 
-export function textIn(table: Table, row: Row, field: Field): string {
+function readName(table: Table, row: Row, field: 'workoutName' | 'exercise'): string {
   const cell = table.cell(row, field);
-  return table.source === 'tokkun' ? unescapeFormula(cell) : cell;
+  return table.reader.unescapeName?.(cell) ?? cell;
 }
 
-/** Strong and Hevy write a line break in a note as a backslash followed by "n". */
 export function readNote(table: Table, row: Row, field: 'workoutNote' | 'exerciseNote'): string {
-  const note = textIn(table, row, field);
-  return table.source === 'tokkun' ? note : note.replace(/\\n/g, '\n').trim();
+  const cell = table.cell(row, field);
+  return cell && (table.reader.unescapeNote?.(cell) ?? cell);
 }
 
-function knownWords<Word extends string>(vocabulary: readonly Word[], list: string): Word[] {
-  if (list === '') return [];
-  return list
-    .split(/[,;]/)
-    .flatMap((item) => vocabulary.find((word) => keywordOf(word) === keywordOf(item)) ?? []);
+export function readIndex(table: Table, row: Row, field: 'setOrder' | 'superset'): number | null {
+  const cell = table.cell(row, field);
+  return /^\d{1,9}([.,]0+)?$/.test(cell) ? parseInt(cell, 10) : null;
 }
 
-export function readLogging(table: Table, row: Row): LoggingKind | null {
-  return knownWords(LOGGING_KINDS, table.cell(row, 'logging'))[0] ?? null;
+const splitList = (cell: string): string[] => cell.split(/\s*[,;]\s*/).filter(Boolean);
+
+function findKnownWords<Word extends string>(vocabulary: readonly Word[], cell: string): Word[] {
+  return splitList(cell).flatMap(
+    (item) => vocabulary.find((word) => keywordOf(word) === keywordOf(item)) ?? [],
+  );
 }
 
-export function readExercise(table: Table, row: Row): FileExercise {
-  const name = tidyName(textIn(table, row, 'exercise'));
-  if (name === '') throw new RowError('No exercise name');
+export function readEntry(table: Table, row: Row): Pick<FileEntry, 'logging' | 'superset'> {
+  return {
+    logging: findKnownWords(LOGGING_KINDS, table.cell(row, 'logging'))[0] ?? null,
+    superset: readIndex(table, row, 'superset'),
+  };
+}
+
+/** "Bench Press" with the separate equipment "Dumbbell" is "Bench Press (Dumbbell)". */
+export function readExerciseName(table: Table, row: Row): string {
+  const name = readName(table, row, 'exercise');
+  if (name === '' || !table.reader.hasSeparateEquipment) return name;
+  const equipment = table.cell(row, 'equipment');
+  const keyword = keywordOf(equipment);
+  return NO_EQUIPMENT.test(keyword) || keywordOf(name).includes(keyword)
+    ? name
+    : `${name} (${equipment})`;
+}
+
+export function readExercise(table: Table, row: Row): Omit<FileExercise, 'name'> {
   const category = table.cell(row, 'category');
   return {
-    name,
-    category: knownWords(CATEGORIES, category)[0] ?? null,
+    category: findKnownWords(CATEGORIES, category)[0] ?? null,
+    categories: splitList(category),
     // Most of FitNotes' categories are muscles.
-    muscles: knownWords(MUSCLES, table.cell(row, 'muscles') || category),
-    equipment: knownWords(EQUIPMENT, table.cell(row, 'equipment')),
+    muscles: findKnownWords(MUSCLES, table.cell(row, 'muscles') || category),
+    equipment: findKnownWords(EQUIPMENT, table.cell(row, 'equipment')),
     custom: keywordOf(table.cell(row, 'custom')) === 'yes',
   };
 }
 
-export function readStart({ table, dates }: OpenedFile, row: Row, order: DateOrder): SessionStart {
-  const text = startText(table, row);
-  const start = dates.readings.get(text)?.[order];
-  if (!start) throw new RowError(text ? `${quoted(text)} is not a date` : 'No date');
-  return start;
-}
-
-function readEnd(file: OpenedFile, row: Row, start: Instant, order: DateOrder): Instant | null {
-  const { table, dates, numbers } = file;
-  const duration = table.cell(row, 'duration');
-  const end =
-    dates.readings.get(table.cell(row, 'end'))?.[order]?.startedAt ??
-    start + Math.round(readDuration(duration, 'h:mm', numbers.decimalMark ?? '.')) * SECOND;
-  const forgotten = table.source !== 'tokkun' && end - start > LONGEST_WORKOUT;
-  return Number.isSafeInteger(end) && end >= start && !forgotten ? end : null;
-}
-
-/** A workout as its first row describes it, with no sets yet. */
-export function readWorkoutHead(file: OpenedFile, row: Row, order: DateOrder): FileWorkout {
-  const start = readStart(file, row, order);
-  return {
-    ...start,
-    name: shortened(textIn(file.table, row, 'workoutName'), TEXT_LIMITS.name) || UNNAMED_WORKOUT,
-    note: '',
-    endedAt: readEnd(file, row, start.startedAt, order),
-    entries: [],
-  };
+/** A workout as its first row describes it. */
+export function readWorkoutHead(
+  { table, dates, numbers }: SurveyedTable,
+  row: Row,
+  start: SessionStart,
+  order: DateOrder,
+): WorkoutHead {
+  const seconds = readDuration(table.cell(row, 'duration'), 'h:mm', numbers.decimalMark ?? '.');
+  return createWorkoutHead(start, {
+    name: readName(table, row, 'workoutName'),
+    end:
+      dates.parse(table.cell(row, 'end'), order)?.startedAt ??
+      start.startedAt + Math.round(seconds) * SECOND,
+    isEndExact: table.reader.hasExactValues,
+  });
 }

@@ -1,10 +1,28 @@
-import { FileError, quoted, RowError } from '../errors';
-import { inBatches, unpaced, type Pace } from '../pace';
-import { createGatherer } from './gatherWorkouts';
-import type { Answers, FileHistory, SkippedRow } from './model';
-import type { OpenedFile } from './openFile';
+import type { Unit } from '@tokkun/rules';
 
-const ROWS_PER_STEP = 2000;
+import { FileError, quoted } from '../errors';
+import { unpaced, type Pace } from '../pace';
+import type { Source } from '../sources';
+import { createHistoryCollector, type HistoryCollector } from './historyCollector';
+import type { Answers, FileHistory } from './model';
+import type { DateSurvey } from './surveyDates';
+
+export interface UnitSurvey {
+  /** The system of every weight that states its unit. Values that state none follow it. */
+  system: Unit | null;
+  needsUnit: boolean;
+  hasUnitlessDistance: boolean;
+}
+
+/** A file whose layout is known, with what it settles and what the user has to be asked. */
+export interface OpenedFile {
+  source: Source;
+  dates: DateSurvey;
+  numbers: UnitSurvey;
+  unusedColumns: string[];
+  /** Reads the file again, into `collector`. */
+  collect(collector: HistoryCollector, answers: Required<Answers>, pace: Pace): Promise<void>;
+}
 
 /** The file can be read two ways, and nobody has said which. */
 export class UnansweredError extends FileError {
@@ -16,7 +34,7 @@ export class UnansweredError extends FileError {
   }
 }
 
-function settle({ dates, numbers }: OpenedFile, answers: Answers): Required<Answers> {
+function resolveAnswers({ dates, numbers }: OpenedFile, answers: Answers): Required<Answers> {
   if (numbers.needsUnit && !answers.unit) {
     throw new UnansweredError('unit', 'This file does not state its unit: kg or lb.');
   }
@@ -38,23 +56,14 @@ export async function readHistory(
   answers: Answers = {},
   pace: Pace = unpaced,
 ): Promise<FileHistory> {
-  const gatherer = createGatherer(file, settle(file, answers));
-  const skipped: SkippedRow[] = [];
-  await inBatches(file.table.rows, ROWS_PER_STEP, pace, (rows) => {
-    for (const row of rows) {
-      try {
-        gatherer.add(row);
-      } catch (error) {
-        if (!(error instanceof RowError)) throw error;
-        skipped.push({ line: row.line, reason: error.message });
-      }
-    }
-  });
+  const collector = createHistoryCollector();
+  await file.collect(collector, resolveAnswers(file, answers), pace);
 
-  const workouts = gatherer.workouts();
-  if (workouts.length === 0) {
-    const example = skipped[0] ? ` Line ${skipped[0].line}: ${skipped[0].reason}.` : '';
-    throw new FileError(`This file has no set that can be imported.${example}`);
+  const contents = collector.getContents();
+  if (contents.workouts.length === 0 && contents.measurements.length === 0) {
+    const [skipped] = contents.skipped;
+    const example = skipped ? ` Line ${skipped.line}: ${skipped.reason}.` : '';
+    throw new FileError(`This file has no set or measurement that can be imported.${example}`);
   }
-  return { source: file.table.source, workouts, skipped };
+  return { ...contents, source: file.source, unusedColumns: file.unusedColumns };
 }

@@ -1,7 +1,6 @@
-import type { LocalDate } from '@tokkun/rules';
+import type { LocalDate, SessionStart } from '@tokkun/rules';
 
-import type { Row } from '../table/csv';
-import type { Table } from '../table/readTable';
+import { checkWorkoutCount, quoted, RowError } from '../errors';
 import { readDate, type DateOrder, type DateReadings } from '../values/dates';
 import { languageOf } from '../values/monthNames';
 import { plainText } from '../values/text';
@@ -13,30 +12,42 @@ export interface DateQuestion extends Record<DateOrder, LocalDate> {
 }
 
 export interface DateSurvey {
-  readings: Map<string, DateReadings>;
   order: DateOrder | null;
   question: DateQuestion | null;
+  /** Null if `text` is no date. */
+  parse(text: string, order: DateOrder): SessionStart | null;
 }
 
-const LONGEST_DATE = 80;
+interface DateSurveyor {
+  add(text: string, line: number): void;
+  finish(): DateSurvey;
+}
 
-export function startText(table: Table, row: Row): string {
-  const date = table.cell(row, 'date');
-  const time = table.cell(row, 'startTime');
-  return date && time ? `${date} ${time}` : date;
+const MAX_DATE_LENGTH = 80;
+
+export function requireDate(dates: DateSurvey, text: string, order: DateOrder): SessionStart {
+  const start = dates.parse(text, order);
+  if (!start) throw new RowError(text ? `${quoted(text)} is not a date` : 'No date');
+  return start;
 }
 
 /** Reads each distinct date once, in the language and the order that the file as a whole shows. */
-export function surveyDates(table: Table): DateSurvey {
+export function createDateSurveyor(): DateSurveyor {
   const firstLines = new Map<string, number>();
-  for (const row of table.rows) {
-    for (const text of [startText(table, row), table.cell(row, 'end')]) {
-      if (text.length <= LONGEST_DATE && !firstLines.has(text)) firstLines.set(text, row.line);
-    }
-  }
+  return {
+    add(text, line) {
+      if (text.length > MAX_DATE_LENGTH || firstLines.has(text)) return;
+      checkWorkoutCount(firstLines.set(text, line).size);
+    },
+    finish: () => surveyDates(firstLines),
+  };
+}
+
+function surveyDates(firstLines: ReadonlyMap<string, number>): DateSurvey {
   const texts = [...firstLines.keys()];
   const language = languageOf(texts.map(plainText));
-  const readings = new Map(texts.map((text) => [text, readDate(plainText(text), language)]));
+  const read = (text: string): DateReadings => readDate(plainText(text), language);
+  const readings = new Map(texts.map((text) => [text, read(text)]));
 
   const proven = new Set<DateOrder>();
   let question: DateQuestion | null = null;
@@ -48,6 +59,13 @@ export function surveyDates(table: Table): DateSurvey {
       question ??= { line, text, 'day-first': dayFirst.day, 'month-first': monthFirst.day };
     }
   }
-  const [order = null] = proven.size === 1 ? proven : [];
-  return { readings, order, question: order ? null : question };
+  const [provenOrder = null] = proven.size === 1 ? proven : [];
+  return {
+    order: provenOrder,
+    question: provenOrder ? null : question,
+    parse: (text, order) =>
+      text === '' || text.length > MAX_DATE_LENGTH
+        ? null
+        : (readings.get(text) ?? read(text))[order],
+  };
 }

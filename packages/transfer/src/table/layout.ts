@@ -1,8 +1,10 @@
-import mapValues from 'lodash/mapValues';
+import memoize from 'lodash/memoize';
 
+import { APP_READERS } from '../readers';
+import { REQUIRED_SET_FIELDS, type Field, type Reader } from '../readers/reader';
+import { spreadsheetReader } from '../readers/spreadsheet';
 import { keywordOf, plainText } from '../values/text';
 import { unitNamed, type MeasureUnit } from '../values/units';
-import { COLUMN_NAMES, REQUIRED_FIELDS, SOURCES, type Field, type Source } from './columns';
 
 export interface Column {
   field: Field;
@@ -13,38 +15,43 @@ export interface Column {
 
 /** A field may have several columns, such as a weight in each unit. */
 export interface Layout {
-  source: Source;
+  reader: Reader;
   columns: Column[];
 }
 
-const FIELDS_BY_NAME = mapValues(COLUMN_NAMES, (lists) => {
-  const entries = lists.flatMap((list) => Object.entries(list));
+const indexFields = memoize(({ headings }: Reader): Map<string, Field> => {
+  const entries = Object.entries(headings) as [Field, string[]][];
   return new Map(
-    entries.flatMap(([field, names]) => names.map((name) => [keywordOf(name), field as Field])),
+    entries.flatMap(([field, names]) => names.map((name) => [keywordOf(name), field])),
   );
 });
 
-/** Parts "Weight (kg)" or "weight_lbs" into its name and its unit. */
+/** Splits "Weight (kg)", "Weight in kg" or "waist_in" into its name and its unit. */
 export function readHeading(heading: string): { name: string; unit?: MeasureUnit } {
-  const words = plainText(heading.replace(/([a-z])(Kg|Lb|Km|Mi)/, '$1 $2'))
+  const words = plainText(heading.replace(/([a-z])(Kg|Lb|Km|Mi|Cm$|In$|M$)/, '$1 $2'))
     .split(/[\s_\-()[\]]+/)
-    .filter((word) => word !== '' && word !== 'in');
+    .filter(Boolean);
   const unit = unitNamed(words.at(-1) ?? '');
-  return { name: keywordOf((unit ? words.slice(0, -1) : words).join('')), unit };
+  const nameWords = unit ? words.slice(0, -1).filter((word) => word !== 'in') : words;
+  return { name: keywordOf(nameWords.join('')), unit };
 }
 
-/** The layout of whichever app knows the most of these headings. */
-export function layoutByNames(cells: readonly string[]): Layout {
+/** The layout of the app whose signature is in `cells`, or else that of a plain spreadsheet. */
+export function findLayoutByNames(cells: readonly string[]): Layout {
   const headings = cells.map(readHeading);
-  return SOURCES.map((source) => ({
-    source,
-    columns: headings.flatMap(({ name, unit }, index) => {
-      const field = name === '' ? unit?.measure : FIELDS_BY_NAME[source].get(name);
-      return field ? { field, index, unit } : [];
-    }),
-  })).reduce((best, layout) => (layout.columns.length > best.columns.length ? layout : best));
+  const hasHeading = (heading: string): boolean =>
+    headings.some(({ name }) => name === keywordOf(heading));
+  const reader =
+    APP_READERS.find(({ signature }) => signature.every(hasHeading)) ?? spreadsheetReader;
+  const columns = headings.flatMap(({ name, unit }, index) => {
+    const field = name === '' ? unit?.measure : indexFields(reader).get(name);
+    return field ? { field, index, unit } : [];
+  });
+  return { reader, columns };
 }
 
-export function missingFields({ columns }: Layout): Field[] {
-  return REQUIRED_FIELDS.filter((field) => columns.every((column) => column.field !== field));
+export function listMissingFields({ reader, columns }: Layout): Field[] {
+  return (reader.requiredFields ?? REQUIRED_SET_FIELDS).filter((field) =>
+    columns.every((column) => column.field !== field),
+  );
 }

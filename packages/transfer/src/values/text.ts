@@ -6,7 +6,8 @@ export function plainText(text: string): string {
 }
 
 /** What "Warm-up", "WARM_UP" and "warm up." share. */
-export const keywordOf = (text: string): string => plainText(text).replace(/[\s_\-.:()[\]"]/g, '');
+export const keywordOf = (text: string): string =>
+  text && plainText(text).replace(/[\s_\-.:()[\]"]/g, '');
 
 export const tidyName = (name: string): string =>
   name

@@ -29,7 +29,7 @@ async function expectSampleLife(account: NodeAccount) {
     { exerciseId: 'custom:1', note: 'Träge, 重い 💪', sets: [{ weightKg: 42.5, seconds: 40 }] },
   ]);
   expect(account.catalog.getState().exercise('custom:1').name).toBe('Zercher carry');
-  expect(await preview(account, SAMPLE_IMPORT)).toMatchObject({ workouts: [], knownWorkouts: 1 });
+  expect((await preview(account, SAMPLE_IMPORT)).reconciliation.knownCount).toBe(1);
 
   await account.db.read(async (sql) => {
     expect(await readCharacter(sql)).toMatchObject({

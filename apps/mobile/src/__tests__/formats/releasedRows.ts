@@ -12,6 +12,14 @@ const ROW_QUERIES: Record<number, Record<string, string>> = {
   4: {
     training: `SELECT *, (SELECT count(*) FROM (${PLAN_DAYS})) AS days_per_week FROM training`,
     records: "SELECT * FROM records WHERE kind IN ('weight', 'reps', 'seconds')",
+    sessions: `SELECT *, (
+      SELECT json_group_array(value) FROM (
+        SELECT versions ->> '$[0].start' AS value
+        UNION ALL SELECT value FROM json_each(versions, '$[0].counts')
+        UNION ALL SELECT versions ->> '$[0].summedKg'
+        UNION ALL SELECT value FROM json_each(versions, '$[0].exerciseIds'))
+      HAVING versions NOT NULL) AS import_key
+      FROM sessions LEFT JOIN workout_fingerprints ON session_id = sessions.id`,
     plan_days: PLAN_DAYS,
     plan_items: `SELECT * FROM routine_items JOIN (${PLAN_DAYS}) USING (routine_id)`,
     schedules: `SELECT since,

@@ -1,5 +1,5 @@
 import type { Instant } from '@tokkun/rules';
-import { FileError, type Pace } from '@tokkun/transfer';
+import { checksumOf, FileError, type Pace } from '@tokkun/transfer';
 import attempt from 'lodash/attempt';
 import isError from 'lodash/isError';
 import mapValues from 'lodash/mapValues';
@@ -9,7 +9,6 @@ import { settingsSchema, type Settings } from '../../account/settings';
 import type { Columns } from '../../db/backupRepo';
 import { migrations } from '../../db/migrations';
 import { createCorruptBackupError } from './backupErrors';
-import { checksumOf } from './checksum';
 import { packColumn, packedColumnSchema, unpackColumn } from './packedColumn';
 
 /** Format 1 holds schema version 4, and each migration since raises both. */

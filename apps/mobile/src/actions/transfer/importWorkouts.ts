@@ -1,10 +1,11 @@
 import type { Exercise } from '@tokkun/contract';
 import type { LoggedExercise } from '@tokkun/rules';
 import {
+  createFileFingerprint,
   createFileMatcher,
-  fingerprintOf,
   inBatches,
   nameKeyOf,
+  partOf,
   splitByLogging,
   unpaced,
   type FileEntry,
@@ -15,21 +16,26 @@ import {
 import memoize from 'lodash/memoize';
 
 import type { Account } from '../../account/account';
+import { saveVersions } from '../../db/fingerprintRepo';
 import {
   deleteImport,
   insertImport,
   readImportedSessionIds,
+  readRevertibleSessionIds,
   type Matches,
 } from '../../db/importRepo';
+import { insertImportedMeasurements } from '../../db/measurementRepo';
 import { requireUnlocked } from '../errors';
 import { addCustomExercises } from '../library';
 import { deleteFinishedSessions, insertFinishedSessions } from '../workout';
-import { withoutKnown, type ImportPreview } from './previewImport';
+import { applyCorrections, revertCorrections, type WorkoutConverter } from './corrections';
+import { applyBodyWeightChoice, applyChoices, isEmptySelection } from './importChoices';
+import { compareWithHistory, type ImportPreview } from './previewImport';
 import { draftOf, findUnmatched } from './unmatched';
 
-const WORKOUTS_PER_STEP = 200;
+const WORKOUTS_PER_STEP = 100;
 
-function withUserMatches(account: Account, match: Matcher, matches: Matches): Matcher {
+export function withUserMatches(account: Account, match: Matcher, matches: Matches): Matcher {
   return memoize((exercise: FileExercise) => {
     const chosenId = matches.get(nameKeyOf(exercise.name));
     return chosenId ? account.catalog.getState().exercise(chosenId) : match(exercise);
@@ -48,7 +54,7 @@ function loggedAs(entry: FileEntry, exercise: Exercise | undefined): LoggedExerc
   }));
 }
 
-/** Adds the previewed workouts to the history, and none of them to the game. Gives how many. */
+/** Stores what `preview.choices` select. Returns the number of workouts added, which earn nothing. */
 export function importWorkouts(
   account: Account,
   preview: ImportPreview,
@@ -57,38 +63,53 @@ export function importWorkouts(
 ): Promise<number> {
   return account.writeWithCatalog(async (sql) => {
     requireUnlocked(account);
-    const byLibrary = createFileMatcher(account.catalog.getState().exercises, preview.fileWorkouts);
+    const byLibrary = createFileMatcher(account.catalog.getState().exercises, preview.workouts);
     // Asked again, so that one preview confirmed twice counts once.
-    const workouts = await withoutKnown(sql, preview.fileWorkouts, byLibrary);
-    if (workouts.length === 0) return 0;
+    const comparison = await compareWithHistory(sql, preview, byLibrary);
+    const selection = applyChoices({ ...preview, ...comparison });
+    if (isEmptySelection(selection)) return 0;
+    const { workouts, changes, measurements } = selection;
+    const replacements = changes.flatMap(({ workout, unitFactors }) =>
+      unitFactors ? [] : workout,
+    );
 
     const match = withUserMatches(account, byLibrary, matches);
-    const unmatched = findUnmatched(workouts, match);
+    const unmatched = findUnmatched([...workouts, ...replacements], match);
     const created = await addCustomExercises(sql, unmatched.map(draftOf));
     const createdFor = new Map(unmatched.map(({ exercise }, index) => [exercise, created[index]]));
     const createdIds = created.map(({ id }) => id);
     const head = { ...preview, importedAt: account.now() };
     const importId = await insertImport(sql, head, createdIds, matches);
 
-    await inBatches(workouts, WORKOUTS_PER_STEP, pace, (batch) =>
-      insertFinishedSessions(
-        sql,
-        batch.map((workout) => ({
-          ...workout,
-          kind: 'imported',
-          importId,
-          importKey: JSON.stringify(fingerprintOf(workout, byLibrary)),
-          exercises: workout.entries.flatMap((entry) =>
-            loggedAs(entry, match(entry.exercise) ?? createdFor.get(entry.exercise)),
-          ),
-        })),
+    const convert: WorkoutConverter = (workout) => ({
+      versions: [createFileFingerprint(workout, byLibrary)],
+      exercises: applyBodyWeightChoice(workout, preview).entries.flatMap((entry) =>
+        loggedAs(entry, match(entry.exercise) ?? createdFor.get(entry.exercise)),
       ),
+    });
+    const addedShare = workouts.length / (workouts.length + changes.length);
+    await inBatches(workouts, WORKOUTS_PER_STEP, partOf(pace, 0, addedShare), async (batch) => {
+      const sessions = batch.map((workout) => ({
+        ...workout,
+        ...convert(workout),
+        kind: 'imported' as const,
+        importId,
+      }));
+      const ids = await insertFinishedSessions(sql, sessions);
+      await saveVersions(
+        sql,
+        ids.map((sessionId, index) => ({ sessionId, versions: sessions[index]?.versions ?? [] })),
+      );
+    });
+    await inBatches(changes, WORKOUTS_PER_STEP, partOf(pace, addedShare, 1), (batch) =>
+      applyCorrections(sql, account, { importId, changes: batch, convert }),
     );
+    await insertImportedMeasurements(sql, importId, measurements);
     return workouts.length;
   });
 }
 
-/** Takes back what an import added, with any corrections made to those workouts since. */
+/** Takes back what an import added or corrected, with any edits made to those workouts since. */
 export function undoImport(
   account: Account,
   importId: number,
@@ -97,7 +118,14 @@ export function undoImport(
   return account.writeWithCatalog(async (sql) => {
     requireUnlocked(account);
     const ids = await readImportedSessionIds(sql, importId);
-    await inBatches(ids, WORKOUTS_PER_STEP, pace, (batch) => deleteFinishedSessions(sql, batch));
+    const correctedIds = await readRevertibleSessionIds(sql, importId);
+    const addedShare = ids.length / (ids.length + correctedIds.length);
+    await inBatches(ids, WORKOUTS_PER_STEP, partOf(pace, 0, addedShare), (batch) =>
+      deleteFinishedSessions(sql, batch),
+    );
+    await inBatches(correctedIds, WORKOUTS_PER_STEP, partOf(pace, addedShare, 1), (sessionIds) =>
+      revertCorrections(sql, account, { importId, sessionIds }),
+    );
     await deleteImport(sql, importId);
   });
 }

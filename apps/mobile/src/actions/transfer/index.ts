@@ -1,6 +1,7 @@
 export { createBackup, saveBackup } from './createBackup';
 export { exportCsv } from './exportCsv';
-export { importWorkouts, undoImport } from './importWorkouts';
+export { applyBodyWeightChoice, applyChoices, type ImportChoices } from './importChoices';
+export { importWorkouts, undoImport, withUserMatches } from './importWorkouts';
 export { openBackup, openRestorePoint, type RestorePreview } from './openBackup';
 export {
   openImport,

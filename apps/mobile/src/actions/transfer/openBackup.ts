@@ -1,4 +1,4 @@
-import { FileError, partOf, unpaced, type Pace } from '@tokkun/transfer';
+import { FileError, partOf, readWholeText, unpaced, type Pace } from '@tokkun/transfer';
 
 import type { Account } from '../../account/account';
 import { getRestorePointFileName, type RestorePoint } from '../../account/restorePoint';
@@ -10,7 +10,6 @@ import type { PickedFile } from '../../services/files';
 import { UserError } from '../errors';
 import { parseBackup, type BackupHead } from './backupFile';
 import { loadBackupRows } from './loadBackupRows';
-import { readPickedFile } from './readPickedFile';
 import { createScratchAccount, type RestoreTarget } from './scratchAccount';
 import { validateRows } from './validateRestoredData';
 
@@ -33,7 +32,7 @@ export async function openBackup(
   file: PickedFile,
   pace: Pace = unpaced,
 ): Promise<RestorePreview> {
-  const parsed = await parseBackup(await readPickedFile(file), partOf(pace, 0.1, 0.3));
+  const parsed = await parseBackup(await readWholeText(file), partOf(pace, 0.1, 0.3));
   const scratch = await createScratchAccount(target, async (db) => {
     await loadBackupRows(db, parsed, partOf(pace, 0.3, 0.9));
     await runMigrations(db, migrations);

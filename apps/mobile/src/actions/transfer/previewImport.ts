@@ -1,28 +1,28 @@
+import { addDays } from '@tokkun/rules';
 import {
   createFileMatcher,
-  findNewWorkouts,
+  findBodyWeightQuestion,
   nameKeyOf,
   openFile,
   partOf,
   readHistory,
-  summarize,
+  reconcileWorkouts,
   unpaced,
   type Answers,
   type FileHistory,
-  type FileWorkout,
-  type HistorySummary,
   type Matcher,
   type OpenedFile,
   type Pace,
 } from '@tokkun/transfer';
 import orderBy from 'lodash/orderBy';
-import uniq from 'lodash/uniq';
 
 import type { Account } from '../../account/account';
 import type { Sql } from '../../db/database';
-import { readFingerprints, readPastMatches, type Matches } from '../../db/importRepo';
+import { readStoredWorkouts } from '../../db/fingerprintRepo';
+import { readPastMatches, type Matches } from '../../db/importRepo';
+import { filterNewMeasurements } from '../../db/measurementRepo';
 import type { PickedFile } from '../../services/files';
-import { readPickedFile } from './readPickedFile';
+import { createDefaultChoices, type ImportOptions } from './importChoices';
 import { findUnmatched } from './unmatched';
 
 export interface UnmatchedName {
@@ -31,13 +31,10 @@ export interface UnmatchedName {
   sets: number;
 }
 
-/** Its workouts are only those that the history does not hold yet. */
-export interface ImportPreview extends FileHistory {
+export interface ImportPreview extends FileHistory, ImportOptions {
   fileName: string;
-  /** Every workout in the file, stored or not. */
-  fileWorkouts: FileWorkout[];
-  summary: HistorySummary;
-  knownWorkouts: number;
+  /** By the library alone. */
+  match: Matcher;
   /** Those with the most sets first. */
   unmatched: UnmatchedName[];
   /** How the user matched some of those names in earlier imports. */
@@ -48,20 +45,33 @@ export interface OpenedImport extends OpenedFile {
   fileName: string;
 }
 
+/** A stored workout this close to the file's dates may be one whose start was corrected. */
+const DATE_MARGIN_DAYS = 31;
+
 export async function openImport(file: PickedFile, pace: Pace = unpaced): Promise<OpenedImport> {
-  return { ...(await openFile(await readPickedFile(file), pace)), fileName: file.name };
+  return { ...(await openFile(file, pace)), fileName: file.name };
 }
 
-export async function withoutKnown(
+export async function compareWithHistory(
   sql: Sql,
-  workouts: readonly FileWorkout[],
+  history: FileHistory,
   match: Matcher,
-): Promise<FileWorkout[]> {
-  const stored = await readFingerprints(sql, uniq(workouts.map(({ day }) => day)));
-  return findNewWorkouts(workouts, stored, match);
+): Promise<Pick<ImportOptions, 'reconciliation' | 'newMeasurements'>> {
+  const [first, last] = [history.workouts[0], history.workouts.at(-1)];
+  const stored =
+    first && last
+      ? await readStoredWorkouts(sql, [
+          addDays(first.day, -DATE_MARGIN_DAYS),
+          addDays(last.day, DATE_MARGIN_DAYS),
+        ])
+      : [];
+  return {
+    reconciliation: reconcileWorkouts(history, stored, match),
+    newMeasurements: await filterNewMeasurements(sql, history.measurements),
+  };
 }
 
-/** What importing the file would add. Changes nothing. */
+/** What importing the file could add or correct. Changes nothing. */
 export async function previewImport(
   account: Account,
   file: OpenedImport,
@@ -70,7 +80,9 @@ export async function previewImport(
 ): Promise<ImportPreview> {
   const history = await readHistory(file, answers, partOf(pace, 0, 0.9));
   const match = createFileMatcher(account.catalog.getState().exercises, history.workouts);
-  const workouts = await account.db.read((sql) => withoutKnown(sql, history.workouts, match));
+  const comparison = await account.db.read((sql) => compareWithHistory(sql, history, match));
+  const { added, changed, deleted } = comparison.reconciliation;
+  const workouts = [...added, ...deleted, ...changed.map(({ workout }) => workout)];
   const unmatched = findUnmatched(workouts, match).map(({ exercise: { name }, sets }) => ({
     name,
     key: nameKeyOf(name),
@@ -81,11 +93,12 @@ export async function previewImport(
   const pastMatches = [...(await account.db.read(readPastMatches))];
   return {
     ...history,
-    workouts,
+    ...comparison,
     fileName: file.fileName,
-    fileWorkouts: history.workouts,
-    summary: summarize(workouts, match),
-    knownWorkouts: history.workouts.length - workouts.length,
+    match,
+    today: account.today(),
+    bodyWeightQuestion: findBodyWeightQuestion(workouts, match),
+    choices: createDefaultChoices(comparison.reconciliation),
     unmatched: orderBy(unmatched, 'sets', 'desc'),
     pastMatches: new Map(pastMatches.filter(([key, id]) => keys.has(key) && offered.has(id))),
   };

@@ -1,5 +1,12 @@
 import { heroLookSchema } from '@tokkun/art';
-import { EQUIPMENT, exerciseSchema, worldSchema, worldStorySchema } from '@tokkun/contract';
+import {
+  EQUIPMENT,
+  exerciseSchema,
+  LOGGING_KINDS,
+  STATS,
+  worldSchema,
+  worldStorySchema,
+} from '@tokkun/contract';
 import {
   LIMITS,
   PLAN_PARTS,
@@ -11,6 +18,7 @@ import {
 import type { Fingerprint } from '@tokkun/transfer';
 import { z, type ZodType } from 'zod';
 
+import type { CorrectionRow } from '../../db/tables';
 import { customExerciseSchema } from '../library';
 
 const count = z.int().nonnegative();
@@ -60,10 +68,36 @@ const ADVICE_FIELDS: Record<Advice['kind'], z.ZodRawShape> = {
   'easier-version': { exerciseId: z.string() },
 };
 
-const fingerprintSchema: ZodType<Fingerprint> = z.tuple(
-  [z.string(), count, count, count, z.number()],
-  z.string(),
-);
+const fingerprintSchema: ZodType<Fingerprint> = z.object({
+  start: z.string(),
+  counts: z.tuple([count, count, count]),
+  summedKg: z.number(),
+  exerciseIds: z.array(z.string()),
+  details: z
+    .object({ weightsKg: z.array(z.number()), meters: z.number(), checksum: count })
+    .nullable(),
+});
+
+const revisionSchema: ZodType<CorrectionRow['previous']> = z.object({
+  head: z.object({
+    startedAt: z.int(),
+    endedAt: z.int().nullable(),
+    day: z.iso.date(),
+    startTime: z.string(),
+    note: z.string(),
+  }),
+  exercises: z.array(
+    z.object({
+      exerciseId: z.string(),
+      stat: z.enum(STATS),
+      logging: z.enum(LOGGING_KINDS),
+      note: z.string(),
+      superset: z.int().nullable(),
+      sets: z.array(setValuesSchema.partial()),
+    }),
+  ),
+  versions: z.array(fingerprintSchema),
+});
 
 /** What each JSON column of the latest schema must hold. SQLite checks only the outermost type. */
 export const JSON_COLUMNS: Record<string, ZodType> = {
@@ -82,7 +116,8 @@ export const JSON_COLUMNS: Record<string, ZodType> = {
   'imports.created_exercise_ids': z.array(z.string()),
   'imports.matches': z.array(z.tuple([z.string(), z.string()])),
   'sessions.equipment': equipmentSchema,
-  'sessions.import_key': fingerprintSchema,
+  'workout_fingerprints.versions': z.array(fingerprintSchema),
+  'import_corrections.previous': revisionSchema,
   'session_exercises.target': targetSchema,
   'session_exercises.advice': z.union(
     Object.entries(ADVICE_FIELDS).map(([kind, fields]) =>

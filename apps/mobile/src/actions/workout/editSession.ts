@@ -1,8 +1,14 @@
-import { workOf } from '@tokkun/rules';
+import { workOf, type Session } from '@tokkun/rules';
 
 import type { Account } from '../../account/account';
+import type { Sql } from '../../db/database';
 import { deleteSummaries } from '../../db/exerciseSummaryRepo';
-import { deleteSessionExercises, insertSessionExercises } from '../../db/sessionExerciseRepo';
+import { recordDeletion, recordVersion } from '../../db/fingerprintRepo';
+import {
+  deleteSessionExercises,
+  insertSessionExercises,
+  type NewExercise,
+} from '../../db/sessionExerciseRepo';
 import { readFinishedSession } from '../../db/sessionReadRepo';
 import { updateSession } from '../../db/sessionRepo';
 import { requireUnlocked, UserError } from '../errors';
@@ -18,6 +24,32 @@ export interface SessionEdit extends SessionContent {
   sessionId: number;
   timing?: SessionTiming;
   durationMinutes?: number;
+}
+
+interface Replacement {
+  stored: Session;
+  session: Omit<Session, 'exercises'> & { exercises: NewExercise[] };
+}
+
+/** Stores each new `session` and recomputes all that came of it, inside the caller's transaction. */
+export async function replaceFinishedSessions(
+  sql: Sql,
+  account: Account,
+  replacements: readonly Replacement[],
+): Promise<void> {
+  const sessions = replacements.map(({ session }) => session);
+  for (const session of sessions) {
+    await updateSession(sql, { ...session, ...totalsOf(session.exercises) });
+  }
+  await deleteSessionExercises(sql, idsOf(replacements.flatMap(({ stored }) => stored.exercises)));
+  await insertSessionExercises(sql, sessions);
+  await deriveFromSessions(sql, sessions, await deleteSummaries(sql, idsOf(sessions)));
+  for (const { stored, session } of replacements) {
+    if (stored.kind === 'imported') continue;
+    const change = { session: stored, work: workOf(session.exercises) };
+    if (session.day === stored.day) await reviseSession(sql, account, change);
+    else await redateSession(sql, account, change, session.day);
+  }
 }
 
 /** Replaces what a finished session holds, and recomputes all that came of it. */
@@ -38,13 +70,8 @@ export function editSession(account: Account, edit: SessionEdit): Promise<void> 
       endedAt: duration === null ? null : start.startedAt + duration,
     };
 
-    await updateSession(sql, { ...session, ...totalsOf(session.exercises) });
-    await deleteSessionExercises(sql, idsOf(stored.exercises));
-    await insertSessionExercises(sql, [session]);
-    await deriveFromSessions(sql, [session], await deleteSummaries(sql, [sessionId]));
-    const change = { session: stored, work: workOf(session.exercises) };
-    if (session.day === stored.day) await reviseSession(sql, account, change);
-    else if (stored.kind !== 'imported') await redateSession(sql, account, change, session.day);
+    await recordVersion(sql, stored);
+    await replaceFinishedSessions(sql, account, [{ stored, session }]);
   });
 }
 
@@ -55,6 +82,7 @@ export function deleteSession(account: Account, sessionId: number): Promise<void
     const session = await readFinishedSession(sql, sessionId);
     if (!session) return;
     await reviseSession(sql, account, { session, work: null });
+    await recordDeletion(sql, session);
     await deleteFinishedSessions(sql, [sessionId]);
   });
 }

@@ -1,7 +1,7 @@
 import {
   DEFAULT_REST_SECONDS,
   MINUTE,
-  findSetFault,
+  findPastSetFault,
   sessionStartAt,
   tickedOnly,
 } from '@tokkun/rules';
@@ -31,12 +31,12 @@ export interface SessionContent {
 /** A start in the device's time zone. */
 export interface SessionTiming {
   day: LocalDate;
-  /** HH:mm. */
+  /** HH:mm. Empty for an imported workout that has only a date. */
   time: string;
 }
 
 const parseStart = ({ day, time }: SessionTiming): Instant =>
-  moment(`${day} ${time}`, 'YYYY-MM-DD HH:mm', true).valueOf();
+  moment(`${day} ${time || '00:00'}`, 'YYYY-MM-DD HH:mm', true).valueOf();
 
 export function findTimingError(timing: SessionTiming, now: Instant): string | null {
   const startedAt = parseStart(timing);
@@ -75,7 +75,7 @@ function validateExercise(
   const restSeconds = DEFAULT_REST_SECONDS[category];
   const frozen = original ?? { restSeconds, ...edited, stat, logging };
   for (const set of sets) {
-    const fault = findSetFault(set, frozen.logging, account.settings.getState().unit);
+    const fault = findPastSetFault(set, frozen.logging, account.settings.getState().unit);
     if (fault) throw new UserError(`${name}: ${fault.message}.`);
     checkEffort(set.effort);
   }

@@ -15,6 +15,7 @@ import { addBattles } from './013_battles';
 import { measurementTables } from './014_measurements';
 import { guidedColumns } from './015_guided';
 import { addDistanceRecords } from './016_distance';
+import { importIdentityTables } from './017_import_identity';
 
 /** A database's format version is how many of these it has run. Never edit a released one. */
 export const migrations: readonly Migration[] = [
@@ -34,4 +35,5 @@ export const migrations: readonly Migration[] = [
   measurementTables,
   guidedColumns,
   addDistanceRecords,
+  importIdentityTables,
 ];

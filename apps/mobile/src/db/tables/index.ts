@@ -4,6 +4,7 @@ export * from './catalog';
 export * from './game';
 export * from './hero';
 export * from './history';
+export * from './importIdentity';
 export * from './plan';
 export * from './sessions';
 export * from './streak';

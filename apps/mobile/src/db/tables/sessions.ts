@@ -29,7 +29,6 @@ export interface SessionRow {
   /** That of the place where it was done. Null for the usual equipment. */
   equipment: Equipment[] | null;
   importId: number | null;
-  importKey: string | null;
   setCount: number;
   volumeKg: number;
   /** The `finishedOn` of a credit that was withdrawn, which applies again if it is restored. */
@@ -61,7 +60,6 @@ export const sessionsTable = defineTable<SessionRow, 'rest' | 'withdrawnCreditOn
   }),
   equipment: jsonColumn('equipment'),
   importId: column('import_id'),
-  importKey: column('import_key'),
   setCount: column('set_count'),
   volumeKg: column('volume_kg'),
   withdrawnCreditOn: column('withdrawn_credit_on'),

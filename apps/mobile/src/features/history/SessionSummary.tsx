@@ -1,4 +1,4 @@
-import { findRecordHolder, formatVolume, getSupersetLabels } from '@tokkun/rules';
+import { findRecordHolder, formatVolume, getSupersetLabels, hasStartTime } from '@tokkun/rules';
 import pickBy from 'lodash/pickBy';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -24,7 +24,8 @@ export function SessionSummary({ session }: { session: SessionDetail }): ReactNo
   return (
     <Stack gap="md">
       <Text tone="muted">
-        {formatDate(day, 'dddd D MMMM YYYY')} · {startTime.slice(0, 'HH:mm'.length)}
+        {formatDate(day, 'dddd D MMMM YYYY')}
+        {hasStartTime(session) && ` · ${startTime.slice(0, 'HH:mm'.length)}`}
       </Text>
       <Row gap="sm" wrap>
         {xp === null ? (

@@ -62,7 +62,7 @@ export function DataSection(): ReactNode {
         <ListRow
           icon={locked ? 'lock-closed-outline' : 'download-outline'}
           title="Import workouts"
-          subtitle="From Strong, Hevy or FitNotes"
+          subtitle="From Strong, Hevy, FitNotes, Fitbod or JEFIT"
           onPress={() => navigation.navigate(locked ? 'Paywall' : 'Import')}
         />
       </ListGroup>

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { HistorySummary } from '@tokkun/transfer';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -8,20 +7,21 @@ import { readImportedPlan } from '../../queries/routines/readImportedPlan';
 import { colors, radius } from '../../theme/tokens';
 import { Button, Card, Spinner, Stack, Text } from '../../ui';
 import { Scene } from '../../ui/art/Scene';
-import { formatCount } from '../../utils/format';
 import { useRead } from '../data';
 import { AdoptPlanButton } from '../routines/imported/AdoptPlanButton';
 import { ImportedPlanSummary } from '../routines/imported/ImportedPlanSummary';
 import { ImportFigures } from './ImportFigures';
+import type { ImportOutcome } from './importOutcome';
 import { ImportPage } from './ImportPage';
+import { getImportWording } from './importWording';
 import { PastImports } from './PastImports';
 
 interface ImportDoneProps {
-  summary: HistorySummary;
+  outcome: ImportOutcome;
   onStartOver(): void;
 }
 
-export function ImportDone({ summary, onStartOver }: ImportDoneProps): ReactNode {
+export function ImportDone({ outcome, onStartOver }: ImportDoneProps): ReactNode {
   const navigation = useNavigation<ScreenProps<'Import'>['navigation']>();
   const { data: plan, isPending } = useRead(readImportedPlan);
   const openTab = (screen: 'Home' | 'Progress'): void => navigation.popTo('Tabs', { screen });
@@ -55,11 +55,12 @@ export function ImportDone({ summary, onStartOver }: ImportDoneProps): ReactNode
       {!plan && <Scene sealSize={104} sealTop={68} style={styles.scene} />}
       <Stack gap="xs">
         <Text variant="heading" role="heading">
-          {formatCount(summary.workouts, 'workout')} imported
+          {getImportWording(outcome).result}
         </Text>
         <Text tone="muted">
-          Your history, records and charts are up to date, and the logger knows what you lifted
-          last.
+          {outcome.workouts + outcome.corrections > 0
+            ? 'Your history, records and charts are up to date, and the logger knows what you lifted last.'
+            : 'Your body charts in Progress are up to date.'}
         </Text>
       </Stack>
       {plan && (
@@ -70,7 +71,7 @@ export function ImportDone({ summary, onStartOver }: ImportDoneProps): ReactNode
           <ImportedPlanSummary plan={plan} />
         </Card>
       )}
-      <ImportFigures summary={summary} />
+      <ImportFigures outcome={outcome} />
       <PastImports onUndone={onStartOver} />
       {plan && startOverButton}
     </ImportPage>

@@ -1,14 +1,16 @@
-import { SOURCE_NAMES, SOURCES, type Source } from '@tokkun/transfer';
+import { APP_SOURCES, SOURCE_NAMES, type AppSource } from '@tokkun/transfer';
 import type { ReactNode } from 'react';
 
 import { Button, ListGroup, ListRow, Section, Text } from '../../ui';
 import { ImportPage } from './ImportPage';
 import { PastImports } from './PastImports';
 
-const WHERE_TO_EXPORT: Record<Source, string> = {
+const WHERE_TO_EXPORT: Record<AppSource, string> = {
   strong: 'Profile › Settings › Export data',
   hevy: 'Profile › Settings › Export & Import Data',
   fitnotes: 'Settings › Spreadsheet Export',
+  fitbod: 'Log › Settings › Export Workout Data',
+  jefit: 'Settings › Export Data',
   tokkun: 'Settings › Export CSV',
 };
 
@@ -21,7 +23,7 @@ export function ImportStart({ onPickFile }: { onPickFile(): void }): ReactNode {
       </Text>
       <Section title="Save a CSV file from your app">
         <ListGroup>
-          {SOURCES.map((source) => (
+          {APP_SOURCES.map((source) => (
             <ListRow
               key={source}
               icon="document-text-outline"
@@ -30,6 +32,10 @@ export function ImportStart({ onPickFile }: { onPickFile(): void }): ReactNode {
             />
           ))}
         </ListGroup>
+        <Text variant="caption">
+          Strong, Hevy and FitNotes export body measurements as a second file. Import it the same
+          way.
+        </Text>
       </Section>
       <PastImports />
     </ImportPage>

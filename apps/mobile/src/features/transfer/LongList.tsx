@@ -10,7 +10,7 @@ interface LongListProps<Item> {
   items: readonly Item[];
   /** What the items are, for the button that shows more of them. */
   plural: string;
-  renderRow(item: Item): ReactNode;
+  renderRow(item: Item, index: number): ReactNode;
 }
 
 /** A list inside a scrolling page. It starts short, as a file can give it thousands of rows. */

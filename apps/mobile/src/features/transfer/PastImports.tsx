@@ -5,14 +5,14 @@ import { undoImport } from '../../actions/transfer';
 import type { PastImport } from '../../db/importRepo';
 import { readPastImports } from '../../queries/transfer/readPastImports';
 import { Button, ConfirmSheet, ListGroup, ListRow, Section } from '../../ui';
-import { formatCount } from '../../utils/format';
 import { Loaded, useAction, useRead } from '../data';
 import { formatMoment } from './formatMoment';
+import { formatImportCounts } from './importWording';
 import { useProgress } from './useProgress';
 import { WorkingSheet } from './WorkingSheet';
 
-const describe = ({ workouts, source }: PastImport): string =>
-  `${formatCount(workouts, 'workout')} from ${SOURCE_NAMES[source]}`;
+const describe = (past: PastImport): string =>
+  `${formatImportCounts(past)} from ${SOURCE_NAMES[past.source]}`;
 
 export function PastImports({ onUndone }: { onUndone?(): void }): ReactNode {
   const imports = useRead(readPastImports);
@@ -53,7 +53,7 @@ export function PastImports({ onUndone }: { onUndone?(): void }): ReactNode {
         <ConfirmSheet
           danger
           title="Undo this import?"
-          message={`This removes ${describe(chosen)}, with any corrections you have made since, and works out your records again.`}
+          message={`This removes ${describe(chosen)}, with any edits you have made to those workouts since, and works out your records again.`}
           confirmLabel="Undo import"
           onConfirm={() => undo.run(chosen.id, progress.begin())}
           onClose={() => setChosen(null)}

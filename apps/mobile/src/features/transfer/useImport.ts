@@ -1,4 +1,4 @@
-import { partOf, type Answers, type HistorySummary, type Pace } from '@tokkun/transfer';
+import { partOf, type Answers, type Pace } from '@tokkun/transfer';
 import { useState } from 'react';
 
 import {
@@ -10,6 +10,7 @@ import {
 } from '../../actions/transfer';
 import type { Matches } from '../../db/importRepo';
 import { useAccount, useRereadAll } from '../data';
+import { calculateOutcome, type ImportOutcome } from './importOutcome';
 import { useFileTask } from './useFileTask';
 import { usePickFile } from './usePickFile';
 import { useProgress, type Progress } from './useProgress';
@@ -18,7 +19,7 @@ type Step =
   | { name: 'start' }
   | { name: 'questions'; file: OpenedImport }
   | { name: 'preview'; preview: ImportPreview }
-  | { name: 'done'; summary: HistorySummary };
+  | { name: 'done'; outcome: ImportOutcome };
 
 interface Import {
   step: Step;
@@ -62,7 +63,7 @@ export function useImport(): Import {
       run(async () => {
         await importWorkouts(account, preview, matches, progress.begin());
         await rereadAll();
-        setStep({ name: 'done', summary: preview.summary });
+        setStep({ name: 'done', outcome: calculateOutcome(preview) });
       }),
     startOver: () => setStep({ name: 'start' }),
   };

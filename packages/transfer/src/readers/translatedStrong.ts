@@ -1,8 +1,10 @@
 import maxBy from 'lodash/maxBy';
 import without from 'lodash/without';
 
-import type { Field } from './columns';
-import { missingFields, readHeading, type Layout } from './layout';
+import type { Row } from '../table/csv';
+import { readHeading, type Layout } from '../table/layout';
+import type { Field } from './reader';
+import { strongReader } from './strong';
 
 const order = (fields: string): Field[] => fields.split(/\s+/) as Field[];
 
@@ -31,7 +33,8 @@ const NUMBER = /^([\d.,]+(e[+-]?\d+)?)?$/i;
 const WORD = /^\D*$/;
 const SHAPES: Partial<Record<Field, RegExp>> = {
   workoutNumber: /^\d+$/,
-  date: /\d\D+\d+\D+\d|^\d{5}[.,]/,
+  // Strong's dates always have a time.
+  date: /\d\D+\d+\D+\d+\D+\d|^\d{5}[.,]/,
   duration: /^(\d+\D{0,9}){0,3}$/,
   exercise: /[^\d\s.,]{2}/,
   setOrder: /^(\d+([.,]0+)?|\D{1,30})$/,
@@ -55,12 +58,13 @@ function fits(fields: readonly Field[], cells: readonly string[]): boolean {
  * Strong translates its headings but keeps their order, so a file in any language is known by
  * the shape of its first rows. Headings that were recognised by name must agree with that order.
  */
-export function layoutByOrder(
+export function findLayoutByOrder(
   headings: readonly string[],
   named: Layout,
-  rows: readonly string[][],
+  rows: readonly Row[],
 ): Layout | null {
-  const fitting = (fields: Field[]): number => rows.filter((cells) => fits(fields, cells)).length;
+  const fitting = (fields: Field[]): number =>
+    rows.filter(({ cells }) => fits(fields, cells)).length;
   const possible = ORDERS.filter(
     (fields) =>
       fields.every((_, index) => /^\D+$/.test(headings[index] ?? '')) &&
@@ -68,12 +72,9 @@ export function layoutByOrder(
   );
   const best = maxBy(possible, fitting);
   if (!best || fitting(best) <= rows.length / 2) return null;
-  // After a header that is complete by name, further columns are the user's own.
-  const width =
-    missingFields(named).length > 0 ? best.length : (named.columns.at(-1)?.index ?? 0) + 1;
   return {
-    source: 'strong',
-    columns: best.slice(0, width).map((field, index) => ({
+    reader: strongReader,
+    columns: best.map((field, index) => ({
       field,
       index,
       unit: readHeading(headings[index] ?? '').unit,
