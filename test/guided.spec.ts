@@ -15,6 +15,25 @@ async function countInputEvents(page: Page) {
   return () => counts.jsonValue();
 }
 
+/** Fast-forwards the app's clock until the progress bar's label is no longer `progressLabel`. */
+function playTimedSet(page: Page, progressLabel: string) {
+  return page.waitForFunction(
+    (label) => {
+      if (!document.querySelector(`[aria-label="${label}"]`)) return true;
+      // The clock waits while the tick is saved, so that none of the following rest is used up.
+      const isSaving = document.querySelector('[role=timer]')?.textContent?.startsWith('0:00');
+      if (!isSaving) {
+        globalThis.tokkunDev.controls.setState(({ clockOffset }) => ({
+          clockOffset: clockOffset + 5000,
+        }));
+      }
+      return false;
+    },
+    progressLabel,
+    { polling: 150 },
+  );
+}
+
 test('a beginner finishes a first workout offline, with one tap for each set of reps', async ({
   app,
   page,
@@ -28,7 +47,7 @@ test('a beginner finishes a first workout offline, with one tap for each set of 
   await app.tap('Guide me');
 
   const progress = page.getByRole('progressbar', { name: /sets done$/ });
-  const mainButton = app.button(/^(Set done|Start now|Skip rest)$/);
+  const mainButton = app.button(/^(Set done|Start now|Pause|Skip rest)$/).last();
   const getMainLabel = () => mainButton.getAttribute('aria-label');
   const setCount = Number((await progress.getAttribute('aria-label'))!.split(' ')[2]);
   const readInputCounts = await countInputEvents(page);
@@ -36,7 +55,8 @@ test('a beginner finishes a first workout offline, with one tap for each set of 
   let sidedSetCount = 0;
 
   for (let doneCount = 0; doneCount < setCount; doneCount += 1) {
-    await expect(progress).toHaveAccessibleName(`${doneCount} of ${setCount} sets done`);
+    const progressLabel = `${doneCount} of ${setCount} sets done`;
+    await expect(progress).toHaveAccessibleName(progressLabel);
     if ((await getMainLabel()) === 'Skip rest') {
       await expect(app.text(/^Up next/)).toBeInViewport({ ratio: 1 });
       await expect(app.text(/^Set up: \w/)).toBeInViewport({ ratio: 1 });
@@ -46,12 +66,11 @@ test('a beginner finishes a first workout offline, with one tap for each set of 
     }
 
     const side = app.text(/^(Left|Right) side$/);
-    const optionalTexts = await side.or(app.text(/^Set up: \w/)).all();
     for (const element of [
       page.getByRole('heading'),
       app.text(/^Next: |last set$/),
       mainButton,
-      ...optionalTexts,
+      ...(await side.all()),
     ]) {
       await expect(element).toBeInViewport({ ratio: 1 });
     }
@@ -59,13 +78,12 @@ test('a beginner finishes a first workout offline, with one tap for each set of 
 
     if ((await getMainLabel()) === 'Set done') {
       repSetCount += 1;
+      for (const setUp of await app.text(/^Set up: \w/).all()) {
+        await expect(setUp).toBeInViewport({ ratio: 1 });
+      }
       await mainButton.click();
     } else {
-      await expect(async () => {
-        await app.advanceClock(8000);
-        await expect(app.button('End set now')).toBeVisible({ timeout: 500 });
-      }).toPass({ intervals: [0] });
-      await app.advanceClock(20 * MINUTE);
+      await playTimedSet(page, progressLabel);
     }
   }
 
