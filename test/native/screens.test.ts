@@ -8,14 +8,7 @@ import { View } from 'react-native';
 import { RAW_VALUE } from '../support/rawValue';
 import { allowErrors, launchApp, launchSignedOut, type App } from './support';
 import type { Name } from './support/elements';
-import {
-  changeWorld,
-  logPushUps,
-  openBattles,
-  openMissions,
-  openProgress,
-  startMission,
-} from './support/game';
+import { changeWorld, logPushUps, openBattles, openMissions, openProgress } from './support/game';
 
 /** A button to press, or a function to call. */
 type Step = Name | ((app: App) => Promise<unknown>);
@@ -42,7 +35,6 @@ const STEPS_BY_ROUTE: Record<string, Step[]> = {
   Library: [selectTab('Progress'), 'Find an exercise'],
   Logger: ['Start'],
   LogWorkout: [openHistory, 'Log a past workout', /^Empty workout/],
-  MissionPlayer: [(app) => startMission(app, /^Morning wake-up/)],
   Missions: [openMissions],
   PastFights: [selectTab('Raids'), 'Past fights'],
   Pause: [selectTab('Plan'), /^Pause training/],

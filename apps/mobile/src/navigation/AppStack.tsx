@@ -24,7 +24,7 @@ export const stackScreens: ScreensOf<AppParams> = {
   ...workoutScreens,
 };
 
-const RISING_SCREENS = ['Logger', 'MissionPlayer', 'Results', 'NewWeek', 'Paywall'];
+const RISING_SCREENS = ['Logger', 'Results', 'NewWeek', 'Paywall'];
 /** From iOS 26, a sideways swipe anywhere goes back by default, even one that starts on a set. */
 const RISING_OPTIONS = { animation: 'slide_from_bottom', fullScreenGestureEnabled: false } as const;
 

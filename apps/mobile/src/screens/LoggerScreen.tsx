@@ -8,7 +8,7 @@ import { SessionView } from '../features/player/SessionView';
 import type { ScreenProps } from '../navigation/types';
 import { Header, Notice, Screen } from '../ui';
 
-export function LoggerScreen({ navigation }: ScreenProps<'Logger' | 'MissionPlayer'>): ReactNode {
+export function LoggerScreen({ navigation }: ScreenProps<'Logger'>): ReactNode {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const read = useOpenLogger();
 

@@ -18,7 +18,6 @@ import { describeOutlook } from '../weekPlan/weekPlanText';
 import { DayOff } from './DayOff';
 import { OtherWorkouts } from './OtherWorkouts';
 import { StartButton } from './StartButton';
-import { playerOf } from './useStartSession';
 
 export function TodayCard({ home }: { home: HomeView }): ReactNode {
   const { today, activeSession, streak } = home;
@@ -51,7 +50,7 @@ export function TodayCard({ home }: { home: HomeView }): ReactNode {
 
 function Running({ session }: { session: NonNullable<HomeView['activeSession']> }): ReactNode {
   const navigation = useNavigation();
-  const { name, kind, tickedSets, totalSets } = session;
+  const { name, tickedSets, totalSets } = session;
   return (
     <Stack gap="md">
       <Stack gap="xs">
@@ -61,7 +60,7 @@ function Running({ session }: { session: NonNullable<HomeView['activeSession']> 
         </Text>
         <ProgressBar fraction={tickedSets / Math.max(1, totalSets)} height={4} />
       </Stack>
-      <Button label="Resume" icon="play" onPress={() => navigation.navigate(playerOf(kind))} />
+      <Button label="Resume" icon="play" onPress={() => navigation.navigate('Logger')} />
     </Stack>
   );
 }

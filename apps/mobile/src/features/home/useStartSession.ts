@@ -5,9 +5,6 @@ import { startSession, type SessionSource } from '../../actions/workout';
 import { PLAIN_WORDS } from '../../utils/terms';
 import { useAction, useServices, type Task } from '../data';
 
-export const playerOf = (kind: SessionKind): 'MissionPlayer' | 'Logger' =>
-  kind === 'mission' ? 'MissionPlayer' : 'Logger';
-
 export const termOfSession = (kind: SessionKind): 'mission' | 'workout' =>
   kind === 'mission' ? 'mission' : 'workout';
 
@@ -23,6 +20,6 @@ export function useStartSession(): Task<[SessionSource]> {
         `This ${PLAIN_WORDS[termOfSession(kind)]} is still running. Finish or abandon it first.`,
       );
     }
-    navigation.navigate(playerOf(kind));
+    navigation.navigate('Logger');
   });
 }

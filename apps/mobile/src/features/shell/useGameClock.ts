@@ -13,7 +13,7 @@ import {
   useWhenActive,
 } from '../data';
 
-const SESSION_ROUTES = ['Logger', 'MissionPlayer', 'Results'];
+const SESSION_ROUTES = ['Logger', 'Results'];
 
 /** Opens Results, and closes any screen that still shows the session. */
 function useShowResult(): (result: SessionResult | null) => void {

@@ -6,7 +6,6 @@ export type GameParams = {
   Results: { result: SessionResult };
   Reward: { claim: Claim };
   Missions: undefined;
-  MissionPlayer: undefined;
   NewWeek: WeekOpening;
   Bestiary: undefined;
   PastFights: undefined;

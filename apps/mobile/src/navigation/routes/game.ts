@@ -3,7 +3,6 @@ import { ChangeWorldScreen } from '../../screens/ChangeWorldScreen';
 import { ChapterScreen } from '../../screens/ChapterScreen';
 import { FinaleScreen } from '../../screens/FinaleScreen';
 import { HeroEditorScreen } from '../../screens/HeroEditorScreen';
-import { MissionPlayerScreen } from '../../screens/MissionPlayerScreen';
 import { MissionsScreen } from '../../screens/MissionsScreen';
 import { NewWeekScreen } from '../../screens/NewWeekScreen';
 import { PastFightsScreen } from '../../screens/PastFightsScreen';
@@ -19,7 +18,6 @@ export const gameScreens: ScreensOf<GameParams> = {
   Results: ResultsScreen,
   Reward: RewardScreen,
   Missions: MissionsScreen,
-  MissionPlayer: MissionPlayerScreen,
   NewWeek: NewWeekScreen,
   Bestiary: BestiaryScreen,
   PastFights: PastFightsScreen,

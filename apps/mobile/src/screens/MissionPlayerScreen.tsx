@@ -1,1 +1,0 @@
-export { LoggerScreen as MissionPlayerScreen } from './LoggerScreen';
