@@ -2,7 +2,7 @@ import { themes } from '@tokkun/content';
 import { shareAsync } from 'expo-sharing';
 
 import { installApp, type App } from './support';
-import { logPushUps, openBattles } from './support/game';
+import { logPushUps, openBattles, openProgress } from './support/game';
 import { launchSquatWorkout, Logger } from './support/logger';
 
 const [hound, secondBoss] = themes[0].bossPool.E;
@@ -79,6 +79,18 @@ describe('a victory', () => {
     await logPushUps(app, 1, 10);
     expect(app.has('button', 'Done')).toBe(true);
     expect(app.getText()).not.toMatch(/damage/i);
+  });
+
+  test('keeps its damage in History, where a later session has none', async () => {
+    await leaveResults();
+    await logPushUps(app, 1, 10);
+    await app.press('Done');
+    await openProgress(app, 'History');
+    await app.press(app.getAll('button', /^Free workout/)[0]);
+    expect(app.getText()).not.toMatch(/\d damage/);
+    await app.goBack();
+    await app.press(app.getAll('button', /^Free workout/)[1]);
+    expect(app.getText()).toContain('26 damage');
   });
 
   test('shows in the bestiary, where other bosses are nameless', async () => {

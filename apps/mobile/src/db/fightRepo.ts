@@ -48,6 +48,18 @@ export async function readLowestHpByBoss(
   return new Map(rows.map(({ bossId, lowestHp }) => [bossId, lowestHp]));
 }
 
+/** True if earlier sessions had already defeated the boss of the session's week. */
+export async function isSessionAfterVictory(sql: Sql, sessionId: number): Promise<boolean> {
+  const rows = await sql.all(
+    `SELECT 1 FROM session_credits credit JOIN fights ON week_start = credit.fight_week
+     WHERE credit.session_id = ? AND max_hp <= (
+       SELECT sum(damage) FROM session_credits WHERE fight_week = credit.fight_week
+         AND (finished_on, session_id) < (credit.finished_on, credit.session_id))`,
+    sessionId,
+  );
+  return rows.length > 0;
+}
+
 interface DailyTotals {
   day: LocalDate;
   sessionCount: number;

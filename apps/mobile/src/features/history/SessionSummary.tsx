@@ -37,7 +37,9 @@ export function SessionSummary({ session }: { session: SessionDetail }): ReactNo
         ) : (
           <Badge icon="sparkles" label={`+${xp} XP`} />
         )}
-        {damage ? <Badge icon="flash" tone="danger" label={`${damage} damage`} /> : null}
+        {damage && !session.isAfterVictory ? (
+          <Badge icon="flash" tone="danger" label={`${damage} damage`} />
+        ) : null}
       </Row>
       <Card padding="md">
         <Row gap="md" wrap>

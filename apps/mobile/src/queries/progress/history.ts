@@ -1,6 +1,7 @@
 import { filterTrophies, type LocalDate, type PersonalRecord, type Session } from '@tokkun/rules';
 
 import type { Account } from '../../account/account';
+import { isSessionAfterVictory } from '../../db/fightRepo';
 import {
   readPastWorkout,
   readWorkoutsBefore,
@@ -29,6 +30,7 @@ export interface SessionDetail extends Session, PastWorkout {
   /** Those of today's records that it holds. */
   records: PersonalRecord[];
   stakes: SessionStakes;
+  isAfterVictory: boolean;
 }
 
 /** Null once the workout has been deleted. */
@@ -51,6 +53,7 @@ export function readSessionDetail(
         sortByKind(records).filter((record) => record.sessionId === sessionId),
         session.exercises,
       ),
+      isAfterVictory: await isSessionAfterVictory(sql, sessionId),
       stakes: await readSessionStakes(sql, account.today(), sessionId),
     };
   });
