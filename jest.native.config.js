@@ -7,6 +7,7 @@ const UNCOMPILED_PACKAGES = [
   '@?expo',
   '@react-navigation',
   '@gorhom',
+  '@iconify-icons',
   '@tanstack',
   'color',
   'standard-navigation',

@@ -57,14 +57,30 @@ describe('the Paywall', () => {
   test('offline, a subscription is honoured for three days past its expiry', async () => {
     await subscribeMonthly();
     await app.setControls({ offline: true });
-    await app.setNow('2026-07-04T12:05');
-    expect(app.has('button', /^Renew/)).toBe(true);
     await app.setNow('2026-07-04T11:55');
     expect(app.getText()).toContain('Monthly subscription');
 
     // Back online, the store confirms the lapse, and the grace period ends at once.
     await app.setControls({ offline: false });
     expect(app.has('button', /^Renew/)).toBe(true);
+  });
+
+  test('Settings and Home warn during the grace period', async () => {
+    await subscribeMonthly();
+    await app.setControls({ offline: true });
+    await app.setNow('2026-07-02T09:00');
+    expect(app.getText()).toContain('Go online by 4 Jul 2026, 12:00');
+    await app.restart();
+    expect(app.getText()).toContain('check your subscription by 4 Jul 2026, 12:00');
+  });
+
+  test('setting the clock back does not reopen the grace period', async () => {
+    await subscribeMonthly();
+    await app.setControls({ offline: true });
+    await app.setNow('2026-07-04T12:05');
+    await app.setNow('2026-06-20T12:00');
+    await app.restart();
+    expect(app.getText()).toContain('Your subscription could not be checked');
   });
 });
 

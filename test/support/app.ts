@@ -45,7 +45,7 @@ export class App {
     const reply = await this.page.request.post(`${options.apiUrl ?? this.apiUrl}/auth/signup`, {
       data,
     });
-    const signIn = { ...(await reply.json()), isNewAccount: true };
+    const signIn = { ...(await reply.json()), isNewAccount: true, isEmailPromptDismissed: true };
     const cacheDirectory = process.env.E2E_SCENARIO_DIRECTORY!;
     const now = Date.parse(options.now ?? MONDAY_MORNING);
     const prepared =

@@ -1,6 +1,14 @@
 import { expect, test } from '../support';
 
 test('tour: from Welcome to locked Home', async ({ app, page, inspect }) => {
+  await page.route('**/config', async (route) => {
+    const response = await route.fetch();
+    const providers = [
+      { id: 'apple', name: 'Apple' },
+      { id: 'google', name: 'Google' },
+    ];
+    await route.fulfill({ response, json: { ...(await response.json()), providers } });
+  });
   await app.install();
   await expect(app.button(/^Continue with/).first()).toBeVisible();
   await inspect('welcome');
@@ -9,6 +17,7 @@ test('tour: from Welcome to locked Home', async ({ app, page, inspect }) => {
   await inspect('welcome-errors');
   await app.field('E-mail').fill(app.email);
   await app.tap('Forgot your password?');
+  await inspect('reset-password-start');
   await app.tap('Send code');
   await expect(app.field('Code')).toBeVisible();
   await inspect('reset-password');
@@ -43,7 +52,7 @@ test('tour: from Welcome to locked Home', async ({ app, page, inspect }) => {
 test('tour: Settings', async ({ app, page, inspect }) => {
   await app.open('subscribed');
   await app.openSettings();
-  await page.getByRole('switch').click();
+  await page.getByRole('switch', { name: 'Remind me to train' }).click();
   await expect(app.text('18:00')).toBeVisible();
   await inspect('settings');
   for (const [name, row] of Object.entries({
@@ -57,4 +66,24 @@ test('tour: Settings', async ({ app, page, inspect }) => {
   }
   await app.tap(/^Credits/);
   await inspect('credits');
+});
+
+test('tour: the grace period, and an account deleted elsewhere', async ({
+  app,
+  page,
+  inspect,
+  allowErrors,
+}) => {
+  allowErrors();
+  await app.open('subscribed', { offline: true });
+  await app.setNow('2026-11-29T09:00-05:00');
+  await expect(app.text('Go online to keep training')).toBeVisible();
+  await inspect('home-grace');
+
+  const { signIn } = JSON.parse(await page.evaluate(() => localStorage['sign-in']));
+  const headers = { Authorization: `Bearer ${signIn.accessToken}` };
+  await page.request.delete(`${app.apiUrl}/account`, { headers });
+  await app.setControls({ offline: false });
+  await expect(app.button('Back up')).toBeVisible();
+  await inspect('welcome-deleted');
 });

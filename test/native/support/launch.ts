@@ -48,7 +48,11 @@ export async function installApp(scenario: ScenarioName | null, options: LaunchO
   };
 
   const response = await postToApi('/auth/signup', { email: createEmail(), password: PASSWORD });
-  const signIn = { ...JSON.parse(await response.text()), isNewAccount: true };
+  const signIn = {
+    ...JSON.parse(await response.text()),
+    isNewAccount: true,
+    isEmailPromptDismissed: true,
+  };
   await services.secureStorage.setItem('sign-in', JSON.stringify({ signIn, endedFor: null }));
 
   if (scenario) {

@@ -16,6 +16,15 @@ export async function postToApi(path: string, body: object) {
   return requestApi(path, { method: 'POST', headers, body: JSON.stringify(body) });
 }
 
+/** Polls, because the backend sends mail after it responds. */
+export async function readMailedCode(email: string, subjectPrefix: string): Promise<string> {
+  for (;;) {
+    const mails = await (await requestApi(`/dev/inbox?to=${email}`)).json();
+    const mail = mails.find(({ subject }) => subject.startsWith(subjectPrefix));
+    if (mail) return mail.code;
+  }
+}
+
 /** `fetch` is a Jest mock, so that a test can replace a response. */
 export function createNetwork() {
   return {

@@ -1,5 +1,6 @@
-import { entitlementSchema, type Entitlement } from '@tokkun/contract';
+import { entitlementSchema } from '@tokkun/contract';
 import { accessAt, localDateOf, type Access, type Instant, type LocalDate } from '@tokkun/rules';
+import { z } from 'zod';
 
 import { deleteDatabase } from '../db/openDatabase';
 import type { Clock } from '../services/clock';
@@ -14,6 +15,12 @@ import {
 import { defaultSettings, settingsSchema, type Settings } from './settings';
 import { loadStoredValue, type StoredValue } from './storedValue';
 
+const cachedEntitlementSchema = entitlementSchema.extend({
+  /** It is inactive because its grace period ran out, and no check has confirmed the lapse. */
+  hasGraceEnded: z.boolean().optional(),
+});
+type CachedEntitlement = z.infer<typeof cachedEntitlementSchema>;
+
 export interface LocalServices {
   appVersion: string;
   clock: Clock;
@@ -26,7 +33,7 @@ export interface AccountBase {
   userId: string;
   services: LocalServices;
   settings: StoredValue<Settings>;
-  entitlement: StoredValue<Entitlement | null>;
+  entitlement: StoredValue<CachedEntitlement | null>;
   restorePoint: StoredValue<RestorePoint | null>;
   now(): Instant;
   today(): LocalDate;
@@ -53,7 +60,7 @@ export async function loadAccountBase(
   const keys = getStorageKeys(userId);
   const [settings, entitlement, restorePoint] = await Promise.all([
     loadStoredValue(storage, keys.settings, settingsSchema.catch(defaultSettings)),
-    loadStoredValue(storage, keys.entitlement, entitlementSchema.nullable().catch(null)),
+    loadStoredValue(storage, keys.entitlement, cachedEntitlementSchema.nullable().catch(null)),
     loadStoredValue(storage, keys.restorePoint, restorePointSchema.nullable().catch(null)),
   ]);
   return {

@@ -1,14 +1,75 @@
-import type { Account } from '../account/account';
+import type { Pace } from '@tokkun/transfer';
+
+import { openAccount } from '../account/account';
 import { eraseAccountData } from '../account/accountBase';
 import type { Backend } from '../auth/backend';
+import type { AccountOwner, LocalAccount } from '../auth/localAccounts';
+import type { Services } from '../services';
+import { saveBackup } from './transfer';
 
-/** The phone's copy is the only one, so it goes only after the server has confirmed. */
-export async function deleteAccount(account: Account, { api, auth }: Backend): Promise<void> {
-  await auth.withToken(api.deleteAccount);
-  try {
-    await account.db.close();
-    await eraseAccountData(account.services, account.userId);
-  } finally {
-    await auth.signOut();
-  }
+async function recordDeletion(
+  { auth, localAccounts }: Backend,
+  owner: AccountOwner,
+  status: 'deleted' | 'erasure-pending',
+): Promise<void> {
+  await auth.forgetDeletedUser(owner);
+  await localAccounts.setStatus(owner, status);
+}
+
+/**
+ * The phone's copy is the only one, so it is marked for erasure only after the server confirms.
+ * If the response is lost, `checkAccountStatuses` learns the outcome without resending the request.
+ */
+export function deleteAccount(backend: Backend, owner: AccountOwner): Promise<void> {
+  const { api, auth, localAccounts } = backend;
+  return localAccounts.requestQueue.runExclusive(async () => {
+    await localAccounts.setStatus(owner, 'deletion-sent');
+    await auth.withToken(api.deleteAccount);
+    await recordDeletion(backend, owner, 'erasure-pending');
+  });
+}
+
+const mayExist = ({ status }: LocalAccount): boolean =>
+  status === 'active' || status === 'deletion-sent';
+
+/** Asks the server which of this phone's accounts have been deleted. */
+export function checkAccountStatuses(backend: Backend): Promise<void> {
+  const { api, localAccounts } = backend;
+  return localAccounts.requestQueue.runExclusive(async () => {
+    for (const account of localAccounts.state.getState().filter(mayExist)) {
+      const wasDeletionSent = account.status === 'deletion-sent';
+      const { exists } = await api.getAccountStatus(account.id);
+      if (!exists) {
+        await recordDeletion(backend, account, wasDeletionSent ? 'erasure-pending' : 'deleted');
+      } else if (wasDeletionSent) {
+        await localAccounts.setStatus(account, 'active');
+      }
+    }
+  });
+}
+
+/** Waits for the account's database to close first. */
+export function eraseDeletedAccount(
+  services: Services,
+  { localAccounts }: Backend,
+  userId: string,
+): Promise<void> {
+  return localAccounts.getDatabaseLock(userId).runExclusive(async () => {
+    await eraseAccountData(services, userId);
+    await services.files.deleteCachedCopies();
+    await localAccounts.remove(userId);
+  });
+}
+
+/** Returns false if the user cancels. */
+export function backUpDeletedAccount(
+  services: Services,
+  { localAccounts }: Backend,
+  userId: string,
+  onProgress: Pace,
+): Promise<boolean> {
+  return localAccounts.getDatabaseLock(userId).runExclusive(async () => {
+    const account = await openAccount(services, userId);
+    return saveBackup(account, services.files, onProgress).finally(account.db.close);
+  });
 }

@@ -1,15 +1,19 @@
 import {
   CATALOG_REVISION_HEADER,
   accountReplySchema,
+  accountStatusSchema,
   authReplySchema,
   serverConfigSchema,
+  socialReplySchema,
   videoLinkSchema,
   type AccountReply,
+  type AccountStatus,
   type AuthReply,
   type Credentials,
   type PasswordReset,
   type ServerConfig,
   type SocialExchange,
+  type SocialReply,
   type SocialStart,
   type VideoLink,
 } from '@tokkun/contract';
@@ -36,8 +40,9 @@ export interface Api {
   mailResetCode(email: string): Promise<void>;
   resetPassword(reset: PasswordReset): Promise<AuthReply>;
   socialStartUrl(providerId: string, start: SocialStart): string;
-  exchangeSocial(exchange: SocialExchange): Promise<AuthReply>;
+  exchangeSocial(exchange: SocialExchange): Promise<SocialReply>;
   account(token: string): Promise<AccountReply>;
+  getAccountStatus(userId: string): Promise<AccountStatus>;
   deleteAccount(token: string): Promise<void>;
   mailConfirmationCode(token: string): Promise<void>;
   confirmEmail(token: string, code: string): Promise<AccountReply>;
@@ -67,8 +72,11 @@ export function createApi(network: NetworkService, apiUrl: string): Api {
     resetPassword: (reset) => authenticate('/auth/password/reset', reset),
     socialStartUrl: (providerId, start) =>
       `${base}/auth/social/${encodeURIComponent(providerId)}/start?${new URLSearchParams(start)}`,
-    exchangeSocial: (exchange) => authenticate('/auth/social', exchange),
+    exchangeSocial: (exchange) =>
+      ask('/auth/social', socialReplySchema, { method: 'POST', body: exchange }),
     account: (token) => ask('/account', accountReplySchema, { token }),
+    getAccountStatus: (userId) =>
+      ask('/account/status', accountStatusSchema, { method: 'POST', body: { userId } }),
     deleteAccount: (token) => tell('/account', { method: 'DELETE', token }),
     mailConfirmationCode: (token) => tell('/account/email/resend', { token }),
     confirmEmail: (token, code) =>

@@ -1,41 +1,44 @@
-import { authReplySchema, type AccountReply, type AuthReply } from '@tokkun/contract';
+import type { AccountReply, AuthReply } from '@tokkun/contract';
 import { Mutex } from 'async-mutex';
-import noop from 'lodash/noop';
-import { z } from 'zod';
 
-import { loadStoredValue, type ReadableStore } from '../account/storedValue';
+import type { ReadableStore } from '../account/storedValue';
 import { UserError } from '../actions/errors';
 import type { Api } from '../api/api';
 import { isRefusal } from '../api/http';
 import type { KeyValueStore } from '../services/storage';
+import { authReducer, type AuthEvent } from './authReducer';
 import {
-  authReducer,
-  SIGNED_OUT,
-  type AuthEvent,
+  loadAuthState,
   type AuthState,
+  type ReadFailureOptions,
   type SignIn,
-} from './authReducer';
+  type SignInFlags,
+  type SocialAttempt,
+} from './authState';
+import type { AccountOwner } from './localAccounts';
 
 export interface Auth {
   state: ReadableStore<AuthState>;
-  accept(reply: AuthReply, isNewAccount: boolean): Promise<void>;
+  accept(reply: AuthReply & SignInFlags, isNewAccount: boolean): Promise<void>;
   /** Calls the API as the signed-in user, renewing the access token when the server asks. */
   withToken<Result>(call: (accessToken: string) => Promise<Result>): Promise<Result>;
   /** Like `withToken`, and keeps the user and entitlement that come back. */
   syncAccount(call: (accessToken: string) => Promise<AccountReply>): Promise<AccountReply>;
+  setFlags(flags: SignInFlags): Promise<void>;
+  setSocialAttempt(attempt: SocialAttempt | null): Promise<void>;
+  /** Works offline: `sendPendingLogouts` ends the sign-in on the server. */
   signOut(): Promise<void>;
+  sendPendingLogouts(): Promise<void>;
+  forgetDeletedUser(user: AccountOwner): Promise<void>;
 }
 
-const stateSchema = z
-  .object({
-    signIn: authReplySchema.extend({ isNewAccount: z.boolean() }).nullable(),
-    endedFor: z.string().nullable(),
-  })
-  .catch(SIGNED_OUT);
-
 /** Reads the secure store alone, so the app opens without the network. */
-export async function loadAuth(secureStorage: KeyValueStore, api: Api): Promise<Auth> {
-  const state = await loadStoredValue<AuthState>(secureStorage, 'sign-in', stateSchema);
+export async function loadAuth(
+  secureStorage: KeyValueStore,
+  api: Api,
+  readFailureOptions: ReadFailureOptions,
+): Promise<Auth> {
+  const state = await loadAuthState(secureStorage, readFailureOptions);
   const dispatch = (event: AuthEvent): Promise<void> =>
     state.update((current) => authReducer(current, event));
   const renewals = new Mutex();
@@ -83,11 +86,16 @@ export async function loadAuth(secureStorage: KeyValueStore, api: Api): Promise<
       await dispatch({ type: 'account-read', reply });
       return reply;
     },
-    async signOut() {
-      const { signIn } = state.getState();
-      await dispatch({ type: 'signed-out' });
-      // Signing out must work offline; the phone has forgotten the token either way.
-      if (signIn) api.logOut(signIn.refreshToken).catch(noop);
+    setFlags: (flags) => dispatch({ type: 'flags-changed', flags }),
+    setSocialAttempt: (socialAttempt) =>
+      dispatch({ type: 'social-attempt-changed', socialAttempt }),
+    signOut: () => dispatch({ type: 'signed-out' }),
+    async sendPendingLogouts() {
+      for (const refreshToken of state.getState().pendingLogouts) {
+        await api.logOut(refreshToken);
+        await dispatch({ type: 'logout-confirmed', presented: refreshToken });
+      }
     },
+    forgetDeletedUser: (user) => dispatch({ type: 'account-deleted', user }),
   };
 }

@@ -1,14 +1,8 @@
 import { useCallback, type ReactNode } from 'react';
 
 import { loadBackend } from '../auth/backend';
-import {
-  BackendContext,
-  useAuthState,
-  useBackend,
-  useOnline,
-  useServices,
-  useWhenActive,
-} from '../features/data';
+import { useBackendUpkeep } from '../features/auth/useBackendUpkeep';
+import { BackendContext, useAuthState, useServices } from '../features/data';
 import { loadFonts } from '../features/shell/loadFonts';
 import { Recovery } from '../features/shell/Recovery';
 import { useAttempt } from '../features/shell/useAttempt';
@@ -26,7 +20,7 @@ export function Launch(): ReactNode {
     return (
       <Recovery
         title="Tokkun could not start"
-        message="Your sign-in could not be read. Nothing has been erased."
+        message="This phone’s storage could not be read. Nothing has been erased."
         onRetry={launch.retry}
       />
     );
@@ -39,10 +33,7 @@ export function Launch(): ReactNode {
 }
 
 function CurrentUser(): ReactNode {
-  const { api, config } = useBackend();
   const userId = useAuthState().signIn?.user.id;
-  useWhenActive(() => api.config().then((latest) => config.update(() => latest)), {
-    enabled: useOnline(),
-  });
+  useBackendUpkeep();
   return userId ? <SignedIn key={userId} userId={userId} /> : <SignedOut />;
 }

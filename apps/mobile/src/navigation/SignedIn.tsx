@@ -2,17 +2,23 @@ import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-qu
 import { memo, useState, type ReactNode } from 'react';
 
 import { readWorldId, type StartedAccount } from '../actions/startUp';
+import { PasswordRemovedSheet } from '../features/auth/PasswordRemovedSheet';
 import { AccountContext, useAlwaysRead, useCatalog, useLogError } from '../features/data';
 import { DatabaseRecovery } from '../features/shell/DatabaseRecovery';
 import { Upkeep } from '../features/shell/Upkeep';
 import { useStartedAccount } from '../features/shell/useStartedAccount';
+import { BillingError } from '../services/billing';
 import { WorldProvider } from '../theme/WorldProvider';
 import { Spinner } from '../ui';
 import { AppStack } from './AppStack';
 import { NavigationRoot } from './NavigationRoot';
 
 export const SignedIn = memo(function SignedIn({ userId }: { userId: string }): ReactNode {
-  const onError = useLogError('read');
+  const logError = useLogError('read');
+  function onError(error: unknown): void {
+    // The Paywall explains a BillingError, which is no fault.
+    if (!(error instanceof BillingError)) logError(error);
+  }
   // A cache for each account, so that the next one on this phone sees nothing of it.
   const [queryClient] = useState(
     () => new QueryClient({ queryCache: new QueryCache({ onError }) }),
@@ -48,6 +54,7 @@ function InOwnWorld({ started }: { started: StartedAccount }): ReactNode {
     <WorldProvider world={world}>
       <NavigationRoot>
         <AppStack firstRoute={started.themeId === null ? 'Onboarding' : 'Tabs'} />
+        <PasswordRemovedSheet />
         <Upkeep idleResult={started.idleResult} />
       </NavigationRoot>
     </WorldProvider>

@@ -26,6 +26,11 @@ const CREDITS = [
     subtitle: 'By Rasmus Andersson. SIL Open Font License 1.1.',
     url: 'https://rsms.me/inter/',
   },
+  {
+    title: 'Roboto',
+    subtitle: 'By the Roboto Project Authors. SIL Open Font License 1.1.',
+    url: 'https://fonts.google.com/specimen/Roboto',
+  },
   { title: 'Ionicons', subtitle: 'By Ionic. MIT licence.', url: 'https://ionic.io/ionicons' },
 ];
 

@@ -7,13 +7,14 @@ import { Button, Sheet, Text } from '../../ui';
 import { useBackend, useServices, useTask } from '../data';
 import { AuthField } from './AuthField';
 
-export function ConfirmEmailSheet({
-  email,
-  onClose,
-}: {
+interface ConfirmEmailSheetProps {
   email: string;
+  /** Further buttons, below the form. */
+  children?: ReactNode;
   onClose(): void;
-}): ReactNode {
+}
+
+export function ConfirmEmailSheet({ email, children, onClose }: ConfirmEmailSheetProps): ReactNode {
   const { api, auth } = useBackend();
   const { toast } = useServices();
   const { control, handleSubmit } = useForm({
@@ -22,7 +23,7 @@ export function ConfirmEmailSheet({
   });
   const resend = useTask(async () => {
     await auth.withToken(api.mailConfirmationCode);
-    toast('A new code is on its way.');
+    toast('New code requested. Check your inbox and spam folder.');
   });
   const confirm = useTask(async ({ code }: { code: string }) => {
     await auth.syncAccount((token) => api.confirmEmail(token, code));
@@ -33,7 +34,8 @@ export function ConfirmEmailSheet({
   return (
     <Sheet title="Confirm your e-mail" onClose={onClose}>
       <Text tone="muted">
-        Enter the code that we sent to {email}. A code works for {EMAIL_CODE_MINUTES} minutes.
+        Look for Tokkun’s code in the inbox of {email}. A code works for {EMAIL_CODE_MINUTES}{' '}
+        minutes, so you may need a new one.
       </Text>
       <AuthField control={control} name="code" kind="code" />
       <Button label="Confirm" busy={confirm.busy} onPress={handleSubmit(confirm.run)} />
@@ -44,6 +46,7 @@ export function ConfirmEmailSheet({
         busy={resend.busy}
         onPress={resend.run}
       />
+      {children}
     </Sheet>
   );
 }

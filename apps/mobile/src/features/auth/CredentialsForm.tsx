@@ -4,7 +4,7 @@ import { credentialsSchema, type Credentials } from '@tokkun/contract';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Button, Card, Segmented, Stack, Text } from '../../ui';
+import { Button, Segmented, Stack } from '../../ui';
 import { useAuthState, useBackend, useTask } from '../data';
 import { AuthField } from './AuthField';
 
@@ -17,7 +17,7 @@ export function CredentialsForm(): ReactNode {
   const navigation = useNavigation();
   const { api, auth } = useBackend();
   const { endedFor } = useAuthState();
-  const [mode, setMode] = useState<'signUp' | 'logIn'>(endedFor ? 'logIn' : 'signUp');
+  const [mode, setMode] = useState<'signUp' | 'logIn'>(endedFor === null ? 'signUp' : 'logIn');
   const isNew = mode === 'signUp';
   const { control, handleSubmit, setFocus, getValues } = useForm({
     resolver: zodResolver(credentialsSchema),
@@ -30,11 +30,6 @@ export function CredentialsForm(): ReactNode {
 
   return (
     <Stack gap="md">
-      {endedFor && (
-        <Card tone="gold" padding="md">
-          <Text>Please sign in again. Your training is still on this phone.</Text>
-        </Card>
-      )}
       <Segmented label="Account" options={MODES} value={mode} onChange={setMode} />
       <AuthField
         control={control}

@@ -10,7 +10,7 @@ import { AuthField } from './AuthField';
 export function ResetPasswordForm({ email }: { email: string }): ReactNode {
   const { api, auth } = useBackend();
   const { toast } = useServices();
-  const [codeSent, setCodeSent] = useState(false);
+  const [isEnteringCode, setIsEnteringCode] = useState(false);
   const { control, handleSubmit, trigger, getValues } = useForm({
     resolver: zodResolver(resetPasswordSchema),
     defaultValues: { email, code: '', password: '' },
@@ -18,8 +18,8 @@ export function ResetPasswordForm({ email }: { email: string }): ReactNode {
   const sendCode = useTask(async () => {
     if (!(await trigger('email'))) return;
     await api.mailResetCode(getValues('email'));
-    if (codeSent) toast('A new code is on its way.');
-    setCodeSent(true);
+    if (isEnteringCode) toast('New code requested. Check your inbox and spam folder.');
+    setIsEnteringCode(true);
   });
   const reset = useTask(async (values: PasswordReset) =>
     auth.accept(await api.resetPassword(values), false),
@@ -28,12 +28,12 @@ export function ResetPasswordForm({ email }: { email: string }): ReactNode {
   return (
     <Stack gap="md">
       <Text tone="muted">
-        {codeSent
-          ? `If this address has an account, a code is on its way. It works for ${EMAIL_CODE_MINUTES} minutes.`
-          : 'We’ll e-mail you a code with which to choose a new password.'}
+        {isEnteringCode
+          ? `If this address has an account, look for a code in its inbox. It works for ${EMAIL_CODE_MINUTES} minutes. If none arrives, ask for a new one.`
+          : 'Ask for a code by e-mail, then choose a new password.'}
       </Text>
       <AuthField control={control} name="email" kind="email" />
-      {codeSent && (
+      {isEnteringCode && (
         <>
           <AuthField control={control} name="code" kind="code" />
           <AuthField control={control} name="password" kind="newPassword" label="New password" />
@@ -41,11 +41,18 @@ export function ResetPasswordForm({ email }: { email: string }): ReactNode {
         </>
       )}
       <Button
-        label={codeSent ? 'Send a new code' : 'Send code'}
-        variant={codeSent ? 'plain' : 'primary'}
+        label={isEnteringCode ? 'Send a new code' : 'Send code'}
+        variant={isEnteringCode ? 'plain' : 'primary'}
         busy={sendCode.busy}
         onPress={sendCode.run}
       />
+      {!isEnteringCode && (
+        <Button
+          label="I already have a code"
+          variant="plain"
+          onPress={() => setIsEnteringCode(true)}
+        />
+      )}
     </Stack>
   );
 }

@@ -1,4 +1,4 @@
-import { socialReturnSchema, type SocialProvider } from '@tokkun/contract';
+import { socialReturnSchema, type SocialError, type SocialProvider } from '@tokkun/contract';
 import { SECOND } from '@tokkun/rules';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 
@@ -6,27 +6,54 @@ import { UserError } from '../../actions/errors';
 import type { Backend } from '../../auth/backend';
 import type { AuthBrowser } from '../../services/authBrowser';
 
-export async function socialSignIn(
+function createSocialError(
+  error: Exclude<SocialError, 'cancelled'>,
+  providerName: string,
+): UserError {
+  const messages = {
+    expired: `Signing in with ${providerName} took too long. Try again.`,
+    rate_limited: 'Too many attempts. Try again in a minute.',
+    failed: `${providerName} could not sign you in. Try again.`,
+  };
+  return new UserError(messages[error]);
+}
+
+/**
+ * Opens the provider's page, and returns the redirect URL, or null if the user left the page. The
+ * attempt stays stored either way, because on Android they can go back to that page and finish.
+ */
+export async function beginSocialSignIn(
   { api, auth }: Backend,
   browser: AuthBrowser,
   provider: SocialProvider,
-): Promise<void> {
-  const failure = new UserError(`${provider.name} could not sign you in. Try again.`);
+): Promise<string | null> {
   // The verifier never passes through the browser, so an intercepted ticket is useless.
   const verifier = randomUUID() + randomUUID();
   const challenge = await digestStringAsync(CryptoDigestAlgorithm.SHA256, verifier);
+  await auth.setSocialAttempt({ providerName: provider.name, verifier });
   const startUrl = api.socialStartUrl(provider.id, { challenge, returnTo: browser.redirectUri });
-  const returnUrl = await browser.open(startUrl).catch(() => Promise.reject(failure));
-  if (returnUrl === null) return;
+  return browser.open(startUrl).catch(() => {
+    throw createSocialError('failed', provider.name);
+  });
+}
 
-  const answer = socialReturnSchema
+/** Does nothing unless an attempt is stored, so a repeated or unsolicited link is ignored. */
+export async function finishSocialSignIn(
+  { api, auth }: Backend,
+  redirectUrl: string,
+): Promise<void> {
+  const attempt = auth.state.getState().socialAttempt;
+  if (!attempt) return;
+  await auth.setSocialAttempt(null);
+
+  const result = socialReturnSchema
     .catch({ error: 'failed' })
-    .parse(Object.fromEntries(new URL(returnUrl).searchParams));
-  if ('error' in answer) {
-    if (answer.error === 'cancelled') return;
-    throw failure;
+    .parse(Object.fromEntries(new URL(redirectUrl).searchParams));
+  if ('error' in result) {
+    if (result.error === 'cancelled') return;
+    throw createSocialError(result.error, attempt.providerName);
   }
-  const reply = await api.exchangeSocial({ ticket: answer.ticket, verifier });
+  const reply = await api.exchangeSocial({ ticket: result.ticket, verifier: attempt.verifier });
   // Both times are the server's, so the phone's clock plays no part.
   const accountAge = Date.parse(reply.entitlement.checkedAt) - Date.parse(reply.user.createdAt);
   await auth.accept(reply, accountAge < 2 * SECOND);

@@ -2,7 +2,7 @@ import type { ServerConfig } from '@tokkun/contract';
 import { createContext } from 'react';
 import { useStore } from 'zustand';
 
-import type { AuthState } from '../../auth/authReducer';
+import type { AuthState } from '../../auth/authState';
 import type { Backend } from '../../auth/backend';
 import { useProvided } from '../../utils/useProvided';
 

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 
 import { completeOnboarding } from '../../actions/completeOnboarding';
 import { WorldProvider } from '../../theme/WorldProvider';
+import { SignedInAs } from '../auth/SignedInAs';
 import { useAction, useCatalog } from '../data';
 import { ReadyHeroes } from '../hero/ReadyHeroes';
 import { EquipmentChoice } from './EquipmentChoice';
@@ -34,6 +35,7 @@ export function OnboardingWizard({ onDone }: { onDone(): void }): ReactNode {
       title: 'Choose your world',
       subtitle: 'It names your ranks, quests and bosses.',
       answered: !!themeId,
+      header: <SignedInAs />,
       content: (
         <>
           <ReadyHeroes value={hero} onChange={setHero} />

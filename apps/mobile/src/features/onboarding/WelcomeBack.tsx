@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Button, Notice, Screen } from '../../ui';
-import { useBackend, useTask } from '../data';
+import { SignedInAs } from '../auth/SignedInAs';
 import { RestoreSheet } from '../transfer/RestoreSheet';
 import { useRestore } from '../transfer/useRestore';
 
@@ -11,7 +11,6 @@ interface WelcomeBackProps {
 }
 
 export function WelcomeBack({ onRestored, onStartAfresh }: WelcomeBackProps): ReactNode {
-  const signOut = useTask(useBackend().auth.signOut);
   const restore = useRestore(onRestored);
   return (
     <Screen
@@ -19,7 +18,7 @@ export function WelcomeBack({ onRestored, onStartAfresh }: WelcomeBackProps): Re
         <>
           <Button label="Restore a backup" onPress={restore.pickFile} />
           <Button label="Set up a new plan" variant="secondary" onPress={onStartAfresh} />
-          <Button label="Sign out" variant="plain" small onPress={signOut.run} />
+          <SignedInAs />
         </>
       }
     >

@@ -6,6 +6,8 @@ export interface WizardStep {
   title: string;
   subtitle: string;
   answered: boolean;
+  /** Above the progress bar. */
+  header?: ReactNode;
   content: ReactNode;
   /** Stays in view above the buttons. */
   summary?: ReactNode;
@@ -44,6 +46,7 @@ export function Wizard({ steps, busy, onFinish }: WizardProps): ReactNode {
         </>
       }
     >
+      {step.header}
       <Row gap="sm">
         {steps.map(({ title }, position) => (
           <Stack key={title} grow>

@@ -3,16 +3,15 @@ import { useState, type ReactNode } from 'react';
 import { deleteAccount } from '../../actions/deleteAccount';
 import { ConfirmSheet, ListGroup, ListRow, Section } from '../../ui';
 import { ConfirmEmailSheet } from '../auth/ConfirmEmailSheet';
-import { useAccount, useAuthState, useBackend, useTask } from '../data';
+import { useAuthState, useBackend, useTask } from '../data';
 
 export function AccountSection(): ReactNode {
-  const account = useAccount();
   const backend = useBackend();
   const user = useAuthState().signIn?.user;
   const [sheet, setSheet] = useState<'confirm' | 'sign-out' | 'delete' | null>(null);
   const close = (): void => setSheet(null);
   const signOut = useTask(backend.auth.signOut);
-  const remove = useTask(() => deleteAccount(account, backend));
+  const remove = useTask(deleteAccount);
   if (!user) return null;
 
   return (
@@ -49,7 +48,7 @@ export function AccountSection(): ReactNode {
           confirmLabel="Delete for good"
           danger
           busy={remove.busy}
-          onConfirm={remove.run}
+          onConfirm={() => remove.run(backend, user)}
           onClose={close}
         />
       )}

@@ -8,6 +8,8 @@ import { useStore } from 'zustand';
 import { ListGroup, ListRow, Section } from '../../ui';
 import { formatDate } from '../../utils/format';
 import { useAccess, useAccount, useOpenLink } from '../data';
+import { useGraceEnd } from '../paywall/useGraceEnd';
+import { formatMoment } from '../transfer/formatMoment';
 
 const STORE_SUBSCRIPTIONS_URL =
   Platform.OS === 'ios'
@@ -19,9 +21,16 @@ export function SubscriptionSection(): ReactNode {
   const openLink = useOpenLink();
   const access = useAccess();
   const entitlement = useStore(useAccount().entitlement);
-  const expiry =
-    entitlement?.expiresAt &&
-    formatDate(localDateOf(Date.parse(entitlement.expiresAt)), 'D MMMM YYYY');
+  const graceEnd = useGraceEnd();
+
+  function describeStatus(): string | undefined {
+    if (access === 'locked') return 'Open your plan and your world';
+    if (entitlement?.hasGraceEnded) return 'Already renewed? Go online so that Tokkun can check.';
+    if (access === 'lapsed') return 'Your subscription has ended. Your data stays yours.';
+    if (graceEnd !== null) return `Go online by ${formatMoment(graceEnd)} to keep training`;
+    if (!entitlement?.expiresAt) return undefined;
+    return `Paid until ${formatDate(localDateOf(Date.parse(entitlement.expiresAt)), 'D MMMM YYYY')}`;
+  }
 
   return (
     <Section title="Subscription">
@@ -30,17 +39,13 @@ export function SubscriptionSection(): ReactNode {
           <ListRow
             icon="checkmark-circle-outline"
             title={`${upperFirst(entitlement?.plan ?? 'active')} subscription`}
-            subtitle={expiry ? `Paid until ${expiry}` : undefined}
+            subtitle={describeStatus()}
           />
         ) : (
           <ListRow
             icon="lock-open-outline"
             title={access === 'lapsed' ? 'Renew' : 'Subscribe'}
-            subtitle={
-              access === 'lapsed'
-                ? 'Your subscription has ended. Your data stays yours.'
-                : 'Open your plan and your world'
-            }
+            subtitle={describeStatus()}
             onPress={() => navigation.navigate('Paywall')}
           />
         )}

@@ -1,11 +1,12 @@
 import { HOUR, MINUTE } from '@tokkun/rules';
 import { useStore } from 'zustand';
 
-import { refreshEntitlement } from '../../actions/recordEntitlement';
+import { recordGraceEnd, refreshEntitlement } from '../../actions/recordEntitlement';
 import { refreshCatalog } from '../../actions/refreshCatalog';
 import type { SessionResult } from '../../actions/workout';
-import { useAccount, useBackend, useClock, useOnline, useRereadAll, useWhenActive } from '../data';
+import { useAccess, useAccount, useBackend, useOnline, useRereadAll, useWhenActive } from '../data';
 import { useBilling } from '../paywall/useBilling';
+import { useGraceEnd } from '../paywall/useGraceEnd';
 import { useScheduledReminders } from '../settings/useScheduledReminders';
 import { useGameClock } from './useGameClock';
 
@@ -22,13 +23,14 @@ function useCheckedEntitlement(): void {
   const account = useAccount();
   const billing = useBilling();
   const online = useOnline();
-  const lastKnown = useStore(account.entitlement);
-  const overdue = useClock(
-    (now) => !!lastKnown?.active && !!lastKnown.expiresAt && Date.parse(lastKnown.expiresAt) < now,
-  );
-  const check = (): Promise<void> => refreshEntitlement(account, billing);
+  const isInGrace = useGraceEnd() !== null;
+  const hasGraceEnded = useStore(account.entitlement)?.hasGraceEnded;
 
-  useWhenActive(check, { enabled: online, every: overdue ? MINUTE : HOUR });
+  useWhenActive(() => recordGraceEnd(account), { enabled: useAccess() === 'lapsed' });
+  useWhenActive(() => refreshEntitlement(account, billing), {
+    enabled: online,
+    every: isInGrace || hasGraceEnded ? MINUTE : HOUR,
+  });
 }
 
 function useServerUpdates(): void {

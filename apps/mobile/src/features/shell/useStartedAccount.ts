@@ -1,18 +1,25 @@
 import { useCallback, useEffect } from 'react';
 
 import { startUp, type StartedAccount } from '../../actions/startUp';
-import { useServices } from '../data';
+import { useBackend, useServices } from '../data';
 import { useAttempt, type Attempt } from './useAttempt';
-
-const closeAccount = ({ account }: StartedAccount): Promise<void> => account.db.close();
 
 /** Opens the account. The attempt also fails later, as soon as any statement finds corruption. */
 export function useStartedAccount(userId: string): Attempt<StartedAccount> {
   const services = useServices();
-  const attempt = useAttempt(
-    useCallback(() => startUp(services, userId), [services, userId]),
-    closeAccount,
+  const databaseLock = useBackend().localAccounts.getDatabaseLock(userId);
+  const openAccount = useCallback(async () => {
+    await databaseLock.acquire();
+    return startUp(services, userId).catch((error: unknown) => {
+      databaseLock.release();
+      throw error;
+    });
+  }, [databaseLock, services, userId]);
+  const closeAccount = useCallback(
+    ({ account }: StartedAccount) => account.db.close().finally(() => databaseLock.release()),
+    [databaseLock],
   );
+  const attempt = useAttempt(openAccount, closeAccount);
   const { fail } = attempt;
   const db = attempt.status === 'done' ? attempt.value.account.db : null;
 

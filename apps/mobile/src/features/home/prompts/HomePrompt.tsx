@@ -3,6 +3,8 @@ import type { ComponentType, ReactNode } from 'react';
 import type { HomeView } from '../../../queries/game/readHome';
 import { AccessPrompt } from './AccessPrompt';
 import { MakeUpPrompt, ShortWorkoutPrompt } from './calendarPrompts';
+import { ConfirmEmailPrompt } from './ConfirmEmailPrompt';
+import { GracePrompt } from './GracePrompt';
 import { HeroPrompt } from './HeroPrompt';
 import type { PromptProps } from './PromptCard';
 import { ReminderPrompt } from './ReminderPrompt';
@@ -11,11 +13,13 @@ import { RewardsPrompt } from './RewardsPrompt';
 /** Highest priority first. A source is mounted only if all those before it have nothing to show. */
 const PROMPT_SOURCES: readonly ComponentType<PromptProps>[] = [
   AccessPrompt,
+  GracePrompt,
   RewardsPrompt,
   ShortWorkoutPrompt,
   MakeUpPrompt,
   HeroPrompt,
   ReminderPrompt,
+  ConfirmEmailPrompt,
 ];
 
 /** Shows at most one prompt. */

@@ -1,0 +1,4 @@
+import { DeviceEventEmitter } from 'react-native';
+
+export const getLinkingURL = jest.fn(() => null);
+export const addEventListener = (type, listener) => DeviceEventEmitter.addListener(type, listener);

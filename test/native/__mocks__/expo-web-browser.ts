@@ -1,0 +1,1 @@
+export const openAuthSessionAsync = jest.fn(async () => ({ type: 'dismiss' }));
