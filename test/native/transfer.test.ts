@@ -146,6 +146,31 @@ describe('an import', () => {
     expect(await readXpOnHome(app)).toBe(0);
   });
 
+  test('matches a name to a suggestion with one tap', async () => {
+    await chooseKilograms();
+    const suggestions = app.within('radiogroup', 'Likely matches for Meadows Row');
+    expect(suggestions.getNames('radio')).toHaveLength(3);
+    await app.selectRadio('Barbell row');
+    expect(app.getText()).toContain('3 sets · joins Barbell row');
+  });
+
+  test('leaves a custom exercise that can be merged later', async () => {
+    await chooseKilograms();
+    await app.press('Import 2 workouts');
+    await app.press('See your progress');
+    await openProgress(app, 'Records');
+    await app.press(/^Meadows Row/);
+    await app.press('Edit or remove');
+    await app.press('Merge into another exercise');
+    await app.typeText('Search exercises', 't-bar');
+    await app.press(/^T-bar row/);
+    await app.press('Merge');
+    expect(app.getNames('heading')).toContain('T-bar row');
+    await app.goBack();
+    expect(app.has('button', /^T-bar row.*32\.5 kg/)).toBe(true);
+    expect(app.has('button', /^Meadows Row/)).toBe(false);
+  });
+
   test('asks before it discards a match', async () => {
     await chooseKilograms();
     await matchExercise();

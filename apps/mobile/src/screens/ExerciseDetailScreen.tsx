@@ -19,8 +19,13 @@ export function ExerciseDetailScreen({
 }: ScreenProps<'ExerciseDetail'>): ReactNode {
   const { exerciseId, section = 'guide' } = route.params;
   const exercise = useCatalog().exercise(exerciseId);
-  const menu = exercise.custom && !exercise.retired && (
-    <CustomExerciseMenu exercise={exercise} onRemoved={navigation.goBack} />
+  const menu = exercise.custom && (
+    <CustomExerciseMenu
+      key={exerciseId}
+      exercise={exercise}
+      onMerged={(targetId) => navigation.setParams({ exerciseId: targetId, section: 'history' })}
+      onRemoved={navigation.goBack}
+    />
   );
 
   return (

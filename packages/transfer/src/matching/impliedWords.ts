@@ -33,7 +33,8 @@ const MODIFIER_RULES: Record<string, (exercise: Exercise, terms: Terms) => boole
       (equipment.includes('dumbbell') && ARM_PATTERNS.includes(pattern))),
   lying: ({ pattern, equipment }) =>
     equipment.includes('bench') && ['horizontal-push', 'chest-fly', 'pullover'].includes(pattern),
-  'bent over': ({ pattern, equipment }) => pattern === 'rear-fly' && equipment.includes('dumbbell'),
+  'bent over': ({ pattern, equipment }) =>
+    ['rear-fly', 'horizontal-pull'].includes(pattern) && equipment.includes('dumbbell'),
   front: (_, terms) => hasWord(terms, 'pulldown'),
   horizontal: ({ pattern }) => pattern === 'horizontal-push' || pattern === 'horizontal-pull',
   single: ({ perSide }) => perSide,

@@ -1,4 +1,12 @@
-import { exerciseSchema, MUSCLES, type Exercise, type Muscle } from '@tokkun/contract';
+import {
+  exerciseSchema,
+  MUSCLES,
+  type Exercise,
+  type LoggingKind,
+  type Muscle,
+} from '@tokkun/contract';
+import { LOGGED_FIELDS } from '@tokkun/rules';
+import isEqual from 'lodash/isEqual';
 import uniq from 'lodash/uniq';
 import { z } from 'zod';
 
@@ -32,6 +40,14 @@ export type ExerciseDraft = z.infer<typeof exerciseDraftSchema>;
 
 /** No catalog slug holds a colon, so an update can never take a custom exercise's place. */
 export const customExerciseId = (number: number): string => `custom:${number}`;
+
+/** Whether a set's values mean the same under both kinds of logging. */
+export function isCompatibleLogging(first: LoggingKind, second: LoggingKind): boolean {
+  return (
+    isEqual(LOGGED_FIELDS[first], LOGGED_FIELDS[second]) &&
+    (first === 'assisted-reps') === (second === 'assisted-reps')
+  );
+}
 
 export function buildCustomExercise(id: string, draft: ExerciseDraft): Exercise {
   return customExerciseSchema.parse({

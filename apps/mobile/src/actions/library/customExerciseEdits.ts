@@ -1,6 +1,4 @@
 import type { Exercise } from '@tokkun/contract';
-import { LOGGED_FIELDS } from '@tokkun/rules';
-import isEqual from 'lodash/isEqual';
 
 import type { Account } from '../../account/account';
 import type { StoredExercise } from '../../db/catalogRepo';
@@ -12,9 +10,15 @@ import {
   updateCustomExercise,
 } from '../../db/customExerciseRepo';
 import type { Sql } from '../../db/database';
+import { saveFormerName } from '../../db/formerNameRepo';
 import { deleteItemsOfExercise } from '../../db/routineRepo';
 import { requireUnlocked, UserError } from '../errors';
-import { buildCustomExercise, customExerciseId, type ExerciseDraft } from './customExercise';
+import {
+  buildCustomExercise,
+  customExerciseId,
+  isCompatibleLogging,
+  type ExerciseDraft,
+} from './customExercise';
 
 /** Stores many at once, inside the caller's `writeWithCatalog`. */
 export async function addCustomExercises(
@@ -60,13 +64,12 @@ export async function saveCustomExercise(
 
 /** Past sets and the plan's targets fill in the next workout, so their values must keep their meaning. */
 async function rewrite(sql: Sql, original: Exercise, changed: Exercise): Promise<void> {
-  const isCompatible =
-    isEqual(LOGGED_FIELDS[original.logging], LOGGED_FIELDS[changed.logging]) &&
-    (original.logging === 'assisted-reps') === (changed.logging === 'assisted-reps');
+  const isCompatible = isCompatibleLogging(original.logging, changed.logging);
   if (!isCompatible && (await isLoggedOrPlanned(sql, original.id))) {
     throw new UserError('It is already in use. To log it another way, create a new exercise.');
   }
   await updateCustomExercise(sql, changed);
+  if (changed.name !== original.name) await saveFormerName(sql, original.name, original.id);
 }
 
 /** Takes it out of the library and the routines. History and records still show it. */
@@ -79,7 +82,7 @@ export async function removeCustomExercise(account: Account, exerciseId: string)
   });
 }
 
-function requireCustom(account: Account, exerciseId: string): Exercise {
+export function requireCustom(account: Account, exerciseId: string): Exercise {
   const exercise = account.catalog.getState().exercise(exerciseId);
   if (!exercise.custom) throw new UserError('Only your own exercises can be changed.');
   return exercise;

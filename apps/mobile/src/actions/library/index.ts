@@ -1,2 +1,3 @@
 export * from './customExercise';
 export * from './customExerciseEdits';
+export * from './mergeExercise';

@@ -2,7 +2,6 @@ import type { Exercise } from '@tokkun/contract';
 import type { LoggedExercise } from '@tokkun/rules';
 import {
   createFileFingerprint,
-  createFileMatcher,
   inBatches,
   nameKeyOf,
   partOf,
@@ -26,12 +25,11 @@ import {
 } from '../../db/importRepo';
 import { insertImportedMeasurements } from '../../db/measurementRepo';
 import { requireUnlocked } from '../errors';
-import { addCustomExercises } from '../library';
 import { deleteFinishedSessions, insertFinishedSessions } from '../workout';
 import { applyCorrections, revertCorrections, type WorkoutConverter } from './corrections';
 import { applyBodyWeightChoice, applyChoices, isEmptySelection } from './importChoices';
 import { compareWithHistory, type ImportPreview } from './previewImport';
-import { draftOf, findUnmatched } from './unmatched';
+import { addUnmatchedExercises, readMatcher } from './unmatched';
 
 const WORKOUTS_PER_STEP = 100;
 
@@ -63,7 +61,8 @@ export function importWorkouts(
 ): Promise<number> {
   return account.writeWithCatalog(async (sql) => {
     requireUnlocked(account);
-    const byLibrary = createFileMatcher(account.catalog.getState().exercises, preview.workouts);
+    const library = account.catalog.getState().exercises;
+    const byLibrary = await readMatcher(sql, library, preview.workouts);
     // Asked again, so that one preview confirmed twice counts once.
     const comparison = await compareWithHistory(sql, preview, byLibrary);
     const selection = applyChoices({ ...preview, ...comparison });
@@ -74,10 +73,13 @@ export function importWorkouts(
     );
 
     const match = withUserMatches(account, byLibrary, matches);
-    const unmatched = findUnmatched([...workouts, ...replacements], match);
-    const created = await addCustomExercises(sql, unmatched.map(draftOf));
-    const createdFor = new Map(unmatched.map(({ exercise }, index) => [exercise, created[index]]));
-    const createdIds = created.map(({ id }) => id);
+    const createdFor = await addUnmatchedExercises(
+      sql,
+      library,
+      [...workouts, ...replacements],
+      match,
+    );
+    const createdIds = [...createdFor.values()].map(({ id }) => id);
     const head = { ...preview, importedAt: account.now() };
     const importId = await insertImport(sql, head, createdIds, matches);
 

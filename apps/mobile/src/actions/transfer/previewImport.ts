@@ -1,8 +1,6 @@
 import { addDays } from '@tokkun/rules';
 import {
-  createFileMatcher,
   findBodyWeightQuestion,
-  nameKeyOf,
   openFile,
   partOf,
   readHistory,
@@ -14,7 +12,6 @@ import {
   type OpenedFile,
   type Pace,
 } from '@tokkun/transfer';
-import orderBy from 'lodash/orderBy';
 
 import type { Account } from '../../account/account';
 import type { Sql } from '../../db/database';
@@ -23,13 +20,7 @@ import { readPastMatches, type Matches } from '../../db/importRepo';
 import { filterNewMeasurements } from '../../db/measurementRepo';
 import type { PickedFile } from '../../services/files';
 import { createDefaultChoices, type ImportOptions } from './importChoices';
-import { findUnmatched } from './unmatched';
-
-export interface UnmatchedName {
-  key: string;
-  name: string;
-  sets: number;
-}
+import { listUnmatchedNames, readMatcher, type UnmatchedName } from './unmatched';
 
 export interface ImportPreview extends FileHistory, ImportOptions {
   fileName: string;
@@ -79,17 +70,14 @@ export async function previewImport(
   pace: Pace = unpaced,
 ): Promise<ImportPreview> {
   const history = await readHistory(file, answers, partOf(pace, 0, 0.9));
-  const match = createFileMatcher(account.catalog.getState().exercises, history.workouts);
+  const library = account.catalog.getState().exercises;
+  const match = await account.db.read((sql) => readMatcher(sql, library, history.workouts));
   const comparison = await account.db.read((sql) => compareWithHistory(sql, history, match));
   const { added, changed, deleted } = comparison.reconciliation;
   const workouts = [...added, ...deleted, ...changed.map(({ workout }) => workout)];
-  const unmatched = findUnmatched(workouts, match).map(({ exercise: { name }, sets }) => ({
-    name,
-    key: nameKeyOf(name),
-    sets: sets.length,
-  }));
+  const unmatched = listUnmatchedNames(library, workouts, match);
   const keys = new Set(unmatched.map(({ key }) => key));
-  const offered = new Set(account.catalog.getState().exercises.map(({ id }) => id));
+  const offered = new Set(library.map(({ id }) => id));
   const pastMatches = [...(await account.db.read(readPastMatches))];
   return {
     ...history,
@@ -99,7 +87,7 @@ export async function previewImport(
     today: account.today(),
     bodyWeightQuestion: findBodyWeightQuestion(workouts, match),
     choices: createDefaultChoices(comparison.reconciliation),
-    unmatched: orderBy(unmatched, 'sets', 'desc'),
+    unmatched,
     pastMatches: new Map(pastMatches.filter(([key, id]) => keys.has(key) && offered.has(id))),
   };
 }

@@ -16,6 +16,7 @@ import { measurementTables } from './014_measurements';
 import { guidedColumns } from './015_guided';
 import { addDistanceRecords } from './016_distance';
 import { importIdentityTables } from './017_import_identity';
+import { formerNameTable } from './018_former_names';
 
 /** A database's format version is how many of these it has run. Never edit a released one. */
 export const migrations: readonly Migration[] = [
@@ -36,4 +37,5 @@ export const migrations: readonly Migration[] = [
   guidedColumns,
   addDistanceRecords,
   importIdentityTables,
+  formerNameTable,
 ];

@@ -53,3 +53,8 @@ export const themesTable = defineTable<CatalogRow & { story: string }>('themes',
   ...catalogFields,
   story: column('story'),
 });
+
+export const formerNamesTable = defineTable<{ nameKey: string; exerciseId: string }>(
+  'former_exercise_names',
+  { nameKey: column('name_key'), exerciseId: column('exercise_id') },
+);

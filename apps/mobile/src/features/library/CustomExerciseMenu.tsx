@@ -6,15 +6,23 @@ import { readCurrentTraining } from '../../queries/settings/readCurrentTraining'
 import { ConfirmSheet, IconButton, MenuSheet } from '../../ui';
 import { useAction, useRead } from '../data';
 import { CustomExerciseSheet } from './CustomExerciseSheet';
+import { MergeExerciseSheet } from './MergeExerciseSheet';
 import { describeEquipmentConflict, describeRemoval } from './planUsage';
+
+const MERGE_LABEL = 'Merge into another exercise';
 
 interface CustomExerciseMenuProps {
   exercise: StoredExercise;
+  onMerged(targetId: string): void;
   onRemoved(): void;
 }
 
-export function CustomExerciseMenu({ exercise, onRemoved }: CustomExerciseMenuProps): ReactNode {
-  const [sheet, setSheet] = useState<'menu' | 'edit' | 'remove' | null>(null);
+export function CustomExerciseMenu({
+  exercise,
+  onMerged,
+  onRemoved,
+}: CustomExerciseMenuProps): ReactNode {
+  const [sheet, setSheet] = useState<'menu' | 'edit' | 'merge' | 'remove' | null>(null);
   const remove = useAction(removeCustomExercise, onRemoved);
   const training = useRead(readCurrentTraining).data;
   const close = (): void => setSheet(null);
@@ -22,16 +30,25 @@ export function CustomExerciseMenu({ exercise, onRemoved }: CustomExerciseMenuPr
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label="Edit or remove"
-        onPress={() => setSheet('menu')}
-      />
+      {exercise.retired ? (
+        <IconButton
+          icon="git-merge-outline"
+          label={MERGE_LABEL}
+          onPress={() => setSheet('merge')}
+        />
+      ) : (
+        <IconButton
+          icon="ellipsis-horizontal"
+          label="Edit or remove"
+          onPress={() => setSheet('menu')}
+        />
+      )}
       {sheet === 'menu' && (
         <MenuSheet
           title={exercise.name}
           items={[
             { label: 'Edit exercise', icon: 'create-outline', onPress: () => setSheet('edit') },
+            { label: MERGE_LABEL, icon: 'git-merge-outline', onPress: () => setSheet('merge') },
             {
               label: 'Remove from library',
               icon: 'trash-outline',
@@ -48,6 +65,14 @@ export function CustomExerciseMenu({ exercise, onRemoved }: CustomExerciseMenuPr
           getEquipmentWarning={(equipment) =>
             describeEquipmentConflict(exercise, equipment, training)
           }
+          onClose={close}
+        />
+      )}
+      {sheet === 'merge' && (
+        <MergeExerciseSheet
+          source={exercise}
+          training={training}
+          onMerged={onMerged}
           onClose={close}
         />
       )}

@@ -4,6 +4,7 @@ import compact from 'lodash/compact';
 import difference from 'lodash/difference';
 import partition from 'lodash/partition';
 
+import { isCompatibleLogging } from '../../actions/library';
 import type { StoredExercise } from '../../db/catalogRepo';
 import type { Training } from '../../db/trainingRepo';
 
@@ -23,6 +24,24 @@ export function describeRemoval(exercise: StoredExercise, training: Training): s
     shortened.length > 0 && `It is also taken out of ${formatNames(shortened)}.`,
     unchanged.length > 0 && `It stays in ${formatNames(unchanged)}, as the only exercise there.`,
     'The sets and records that you logged stay in your history.',
+  ]).join(' ');
+}
+
+export function describeMerge(
+  source: StoredExercise,
+  target: StoredExercise,
+  training: Training,
+): string {
+  const [shortened, changed] = partition(listRoutinesWith(training, source), (routine) =>
+    hasExercise(routine, target.id),
+  );
+  return compact([
+    `${source.name} becomes ${target.name}, with all its sets and records. Later imports follow.`,
+    changed.length > 0 && `It keeps its place in ${formatNames(changed)}.`,
+    shortened.length > 0 && `In ${formatNames(shortened)}, only ${target.name} stays.`,
+    !isCompatibleLogging(source.logging, target.logging) &&
+      'The two are logged in different ways, and your sets stay as you logged them.',
+    'You cannot undo a merge.',
   ]).join(' ');
 }
 

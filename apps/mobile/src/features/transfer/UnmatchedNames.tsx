@@ -2,11 +2,11 @@ import { useState, type ReactNode } from 'react';
 
 import type { UnmatchedName } from '../../actions/transfer';
 import type { Matches } from '../../db/importRepo';
-import { Button, ListRow, Section, Text } from '../../ui';
+import { Section, Text } from '../../ui';
 import { formatCount } from '../../utils/format';
-import { useCatalog } from '../data';
 import { ExercisePicker } from '../library';
 import { LongList } from './LongList';
+import { UnmatchedNameRow } from './UnmatchedNameRow';
 
 interface UnmatchedNamesProps {
   names: readonly UnmatchedName[];
@@ -15,46 +15,39 @@ interface UnmatchedNamesProps {
 }
 
 export function UnmatchedNames({ names, matches, onChange }: UnmatchedNamesProps): ReactNode {
-  const catalog = useCatalog();
-  const [matching, setMatching] = useState<UnmatchedName | null>(null);
+  const [searchedName, setSearchedName] = useState<UnmatchedName | null>(null);
 
-  function renderRow(unmatched: UnmatchedName): ReactNode {
-    const { key, name, sets } = unmatched;
-    const matchId = matches.get(key);
-    const label = matchId ? 'Unmatch' : 'Match';
-    const outcome = matchId ? `joins ${catalog.exercise(matchId).name}` : 'new exercise';
-    const unmatch = (): void => onChange(new Map([...matches].filter(([other]) => other !== key)));
-    return (
-      <ListRow
-        key={key}
-        title={name}
-        subtitle={`${formatCount(sets, 'set')} · ${outcome}`}
-        right={
-          <Button
-            label={label}
-            spokenLabel={`${label} ${name}`}
-            variant={matchId ? 'plain' : 'secondary'}
-            small
-            onPress={matchId ? unmatch : () => setMatching(unmatched)}
-          />
-        }
-      />
-    );
+  function setMatch(key: string, exerciseId: string | null): void {
+    const changedMatches = new Map(matches);
+    if (exerciseId === null) changedMatches.delete(key);
+    else changedMatches.set(key, exerciseId);
+    onChange(changedMatches);
   }
+
+  const renderRow = (unmatched: UnmatchedName): ReactNode => (
+    <UnmatchedNameRow
+      key={unmatched.key}
+      unmatched={unmatched}
+      matchId={matches.get(unmatched.key)}
+      onMatch={(exerciseId) => setMatch(unmatched.key, exerciseId)}
+      onSearch={() => setSearchedName(unmatched)}
+    />
+  );
 
   return (
     <Section title={`${formatCount(names.length, 'name')} not matched`}>
       <Text tone="muted">
-        Each becomes an exercise of your own, unless you match it to one that is the same movement.
+        Tap an exercise if it is the same movement. The rest become exercises of your own, which you
+        can merge later.
       </Text>
       <LongList items={names} plural="names" renderRow={renderRow} />
-      {matching && (
+      {searchedName && (
         <ExercisePicker
-          title={`Match ${matching.name}`}
-          onClose={() => setMatching(null)}
+          title={`Match ${searchedName.name}`}
+          onClose={() => setSearchedName(null)}
           onPick={({ id }) => {
-            onChange(new Map(matches).set(matching.key, id));
-            setMatching(null);
+            setMatch(searchedName.key, id);
+            setSearchedName(null);
           }}
         />
       )}
