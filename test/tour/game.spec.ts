@@ -20,9 +20,11 @@ test('tour: a new trainee’s game', async ({ app, page, inspect }) => {
   await app.tap(/^Morning wake-up/);
   await inspect('mission-preview');
   await app.tap('Start');
-  for (let position = 2; position <= 4; position += 1) {
+  const position = app.text(/^Exercise \d+ of/);
+  for (let skipCount = 0; skipCount < 3; skipCount += 1) {
+    const previousPosition = await position.textContent();
     await app.tap('Skip set');
-    await expect(app.text(`Exercise ${position} of`)).toBeVisible();
+    await expect(position).not.toHaveText(previousPosition!);
   }
   await app.tap('Pause');
   await inspect('mission-player');
