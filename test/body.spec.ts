@@ -3,7 +3,7 @@ import { Logger } from './support/logger';
 import { openProgress } from './support/progress';
 import { Transfer } from './support/transfer';
 
-test('a weigh-in from Home reaches the trend, can be corrected, and is exported', async ({
+test('a weigh-in from Home reaches the trend, is corrected, joins a past day’s, and is exported', async ({
   app,
   page,
 }) => {
@@ -27,6 +27,14 @@ test('a weigh-in from Home reaches the trend, can be corrected, and is exported'
   await app.field('Weight (kg)').fill('81.9');
   await app.tap('Save');
   await expect(app.button(/^Mon 1 Jun 2026/)).toContainText('81.9 kg');
+
+  await app.tap('Weigh in');
+  await app.field('Weight (kg)').fill('82.1');
+  await app.tap(/^Day:/);
+  await app.tap('Previous');
+  await page.getByTestId('react-native-paper-dates-day-2026-4-31').click();
+  await app.tap('Save');
+  await expect(app.button(/^Sun 31 May 2026/)).toContainText('82.1 kg');
 
   await app.tap('Body options');
   const { text } = await new Transfer(app).save(/^Export measurements/);

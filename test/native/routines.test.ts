@@ -35,6 +35,11 @@ async function createRoutine(name: string, exerciseName = SQUAT) {
   await app.press('Save routine');
 }
 
+async function startGuided(name: string) {
+  await app.press(`Start ${name}`);
+  await app.press(/^Guide me/);
+}
+
 async function typeValue(label: string, text: string) {
   await app.press(new RegExp(`^${label}:`));
   await app.sheet.typeText(label, text);
@@ -69,6 +74,31 @@ describe('the editor', () => {
     await app.press('Save routine');
     await app.press('Start Long run');
     expect(new Logger(app).getCard('Outdoor run').getSetValue('Distance', 1)).toBe('7.5');
+  });
+
+  test('has its run by distance timed in the player', async () => {
+    await draftRoutine('Long run', 'Outdoor run');
+    await app.selectRadio('By distance');
+    await app.press('Save routine');
+    await startGuided('Long run');
+    await app.press('Log my time');
+    await app.typeText('Distance (km)', '5');
+    await app.typeText('Time', '25:25');
+    expect(app.sheet.getText()).toContain('Pace 5:05 /km');
+    await app.press('Save set');
+    expect(app.getRouteName()).toBe('Results');
+  });
+
+  test('has its run by time given a distance in the player', async () => {
+    await createRoutine('Easy run', 'Outdoor run');
+    await startGuided('Easy run');
+    await app.press('Start now');
+    await app.advanceClock(60_000);
+    await app.press('End set now');
+    await app.press('Add distance');
+    await app.typeText('Distance (km)', '0,2');
+    await app.press('Save set');
+    expect(app.getText()).toContain('Pace 5:00 /km');
   });
 
   test('asks before a typed name is lost', async () => {

@@ -1,4 +1,5 @@
 import { expect, test } from '../support';
+import { Logger } from '../support/logger';
 import { openProgress } from '../support/progress';
 
 test('tour: body measurements and running', async ({ app, page, inspect }) => {
@@ -33,4 +34,22 @@ test('tour: body measurements and running', async ({ app, page, inspect }) => {
   await inspect('records-run');
   await app.tap(/^Outdoor run/);
   await inspect('exercise-history-run');
+  await app.tap('Back');
+
+  const logger = new Logger(app);
+  await app.tab('Home').click();
+  await logger.startEmpty();
+  await logger.add('Outdoor run');
+  await inspect('logger-pace');
+  await app.tap('Guide me');
+  await inspect('guided-distance');
+  await app.tap('Log my time');
+  await inspect('guided-distance-sheet');
+});
+
+test('tour: Progress after one workout', { tag: '@screenshots' }, async ({ app, inspect }) => {
+  await app.open('squat-60');
+  await openProgress(app, 'Overview');
+  await expect(app.text('Your starting point')).toBeVisible();
+  await inspect('progress-start');
 });

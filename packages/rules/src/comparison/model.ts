@@ -12,7 +12,7 @@ export interface DatedSummary extends ExerciseSummary {
 
 /** The two ends of one exercise's history. */
 export interface ExerciseSpan {
-  exercise: Pick<Exercise, 'id' | 'category' | 'pattern' | 'logging'>;
+  exercise: Pick<Exercise, 'id' | 'category' | 'pattern' | 'logging' | 'equipment'>;
   first: DatedSummary;
   last: DatedSummary;
   /** The last few workouts, newest first. */

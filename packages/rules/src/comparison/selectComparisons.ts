@@ -1,4 +1,4 @@
-import { PATTERN_GROUPS, type Goal, type Pattern } from '@tokkun/contract';
+import { PATTERNS, type Goal, type Pattern } from '@tokkun/contract';
 import max from 'lodash/max';
 import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
@@ -22,7 +22,11 @@ const MAX_ROWS_WITH_BASELINES = 3;
 const MAX_AGE_DAYS = 60;
 /** Over less time, a change in a measurement is mostly water. */
 const MIN_BODY_SPAN_DAYS = 7;
-const MAIN_PATTERNS: readonly Pattern[] = PATTERN_GROUPS.multiJoint;
+/** The main lifts' patterns, then the other multi-joint ones, then the rest. */
+const PATTERN_ORDER = union<Pattern>(
+  ['squat', 'horizontal-push', 'hinge', 'vertical-pull', 'vertical-push', 'horizontal-pull'],
+  PATTERNS,
+);
 
 /** The subjects of the rows, in order. One without data is skipped, and any others fill the rest. */
 const SUBJECTS_BY_GOAL: Record<Goal, Comparison['subject'][]> = {
@@ -58,7 +62,8 @@ function listCurrentSpans(spans: ExerciseSpan[]): ExerciseSpan[] {
     .filter(({ recent }) => recent.length > 0);
   return sortBy(
     current,
-    ({ exercise }) => !MAIN_PATTERNS.includes(exercise.pattern),
+    ({ exercise }) => PATTERN_ORDER.indexOf(exercise.pattern),
+    ({ exercise }) => !exercise.equipment.includes('barbell'),
     ({ last }) => -(last.bestWeightKg ?? last.bestDistanceMeters ?? 0),
     ({ last }) => -last.startedAt,
   );

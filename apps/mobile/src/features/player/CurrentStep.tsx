@@ -4,6 +4,7 @@ import { RestReminderOffer } from '../logger/RestReminderOffer';
 import { ActionRow } from './ActionRow';
 import { CoachNotes } from './CoachNotes';
 import type { ControlsProps } from './ControlPanel';
+import { DistanceControls } from './DistanceControls';
 import { LeadInControls } from './LeadInControls';
 import { PlayerStage } from './PlayerStage';
 import type { PlayerState } from './playerState';
@@ -41,6 +42,8 @@ function PhaseControls(props: ControlsProps): ReactNode {
   switch (phase.name) {
     case 'reps':
       return <RepsControls {...props} />;
+    case 'distance':
+      return <DistanceControls {...props} />;
     case 'leadIn':
       return <LeadInControls {...props} />;
     case 'countdown':

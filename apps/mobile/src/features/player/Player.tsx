@@ -12,7 +12,7 @@ import { CurrentStep } from './CurrentStep';
 import { PlayerEnd } from './PlayerEnd';
 import { PlayerHeader } from './PlayerHeader';
 import { PlayerSheet } from './PlayerSheet';
-import { getPlayerState } from './playerState';
+import { findClosingTimedRun, getPlayerState } from './playerState';
 import { useIsCompact } from './useIsCompact';
 
 interface PlayerProps {
@@ -22,7 +22,7 @@ interface PlayerProps {
 
 /**
  * Calls `finish` when a tick leaves no set to do. A free workout waits, as it may be built one
- * exercise at a time, and so does a session whose user is answering a sheet.
+ * exercise at a time, and so does a session whose user is answering a sheet or may add a distance.
  */
 function useAutoFinish(finish: () => Promise<void>): void {
   const logger = useLogger();
@@ -32,7 +32,7 @@ function useAutoFinish(finish: () => Promise<void>): void {
       logger.subscribe(({ session, lastTick, sheet, countdownOffer }, previous) => {
         if (lastTick === previous.lastTick || session.kind === 'free') return;
         const isComplete = findCurrentSetId(session, catalog.exercise) === undefined;
-        if (isComplete && !sheet && !countdownOffer) void finish();
+        if (isComplete && !sheet && !countdownOffer && !findClosingTimedRun(session)) void finish();
       }),
     [logger, catalog, finish],
   );

@@ -5,7 +5,8 @@ import { Button, DoubleTapGuard, Notice, Stack } from '../../ui';
 import type { Task } from '../data';
 import { countSets } from '../logger/loggerState';
 import { useLogger, useLoggerState } from '../logger/useLogger';
-import { canUndoSkip } from './playerState';
+import { DistanceOffer } from './DistanceControls';
+import { canUndoSkip, findClosingTimedRun } from './playerState';
 
 interface PlayerEndProps {
   finish: Task<[]>;
@@ -24,6 +25,7 @@ export function PlayerEnd({ finish, onShowRows }: PlayerEndProps): ReactNode {
   const logger = useLogger();
   const session = useLoggerState((state) => state.session);
   const counts = countSets(session);
+  const closingRun = findClosingTimedRun(session);
 
   return (
     <>
@@ -34,6 +36,7 @@ export function PlayerEnd({ finish, onShowRows }: PlayerEndProps): ReactNode {
           message={getMessage(counts)}
         />
       </Stack>
+      {closingRun && <DistanceOffer {...closingRun} />}
       {canUndoSkip(session) && (
         <Button small label="Undo skip" variant="secondary" onPress={() => logger.edit(undoSkip)} />
       )}

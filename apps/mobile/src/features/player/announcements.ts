@@ -1,4 +1,4 @@
-import { shownWeight, type Unit } from '@tokkun/rules';
+import { fromMeters, shownWeight, type Unit } from '@tokkun/rules';
 import compact from 'lodash/compact';
 
 import { formatCount } from '../../utils/format';
@@ -8,6 +8,7 @@ import { coversBothSides, formatNameWithSide } from './wording';
 
 // Units are written out, because speech engines misread "s", "lb" and "1:30".
 const UNIT_NAMES: Record<Unit, string> = { kg: 'kilogram', lb: 'pound' };
+const DISTANCE_NAMES: Record<Unit, string> = { kg: 'kilometre', lb: 'mile' };
 
 function formatSpokenTime(totalSeconds: number): string {
   const minutes = Math.floor(totalSeconds / 60);
@@ -20,11 +21,13 @@ function formatSpokenTime(totalSeconds: number): string {
 
 /** "8 reps each side with 12 kilograms". Empty for a set with no values. */
 export function formatSpokenTarget(step: Step, unit: Unit): string {
-  const { reps, seconds, weightKg } = step.set;
+  const { reps, seconds, weightKg, distanceMeters } = step.set;
   const weight = weightKg && formatCount(shownWeight(weightKg, unit), UNIT_NAMES[unit]);
   return compact([
     reps && formatCount(reps, 'rep'),
     reps && coversBothSides(step) && 'each side',
+    distanceMeters && formatCount(fromMeters(distanceMeters, unit), DISTANCE_NAMES[unit]),
+    distanceMeters && seconds && 'in',
     seconds && formatSpokenTime(seconds),
     weight && `with ${weight}`,
     weight && step.entry.logging === 'assisted-reps' && 'of help',
@@ -43,6 +46,7 @@ export function getAnnouncement(state: PlayerState, unit: Unit): string {
     case 'rest':
       return `Rest. Next: ${introduction}`;
     case 'reps':
+    case 'distance':
       return compact([introduction, setUp, cue]).join(' ');
     case 'leadIn':
       return compact([introduction, setUp]).join(' ');

@@ -1,4 +1,10 @@
-import { findCurrentSetId, findStep, findUpcomingSetId, logsTime } from '@tokkun/rules';
+import {
+  findCurrentSetId,
+  findStep,
+  findUpcomingSetId,
+  isWarmUpOrStretch,
+  logsTime,
+} from '@tokkun/rules';
 import type { ExerciseLookup, GuidedStep, Rest } from '@tokkun/rules';
 import isEmpty from 'lodash/isEmpty';
 
@@ -7,7 +13,8 @@ import type { LoggerExercise, LoggerSession } from '../../queries/workout/readLo
 export type Step = GuidedStep<LoggerExercise>;
 
 /** `leadIn` comes before a timed set. It alone is not stored, so no set starts unseen. */
-export type Phase = { name: 'reps' | 'leadIn' } | { name: 'rest' | 'countdown'; timer: Rest };
+export type Phase =
+  { name: 'reps' | 'distance' | 'leadIn' } | { name: 'rest' | 'countdown'; timer: Rest };
 
 export interface PlayerState {
   phase: Phase;
@@ -20,8 +27,10 @@ export interface PlayerState {
   isFirstSet: boolean;
 }
 
-function getPhase(timer: Rest | null, { entry }: Step): Phase {
+function getPhase({ rest: timer, kind }: LoggerSession, { entry }: Step): Phase {
   if (timer) return { name: timer.timedSetId === null ? 'rest' : 'countdown', timer };
+  const isTimed = kind === 'mission' || Boolean(entry.target?.targetSeconds);
+  if (entry.logging === 'time-distance' && !isTimed) return { name: 'distance' };
   return { name: logsTime(entry.logging) ? 'leadIn' : 'reps' };
 }
 
@@ -38,7 +47,7 @@ export function getPlayerState(
   const hasHistory = entry.previous.length > 0 || !isEmpty(entry.records);
   const sameEntries = session.exercises.filter(({ exerciseId }) => exerciseId === entry.exerciseId);
   return {
-    phase: getPhase(session.rest, step),
+    phase: getPhase(session, step),
     step,
     nextStep: findStep(session, findUpcomingSetId(session, set.id, getExercise), getExercise),
     isFirstTime: !hasHistory && !sameEntries.some(hasTickedSet),
@@ -49,4 +58,15 @@ export function getPlayerState(
 /** True if nothing has been ticked since the latest skip. */
 export function canUndoSkip({ skips, ticks }: LoggerSession): boolean {
   return skips.some(({ skippedAt }) => ticks.every(({ tickedAt }) => tickedAt < skippedAt));
+}
+
+/** The workout's last set, if it is a ticked run or ride by time, which can also take a distance. */
+export function findClosingTimedRun({
+  kind,
+  exercises,
+}: LoggerSession): Pick<Step, 'entry' | 'set'> | null {
+  const entry = exercises.at(-1);
+  const set = entry?.sets.at(-1);
+  if (kind === 'mission' || entry?.logging !== 'time-distance' || !set?.done) return null;
+  return entry.target?.targetSeconds && !isWarmUpOrStretch(entry.target) ? { entry, set } : null;
 }

@@ -24,10 +24,10 @@ export function formatNameWithSide({ exercise, side }: Step): string {
 /** True if one set covers both sides, and its reps are counted for each. */
 export const coversBothSides = ({ exercise, side }: Step): boolean => exercise.perSide && !side;
 
-/** "60 kg × 8", "10 reps each side". Empty while the set has no reps or time. */
+/** "60 kg × 8", "10 reps each side". Empty while the set has no reps, time or distance. */
 export function formatStepTarget(step: Step, unit: Unit): string {
   const { set, entry } = step;
-  if (set.reps === null && set.seconds === null) return '';
+  if (set.reps === null && set.seconds === null && !set.distanceMeters) return '';
   return `${formatSet(set, entry.logging, unit)}${coversBothSides(step) ? ' each side' : ''}`;
 }
 

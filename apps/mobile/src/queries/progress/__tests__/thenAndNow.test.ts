@@ -60,6 +60,21 @@ test('a lift compares estimated maxes, despite a light last workout', async () =
   ]);
 });
 
+test('the main lifts come before heavier machine work', async () => {
+  const weights = {
+    'leg-press': 200,
+    'machine-hip-thrust': 150,
+    'barbell-bench-press': 60,
+    [SQUAT]: 80,
+  };
+  for (const [exerciseId, weightKg] of Object.entries(weights)) {
+    await account.importSet(-9, exerciseId, { weightKg, reps: 5 });
+    await account.importSet(-1, exerciseId, { weightKg, reps: 8 });
+  }
+  const exerciseIds = (await readComparisons()).map(({ after }) => after.exerciseId);
+  expect(exerciseIds.slice(0, 2)).toEqual([SQUAT, 'barbell-bench-press']);
+});
+
 test('more reps with a much lighter weight are no comparison', async () => {
   await importSquats([100, 5], [40, 12]);
   expect(await readComparisons()).toEqual([]);
