@@ -3,6 +3,7 @@ import {
   LOGGED_FIELDS,
   RACES,
   fieldText,
+  findPastSetFault,
   findSetFault,
   formatSet,
   isPartialInput,
@@ -63,8 +64,9 @@ export function SetRow({
   const name = setName(set.warmUp, number);
   const ticked = !!onTick && set.done;
   const hasBadText = !isEmpty(set.rejected);
+  const findFault = onTick ? findSetFault : findPastSetFault;
   // An empty field is no fault until the set is meant to count.
-  const fault = hasBadText || tickTried || set.done ? findSetFault(set, logging, unit) : null;
+  const fault = hasBadText || tickTried || set.done ? findFault(set, logging, unit) : null;
 
   return (
     <Stack gap="xs">

@@ -3,15 +3,10 @@ import { DATE_ORDERS, type Answers, type DateOrder } from '@tokkun/transfer';
 import { useState, type ReactNode } from 'react';
 
 import type { OpenedImport } from '../../actions/transfer';
-import { Button, ChoiceCard, Stack, Text } from '../../ui';
+import { Button } from '../../ui';
 import { formatDate } from '../../utils/format';
 import { ImportPage } from './ImportPage';
-
-interface Option<Value> {
-  value: Value;
-  title: string;
-  description: string;
-}
+import { Question, type Option } from './Question';
 
 const UNIT_OPTIONS: Option<Unit>[] = [
   { value: 'kg', title: 'Kilograms (kg)', description: 'A standard bar is 20' },
@@ -90,33 +85,3 @@ export function ImportQuestions({ file, onAnswer, onCancel }: ImportQuestionsPro
   );
 }
 
-interface QuestionProps<Value> {
-  title: string;
-  detail: string;
-  options: Option<Value>[];
-  value: Value | undefined;
-  onChange(value: NoInfer<Value>): void;
-}
-
-function Question<Value extends string>(props: QuestionProps<Value>): ReactNode {
-  return (
-    <Stack gap="md">
-      <Stack gap="xs">
-        <Text variant="heading" role="heading">
-          {props.title}
-        </Text>
-        <Text tone="muted">{props.detail}</Text>
-      </Stack>
-      <Stack gap="sm" role="radiogroup" aria-label={props.title}>
-        {props.options.map(({ value, ...text }) => (
-          <ChoiceCard
-            key={value}
-            {...text}
-            selected={value === props.value}
-            onSelect={() => props.onChange(value)}
-          />
-        ))}
-      </Stack>
-    </Stack>
-  );
-}

@@ -7,8 +7,7 @@ interface BinaryChoiceProps {
   label: string;
   noLabel: string;
   yesLabel: string;
-  /** Null selects neither. */
-  value: boolean | null;
+  value: boolean;
   onChange(value: boolean): void;
 }
 
@@ -27,7 +26,7 @@ export function BinaryChoice({
         { value: 0, label: noLabel },
         { value: 1, label: yesLabel },
       ]}
-      value={value === null ? null : Number(value)}
+      value={Number(value)}
       onChange={(option) => onChange(option === 1)}
     />
   );

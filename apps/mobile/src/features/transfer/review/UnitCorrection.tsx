@@ -1,3 +1,5 @@
+import type { WorkoutChange } from '@tokkun/transfer';
+import findLast from 'lodash/findLast';
 import type { ReactNode } from 'react';
 
 import { Card, Text } from '../../../ui';
@@ -8,9 +10,11 @@ import { WorkoutDifferences } from './WorkoutDifferences';
 
 const TITLE = 'Correct the unit?';
 
+const startsWithWeight = ({ workout }: WorkoutChange): boolean => !!workout.entries[0]?.sets[0]?.weightKg;
+
 export function UnitCorrection({ preview, onChange }: ReviewSectionProps): ReactNode {
   const { inOtherUnit } = preview.reconciliation;
-  const example = inOtherUnit.at(-1);
+  const example = findLast(inOtherUnit, startsWithWeight) ?? inOtherUnit.at(-1);
   if (!example) return null;
   return (
     <Card gap="sm">

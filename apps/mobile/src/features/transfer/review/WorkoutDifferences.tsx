@@ -48,8 +48,8 @@ export function WorkoutDifferences({
     return differences.slice(0, maxCount).map(({ subject, stored, file }, index) => (
       <Stack key={index} accessible>
         <Text variant="strong">{subject}</Text>
-        <Text tone="muted">Yours: {stored ?? 'none'}</Text>
-        <Text tone="accent">File: {file ?? 'none'}</Text>
+        <Text tone="muted">Yours: {stored || 'none'}</Text>
+        <Text tone="accent">File: {file || 'none'}</Text>
       </Stack>
     ));
   }
