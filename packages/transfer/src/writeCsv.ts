@@ -1,4 +1,5 @@
 import { SECOND, shownWeight, type LoggedSet } from '@tokkun/rules';
+import memoize from 'lodash/memoize';
 import Papa from 'papaparse';
 
 import type { FileEntry, FileWorkout } from './history/model';
@@ -19,6 +20,9 @@ const oncePerEntry =
   (place) =>
     place.setNumber === 1 ? cell(place) : null;
 
+// A history has few distinct weights, and rounding one is slow.
+const getShownPounds = memoize((weightKg: number): number => shownWeight(weightKg, 'lb'));
+
 const COLUMNS: Record<string, Cell> = {
   'Workout #': ({ workoutNumber }) => workoutNumber,
   Date: ({ workout }) => workout.day,
@@ -28,7 +32,7 @@ const COLUMNS: Record<string, Cell> = {
   Set: ({ setNumber }) => setNumber,
   'Set Type': ({ set }) => (set.warmUp ? 'warm-up' : (set.tag ?? 'working')),
   'Weight (kg)': ({ set }) => set.weightKg,
-  'Weight (lb)': ({ set }) => set.weightKg && shownWeight(set.weightKg, 'lb'),
+  'Weight (lb)': ({ set }) => set.weightKg && getShownPounds(set.weightKg),
   Reps: ({ set }) => set.reps,
   Seconds: ({ set }) => set.seconds,
   'Distance (m)': ({ set }) => set.distanceMeters,

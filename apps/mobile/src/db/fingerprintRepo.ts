@@ -8,13 +8,13 @@ import {
 import chunk from 'lodash/chunk';
 
 import type { Sql } from './database';
-import { readWholeSessions } from './exportRepo';
+import { readLoggedSessions, type LoggedSession } from './exportRepo';
 import { IN_LIST, selectRows, upsertRows } from './rows';
 import { workoutFingerprintsTable } from './tables';
 
 const SESSIONS_PER_READ = 100;
 
-function createSessionFingerprint(session: Session): Fingerprint {
+function createSessionFingerprint(session: LoggedSession): Fingerprint {
   const { exercises } = session;
   const exerciseIds = exercises.map(({ exerciseId }) => exerciseId);
   return createFingerprint(
@@ -80,7 +80,7 @@ export async function readStoredWorkouts(sql: Sql, range: DateRange): Promise<St
   const stored: StoredWorkout[] = [];
   for (const ids of chunk([...sources.keys()], SESSIONS_PER_READ)) {
     const earlierVersions = await readVersions(sql, ids);
-    for (const session of await readWholeSessions(sql, ids)) {
+    for (const session of await readLoggedSessions(sql, ids)) {
       const { id, name, startedAt } = session;
       stored.push({
         session: { id, name, startedAt, source: sources.get(id) ?? 'tokkun' },

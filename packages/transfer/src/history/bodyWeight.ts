@@ -47,6 +47,7 @@ export function findBodyWeightQuestion(
   match: Matcher,
 ): BodyWeightQuestion | null {
   const suspects = [...collectLoads(workouts, match)].flatMap(([exercise, loads]) => {
+    if (/weighted/i.test(exercise.name)) return [];
     const weights = loads.filter(isPlausibleBodyWeight);
     const isSuspect = weights.length > 0 && weights.length >= loads.length * MIN_HEAVY_SHARE;
     return isSuspect ? { exercise, weights } : [];

@@ -1,7 +1,7 @@
 import { csvHeader, csvLines, inBatches, unpaced, type Pace } from '@tokkun/transfer';
 
 import type { Account } from '../../account/account';
-import { readFinishedSessionIds, readWholeSessions } from '../../db/exportRepo';
+import { readFinishedSessionIds, readLoggedSessions } from '../../db/exportRepo';
 import type { OutgoingFile } from '../../services/files';
 import { UserError } from '../errors';
 
@@ -16,7 +16,7 @@ export async function exportCsv(account: Account, pace: Pace = unpaced): Promise
     const catalog = account.catalog.getState();
     let written = 0;
     await inBatches(ids, WORKOUTS_PER_STEP, pace, async (batch) => {
-      const workouts = (await readWholeSessions(sql, batch)).map(({ exercises, ...head }) => ({
+      const workouts = (await readLoggedSessions(sql, batch)).map(({ exercises, ...head }) => ({
         ...head,
         entries: exercises.map((entry) => ({
           ...entry,
