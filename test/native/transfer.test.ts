@@ -229,3 +229,15 @@ describe('an import', () => {
     expect(app.getToasts().at(-1)).toBe('There are no sets to export yet.');
   });
 });
+
+test('a FitNotes workout shows its date and no start time', async () => {
+  const app = await launchApp('subscribed');
+  await app.openSettings();
+  await app.press(/^Import workouts/);
+  await pickFile(app, 'Choose a file', csvFixture('fitnotes-unit-heading'));
+  await app.press('Import 2 workouts');
+  await app.press('See your progress');
+  await openProgress(app, 'History');
+  await app.press(app.getAll('button', /^Workout/)[0]);
+  expect(app.getTexts()).toContain('Saturday 2 February 2019');
+});

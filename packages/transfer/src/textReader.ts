@@ -1,4 +1,5 @@
 import { checkFileSize, FileError } from './errors';
+import { unpaced, type Pace } from './pace';
 
 /** The part of `Blob` that reading needs. */
 export interface ByteSource {
@@ -49,12 +50,13 @@ export function createEncodingError(cause?: unknown): FileError {
   );
 }
 
-export async function readWholeText(file: ByteSource): Promise<string> {
+export async function readWholeText(file: ByteSource, pace: Pace = unpaced): Promise<string> {
   const readChunk = createTextReader(file);
   const parts: string[] = [];
   for (;;) {
-    const { text, isLast } = await readChunk();
+    const { text, fraction, isLast } = await readChunk();
     parts.push(text);
+    await pace(fraction);
     if (isLast) return parts.join('');
   }
 }

@@ -21,6 +21,15 @@ export function formatDistance(meters: number, unit: Unit): string {
   return `${figures.format(fromMeters(meters, unit))} ${DISTANCE_UNITS[unit]}`;
 }
 
+const MAX_CARRY_METERS = 400;
+const METERS_PER_YARD = 0.9144;
+
+/** "20 m" or "22 yd", which would be only 0.02 km. */
+function formatCarryDistance(meters: number, unit: Unit): string {
+  if (meters > MAX_CARRY_METERS) return formatDistance(meters, unit);
+  return unit === 'kg' ? `${Math.round(meters)} m` : `${Math.round(meters / METERS_PER_YARD)} yd`;
+}
+
 /** "0:45", "12:40", "1:02:03" */
 export function formatClock(totalSeconds: number): string {
   const minutes = Math.floor(totalSeconds / 60);
@@ -60,7 +69,7 @@ export function formatSet(
   const amount = [
     reps !== null && `${reps}${weightKg ? '' : repsWord}`,
     seconds !== null && formatSeconds(seconds),
-    distanceMeters && formatDistance(distanceMeters, unit),
+    distanceMeters && (weightKg ? formatCarryDistance : formatDistance)(distanceMeters, unit),
   ]
     .filter(Boolean)
     .join(' · ');
