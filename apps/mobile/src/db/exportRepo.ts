@@ -12,7 +12,9 @@ export interface LoggedSession extends SessionHead {
   exercises: LoggedExercise[];
 }
 
-const loggedExercisesTable = defineTable<Omit<LoggedExercise, 'sets'> & { id: number; sessionId: number }>('session_exercises', {
+const loggedExercisesTable = defineTable<
+  Omit<LoggedExercise, 'sets'> & { id: number; sessionId: number }
+>('session_exercises', {
   id: column('id'),
   sessionId: column('session_id'),
   exerciseId: column('exercise_id'),
@@ -37,10 +39,23 @@ export async function readFinishedSessionIds(sql: Sql): Promise<number[]> {
 }
 
 /** Only what was logged. In bulk, targets, advice and tick times are much of the cost. */
-export async function readLoggedSessions(sql: Sql, ids: readonly number[]): Promise<LoggedSession[]> {
+export async function readLoggedSessions(
+  sql: Sql,
+  ids: readonly number[],
+): Promise<LoggedSession[]> {
   const idList = JSON.stringify(ids);
-  const sessions = await selectRows(sql, sessionsTable, `WHERE id ${IN_LIST} ${OLDEST_FIRST}`, idList);
-  const exercises = await selectRows(sql, loggedExercisesTable, `WHERE session_id ${IN_LIST} ORDER BY session_id, position, id`, idList);
+  const sessions = await selectRows(
+    sql,
+    sessionsTable,
+    `WHERE id ${IN_LIST} ${OLDEST_FIRST}`,
+    idList,
+  );
+  const exercises = await selectRows(
+    sql,
+    loggedExercisesTable,
+    `WHERE session_id ${IN_LIST} ORDER BY session_id, position, id`,
+    idList,
+  );
   const sets = await selectRows(
     sql,
     loggedSetsTable,

@@ -32,7 +32,10 @@ export async function openBackup(
   file: PickedFile,
   pace: Pace = unpaced,
 ): Promise<RestorePreview> {
-  const parsed = await parseBackup(await readWholeText(file, partOf(pace, 0, 0.1)), partOf(pace, 0.1, 0.3));
+  const parsed = await parseBackup(
+    await readWholeText(file, partOf(pace, 0, 0.1)),
+    partOf(pace, 0.1, 0.3),
+  );
   const scratch = await createScratchAccount(target, async (db) => {
     await loadBackupRows(db, parsed, partOf(pace, 0.3, 0.9));
     await runMigrations(db, migrations);

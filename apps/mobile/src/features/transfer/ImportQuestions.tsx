@@ -84,4 +84,3 @@ export function ImportQuestions({ file, onAnswer, onCancel }: ImportQuestionsPro
     </ImportPage>
   );
 }
-

@@ -10,7 +10,8 @@ import { WorkoutDifferences } from './WorkoutDifferences';
 
 const TITLE = 'Correct the unit?';
 
-const startsWithWeight = ({ workout }: WorkoutChange): boolean => !!workout.entries[0]?.sets[0]?.weightKg;
+const startsWithWeight = ({ workout }: WorkoutChange): boolean =>
+  !!workout.entries[0]?.sets[0]?.weightKg;
 
 export function UnitCorrection({ preview, onChange }: ReviewSectionProps): ReactNode {
   const { inOtherUnit } = preview.reconciliation;

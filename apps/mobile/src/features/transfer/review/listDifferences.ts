@@ -31,7 +31,11 @@ function describeSets({ exercises }: ComparedWorkout, exerciseName: string, unit
     .filter(({ name }) => name === exerciseName)
     .flatMap(({ logging, sets }) =>
       sets.map((set) => {
-        const marks = compact([set.warmUp && 'warm-up', set.tag, set.effort && `RPE ${set.effort}`]);
+        const marks = compact([
+          set.warmUp && 'warm-up',
+          set.tag,
+          set.effort && `RPE ${set.effort}`,
+        ]);
         const suffix = marks.length > 0 ? ` (${marks.join(', ')})` : '';
         return formatSet(set, logging, unit).replace(/ /g, '\u00A0') + suffix;
       }),
@@ -44,7 +48,10 @@ const countCommonStart = (first: string[], second: string[]): number =>
 /** Leaves out the sets that both sides share at the start and at the end. */
 function compareSets(name: string, storedSets: string[], fileSets: string[]): Difference {
   const start = countCommonStart(storedSets, fileSets);
-  const endCount = countCommonStart(storedSets.slice(start).reverse(), fileSets.slice(start).reverse());
+  const endCount = countCommonStart(
+    storedSets.slice(start).reverse(),
+    fileSets.slice(start).reverse(),
+  );
   const describe = (sets: string[]): string => sets.slice(start, sets.length - endCount).join(', ');
   const end = Math.max(storedSets.length, fileSets.length) - endCount;
   return {
@@ -54,10 +61,16 @@ function compareSets(name: string, storedSets: string[], fileSets: string[]): Di
   };
 }
 
-export function listDifferences(stored: ComparedWorkout, file: ComparedWorkout, unit: Unit): Difference[] {
+export function listDifferences(
+  stored: ComparedWorkout,
+  file: ComparedWorkout,
+  unit: Unit,
+): Difference[] {
   const names = new Set([...stored.exercises, ...file.exercises].map(({ name }) => name));
   return [
     { subject: 'Start', stored: describeStart(stored), file: describeStart(file) },
-    ...[...names].map((name) => compareSets(name, describeSets(stored, name, unit), describeSets(file, name, unit))),
+    ...[...names].map((name) =>
+      compareSets(name, describeSets(stored, name, unit), describeSets(file, name, unit)),
+    ),
   ].filter((difference) => difference.stored !== difference.file);
 }
