@@ -42,7 +42,7 @@ async function historyOf(account: NodeAccount) {
   const ids = await account.db.read(readFinishedSessionIds);
   const sessions = await Promise.all(ids.map((id) => finished(account, id)));
   return sessions.map((session) => ({
-    ...omit(session, 'id', 'kind', 'lastTickAt'),
+    ...omit(session, 'id', 'kind', 'ticks'),
     exercises: session.exercises.map((entry) => ({
       ...omit(entry, 'id'),
       exercise: account.catalog.getState().exercise(entry.exerciseId),
