@@ -1,4 +1,4 @@
-import { PATTERNS, type Goal, type Pattern } from '@tokkun/contract';
+import { PATTERN_GROUPS, PATTERNS, type Goal, type Pattern } from '@tokkun/contract';
 import max from 'lodash/max';
 import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
@@ -62,7 +62,8 @@ function listCurrentSpans(spans: ExerciseSpan[]): ExerciseSpan[] {
     .filter(({ recent }) => recent.length > 0);
   return sortBy(
     current,
-    ({ exercise }) => PATTERN_ORDER.indexOf(exercise.pattern),
+    // A custom exercise's pattern is only a default, so it ranks with the first single-joint one.
+    ({ exercise }) => exercise.custom ? PATTERN_GROUPS.multiJoint.length : PATTERN_ORDER.indexOf(exercise.pattern),
     ({ exercise }) => !exercise.equipment.includes('barbell'),
     ({ last }) => -(last.bestWeightKg ?? last.bestDistanceMeters ?? 0),
     ({ last }) => -last.startedAt,

@@ -12,10 +12,12 @@ import { useIsCompact } from './useIsCompact';
 
 interface ActionRowProps {
   step: Step;
+  /** False for a set with no reps or time to change. */
+  isAdjustable: boolean;
   onShowRows(): void;
 }
 
-export function ActionRow({ step, onShowRows }: ActionRowProps): ReactNode {
+export function ActionRow({ step, isAdjustable, onShowRows }: ActionRowProps): ReactNode {
   const logger = useLogger();
   const { clock } = useServices();
   const feedback = useFeedback(step);
@@ -43,8 +45,8 @@ export function ActionRow({ step, onShowRows }: ActionRowProps): ReactNode {
 
   return (
     <Row gap={isCompact ? 'xs' : 'sm'} align="stretch">
-      {renderAction('Too hard', 'trending-down', () => feedback.run('too-hard'))}
-      {renderAction('Too easy', 'trending-up', () => feedback.run('too-easy'))}
+      {isAdjustable && renderAction('Too hard', 'trending-down', () => feedback.run('too-hard'))}
+      {isAdjustable && renderAction('Too easy', 'trending-up', () => feedback.run('too-easy'))}
       {renderAction('It hurts', 'bandage-outline', reportPain)}
       {renderAction('All sets', 'list', onShowRows)}
     </Row>
