@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
 import findLast from 'lodash/findLast';
-import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
 import sumBy from 'lodash/sumBy';
+import times from 'lodash/times';
 
 import { daysBetween, type LocalDate } from '../calendar';
 import type { Measurement, MeasurementKind } from './measurements';
@@ -11,6 +11,7 @@ export type Reading = Omit<Measurement, 'kind'>;
 /** The trend on a day depends only on the readings of this many days, that day included. */
 export const TREND_WINDOW_DAYS = 60;
 const HALF_LIFE_DAYS = 10;
+const WEIGHTS_BY_AGE = times(TREND_WINDOW_DAYS, (ageDays) => 2 ** (-ageDays / HALF_LIFE_DAYS));
 /** Ridge penalty in days². It flattens the line through readings that span only a few days. */
 const SLOPE_PENALTY = 10;
 
@@ -37,19 +38,30 @@ function fitLine(points: WeightedPoint[], slopePenalty = 0): { slope: number; in
   return { slope, intercept: meanY - slope * meanX };
 }
 
-/** The smoothed value on `day`. `readings` are oldest first, and must include one on `day`. */
-export function calculateTrend(readings: readonly Reading[], day: LocalDate): number {
-  const end = sortedLastIndexBy<Pick<Reading, 'day'>>(readings, { day }, 'day');
-  const points = readings
-    .slice(Math.max(0, end - TREND_WINDOW_DAYS), end)
-    .map((reading) => {
-      const x = daysBetween(day, reading.day);
-      return { x, y: reading.value, weight: 2 ** (x / HALF_LIFE_DAYS) };
-    })
-    .filter(({ x }) => x > -TREND_WINDOW_DAYS);
-  const values = points.map(({ y }) => y);
-  // A line overshoots a sudden change, to a value that was never measured.
-  return clamp(fitLine(points, SLOPE_PENALTY).intercept, Math.min(...values), Math.max(...values));
+/** Returns a function that gives the smoothed value at an index of `readings`, which are oldest first. */
+export function createTrend(readings: readonly Reading[]): (index: number) => number {
+  const origin = readings[0]?.day ?? '';
+  const numbered = readings.map(({ day, value }) => ({
+    dayNumber: daysBetween(origin, day),
+    value,
+  }));
+  return (index) => {
+    const endDayNumber = numbered[index]?.dayNumber ?? NaN;
+    const points = numbered
+      .slice(Math.max(0, index + 1 - TREND_WINDOW_DAYS), index + 1)
+      .map(({ dayNumber, value }) => {
+        const x = dayNumber - endDayNumber;
+        return { x, y: value, weight: WEIGHTS_BY_AGE[-x] ?? 0 };
+      })
+      .filter(({ weight }) => weight > 0);
+    const values = points.map(({ y }) => y);
+    // A line overshoots a sudden change, to a value that was never measured.
+    return clamp(
+      fitLine(points, SLOPE_PENALTY).intercept,
+      Math.min(...values),
+      Math.max(...values),
+    );
+  };
 }
 
 export interface WeeklyRate {

@@ -12,7 +12,9 @@ export interface DatedSummary extends ExerciseSummary {
 
 /** The two ends of one exercise's history. */
 export interface ExerciseSpan {
-  exercise: Pick<Exercise, 'id' | 'category' | 'pattern' | 'logging' | 'equipment'> & { custom: boolean };
+  exercise: Pick<Exercise, 'id' | 'category' | 'pattern' | 'logging' | 'equipment'> & {
+    custom: boolean;
+  };
   first: DatedSummary;
   last: DatedSummary;
   /** The last few workouts, newest first. */

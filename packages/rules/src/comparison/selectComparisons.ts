@@ -63,7 +63,8 @@ function listCurrentSpans(spans: ExerciseSpan[]): ExerciseSpan[] {
   return sortBy(
     current,
     // A custom exercise's pattern is only a default, so it ranks with the first single-joint one.
-    ({ exercise }) => exercise.custom ? PATTERN_GROUPS.multiJoint.length : PATTERN_ORDER.indexOf(exercise.pattern),
+    ({ exercise }) =>
+      exercise.custom ? PATTERN_GROUPS.multiJoint.length : PATTERN_ORDER.indexOf(exercise.pattern),
     ({ exercise }) => !exercise.equipment.includes('barbell'),
     ({ last }) => -(last.bestWeightKg ?? last.bestDistanceMeters ?? 0),
     ({ last }) => -last.startedAt,

@@ -31,7 +31,9 @@ export function CurrentStep({ state, onShowRows }: CurrentStepProps): ReactNode 
       <PhaseControls
         key={step.set.id}
         state={state}
-        actions={<ActionRow step={step} isAdjustable={phase.name !== 'distance'} onShowRows={onShowRows} />}
+        actions={
+          <ActionRow step={step} isAdjustable={phase.name !== 'distance'} onShowRows={onShowRows} />
+        }
       />
     </>
   );

@@ -1,4 +1,4 @@
-import { TREND_WINDOW_DAYS, addDays, calculateTrend } from '@tokkun/rules';
+import { TREND_WINDOW_DAYS, addDays, createTrend } from '@tokkun/rules';
 import type {
   LocalDate,
   Measurement,
@@ -47,13 +47,14 @@ export function readBodyTrend(
     const readings = (await repo.readNewestReadings(sql, kind, rowCount)).reverse();
     const firstDay = dayCount === null ? '' : addDays(summary.latest.day, 1 - dayCount);
     // The last two always show, so that a long gap leaves a line to draw.
-    const shown = readings.filter(
-      ({ day }, index) => day >= firstDay || index >= readings.length - 2,
+    const shown = [...readings.entries()].filter(
+      ([index, { day }]) => day >= firstDay || index >= readings.length - 2,
     );
     const stride = Math.ceil(shown.length / MAX_CHART_POINTS);
+    const getTrend = createTrend(readings);
     const points = shown
-      .filter((_, index) => index % stride === 0 || index === shown.length - 1)
-      .map((reading) => ({ ...reading, trend: calculateTrend(readings, reading.day) }));
+      .filter((_, position) => position % stride === 0 || position === shown.length - 1)
+      .map(([index, reading]) => ({ ...reading, trend: getTrend(index) }));
     return { ...summary, goal: await repo.findGoal(sql, kind), points };
   });
 }

@@ -1,4 +1,4 @@
-import { TREND_WINDOW_DAYS, calculateTrend, calculateWeeklyRate } from '@tokkun/rules';
+import { TREND_WINDOW_DAYS, createTrend, calculateWeeklyRate } from '@tokkun/rules';
 import type { MeasurementKind, Reading, WeeklyRate } from '@tokkun/rules';
 
 import type { Sql } from '../../db/database';
@@ -24,7 +24,7 @@ export async function readBodySummary(
   return {
     kind,
     latest,
-    trend: calculateTrend(readings, latest.day),
+    trend: createTrend(readings)(readings.length - 1),
     rate: calculateWeeklyRate(readings),
   };
 }

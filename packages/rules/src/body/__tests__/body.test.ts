@@ -2,7 +2,7 @@ import range from 'lodash/range';
 
 import {
   calculateGoalProgress,
-  calculateTrend,
+  createTrend,
   calculateWeeklyRate,
   describeMeasurementLimits,
   isFastLoss,
@@ -15,7 +15,7 @@ import { UNITS, toKg } from '../../workout';
 
 const createReadings = (offsets, getValue) =>
   offsets.map((offset) => ({ day: addDays('2026-01-01', offset), value: getValue(offset) }));
-const getLastTrend = (readings) => calculateTrend(readings, readings.at(-1).day);
+const getLastTrend = (readings) => createTrend(readings)(readings.length - 1);
 const loseHalfKgWeekly = (offset) => 90 - offset / 14;
 
 describe('a steady loss of 0.5 kg a week', () => {
