@@ -19,6 +19,14 @@ export interface LocalProvider extends RunningServer {
   service: OAuth2Service;
 }
 
+/** The backend pins Apple's paths, so they are aliases of the library's. */
+const PATH_BY_APPLE_PATH: Record<string, string> = {
+  '/auth/authorize': '/authorize',
+  '/auth/keys': '/jwks',
+  '/auth/revoke': '/revoke',
+  '/auth/token': '/token',
+};
+
 function addressOf(request: IncomingMessage): URL {
   return new URL(request.url ?? '/', 'http://localhost');
 }
@@ -56,8 +64,10 @@ export async function startLocalProvider(hostname = 'localhost'): Promise<LocalP
   signInTypedAddress(service);
 
   const server = createServer(async (request, response) => {
-    const { pathname, searchParams } = addressOf(request);
-    if (pathname === '/authorize' && !searchParams.has('email')) {
+    const { pathname, search, searchParams } = addressOf(request);
+    const path = PATH_BY_APPLE_PATH[pathname] ?? pathname;
+    request.url = path + search;
+    if (path === '/authorize' && !searchParams.has('email')) {
       response.setHeader('Content-Type', 'text/html').end(await providerPage(searchParams));
     } else {
       service.requestHandler(request, response);

@@ -15,9 +15,7 @@ export interface SiteOptions {
 }
 
 export interface Site extends RunningServer {
-  termsUrl: string;
-  privacyUrl: string;
-  /** Starts answering with the API, and adds the inbox and the legal pages to it. */
+  /** Starts answering with the API, and adds the inbox to it. */
   serve(api: Api, inbox: Inbox): void;
 }
 
@@ -32,13 +30,9 @@ export async function openSite({ port, hostname = 'localhost' }: SiteOptions): P
   const url = `http://${hostname}:${listener.port}`;
   return {
     url,
-    termsUrl: `${url}/dev/terms`,
-    privacyUrl: `${url}/dev/privacy`,
     stop: listener.close,
     serve(api, inbox) {
       api.get('/dev/inbox', (c) => c.json(inbox.read(c.req.query('to'))));
-      api.get('/dev/terms', (c) => c.text('Terms of use. A deployment sets TERMS_URL.'));
-      api.get('/dev/privacy', (c) => c.text('Privacy policy. A deployment sets PRIVACY_URL.'));
       api.get('/favicon.ico', (c) => c.body(null, 204));
       answer = api.fetch;
     },

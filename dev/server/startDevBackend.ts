@@ -57,8 +57,6 @@ export async function startDevBackend(options: DevBackendOptions): Promise<Runni
   // A phone reaches these over plain HTTP, which the settings refuse, so they are handed in after.
   const addresses = {
     PUBLIC_URL: site.url,
-    TERMS_URL: site.termsUrl,
-    PRIVACY_URL: site.privacyUrl,
     OIDC_PROVIDERS: [{ ...LOCAL_CLIENT, issuer: provider.url }],
   };
   const backend = await openBackend(

@@ -12,6 +12,8 @@ import { noSuchVideo, sendClip } from '../../apps/backend/src/media/clips';
 import { videoLink } from '../../apps/backend/src/media/endpoints';
 import { config, health, ready } from '../../apps/backend/src/operations/endpoints';
 import { createLogger } from '../../apps/backend/src/operations/logger';
+import { addInformationPages } from '../../apps/backend/src/pages/informationRoutes';
+import { describeSite } from '../../apps/backend/src/pages/site';
 import { isLoopback } from '../../apps/backend/src/settings/fields';
 import { createInbox } from '../server/inbox';
 import { openSite, type RunningServer, type SiteOptions } from '../server/site';
@@ -49,7 +51,7 @@ export async function startStandInApi(options: StandInApiOptions): Promise<Runni
   const { appOrigins = [], accountsFile = ACCOUNTS_FILE } = options;
   const book = openAccountBook(accountsFile);
   const inbox = createInbox(options);
-  const { url, termsUrl, privacyUrl, serve, stop } = await openSite(options);
+  const { url, serve, stop } = await openSite(options);
 
   const api = createShell(
     createLogger('warn'),
@@ -59,6 +61,9 @@ export async function startStandInApi(options: StandInApiOptions): Promise<Runni
   addStandInAuthRoutes(api, book, inbox);
   addStandInAccountRoutes(api, book, inbox);
   addBundledCatalog(api, book, url);
+  const siteSettings = { PUBLIC_URL: url, MAIL_FROM: 'hello@tokkun.test' };
+  const { termsUrl, privacyUrl } = describeSite(siteSettings);
+  addInformationPages(api, siteSettings);
   api.openapi(config, (c) => c.json({ providers: [], termsUrl, privacyUrl }, 200));
   api.on('GET', [health.path, ready.path], (c) => c.json({ status: 'ok' }));
 

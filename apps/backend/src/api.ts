@@ -3,10 +3,12 @@ import type { MiddlewareHandler } from 'hono';
 import { addAccountRoutes } from './account/routes';
 import { addAuthRoutes } from './auth/routes';
 import { addCatalogRoutes } from './catalog/routes';
-import { clientAddress } from './http/clientAddress';
+import { getClientAddress } from './http/clientAddress';
 import { createShell, type Api } from './http/shell';
 import { addMediaRoutes } from './media/routes';
 import { addOperationsRoutes } from './operations/routes';
+import { addDeletionPages } from './pages/deletionRoutes';
+import { addInformationPages } from './pages/informationRoutes';
 import type { Services } from './services';
 import { redirectErrorsToApp } from './social/redirectErrors';
 import { addSocialRoutes } from './social/routes';
@@ -25,7 +27,7 @@ const LIMITED_PATHS = [
 
 export function limitPerClient({ limits, settings }: Services): MiddlewareHandler {
   return async (c, next) => {
-    await limits.requestsPerClient.spend(clientAddress(c, settings.TRUSTED_PROXIES));
+    await limits.requestsPerClient.spend(getClientAddress(c, settings));
     await next();
   };
 }
@@ -41,5 +43,7 @@ export function createApi(services: Services): Api {
   addCatalogRoutes(api, services.catalog);
   addMediaRoutes(api, services);
   addOperationsRoutes(api, services);
+  addInformationPages(api, settings);
+  addDeletionPages(api, services);
   return api;
 }

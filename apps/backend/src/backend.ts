@@ -6,7 +6,8 @@ import type { Api } from './http/shell';
 import { deleteExpiredRows } from './operations/cleanUp';
 import { createServices, type Services } from './services';
 import type { Settings } from './settings/settings';
-import { HOUR, SECOND, type Clock } from './time';
+import { revokeDueGrants } from './social/revocations';
+import { HOUR, MINUTE, SECOND, type Clock } from './time';
 
 export interface Backend {
   api: Api;
@@ -29,6 +30,7 @@ export async function openBackend(
   await catalog.refresh();
   background.run('delete expired rows', cleanUp);
   background.repeat('delete expired rows', HOUR, cleanUp);
+  background.repeat('revoke provider grants', MINUTE, () => revokeDueGrants(services));
   background.repeat('refresh catalog', settings.CATALOG_POLL_SECONDS * SECOND, catalog.refresh);
 
   return {

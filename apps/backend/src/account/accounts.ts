@@ -3,6 +3,7 @@ import { eq, type SQL } from 'drizzle-orm';
 
 import type { Queryable } from '../db/connection';
 import { entitlements, users } from '../db/schema';
+import { formatEmail } from './emailAddress';
 import { describeEntitlement, type EntitlementRecord } from './entitlements';
 
 export type UserRow = typeof users.$inferSelect;
@@ -46,7 +47,7 @@ export function describeAccount({ user, entitlement }: Account, now: Date): Acco
   return {
     user: {
       id: user.id,
-      email: user.email,
+      email: formatEmail(user.email),
       emailConfirmed: user.emailConfirmedAt !== null,
       createdAt: user.createdAt.toISOString(),
     },

@@ -1,18 +1,22 @@
 import { eq } from 'drizzle-orm';
 
-import { identities, users } from '../db/schema';
+import { inTransaction } from '../db/connection';
+import { identities, pendingRevocations, users } from '../db/schema';
 import type { Services } from '../services';
-import { openGrant } from '../social/grants';
+import { revokeDueGrants } from '../social/revocations';
 
-/** The user's other rows follow by cascade. A provider that is down cannot hold up a deletion. */
+/** Other rows follow by cascade. Grants are queued, so a provider's outage delays no deletion. */
 export async function deleteAccount(services: Services, userId: string): Promise<void> {
-  const { db, keys, providers, background } = services;
-  const linked = await db.select().from(identities).where(eq(identities.userId, userId));
-  await db.delete(users).where(eq(users.id, userId));
-  for (const { providerId, sealedGrant } of linked) {
-    if (!sealedGrant) continue;
-    background.run('revoke provider grant', async () =>
-      providers.get(providerId)?.revoke(await openGrant(keys, sealedGrant)),
-    );
-  }
+  const { db, background, now } = services;
+  await inTransaction(db, async (tx) => {
+    // The lock keeps a concurrent sign-in from adding a grant that the cascade would drop.
+    await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('update');
+    const unlinked = await tx.delete(identities).where(eq(identities.userId, userId)).returning();
+    for (const { providerId, sealedGrant } of unlinked) {
+      if (!sealedGrant) continue;
+      await tx.insert(pendingRevocations).values({ providerId, sealedGrant, dueAt: now() });
+    }
+    await tx.delete(users).where(eq(users.id, userId));
+  });
+  background.run('revoke provider grants', () => revokeDueGrants(services));
 }

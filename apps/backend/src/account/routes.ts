@@ -1,4 +1,6 @@
-import { authenticate, isCallerDeleted } from '../auth/authenticate';
+import { authenticate, identifyCaller } from '../auth/authenticate';
+import { getClientAddress } from '../http/clientAddress';
+import { ApiError } from '../http/errors';
 import type { Api } from '../http/shell';
 import type { Services } from '../services';
 import { describeAccount, findAccountById } from './accounts';
@@ -18,10 +20,10 @@ export function addAccountRoutes(api: Api, services: Services): void {
   });
 
   api.openapi(endpoints.remove, async (c) => {
-    // Idempotent: the app erases its local data only on a 204, and retries if the response is lost.
-    if (await isCallerDeleted(services, c)) return c.body(null, 204);
-    const { user } = await authenticate(services, c);
-    await deleteAccount(services, user.id);
+    const { userId, account } = await identifyCaller(services, c);
+    // Idempotent: an ended sign-in is an error only while its account still exists.
+    if (account) await deleteAccount(services, userId);
+    else if (await findAccountById(services.db, userId)) throw new ApiError('sign_in_ended');
     return c.body(null, 204);
   });
 
@@ -33,7 +35,13 @@ export function addAccountRoutes(api: Api, services: Services): void {
 
   api.openapi(endpoints.confirmEmail, async (c) => {
     const account = await authenticate(services, c);
-    const confirmed = await confirmEmail(services, account, c.req.valid('json').code);
+    const clientAddress = getClientAddress(c, services.settings);
+    const confirmed = await confirmEmail(
+      services,
+      account,
+      c.req.valid('json').code,
+      clientAddress,
+    );
     return c.json(describeAccount(confirmed, services.now()), 200);
   });
 }

@@ -1,6 +1,6 @@
 import type { Context } from 'hono';
 
-import { findAccountById, type Account } from '../account/accounts';
+import type { Account } from '../account/accounts';
 import { ApiError } from '../http/errors';
 import type { Services } from '../services';
 import { readAccessToken } from './accessTokens';
@@ -11,16 +11,23 @@ export function bearerToken(c: Context): string {
   return token;
 }
 
-/** Asks the database each time, so that an ended sign-in loses access before its token expires. */
-export async function authenticate({ keys, signIns, now }: Services, c: Context): Promise<Account> {
-  const { signInId } = await readAccessToken(keys, bearerToken(c), now());
-  const account = await signIns.findSignedInAccount(signInId, now());
-  if (!account) throw new ApiError('sign_in_ended');
-  return account;
+interface Caller {
+  userId: string;
+  /** Undefined if the token's sign-in has ended. */
+  account: Account | undefined;
 }
 
-/** Returns true if the request's access token is valid and its user no longer exists. */
-export async function isCallerDeleted({ db, keys, now }: Services, c: Context): Promise<boolean> {
-  const { userId } = await readAccessToken(keys, bearerToken(c), now());
-  return (await findAccountById(db, userId)) === undefined;
+/** Asks the database each time, so that an ended sign-in loses access before its token expires. */
+export async function identifyCaller(
+  { keys, signIns, now }: Services,
+  c: Context,
+): Promise<Caller> {
+  const { signInId, userId } = await readAccessToken(keys, bearerToken(c), now());
+  return { userId, account: await signIns.findSignedInAccount(signInId, now()) };
+}
+
+export async function authenticate(services: Services, c: Context): Promise<Account> {
+  const { account } = await identifyCaller(services, c);
+  if (!account) throw new ApiError('sign_in_ended');
+  return account;
 }

@@ -3,11 +3,15 @@ import {
   authReplySchema,
   credentialsSchema,
   forgotPasswordSchema,
+  loginSchema,
   refreshRequestSchema,
   resetPasswordSchema,
 } from '@tokkun/contract';
 
+import { canonicalEmailSchema } from '../account/emailAddress';
 import { failures, json, jsonRequest } from '../http/describe';
+
+const canonicalEmail = { email: canonicalEmailSchema };
 
 export const signedIn = json(authReplySchema, 'Tokens, the user and their entitlement record');
 
@@ -15,7 +19,7 @@ export const signUp = createRoute({
   method: 'post',
   path: '/auth/signup',
   summary: 'Make an account and mail a confirmation code',
-  request: jsonRequest(credentialsSchema),
+  request: jsonRequest(credentialsSchema.extend(canonicalEmail)),
   responses: { 201: signedIn, ...failures('email_taken', 'rate_limited') },
 });
 
@@ -23,7 +27,7 @@ export const logIn = createRoute({
   method: 'post',
   path: '/auth/login',
   summary: 'Sign in with a password',
-  request: jsonRequest(credentialsSchema),
+  request: jsonRequest(loginSchema.extend(canonicalEmail)),
   responses: { 200: signedIn, ...failures('invalid_credentials', 'rate_limited') },
 });
 
@@ -47,9 +51,11 @@ export const forgotPassword = createRoute({
   method: 'post',
   path: '/auth/password/forgot',
   summary: 'Mail a password reset code',
-  request: jsonRequest(forgotPasswordSchema),
+  request: jsonRequest(forgotPasswordSchema.extend(canonicalEmail)),
   responses: {
-    204: { description: 'A code is on its way, if the address has an account' },
+    204: {
+      description: 'Accepted. If the address has an account, the server tries to mail a code',
+    },
     ...failures('rate_limited'),
   },
 });
@@ -58,6 +64,6 @@ export const resetPassword = createRoute({
   method: 'post',
   path: '/auth/password/reset',
   summary: 'Set a new password with a mailed code, ending every other sign-in',
-  request: jsonRequest(resetPasswordSchema),
+  request: jsonRequest(resetPasswordSchema.extend(canonicalEmail)),
   responses: { 200: signedIn, ...failures('invalid_code', 'rate_limited') },
 });

@@ -3,7 +3,7 @@ import type { AuthReply, Credentials } from '@tokkun/contract';
 import { createAccount } from '../account/accounts';
 import { ApiError } from '../http/errors';
 import type { Services } from '../services';
-import { mailCode, spendMailAllowance } from './emailCodes';
+import { mailCode } from './emailCodes';
 import { hashPassword, passwordMatches } from './passwords';
 import { startSignIn } from './signIns';
 
@@ -14,10 +14,9 @@ export async function signUp(
   const passwordHash = await hashPassword(password);
   const account = await createAccount(services.db, { email, passwordHash });
   if (!account) throw new ApiError('email_taken');
-  services.background.run('mail confirmation code', async () => {
-    await spendMailAllowance(services, email, 'confirm-email');
-    await mailCode(services, account.user, 'confirm-email');
-  });
+  services.background.run('mail confirmation code', () =>
+    mailCode(services, account.user, 'confirm-email'),
+  );
   return startSignIn(services, account);
 }
 

@@ -1,7 +1,9 @@
+import { getClientAddress } from '../http/clientAddress';
 import type { Api } from '../http/shell';
 import type { Services } from '../services';
+import { requestCode } from './emailCodes';
 import * as endpoints from './endpoints';
-import { requestPasswordReset, resetPassword } from './passwordReset';
+import { resetPassword } from './passwordReset';
 import { logIn, signUp } from './passwordSignIn';
 import { endSignIn, refreshSignIn } from './signIns';
 
@@ -24,11 +26,12 @@ export function addAuthRoutes(api: Api, services: Services): void {
   });
 
   api.openapi(endpoints.forgotPassword, async (c) => {
-    await requestPasswordReset(services, c.req.valid('json').email);
+    await requestCode(services, c.req.valid('json').email, 'reset-password');
     return c.body(null, 204);
   });
 
-  api.openapi(endpoints.resetPassword, async (c) =>
-    c.json(await resetPassword(services, c.req.valid('json')), 200),
-  );
+  api.openapi(endpoints.resetPassword, async (c) => {
+    const clientAddress = getClientAddress(c, services.settings);
+    return c.json(await resetPassword(services, c.req.valid('json'), clientAddress), 200);
+  });
 }

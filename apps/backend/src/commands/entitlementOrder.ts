@@ -1,9 +1,10 @@
 import { parseArgs } from 'node:util';
 
-import { SUBSCRIPTION_PLANS, emailSchema } from '@tokkun/contract';
+import { SUBSCRIPTION_PLANS } from '@tokkun/contract';
 import { z } from 'zod';
 
 import { findAccountByEmail, type Account } from '../account/accounts';
+import { canonicalEmailSchema } from '../account/emailAddress';
 import { describeEntitlement, grantEntitlement, revokeEntitlement } from '../account/entitlements';
 import type { Queryable } from '../db/connection';
 import { DAY, later } from '../time';
@@ -16,7 +17,7 @@ const PLAN_LENGTH = { monthly: 31 * DAY, annual: 366 * DAY };
 
 const orderSchema = z.object({
   verb: z.enum(['grant', 'revoke', 'show'], 'Say grant, revoke or show'),
-  email: z.string('Name the account by its e-mail address').pipe(emailSchema),
+  email: z.string('Name the account by its e-mail address').pipe(canonicalEmailSchema),
   extra: z.array(z.string()).max(0, 'Name one account at a time'),
   plan: z.enum(SUBSCRIPTION_PLANS, '--plan is monthly or annual').default('monthly'),
   until: z.iso.date('--until is a date, like 2031-12-31').optional(),

@@ -6,6 +6,7 @@ type Failure = Error & { code?: string };
 const OUTAGE_CODE = /^(E[A-Z_]+$|08|53|55000|57)/;
 /** The driver's own errors have no code. */
 const OUTAGE_MESSAGE = /connection (terminated|error)|timeout/i;
+const FOREIGN_KEY_VIOLATION = '23503';
 
 /** Drizzle's wrapper quotes the query's parameters, which must reach no log or terminal. */
 export function unwrapFailure(error: unknown): Failure {
@@ -21,4 +22,9 @@ export function describeFailure(error: unknown): string {
 export function isOutage(error: unknown): boolean {
   const { code, message } = unwrapFailure(error);
   return code ? OUTAGE_CODE.test(code) && !code.startsWith('ERR_') : OUTAGE_MESSAGE.test(message);
+}
+
+/** Every foreign key references `users`, so a violation means that the user was just deleted. */
+export function isDeletedUserError(error: unknown): boolean {
+  return unwrapFailure(error).code === FOREIGN_KEY_VIOLATION;
 }

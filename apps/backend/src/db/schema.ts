@@ -59,7 +59,7 @@ export const emailCodes = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id, CASCADE),
-    purpose: text({ enum: ['confirm-email', 'reset-password'] }).notNull(),
+    purpose: text({ enum: ['confirm-email', 'reset-password', 'delete-account'] }).notNull(),
     codeHash: text().notNull(),
     triesLeft: integer().notNull(),
     expiresAt: timestamp(WITH_ZONE).notNull(),
@@ -80,6 +80,14 @@ export const identities = pgTable(
   },
   (table) => [primaryKey({ columns: [table.providerId, table.subject] }), index().on(table.userId)],
 );
+
+/** The grants of deleted accounts, each kept until its provider confirms the revocation. */
+export const pendingRevocations = pgTable('pending_revocations', {
+  id: uuid().primaryKey().defaultRandom(),
+  providerId: text().notNull(),
+  sealedGrant: text().notNull(),
+  dueAt: timestamp(WITH_ZONE).notNull(),
+});
 
 export const socialAttempts = pgTable('social_attempts', {
   stateHash: text().primaryKey(),

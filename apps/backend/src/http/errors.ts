@@ -2,7 +2,7 @@ import type { ErrorCode } from '@tokkun/contract';
 import { HTTPException } from 'hono/http-exception';
 import type { ZodError } from 'zod';
 
-import { isOutage } from '../db/failures';
+import { isDeletedUserError, isOutage } from '../db/failures';
 
 const MESSAGES: Record<ErrorCode, string> = {
   invalid_request: 'The server could not read that request.',
@@ -53,6 +53,9 @@ export function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof HTTPException && error.status < 500) {
     return new ApiError(error.status === 415 ? 'unsupported_media_type' : 'invalid_request');
+  }
+  if (isDeletedUserError(error)) {
+    return new ApiError('sign_in_ended', { message: 'This account has been deleted.' });
   }
   return new ApiError(isOutage(error) ? 'unavailable' : 'internal_error', { cause: error });
 }

@@ -49,13 +49,16 @@ const limitBody = bodyLimit({
   },
 });
 
+export function logErrorCause(c: Context, { code, cause }: ApiError, logger: Logger): void {
+  const level = ERROR_STATUS[code] < 500 ? 'warn' : 'error';
+  if (cause) logger[level]({ requestId: c.get('requestId'), err: cause }, code);
+}
+
 function answerError(c: Context, error: ApiError, logger: Logger): Response {
-  const { code, message, cause, headers } = error;
+  const { code, message, headers } = error;
   const body: ErrorBody = { code, message, requestId: c.get('requestId') };
-  const status = ERROR_STATUS[code];
-  if (cause)
-    logger[status < 500 ? 'warn' : 'error']({ requestId: body.requestId, err: cause }, code);
-  return c.json(body, status, headers);
+  logErrorCause(c, error, logger);
+  return c.json(body, ERROR_STATUS[code], headers);
 }
 
 /** An API with no routes yet: what every request passes through, and how errors are answered. */

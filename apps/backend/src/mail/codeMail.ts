@@ -15,6 +15,11 @@ const WORDING = {
     opening: 'Enter this code in Tokkun to choose a new password:',
     closing: 'If you did not ask for it, ignore this message. Your password has not changed.',
   },
+  'delete-account': {
+    subject: 'Delete your Tokkun account',
+    opening: 'Enter this code on the deletion page to delete your Tokkun account for good:',
+    closing: 'If you did not ask for it, ignore this message. Your account stays as it is.',
+  },
 };
 export type CodePurpose = keyof typeof WORDING;
 

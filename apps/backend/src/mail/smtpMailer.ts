@@ -4,6 +4,20 @@ import { isLoopback } from '../settings/fields';
 import { SECOND } from '../time';
 import type { Mailer } from './mailer';
 
+type SmtpError = Error & {
+  code?: string;
+  command?: string;
+  response?: string;
+  responseCode?: number;
+};
+
+/** Replies and envelope errors can name the recipient in any form, so only their codes are kept. */
+function throwRedactedError(error: SmtpError): never {
+  const { code, command, response, responseCode } = error;
+  if (!response && code !== 'EENVELOPE') throw error;
+  throw new Error(`SMTP ${command} failed: ${code}, reply code ${responseCode ?? 'none'}`);
+}
+
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   const defaults = {
     requireTLS: !isLoopback(smtpUrl),
@@ -19,7 +33,7 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   const transport = createTransport(url.href);
   return {
     async send(mail) {
-      await transport.sendMail({ ...mail, from });
+      await transport.sendMail({ ...mail, from }).catch(throwRedactedError);
     },
   };
 }

@@ -6,6 +6,8 @@ type Job = () => Promise<unknown>;
 export interface Background {
   run(name: string, job: Job): void;
   repeat(name: string, everyMilliseconds: number, job: Job): void;
+  /** Resolves once the jobs that are running now have ended. */
+  flush(): Promise<void>;
   /** Stops the repeats and waits for what is under way. */
   stop(): Promise<void>;
 }
@@ -21,8 +23,13 @@ export function createBackground(logger: Logger): Background {
     running.add(work);
   }
 
+  async function flush(): Promise<void> {
+    await Promise.all(running);
+  }
+
   return {
     run,
+    flush,
     repeat(name, everyMilliseconds, job) {
       // The wait starts again when a round ends, so slow rounds never overlap.
       const round: Job = () => job().finally(() => timer.refresh());
@@ -31,7 +38,7 @@ export function createBackground(logger: Logger): Background {
     },
     async stop() {
       timers.forEach(clearTimeout);
-      await Promise.all(running);
+      await flush();
     },
   };
 }

@@ -10,11 +10,17 @@ import { DAY, HOUR, MINUTE, SECOND } from '../time';
 interface RateLimit {
   /** Counts one use, and throws `rate_limited` when the allowance is spent. */
   spend(subject: string): Promise<void>;
+  /** Takes back one use. */
+  refund(subject: string): Promise<void>;
   reset(subject: string): Promise<void>;
 }
 
 export type RateLimits = Record<
-  'requestsPerClient' | 'loginsPerEmail' | 'mailsPerEmail' | 'codeTriesPerEmail',
+  | 'requestsPerClient'
+  | 'loginsPerEmail'
+  | 'mailsPerEmail'
+  | 'codeTriesPerClient'
+  | 'codeTriesPerEmail',
   RateLimit
 >;
 
@@ -50,6 +56,9 @@ export function createRateLimits(db: Database, key: Uint8Array, multiplier: numb
           throw tooManyAttempts(Math.max(refusal.msBeforeNext, SECOND));
         });
       },
+      async refund(subject) {
+        await limiter.reward(keyedHash(key, subject));
+      },
       async reset(subject) {
         await limiter.delete(keyedHash(key, subject));
       },
@@ -60,6 +69,7 @@ export function createRateLimits(db: Database, key: Uint8Array, multiplier: numb
     requestsPerClient: limit('client', 60, MINUTE),
     loginsPerEmail: limit('login', 10, 15 * MINUTE),
     mailsPerEmail: limit('mail', 5, HOUR),
-    codeTriesPerEmail: limit('code', 20, DAY),
+    codeTriesPerClient: limit('client-code', 10, DAY),
+    codeTriesPerEmail: limit('code', 50, DAY),
   };
 }

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 
 import { ApiError } from '../http/errors';
 import type { Api } from '../http/shell';
+import { describeSite } from '../pages/site';
 import type { Services } from '../services';
 import * as endpoints from './endpoints';
 
@@ -17,10 +18,8 @@ export function addOperationsRoutes(api: Api, { db, settings }: Services): void 
 
   api.openapi(endpoints.config, (c) => {
     const providers = settings.OIDC_PROVIDERS.map(({ id, name }) => ({ id, name }));
-    return c.json(
-      { providers, termsUrl: settings.TERMS_URL, privacyUrl: settings.PRIVACY_URL },
-      200,
-    );
+    const { termsUrl, privacyUrl } = describeSite(settings);
+    return c.json({ providers, termsUrl, privacyUrl }, 200);
   });
 
   api.openAPIRegistry.registerComponent('securitySchemes', 'accessToken', {

@@ -3,7 +3,11 @@ import { createPrivateKey } from 'node:crypto';
 import { SignJWT } from 'jose';
 
 import type { ProviderSettings } from '../settings/providerSettings';
+import { discoverEndpoints, type ProviderEndpoints } from './discovery';
 import type { Claims } from './idToken';
+
+const APPLE_ORIGIN = 'https://appleid.apple.com';
+const APPLE_ISSUERS = [APPLE_ORIGIN, 'https://account.apple.com'];
 
 /** The points on which providers differ. */
 export interface Dialect {
@@ -11,6 +15,7 @@ export interface Dialect {
   usesPkce: boolean;
   issuers: string[];
   revokesOnDeletion: boolean;
+  getEndpoints(): Promise<ProviderEndpoints>;
   clientSecret(): Promise<string>;
   vouchesForEmail(claims: Claims): boolean;
 }
@@ -18,12 +23,14 @@ export interface Dialect {
 type AppleSettings = Extract<ProviderSettings, { kind: 'apple' }>;
 type SharedSecretSettings = Exclude<ProviderSettings, AppleSettings>;
 
-function standard({ issuer, clientSecret }: SharedSecretSettings): Dialect {
+function standard(settings: SharedSecretSettings): Dialect {
+  const { issuer, clientSecret } = settings;
   return {
     authorizationParameters: { scope: 'openid email' },
     usesPkce: true,
     issuers: [issuer],
     revokesOnDeletion: false,
+    getEndpoints: () => discoverEndpoints(settings),
     clientSecret: async () => clientSecret,
     vouchesForEmail: (claims) => claims.email_verified,
   };
@@ -42,14 +49,23 @@ function google(settings: SharedSecretSettings): Dialect {
 }
 
 function apple({ issuer, clientId, teamId, keyId, privateKey }: AppleSettings): Dialect {
+  const configuredOrigin = new URL(issuer).origin;
+  const origin = APPLE_ISSUERS.includes(configuredOrigin) ? APPLE_ORIGIN : configuredOrigin;
   return {
     // Apple insists on a posted form whenever a scope is asked for.
     authorizationParameters: { scope: 'email', response_mode: 'form_post' },
     usesPkce: false,
-    issuers: [issuer],
+    issuers: [origin, ...APPLE_ISSUERS],
     revokesOnDeletion: true,
+    // Pinned, because Apple's discovery document has named a different issuer from its tokens.
+    getEndpoints: async () => ({
+      authorization_endpoint: `${origin}/auth/authorize`,
+      token_endpoint: `${origin}/auth/token`,
+      revocation_endpoint: `${origin}/auth/revoke`,
+      jwks_uri: `${origin}/auth/keys`,
+    }),
     clientSecret: () =>
-      new SignJWT({ iss: teamId, sub: clientId, aud: issuer })
+      new SignJWT({ iss: teamId, sub: clientId, aud: origin })
         .setProtectedHeader({ alg: 'ES256', kid: keyId })
         .setIssuedAt()
         .setExpirationTime('5 minutes')

@@ -1,4 +1,3 @@
-import { createRemoteJWKSet, type JWTVerifyGetKey } from 'jose';
 import { allowInsecureRequests, discovery } from 'openid-client';
 import { z } from 'zod';
 
@@ -15,17 +14,16 @@ const metadataSchema = z.object({
   jwks_uri: z.url(),
 });
 
-export type Discovered = z.infer<typeof metadataSchema> & { signingKeys: JWTVerifyGetKey };
+export type ProviderEndpoints = z.infer<typeof metadataSchema>;
 
-export async function discover({ issuer, clientId }: ProviderSettings): Promise<Discovered> {
+export async function discoverEndpoints({
+  issuer,
+  clientId,
+}: ProviderSettings): Promise<ProviderEndpoints> {
   const configuration = await discovery(new URL(issuer), clientId, undefined, undefined, {
     timeout: PROVIDER_TIMEOUT / SECOND,
     // The settings admit plain HTTP on localhost only.
     execute: issuer.startsWith('http:') ? [allowInsecureRequests] : [],
   });
-  const metadata = metadataSchema.parse(configuration.serverMetadata());
-  const signingKeys = createRemoteJWKSet(new URL(metadata.jwks_uri), {
-    timeoutDuration: PROVIDER_TIMEOUT,
-  });
-  return { ...metadata, signingKeys };
+  return metadataSchema.parse(configuration.serverMetadata());
 }

@@ -1,12 +1,13 @@
-import { emailSchema } from '@tokkun/contract';
 import { jwtVerify, type JWTVerifyGetKey } from 'jose';
 import { z } from 'zod';
+
+import { canonicalEmailSchema } from '../account/emailAddress';
 
 const claimsSchema = z.object({
   sub: z.string().regex(/^[ -~]{1,255}$/),
   nonce: z.string(),
   azp: z.string().optional(),
-  email: emailSchema.optional().catch(undefined),
+  email: canonicalEmailSchema.optional().catch(undefined),
   /** Apple sends the boolean as a string. */
   email_verified: z.union([z.boolean(), z.stringbool()]).catch(false),
   /** Google names the Workspace domain here. */

@@ -1,10 +1,11 @@
+import { createRemoteJWKSet, type JWTVerifyGetKey } from 'jose';
 import { calculatePKCECodeChallenge } from 'openid-client';
 import { z } from 'zod';
 
 import { ApiError } from '../http/errors';
 import type { ProviderSettings } from '../settings/providerSettings';
 import { dialectOf } from './dialects';
-import { PROVIDER_TIMEOUT, discover, type Discovered } from './discovery';
+import { PROVIDER_TIMEOUT, type ProviderEndpoints } from './discovery';
 import { verifyIdToken } from './idToken';
 
 /** What ties the provider's answer to one attempt. */
@@ -29,13 +30,15 @@ export interface Provider {
   revoke(grant: string): Promise<void>;
 }
 
+type ProviderMetadata = ProviderEndpoints & { signingKeys: JWTVerifyGetKey };
+
 const tokensSchema = z.object({ id_token: z.string(), refresh_token: z.string().optional() });
 
 export function createProvider(settings: ProviderSettings, publicUrl: string): Provider {
   const { id, name, clientId } = settings;
   const dialect = dialectOf(settings);
   const redirectUri = `${publicUrl}/auth/social/${id}/callback`;
-  let discovered: Discovered | undefined;
+  let cachedMetadata: ProviderMetadata | undefined;
 
   function unreachable(cause: unknown): never {
     const message = `${name} could not be reached. Please try again shortly.`;
@@ -43,8 +46,14 @@ export function createProvider(settings: ProviderSettings, publicUrl: string): P
   }
 
   /** Looked up on first use, so that a provider's outage cannot stop the server from starting. */
-  async function metadata(): Promise<Discovered> {
-    return (discovered ??= await discover(settings).catch(unreachable));
+  async function getMetadata(): Promise<ProviderMetadata> {
+    if (cachedMetadata) return cachedMetadata;
+    const endpoints = await dialect.getEndpoints().catch(unreachable);
+    const signingKeys = createRemoteJWKSet(new URL(endpoints.jwks_uri), {
+      timeoutDuration: PROVIDER_TIMEOUT,
+    });
+    cachedMetadata = { ...endpoints, signingKeys };
+    return cachedMetadata;
   }
 
   // openid-client's own grant accepts one spelling of the issuer, and Google uses two.
@@ -65,7 +74,7 @@ export function createProvider(settings: ProviderSettings, publicUrl: string): P
     name,
 
     async authorizationUrl(state, { nonce, providerVerifier }) {
-      const url = new URL((await metadata()).authorization_endpoint);
+      const url = new URL((await getMetadata()).authorization_endpoint);
       const parameters = {
         response_type: 'code',
         client_id: clientId,
@@ -83,7 +92,7 @@ export function createProvider(settings: ProviderSettings, publicUrl: string): P
     },
 
     async exchange(code, { nonce, providerVerifier }) {
-      const { token_endpoint, signingKeys } = await metadata();
+      const { token_endpoint, signingKeys } = await getMetadata();
       const answer = await post(token_endpoint, {
         grant_type: 'authorization_code',
         code,
@@ -108,7 +117,7 @@ export function createProvider(settings: ProviderSettings, publicUrl: string): P
     },
 
     async revoke(grant) {
-      const endpoint = (await metadata()).revocation_endpoint;
+      const endpoint = (await getMetadata()).revocation_endpoint;
       if (!endpoint) throw new Error(`${name} publishes no revocation endpoint`);
       await post(endpoint, { token: grant, token_type_hint: 'refresh_token' });
     },

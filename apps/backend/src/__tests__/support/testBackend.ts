@@ -35,8 +35,10 @@ export async function startTestBackend(environment: Environment = {}) {
 
   /** The code in the nth mail to an address, counting from 1. */
   const mailedCode = (email: string, nth: number) =>
-    eventually(() => {
+    eventually(async () => {
       expect(inbox.read(email)).toHaveLength(nth);
+      // A code is stored just after its mail is accepted.
+      await backend.services.background.flush();
       return inbox.read(email)[0]!.code!;
     });
 
@@ -46,6 +48,7 @@ export async function startTestBackend(environment: Environment = {}) {
     inbox,
     logLines,
     mailedCode,
+    setSmtpFault: mailCatcher.setFault,
     async requestResetCode(email: string, mailsSoFar = 1) {
       if (mailsSoFar > 0) await mailedCode(email, mailsSoFar);
       await client.post('/auth/password/forgot', { email });

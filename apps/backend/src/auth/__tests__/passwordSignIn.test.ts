@@ -62,6 +62,56 @@ test('a wrong password and an unknown address get the same answer', async () => 
   });
 });
 
+test('a short wrong password is just wrong', async () => {
+  const { user } = await backend.signUp();
+  expect(await backend.logIn(user.email, 'abc')).toMatchObject(failure('invalid_credentials'));
+});
+
+test('a login whose account is deleted while its password is checked gets 401', async () => {
+  const signIn = await backend.signUp();
+  const { signIns } = backend.services;
+  const { insert } = signIns;
+  jest.spyOn(signIns, 'insert').mockImplementationOnce(async (row) => {
+    await backend.deleteAccount(signIn);
+    return insert(row);
+  });
+  expect(await backend.logIn(signIn.user.email)).toMatchObject(failure('sign_in_ended'));
+});
+
+test.each([
+  'tom&jerry@example.com',
+  "o'neil+a=b/c@tokkun.test",
+  'mika@bücher.test',
+  'mika@例え.テスト',
+])('%s can sign up, receive mail and sign in', async (email) => {
+  await backend.signUp(email);
+  expect(await backend.requestResetCode(email)).toMatch(/^\d{6}$/);
+  expect((await backend.logIn(email)).body.user.email).toBe(email);
+});
+
+test.each(['xn--bcher-kva.test', 'BÜCHER.test', 'bu\u0308cher.test'])(
+  'the domain %s is the same as bücher.test',
+  async (domain) => {
+    const { user } = await backend.signUp(newEmail('bücher.test'));
+    expect((await backend.logIn(user.email.replace('bücher.test', domain))).body.user).toEqual(
+      user,
+    );
+  },
+);
+
+test.each([
+  'mika@tokkun',
+  'mika@tokkun..test',
+  'mi ka@tokkun.test',
+  'a,b@tokkun.test',
+  '<a>@tokkun.test',
+  'mika@tok\u3000kun.test',
+  'mika@a／b.test',
+])('the address %s is refused', async (email) => {
+  const { body } = await backend.post('/auth/signup', { email, password: PASSWORD });
+  expect(body.message).toBe('Enter an e-mail address, like name@example.com');
+});
+
 test('twenty sign-ups at once make one account', async () => {
   const credentials = { email: newEmail(), password: PASSWORD };
   const replies = await atOnce(20, () => backend.post('/auth/signup', credentials));

@@ -7,16 +7,14 @@ const required = {
   SMTP_URL: 'smtps://tokkun:hunter2@mail.tokkun.test',
   MAIL_FROM: 'Tokkun <hello@tokkun.test>',
   MEDIA_DIR: __dirname,
-  TERMS_URL: 'https://tokkun.test/terms',
-  PRIVACY_URL: 'https://tokkun.test/privacy',
+  TRUSTED_PROXIES: '1',
 };
 const client = { id: 'id', name: 'ID', issuer: 'https://id.tokkun.test', clientId: 'tokkun' };
 const provider = { ...client, kind: 'standard', clientSecret: 'hunter2' };
 
-test('the defaults trust no proxy, origin or provider', () => {
+test('the defaults trust no origin or provider', () => {
   expect(readSettings(required)).toMatchObject({
     PUBLIC_URL: 'https://api.tokkun.test',
-    TRUSTED_PROXIES: 0,
     CORS_ORIGINS: [],
     OIDC_PROVIDERS: [],
     APP_RETURN_URLS: ['tokkun://auth'],
@@ -29,6 +27,13 @@ test('no secret or address has a default, and one error names all that are missi
   expect(() => readSettings({ SECRET_KEY: '' })).toThrow(lines.join('\n'));
 });
 
+test('TRUSTED_PROXIES is required, and may be 0', () => {
+  expect(() => readSettings({ ...required, TRUSTED_PROXIES: '' })).toThrow(
+    'TRUSTED_PROXIES: must be set',
+  );
+  expect(readSettings({ ...required, TRUSTED_PROXIES: '0' }).TRUSTED_PROXIES).toBe(0);
+});
+
 test.each([
   ['DATABASE_URL', 'mysql://tokkun:hunter2@db'],
   ['PUBLIC_URL', 'http://api.tokkun.test'],
@@ -39,6 +44,8 @@ test.each([
   ['SMTP_URL', 'mail.tokkun.test'],
   ['MAIL_FROM', 'hello@tokkun.test\nBcc: other@tokkun.test'],
   ['MEDIA_DIR', __filename],
+  ['TERMS_URL', 'http://tokkun.test/terms'],
+  ['SUPPORT_EMAIL', 'tokkun.test'],
   ['PORT', 'eighty'],
   ['TRUSTED_PROXIES', 'true'],
   ['CORS_ORIGINS', '*'],

@@ -18,8 +18,8 @@ test('the public config names the providers and the legal links, and nothing els
       { id: 'apple', name: 'Apple' },
       { id: 'down', name: 'Down' },
     ],
-    termsUrl: 'http://localhost/terms',
-    privacyUrl: 'http://localhost/privacy',
+    termsUrl: `${backend.url}/terms`,
+    privacyUrl: `${backend.url}/privacy`,
   });
 });
 
