@@ -5,11 +5,11 @@ import { z } from 'zod';
 import { stopRequested } from '../../apps/backend/src/commands/process';
 import { parseEnvironment, wholeNumber } from '../../apps/backend/src/settings/fields';
 import { sampleAccounts } from '../sampleAccounts';
-import type { RunningServer, SiteOptions } from '../server/site';
+import type { DevApi, SiteOptions } from '../server/site';
 import { startExpo } from './expo';
 import { requireFreePort } from './ports';
 
-type StartApi = (options: SiteOptions & { appOrigins: string[] }) => Promise<RunningServer>;
+type StartApi = (options: SiteOptions & { appOrigins: string[] }) => Promise<DevApi>;
 
 const environmentSchema = z.object({
   API_PORT: wholeNumber(1, 65_535).default(8787),
@@ -19,7 +19,8 @@ const environmentSchema = z.object({
     .optional(),
 });
 
-function printWelcome(appUrl: string, apiUrl: string): void {
+function printWelcome(appUrl: string, { url, inboxUrl }: DevApi): void {
+  const mail = inboxUrl ? `${inboxUrl} (codes are printed here too)` : 'none';
   const logins = sampleAccounts.map(
     ({ email, password, scenario }) => `  ${email.padEnd(22)}${password}   (${scenario})`,
   );
@@ -27,8 +28,8 @@ function printWelcome(appUrl: string, apiUrl: string): void {
 Tokkun is starting. The first page load builds the app. Ctrl-C stops everything.
 
   App    ${appUrl}
-  API    ${apiUrl}
-  Mail   ${apiUrl}/dev/inbox (codes are printed here too)
+  API    ${url}
+  Mail   ${mail}
 
 Sample logins:
 ${logins.join('\n')}
@@ -60,7 +61,7 @@ export async function runWithApp(startApi: StartApi): Promise<void> {
 
   const stopping = Promise.race([stopRequested(), orphaned]);
   const expo = startExpo(APP_PORT, apiUrl);
-  printWelcome(`http://localhost:${APP_PORT}`, api.url);
+  printWelcome(`http://localhost:${APP_PORT}`, api);
 
   const status = await Promise.race([stopping.then(() => 0), expo.exited]);
   await Promise.all([expo.stop(), api.stop()]);

@@ -1,10 +1,14 @@
 import { listen, type FetchHandler } from '../../apps/backend/src/http/listen';
 import type { Api } from '../../apps/backend/src/http/shell';
-import type { Inbox } from './inbox';
 
 export interface RunningServer {
   url: string;
   stop(): Promise<void>;
+}
+
+export interface DevApi extends RunningServer {
+  /** Absent if the API sends no mail. */
+  inboxUrl?: string;
 }
 
 export interface SiteOptions {
@@ -15,8 +19,8 @@ export interface SiteOptions {
 }
 
 export interface Site extends RunningServer {
-  /** Starts answering with the API, and adds the inbox to it. */
-  serve(api: Api, inbox: Inbox): void;
+  /** Starts answering with `api`. */
+  serve(api: Api): void;
 }
 
 export function interfaceFor(hostname: string): string {
@@ -31,8 +35,7 @@ export async function openSite({ port, hostname = 'localhost' }: SiteOptions): P
   return {
     url,
     stop: listener.close,
-    serve(api, inbox) {
-      api.get('/dev/inbox', (c) => c.json(inbox.read(c.req.query('to'))));
+    serve(api) {
       api.get('/favicon.ico', (c) => c.body(null, 204));
       answer = api.fetch;
     },

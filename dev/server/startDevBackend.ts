@@ -15,7 +15,7 @@ import { LOCAL_ENVIRONMENT } from './localEnvironment';
 import { startLocalProvider } from './localProvider';
 import { startMailCatcher } from './mailCatcher';
 import { seedSampleAccounts } from './seedSampleAccounts';
-import { openSite, type RunningServer, type SiteOptions } from './site';
+import { openSite, type DevApi, type SiteOptions } from './site';
 
 export interface DevBackendOptions extends SiteOptions {
   databaseUrl: string;
@@ -37,7 +37,7 @@ const LOCAL_CLIENT = {
 } as const;
 
 /** The real backend with a local mail server and provider, the catalog and the sample accounts. */
-export async function startDevBackend(options: DevBackendOptions): Promise<RunningServer> {
+export async function startDevBackend(options: DevBackendOptions): Promise<DevApi> {
   await ensureDatabase(options.databaseUrl);
   const site = await openSite(options);
   const inbox = createInbox(options);
@@ -47,7 +47,8 @@ export async function startDevBackend(options: DevBackendOptions): Promise<Runni
   const settings = readSettings({
     ...LOCAL_ENVIRONMENT,
     DATABASE_URL: options.databaseUrl,
-    SMTP_URL: mailCatcher.url,
+    // The catcher shares this event loop, which a native test's render can block for seconds.
+    SMTP_URL: `${mailCatcher.url}?connectionTimeout=60000&greetingTimeout=60000&socketTimeout=60000`,
     MEDIA_DIR: path.join(__dirname, '../../content/videos'),
     CORS_ORIGINS: options.appOrigins.join(),
     RATE_LIMIT_MULTIPLIER: options.rateLimitMultiplier?.toString(),
@@ -70,10 +71,12 @@ export async function startDevBackend(options: DevBackendOptions): Promise<Runni
   const content = { exercises, themes, revision: BUNDLED_REVISION };
   await Promise.all([publishCatalog(db, content), seedSampleAccounts(db)]);
   await catalog.refresh();
-  site.serve(backend.api, inbox);
+  backend.api.get('/dev/inbox', (c) => c.json(inbox.read(c.req.query('to'))));
+  site.serve(backend.api);
 
   return {
     url: site.url,
+    inboxUrl: `${site.url}/dev/inbox`,
     async stop() {
       await site.stop();
       await backend.close();

@@ -1,8 +1,4 @@
-import { randomUUID } from 'node:crypto';
-
-import type { AccountReply, AuthReply } from '@tokkun/contract';
-import type { Context } from 'hono';
-import pull from 'lodash/pull';
+import type { AuthReply } from '@tokkun/contract';
 
 import * as accountEndpoints from '../../apps/backend/src/account/endpoints';
 import { describeEntitlement } from '../../apps/backend/src/account/entitlements';
@@ -10,110 +6,40 @@ import { bearerToken } from '../../apps/backend/src/auth/authenticate';
 import * as authEndpoints from '../../apps/backend/src/auth/endpoints';
 import { ApiError } from '../../apps/backend/src/http/errors';
 import type { Api } from '../../apps/backend/src/http/shell';
-import { randomCode, writeCodeMail, type CodePurpose } from '../../apps/backend/src/mail/codeMail';
-import { randomToken, sha256 } from '../../apps/backend/src/secrets';
-import type { Inbox } from '../server/inbox';
+import { sha256 } from '../../apps/backend/src/secrets';
+import { sampleAccounts } from '../sampleAccounts';
 import { sampleEntitlement } from '../server/seedSampleAccounts';
-import { newAccount, type AccountBook, type StandInAccount } from './accountBook';
 
-function describe({ user, scenario }: StandInAccount): AccountReply {
-  return { user, entitlement: describeEntitlement(sampleEntitlement(scenario), new Date()) };
+/** Nothing is stored: `email` determines the user's id, and serves as both tokens. */
+function createAuthReply(email: string): AuthReply {
+  // A token from the real backend, left by `npm run dev`, is not an address.
+  if (!email.includes('@')) throw new ApiError('sign_in_ended');
+  const sample = sampleAccounts.find((account) => account.email === email);
+  const id = sample?.id ?? `00000000-0000-4000-8000-${sha256(email).slice(0, 12)}`;
+  const now = new Date();
+  return {
+    accessToken: email,
+    refreshToken: email,
+    user: { id, email, emailConfirmed: true, createdAt: now.toISOString() },
+    entitlement: describeEntitlement(sampleEntitlement(sample?.scenario), now),
+  };
 }
 
-function signIn(account: StandInAccount, token = randomToken()): AuthReply {
-  if (!account.tokens.includes(token)) account.tokens.push(token);
-  return { accessToken: token, refreshToken: token, ...describe(account) };
-}
+/** Signs in any address with any password. */
+export function addStandInAccountRoutes(api: Api): void {
+  const { signUp, logIn, refresh, logOut } = authEndpoints;
+  api.openapi(signUp, (c) => c.json(createAuthReply(c.req.valid('json').email), 201));
+  api.openapi(logIn, (c) => c.json(createAuthReply(c.req.valid('json').email), 200));
+  api.openapi(refresh, (c) => c.json(createAuthReply(c.req.valid('json').refreshToken), 200));
+  api.openapi(logOut, (c) => c.body(null, 204));
 
-export function holderOf(book: AccountBook, token: string): StandInAccount {
-  const account = book.byToken(token);
-  if (!account) throw new ApiError('sign_in_ended');
-  return account;
-}
+  const { show, status, remove } = accountEndpoints;
+  api.openapi(show, (c) => c.json(createAuthReply(bearerToken(c)), 200));
+  api.openapi(status, (c) => c.json({ exists: true }, 200));
+  api.openapi(remove, (c) => c.body(null, 204));
 
-function mailCode(inbox: Inbox, account: StandInAccount, purpose: CodePurpose): void {
-  const code = randomCode();
-  account.codes[purpose] = code;
-  inbox.receive(writeCodeMail(account.user.email, purpose, code));
-}
-
-function redeemCode(
-  account: StandInAccount | undefined,
-  purpose: CodePurpose,
-  code: string,
-): StandInAccount {
-  if (account?.codes[purpose] !== code) throw new ApiError('invalid_code');
-  delete account.codes[purpose];
-  account.user.emailConfirmed = true;
-  return account;
-}
-
-export function addStandInAuthRoutes(api: Api, book: AccountBook, inbox: Inbox): void {
-  api.openapi(authEndpoints.signUp, (c) => {
-    const { email, password } = c.req.valid('json');
-    if (book.byEmail.has(email)) throw new ApiError('email_taken');
-    const account = newAccount(randomUUID(), email, password);
-    book.byEmail.set(email, account);
-    mailCode(inbox, account, 'confirm-email');
-    return c.json(signIn(account), 201);
+  api.on(['GET', 'POST'], ['/auth/password/*', '/account/delete'], () => {
+    const message = 'This needs the real backend: run `npm run dev`. Here, any password signs in.';
+    throw new ApiError('not_found', { message });
   });
-
-  api.openapi(authEndpoints.logIn, (c) => {
-    const { email, password } = c.req.valid('json');
-    const account = book.byEmail.get(email);
-    if (account?.passwordHash !== sha256(password)) throw new ApiError('invalid_credentials');
-    return c.json(signIn(account), 200);
-  });
-
-  api.openapi(authEndpoints.refresh, (c) => {
-    const { refreshToken } = c.req.valid('json');
-    return c.json(signIn(holderOf(book, refreshToken), refreshToken), 200);
-  });
-
-  api.openapi(authEndpoints.logOut, (c) => {
-    const { refreshToken } = c.req.valid('json');
-    pull(book.byToken(refreshToken)?.tokens ?? [], refreshToken);
-    return c.body(null, 204);
-  });
-
-  api.openapi(authEndpoints.forgotPassword, (c) => {
-    const account = book.byEmail.get(c.req.valid('json').email);
-    if (account) mailCode(inbox, account, 'reset-password');
-    return c.body(null, 204);
-  });
-
-  api.openapi(authEndpoints.resetPassword, (c) => {
-    const { email, code, password } = c.req.valid('json');
-    const account = redeemCode(book.byEmail.get(email), 'reset-password', code);
-    Object.assign(account, { passwordHash: sha256(password), tokens: [] });
-    return c.json(signIn(account), 200);
-  });
-}
-
-export function addStandInAccountRoutes(api: Api, book: AccountBook, inbox: Inbox): void {
-  const caller = (c: Context): StandInAccount => holderOf(book, bearerToken(c));
-
-  api.openapi(accountEndpoints.show, (c) => c.json(describe(caller(c)), 200));
-
-  api.openapi(accountEndpoints.status, (c) => {
-    const { userId } = c.req.valid('json');
-    return c.json(
-      { exists: [...book.byEmail.values()].some(({ user }) => user.id === userId) },
-      200,
-    );
-  });
-
-  api.openapi(accountEndpoints.remove, (c) => {
-    book.byEmail.delete(caller(c).user.email);
-    return c.body(null, 204);
-  });
-
-  api.openapi(accountEndpoints.resendConfirmation, (c) => {
-    mailCode(inbox, caller(c), 'confirm-email');
-    return c.body(null, 204);
-  });
-
-  api.openapi(accountEndpoints.confirmEmail, (c) =>
-    c.json(describe(redeemCode(caller(c), 'confirm-email', c.req.valid('json').code)), 200),
-  );
 }

@@ -1,1 +1,1 @@
-export { startStandInApi, type StandInApiOptions } from './startStandInApi';
+export { startStandInApi } from './startStandInApi';

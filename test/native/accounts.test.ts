@@ -1,3 +1,4 @@
+/** @api backend */
 import { readdirSync } from 'node:fs';
 import { Platform } from 'react-native';
 
@@ -30,9 +31,9 @@ describe('Welcome', () => {
     ]);
   });
 
-  test('reports a wrong password', async () => {
-    await signIn(app, app.user.email, 'not the password');
-    expect(app.getToasts()).toEqual([expect.stringMatching(/password/i)]);
+  test.each(['not the password', 'abc'])('reports the password "%s" as wrong', async (password) => {
+    await signIn(app, app.user.email, password);
+    expect(app.getToasts()).toEqual(['Wrong e-mail or password.']);
   });
 
   test.each([

@@ -84,6 +84,13 @@ describe('the Paywall', () => {
   });
 });
 
+test('Settings links to the support page', async () => {
+  app = await launchApp('subscribed');
+  await app.openSettings();
+  await app.press(/^Help and support/);
+  expect(Linking.openURL).toHaveBeenCalledWith('https://api.tokkun.test/support');
+});
+
 test('Restore brings back a subscription that the phone has forgotten', async () => {
   allowErrors(/store is out of reach/);
   app = await installApp('subscribed', { offline: false, storeReachable: false });

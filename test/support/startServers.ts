@@ -13,16 +13,14 @@ export default async function startServers() {
   const scenarioDirectory = mkdtempSync(join(tempDirectory, 'scenarios-'));
   const app = await serveDevApp(scenarioDirectory);
   const database = await createScratchDatabase();
-  const shared = { port: 0, appOrigins: [app.url], quiet: true };
+  const shared = { port: 0, appOrigins: [app.url] };
   const backend = await startDevBackend({
     ...shared,
     databaseUrl: database.url,
     rateLimitMultiplier: 10_000,
+    quiet: true,
   });
-  const standIn = await startStandInApi({
-    ...shared,
-    accountsFile: join(tempDirectory, 'accounts.json'),
-  });
+  const standIn = await startStandInApi(shared);
   Object.assign(process.env, {
     E2E_APP_URL: app.url,
     E2E_BACKEND_URL: backend.url,

@@ -1,6 +1,4 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
-const { randomUUID } = require('node:crypto');
-const { join } = require('node:path');
 
 /**
  * Runs an API outside the sandbox, where Expo has replaced fetch, URL and streams: the stand-in,
@@ -35,8 +33,7 @@ const requireTypeScript = (path) => require('tsx/cjs/api').require(path, module.
 
 function startStandIn() {
   standInModule ??= requireTypeScript('../../../dev/stand-in-api');
-  const accountsFile = join(process.env.NATIVE_TEMP_DIRECTORY, `accounts-${randomUUID()}.json`);
-  return standInModule.startStandInApi({ port: 0, quiet: true, accountsFile });
+  return standInModule.startStandInApi({ port: 0 });
 }
 
 function startBackend() {

@@ -32,6 +32,7 @@ interface CatalogReply extends HttpReply {
 const revisionSchema = z.coerce.number().int().catch(0);
 
 export interface Api {
+  supportUrl: string;
   config(): Promise<ServerConfig>;
   signUp(credentials: Credentials): Promise<AuthReply>;
   logIn(credentials: Credentials): Promise<AuthReply>;
@@ -63,6 +64,7 @@ export function createApi(network: NetworkService, apiUrl: string): Api {
     ask(path, authReplySchema, { method: 'POST', body });
 
   return {
+    supportUrl: `${base}/support`,
     config: () => ask('/config', serverConfigSchema),
     signUp: (credentials) => authenticate('/auth/signup', credentials),
     logIn: (credentials) => authenticate('/auth/login', credentials),

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { BodySettings } from '../features/body/BodySettings';
-import { useServices } from '../features/data';
+import { useBackend, useOpenLink, useServices } from '../features/data';
 import { AccountSection } from '../features/settings/AccountSection';
 import { ErrorLogRow } from '../features/settings/ErrorLogRow';
 import { ReminderSection } from '../features/settings/ReminderSection';
@@ -13,6 +13,8 @@ import { Header, ListGroup, ListRow, Screen } from '../ui';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const { appVersion } = useServices();
+  const { api } = useBackend();
+  const openLink = useOpenLink();
   return (
     <Screen header={<Header title="Settings" />}>
       <ReminderSection />
@@ -22,6 +24,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
       <SubscriptionSection />
       <AccountSection />
       <ListGroup>
+        <ListRow
+          icon="help-circle-outline"
+          title="Help and support"
+          subtitle="Opens in your browser"
+          onPress={() => openLink(api.supportUrl)}
+        />
         <ErrorLogRow />
         <ListRow
           icon="information-circle-outline"

@@ -30,7 +30,7 @@ export async function startTestBackend(environment: Environment = {}) {
   const logger = createLogger('info', { write: (line) => logLines.push(line) });
   let clockOffset = 0;
   const backend = await openBackend(settings, logger, () => new Date(Date.now() + clockOffset));
-  site.serve(backend.api, inbox);
+  site.serve(backend.api);
   const client = createClient(site.url);
 
   /** The code in the nth mail to an address, counting from 1. */

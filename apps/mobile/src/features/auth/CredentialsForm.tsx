@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { credentialsSchema, type Credentials } from '@tokkun/contract';
+import { credentialsSchema, loginSchema, type Credentials } from '@tokkun/contract';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -20,7 +20,7 @@ export function CredentialsForm(): ReactNode {
   const [mode, setMode] = useState<'signUp' | 'logIn'>(endedFor === null ? 'signUp' : 'logIn');
   const isNew = mode === 'signUp';
   const { control, handleSubmit, setFocus, getValues } = useForm({
-    resolver: zodResolver(credentialsSchema),
+    resolver: zodResolver(isNew ? credentialsSchema : loginSchema),
     defaultValues: { email: endedFor ?? '', password: '' },
   });
   const send = useTask(async (credentials: Credentials) =>
