@@ -6,13 +6,19 @@ import type { FormRule } from './checks/rules';
 import { looped, type Moment, type Motion, type Take } from './motion/take';
 import { solidsOf, type Prop, type Solid } from './props/solid';
 import type { View } from './render/camera';
+import type { Inset } from './render/inset';
 import type { Body } from './rig/body';
+import { mirrorWorkingSide, type WorkingSide } from './workingSide';
 
 /** How one exercise is shown. */
 export interface Demo {
   view: View;
   motion: Motion;
   props?: readonly Prop[];
+  /** The side that is lit; both by default. It swaps in the mirrored half of an alternating motion. */
+  workingSide?: WorkingSide;
+  /** A close-up of the lit muscles, for a pose that hides them. */
+  inset?: Inset;
   /** What good form is, as rules that the checks enforce. */
   form?: readonly FormRule[];
   /** The index of the key on the poster. Left out, it is the key furthest from the first. */
@@ -27,21 +33,28 @@ export type Demos = Record<string, Demo>;
 export interface Scene {
   body: Body;
   solids: Solid[];
+  workingSide: WorkingSide;
 }
 
 export interface Performance extends Take {
   sceneAt: (moment: Moment) => Scene;
 }
 
-export function perform({ motion, props = [] }: Demo): Performance {
+export function perform({ motion, props = [], workingSide = 'both' }: Demo): Performance {
   const take = motion(false);
+  const mirroredSide = mirrorWorkingSide(workingSide);
   const sceneAt = memoize((moment: Moment) => {
     const loop = {
       start: looped(take.keys, 0)(),
       keys: take.keys.map((key) => key()),
       phase: take.frames.indexOf(moment) / take.frames.length,
     };
-    return { body: moment(), solids: solidsOf(props, moment(), loop) };
+    const isMirrored = take.mirroredFrames?.includes(moment);
+    return {
+      body: moment(),
+      solids: solidsOf(props, moment(), loop),
+      workingSide: isMirrored ? mirroredSide : workingSide,
+    };
   });
   return { ...take, sceneAt };
 }

@@ -1,4 +1,4 @@
-/** Everything that a pose file needs. docs/demos.md is its reference. */
+/** Everything that a pose file needs. docs/demos.md is its guide. */
 export * from './checks/measures';
 export * from './checks/rules';
 export type { Demo, Demos } from './demo';
@@ -16,7 +16,7 @@ export * from './props/furniture';
 export * from './props/landmine';
 export * from './props/machineParts';
 export * from './props/shapes';
-export { backdrop, equipment, soft, type Prop } from './props/solid';
+export { backdrop, equipment, makeTranslucent, soft, type Prop } from './props/solid';
 export type { View } from './render/camera';
 export type { Body } from './rig/body';
 export { locate, type Landmark } from './rig/landmarks';

@@ -1,6 +1,7 @@
 import type { Exercise } from '@tokkun/contract';
 
 import { exercises } from '../../content/exercises';
+import { selectAthlete, type Athlete } from './athletes';
 import type { Demo } from './demo';
 import { demoGroups } from './poses';
 
@@ -9,12 +10,15 @@ export interface Subject {
   exercise: Exercise;
   demo: Demo;
   group: string;
+  athlete: Athlete;
 }
 
 /** Every demo, in the catalog's order. */
 export const subjects: Subject[] = exercises.flatMap((exercise) =>
   Object.entries(demoGroups).flatMap(([group, families]) =>
-    families.flatMap(({ [exercise.id]: demo }) => (demo ? [{ exercise, demo, group }] : [])),
+    families.flatMap(({ [exercise.id]: demo }) =>
+      demo ? [{ exercise, demo, group, athlete: selectAthlete(exercise.id) }] : [],
+    ),
   ),
 );
 

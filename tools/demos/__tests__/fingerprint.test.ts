@@ -1,9 +1,10 @@
-import { VIEW, dumbbells, rep, standing } from '../language';
+import { INSET, VIEW, dumbbells, rep, standing } from '../language';
 import { fingerprintOf } from '../media/fingerprint';
 
 const raise = { base: standing(), to: { arms: { out: 90 } } };
-const fingerprint = (changes = {}, muscles = ['shoulders']) =>
+const fingerprint = (changes = {}, muscles = ['shoulders'], athlete = 'man') =>
   fingerprintOf({
+    athlete,
     exercise: { muscles },
     demo: { view: VIEW.front, motion: rep(raise), ...changes },
   });
@@ -17,6 +18,10 @@ test('anything that shows in the clip changes the fingerprint', () => {
   const prints = [
     fingerprint(),
     fingerprint({}, ['traps']),
+    fingerprint({}, ['shoulders'], 'woman'),
+    fingerprint({ workingSide: 'left' }),
+    fingerprint({ workingSide: 'right' }),
+    fingerprint({ inset: INSET.chest }),
     fingerprint({ view: VIEW.side }),
     fingerprint({ props: [dumbbells()] }),
     fingerprint({ motion: rep({ ...raise, pause: 1 }) }),

@@ -6,6 +6,7 @@ import { parseArgs } from 'node:util';
 
 import difference from 'lodash/difference';
 
+import { ATHLETES } from '../athletes';
 import { loadFigure } from '../figure/cache';
 import { requireFfmpeg } from '../media/ffmpeg';
 import { clipFile, posterFile, readManifest, writeManifest, type Manifest } from '../media/files';
@@ -50,7 +51,7 @@ run(async () => {
   if (total > 0) {
     requireFfmpeg();
     // Sculpted here once, rather than by every worker at the same time.
-    loadFigure();
+    for (const athlete of ATHLETES) loadFigure(athlete);
   }
 
   let done = 0;

@@ -2,7 +2,6 @@ import { parseArgs } from 'node:util';
 
 import { checkDemo } from '../checks/check';
 import { describeKeys } from '../checks/describe';
-import { loadFigure } from '../figure/cache';
 import { requireFfmpeg } from '../media/ffmpeg';
 import { writeSheet } from '../media/sheet';
 import { selectSubjects } from '../subjects';
@@ -38,7 +37,7 @@ run(async () => {
   };
   const subjects = selectSubjects(filters);
   requireFfmpeg();
-  await writeSheet(file, loadFigure(), subjects, options);
+  await writeSheet(file, subjects, options);
 
   for (const { demo, exercise } of subjects) {
     const notes = values.quiet ? [] : [exercise.instructions.replace(/\s+/g, ' ')];

@@ -1,17 +1,19 @@
+import type { Athlete } from '../athletes';
 import type { Body } from '../rig/body';
 import { ORIGIN, SIDES, frameAt, type Frame, type Side } from '../rig/space';
 import { sculptFlesh } from './anatomy';
-import { clothAt, muscleAt } from './costume';
 import { sculptFist, sculptOpenHand, sculptShoe, sculptToeCap } from './extremities';
-import { sculptFace } from './face';
-import { sculptHair, sculptHead } from './head';
+import * as man from './man';
 import { mirrorMesh, plain, type Mesh } from './mesh';
+import { getMuscleAt } from './muscleMap';
 import { paint } from './paint';
 import { skin } from './skin';
-import { weigh, type Weights } from './weights';
+import { calculateWeights, type Weights } from './weights';
+import * as woman from './woman';
 
 /** A body that bends, and the rigid pieces that ride on its bones. */
 export interface Figure {
+  athlete: Athlete;
   flesh: Mesh;
   weights: Weights;
   head: Mesh[];
@@ -20,14 +22,18 @@ export interface Figure {
   toeCap: Mesh;
 }
 
-export function sculptFigure(): Figure {
-  const surface = sculptFlesh(0.0115);
-  const dressed = paint(plain(surface, 'skin'), (point) => ({ material: clothAt(point) }));
-  const { mesh, cuts } = paint(dressed.mesh, muscleAt);
+const DESIGNS = { man, woman };
+
+export function sculptFigure(athlete: Athlete): Figure {
+  const { MASSES, getMaterialAt, sculptHeadMeshes } = DESIGNS[athlete];
+  const surface = sculptFlesh(MASSES, 0.0115);
+  const dressed = paint(plain(surface, 'skin'), (point) => ({ material: getMaterialAt(point) }));
+  const { mesh, cuts } = paint(dressed.mesh, (point) => getMuscleAt(MASSES, point));
   return {
+    athlete,
     flesh: mesh,
-    weights: weigh(surface, [...dressed.cuts, ...cuts]),
-    head: [sculptHead(), sculptHair(), ...sculptFace()],
+    weights: calculateWeights(MASSES, surface, [...dressed.cuts, ...cuts]),
+    head: sculptHeadMeshes(),
     hands: { open: pairOf(sculptOpenHand()), closed: pairOf(sculptFist()) },
     shoe: sculptShoe(),
     toeCap: sculptToeCap(),

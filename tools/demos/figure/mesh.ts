@@ -2,11 +2,14 @@ import type { Muscle } from '@tokkun/contract';
 import type { Vector3 } from 'three';
 
 import type { Material } from '../render/palette';
+import type { Side } from '../rig/space';
 
 /** An area of one colour. */
 export interface Patch {
   material: Material;
   muscle?: Muscle;
+  /** The half of the body that `muscle` is on. */
+  side?: Side;
   /** Patches with different outlines have a line drawn between them. */
   outline?: number;
 }

@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 
-import { nearestMass } from './anatomy';
+import { findNearestMass, type Mass } from './anatomy';
 import { BONES } from './bones';
 import type { Surface } from './mesh';
 import type { Cut } from './paint';
@@ -18,10 +18,14 @@ const BONE_COUNT = BONES.length * 2;
 const SMOOTHING_ROUNDS = 29;
 
 /** Gives each vertex to its nearest mass's bone, and lets that spread over the surface. */
-export function weigh({ positions, triangles }: Surface, cuts: Cut[]): Weights {
+export function calculateWeights(
+  masses: Mass[],
+  { positions, triangles }: Surface,
+  cuts: Cut[],
+): Weights {
   let rows: Float32Array[] = Array.from({ length: positions.length / 3 }, (_, vertex) => {
     const [x = 0, y = 0, z = 0] = positions.subarray(vertex * 3);
-    const bone = BONES.indexOf(nearestMass(x, y, z).bone);
+    const bone = BONES.indexOf(findNearestMass(masses, x, y, z).bone);
     const isRightLimb = x < 0 && bone >= BONES.indexOf('collar');
     return new Float32Array(BONE_COUNT).with(bone + (isRightLimb ? BONES.length : 0), 1);
   });

@@ -4,14 +4,12 @@ import sum from 'lodash/sum';
 import times from 'lodash/times';
 
 import { perform, sampleScenes, type Performance, type Scene } from '../demo';
-import type { Figure } from '../figure/figure';
 import { frameCount, looped, type Moment } from '../motion/take';
-import { frameLoop } from '../render/camera';
-import { createRenderer } from '../render/renderer';
 import { volumesOf } from '../rig/volumes';
 import type { Subject } from '../subjects';
 import { encode } from './ffmpeg';
 import { clipFile, posterFile } from './files';
+import { createSubjectRenderer } from './subjectRenderer';
 
 const CLIP_SIZE = 540;
 const POSTER_SIZE = 256;
@@ -27,17 +25,17 @@ const H264 = [
 const WEBP = '-vf format=bgra -c:v libwebp -quality 80 -compression_level 6'.split(' ');
 
 /** Writes an exercise's clip and its poster. */
-export async function renderClip(figure: Figure, { demo, exercise }: Subject): Promise<void> {
-  const { muscles, videoId } = exercise;
+export async function renderClip(subject: Subject): Promise<void> {
+  const { demo } = subject;
+  const { videoId } = subject.exercise;
   const performance = perform(demo);
-  const camera = frameLoop(demo.view, sampleScenes(performance, 1));
-  const draw = memoize(createRenderer(figure, muscles, camera, CLIP_SIZE));
+  const draw = memoize(createSubjectRenderer(subject, sampleScenes(performance, 1), CLIP_SIZE));
   const pictures = performance.frames.map((moment) => draw(performance.sceneAt(moment)));
   const repeats = Math.ceil(frameCount(SHORTEST_SECONDS) / pictures.length);
   await encode(times(repeats, () => pictures).flat(), CLIP_SIZE, [...H264, clipFile(videoId)]);
 
   const scene = posterScene(performance, demo.poster);
-  const poster = createRenderer(figure, muscles, frameLoop(demo.view, [scene]), POSTER_SIZE)(scene);
+  const poster = createSubjectRenderer(subject, [scene], POSTER_SIZE)(scene);
   await encode([poster], POSTER_SIZE, [...WEBP, posterFile(videoId)]);
 }
 

@@ -1,7 +1,9 @@
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 
-import { perform, sampleScenes, type Scene } from '../demo';
+import compact from 'lodash/compact';
+
+import { perform, sampleScenes, type Performance, type Scene } from '../demo';
 import type { Subject } from '../subjects';
 import { clipFile, posterFile, type Manifest } from './files';
 
@@ -35,8 +37,23 @@ function rounded(_: string, value: unknown): unknown {
   return typeof value === 'number' ? Math.floor(value * 1000 + 0.381966) : value;
 }
 
+/** Defaults are omitted, so a new option invalidates only the clips that use it. */
+function listOptions(
+  { athlete, demo }: Subject,
+  { frames, mirroredFrames = [] }: Performance,
+): unknown[] {
+  const { workingSide = 'both', inset } = demo;
+  const mirroredIndexes = mirroredFrames.map((moment) => frames.indexOf(moment));
+  return compact([
+    athlete !== 'man' && { athlete },
+    workingSide !== 'both' && { workingSide, mirroredIndexes },
+    inset && { inset },
+  ]);
+}
+
 /** A hash of what a clip shows, whatever the code that describes it looks like. */
-export function fingerprintOf({ demo, exercise }: Subject): string {
+export function fingerprintOf(subject: Subject): string {
+  const { demo, exercise } = subject;
   const performance = perform(demo);
   const order = performance.frames.map((moment) => performance.frames.indexOf(moment));
   const shown = [
@@ -46,6 +63,7 @@ export function fingerprintOf({ demo, exercise }: Subject): string {
     demo.poster,
     order,
     sampleScenes(performance, STRIDE).map(shapeOf),
+    ...listOptions(subject, performance),
   ];
   return createHash('sha256').update(JSON.stringify(shown, rounded)).digest('hex').slice(0, 16);
 }

@@ -5,12 +5,11 @@ import times from 'lodash/times';
 import uniq from 'lodash/uniq';
 
 import { perform, type Performance } from '../demo';
-import type { Figure } from '../figure/figure';
 import { looped, type Moment } from '../motion/take';
-import { frameLoop, type View } from '../render/camera';
-import { createRenderer } from '../render/renderer';
+import type { View } from '../render/camera';
 import type { Subject } from '../subjects';
 import { encode } from './ffmpeg';
+import { createSubjectRenderer } from './subjectRenderer';
 
 export interface SheetOptions {
   /** The side of one frame, in pixels. */
@@ -40,20 +39,17 @@ function strip({ frames, keys }: Performance, length: number): Moment[] {
 
 export async function writeSheet(
   file: string,
-  figure: Figure,
   subjects: Subject[],
   { size, frames, view }: SheetOptions,
 ): Promise<void> {
   const pictures: Int32Array[] = [];
-  const labels = subjects.map(({ demo, exercise }) => {
+  const labels = subjects.map((subject) => {
+    const { demo, exercise } = subject;
     const performance = perform(demo);
     const scenes = strip(performance, frames).map((moment) => performance.sceneAt(moment));
     const first = pictures.length;
-    pictures.push(
-      ...scenes.map(
-        createRenderer(figure, exercise.muscles, frameLoop(view ?? demo.view, scenes), size),
-      ),
-    );
+    const viewedSubject = { ...subject, demo: { ...demo, view: view ?? demo.view } };
+    pictures.push(...scenes.map(createSubjectRenderer(viewedSubject, scenes, size)));
     const name = exercise.name.replace(/[^\w ()/-]/g, '');
     return `drawtext=text='${name}':x=4:y=3:fontsize=14:fontcolor=white:enable='eq(n,${first})'`;
   });

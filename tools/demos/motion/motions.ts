@@ -128,11 +128,13 @@ export function stages(base: Pose, list: readonly Stage[]): Motion {
       pause,
       flows,
     }));
+    const framesByStage = keys.map((key, index) => [
+      ...still(key.moment, key.pause),
+      ...framesFrom(keys, index),
+    ]);
     return {
-      frames: keys.flatMap((key, index) => [
-        ...still(key.moment, key.pause),
-        ...framesFrom(keys, index),
-      ]),
+      frames: framesByStage.flat(),
+      mirroredFrames: framesByStage.filter((_, index) => list[index]?.mirrored).flat(),
       keys: keys.map((key) => key.moment),
     };
   };
@@ -146,10 +148,11 @@ export function bothSides(list: readonly Stage[]): Stage[] {
 /** A motion that starts from a symmetric pose, and then its mirror image. */
 export function alternate(motion: Motion): Motion {
   return (mirrored) => {
-    const takes = [motion(mirrored), motion(!mirrored)];
+    const [first, second] = [motion(mirrored), motion(!mirrored)];
     return {
-      frames: takes.flatMap((take) => take.frames),
-      keys: takes.flatMap((take) => take.keys),
+      frames: [...first.frames, ...second.frames],
+      mirroredFrames: second.frames,
+      keys: [...first.keys, ...second.keys],
     };
   };
 }

@@ -17,6 +17,8 @@ export interface Take {
   frames: Moment[];
   /** The frames that define it, in order. */
   keys: Moment[];
+  /** In a movement that alternates, the frames of the second side. */
+  mirroredFrames?: Moment[];
 }
 
 export type Motion = (mirrored: boolean) => Take;

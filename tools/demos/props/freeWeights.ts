@@ -15,7 +15,7 @@ import {
   type Side,
 } from '../rig/space';
 import { ball, disc, find, pair, tube, within, type Spot } from './shapes';
-import { backdrop, equipment, soft, twoHanded, type Prop } from './solid';
+import { backdrop, equipment, makeTranslucent, soft, twoHanded, type Prop } from './solid';
 
 export type Holder = Side | 'both';
 
@@ -39,16 +39,26 @@ export function held(holder: Holder, ...parts: Prop[]): Prop {
 /** The radius of a full-size plate, and so the height of a bar on the floor. */
 export const FULL_PLATE = 0.225;
 
+interface BarbellOptions {
+  plate?: number;
+  at?: Spot;
+  /** The plate that the camera looks through. */
+  translucentSide?: Side;
+}
+
 /** In both hands, or level at a given spot. */
-export function barbell({ plate = 0.165, at }: { plate?: number; at?: Spot } = {}): Prop {
+export function barbell({ plate = 0.165, at, translucentSide }: BarbellOptions = {}): Prop {
   const bar = equipment(
     'barbell',
     disc(ORIGIN, 0.014, 1.3, 'steel'),
-    pair((sign) => [
-      backdrop(disc([0.73 * sign, 0, 0], 0.025, 0.22, 'steel')),
-      disc([0.68 * sign, 0, 0], plate, 0.05),
-      disc([0.72 * sign, 0, 0], 0.045, 0.03, 'trim'),
-    ]),
+    pair((sign, side) => {
+      const weightPlate = disc([0.68 * sign, 0, 0], plate, 0.05);
+      return [
+        backdrop(disc([0.73 * sign, 0, 0], 0.025, 0.22, 'steel')),
+        side === translucentSide ? makeTranslucent(weightPlate) : weightPlate,
+        disc([0.72 * sign, 0, 0], 0.045, 0.03, 'trim'),
+      ];
+    }),
   );
   return at ? (body) => within(frameAt(find(at, body)), bar) : held('both', bar);
 }

@@ -1,15 +1,15 @@
-import { Box3, Matrix4, Vector3, type Quaternion } from 'three';
+import { Box3, Matrix4, Sphere, Vector2, Vector3, type Quaternion } from 'three';
 
 import type { Scene } from '../demo';
 import { outlineOf } from '../props/solid';
-import { rotation } from '../rig/space';
+import { direction, rotation } from '../rig/space';
 import { volumesOf } from '../rig/volumes';
 
 /**
  * `around` is degrees from the figure's front towards its left, and `above` is degrees of elevation.
- * `cropHeight` makes a close-up: points below that world y, in metres, are excluded from framing.
+ * For a close-up, points below `cropHeight` or above `cropTop`, in metres, are excluded from framing.
  */
-export type View = readonly [around: number, above: number, cropHeight?: number];
+export type View = readonly [around: number, above: number, cropHeight?: number, cropTop?: number];
 
 export interface Camera {
   /** From the world's axes to the camera's. */
@@ -26,31 +26,73 @@ const MARGIN = 1.07;
 const CLOSEST_SPAN = 1.25;
 /** Hair, fingers and heels reach this far beyond the volumes. */
 const FRINGE = 0.07;
+const PICTURE_CENTRE = new Vector2(0.5, 0.5);
 
-/** An orthographic camera that holds the whole loop as large as it can. */
-export function frameLoop([around, above, cropHeight = -Infinity]: View, scenes: Scene[]): Camera {
-  const turn = rotation(-above, around).invert();
-  const [seen, floor] = [new Box3(), new Box3()];
-  for (const { body, solids } of scenes) {
-    for (const { centre, radius } of volumesOf(body)) {
-      floor.expandByPoint(centre);
-      if (centre.y < cropHeight) continue;
-      seen.union(
-        new Box3().expandByPoint(centre.applyQuaternion(turn)).expandByScalar(radius + FRINGE),
-      );
-    }
-    const corners = solids
-      .filter((solid) => !solid.backdrop)
-      .flatMap(outlineOf)
-      .filter((corner) => corner.y >= cropHeight);
-    for (const corner of corners) seen.expandByPoint(corner.applyQuaternion(turn));
-  }
-  const size = seen.getSize(new Vector3());
-  const centre = seen.getCenter(new Vector3());
-  const span = Math.max(size.x, size.y, CLOSEST_SPAN) * MARGIN;
-  const projection = new Matrix4()
+/** The disc that an inset covers, in picture coordinates. */
+export const INSET_DISC = { centre: new Vector2(0.755, 0.245), radius: 0.21 };
+/** Where a loop is centred when it shares the picture with an inset, if it fits there. */
+const CENTRE_BESIDE_INSET = new Vector2(0.33, 0.68);
+const ZOOM_OUT_STEP = 1.02;
+
+/** Projects `target`, in the camera's axes, to `anchor` in the picture. */
+export function createProjection(
+  turn: Quaternion,
+  target: Vector3,
+  span: number,
+  anchor = PICTURE_CENTRE,
+): Matrix4 {
+  return new Matrix4()
     .makeScale(1 / span, -1 / span, 1)
-    .setPosition(0.5 - centre.x / span, 0.5 + centre.y / span, 0)
+    .setPosition(anchor.x - target.x / span, anchor.y + target.y / span, 0)
     .multiply(new Matrix4().makeRotationFromQuaternion(turn));
-  return { turn, projection, span, stage: floor.getCenter(new Vector3()).setY(0) };
+}
+
+/** Everything that must be in the picture, in world coordinates. */
+function listFramedSpheres(
+  [, , cropHeight = -Infinity, cropTop = Infinity]: View,
+  scenes: Scene[],
+): Sphere[] {
+  return scenes
+    .flatMap(({ body, solids }) => [
+      ...volumesOf(body).map(({ centre, radius }) => new Sphere(centre, radius + FRINGE)),
+      ...solids
+        .filter((solid) => !solid.backdrop)
+        .flatMap(outlineOf)
+        .map((corner) => new Sphere(corner, 0)),
+    ])
+    .filter(({ center }) => center.y >= cropHeight && center.y <= cropTop);
+}
+
+function overlapsInset({ center, radius }: Sphere, { projection, span }: Camera): boolean {
+  const { x, y } = center.clone().applyMatrix4(projection);
+  return INSET_DISC.centre.distanceTo(new Vector2(x, y)) < INSET_DISC.radius + radius / span;
+}
+
+/** An orthographic camera that holds the whole loop as large as it can, clear of any inset. */
+export function frameLoop(view: View, scenes: Scene[], { hasInset = false } = {}): Camera {
+  const [around, above] = view;
+  const turn = rotation(-above, around).invert();
+  const spheres = listFramedSpheres(view, scenes);
+  const bounds = new Box3();
+  for (const { center, radius } of spheres) {
+    bounds.union(new Box3().expandByPoint(direction(turn, center)).expandByScalar(radius));
+  }
+  const size = bounds.getSize(new Vector3()).multiplyScalar(MARGIN);
+  const target = bounds.getCenter(new Vector3());
+  const bodyPoints = scenes.flatMap(({ body }) => volumesOf(body).map(({ centre }) => centre));
+  const stage = new Box3().setFromPoints(bodyPoints).getCenter(new Vector3()).setY(0);
+
+  const frameBesideInset = (span: number): Camera => {
+    const anchor = new Vector2(
+      Math.max(CENTRE_BESIDE_INSET.x, size.x / span / 2),
+      Math.min(CENTRE_BESIDE_INSET.y, 1 - size.y / span / 2),
+    );
+    const camera = { turn, projection: createProjection(turn, target, span, anchor), span, stage };
+    const isCovered = spheres.some((sphere) => overlapsInset(sphere, camera));
+    return isCovered ? frameBesideInset(span * ZOOM_OUT_STEP) : camera;
+  };
+
+  const span = Math.max(size.x, size.y, CLOSEST_SPAN * MARGIN);
+  if (hasInset) return frameBesideInset(span);
+  return { turn, projection: createProjection(turn, target, span), span, stage };
 }

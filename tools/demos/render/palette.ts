@@ -1,3 +1,5 @@
+import type { Athlete } from '../athletes';
+
 /** Each material's colour in the light and in the shade. */
 export const PALETTE = {
   skin: [0xf2cdae, 0xcf9f87],
@@ -24,6 +26,24 @@ export const PALETTE = {
   rubber: [0x6fe08a, 0x43b068],
 } as const;
 export type Material = keyof typeof PALETTE;
+export type Palette = Record<Material, readonly [light: number, shade: number]>;
+
+/** No outfit is red or pink, which are reserved for lit muscles. */
+export const ATHLETE_PALETTES: Record<Athlete, Palette> = {
+  man: PALETTE,
+  woman: {
+    ...PALETTE,
+    skin: [0xebbf96, 0xc49270],
+    face: [0xf2cba5, 0xd8a581],
+    shirt: [0x62c4b2, 0x3b8f8a],
+    trousers: [0x5b5391, 0x3e3869],
+    trim: [0xffd166, 0xcf9c3c],
+    hair: [0xb08cf5, 0x7757c4],
+    iris: [0x1fa583, 0x1b9173],
+    brow: [0x5d429e, 0x4f3888],
+    lips: [0xbd5f5c, 0xa5504f],
+  },
+};
 
 /** 0xRRGGBB as the integer whose bytes, low to high, are R, G and B. */
 export function pixelOf(hex: number): number {

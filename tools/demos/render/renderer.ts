@@ -10,9 +10,9 @@ import type { Camera } from './camera';
 import { clearCanvas, createCanvas } from './canvas';
 import { castShadow, edgeFade, paintStage } from './floor';
 import { finishPicture } from './ink';
-import { mixPixels } from './palette';
+import { ATHLETE_PALETTES, mixPixels } from './palette';
 import { rasterise } from './rasterise';
-import { figureTones, propTones } from './tones';
+import { getFigureTones, propTones } from './tones';
 
 const INK_METRES = 0.0038;
 const TRANSLUCENT_OPACITY = 0.3;
@@ -47,14 +47,15 @@ export function createRenderer(
   const fade = fadeFor(size);
   const backdrop = { fade, stage: paintStage(camera, fade), shadow: new Float32Array(size * size) };
   const pen = Math.max(1, Math.round((INK_METRES * canvas.size) / camera.span));
-  const tonesOf = memoize((patches: Mesh['patches']) =>
-    patches.map((patch) => figureTones(patch, muscles)),
-  );
+  const palette = ATHLETE_PALETTES[figure.athlete];
 
-  const drawOpaque = ({ body, solids }: Scene): Int32Array => {
+  const drawOpaque = ({ body, solids, workingSide }: Scene): Int32Array => {
     clearCanvas(canvas);
     for (const { mesh, frame } of poseFigure(figure, body)) {
-      rasterise(canvas, camera, { mesh, frame, tones: tonesOf(mesh.patches) });
+      const tones = mesh.patches.map((patch) =>
+        getFigureTones(patch, palette, muscles, workingSide),
+      );
+      rasterise(canvas, camera, { mesh, frame, tones });
     }
     for (const { shape, frame, halfSize, material } of solids) {
       const mesh = shape === 'cylinder' && halfSize.x < 0.03 ? THIN_ROD : UNIT_SHAPES[shape];
@@ -64,12 +65,12 @@ export function createRenderer(
     return finishPicture(canvas, backdrop, pen);
   };
 
-  return ({ body, solids }) => {
-    const picture = drawOpaque({ body, solids });
-    const opaqueSolids = solids.filter((solid) => !solid.translucent);
-    if (opaqueSolids.length === solids.length) return picture;
+  return (scene) => {
+    const picture = drawOpaque(scene);
+    const opaqueSolids = scene.solids.filter((solid) => !solid.translucent);
+    if (opaqueSolids.length === scene.solids.length) return picture;
     // The rasteriser has no alpha channel, so this blends a second pass without the translucent solids.
-    return drawOpaque({ body, solids: opaqueSolids }).map((pixel, index) =>
+    return drawOpaque({ ...scene, solids: opaqueSolids }).map((pixel, index) =>
       mixPixels(pixel, picture[index] as number, TRANSLUCENT_OPACITY),
     );
   };

@@ -1,8 +1,9 @@
 import type { Muscle } from '@tokkun/contract';
 
 import type { Patch } from '../figure/mesh';
+import { isSideWorking, type WorkingSide } from '../workingSide';
 import { KIND } from './canvas';
-import { PALETTE, mixPixels, pixelOf, type Material } from './palette';
+import { PALETTE, mixPixels, pixelOf, type Material, type Palette } from './palette';
 
 /** The flat colours of a cel-shaded patch. */
 export interface Tones {
@@ -21,18 +22,31 @@ const FEATURES: Material[] = ['ink', 'white', 'iris', 'brow', 'lips'];
 /** Areas that also light up as part of a larger muscle. */
 const PART_OF: Partial<Record<Muscle, Muscle>> = { abductors: 'glutes', 'rear-delts': 'shoulders' };
 
-function rankOf(muscle: Muscle, working: readonly Muscle[]): number {
-  return working.findIndex((worker) => worker === muscle || worker === PART_OF[muscle]);
+/** The index in `muscles` of the muscle that lights the patch, or -1 if it is unlit. */
+function getMuscleRank(
+  { material, muscle, side }: Patch,
+  muscles: readonly Muscle[],
+  workingSide: WorkingSide,
+): number {
+  if (!muscle || !side || material === 'trim') return -1;
+  return muscles.findIndex(
+    (candidate) =>
+      (candidate === muscle || candidate === PART_OF[muscle]) &&
+      isSideWorking(workingSide, candidate, side),
+  );
 }
 
 /** The exercise's first muscle is lit brightly, and its others dimly. */
-export function figureTones(
-  { material, muscle, outline = 0 }: Patch,
-  working: readonly Muscle[],
+export function getFigureTones(
+  patch: Patch,
+  palette: Palette,
+  muscles: readonly Muscle[],
+  workingSide: WorkingSide,
 ): Tones {
-  const rank = muscle && material !== 'trim' ? rankOf(muscle, working) : -1;
+  const { material, outline = 0 } = patch;
+  const rank = getMuscleRank(patch, muscles, workingSide);
   const lit = rank === 0 ? 'primaryMuscle' : 'helperMuscle';
-  const [light, shade] = PALETTE[rank < 0 ? material : lit];
+  const [light, shade] = palette[rank < 0 ? material : lit];
   const area =
     rank < 0
       ? MATERIALS.indexOf(FEATURES.includes(material) ? 'face' : material)

@@ -23,7 +23,7 @@ function tapAt(x: number): Pose {
 }
 
 const sideStepTouch: Demo = {
-  view: [32, 7],
+  view: [150, 8],
   motion: counts({ arms: { hand: 'grip' } }, [
     [standing({ width: 0.34 }), hipsAt([0, 0.83, -0.05]), armsBack, { pitch: 9 }],
     tapAt(0.34),
@@ -36,7 +36,7 @@ const crossedBehind = foot('right', [0.12, 0, -0.25], 24);
 const armsWide: Pose = { arms: { forward: 8, out: 32, elbow: 35 } };
 
 const grapevine: Demo = {
-  view: [28, 12],
+  view: [152, 10],
   motion: counts(
     armsWide,
     [

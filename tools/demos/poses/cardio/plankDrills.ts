@@ -1,4 +1,5 @@
 import {
+  INSET,
   always,
   bothSides,
   flatBack,
@@ -33,6 +34,7 @@ const quietTrunk = [flatBack, staysStill('shoulders'), staysStill('hips')];
 
 const mountainClimbers: Demo = {
   view: [68, 8],
+  inset: INSET.abdomen,
   motion: stages(
     [braced(0.52), { legs: { at: [0.09, 0, -0.73], step: 0.05 } }],
     bothSides([
@@ -45,7 +47,8 @@ const mountainClimbers: Demo = {
 };
 
 const plankJacks: Demo = {
-  view: [30, 38],
+  view: [44, 18],
+  inset: INSET.abdomen,
   motion: rep({
     base: [braced(0.45), { legs: { step: 0.08 } }],
     from: { legs: { at: [0.06, 0, -0.765] } },

@@ -36,6 +36,7 @@ function gliding(x: number): Pose {
 
 const skaterSteps: Demo = {
   view: [156, 10],
+  workingSide: 'left',
   motion: counts(
     crouched,
     [
@@ -62,6 +63,7 @@ const inFlight: Pose = [
 
 const skaterHops: Demo = {
   view: [162, 9],
+  workingSide: 'left',
   motion: stages(
     [crouched, { legs: { toeOut: 6 } }],
     bothSides([

@@ -1,4 +1,5 @@
 import {
+  INSET,
   SIDES,
   alternate,
   always,
@@ -79,6 +80,7 @@ const shadowBoxing: Demo = {
 
 const frontKicks: Demo = {
   view: [60, 8],
+  workingSide: 'left',
   motion: alternate(
     rep({
       base: [standing({ width: 0.11 }), guard, hipsAt([-0.07, 0.915, 0])],
@@ -95,6 +97,8 @@ const frontKicks: Demo = {
 
 const kneeStrikes: Demo = {
   view: [62, 8],
+  inset: INSET.frontOfHips,
+  workingSide: { 'hip-flexors': 'left', glutes: 'right' },
   motion: rep({
     base: [foot('right', [-0.09, 0, 0]), { arms: { hand: 'grip', out: 0, width: 0.1 } }],
     from: [

@@ -1,6 +1,8 @@
 import {
+  INSET,
   MEDICINE_BALL_RADIUS,
   VIEW,
+  backdrop,
   block,
   flatBack,
   kneesTrackToes,
@@ -73,7 +75,7 @@ const slam: Demo = {
 };
 
 const WALL = 0.8;
-const TARGET_HEIGHT = 2.6;
+const TARGET_HEIGHT = 2.3;
 
 const offTheWall: Flight = ([x, y, z], progress) => {
   const fromWall = Math.abs(2 * progress - 1);
@@ -87,6 +89,7 @@ const armsUp: Pose = [
 
 const wallBall: Demo = {
   view: [100, 5],
+  inset: INSET.frontOfThighs,
   motion: stages(
     [
       standing({ width: 0.22, toeOut: 16 }),
@@ -106,11 +109,11 @@ const wallBall: Demo = {
   ),
   props: [
     wall({ z: WALL }, 3),
-    block([0, TARGET_HEIGHT, WALL], [0.5, 0.3, 0.01], 'pad'),
+    backdrop(block([0, TARGET_HEIGHT, WALL], [0.5, 0.3, 0.01], 'pad')),
     thrownBall(0.25, 0.55, offTheWall),
   ],
   form: [flatBack, squatDepth, kneesTrackToes],
-  poster: 1,
+  poster: 0,
 };
 
 export const throws: Demos = { 'medicine-ball-slam': slam, 'wall-ball': wallBall };

@@ -1,4 +1,5 @@
 import {
+  INSET,
   VIEW,
   alternate,
   balanced,
@@ -28,7 +29,7 @@ function eachSide(view: View, path: Path): Demo {
 
 const feetUnderHips: Pose = [standing({ width: 0.1 }), lightFeet, hipsAt([0, 0.915, 0])];
 
-const stepJacks = eachSide([32, 7], {
+const stepJacks = eachSide([150, 8], {
   base: [feetUnderHips, standing({ width: 0.08 }), { arms: { across: 8, elbow: 12 } }],
   to: [
     foot('left', [0.5, 0, 0], 32),
@@ -66,6 +67,7 @@ const WIDE = 0.27;
 
 const stepAndCurl: Demo = {
   view: VIEW.rearQuarter,
+  workingSide: 'left',
   motion: counts(
     [standing({ width: WIDE }), { pitch: 5, arms: { hand: 'grip' } }],
     [
@@ -98,9 +100,13 @@ const squatAndReach: Demo = {
 };
 
 export const warmUps: Demos = {
-  'step-jacks': stepJacks,
-  'heel-digs': heelDigs,
-  'knee-lift-and-pull': kneeLiftAndPull,
+  'step-jacks': { ...stepJacks, workingSide: { abductors: 'left' } },
+  'heel-digs': { ...heelDigs, workingSide: 'left' },
+  'knee-lift-and-pull': {
+    ...kneeLiftAndPull,
+    workingSide: { 'hip-flexors': 'left' },
+    inset: INSET.frontOfHips,
+  },
   'step-and-curl': stepAndCurl,
   'squat-and-reach': squatAndReach,
 };

@@ -1,4 +1,5 @@
 import {
+  INSET,
   allFours,
   alternate,
   beam,
@@ -67,6 +68,8 @@ export const backExtensions: Demos = {
   },
   'bird-dog': {
     view: [70, 24],
+    inset: INSET.lowerBack,
+    workingSide: { glutes: 'right' },
     motion: alternate(
       rep({
         base: allFours,

@@ -60,27 +60,30 @@ export const crunches: Demos = {
     [mat()],
     [72, 20],
   ),
-  'cross-body-crunch': crunch(
-    {
-      base: [
-        supine,
-        kneesUp,
-        {
-          nod: 12,
-          rightArm: handsBehindHead,
-          leftArm: {
-            ...palmOnFloor([0.66, 0, -0.16]),
-            fingersTo: [1, 0, 0.7],
-            elbowTo: [0.6, 1, 0.3],
+  'cross-body-crunch': {
+    ...crunch(
+      {
+        base: [
+          supine,
+          kneesUp,
+          {
+            nod: 12,
+            rightArm: handsBehindHead,
+            leftArm: {
+              ...palmOnFloor([0.66, 0, -0.16]),
+              fingersTo: [1, 0, 0.7],
+              elbowTo: [0.6, 1, 0.3],
+            },
           },
-        },
-      ],
-      to: { curl: 42, twist: 38, nod: 14, look: 10, rightArm: { elbowTo: [0.6, -0.5, 1] } },
-      seconds: 1.1,
-    },
-    [mat()],
-    [66, 28],
-  ),
+        ],
+        to: { curl: 42, twist: 38, nod: 14, look: 10, rightArm: { elbowTo: [0.6, -0.5, 1] } },
+        seconds: 1.1,
+      },
+      [mat()],
+      [-36, 30],
+    ),
+    workingSide: 'right',
+  },
   'decline-crunch': crunch(
     {
       base: [HEAD_DOWN, armsCrossed],

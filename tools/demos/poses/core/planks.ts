@@ -3,6 +3,7 @@ import {
   BACK,
   ELBOW_HEIGHT,
   HIP_DEPTH,
+  INSET,
   KNEE_HEIGHT,
   abWheel,
   alternate,
@@ -31,6 +32,7 @@ const ELBOWS_UNDER_SHOULDERS = always(
 
 const plank: Demo = {
   view: [58, 4],
+  inset: INSET.abdomen,
   motion: hold({
     base: forearmPlank,
     from: { straight: false, place: { knees: { y: KNEE_HEIGHT + 0.01 }, shoulders: { z: 0.54 } } },
@@ -42,6 +44,7 @@ const plank: Demo = {
 
 const kneePlank: Demo = {
   view: [60, 4],
+  inset: INSET.abdomen,
   motion: hold({
     base: [
       kneeling,
@@ -62,6 +65,7 @@ const kneePlank: Demo = {
 
 const shoulderTap: Demo = {
   view: [40, 3],
+  inset: INSET.abdomen,
   motion: alternate(
     rep({
       base: [highPlank, { legs: { at: [0.24, 0, -0.77] }, arms: { at: [0.19, 0, 0.56] } }],
@@ -83,6 +87,7 @@ const shoulderTap: Demo = {
 
 const rollout: Demo = {
   view: [56, 4],
+  inset: INSET.abdomen,
   motion: rep({
     base: [
       kneeling,

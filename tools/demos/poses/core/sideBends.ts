@@ -1,5 +1,4 @@
 import {
-  VIEW,
   balanced,
   bothSides,
   bottoms,
@@ -50,6 +49,7 @@ export const sideBends: Demos = {
   },
   'standing-side-crunch': {
     view: [12, 6],
+    workingSide: 'left',
     motion: rep({
       base: [
         standing(),
@@ -69,7 +69,8 @@ export const sideBends: Demos = {
     form: [BENDS_SIDEWAYS, flatBack, balanced],
   },
   'dumbbell-side-bend': {
-    view: VIEW.front,
+    view: [-20, 7],
+    workingSide: 'right',
     motion: rep({
       base: [
         standing({ width: 0.16 }),

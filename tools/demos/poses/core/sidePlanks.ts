@@ -16,7 +16,8 @@ import {
 /** On the left forearm, `elbowX` along the mat, rising until the body is straight down to `end`. */
 function sidePlank(legs: Pose, elbowX: number, end: Landmark): Demo {
   return {
-    view: [18, 18],
+    view: [12, 5],
+    workingSide: 'left',
     motion: hold({
       base: [
         {

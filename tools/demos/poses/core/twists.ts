@@ -42,6 +42,7 @@ const windshieldWiper: Demo = {
 
 const pallofPress: Demo = {
   view: [-42, 12],
+  workingSide: 'right',
   motion: createTempoRep(
     {
       base: [
@@ -61,7 +62,8 @@ const pallofPress: Demo = {
 };
 
 const woodchop: Demo = {
-  view: [14, 8],
+  view: [-10, 8],
+  workingSide: { obliques: 'right' },
   motion: rep({
     base: [standing({ width: 0.32, toeOut: 14 }), { arms: handsClasped }],
     from: {
@@ -87,7 +89,7 @@ const woodchop: Demo = {
   }),
   props: [cable([-1.1, 2.05, 0.75], stirrup('right'))],
   form: [flatBack, balanced, always('elbow bend', elbowBend(), [0, 50])],
-  poster: 0,
+  poster: 2,
 };
 
 export const twists: Demos = {

@@ -55,6 +55,7 @@ const halfSquat: Demo = {
 function singleLegSquat(top: Pose, bottom: Pose, depth: FormRule): Demo {
   return {
     view: [64, 8],
+    workingSide: 'left',
     motion: rep({
       base: {
         leftLeg: { at: [0.07, 0, 0.13], toeOut: 5 },

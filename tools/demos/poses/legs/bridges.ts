@@ -81,6 +81,7 @@ const frogPump: Demo = {
 
 const march: Demo = {
   view: BRIDGE_VIEW,
+  workingSide: 'right',
   motion: alternate(
     rep({
       base: [ON_SHOULDERS, hipsUp()],
@@ -91,6 +92,7 @@ const march: Demo = {
   ),
   props: [mat()],
   form: [flatBack, staysStill('hips', 0.01)],
+  poster: 3,
 };
 
 /** On the heels, each at its own z. The hips sink as the legs lengthen. */
@@ -126,10 +128,10 @@ const walkout: Demo = {
 
 export const bridges: Demos = {
   'glute-bridge': bridge({}, {}),
-  'single-leg-glute-bridge': bridge(
-    { rightLeg: { forward: 146, knee: 6, plumb: true } },
-    { rightLeg: { forward: 116 } },
-  ),
+  'single-leg-glute-bridge': {
+    ...bridge({ rightLeg: { forward: 146, knee: 6, plumb: true } }, { rightLeg: { forward: 116 } }),
+    workingSide: 'left',
+  },
   'band-glute-bridge': {
     ...bridge({ arms: { at: [0.28, 0, 0.04] } }, {}, bandOverHips),
     view: [76, 16],

@@ -110,19 +110,22 @@ export const calfRaises: Demos = {
     OVER_TOES,
     wall({ z: WALL }),
   ),
-  'single-leg-calf-raise': createStandingRaise(
-    [
-      OVER_ARCHES,
-      {
-        leftArm: handsOnHips,
-        rightArm: palmOnWall([-0.14, 1.36, WALL]),
-        rightLeg: { forward: 4, out: -6, turn: 22, knee: 48, ankle: 25 },
-        place: { hips: { x: 0.06 } },
-      },
-    ],
-    OVER_TOES,
-    wall({ z: WALL }),
-  ),
+  'single-leg-calf-raise': {
+    ...createStandingRaise(
+      [
+        OVER_ARCHES,
+        {
+          leftArm: handsOnHips,
+          rightArm: palmOnWall([-0.14, 1.36, WALL]),
+          rightLeg: { forward: 4, out: -6, turn: 22, knee: 48, ankle: 25 },
+          place: { hips: { x: 0.06 } },
+        },
+      ],
+      OVER_TOES,
+      wall({ z: WALL }),
+    ),
+    workingSide: 'left',
+  },
   'dumbbell-calf-raise': createStandingRaise(
     [OVER_ARCHES, { arms: weightsAtSides }],
     OVER_TOES,

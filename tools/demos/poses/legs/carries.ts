@@ -30,9 +30,9 @@ function carry(arms: Pose, load: Prop, view: View): Demo {
 
 export const carries: Demos = {
   'farmers-carry': carry({ arms: weightsAtSides }, dumbbells(), [58, 10]),
-  'suitcase-carry': carry(
-    { arms: { ...weightsAtSides, out: 12 } },
-    kettlebell('left', 'plumb'),
-    [40, 10],
-  ),
+  'suitcase-carry': {
+    ...carry({ arms: { ...weightsAtSides, out: 12 } }, kettlebell('left', 'plumb'), [40, 10]),
+    workingSide: { obliques: 'right', forearms: 'left', traps: 'left' },
+    view: [-20, 10],
+  },
 };

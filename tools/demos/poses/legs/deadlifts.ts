@@ -1,5 +1,6 @@
 import {
   FULL_PLATE,
+  INSET,
   VIEW,
   always,
   barHanging,
@@ -137,15 +138,18 @@ export const deadlifts: Demos = {
     trapBar,
     [132, 20],
   ),
-  'kettlebell-deadlift': deadlift(
-    {
-      stance: standing({ width: 0.25, toeOut: 15 }),
-      arms: { ...barHanging(0.045), forward: 13 },
-      handle: { y: 0.24, z: 0.04 },
-      knee: 72,
-      finish: 0.135,
-    },
-    kettlebell('both', 'plumb'),
-    [78, 5],
-  ),
+  'kettlebell-deadlift': {
+    ...deadlift(
+      {
+        stance: standing({ width: 0.25, toeOut: 15 }),
+        arms: { ...barHanging(0.045), forward: 13 },
+        handle: { y: 0.24, z: 0.04 },
+        knee: 72,
+        finish: 0.135,
+      },
+      kettlebell('both', 'plumb'),
+      [78, 5],
+    ),
+    inset: INSET.backOfThighs,
+  },
 };

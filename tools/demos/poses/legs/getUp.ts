@@ -113,6 +113,7 @@ const bellOffPlumb: Measure = (body) =>
 export const getUp: Demos = {
   'turkish-get-up': {
     view: [42, 14],
+    workingSide: { shoulders: 'right', glutes: 'right' },
     motion: rep({
       base: BELL_OVERHEAD,
       from: lying,

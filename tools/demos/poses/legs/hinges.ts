@@ -68,7 +68,7 @@ function romanianDeadlift(width: number, clear: number, load: Prop): Demo {
 
 /** On the left leg, with the right one in line with the trunk. */
 function singleLegDeadlift(arms: Pose, ...load: Prop[]): Demo {
-  return hinge(
+  const demo = hinge(
     [
       arms,
       {
@@ -84,6 +84,7 @@ function singleLegDeadlift(arms: Pose, ...load: Prop[]): Demo {
     load,
     [balanced, atTheEnd(always('bend of the free hip', hipBend('right'), [-8, 8]))],
   );
+  return { ...demo, workingSide: 'left' };
 }
 
 const handsInHipCreases: Arm = { ...handsOnHips, at: [0.135, 0.04, 0.06] };

@@ -1,4 +1,5 @@
 import {
+  INSET,
   allFours,
   always,
   ankleCuff,
@@ -28,6 +29,7 @@ const across: Pose = [wide, { rightLeg: { at: [0.16, 0, 0.13] }, place: { hips: 
 export const hipIsolation: Demos = {
   'side-lying-leg-raise': {
     view: [-148, 28],
+    workingSide: 'right',
     motion: rep({
       base: [sideLying, { leftLeg: { forward: 30, knee: 65 } }],
       to: { rightLeg: { out: 42 } },
@@ -37,6 +39,7 @@ export const hipIsolation: Demos = {
   },
   clamshell: {
     view: [-144, 32],
+    workingSide: 'right',
     motion: rep({
       base: [
         sideLying,
@@ -58,6 +61,8 @@ export const hipIsolation: Demos = {
   },
   'inner-thigh-lift': {
     view: [-54, 34],
+    inset: INSET.innerThighs,
+    workingSide: 'left',
     motion: rep({
       base: [sideLying, { rightLeg: { at: [-0.42, 0, 0.36], toeOut: 40, kneeTo: [1, 0, 0.9] } }],
       from: { leftLeg: { out: -8 } },
@@ -73,6 +78,7 @@ export const hipIsolation: Demos = {
   },
   'donkey-kick': {
     view: [106, 14],
+    workingSide: 'left',
     motion: rep({
       base: [allFours, { leftLeg: { forward: -14, knee: 92, ankle: 20, plumb: true } }],
       to: { leftLeg: { forward: -90, knee: 90, ankle: 0 } },
@@ -83,6 +89,7 @@ export const hipIsolation: Demos = {
   },
   'band-lateral-walk': {
     view: [160, 9],
+    workingSide: 'both',
     motion: stages(
       [
         standing({ width: 0.16, toeOut: 4 }),
@@ -102,6 +109,7 @@ export const hipIsolation: Demos = {
   },
   'cable-glute-kickback': {
     view: [112, 8],
+    workingSide: 'left',
     motion: rep({
       base: [
         standing({ width: 0.1 }),

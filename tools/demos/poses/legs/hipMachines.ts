@@ -1,4 +1,5 @@
 import {
+  INSET,
   beam,
   block,
   equipment,
@@ -64,6 +65,6 @@ function hipMachine(push: 1 | -1, from: number, to: number): Demo {
 }
 
 export const hipMachines: Demos = {
-  'machine-hip-abduction': hipMachine(1, 0, 38),
+  'machine-hip-abduction': { ...hipMachine(1, 0, 38), inset: INSET.outerHip },
   'machine-hip-adduction': hipMachine(-1, 36, 1.5),
 };

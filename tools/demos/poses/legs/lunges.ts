@@ -41,7 +41,7 @@ export const LUNGE_FORM = [
 ];
 
 export function lunge(motion: Motion, ...props: Prop[]): Demo {
-  return { view: [62, 8], motion, props, form: LUNGE_FORM };
+  return { view: [62, 8], workingSide: 'left', motion, props, form: LUNGE_FORM };
 }
 
 function splitSquat(arms: Arm, seconds?: number): Motion {
@@ -94,6 +94,7 @@ function stepBack(arms: Arm): Motion {
 
 const bulgarianSplitSquat: Demo = {
   view: [66, 8],
+  workingSide: 'left',
   motion: rep({
     base: {
       arms: weightsAtSides,

@@ -120,13 +120,17 @@ const DEEP_SQUAT: Pose = {
 };
 
 export const olympicLifts: Demos = {
-  'power-clean': olympicLift(
-    {
-      ...CLEAN,
-      caught: { pitch: 14, curl: -4, legs: { knee: 72 }, place: { hips: { z: -0.11 } } },
-    },
-    bottoms('height of the hips over the knees', offset('y', 'hips', 'knees'), [0.08, 0.4]),
-  ),
+  'power-clean': {
+    ...olympicLift(
+      {
+        ...CLEAN,
+        caught: { pitch: 14, curl: -4, legs: { knee: 72 }, place: { hips: { z: -0.11 } } },
+      },
+      bottoms('height of the hips over the knees', offset('y', 'hips', 'knees'), [0.08, 0.4]),
+    ),
+    view: [100, 8],
+    props: [barbell({ plate: FULL_PLATE, translucentSide: 'left' })],
+  },
   clean: olympicLift({ ...CLEAN, caught: DEEP_SQUAT }, squatDepth),
   snatch: olympicLift(
     {

@@ -21,6 +21,7 @@ const KNEE_OVER_FOOT = atTheEnd(kneesTrackToes);
 
 const lateralLunge: Demo = {
   view: [22, 8],
+  workingSide: 'left',
   motion: rep({
     base: [standing({ width: 0.09, toeOut: 3 }), { arms: handsClasped, legs: { step: 0.02 } }],
     from: { place: { hips: { x: 0, z: 0 } } },
@@ -50,6 +51,7 @@ const WIDE_HEEL: Vec = [0.51, 0, -0.05];
 
 const cossackSquat: Demo = {
   view: [14, 8],
+  workingSide: 'left',
   motion: alternate(
     rep({
       base: { arms: armsAhead, legs: { heelAt: WIDE_HEEL, toeOut: 22 }, rightLeg: { knee: 6 } },

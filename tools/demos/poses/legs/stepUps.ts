@@ -21,6 +21,7 @@ function stepUp(height: number, arms: Arm, ...load: Prop[]): Demo {
   });
   return {
     view: [66, 8],
+    workingSide: 'left',
     motion: rep({
       base: { arms, leftLeg: { at: [0.11, height, 0.53], toeOut: 3 } },
       from: [trailing(0, 0.1), { pitch: 12, place: { hips: { y: 0.915, z: 0.06 } } }],

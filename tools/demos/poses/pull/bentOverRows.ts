@@ -126,18 +126,24 @@ export const bentOverRows: Demos = {
     { from: dangling(0.22, 52), to: [0.24, -0.3, 0.11] },
     [dumbbells()],
   ),
-  'one-arm-dumbbell-row': row(
-    KNEE_ON_BENCH,
-    { limb: 'leftArm', from: dangling(0.2, 78), to: [0.24, -0.29, 0.15] },
-    [dumbbell('left'), flatBench([-0.14, BENCH_TOP, 0.2])],
-    [104, 22],
-  ),
-  'kettlebell-row': row(
-    FOREARM_ON_THIGH,
-    { limb: 'leftArm', from: dangling(0.2, 64), to: [0.25, -0.24, 0.12] },
-    [kettlebell('left', 'plumb')],
-    [80, 18],
-  ),
+  'one-arm-dumbbell-row': {
+    ...row(
+      KNEE_ON_BENCH,
+      { limb: 'leftArm', from: dangling(0.2, 78), to: [0.24, -0.29, 0.15] },
+      [dumbbell('left'), flatBench([-0.14, BENCH_TOP, 0.2])],
+      [104, 22],
+    ),
+    workingSide: 'left',
+  },
+  'kettlebell-row': {
+    ...row(
+      FOREARM_ON_THIGH,
+      { limb: 'leftArm', from: dangling(0.2, 64), to: [0.25, -0.24, 0.12] },
+      [kettlebell('left', 'plumb')],
+      [80, 18],
+    ),
+    workingSide: 'left',
+  },
   'chest-supported-dumbbell-row': row(
     CHEST_ON_BENCH,
     { from: dangling(0.25, 50), to: [0.28, -0.25, 0.12] },

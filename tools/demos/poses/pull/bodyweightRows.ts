@@ -1,10 +1,12 @@
 import {
   ELBOW_HEIGHT,
+  INSET,
   UP,
   barbell,
   createTranslucentWall,
   flatBack,
   kneesUp,
+  makeTranslucent,
   mat,
   rack,
   rep,
@@ -32,7 +34,10 @@ const invertedRow: Demo = {
     },
     to: { pitch: -54, arms: { ...SQUEEZED, elbow: 143 } },
   }),
-  props: [barbell({ at: [0, BAR_Y, BAR_Z], plate: 0.04 }), rack({ z: BAR_Z - 0.05, hooks: BAR_Y })],
+  props: [
+    barbell({ at: [0, BAR_Y, BAR_Z], plate: 0.04 }),
+    makeTranslucent(rack({ z: BAR_Z - 0.05, hooks: BAR_Y })),
+  ],
   form: [...FULL_PULL, straightBody()],
 };
 
@@ -63,6 +68,7 @@ const wallElbowRow: Demo = {
 
 const reverseElbowPushUp: Demo = {
   view: [126, 6],
+  inset: INSET.upperBack,
   motion: rep({
     base: [
       supine,

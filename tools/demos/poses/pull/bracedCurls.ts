@@ -107,41 +107,47 @@ export const bracedCurls: Demos = {
     props: preacherMachine,
     view: [54, 14],
   }),
-  'dumbbell-preacher-curl': createBracedCurl({
-    stance: [
-      staggered,
-      {
-        pitch: 30,
-        place: { hips: { y: 0.81, z: -0.12 } },
-        leftLeg: { at: [0.13, 0, -0.38], tilt: 25 },
-        rightArm: handsOnHips,
-      },
-    ],
-    limb: 'leftArm',
-    arm: { forward: 40, out: 5 },
-    bend: [17, 125],
-    props: [dumbbell('left'), within(frameAt([0.24, 0, 0.8]), inclineBench(50))],
-    view: [64, 14],
-  }),
-  'concentration-curl': createBracedCurl({
-    stance: [
-      seated(),
-      {
-        pitch: 52,
-        nod: -12,
-        legs: { at: [0.43, 0, 0.48], toeOut: 30 },
-        rightArm: {
-          ...handsOnThighs,
-          at: [0, -0.33, 0.08],
-          fingersTo: [-1, -0.6, 0],
-          elbowTo: [1, 0, -0.4],
+  'dumbbell-preacher-curl': {
+    ...createBracedCurl({
+      stance: [
+        staggered,
+        {
+          pitch: 30,
+          place: { hips: { y: 0.81, z: -0.12 } },
+          leftLeg: { at: [0.13, 0, -0.38], tilt: 25 },
+          rightArm: handsOnHips,
         },
-      },
-    ],
-    limb: 'leftArm',
-    arm: { forward: -6, out: 0, turn: -50 },
-    bend: [10, 128],
-    props: [dumbbell('left'), flatBench([0, BENCH_TOP, -0.03], { yaw: 90 })],
-    view: [-14, 6],
-  }),
+      ],
+      limb: 'leftArm',
+      arm: { forward: 40, out: 5 },
+      bend: [17, 125],
+      props: [dumbbell('left'), within(frameAt([0.24, 0, 0.8]), inclineBench(50))],
+      view: [64, 14],
+    }),
+    workingSide: 'left',
+  },
+  'concentration-curl': {
+    ...createBracedCurl({
+      stance: [
+        seated(),
+        {
+          pitch: 52,
+          nod: -12,
+          legs: { at: [0.43, 0, 0.48], toeOut: 30 },
+          rightArm: {
+            ...handsOnThighs,
+            at: [0, -0.33, 0.08],
+            fingersTo: [-1, -0.6, 0],
+            elbowTo: [1, 0, -0.4],
+          },
+        },
+      ],
+      limb: 'leftArm',
+      arm: { forward: -6, out: 0, turn: -50 },
+      bend: [10, 128],
+      props: [dumbbell('left'), flatBench([0, BENCH_TOP, -0.03], { yaw: 90 })],
+      view: [-14, 6],
+    }),
+    workingSide: 'left',
+  },
 };

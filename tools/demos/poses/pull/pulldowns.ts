@@ -104,18 +104,21 @@ export const pulldowns: Demos = {
     },
     [112, 8],
   ),
-  'single-arm-lat-pulldown': cablePulldown(
-    stirrup('left'),
-    {
-      base: { rightArm: { ...handsOnThighs, at: [0.02, -0.12, 0.09] } },
-      from: { leftArm: { ...NARROW_GRIP, at: [0.16, 1.715, 0.1], palm: -80, shrug: 6 } },
-      to: {
-        curl: -5,
-        leftArm: { ...NARROW_GRIP, at: [0.23, 1.02, 0.15], elbowTo: [0.15, -1, 0], shrug: -4 },
+  'single-arm-lat-pulldown': {
+    ...cablePulldown(
+      stirrup('left'),
+      {
+        base: { rightArm: { ...handsOnThighs, at: [0.02, -0.12, 0.09] } },
+        from: { leftArm: { ...NARROW_GRIP, at: [0.16, 1.715, 0.1], palm: -80, shrug: 6 } },
+        to: {
+          curl: -5,
+          leftArm: { ...NARROW_GRIP, at: [0.23, 1.02, 0.15], elbowTo: [0.15, -1, 0], shrug: -4 },
+        },
       },
-    },
-    [124, 8],
-  ),
+      [124, 8],
+    ),
+    workingSide: 'left',
+  },
   'machine-lat-pulldown': machinePulldown,
   'band-pulldown': pulldown(
     rep({

@@ -78,7 +78,7 @@ export const benchPresses: Demos = {
     lying: HEAD_DOWN,
     path: barPath(0.34, [-0.18, 0.595], [-0.16, 0.13]),
     props: [barbell(), declineBench, rack({ z: -0.74, hooks: 1.08, safeties: 0.7, reach: 0.55 })],
-    view: [52, 16],
+    view: [60, 40],
   }),
   'smith-machine-bench-press': benchPress({
     path: barPath(0.34, [-0.11, 0.612], [-0.11, 0.15]),

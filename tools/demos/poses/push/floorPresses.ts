@@ -58,18 +58,21 @@ export const floorPresses: Demos = {
     barbell(),
     rack({ z: -0.78, hooks: 0.6, safeties: 0.27 }),
   ),
-  'kettlebell-floor-press': floorPress(
-    rep({
-      base: [
-        ON_THE_FLOOR,
-        {
-          leftArm: { on: 'chest', hand: 'grip', elbowTo: [0.6, -0.8, -0.5] },
-          rightArm: { out: 40 },
-        },
-      ],
-      from: { leftArm: { at: [0.33, -0.23, 0.275], palm: -10 } },
-      to: { leftArm: { at: [0.18, -0.01, 0.648], palm: -30 } },
-    }),
-    kettlebell('left', 'racked'),
-  ),
+  'kettlebell-floor-press': {
+    ...floorPress(
+      rep({
+        base: [
+          ON_THE_FLOOR,
+          {
+            leftArm: { on: 'chest', hand: 'grip', elbowTo: [0.6, -0.8, -0.5] },
+            rightArm: { out: 40 },
+          },
+        ],
+        from: { leftArm: { at: [0.33, -0.23, 0.275], palm: -10 } },
+        to: { leftArm: { at: [0.18, -0.01, 0.648], palm: -30 } },
+      }),
+      kettlebell('left', 'racked'),
+    ),
+    workingSide: 'left',
+  },
 };

@@ -1,4 +1,5 @@
 import {
+  INSET,
   always,
   beam,
   cable,
@@ -146,13 +147,12 @@ export const flys: Demos = {
   }),
   'band-pull-apart': {
     ...createFly({
-      view: [126, 22, 0.8],
+      view: [48, 22, 0.8],
       stance: [standing(), { arms: { palm: 0, elbow: 8, out: 84 } }],
       from: { across: 84 },
       to: { across: 7 },
       props: [bandThrough('leftHand', 'rightHand')],
     }),
-    // The trunk occludes the band at the last key.
-    poster: 0,
+    inset: INSET.upperBack,
   },
 };

@@ -51,17 +51,20 @@ export const landminePresses: Demos = {
     ],
     'hands',
   ),
-  'landmine-press': landminePress(
-    [0.2, 0, 1.9],
-    [39, 52.4],
-    (tip) => [
-      staggered,
-      {
-        pitch: 9,
-        leftArm: { at: tip, hand: 'grip', elbowTo: [0.25, -1, 0] },
-        rightArm: handsOnHips,
-      },
-    ],
-    'leftHand',
-  ),
+  'landmine-press': {
+    ...landminePress(
+      [0.2, 0, 1.9],
+      [39, 52.4],
+      (tip) => [
+        staggered,
+        {
+          pitch: 9,
+          leftArm: { at: tip, hand: 'grip', elbowTo: [0.25, -1, 0] },
+          rightArm: handsOnHips,
+        },
+      ],
+      'leftHand',
+    ),
+    workingSide: 'left',
+  },
 };

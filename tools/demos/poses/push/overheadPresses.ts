@@ -65,15 +65,19 @@ export const overheadPresses: Demos = {
     }),
     [barbell(), rack({ z: -0.45 })],
   ),
-  'kettlebell-overhead-press': overheadPress(
-    rep({
-      base: [standing(), { leftArm: { on: 'chest', hand: 'grip' }, rightArm: handsOnHips }],
-      from: { leftArm: { at: [0.12, 0.02, 0.2], elbowTo: [0.2, -1, 0.2] } },
-      via: [{ leftArm: { at: [0.29, 0.3, 0.19], palm: -30, elbowTo: [0.6, -0.7, 0.7] } }],
-      to: { leftArm: { at: [0.21, 0.68, 0.02], palm: -40, elbowTo: [0.8, 0, 0.6] } },
-    }),
-    [kettlebell('left', 'racked')],
-  ),
+  'kettlebell-overhead-press': {
+    ...overheadPress(
+      rep({
+        base: [standing(), { leftArm: { on: 'chest', hand: 'grip' }, rightArm: handsOnHips }],
+        from: { leftArm: { at: [0.12, 0.02, 0.2], elbowTo: [0.2, -1, 0.2] } },
+        via: [{ leftArm: { at: [0.29, 0.3, 0.19], palm: -30, elbowTo: [0.6, -0.7, 0.7] } }],
+        to: { leftArm: { at: [0.21, 0.68, 0.02], palm: -40, elbowTo: [0.8, 0, 0.6] } },
+      }),
+      [kettlebell('left', 'racked')],
+    ),
+    workingSide: 'left',
+    poster: 2,
+  },
   'dumbbell-overhead-press': overheadPress(
     rep({
       base: TWO_WEIGHTS,

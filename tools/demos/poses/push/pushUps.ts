@@ -1,5 +1,6 @@
 import {
   BENCH_TOP,
+  INSET,
   KNEE_HEIGHT,
   bottoms,
   flatBench,
@@ -75,22 +76,25 @@ export const pushUps: Demos = {
     props: [flatBench([0, BENCH_TOP, 0.55], { yaw: 90 })],
     view: [62, 10],
   }),
-  'decline-push-up': pushUp({
-    top: {
-      pitch: 88,
-      nod: -20,
-      legs: { at: [0.09, BENCH_TOP, -0.78], tilt: 82 },
-      arms: { at: [0.27, 0, 0.62] },
-    },
-    bottom: { legs: { tilt: 92 }, arms: { elbow: 120 } },
-    props: [flatBench([0, BENCH_TOP, -0.8], { yaw: 90 })],
-    view: [58, 3],
-    depth: 0.22,
-  }),
+  'decline-push-up': {
+    ...pushUp({
+      top: {
+        pitch: 88,
+        nod: -20,
+        legs: { at: [0.09, BENCH_TOP, -0.78], tilt: 82 },
+        arms: { at: [0.27, 0, 0.62] },
+      },
+      bottom: { legs: { tilt: 92 }, arms: { elbow: 120 } },
+      props: [flatBench([0, BENCH_TOP, -0.8], { yaw: 90 })],
+      view: [58, 3],
+      depth: 0.22,
+    }),
+    inset: INSET.chest,
+  },
   'diamond-push-up': pushUp({
     top: { arms: { at: [0.085, 0, 0.48], fingersTo: [-0.6, 0, 1], elbowTo: [0.45, -1, -0.4] } },
     bottom: { legs: { tilt: 82 } },
     view: [36, 14],
   }),
-  'archer-push-up': { ...archerPushUp, poster: 1 },
+  'archer-push-up': { ...archerPushUp, poster: 1, workingSide: 'left', inset: INSET.chest },
 };

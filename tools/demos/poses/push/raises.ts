@@ -118,21 +118,24 @@ export const raises: Demos = {
     [lateralRaiseMachine],
     [24, 14],
   ),
-  'cable-lateral-raise': raise(
-    {
-      base: [
-        standing(),
-        {
-          place: { hips: { z: 0.01 } },
-          leftArm: LONG_ARM,
-          rightArm: { at: [-0.66, 1.25, 0.18], hand: 'grip', thumb: UP },
-        },
-      ],
-      from: { leftArm: { forward: 20, out: -6 } },
-      to: { leftArm: { forward: 0, out: 88 } },
-    },
-    [cable([-0.56, 0.16, 0.2], stirrup('left'), { tower: [-0.68, 0, 0] })],
-  ),
+  'cable-lateral-raise': {
+    ...raise(
+      {
+        base: [
+          standing(),
+          {
+            place: { hips: { z: 0.01 } },
+            leftArm: LONG_ARM,
+            rightArm: { at: [-0.66, 1.25, 0.18], hand: 'grip', thumb: UP },
+          },
+        ],
+        from: { leftArm: { forward: 20, out: -6 } },
+        to: { leftArm: { forward: 0, out: 88 } },
+      },
+      [cable([-0.56, 0.16, 0.2], stirrup('left'), { tower: [-0.68, 0, 0] })],
+    ),
+    workingSide: 'left',
+  },
   'dumbbell-front-raise': raise(
     {
       base: [standing(), { arms: { ...OVERHAND, elbow: 10, turn: -40, out: 5 } }],

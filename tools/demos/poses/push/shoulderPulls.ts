@@ -1,4 +1,5 @@
 import {
+  INSET,
   OVERHAND,
   always,
   atTheEnd,
@@ -63,6 +64,7 @@ export const shoulderPulls: Demos = {
   },
   'band-external-rotation': {
     view: [56, 26, 0.7],
+    inset: INSET.upperBack,
     motion: rep({
       base: [standing(), { arms: { out: 6, elbow: 90, palm: 85, hand: 'grip' } }],
       from: { arms: { turn: -12 } },

@@ -1,4 +1,5 @@
 import {
+  INSET,
   OVERHAND,
   beam,
   cable,
@@ -103,12 +104,15 @@ const bandUpTheBack = bandThrough(
 
 export const triceps: Demos = {
   'triceps-pushdown': pushdown({ ...OVERHAND, width: 0.19 }, {}, straightBar(), [116, 8, 0.6]),
-  'rope-pushdown': pushdown(
-    { turn: -30 },
-    { forward: 6, out: 12, turn: -10, palm: -35 },
-    ropeHandle,
-    [104, 10, 0.6],
-  ),
+  'rope-pushdown': {
+    ...pushdown(
+      { turn: -30 },
+      { forward: 6, out: 12, turn: -10, palm: -35 },
+      ropeHandle,
+      [46, 10, 0.6],
+    ),
+    inset: INSET.upperBack,
+  },
   'dumbbell-overhead-triceps-extension': extension({
     view: [66, 8, 0.85],
     stance: [standing({ width: 0.16 }), BESIDE_THE_EARS],

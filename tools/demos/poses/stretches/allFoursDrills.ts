@@ -45,6 +45,7 @@ export const allFoursDrills: Demos = {
   },
   'adductor-rock-back': {
     view: [-24, 12],
+    workingSide: 'left',
     motion: rep({
       base: [
         allFours,

@@ -65,6 +65,7 @@ export const armStretches: Demos = {
   },
   'cross-body-shoulder-stretch': {
     view: [24, 12, HIP_CROP_HEIGHT],
+    workingSide: 'left',
     motion: hold({
       base: [
         standing(),
@@ -82,6 +83,7 @@ export const armStretches: Demos = {
   },
   'overhead-triceps-stretch': {
     view: [158, 8, HIP_CROP_HEIGHT],
+    workingSide: 'left',
     motion: hold({
       base: [standing(), { leftArm: { shrug: 10, palm: 60 } }],
       from: { leftArm: { forward: 168, out: 6, elbow: 6 }, rightArm: { forward: 20, elbow: 50 } },
@@ -117,6 +119,7 @@ export const armStretches: Demos = {
   },
   'eagle-arms': {
     view: [26, 8, HIP_CROP_HEIGHT],
+    workingSide: 'both',
     motion: hold({
       base: standing(),
       from: ARMS_AHEAD,
@@ -131,6 +134,7 @@ export const armStretches: Demos = {
   },
   'wrist-flexor-stretch': {
     view: [68, 8, HIP_CROP_HEIGHT],
+    workingSide: 'left',
     motion: hold({
       base: [standing(), { leftArm: { forward: 86, out: -14, elbow: 3, palm: -90, protract: -8 } }],
       from: { leftArm: { wrist: -55 }, rightArm: { forward: 10, elbow: 30 } },

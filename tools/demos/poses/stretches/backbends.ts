@@ -1,5 +1,6 @@
 import {
   ELBOW_HEIGHT,
+  INSET,
   always,
   bottoms,
   elbowBend,
@@ -28,6 +29,7 @@ const PALMS_BY_CHEST: Pose = {
 export const backbends: Demos = {
   'sphinx-pose': {
     view: [40, 8],
+    inset: INSET.abdomen,
     motion: hold({
       base: { solve: ['curl'] },
       from: [arched(5, 18), ON_FOREARMS, { nod: 16, arms: { protract: -22, shrug: 14 } }],

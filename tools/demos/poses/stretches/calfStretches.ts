@@ -30,7 +30,13 @@ function facingWall(left: number, right: number): Pose {
 }
 
 function atTheWall(motion: Motion, ...form: FormRule[]): Demo {
-  return { view: [104, 8], motion, props: [wall({ z: WALL })], form: [flatBack, ...form] };
+  return {
+    view: [104, 8],
+    workingSide: 'left',
+    motion,
+    props: [wall({ z: WALL })],
+    form: [flatBack, ...form],
+  };
 }
 
 const LONG_STEP_BACK: Leg = { at: [0.11, 0, -0.52], step: 0.07, knee: 5 };

@@ -1,6 +1,7 @@
 import times from 'lodash/times';
 
 import {
+  INSET,
   KNEE_HEIGHT,
   allFours,
   armRaise,
@@ -119,6 +120,13 @@ export const flows: Demos = {
   },
   'worlds-greatest-stretch': {
     view: [68, 10],
+    inset: INSET.frontOfHips,
+    workingSide: {
+      'hip-flexors': 'right',
+      hamstrings: 'left',
+      'upper-back': 'left',
+      glutes: 'left',
+    },
     motion: stages(lowLunge, [
       { pose: {}, seconds: 1, pause: 0.2 },
       {

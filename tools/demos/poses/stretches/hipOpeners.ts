@@ -1,5 +1,6 @@
 import {
   ELBOW_HEIGHT,
+  INSET,
   KNEE_HEIGHT,
   allFours,
   always,
@@ -23,6 +24,7 @@ const KNEES_WIDE: Pose = { legs: { kneeAt: [0.41, KNEE_HEIGHT, 0], ankle: 45 } }
 export const hipOpeners: Demos = {
   'pigeon-pose': {
     view: [60, 20],
+    workingSide: { glutes: 'left', abductors: 'left', 'hip-flexors': 'right' },
     poster: 2,
     motion: hold({
       base: [allFours, { arms: { at: [0.27, 0, 0.54], step: 0.04 } }],
@@ -52,6 +54,7 @@ export const hipOpeners: Demos = {
   },
   'frog-stretch': {
     view: [148, 18],
+    inset: INSET.innerThighs,
     motion: hold({
       base: [
         allFours,

@@ -1,4 +1,5 @@
 import {
+  INSET,
   KNEE_HEIGHT,
   allFours,
   always,
@@ -69,6 +70,7 @@ export const kneelingStretches: Demos = {
   },
   'kneeling-hip-flexor-stretch': {
     view: [58, 10],
+    workingSide: 'left',
     motion: hold({
       base: [
         halfKneeling,
@@ -83,6 +85,7 @@ export const kneelingStretches: Demos = {
   },
   'couch-stretch': {
     view: [72, 10],
+    workingSide: 'left',
     motion: hold({
       base: [
         halfKneeling,
@@ -101,6 +104,7 @@ export const kneelingStretches: Demos = {
   },
   'kneeling-shin-stretch': {
     view: [84, 10],
+    inset: INSET.shins,
     motion: hold({
       base: [kneeling, { legs: { ankle: 72 } }],
       from: { place: { hips: { z: 0 } } },

@@ -1,7 +1,9 @@
 import {
   FORWARD,
+  INSET,
   balanced,
   bothSides,
+  createTranslucentWall,
   flatBack,
   frameAt,
   handsOnHips,
@@ -51,12 +53,15 @@ function ankleCircles(progress: number): Pose {
 export const legDrills: Demos = {
   'leg-swings': {
     view: [62, 8],
+    workingSide: 'left',
     motion: stages([besideWall, { roll: -3, bend: 4 }], [...pendulum(18, 42), ...pendulum(25, 62)]),
     props: [wall({ x: SIDE_WALL })],
     form: [staysUpright, flatBack],
   },
   'lateral-leg-swings': {
-    view: [174, 12],
+    view: [-14, 8],
+    inset: INSET.innerThighs,
+    workingSide: 'left',
     motion: rep({
       base: [onRightLeg, { pitch: 4, arms: palmOnWall([0.25, 1.36, FRONT_WALL]) }],
       from: { leftLeg: { forward: 32, out: -25, knee: 6, ankle: 12 } },
@@ -64,17 +69,19 @@ export const legDrills: Demos = {
       seconds: 0.75,
       pause: 0,
     }),
-    props: [wall({ z: FRONT_WALL })],
+    props: [createTranslucentWall(FRONT_WALL)],
     form: [staysUpright, flatBack],
   },
   'ankle-circles': {
-    view: [66, 8],
+    view: [66, 8, 0, 1.05],
+    workingSide: 'left',
     motion: sweep(ankleCircles, 3),
     props: [wall({ x: SIDE_WALL })],
     form: [staysStill('leftKnee', 0.03), staysStill('leftAnkle', 0.03)],
   },
   'hip-gate-openers': {
     view: [14, 8],
+    workingSide: 'left',
     motion: stages(
       [standing({ width: 0.1, toeOut: 4 }), { arms: handsOnHips }],
       bothSides([

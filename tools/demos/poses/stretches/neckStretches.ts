@@ -4,6 +4,7 @@ import { HIP_CROP_HEIGHT, staysUpright } from './shared';
 export const neckStretches: Demos = {
   'upper-trap-stretch': {
     view: [14, 12, HIP_CROP_HEIGHT],
+    workingSide: 'left',
     motion: hold({
       base: standing(),
       via: [{ headTilt: -4, leftArm: { out: 17, shrug: -6, elbow: 3 } }],
@@ -14,6 +15,7 @@ export const neckStretches: Demos = {
   },
   'neck-rotation-stretch': {
     view: [0, 10, HIP_CROP_HEIGHT],
+    workingSide: 'right',
     motion: hold({ base: [standing(), { arms: { shrug: -4 } }], to: { look: 70 }, seconds: 1.6 }),
     form: [staysUpright, staysStill('leftShoulder')],
   },

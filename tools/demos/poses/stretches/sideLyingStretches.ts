@@ -1,4 +1,5 @@
 import {
+  INSET,
   always,
   flatBack,
   gap,
@@ -15,6 +16,7 @@ import { holdingAnkle } from './shared';
 export const sideLyingStretches: Demos = {
   'side-lying-quad-stretch': {
     view: [-24, 46],
+    workingSide: 'right',
     motion: hold({
       base: [
         sideLying,
@@ -32,6 +34,8 @@ export const sideLyingStretches: Demos = {
   },
   'open-book': {
     view: [42, 36],
+    inset: INSET.upperBack,
+    workingSide: 'right',
     motion: rep({
       base: [
         sideLying,

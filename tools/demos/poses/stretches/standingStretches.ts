@@ -21,6 +21,7 @@ import { heelStaysDown, holdingAnkle, straightKnee } from './shared';
 export const standingStretches: Demos = {
   'standing-quad-stretch': {
     view: [102, 8],
+    workingSide: 'left',
     motion: hold({
       base: [standing({ width: 0.1 }), { rightArm: palmOnWall([-0.2, 1.38, 0.5]) }],
       via: [
@@ -48,6 +49,7 @@ export const standingStretches: Demos = {
   },
   'standing-side-stretch': {
     view: [14, 7],
+    workingSide: 'left',
     motion: hold({
       base: [standing(), { rightArm: handsOnHips, leftArm: { turn: 90 } }],
       from: { leftArm: { out: 168, elbow: 8 }, place: { hips: { x: 0 } } },
@@ -63,6 +65,7 @@ export const standingStretches: Demos = {
   },
   'standing-hamstring-stretch': {
     view: [72, 8],
+    workingSide: 'left',
     motion: hold({
       base: [
         standing({ width: 0.1 }),

@@ -1,4 +1,5 @@
 import {
+  INSET,
   always,
   anklePoint,
   handsOnHips,
@@ -42,69 +43,78 @@ function onMat(view: View, motion: Motion, ...form: FormRule[]): Demo {
 }
 
 export const supineStretches: Demos = {
-  'lying-hamstring-stretch': onMat(
-    [66, 16],
-    hold({
-      base: [onBack, { arms: BEHIND_THIGH, rightArm: { on: 'otherThigh' } }],
-      from: { leftLeg: { forward: 108, knee: 100, ankle: 10 } },
-      to: { leftLeg: { forward: 104, knee: 17, ankle: -8 } },
-      seconds: 1.5,
-    }),
-    hipsStayDown,
-    locksOut('knee'),
-  ),
-  'figure-four-stretch': onMat(
-    [58, 34],
-    hold({
-      // The left hand threads between the legs.
-      base: [
-        onBack,
-        { leftArm: { ...BEHIND_THIGH, on: 'hips', at: [0.03, 0.1, 0.13], elbowTo: [1, 0, 0.2] } },
-      ],
-      from: ankleCrossed(56),
-      via: [
-        [
-          ankleCrossed(88),
+  'lying-hamstring-stretch': {
+    ...onMat(
+      [66, 16],
+      hold({
+        base: [onBack, { arms: BEHIND_THIGH, rightArm: { on: 'otherThigh' } }],
+        from: { leftLeg: { forward: 108, knee: 100, ankle: 10 } },
+        to: { leftLeg: { forward: 104, knee: 17, ankle: -8 } },
+        seconds: 1.5,
+      }),
+      hipsStayDown,
+      locksOut('knee'),
+    ),
+    workingSide: 'left',
+  },
+  'figure-four-stretch': {
+    ...onMat(
+      [58, 34],
+      hold({
+        // The left hand threads between the legs.
+        base: [
+          onBack,
+          { leftArm: { ...BEHIND_THIGH, on: 'hips', at: [0.03, 0.1, 0.13], elbowTo: [1, 0, 0.2] } },
+        ],
+        from: ankleCrossed(56),
+        via: [
+          [
+            ankleCrossed(88),
+            {
+              rightLeg: { forward: 88, knee: 100, ankle: 15 },
+              rightArm: { forward: 5, out: 6, elbow: 25 },
+            },
+          ],
+        ],
+        to: [
+          ankleCrossed(110),
           {
-            rightLeg: { forward: 88, knee: 100, ankle: 15 },
-            rightArm: { forward: 5, out: 6, elbow: 25 },
+            rightLeg: { forward: 110, knee: 98, ankle: 15 },
+            rightArm: BEHIND_THIGH,
+            leftArm: { at: [-0.025, -0.005, 0.235] },
           },
         ],
-      ],
-      to: [
-        ankleCrossed(110),
-        {
-          rightLeg: { forward: 110, knee: 98, ankle: 15 },
-          rightArm: BEHIND_THIGH,
-          leftArm: { at: [-0.025, -0.005, 0.235] },
+        seconds: 1.8,
+      }),
+      hipsStayDown,
+      always('the point of the top foot', anklePoint(), [-20, 0]),
+    ),
+    workingSide: 'left',
+  },
+  'knees-to-chest-stretch': {
+    ...onMat(
+      [72, 16],
+      hold({
+        base: onBack,
+        via: [{ leftLeg: FEET_LIFTED }, { legs: FEET_LIFTED, arms: REACHING }],
+        to: {
+          pitch: -102,
+          curl: 15,
+          legs: { forward: 128, out: 3, knee: 135, ankle: 25 },
+          arms: {
+            on: 'shin',
+            at: [0.03, -0.08, 0.06],
+            hand: 'grip',
+            wrist: 35,
+            elbowTo: [1, -0.3, -0.2],
+          },
+          place: { hips: { y: 0.125 } },
         },
-      ],
-      seconds: 1.8,
-    }),
-    hipsStayDown,
-    always('the point of the top foot', anklePoint(), [-20, 0]),
-  ),
-  'knees-to-chest-stretch': onMat(
-    [72, 16],
-    hold({
-      base: onBack,
-      via: [{ leftLeg: FEET_LIFTED }, { legs: FEET_LIFTED, arms: REACHING }],
-      to: {
-        pitch: -102,
-        curl: 15,
-        legs: { forward: 128, out: 3, knee: 135, ankle: 25 },
-        arms: {
-          on: 'shin',
-          at: [0.03, -0.08, 0.06],
-          hand: 'grip',
-          wrist: 35,
-          elbowTo: [1, -0.3, -0.2],
-        },
-        place: { hips: { y: 0.125 } },
-      },
-      seconds: 2.2,
-    }),
-  ),
+        seconds: 2.2,
+      }),
+    ),
+    inset: INSET.lowerBack,
+  },
   'happy-baby': onMat(
     [56, 20],
     hold({
@@ -121,54 +131,61 @@ export const supineStretches: Demos = {
     }),
     hipsStayDown,
   ),
-  'supine-twist': onMat(
-    [30, 40],
-    hold({
-      base: [
-        supine,
-        {
-          arms: { out: 88, across: -8, forward: 0, elbow: 4, palm: 90 },
-          place: { hips: { x: 0 } },
-        },
-      ],
-      from: { legs: { forward: 80, out: -3, knee: 105, ankle: 20 } },
-      to: {
-        spin: 70,
-        twist: -70,
-        look: -50,
-        pitch: -95,
-        nod: 8,
-        legs: { forward: 80, knee: 100, ankle: 20 },
-        leftLeg: { out: 17 },
-        rightLeg: { out: -27 },
-        place: { hips: { y: 0.155 } },
-      },
-      seconds: 1.8,
-    }),
-    always('the height of the far shoulder', offset('y', 'rightShoulder'), [0.05, 0.12]),
-  ),
-  'pelvic-tilts': onMat(
-    [86, 6],
-    rep({
-      base: [
-        onBack,
-        {
-          arms: {
-            ...handsOnHips,
-            at: [0.11, 0.06, 0.085],
-            palmTo: [-0.4, 0, -1],
-            fingersTo: [-0.5, -1, 0],
-            elbowTo: [1, 0, 0.5],
+  'supine-twist': {
+    ...onMat(
+      [30, 40],
+      hold({
+        base: [
+          supine,
+          {
+            arms: { out: 88, across: -8, forward: 0, elbow: 4, palm: 90 },
+            place: { hips: { x: 0 } },
           },
-          place: { hips: { z: undefined }, shoulders: { z: -0.5 } },
+        ],
+        from: { legs: { forward: 80, out: -3, knee: 105, ankle: 20 } },
+        to: {
+          spin: 70,
+          twist: -70,
+          look: -50,
+          pitch: -95,
+          nod: 8,
+          legs: { forward: 80, knee: 100, ankle: 20 },
+          leftLeg: { out: 17 },
+          rightLeg: { out: -27 },
+          place: { hips: { y: 0.155 } },
         },
-      ],
-      from: { pitch: -64, curl: -36, nod: 18 },
-      to: { pitch: -100, curl: 14, nod: -3, place: { hips: { y: 0.115 } } },
-      seconds: 1.5,
-      pause: 0.4,
-    }),
-    hipsStayDown,
-    staysStill('shoulders'),
-  ),
+        seconds: 1.8,
+      }),
+      always('the height of the far shoulder', offset('y', 'rightShoulder'), [0.05, 0.12]),
+    ),
+    workingSide: 'right',
+    view: [-10, 45],
+  },
+  'pelvic-tilts': {
+    ...onMat(
+      [86, 6],
+      rep({
+        base: [
+          onBack,
+          {
+            arms: {
+              ...handsOnHips,
+              at: [0.11, 0.06, 0.085],
+              palmTo: [-0.4, 0, -1],
+              fingersTo: [-0.5, -1, 0],
+              elbowTo: [1, 0, 0.5],
+            },
+            place: { hips: { z: undefined }, shoulders: { z: -0.5 } },
+          },
+        ],
+        from: { pitch: -64, curl: -36, nod: 18 },
+        to: { pitch: -100, curl: 14, nod: -3, place: { hips: { y: 0.115 } } },
+        seconds: 1.5,
+        pause: 0.4,
+      }),
+      hipsStayDown,
+      staysStill('shoulders'),
+    ),
+    inset: INSET.lowerBack,
+  },
 };

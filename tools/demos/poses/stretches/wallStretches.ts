@@ -27,6 +27,7 @@ const FOOT_NEAR_WALL: Leg = { at: [0.13, 0, 0.56], step: 0.06 };
 export const wallStretches: Demos = {
   'wall-chest-stretch': {
     view: [22, 8],
+    workingSide: 'right',
     motion: hold({
       base: [
         standing(),
@@ -65,6 +66,7 @@ export const wallStretches: Demos = {
   },
   'wall-biceps-stretch': {
     view: [14, 18],
+    workingSide: 'right',
     motion: hold({
       base: [
         standing(),
@@ -108,6 +110,7 @@ export const wallStretches: Demos = {
   },
   'standing-outer-hip-stretch': {
     view: [172, 8],
+    workingSide: 'right',
     motion: hold({
       base: [
         standing({ width: 0.09, toeOut: 2 }),

@@ -23,3 +23,7 @@ test('cropHeight excludes the feet', () => {
 test('cropHeight keeps the head below the top edge', () => {
   expect(projectLandmarkY(CROPPED_VIEW, 'head')).toBeGreaterThan(0);
 });
+
+test('cropTop excludes the head', () => {
+  expect(projectLandmarkY([20, 7, 0, 1], 'head')).toBeLessThan(0);
+});

@@ -1,17 +1,11 @@
-import type { Muscle } from '@tokkun/contract';
 import type { Vector3 } from 'three';
 
-import type { Material } from '../render/palette';
-import { toLocal } from '../rig/space';
-import { MASSES, nearestMass } from './anatomy';
-import { SCULPTED } from './bones';
-import type { Patch } from './mesh';
-
-/** Muscles whose blocks are drawn apart when lit. */
-const SEGMENTED: (Muscle | undefined)[] = ['abs', 'chest', 'upper-back', 'lower-back', 'glutes'];
+import type { Material } from '../../render/palette';
+import { toLocal } from '../../rig/space';
+import { SCULPTED } from '../bones';
 
 /** A training shirt with short sleeves, wristbands and track trousers. */
-export function clothAt(anywhere: Vector3): Material {
+export function getMaterialAt(anywhere: Vector3): Material {
   const point = anywhere.clone().setX(Math.abs(anywhere.x));
   const { x, y, z } = point;
   if (y < 1.003) return toLocal(SCULPTED.legs.left.lower, point).y < -0.355 ? 'trim' : 'trousers';
@@ -25,10 +19,4 @@ export function clothAt(anywhere: Vector3): Material {
   const neckline = y + z * 0.45 - x * 0.3;
   if (neckline < 1.474) return 'shirt';
   return neckline < 1.487 ? 'trim' : 'skin';
-}
-
-export function muscleAt({ x, y, z }: Vector3): Partial<Patch> {
-  const mass = nearestMass(x, y, z);
-  const outline = SEGMENTED.includes(mass.muscle) ? MASSES.indexOf(mass) * (x < 0 ? -1 : 1) : 0;
-  return { muscle: mass.muscle, outline };
 }

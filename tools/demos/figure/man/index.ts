@@ -1,0 +1,3 @@
+export { sculptHeadMeshes } from './head';
+export { MASSES } from './masses';
+export { getMaterialAt } from './outfit';
