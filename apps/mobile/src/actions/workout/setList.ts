@@ -4,14 +4,17 @@ import {
   findMissingWarmUps,
   removeFromList,
   restoreToList,
+  roundUpSetCount,
   updateSets,
   warmUpSets,
+  type ExerciseList,
   type LoggedSet,
   type Removal,
   type RemovalTarget,
   type Session,
   type SessionExercise,
 } from '@tokkun/rules';
+import range from 'lodash/range';
 
 import type { Account } from '../../account/account';
 import type { Sql } from '../../db/database';
@@ -43,9 +46,16 @@ export async function insertNewSets(
   await saveExerciseList(sql, session, exercises, account.now());
 }
 
+/** A one-sided hold gets a set for each side, or only the side that is missing. */
 export function addSet(account: Account, sessionExerciseId: number): Promise<void> {
-  return changeActiveExercise(account, sessionExerciseId, async (sql, { id }, session) => {
-    const exercises = appendSet(session.exercises, id, await readNextId(sql, 'sets'));
+  return changeActiveExercise(account, sessionExerciseId, async (sql, entry, session) => {
+    const exercise = account.catalog.getState().exercise(entry.exerciseId);
+    const addedCount = roundUpSetCount(entry.sets.length + 1, exercise) - entry.sets.length;
+    const firstId = await readNextId(sql, 'sets');
+    const exercises = range(firstId, firstId + addedCount).reduce<ExerciseList>(
+      (list, setId) => appendSet(list, entry.id, setId),
+      session.exercises,
+    );
     await saveExerciseList(sql, session, exercises, account.now());
   });
 }

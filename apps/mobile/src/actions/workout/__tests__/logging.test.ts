@@ -260,6 +260,14 @@ describe('exercises', () => {
     expect(await order()).toEqual([SQUAT, 'plank', BENCH]);
   });
 
+  test('Add set on a one-sided hold adds a set for each side', async () => {
+    await startPlanned(account);
+    await workout.addExercises(account, ['side-plank']);
+    const { id, sets } = await exerciseAt(account, 3);
+    await workout.addSet(account, id);
+    expect((await exerciseAt(account, 3)).sets).toHaveLength(sets.length + 2);
+  });
+
   test('a swap to a one-sided hold leaves a set for each side', async () => {
     const { id: sessionExerciseId, setIds } = (await startPlanned(account)).plank;
     await workout.tickSet(account, setIds[0]);
