@@ -1,4 +1,5 @@
 import { themes } from '@tokkun/content';
+import { HOUR } from '@tokkun/rules';
 import { shareAsync } from 'expo-sharing';
 
 import { installApp, type App } from './support';
@@ -130,6 +131,19 @@ describe('a new week', () => {
     await app.setNow('2026-06-08T00:05');
     await logger.restartAndResume();
     await logger.finishWorkout();
+    await leaveResults();
+    expect(app.getRouteName()).toBe('NewWeek');
+  });
+
+  test('follows the Results of a workout that finished itself while the app was closed', async () => {
+    await launch('subscribed');
+    const logger = new Logger(app);
+    await logger.startEmptyWorkout();
+    await (await logger.addExercise('Push-up')).logSet(1, { Reps: 10 });
+    await app.stop();
+    await app.advanceClock(7 * 24 * HOUR);
+    await app.start();
+    expect(app.getRouteName()).toBe('Results');
     await leaveResults();
     expect(app.getRouteName()).toBe('NewWeek');
   });

@@ -1,8 +1,11 @@
+import { MINUTE } from '@tokkun/rules';
+
 import { launchApp } from './support';
 import { logPushUps, openBattles } from './support/game';
 
 const TUESDAY = '2026-06-02T09:00';
 const SUNDAY = '2026-06-07T09:00';
+const NEW_SCENE = /^New · Case file \(chapter\) 2/;
 const FINISHER = /^Chest cool-down.*Optional finisher · 6 min/;
 
 test('Home gives the workout’s damage, and what wins the week', async () => {
@@ -50,5 +53,34 @@ describe('the finisher on Results', () => {
     const app = await finishPushUps();
     await app.press('Skip the finisher');
     expect(app.has('button', FINISHER)).toBe(false);
+  });
+
+  test('gives way to the new scene when skipped', async () => {
+    const app = await finishPushUps();
+    expect(app.has('button', NEW_SCENE)).toBe(false);
+    await app.press('Skip the finisher');
+    expect(app.has('button', NEW_SCENE)).toBe(true);
+  });
+
+  test('is followed by the new scene on its own Results', async () => {
+    const app = await finishPushUps();
+    await app.press(FINISHER);
+    await app.press('Start now');
+    await app.advanceClock(MINUTE);
+    await app.press('More options');
+    await app.press(/^Finish now/);
+    await app.sheet.press('Finish');
+    expect(app.getText()).toContain('Easy session · Chest cool-down');
+    expect(app.has('button', NEW_SCENE)).toBe(true);
+  });
+
+  test('is offered again after the scene was seen first', async () => {
+    const app = await finishPushUps();
+    await app.press('See the new scene first');
+    expect(app.has('button', FINISHER)).toBe(false);
+    await app.press(NEW_SCENE);
+    await app.press('Skip');
+    await app.goBack();
+    expect(app.has('button', FINISHER)).toBe(true);
   });
 });

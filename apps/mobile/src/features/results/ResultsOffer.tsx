@@ -1,12 +1,9 @@
 import type { ComponentType, ReactNode } from 'react';
 
 import type { SessionResult } from '../../actions/workout';
-import { readScene } from '../../queries/game/readScene';
-import { useRead } from '../data';
 import { RoutineUpdateOffer } from '../routines/RoutineUpdateOffer';
 import { SaveAsRoutineButton } from '../routines/SaveAsRoutineButton';
-import { UnlockedScene } from '../story/UnlockedScene';
-import { FinisherOffer } from '../weekPlan/FinisherOffer';
+import { FinisherOrSceneOffer } from './FinisherOrSceneOffer';
 
 interface OfferProps {
   result: SessionResult;
@@ -17,8 +14,7 @@ interface OfferProps {
 /** Highest priority first. */
 const OFFER_SOURCES: readonly ComponentType<OfferProps>[] = [
   RoutineOffer,
-  FinisherOffer,
-  SceneOffer,
+  FinisherOrSceneOffer,
   SaveRoutineOffer,
 ];
 
@@ -36,14 +32,4 @@ function RoutineOffer({ result, fallback }: OfferProps): ReactNode {
 
 function SaveRoutineOffer({ result, fallback }: OfferProps): ReactNode {
   return result.kind === 'free' ? <SaveAsRoutineButton sessionId={result.sessionId} /> : fallback;
-}
-
-function SceneOffer({ result, fallback }: OfferProps): ReactNode {
-  const sceneId = result.game.unlockedSceneId;
-  return sceneId ? <UnseenScene sceneId={sceneId} fallback={fallback} /> : fallback;
-}
-
-function UnseenScene({ sceneId, fallback }: { sceneId: string; fallback: ReactNode }): ReactNode {
-  const { data: view, isPending } = useRead(readScene, sceneId);
-  return isPending || view?.scene.status === 'new' ? <UnlockedScene sceneId={sceneId} /> : fallback;
 }

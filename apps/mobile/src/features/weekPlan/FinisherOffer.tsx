@@ -10,23 +10,26 @@ interface FinisherOfferProps {
   result: SessionResult;
   /** Shown when there is no finisher to offer, and once it is declined. */
   fallback?: ReactNode;
+  /** Shown at the foot of the offer. */
+  children?: ReactNode;
 }
 
 /** Offers a cool-down for the muscles that `result` trained. It reads its own data. */
-export function FinisherOffer({ result, fallback }: FinisherOfferProps): ReactNode {
+export function FinisherOffer({ result, fallback, children }: FinisherOfferProps): ReactNode {
   const isSubscribed = useAccess() === 'active';
   const [isDeclined, setIsDeclined] = useState(false);
   const { data: finisher, isPending } = useRead(readFinisherOffer, result.sessionId);
   if (isPending) return null;
   if (!finisher || !isSubscribed || isDeclined) return fallback;
   return (
-    <Card tone="accent" padding="md">
+    <Card tone="accent" gap="xs" padding="md">
       <Row gap="xs">
         <Stack grow>
           <ExtraRow session={finisher} isBossDefeated={result.game.fight.hp === 0} />
         </Stack>
         <IconButton icon="close" label="Skip the finisher" onPress={() => setIsDeclined(true)} />
       </Row>
+      {children}
     </Card>
   );
 }
