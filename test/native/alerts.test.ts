@@ -131,7 +131,6 @@ describe('the training reminder', () => {
     const app = await launchApp('subscribed');
     await logWorkout(app, SQUAT, [{ Reps: 5 }]);
     await app.restart();
-    await app.press(/^Claim \d+ XP/);
     await app.press(TRAINING_OFFER);
     return app;
   }

@@ -7,13 +7,14 @@ import { ConfirmEmailPrompt } from './ConfirmEmailPrompt';
 import { GracePrompt } from './GracePrompt';
 import { HeroPrompt } from './HeroPrompt';
 import type { PromptProps } from './PromptCard';
-import { ReminderPrompt } from './ReminderPrompt';
+import { PostWorkoutReminderPrompt, ReminderPrompt } from './ReminderPrompt';
 import { RewardsPrompt } from './RewardsPrompt';
 
 /** Highest priority first. A source is mounted only if all those before it have nothing to show. */
 const PROMPT_SOURCES: readonly ComponentType<PromptProps>[] = [
   AccessPrompt,
   GracePrompt,
+  PostWorkoutReminderPrompt,
   RewardsPrompt,
   ShortWorkoutPrompt,
   MakeUpPrompt,

@@ -33,3 +33,8 @@ export function ReminderPrompt({ home, fallback }: PromptProps): ReactNode {
     </>
   );
 }
+
+/** Puts the offer first once today's training is done, since other prompts may never run out. */
+export function PostWorkoutReminderPrompt(props: PromptProps): ReactNode {
+  return props.home.today.trained ? <ReminderPrompt {...props} /> : props.fallback;
+}
