@@ -1,13 +1,18 @@
 import { expect, test } from '../support';
 import { Game } from '../support/game';
 
+/** What a phone's status bar (47) and home bar (34, less the tab bar's own 6) take from Home. */
+const INSETS_HEIGHT = 75;
+
 test('tour: the week that wins the fight', async ({ app, inspect }) => {
   const game = new Game(app);
   async function inspectHome(name: string) {
     await inspect(name);
     const bossHp = (await app.text(/\d+ HP/).boundingBox())!;
     const tabBar = (await app.tab('Home').boundingBox())!;
-    expect(bossHp.y + bossHp.height, 'the boss is above the tab bar').toBeLessThan(tabBar.y);
+    expect(bossHp.y + bossHp.height, 'the boss is above the tab bar').toBeLessThan(
+      tabBar.y - INSETS_HEIGHT,
+    );
   }
 
   await app.open('subscribed');

@@ -6,38 +6,46 @@ import { StyleSheet } from 'react-native';
 import type { NextWorkout, TodayView } from '../../queries/game/todayView';
 import { colors, space } from '../../theme/tokens';
 import { useTerms } from '../../theme/useTerms';
-import { Button, Row, Stack, Text } from '../../ui';
+import { Icon, Row, Stack, Text, Touchable } from '../../ui';
 import { formatDate } from '../../utils/format';
 import { useAccess, useAccount, useCatalog } from '../data';
-import { ExtraRow } from '../weekPlan/ExtraRow';
+import { ExtraRow, QueuedExtras } from '../weekPlan/ExtraRow';
 import { OtherWorkouts } from './OtherWorkouts';
 import { StartButton } from './StartButton';
 
 /** Leads with light work, since more lifting is not what a day off is for. */
 export function DayOff({ today: { workout, extras } }: { today: TodayView }): ReactNode {
-  const navigation = useNavigation();
-  const { capitalTerm } = useTerms();
-  const locked = useAccess() === 'locked';
+  const [firstExtra, ...laterExtras] = extras;
   return (
-    <Stack gap="md" style={styles.options}>
+    <Stack gap="sm" style={styles.options}>
       <Row gap="xs">
-        <Stack gap="xs" grow>
-          {extras.map((session, index) => (
-            <ExtraRow key={index} session={session} />
-          ))}
-          {extras.length === 0 && (
-            <Button
-              label={capitalTerm('missions')}
-              icon={locked ? 'lock-closed' : 'leaf'}
-              small
-              onPress={() => navigation.navigate(locked ? 'Paywall' : 'Missions')}
-            />
-          )}
-        </Stack>
+        <Stack grow>{firstExtra ? <ExtraRow session={firstExtra} /> : <MissionsRow />}</Stack>
         <OtherWorkouts />
       </Row>
+      <QueuedExtras sessions={laterExtras} />
       {workout && <NextWorkoutRow workout={workout} />}
     </Stack>
+  );
+}
+
+function MissionsRow(): ReactNode {
+  const navigation = useNavigation();
+  const { capitalTerm } = useTerms();
+  const isLocked = useAccess() === 'locked';
+  return (
+    <Touchable
+      onPress={() => navigation.navigate(isLocked ? 'Paywall' : 'Missions')}
+      style={styles.missions}
+    >
+      <Text variant="figure" grow>
+        {capitalTerm('missions')}
+      </Text>
+      {isLocked ? (
+        <Icon name="lock-closed" tone="gold" />
+      ) : (
+        <Icon name="arrow-forward-circle" size={44} tone="accent" />
+      )}
+    </Touchable>
   );
 }
 
@@ -60,5 +68,6 @@ function NextWorkoutRow({ workout }: { workout: NextWorkout }): ReactNode {
 
 const styles = StyleSheet.create({
   options: { marginTop: space.xs },
-  next: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.control },
+  missions: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  next: { paddingTop: space.sm, borderTopWidth: 1, borderTopColor: colors.control },
 });

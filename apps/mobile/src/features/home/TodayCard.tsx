@@ -13,7 +13,7 @@ import { describePause, EndPauseButton } from '../calendar/PauseStatus';
 import { RescheduleButton } from '../calendar/RescheduleButton';
 import { StreakBadge } from '../character/StreakBadge';
 import { useAccess, useAccount, useCatalog } from '../data';
-import { QueuedExtraRow } from '../weekPlan/ExtraRow';
+import { QueuedExtras } from '../weekPlan/ExtraRow';
 import { describeOutlook } from '../weekPlan/weekPlanText';
 import { DayOff } from './DayOff';
 import { OtherWorkouts } from './OtherWorkouts';
@@ -31,7 +31,7 @@ export function TodayCard({ home }: { home: HomeView }): ReactNode {
   };
 
   return (
-    <Card tone="accent" gap="xs">
+    <Card tone="accent" gap="xs" padding="md">
       <Row gap="sm">
         <Text variant="label" role="heading" grow>
           {activeSession ? 'In progress' : headings[today.kind]}
@@ -94,9 +94,7 @@ function TrainingDay({ home, workout }: { home: HomeView; workout: NextWorkout }
         <StartButton source={{ kind: 'planned', routineId: workout.id }} grow />
         {!isLocked && <RescheduleButton name={workout.name} date={workout.date} />}
       </Row>
-      {extras.map((session, index) => (
-        <QueuedExtraRow key={index} session={session} />
-      ))}
+      <QueuedExtras sessions={extras} />
     </Stack>
   );
 }

@@ -2,8 +2,8 @@ import type { ListedSession } from '@tokkun/rules';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { space } from '../../theme/tokens';
-import { Icon, Row, Stack, Text, Touchable } from '../../ui';
+import { fonts, space } from '../../theme/tokens';
+import { Icon, Stack, Text, Touchable } from '../../ui';
 import { useAccess } from '../data';
 import { useStartSession } from '../home/useStartSession';
 import { describeListedSession } from './weekPlanText';
@@ -36,19 +36,24 @@ export function ExtraRow({ session, isBossDefeated }: ExtraRowProps): ReactNode 
   );
 }
 
-/** An extra that follows a workout which is still due, and so is not started from here. */
-export function QueuedExtraRow({ session }: { session: ListedSession }): ReactNode {
+/** Extras that follow a session which is still due. One line each keeps Home's boss in view. */
+export function QueuedExtras({ sessions }: { sessions: readonly ListedSession[] }): ReactNode {
+  if (sessions.length === 0) return null;
   return (
-    <Row accessible gap="sm">
-      <Icon name="leaf-outline" tone="accent" />
-      <Stack grow>
-        <Text variant="strong">Then: {session.name}</Text>
-        <Text variant="caption">{describeListedSession(session)}</Text>
-      </Stack>
-    </Row>
+    <Stack gap="xs">
+      {sessions.map(({ name, minutes, damage }, index) => (
+        <Text key={index} variant="caption">
+          <Text variant="caption" tone="text" style={styles.name}>
+            Then: {name}
+          </Text>{' '}
+          (optional) · {minutes} min · {damage} damage
+        </Text>
+      ))}
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  name: { fontFamily: fonts.strong },
 });
