@@ -8,7 +8,7 @@ import { useLogger } from '../logger/useLogger';
 import { interruptCountdown } from './interruptCountdown';
 import type { Step } from './playerState';
 import { useFeedback } from './useFeedback';
-import { useIsCompact } from './useIsCompact';
+import { FIXED_TEXT_MAX_SCALE, useIsCompact } from './useIsCompact';
 
 interface ActionRowProps {
   step: Step;
@@ -36,7 +36,7 @@ export function ActionRow({ step, isAdjustable, onShowRows }: ActionRowProps): R
         variant={isCompact ? 'caption' : 'strong'}
         tone="text"
         center
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={FIXED_TEXT_MAX_SCALE}
       >
         {label}
       </Text>

@@ -7,7 +7,7 @@ import { useLogger } from '../logger/useLogger';
 import { interruptCountdown } from './interruptCountdown';
 import type { PlayerState } from './playerState';
 import { SquareButton } from './SquareButton';
-import { useIsCompact } from './useIsCompact';
+import { FIXED_TEXT_MAX_SCALE, useIsCompact } from './useIsCompact';
 import { formatNextLine } from './wording';
 
 export interface ControlsProps {
@@ -53,7 +53,12 @@ export function ControlPanel({
       </Card>
       {actions}
       {!isResting && (
-        <Text variant={isCompact ? 'caption' : 'body'} tone="muted" center>
+        <Text
+          variant={isCompact ? 'caption' : 'body'}
+          tone="muted"
+          center
+          maxFontSizeMultiplier={FIXED_TEXT_MAX_SCALE}
+        >
           {formatNextLine(state)}
         </Text>
       )}

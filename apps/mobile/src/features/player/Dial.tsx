@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { fonts } from '../../theme/tokens';
 import type { Tone } from '../../theme/useTone';
 import { Row, Stack, Text } from '../../ui';
-import { useIsCompact } from './useIsCompact';
+import { FIXED_TEXT_MAX_SCALE, useIsCompact } from './useIsCompact';
 
 interface DialProps {
   value: string;
@@ -32,7 +32,7 @@ export function Dial({ value, caption, tone, role, isSmall, left, right }: DialP
           {value}
         </Text>
         {typeof caption === 'string' ? (
-          <Text variant="caption" center>
+          <Text variant="caption" center maxFontSizeMultiplier={FIXED_TEXT_MAX_SCALE}>
             {caption}
           </Text>
         ) : (

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Row, Stack, Text } from '../../ui';
 import { useUnit } from '../data';
 import type { PlayerState } from './playerState';
-import { useIsCompact } from './useIsCompact';
+import { FIXED_TEXT_MAX_SCALE, useIsCompact } from './useIsCompact';
 import { formatPosition, formatStepTarget } from './wording';
 
 /** Never scrolls or truncates, so the name and the side are always in view. */
@@ -14,7 +14,7 @@ export function StepHeading({ state: { step, phase } }: { state: PlayerState }):
 
   return (
     <Stack>
-      <Text variant="label" tone="accent">
+      <Text variant="label" tone="accent" maxFontSizeMultiplier={FIXED_TEXT_MAX_SCALE}>
         {formatPosition(step)}
       </Text>
       <Row gap="sm">
@@ -22,18 +22,22 @@ export function StepHeading({ state: { step, phase } }: { state: PlayerState }):
           grow
           role="heading"
           variant={isCompact ? 'heading' : 'title'}
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={FIXED_TEXT_MAX_SCALE}
         >
           {step.exercise.name}
         </Text>
         {step.side && (
-          <Text variant={isCompact ? 'figure' : 'heading'} tone="gold" maxFontSizeMultiplier={1.2}>
+          <Text
+            variant={isCompact ? 'figure' : 'heading'}
+            tone="gold"
+            maxFontSizeMultiplier={FIXED_TEXT_MAX_SCALE}
+          >
             {upperFirst(step.side)} side
           </Text>
         )}
       </Row>
       {phase.name === 'rest' && (
-        <Text variant="figure" tone="gold">
+        <Text variant="figure" tone="gold" maxFontSizeMultiplier={FIXED_TEXT_MAX_SCALE}>
           Up next{target && `: ${target}`}
         </Text>
       )}
