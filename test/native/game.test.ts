@@ -39,7 +39,7 @@ test('after a lapse the game can be read, but Start and Claim open the Paywall',
   expect(app.getRouteName()).toBe('Paywall');
   await app.press('Close');
   await openBattles(app, 'story');
-  await app.press(/^Case file 1 /);
+  await app.press(/^Case file \(chapter\) 1 /);
   expect(app.getText()).toContain('You were the only one who rang.');
   await app.goBack();
   expect(await readXpOnHome(app)).toBe(expectedXp);

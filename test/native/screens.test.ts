@@ -1,7 +1,6 @@
 import { themes } from '@tokkun/content';
 import { stackScreens } from '@tokkun/mobile/src/navigation/AppStack';
-import { PLAIN_WORDS } from '@tokkun/mobile/src/utils/terms';
-import compact from 'lodash/compact';
+import { formatTerm, PLAIN_WORDS } from '@tokkun/mobile/src/utils/terms';
 import escapeRegExp from 'lodash/escapeRegExp';
 import { View } from 'react-native';
 
@@ -110,8 +109,8 @@ test('a render error shows the recovery screen, and trying again carries on', as
 
 describe('each world uses only its own terms and the plain words', () => {
   /** What i18next shows for a term that it does not have. */
-  const UNTRANSLATED = /\b(missions?|chapter|restDay|battles)\b/i;
-  const PLAIN_WORD_PATTERN = new RegExp(compact(Object.values(PLAIN_WORDS)).join('|'), 'gi');
+  const UNTRANSLATED = /\b(missions?|restDay)\b/i;
+  const PLAIN_WORD_PATTERN = new RegExp(Object.values(PLAIN_WORDS).join('|'), 'gi');
 
   const sortLongestFirst = (texts: string[]) => texts.sort((a, b) => b.length - a.length);
   const collectStrings = (value: unknown): string[] =>
@@ -166,7 +165,7 @@ describe('each world uses only its own terms and the plain words', () => {
     expectOwnTerms(`Change world ${world.name}`);
     await app.selectTab('Home');
     await logPushUps(app, 1, 1);
-    expectOwnTerms(`${terms.chapter} 1 complete`);
+    expectOwnTerms(`${formatTerm('chapter', terms.chapter)} 1 complete`);
     await app.press('Done');
     expectOwnTerms(`Today’s ${terms.workout} (workout)`);
     await openBattles(app, 'boss');
@@ -175,6 +174,6 @@ describe('each world uses only its own terms and the plain words', () => {
     await openBattles(app, 'quests');
     expectOwnTerms(`${terms.quests} Quests`);
     await openBattles(app, 'story');
-    expectOwnTerms(`${terms.chapter} 2 New`);
+    expectOwnTerms(`${formatTerm('chapter', terms.chapter)} 2 New`);
   });
 });

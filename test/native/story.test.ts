@@ -69,7 +69,7 @@ describe('Results of the first workout', () => {
   });
 
   test('offers chapter 2', async () => {
-    await app.press(/^New · Case file 2/);
+    await app.press(/^New · Case file \(chapter\) 2/);
     expect(app.getText()).toContain(chapters[1].script[0].text);
   });
 

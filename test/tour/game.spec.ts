@@ -7,7 +7,7 @@ test('tour: a new trainee’s game', async ({ app, page, inspect }) => {
   await expect(app.button('Start')).toBeVisible();
   await inspect('home');
   await game.open('story');
-  await app.tap(/^Case file 1/);
+  await app.tap(/^Case file \(chapter\) 1/);
   await expect(game.heading('Objective')).toBeVisible();
   await inspect('chapter');
   await app.tap('Back');

@@ -20,7 +20,7 @@ const OPEN_TO_ALL = ['Home', 'Profile'];
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { accent } = usePalette();
-  const { capitalTerm } = useTerms();
+  const { splitTerm } = useTerms();
   const neverSubscribed = useAccess() === 'locked';
 
   return (
@@ -33,7 +33,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         const selected = index === state.index;
         const locked = neverSubscribed && !OPEN_TO_ALL.includes(name);
         const icon = ICONS[name as keyof TabParams];
-        const label = name === 'Battles' ? capitalTerm('battles') : name;
+        const { label, caption } =
+          name === 'Battles' ? splitTerm('battles') : { label: name, caption: undefined };
         const tone = selected ? 'accent' : 'muted';
         return (
           <Touchable
@@ -41,6 +42,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             role="tab"
             aria-selected={selected}
             aria-label={locked ? `${label}, locked` : label}
+            accessibilityHint={caption}
             onPress={() => navigation.navigate(locked ? 'Paywall' : name)}
             style={[styles.tab, selected && { backgroundColor: withAlpha(accent, 0.14) }]}
           >
@@ -56,10 +58,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               variant="caption"
               tone={tone}
               maxFontSizeMultiplier={1.1}
-              numberOfLines={1}
-              style={styles.label}
+              numberOfLines={caption ? 2 : 1}
+              style={[styles.label, caption ? styles.twoLineLabel : null]}
             >
-              {label}
+              {caption ? `${label}\n(${caption.toLowerCase()})` : label}
             </Text>
           </Touchable>
         );
@@ -84,5 +86,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
   },
   label: { fontFamily: fonts.strong, fontSize: 11 },
+  // The margins keep two lines from making the bar taller.
+  twoLineLabel: { lineHeight: 13, marginTop: -3, marginBottom: -7 },
   lock: { position: 'absolute', top: -3, right: -11 },
 });

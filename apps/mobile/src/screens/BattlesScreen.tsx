@@ -19,7 +19,7 @@ const SECTIONS = ['boss', 'quests', 'story'] as const;
 const PAGES = { boss: BossPage, quests: QuestsPage, story: StoryPage };
 
 export function BattlesScreen({ navigation, route }: TabProps<'Battles'>): ReactNode {
-  const { capitalTerm, splitTerm } = useTerms();
+  const { splitTerm } = useTerms();
   const section = route.params?.section ?? 'boss';
   const Page = PAGES[section];
   return (
@@ -27,7 +27,7 @@ export function BattlesScreen({ navigation, route }: TabProps<'Battles'>): React
       header={
         <View style={styles.header}>
           <Segmented
-            label={capitalTerm('battles')}
+            label={splitTerm('battles').label}
             options={SECTIONS.map((value) => ({ value, ...splitTerm(value) }))}
             value={section}
             onChange={(value) => navigation.setParams({ section: value })}

@@ -1,6 +1,5 @@
 import type { Term } from '@tokkun/contract';
 
-/** `chapter` always comes with its number, and `battles` only names a tab, so neither has one. */
 export const PLAIN_WORDS = {
   workout: 'workout',
   workouts: 'workouts',
@@ -11,16 +10,16 @@ export const PLAIN_WORDS = {
   mission: 'easy session',
   missions: 'easy sessions',
   story: 'story',
-  chapter: undefined,
+  chapter: 'chapter',
   streak: 'streak',
   restDay: 'rest day',
-  battles: undefined,
-} satisfies Record<Term, string | undefined>;
+  battles: 'battles',
+} satisfies Record<Term, string>;
 
 /** Undefined if `worldTerm` already contains the plain word. */
 export function findPlainWord(key: Term, worldTerm: string): string | undefined {
   const plainWord = PLAIN_WORDS[key];
-  return plainWord && !worldTerm.includes(plainWord) ? plainWord : undefined;
+  return worldTerm.includes(plainWord) ? undefined : plainWord;
 }
 
 /** "hunt (workout)", "duty streak" */
