@@ -76,14 +76,20 @@ test('tour: the grace period, and an account deleted elsewhere', async ({
 }) => {
   allowErrors();
   await app.open('subscribed', { offline: true });
-  await app.setNow('2026-11-29T09:00-05:00');
+  const { signIn } = JSON.parse(await page.evaluate(() => localStorage['sign-in']));
+  await page.evaluate((key) => {
+    const expiresAt = '2026-05-31T16:00:00Z';
+    localStorage[key] = JSON.stringify({ ...JSON.parse(localStorage[key]), expiresAt });
+  }, `entitlement.${signIn.user.id}`);
+  await page.reload();
   await expect(app.text('Go online to keep training')).toBeVisible();
   await inspect('home-grace');
 
-  const { signIn } = JSON.parse(await page.evaluate(() => localStorage['sign-in']));
   const headers = { Authorization: `Bearer ${signIn.accessToken}` };
   await page.request.delete(`${app.apiUrl}/account`, { headers });
+  await app.expireSubscription();
   await app.setControls({ offline: false });
   await expect(app.button('Back up')).toBeVisible();
+  expect(await app.text('That did not work').count()).toBe(0);
   await inspect('welcome-deleted');
 });
