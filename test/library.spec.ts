@@ -97,10 +97,7 @@ test('acceptance 8: offline, a session is saved and the video shows its placehol
   app,
   page,
   context,
-  allowErrors,
 }) => {
-  // A phone carries the posters in its bundle, but a browser fetches them.
-  allowErrors(/INTERNET_DISCONNECTED.*\/posters\//);
   const library = new Library(app);
   const logger = new Logger(app);
   const openDemo = () =>
@@ -115,6 +112,10 @@ test('acceptance 8: offline, a session is saved and the video shows its placehol
   await expect(library.video).toHaveAttribute('src', /sample/);
   await app.tap('Close');
 
+  // A phone carries its images and sounds in the bundle, so they stay available offline.
+  await page.route('**/assets/**', async (route) =>
+    route.fulfill({ response: await route.fetch() }),
+  );
   await context.setOffline(true);
   await openDemo();
   await expect(app.text('You’re offline')).toBeVisible();
@@ -131,6 +132,7 @@ test('acceptance 8: offline, a session is saved and the video shows its placehol
   await library.show('Push-up');
   await expect(app.text('You’re offline')).toBeVisible();
   await context.setOffline(false);
+  await page.unrouteAll({ behavior: 'wait' });
   await library.expectPlaying();
 
   await page.reload();
