@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
   },
   label: { fontFamily: fonts.strong, fontSize: 11 },
   // The margins keep two lines from making the bar taller.
-  twoLineLabel: { lineHeight: 13, marginTop: -3, marginBottom: -7 },
+  twoLineLabel: { lineHeight: 12, marginTop: -3, marginBottom: -5, textAlign: 'center' },
   lock: { position: 'absolute', top: -3, right: -11 },
 });
