@@ -69,6 +69,22 @@ export default defineConfig(
     },
   },
   {
+    files: ['tools/art/{parts,worlds}/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: String.raw`^\.\./\.\./[^.]|/worlds/`,
+              message: "A world's parts are private to it. Move a shared part to tools/art/parts.",
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
     files: ['**/*.{js,cjs}'],
     languageOptions: {
       sourceType: 'commonjs',

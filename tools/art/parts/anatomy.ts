@@ -11,8 +11,9 @@ import {
   type Segment,
 } from '@tokkun/art';
 
-import { BONE, drawForm, drawForms, drawLines, type Material } from './form';
-import { listSpikes } from './geometry';
+import { BONE, drawForm, drawForms, type Material } from './form';
+import { listSpikes } from './outlines';
+import { drawLines } from './taperedLines';
 
 const OPEN_HAND =
   'M-22 14L-26-12Q-52-20-78-40Q-88-62-102-80L-88-91Q-76-72-62-60Q-50-52-42-56L-47-80Q-53-104-68-124Q-62-146-63-166L-47-167Q-48-146-44-129Q-36-104-23-91Q-19-118-24-144Q-13-164-9-187L7-183Q0-162 1-141Q-1-114 6-92Q18-114 23-139Q37-152 46-169L59-160Q48-144 45-127Q34-104 32-83Q48-92 59-108Q75-112 88-121L95-108Q80-100 72-88Q56-74 47-56Q43-24 24-8L22 14Z';

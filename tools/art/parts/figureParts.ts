@@ -15,7 +15,7 @@ import {
 } from '@tokkun/art';
 
 /** A piece that is shaded from its outline. Its details and `pattern` are clipped to it. */
-export interface ShadedPiece extends Piece {
+interface ShadedPiece extends Piece {
   /** The width of the shadow on the lower right. */
   depth: number;
   color?: string;

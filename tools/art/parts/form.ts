@@ -3,7 +3,6 @@ import {
   createLinearGradient,
   createTones,
   fillPath,
-  INK,
   mixColors,
   outlinePath,
   shadePath,
@@ -12,13 +11,14 @@ import {
   type Tones,
 } from '@tokkun/art';
 
-import { createTaperedLines } from './geometry';
+import { createLimb, createLimbs } from './spines';
+import { drawLines } from './taperedLines';
 
 export interface Material extends Tones {
   rim?: string;
 }
 
-export interface FormDetails {
+interface FormDetails {
   /** Outlines to fill with the material's deep tone. */
   shadows?: string;
   /** Outlines to fill with the material's light tone. */
@@ -38,24 +38,6 @@ export function createMaterial(base: string, rim?: string): Material {
 export const BONE = createMaterial('#F8F0DE');
 export const BRASS = createMaterial('#F0B83E', '#FFF0B0');
 export const STEEL = createMaterial('#BCCBE2', '#F2FBFF');
-
-export function drawLines(curves: string, width = 4, color = INK, opacity?: number): Drawing {
-  return fillPath(createTaperedLines(curves, width), color, opacity);
-}
-
-export function drawAt(
-  x: number,
-  y: number,
-  angle: number,
-  scale: number,
-  drawing: Drawing,
-): Drawing {
-  return applyTransform(`translate(${x} ${y}) rotate(${angle}) scale(${scale})`, drawing);
-}
-
-export function flipHorizontally(drawing: Drawing): Drawing {
-  return applyTransform('scale(-1 1)', drawing);
-}
 
 /** A cel-shaded mass with a cast shadow. Its line is painted first, so clockwise subpaths merge. */
 export function drawForm(
@@ -94,4 +76,24 @@ export function drawForm(
 
 export function drawForms(paths: string[], material: Material, depth = 4): Drawing {
   return paths.map((path) => drawForm(path, material, depth));
+}
+
+/** For pale and yellow bases, which the default violet shadow would turn gray. */
+export function createTintedMaterial(base: string, shadow: string, rim?: string): Material {
+  return { ...createMaterial(base, rim), shadow, deep: mixColors(shadow, '#401868', 0.35) };
+}
+
+/** A separate form for each of `spines`, such as curled fingers or locks of hair. */
+export function drawLimbs(spines: string[], material: Material, depth = 7): Drawing {
+  return drawForms(spines.map(createLimb), material, depth);
+}
+
+/** Merges the limbs of `spines` into one form, such as a palm and its fingers. */
+export function drawJoinedLimbs(
+  spines: string[],
+  material: Material,
+  depth = 6,
+  details: FormDetails = {},
+): Drawing {
+  return drawForm(createLimbs(...spines), material, depth, details);
 }

@@ -17,8 +17,9 @@ import {
   type Point,
 } from '@tokkun/art';
 
-import { getWristPosition } from './figureHands';
+import { getWristPosition } from './castHands';
 import { createClothTones, drawFigureParts, type FigurePart } from './figureParts';
+import { getDirection, getDistance } from './geometry';
 
 export interface ArmStyle {
   color: string;
@@ -46,7 +47,7 @@ export interface ArmPose {
   forearmParts?: FigurePart[];
 }
 
-export interface Arm extends ArmStyle, ArmPose {
+interface Arm extends ArmStyle, ArmPose {
   shoulder: Point;
   isNear: boolean;
   skinColor: string;
@@ -74,14 +75,6 @@ const CUFF = {
 };
 const CUFF_LENGTH = 24;
 const WRIST_WIDTH = 44;
-
-function getDirection([startX, startY]: Point, [endX, endY]: Point): number {
-  return (Math.atan2(endY - startY, endX - startX) * 180) / Math.PI;
-}
-
-function getDistance([startX, startY]: Point, [endX, endY]: Point): number {
-  return Math.hypot(endX - startX, endY - startY);
-}
 
 /** 1 if `target` is clockwise from `direction`, and otherwise -1. Both are in degrees. */
 function getTurnSign(direction: number, target: number): number {

@@ -10,13 +10,12 @@ import {
   type Point,
 } from '@tokkun/art';
 
-import { drawAt } from './form';
-
-export type Interval = readonly [min: number, max: number];
+import type { Interval } from './geometry';
+import { drawAt } from './placement';
 
 /** One-point perspective. At a depth of 1, x and y are canvas offsets from the vanishing point. */
 export interface Camera {
-  project(x: number, y: number, depth: number): Point;
+  projectPoint(x: number, y: number, depth: number): Point;
   /** Places `drawing` upright, facing the camera. */
   drawUpright(x: number, y: number, depth: number, drawing: Drawing): Drawing;
   createWall(x: number, heights: Interval, depths: Interval): string;
@@ -25,26 +24,26 @@ export interface Camera {
 }
 
 export function createCamera(vanishingX: number, vanishingY: number): Camera {
-  const project: Camera['project'] = (x, y, depth) => [
+  const projectPoint: Camera['projectPoint'] = (x, y, depth) => [
     vanishingX + x / depth,
     vanishingY + y / depth,
   ];
   const createWall: Camera['createWall'] = (x, [top, bottom], [near, far]) =>
     createPolygon([
-      project(x, top, near),
-      project(x, top, far),
-      project(x, bottom, far),
-      project(x, bottom, near),
+      projectPoint(x, top, near),
+      projectPoint(x, top, far),
+      projectPoint(x, bottom, far),
+      projectPoint(x, bottom, near),
     ]);
   const createFloor: Camera['createFloor'] = (y, [left, right], [near, far]) =>
     createPolygon([
-      project(left, y, near),
-      project(left, y, far),
-      project(right, y, far),
-      project(right, y, near),
+      projectPoint(left, y, near),
+      projectPoint(left, y, far),
+      projectPoint(right, y, far),
+      projectPoint(right, y, near),
     ]);
   const drawUpright: Camera['drawUpright'] = (x, y, depth, drawing) =>
-    drawAt(...project(x, y, depth), 0, 1 / depth, drawing);
+    drawAt(...projectPoint(x, y, depth), 0, 1 / depth, drawing);
   const drawBox: Camera['drawBox'] = ([left, right], [top, bottom], depths, color) => {
     const { base, shadow, deep, light } = createTones(color);
     const front = createLinearGradient([
@@ -64,5 +63,5 @@ export function createCamera(vanishingX: number, vanishingY: number): Camera {
       ),
     ];
   };
-  return { project, drawUpright, createWall, createFloor, drawBox };
+  return { projectPoint, drawUpright, createWall, createFloor, drawBox };
 }

@@ -16,11 +16,15 @@ import {
 import range from 'lodash/range';
 import times from 'lodash/times';
 
-import { drawFlare } from '../../../parts/effects';
-import { createMaterial, drawAt, drawForm } from '../../../parts/form';
-import { sampleCurve } from '../../../parts/geometry';
+import { drawLadder } from '../../../parts/buildings';
+import { sampleCurve } from '../../../parts/curves';
+import { createMaterial, drawForm } from '../../../parts/form';
+import { drawFlare } from '../../../parts/glows';
+import { drawBand } from '../../../parts/gradients';
+import { drawVignette } from '../../../parts/haze';
 import { createCamera } from '../../../parts/perspective';
-import { drawBand, drawLadder, drawReflection, drawVignette } from '../../../parts/scenery';
+import { drawAt } from '../../../parts/placement';
+import { drawReflection } from '../../../parts/weather';
 import { createRandom } from '../../../random';
 import { drawPaving } from '../parts/architecture';
 import { drawSlip } from '../parts/streetProps';

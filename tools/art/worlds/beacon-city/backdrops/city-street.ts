@@ -14,18 +14,18 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawFlare, drawNeon, drawSparks } from '../../../parts/effects';
-import { createMaterial, drawAt, drawForm, drawForms, drawLines } from '../../../parts/form';
-import { sampleCurve } from '../../../parts/geometry';
-import { createCamera, type Interval } from '../../../parts/perspective';
-import {
-  drawBand,
-  drawCloud,
-  drawHaze,
-  drawReflection,
-  drawVignette,
-} from '../../../parts/scenery';
-import { drawSkyline } from '../../riftfall/parts/props';
+import { drawSkyline } from '../../../parts/buildings';
+import { sampleCurve } from '../../../parts/curves';
+import { createMaterial, drawForm, drawForms } from '../../../parts/form';
+import type { Interval } from '../../../parts/geometry';
+import { drawFlare, drawNeon } from '../../../parts/glows';
+import { drawBand } from '../../../parts/gradients';
+import { drawHaze, drawVignette } from '../../../parts/haze';
+import { createCamera } from '../../../parts/perspective';
+import { drawAt } from '../../../parts/placement';
+import { drawSparks } from '../../../parts/sparks';
+import { drawLines } from '../../../parts/taperedLines';
+import { drawCloud, drawReflection } from '../../../parts/weather';
 import { drawBeaconLight, drawBeaconTower, drawFacade, drawPaving } from '../parts/architecture';
 import { drawPayphone } from '../parts/streetProps';
 
@@ -111,12 +111,12 @@ function drawMattressShop(): Drawing {
   const awning = range(1.2, 2.05, 0.085).map((depth, index) =>
     fillPath(
       createPolygon([
-        CAMERA.project(-500, 10, depth),
-        CAMERA.project(-500, 10, depth + 0.085),
-        CAMERA.project(-430, 80, depth + 0.085),
-        CAMERA.project(-430, 104, depth + 0.085),
-        CAMERA.project(-430, 104, depth),
-        CAMERA.project(-430, 80, depth),
+        CAMERA.projectPoint(-500, 10, depth),
+        CAMERA.projectPoint(-500, 10, depth + 0.085),
+        CAMERA.projectPoint(-430, 80, depth + 0.085),
+        CAMERA.projectPoint(-430, 104, depth + 0.085),
+        CAMERA.projectPoint(-430, 104, depth),
+        CAMERA.projectPoint(-430, 80, depth),
       ]),
       index % 2 ? '#FFE0D8' : '#D84878',
     ),

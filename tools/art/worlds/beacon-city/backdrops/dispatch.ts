@@ -16,19 +16,16 @@ import {
 import range from 'lodash/range';
 import times from 'lodash/times';
 
-import { drawSparks } from '../../../parts/effects';
-import { BRASS, createMaterial, drawAt, drawForm, drawForms, STEEL } from '../../../parts/form';
+import { drawRays } from '../../../parts/beams';
+import { drawSkyline } from '../../../parts/buildings';
+import { BRASS, createMaterial, drawForm, drawForms, STEEL } from '../../../parts/form';
+import { drawBand } from '../../../parts/gradients';
+import { drawHaze, drawVignette } from '../../../parts/haze';
 import { createCamera } from '../../../parts/perspective';
-import {
-  drawBand,
-  drawCloud,
-  drawHaze,
-  drawRays,
-  drawReflection,
-  drawVignette,
-} from '../../../parts/scenery';
+import { drawAt } from '../../../parts/placement';
+import { drawSparks } from '../../../parts/sparks';
+import { drawCloud, drawReflection } from '../../../parts/weather';
 import { createRandom } from '../../../random';
-import { drawSkyline } from '../../riftfall/parts/props';
 import { drawBeaconLight, drawBeaconTower, drawPaving } from '../parts/architecture';
 import { drawSlip } from '../parts/streetProps';
 

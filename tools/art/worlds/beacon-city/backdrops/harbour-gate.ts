@@ -16,27 +16,17 @@ import {
 import range from 'lodash/range';
 import times from 'lodash/times';
 
-import { drawFlare, drawLightning } from '../../../parts/effects';
-import {
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawForms,
-  drawLines,
-  type Material,
-} from '../../../parts/form';
-import { parseSpine } from '../../../parts/geometry';
+import { drawRays } from '../../../parts/beams';
+import { createMaterial, drawForm, drawForms, type Material } from '../../../parts/form';
+import { drawFlare } from '../../../parts/glows';
+import { drawBand } from '../../../parts/gradients';
+import { drawHaze, drawVignette } from '../../../parts/haze';
+import { drawLightning } from '../../../parts/lightning';
+import { parseSpine } from '../../../parts/parsing';
 import { createCamera } from '../../../parts/perspective';
-import {
-  drawBand,
-  drawCloud,
-  drawHaze,
-  drawRain,
-  drawRays,
-  drawReflection,
-  drawRipples,
-  drawVignette,
-} from '../../../parts/scenery';
+import { drawAt } from '../../../parts/placement';
+import { drawLines } from '../../../parts/taperedLines';
+import { drawCloud, drawRain, drawReflection, drawRipples } from '../../../parts/weather';
 import { createRandom } from '../../../random';
 import { drawPaving } from '../parts/architecture';
 
@@ -79,10 +69,10 @@ function drawGatePanel(near: number, index: number): Drawing {
   const braces = [-520, -240, 40]
     .map((y) =>
       createPolygon([
-        CAMERA.project(GATE_X, y, near),
-        CAMERA.project(GATE_X, y, far),
-        CAMERA.project(GATE_X, y + 280, near),
-        CAMERA.project(GATE_X, y + 280, far),
+        CAMERA.projectPoint(GATE_X, y, near),
+        CAMERA.projectPoint(GATE_X, y, far),
+        CAMERA.projectPoint(GATE_X, y + 280, near),
+        CAMERA.projectPoint(GATE_X, y + 280, far),
       ]),
     )
     .join('');
@@ -101,7 +91,7 @@ function drawGatePanel(near: number, index: number): Drawing {
     outlinePath(CAMERA.createWall(GATE_X, [-560, 380], [near, near + 0.045]), color, deep, 2),
     fillPath(
       range(-530, 360, 44)
-        .map((y) => createEllipse(...CAMERA.project(GATE_X, y, near + 0.022), 5 / near))
+        .map((y) => createEllipse(...CAMERA.projectPoint(GATE_X, y, near + 0.022), 5 / near))
         .join(''),
       light,
     ),

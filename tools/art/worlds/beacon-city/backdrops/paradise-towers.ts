@@ -14,13 +14,18 @@ import {
 import range from 'lodash/range';
 import times from 'lodash/times';
 
-import { drawFlare } from '../../../parts/effects';
-import { BRASS, createMaterial, drawAt, drawForm, drawForms, drawLines } from '../../../parts/form';
-import { createLimb } from '../../../parts/geometry';
+import { drawRays } from '../../../parts/beams';
+import { createWindows } from '../../../parts/buildings';
+import { BRASS, createMaterial, drawForm, drawForms } from '../../../parts/form';
+import { drawFlare } from '../../../parts/glows';
+import { drawBand } from '../../../parts/gradients';
+import { drawHaze } from '../../../parts/haze';
 import { createCamera } from '../../../parts/perspective';
-import { drawBand, drawCloud, drawHaze, drawRays, drawReflection } from '../../../parts/scenery';
+import { drawAt } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
+import { drawCloud, drawReflection } from '../../../parts/weather';
 import { createRandom } from '../../../random';
-import { createWindows } from '../../riftfall/parts/props';
 import { drawBeaconTower, drawPaving } from '../parts/architecture';
 import { drawSlip } from '../parts/streetProps';
 

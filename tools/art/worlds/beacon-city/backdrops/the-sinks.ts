@@ -16,18 +16,16 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { createMaterial, drawAt, drawForm, drawLines } from '../../../parts/form';
-import { createCamera, type Interval } from '../../../parts/perspective';
-import {
-  drawBand,
-  drawCloud,
-  drawHaze,
-  drawRays,
-  drawReflection,
-  drawRipples,
-  drawVignette,
-} from '../../../parts/scenery';
-import { drawSkyline } from '../../riftfall/parts/props';
+import { drawRays } from '../../../parts/beams';
+import { drawSkyline } from '../../../parts/buildings';
+import { createMaterial, drawForm } from '../../../parts/form';
+import type { Interval } from '../../../parts/geometry';
+import { drawBand } from '../../../parts/gradients';
+import { drawHaze, drawVignette } from '../../../parts/haze';
+import { createCamera } from '../../../parts/perspective';
+import { drawAt } from '../../../parts/placement';
+import { drawLines } from '../../../parts/taperedLines';
+import { drawCloud, drawReflection, drawRipples } from '../../../parts/weather';
 import { drawFacade } from '../parts/architecture';
 import { drawPayphone } from '../parts/streetProps';
 
@@ -90,10 +88,10 @@ function drawBoards(x: number, y: number, [near, far]: Interval, color: string):
   ].map(([start = 0, end = 0]) =>
     outlinePath(
       createPolygon([
-        CAMERA.project(x, y + start, near),
-        CAMERA.project(x, y + end, far),
-        CAMERA.project(x, y + end + 24, far),
-        CAMERA.project(x, y + start + 24, near),
+        CAMERA.projectPoint(x, y + start, near),
+        CAMERA.projectPoint(x, y + end, far),
+        CAMERA.projectPoint(x, y + end + 24, far),
+        CAMERA.projectPoint(x, y + start + 24, near),
       ]),
       color,
       NIGHT,

@@ -15,14 +15,13 @@ import {
   BONE,
   BRASS,
   createMaterial,
-  drawAt,
+  createTintedMaterial,
   drawForm,
   drawForms,
-  drawLines,
-  flipHorizontally,
   STEEL,
 } from '../../../parts/form';
-import { createTintedMaterial } from '../parts/materials';
+import { drawAt, flipHorizontally } from '../../../parts/placement';
+import { drawLines } from '../../../parts/taperedLines';
 import { drawBanknote, drawBubbles, drawWashingLine } from '../parts/moneyLaundry';
 import { drawGrin, drawVillainEye } from '../parts/villainFaces';
 import { drawPosedHand } from '../parts/villainHands';

@@ -13,9 +13,16 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawMist, drawShards } from '../../../parts/effects';
-import { BRASS, createMaterial, drawAt, drawForm, drawForms } from '../../../parts/form';
-import { createTintedMaterial } from '../parts/materials';
+import {
+  BRASS,
+  createMaterial,
+  createTintedMaterial,
+  drawForm,
+  drawForms,
+} from '../../../parts/form';
+import { drawMist } from '../../../parts/haze';
+import { drawShards } from '../../../parts/particles';
+import { drawAt } from '../../../parts/placement';
 import { drawHorns, drawRoar, drawShockWave } from '../parts/soundBlast';
 import { drawCitizen, drawTowerBlock } from '../parts/streetProps';
 import { drawShout, drawVillainEye } from '../parts/villainFaces';

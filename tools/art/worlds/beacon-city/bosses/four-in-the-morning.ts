@@ -13,12 +13,22 @@ import {
   type Drawing,
 } from '@tokkun/art';
 
-import { drawFlare, drawSparks } from '../../../parts/effects';
-import { BRASS, createMaterial, drawAt, drawForm, drawForms, drawLines } from '../../../parts/form';
-import { createLimb, parseSpine, sampleCurve } from '../../../parts/geometry';
-import { drawSkyline } from '../../riftfall/parts/props';
+import { drawSkyline } from '../../../parts/buildings';
+import { sampleCurve } from '../../../parts/curves';
+import {
+  BRASS,
+  createMaterial,
+  createTintedMaterial,
+  drawForm,
+  drawForms,
+} from '../../../parts/form';
+import { drawFlare } from '../../../parts/glows';
+import { parseSpine } from '../../../parts/parsing';
+import { drawAt } from '../../../parts/placement';
+import { drawSparks } from '../../../parts/sparks';
+import { createLimb } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
 import { drawClockHalo, drawHourHand } from '../parts/clockHalo';
-import { createTintedMaterial } from '../parts/materials';
 import { drawVillainEye } from '../parts/villainFaces';
 
 const RIM = '#A8E8FF';

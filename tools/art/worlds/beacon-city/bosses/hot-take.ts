@@ -13,19 +13,19 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawNeon, drawSparks } from '../../../parts/effects';
+import { drawSkyline } from '../../../parts/buildings';
 import {
   BRASS,
   createMaterial,
-  drawAt,
+  createTintedMaterial,
   drawForm,
   drawForms,
-  drawLines,
-  flipHorizontally,
   STEEL,
 } from '../../../parts/form';
-import { drawSkyline } from '../../riftfall/parts/props';
-import { createTintedMaterial } from '../parts/materials';
+import { drawNeon } from '../../../parts/glows';
+import { drawAt, flipHorizontally } from '../../../parts/placement';
+import { drawSparks } from '../../../parts/sparks';
+import { drawLines } from '../../../parts/taperedLines';
 import { drawShout, drawTurnedEyes, drawVillainEye } from '../parts/villainFaces';
 import { drawPosedHand } from '../parts/villainHands';
 

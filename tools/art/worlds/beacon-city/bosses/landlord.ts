@@ -14,16 +14,11 @@ import {
 import range from 'lodash/range';
 
 import { drawTeeth } from '../../../parts/anatomy';
-import { drawFlare, drawSparks } from '../../../parts/effects';
-import {
-  BONE,
-  BRASS,
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawForms,
-  drawLines,
-} from '../../../parts/form';
+import { BONE, BRASS, createMaterial, drawForm, drawForms } from '../../../parts/form';
+import { drawFlare } from '../../../parts/glows';
+import { drawAt } from '../../../parts/placement';
+import { drawSparks } from '../../../parts/sparks';
+import { drawLines } from '../../../parts/taperedLines';
 import { drawIceBlock, ICE } from '../parts/ice';
 import { drawLatchKey, drawSlip, drawTowerBlock } from '../parts/streetProps';
 

@@ -15,18 +15,18 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawLightning, drawNeon } from '../../../parts/effects';
 import {
   BRASS,
   createMaterial,
-  drawAt,
+  createTintedMaterial,
   drawForm,
   drawForms,
-  drawLines,
-  flipHorizontally,
   STEEL,
 } from '../../../parts/form';
-import { createTintedMaterial } from '../parts/materials';
+import { drawNeon } from '../../../parts/glows';
+import { drawLightning } from '../../../parts/lightning';
+import { drawAt, flipHorizontally } from '../../../parts/placement';
+import { drawLines } from '../../../parts/taperedLines';
 import { drawLatchKey } from '../parts/streetProps';
 import { drawGrin, drawTurnedEyes, drawVillainEye } from '../parts/villainFaces';
 import { drawPosedHand } from '../parts/villainHands';

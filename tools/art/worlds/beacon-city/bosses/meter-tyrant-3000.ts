@@ -14,18 +14,18 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawNeon } from '../../../parts/effects';
+import { sampleCurve } from '../../../parts/curves';
 import {
   BONE,
   createMaterial,
-  drawAt,
+  createTintedMaterial,
   drawForm,
   drawForms,
-  drawLines,
   STEEL,
 } from '../../../parts/form';
-import { sampleCurve } from '../../../parts/geometry';
-import { createTintedMaterial } from '../parts/materials';
+import { drawNeon } from '../../../parts/glows';
+import { drawAt } from '../../../parts/placement';
+import { drawLines } from '../../../parts/taperedLines';
 import { drawSlip } from '../parts/streetProps';
 import { drawPosedHand } from '../parts/villainHands';
 

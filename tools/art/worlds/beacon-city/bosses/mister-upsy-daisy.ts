@@ -14,14 +14,15 @@ import range from 'lodash/range';
 import {
   BRASS,
   createMaterial,
-  drawAt,
+  createTintedMaterial,
   drawForm,
   drawForms,
-  drawLines,
   STEEL,
 } from '../../../parts/form';
-import { createLimb, parsePoints } from '../../../parts/geometry';
-import { createTintedMaterial } from '../parts/materials';
+import { parsePoints } from '../../../parts/parsing';
+import { drawAt } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
 import { drawTaxi } from '../parts/streetProps';
 import { drawGrin, drawTurnedEyes, drawVillainEye } from '../parts/villainFaces';
 import { drawPosedHand } from '../parts/villainHands';

@@ -13,17 +13,19 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
+import { sampleCurve } from '../../../parts/curves';
 import {
   BRASS,
   createMaterial,
-  drawAt,
+  createTintedMaterial,
   drawForm,
   drawForms,
-  drawLines,
   STEEL,
 } from '../../../parts/form';
-import { createLimb, parseSpine, sampleCurve } from '../../../parts/geometry';
-import { createTintedMaterial } from '../parts/materials';
+import { parseSpine } from '../../../parts/parsing';
+import { drawAt } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
 import { drawAmbulance } from '../parts/streetProps';
 import { drawGrin } from '../parts/villainFaces';
 import { drawPosedHand } from '../parts/villainHands';

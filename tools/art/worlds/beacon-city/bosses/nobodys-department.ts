@@ -18,11 +18,19 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawMist } from '../../../parts/effects';
-import { BRASS, createMaterial, drawAt, drawForm, drawForms, drawLines } from '../../../parts/form';
-import { createLimb, parsePoints, parseSpine } from '../../../parts/geometry';
+import {
+  BRASS,
+  createMaterial,
+  createTintedMaterial,
+  drawForm,
+  drawForms,
+} from '../../../parts/form';
+import { drawMist } from '../../../parts/haze';
+import { parsePoints, parseSpine } from '../../../parts/parsing';
+import { drawAt } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
 import { createRandom } from '../../../random';
-import { createTintedMaterial } from '../parts/materials';
 import { drawCitizen, drawPayphone } from '../parts/streetProps';
 
 const RIM = '#FFC878';

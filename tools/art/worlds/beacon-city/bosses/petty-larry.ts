@@ -13,17 +13,16 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
+import { sampleCurve } from '../../../parts/curves';
 import {
   BRASS,
   createMaterial,
-  drawAt,
+  createTintedMaterial,
   drawForm,
   drawForms,
-  drawLines,
-  flipHorizontally,
 } from '../../../parts/form';
-import { sampleCurve } from '../../../parts/geometry';
-import { createTintedMaterial } from '../parts/materials';
+import { drawAt, flipHorizontally } from '../../../parts/placement';
+import { drawLines } from '../../../parts/taperedLines';
 import { drawGrin, drawTurnedEyes, drawVillainEye } from '../parts/villainFaces';
 import { drawPosedHand } from '../parts/villainHands';
 

@@ -16,9 +16,17 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { BRASS, createMaterial, drawAt, drawForm, drawForms } from '../../../parts/form';
-import { createLimb, parseSpine, sampleCurve } from '../../../parts/geometry';
-import { createTintedMaterial } from '../parts/materials';
+import { sampleCurve } from '../../../parts/curves';
+import {
+  BRASS,
+  createMaterial,
+  createTintedMaterial,
+  drawForm,
+  drawForms,
+} from '../../../parts/form';
+import { parseSpine } from '../../../parts/parsing';
+import { drawAt } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
 import { drawTowerBlock } from '../parts/streetProps';
 
 const RIM = '#90FFE0';

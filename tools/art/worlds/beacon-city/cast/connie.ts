@@ -13,14 +13,13 @@ import {
   STEEL,
   taperLines,
   type Drawing,
-  type HairStyle,
   type Glasses,
+  type HairStyle,
 } from '@tokkun/art';
 import type { Expression } from '@tokkun/contract';
 
-import { RESTING_HAND } from '../../../parts/acting';
+import { PINCHING_HAND, RESTING_HAND } from '../../../parts/castHands';
 import { drawFigure, poseArm, type Figure, type FigurePoses } from '../../../parts/figure';
-import { PINCHING_HAND } from '../../../parts/figureHands';
 import { placeParts, SHOCK_LINES, type FigurePart } from '../../../parts/figureParts';
 import { CROSSWORD, MUG, PHONE_YELLOW } from '../parts/castProps';
 

@@ -13,9 +13,8 @@ import {
 } from '@tokkun/art';
 import type { Expression } from '@tokkun/contract';
 
-import { RESTING_HAND } from '../../../parts/acting';
+import { RESTING_HAND, THUMB_HAND } from '../../../parts/castHands';
 import { drawFigure, poseArm, type Figure, type FigurePoses } from '../../../parts/figure';
-import { THUMB_HAND } from '../../../parts/figureHands';
 import { placeParts, type FigurePart } from '../../../parts/figureParts';
 
 const MAROON = '#963048';

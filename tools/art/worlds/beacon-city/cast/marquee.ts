@@ -11,9 +11,8 @@ import {
 } from '@tokkun/art';
 import type { Expression } from '@tokkun/contract';
 
-import { RESTING_HAND } from '../../../parts/acting';
+import { RESTING_HAND, THUMB_HAND } from '../../../parts/castHands';
 import { drawFigure, poseArm, type Figure, type FigurePoses } from '../../../parts/figure';
-import { THUMB_HAND } from '../../../parts/figureHands';
 import { createSparkle, type FigurePart } from '../../../parts/figureParts';
 
 const SUIT = '#FBF6F8';

@@ -13,6 +13,7 @@ import {
 } from '@tokkun/art';
 import type { Expression } from '@tokkun/contract';
 
+import { VICTORY_HAND } from '../../../parts/castHands';
 import {
   drawFigure,
   poseArm,
@@ -20,7 +21,6 @@ import {
   type FigurePose,
   type FigurePoses,
 } from '../../../parts/figure';
-import { VICTORY_HAND } from '../../../parts/figureHands';
 import type { FigurePart } from '../../../parts/figureParts';
 import { RADIO, RADIO_WAVES } from '../parts/castProps';
 import { createFerretBody, createFerretHead, FERRET_TAIL } from '../parts/ferret';

@@ -15,13 +15,14 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawFlare } from '../../../parts/effects';
-import { drawAt } from '../../../parts/form';
-import { type Camera, type Interval } from '../../../parts/perspective';
+import { createWindows } from '../../../parts/buildings';
+import type { Interval } from '../../../parts/geometry';
+import { drawFlare } from '../../../parts/glows';
+import type { Camera } from '../../../parts/perspective';
+import { drawAt } from '../../../parts/placement';
 import { createRandom } from '../../../random';
-import { createWindows } from '../../riftfall/parts/props';
 
-export interface Facade {
+interface Facade {
   x: number;
   top: number;
   bottom: number;

@@ -7,7 +7,8 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { BRASS, drawAt, drawForm } from '../../../parts/form';
+import { BRASS, drawForm } from '../../../parts/form';
+import { drawAt } from '../../../parts/placement';
 
 export function drawClockHalo(): Drawing {
   const ticks = range(0, 360, 6).map((angle) =>

@@ -2,7 +2,7 @@ import { CHARCOAL, createEllipse, type Point } from '@tokkun/art';
 import type { Expression } from '@tokkun/contract';
 
 import { placeParts, type FigurePart } from '../../../parts/figureParts';
-import { createLimb } from '../../../parts/geometry';
+import { createLimb } from '../../../parts/spines';
 
 const CREAM = '#FAECCE';
 const SABLE = '#B08A64';

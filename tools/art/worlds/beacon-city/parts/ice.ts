@@ -8,8 +8,9 @@ import {
   type Point,
 } from '@tokkun/art';
 
-import { createMaterial, drawAt } from '../../../parts/form';
-import { parsePoints } from '../../../parts/geometry';
+import { createMaterial } from '../../../parts/form';
+import { parsePoints } from '../../../parts/parsing';
+import { drawAt } from '../../../parts/placement';
 
 export const ICE = createMaterial('#A8E4FA', '#C8FFFF');
 const FACET_TONES = ['#2C48A8', '#3C78D0', '#60B4EC', '#B0ECFF', '#F4FFFF'];

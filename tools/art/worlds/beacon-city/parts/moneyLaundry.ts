@@ -7,8 +7,11 @@ import {
   type Drawing,
 } from '@tokkun/art';
 
-import { BRASS, createMaterial, drawAt, drawForm, drawLines } from '../../../parts/form';
-import { parseSpine, sampleCurve } from '../../../parts/geometry';
+import { sampleCurve } from '../../../parts/curves';
+import { BRASS, createMaterial, drawForm } from '../../../parts/form';
+import { parseSpine } from '../../../parts/parsing';
+import { drawAt } from '../../../parts/placement';
+import { drawLines } from '../../../parts/taperedLines';
 
 const NOTE = createMaterial('#8CDC98');
 

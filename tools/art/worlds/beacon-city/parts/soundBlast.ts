@@ -7,7 +7,9 @@ import {
   type Drawing,
 } from '@tokkun/art';
 
-import { BRASS, drawAt, drawForm, drawLines } from '../../../parts/form';
+import { BRASS, drawForm } from '../../../parts/form';
+import { drawAt } from '../../../parts/placement';
+import { drawLines } from '../../../parts/taperedLines';
 
 export function drawHorns(): Drawing {
   const horn = [

@@ -10,10 +10,16 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawFlare } from '../../../parts/effects';
-import { BONE, createMaterial, drawForm, STEEL, type Material } from '../../../parts/form';
-import { createWindows } from '../../riftfall/parts/props';
-import { createTintedMaterial } from './materials';
+import { createWindows } from '../../../parts/buildings';
+import {
+  BONE,
+  createMaterial,
+  createTintedMaterial,
+  drawForm,
+  STEEL,
+  type Material,
+} from '../../../parts/form';
+import { drawFlare } from '../../../parts/glows';
 
 function drawWheels(): Drawing {
   return [-58, 58].map((x) => [

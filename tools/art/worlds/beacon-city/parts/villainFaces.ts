@@ -13,7 +13,7 @@ import {
 } from '@tokkun/art';
 
 import { drawMouth } from '../../../parts/anatomy';
-import { drawAt } from '../../../parts/form';
+import { drawAt } from '../../../parts/placement';
 
 const EYE_SHAPES = {
   sly: {

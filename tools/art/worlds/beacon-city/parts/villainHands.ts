@@ -1,7 +1,7 @@
 import { fillPath, type Drawing } from '@tokkun/art';
 
-import { drawForm, drawForms, type Material } from '../../../parts/form';
-import { createLimb } from '../../../parts/geometry';
+import { drawForm, drawLimbs, type Material } from '../../../parts/form';
+import { createLimbs } from '../../../parts/spines';
 
 interface HandPose {
   /** Spines of the fingers that continue the palm's outline. */
@@ -75,10 +75,10 @@ const HAND_POSES = {
 export function drawPosedHand(pose: keyof typeof HAND_POSES, skin: Material): Drawing {
   const { extended, curled, creases }: HandPose = HAND_POSES[pose];
   return [
-    drawForm(PALM + extended.map(createLimb).join(''), skin, 8, {
+    drawForm(PALM + createLimbs(...extended), skin, 8, {
       pattern: fillPath('M-24-62Q4-78 32-62Q24-36 6-18Q0-48-24-62Z', skin.shadow, 0.6),
       lines: `M-34-62Q-4-50 0-12M-30-76Q4-82 38-66${creases}`,
     }),
-    drawForms(curled.map(createLimb), skin, 5),
+    drawLimbs(curled, skin, 5),
   ];
 }

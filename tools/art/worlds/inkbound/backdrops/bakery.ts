@@ -12,12 +12,18 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawFlames } from '../../../parts/effects';
-import { createMaterial, drawAt, drawForm, drawForms, drawLines } from '../../../parts/form';
-import { createLimb, parsePoints } from '../../../parts/geometry';
+import { drawRays } from '../../../parts/beams';
+import { drawFlames } from '../../../parts/flames';
+import { createMaterial, drawForm, drawForms } from '../../../parts/form';
+import { drawBand } from '../../../parts/gradients';
+import { drawVignette } from '../../../parts/haze';
+import { parsePoints } from '../../../parts/parsing';
+import { drawMotes } from '../../../parts/particles';
 import { createCamera } from '../../../parts/perspective';
-import { drawBand, drawRays, drawVignette } from '../../../parts/scenery';
-import { drawFlagstones, drawMasonry, drawMotes } from '../parts/architecture';
+import { drawAt } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
+import { drawFlagstones, drawMasonry } from '../parts/architecture';
 import { CANDLELIGHT } from '../parts/stationery';
 import { createLancet, drawChurch } from '../parts/town';
 

@@ -15,10 +15,14 @@ import {
 import range from 'lodash/range';
 import times from 'lodash/times';
 
-import { createMaterial, drawAt, drawForm, drawForms } from '../../../parts/form';
-import { sampleCurve } from '../../../parts/geometry';
-import { drawBand, drawRays, drawVignette } from '../../../parts/scenery';
-import { drawMasonry, drawMotes } from '../parts/architecture';
+import { drawRays } from '../../../parts/beams';
+import { sampleCurve } from '../../../parts/curves';
+import { createMaterial, drawForm, drawForms } from '../../../parts/form';
+import { drawBand } from '../../../parts/gradients';
+import { drawVignette } from '../../../parts/haze';
+import { drawMotes } from '../../../parts/particles';
+import { drawAt } from '../../../parts/placement';
+import { drawMasonry } from '../parts/architecture';
 import { CANDLELIGHT, drawBookChain } from '../parts/stationery';
 import { createLancet } from '../parts/town';
 

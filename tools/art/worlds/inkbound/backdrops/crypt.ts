@@ -15,16 +15,20 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { BONE, BRASS, createMaterial, drawAt, drawForm, drawForms } from '../../../parts/form';
-import { createCamera, type Interval } from '../../../parts/perspective';
-import { drawBand, drawRays, drawVignette } from '../../../parts/scenery';
+import { drawRays } from '../../../parts/beams';
+import { BONE, BRASS, createMaterial, drawForm, drawForms } from '../../../parts/form';
+import type { Interval } from '../../../parts/geometry';
+import { drawBand } from '../../../parts/gradients';
+import { drawVignette } from '../../../parts/haze';
+import { drawMotes } from '../../../parts/particles';
+import { createCamera } from '../../../parts/perspective';
+import { drawAt } from '../../../parts/placement';
 import { createRandom } from '../../../random';
 import {
   drawBookStack,
   drawFlagstones,
   drawLancetWindow,
   drawMasonry,
-  drawMotes,
 } from '../parts/architecture';
 import { CANDLELIGHT, drawBookChain, drawCandle } from '../parts/stationery';
 import { createLancet } from '../parts/town';
@@ -52,7 +56,7 @@ function drawShelves(x: number): Drawing {
       }),
       fillPath(camera.createWall(x, [y, y + 20], [0.9, 3.2]), '#68404C'),
       drawBookChain(
-        `M${formatPoint(camera.project(x, y - 80, 1.2))}Q${formatPoint(camera.project(x, y + 10, 1.5))} ${formatPoint(camera.project(x, y - 80, 2.1))}`,
+        `M${formatPoint(camera.projectPoint(x, y - 80, 1.2))}Q${formatPoint(camera.projectPoint(x, y + 10, 1.5))} ${formatPoint(camera.projectPoint(x, y - 80, 2.1))}`,
         16,
         0.56,
         createMaterial('#9098C0'),

@@ -20,11 +20,15 @@ import {
 import range from 'lodash/range';
 import times from 'lodash/times';
 
-import { drawFlames } from '../../../parts/effects';
-import { drawAt, flipHorizontally } from '../../../parts/form';
-import { createLimb, parseSpine } from '../../../parts/geometry';
+import { drawRays } from '../../../parts/beams';
+import { drawFlames } from '../../../parts/flames';
+import { drawBand } from '../../../parts/gradients';
+import { drawVignette } from '../../../parts/haze';
+import { parseSpine } from '../../../parts/parsing';
 import { createCamera } from '../../../parts/perspective';
-import { drawBand, drawCloud, drawRays, drawVignette } from '../../../parts/scenery';
+import { drawAt, flipHorizontally } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
+import { drawCloud } from '../../../parts/weather';
 import { createRandom } from '../../../random';
 import {
   drawFlagstones,

@@ -15,18 +15,22 @@ import {
   type Drawing,
 } from '@tokkun/art';
 
-import { drawFlare } from '../../../parts/effects';
-import { createMaterial, drawAt, drawForm, drawForms, flipHorizontally } from '../../../parts/form';
-import { sampleCurve } from '../../../parts/geometry';
+import { drawRays } from '../../../parts/beams';
+import { sampleCurve } from '../../../parts/curves';
+import { createMaterial, drawForm, drawForms } from '../../../parts/form';
+import { drawFlare } from '../../../parts/glows';
+import { drawBand } from '../../../parts/gradients';
+import { drawHaze, drawVignette } from '../../../parts/haze';
+import { drawMotes } from '../../../parts/particles';
 import { createCamera } from '../../../parts/perspective';
-import { drawBand, drawCloud, drawHaze, drawRays, drawVignette } from '../../../parts/scenery';
+import { drawAt, flipHorizontally } from '../../../parts/placement';
+import { drawCloud } from '../../../parts/weather';
 import { createRandom } from '../../../random';
 import {
   drawBookStack,
   drawFlagstones,
   drawLancetWindow,
   drawMasonry,
-  drawMotes,
   drawRoseWindow,
 } from '../parts/architecture';
 import { drawPaperTrail } from '../parts/stationery';

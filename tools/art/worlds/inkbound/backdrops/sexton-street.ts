@@ -13,18 +13,13 @@ import {
   type Drawing,
 } from '@tokkun/art';
 
-import { drawAt } from '../../../parts/form';
+import { drawBand } from '../../../parts/gradients';
+import { drawHaze, drawVignette } from '../../../parts/haze';
+import { drawMotes } from '../../../parts/particles';
 import { createCamera } from '../../../parts/perspective';
-import {
-  drawBand,
-  drawCloud,
-  drawHaze,
-  drawRain,
-  drawReflection,
-  drawRipples,
-  drawVignette,
-} from '../../../parts/scenery';
-import { drawFlagstones, drawMasonry, drawMotes, drawRoseWindow } from '../parts/architecture';
+import { drawAt } from '../../../parts/placement';
+import { drawCloud, drawRain, drawReflection, drawRipples } from '../../../parts/weather';
+import { drawFlagstones, drawMasonry, drawRoseWindow } from '../parts/architecture';
 import { CANDLELIGHT } from '../parts/stationery';
 import { drawChurch, drawTown } from '../parts/town';
 
@@ -41,9 +36,9 @@ function drawHouse(side: number, depth: number, index: number): Drawing {
   const x = side * 430;
   const end = depth * 1.36;
   const gable = createPolygon([
-    camera.project(x, eaves, depth),
-    camera.project(x * 0.9, eaves - 400, depth * 1.17),
-    camera.project(x, eaves, end),
+    camera.projectPoint(x, eaves, depth),
+    camera.projectPoint(x * 0.9, eaves - 400, depth * 1.17),
+    camera.projectPoint(x, eaves, end),
   ]);
   const windows = [-400, -110, 200].map((top, storey) =>
     (storey < 2 ? [1.05, 1.21] : [1.05]).map((ratio, column) => {
@@ -78,11 +73,11 @@ function drawHouse(side: number, depth: number, index: number): Drawing {
     ),
     fillPath(
       createPolygon([
-        camera.project(x, eaves, depth),
-        camera.project(x * 0.9, eaves - 400, depth * 1.17),
-        camera.project(x * 4, eaves - 400, depth * 1.17),
-        camera.project(x * 4, GROUND, depth),
-        camera.project(x, GROUND, depth),
+        camera.projectPoint(x, eaves, depth),
+        camera.projectPoint(x * 0.9, eaves - 400, depth * 1.17),
+        camera.projectPoint(x * 4, eaves - 400, depth * 1.17),
+        camera.projectPoint(x * 4, GROUND, depth),
+        camera.projectPoint(x, GROUND, depth),
       ]),
       addHaze('#241C4C'),
     ),
@@ -113,7 +108,7 @@ function drawHouse(side: number, depth: number, index: number): Drawing {
 
 function drawGasLamp(x: number, depth: number): Drawing {
   return [
-    drawReflection(...camera.project(x, GROUND, depth), 560 / depth, 90 / depth, CANDLELIGHT),
+    drawReflection(...camera.projectPoint(x, GROUND, depth), 560 / depth, 90 / depth, CANDLELIGHT),
     camera.drawUpright(x, GROUND, depth, [
       fillPath('M-26 0L-14-40V-150L-7-170V-620H7V-170L14-150V-40L26 0ZM-44-590H44V-582H-44Z', INK),
       drawGlow(0, -670, 230, 230, CANDLELIGHT),

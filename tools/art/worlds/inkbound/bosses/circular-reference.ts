@@ -17,17 +17,13 @@ import range from 'lodash/range';
 import times from 'lodash/times';
 
 import { drawMouth, drawTeeth } from '../../../parts/anatomy';
-import { drawFlare } from '../../../parts/effects';
-import {
-  BONE,
-  BRASS,
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawForms,
-  drawLines,
-} from '../../../parts/form';
-import { createLimb, parseSpine, sampleCurve } from '../../../parts/geometry';
+import { sampleCurve } from '../../../parts/curves';
+import { BONE, BRASS, createMaterial, drawForm, drawForms } from '../../../parts/form';
+import { drawFlare } from '../../../parts/glows';
+import { parseSpine } from '../../../parts/parsing';
+import { drawAt } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
 import { createRandom } from '../../../random';
 import { drawSerpent } from '../parts/creatures';
 import { drawBeastEye } from '../parts/faces';

@@ -14,18 +14,11 @@ import {
 import range from 'lodash/range';
 
 import { drawMouth, drawTeeth } from '../../../parts/anatomy';
-import { drawNeon } from '../../../parts/effects';
-import {
-  BRASS,
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawForms,
-  drawLines,
-  flipHorizontally,
-  STEEL,
-} from '../../../parts/form';
-import { createLimb } from '../../../parts/geometry';
+import { BRASS, createMaterial, drawForm, drawForms, STEEL } from '../../../parts/form';
+import { drawNeon } from '../../../parts/glows';
+import { drawAt, flipHorizontally } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
 import { drawBeastEye } from '../parts/faces';
 import { CLAWING_HAND, drawCurseHand } from '../parts/hands';
 import {

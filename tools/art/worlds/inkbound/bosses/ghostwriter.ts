@@ -15,17 +15,11 @@ import {
 } from '@tokkun/art';
 
 import { drawFist } from '../../../parts/anatomy';
-import { drawFlames, drawFlare, drawNeon } from '../../../parts/effects';
-import {
-  BONE,
-  BRASS,
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawForms,
-  drawLines,
-  flipHorizontally,
-} from '../../../parts/form';
+import { drawFlames } from '../../../parts/flames';
+import { BONE, BRASS, createMaterial, drawForm, drawForms } from '../../../parts/form';
+import { drawFlare, drawNeon } from '../../../parts/glows';
+import { drawAt, flipHorizontally } from '../../../parts/placement';
+import { drawLines } from '../../../parts/taperedLines';
 import { drawFace, drawLashedEye } from '../parts/faces';
 import { BECKONING_HAND, drawCurseHand } from '../parts/hands';
 import { CRIMSON, drawEnvelope, drawPaperTrail, drawQuill } from '../parts/stationery';

@@ -14,9 +14,13 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawFlare, drawMist, drawSparks } from '../../../parts/effects';
-import { BRASS, createMaterial, drawAt, drawForm, drawLines, STEEL } from '../../../parts/form';
-import { parseSpine } from '../../../parts/geometry';
+import { BRASS, createMaterial, drawForm, STEEL } from '../../../parts/form';
+import { drawFlare } from '../../../parts/glows';
+import { drawMist } from '../../../parts/haze';
+import { parseSpine } from '../../../parts/parsing';
+import { drawAt } from '../../../parts/placement';
+import { drawSparks } from '../../../parts/sparks';
+import { drawLines } from '../../../parts/taperedLines';
 import { drawFeathers, drawWing } from '../parts/creatures';
 import { drawFace, drawLashedEye, drawLips } from '../parts/faces';
 import { BECKONING_HAND, drawCurseHand, type HandPose } from '../parts/hands';

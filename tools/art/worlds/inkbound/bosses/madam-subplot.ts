@@ -13,17 +13,11 @@ import {
 import range from 'lodash/range';
 
 import { drawMouth } from '../../../parts/anatomy';
-import {
-  BONE,
-  BRASS,
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawForms,
-  drawLines,
-  flipHorizontally,
-} from '../../../parts/form';
-import { parseSpine, sampleCurve } from '../../../parts/geometry';
+import { sampleCurve } from '../../../parts/curves';
+import { BONE, BRASS, createMaterial, drawForm, drawForms } from '../../../parts/form';
+import { parseSpine } from '../../../parts/parsing';
+import { drawAt, flipHorizontally } from '../../../parts/placement';
+import { drawLines } from '../../../parts/taperedLines';
 import { drawSerpent } from '../parts/creatures';
 import { drawBeastEye, drawFace, drawLashedEye, drawLips } from '../parts/faces';
 import { BECKONING_HAND, drawCurseHand, PINCHING_HAND } from '../parts/hands';

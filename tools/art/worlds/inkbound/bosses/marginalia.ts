@@ -19,14 +19,14 @@ import {
   BONE,
   BRASS,
   createMaterial,
-  drawAt,
   drawForm,
   drawForms,
-  drawLines,
-  flipHorizontally,
   type Material,
 } from '../../../parts/form';
-import { createLimb, parsePoints, parseSpine } from '../../../parts/geometry';
+import { parsePoints, parseSpine } from '../../../parts/parsing';
+import { drawAt, flipHorizontally } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
 import { drawBeastEye } from '../parts/faces';
 import { CLAWING_HAND, drawCurseHand } from '../parts/hands';
 import { CRIMSON, PAPER } from '../parts/stationery';

@@ -9,8 +9,9 @@ import {
 } from '@tokkun/art';
 
 import { drawMouth, drawTeeth } from '../../../parts/anatomy';
-import { BRASS, createMaterial, drawAt, drawForm, STEEL } from '../../../parts/form';
-import { createLimb } from '../../../parts/geometry';
+import { BRASS, createMaterial, drawForm, STEEL } from '../../../parts/form';
+import { drawAt } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
 import { drawFeathers, drawWing } from '../parts/creatures';
 import { drawBeastEye } from '../parts/faces';
 import { CRIMSON, drawBookChain, PAPER } from '../parts/stationery';

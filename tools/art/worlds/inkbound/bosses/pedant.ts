@@ -1,17 +1,10 @@
 import { addContour, createEllipse, fillPath, INK, strokePath, type Drawing } from '@tokkun/art';
 
 import { drawMouth } from '../../../parts/anatomy';
-import { drawFlare, drawNeon } from '../../../parts/effects';
-import {
-  BONE,
-  BRASS,
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawForms,
-  flipHorizontally,
-} from '../../../parts/form';
-import { createLimb } from '../../../parts/geometry';
+import { BONE, BRASS, createMaterial, drawForm, drawForms } from '../../../parts/form';
+import { drawFlare, drawNeon } from '../../../parts/glows';
+import { drawAt, flipHorizontally } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
 import { drawFeathers, drawWing } from '../parts/creatures';
 import { drawBeastEye } from '../parts/faces';
 import { CRIMSON, drawCandle } from '../parts/stationery';

@@ -10,18 +10,12 @@ import {
   type Drawing,
 } from '@tokkun/art';
 
-import { drawNeon } from '../../../parts/effects';
-import {
-  BONE,
-  BRASS,
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawForms,
-  drawLines,
-  flipHorizontally,
-} from '../../../parts/form';
-import { createLimb, listSpikes } from '../../../parts/geometry';
+import { BONE, BRASS, createMaterial, drawForm, drawForms } from '../../../parts/form';
+import { drawNeon } from '../../../parts/glows';
+import { listSpikes } from '../../../parts/outlines';
+import { drawAt, flipHorizontally } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
 import { drawFeathers, drawWing } from '../parts/creatures';
 import { drawFace, drawLashedEye, drawLips } from '../parts/faces';
 import { drawScript } from '../parts/writing';

@@ -7,24 +7,18 @@ import {
   fillPath,
   INK,
   outlinePath,
-  sampleSpine,
   strokePath,
   type Drawing,
 } from '@tokkun/art';
 import range from 'lodash/range';
-import times from 'lodash/times';
 
 import { drawMouth, drawTeeth } from '../../../parts/anatomy';
-import { drawShards } from '../../../parts/effects';
-import {
-  BRASS,
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawForms,
-  flipHorizontally,
-} from '../../../parts/form';
-import { listSpikes, parseSpine } from '../../../parts/geometry';
+import { BRASS, createMaterial, drawForm, drawForms } from '../../../parts/form';
+import { listSpikes } from '../../../parts/outlines';
+import { parseSpine } from '../../../parts/parsing';
+import { drawShards } from '../../../parts/particles';
+import { drawAt, flipHorizontally } from '../../../parts/placement';
+import { repeatAlongSpine } from '../../../parts/spines';
 import { drawBeastEye } from '../parts/faces';
 import { BECKONING_HAND, drawCurseHand, PINCHING_HAND } from '../parts/hands';
 import { CRIMSON, drawPage, PAPER } from '../parts/stationery';
@@ -84,10 +78,7 @@ function drawSegments(spineText: string, count: number): Drawing {
       glints: 'M-26 24Q-24 36-18 44',
     }),
   ];
-  return times(count, (index) => {
-    const { x, y, width, angle } = sampleSpine(spine, index / (count - 1));
-    return drawAt(x, y, angle, width / 100, segment);
-  });
+  return repeatAlongSpine(spine, count, segment);
 }
 
 function drawLastPage(): Drawing {

@@ -11,17 +11,10 @@ import {
 } from '@tokkun/art';
 
 import { drawTeeth } from '../../../parts/anatomy';
-import {
-  BONE,
-  BRASS,
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawForms,
-  flipHorizontally,
-  STEEL,
-} from '../../../parts/form';
-import { createLimb, sampleCurve } from '../../../parts/geometry';
+import { sampleCurve } from '../../../parts/curves';
+import { BONE, BRASS, createMaterial, drawForm, drawForms, STEEL } from '../../../parts/form';
+import { drawAt, flipHorizontally } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
 import { drawBeastEye } from '../parts/faces';
 import { CRIMSON, drawBookChain, PAPER } from '../parts/stationery';
 import { drawScript } from '../parts/writing';

@@ -1,8 +1,11 @@
 import { addContour, fillPath, strokePath, type Drawing } from '@tokkun/art';
 
 import { drawMouth } from '../../../parts/anatomy';
-import { createMaterial, drawAt, drawForm, drawForms, drawLines } from '../../../parts/form';
-import { createLimb, listSpikes } from '../../../parts/geometry';
+import { createMaterial, drawForm, drawForms } from '../../../parts/form';
+import { listSpikes } from '../../../parts/outlines';
+import { drawAt } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
 import { drawFace, drawLashedEye } from '../parts/faces';
 import { CLAWING_HAND, drawCurseHand, PINCHING_HAND } from '../parts/hands';
 import { CRIMSON, drawQuill, PAPER } from '../parts/stationery';

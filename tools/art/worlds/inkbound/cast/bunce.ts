@@ -12,7 +12,7 @@ import {
 import type { Expression } from '@tokkun/contract';
 import range from 'lodash/range';
 
-import { CUPPED_HAND, RESTING_HAND } from '../../../parts/acting';
+import { CUPPED_HAND, RESTING_HAND } from '../../../parts/castHands';
 import { drawFigure, poseArm, type Figure, type FigurePoses } from '../../../parts/figure';
 import { placeParts, type FigurePart } from '../../../parts/figureParts';
 import { RIM_COLOR } from '../parts/castParts';

@@ -13,7 +13,7 @@ import {
 import type { Expression } from '@tokkun/contract';
 import range from 'lodash/range';
 
-import { RESTING_HAND } from '../../../parts/acting';
+import { RESTING_HAND } from '../../../parts/castHands';
 import { drawFigure, poseArm, type Figure, type FigurePoses } from '../../../parts/figure';
 import {
   createSparkle,

@@ -13,11 +13,10 @@ import {
 } from '@tokkun/art';
 import type { Expression } from '@tokkun/contract';
 
-import { RESTING_HAND } from '../../../parts/acting';
-import { drawFigure, poseArm, type Figure, type FigurePoses } from '../../../parts/figure';
-import { THUMB_HAND } from '../../../parts/figureHands';
-import { placeParts, SHOCK_LINES, type FigurePart } from '../../../parts/figureParts';
 import { GOLD_EPAULETTES } from '../../../parts/accessories';
+import { RESTING_HAND, THUMB_HAND } from '../../../parts/castHands';
+import { drawFigure, poseArm, type Figure, type FigurePoses } from '../../../parts/figure';
+import { placeParts, SHOCK_LINES, type FigurePart } from '../../../parts/figureParts';
 import { RIM_COLOR } from '../parts/castParts';
 
 const FADED_SCARLET = '#D0605A';

@@ -11,12 +11,11 @@ import {
 } from '@tokkun/art';
 import type { Expression } from '@tokkun/contract';
 
-import { RESTING_HAND } from '../../../parts/acting';
-import { drawFigure, poseArm, type Figure, type FigurePoses } from '../../../parts/figure';
-import { PINCHING_HAND } from '../../../parts/figureHands';
-import { placeParts, type FigurePart } from '../../../parts/figureParts';
-import { createLimb } from '../../../parts/geometry';
 import { HALF_MOON_GLASSES } from '../../../parts/accessories';
+import { PINCHING_HAND, RESTING_HAND } from '../../../parts/castHands';
+import { drawFigure, poseArm, type Figure, type FigurePoses } from '../../../parts/figure';
+import { placeParts, type FigurePart } from '../../../parts/figureParts';
+import { createLimb } from '../../../parts/spines';
 import { RIM_COLOR } from '../parts/castParts';
 
 const BLACK = '#545068';

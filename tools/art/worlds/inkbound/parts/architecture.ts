@@ -10,11 +10,10 @@ import {
   type Paint,
 } from '@tokkun/art';
 import range from 'lodash/range';
-import times from 'lodash/times';
 
-import { type Area } from '../../../parts/effects';
-import { drawAt } from '../../../parts/form';
-import { type Camera, type Interval } from '../../../parts/perspective';
+import type { Area, Interval } from '../../../parts/geometry';
+import type { Camera } from '../../../parts/perspective';
+import { drawAt } from '../../../parts/placement';
 import { createRandom } from '../../../random';
 import { drawBook } from './stationery';
 import { createLancet } from './town';
@@ -87,17 +86,6 @@ export function drawLancetWindow(height: number, glass: Paint, stoneColor: strin
       3,
     ),
   ];
-}
-
-export function drawMotes(count: number, [left, top, right, bottom]: Area, color: string): Drawing {
-  const random = createRandom(count);
-  return times(count, () =>
-    fillPath(
-      createEllipse(random(left, right), random(top, bottom), random(1, 3)),
-      color,
-      random(0.3, 0.9),
-    ),
-  );
 }
 
 export function drawBookStack(colors: string[]): Drawing {

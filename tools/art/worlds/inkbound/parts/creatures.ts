@@ -13,12 +13,13 @@ import {
   type SpinePoint,
   type Vertex,
 } from '@tokkun/art';
-import times from 'lodash/times';
 
-import { drawAt, drawForm, type Material } from '../../../parts/form';
-import { sampleCurve } from '../../../parts/geometry';
+import { sampleCurve } from '../../../parts/curves';
+import { drawForm, type Material } from '../../../parts/form';
+import { drawAt } from '../../../parts/placement';
+import { createStripe, listSpineSamples } from '../../../parts/spines';
 
-export interface FeatherRow {
+interface FeatherRow {
   /** The curve that the feathers grow from. */
   roots: string;
   count: number;
@@ -35,11 +36,11 @@ interface Feather {
 
 function drawFeather(length: number, material: Material, tipColor?: string): Drawing {
   const halfWidth = 9 + length * 0.065;
-  const formatAt = (along: number, across: number): string =>
+  const formatVertex = (along: number, across: number): string =>
     formatPoint([along * length, across * halfWidth]);
-  const outline = `M${formatAt(0, -0.5)}Q${formatAt(0.6, -1.7)} ${formatAt(1, -0.1)}Q${formatAt(0.86, 0.7)} ${formatAt(0.7, 0.9)}L${formatAt(0.62, 0.45)}L${formatAt(0.62, 1)}Q${formatAt(0.3, 1.1)} ${formatAt(0, 0.5)}Z`;
+  const outline = `M${formatVertex(0, -0.5)}Q${formatVertex(0.6, -1.7)} ${formatVertex(1, -0.1)}Q${formatVertex(0.86, 0.7)} ${formatVertex(0.7, 0.9)}L${formatVertex(0.62, 0.45)}L${formatVertex(0.62, 1)}Q${formatVertex(0.3, 1.1)} ${formatVertex(0, 0.5)}Z`;
   return drawForm(outline, material, 7, {
-    lines: `M0 0Q${formatAt(0.5, -0.4)} ${formatAt(0.92, -0.1)}`,
+    lines: `M0 0Q${formatVertex(0.5, -0.4)} ${formatVertex(0.92, -0.1)}`,
     pattern:
       tipColor !== undefined &&
       fillPath(
@@ -99,15 +100,8 @@ export function drawSerpent(
   belly: Material,
   rowCount: number,
 ): Drawing {
-  const samples = times(rowCount + 1, (index) => sampleSpine(spine, index / rowCount));
-  const createStripe = (offsetRatio: number, widthRatio: number): string =>
-    createTube(
-      samples.map(({ x, y, width, angle }) => [
-        ...getPolarPoint([x, y], width * offsetRatio, angle + 90),
-        width * widthRatio,
-      ]),
-    );
-  const rows = samples.map(({ x, y, width, angle }, index) =>
+  const sampleCount = rowCount + 1;
+  const rows = listSpineSamples(spine, sampleCount).map(({ x, y, width, angle }, index) =>
     drawAt(x, y, angle, width / 100, [
       strokePath(
         `M0 ${index % 2 ? -50 : -61}q20 11 0 22q20 11 0 22q20 11 0 22`,
@@ -121,8 +115,8 @@ export function drawSerpent(
   );
   return drawForm(createTube(spine), skin, sampleSpine(spine, 0.5).width / 4, {
     pattern: [
-      fillPath(createStripe(-0.2, 0.2), skin.light, 0.7),
-      shadePath(createStripe(0.38, 0.4), belly, { depth: 6, lineWidth: 2 }),
+      fillPath(createStripe(spine, -0.2, 0.2, sampleCount), skin.light, 0.7),
+      shadePath(createStripe(spine, 0.38, 0.4, sampleCount), belly, { depth: 6, lineWidth: 2 }),
       rows,
     ],
   });

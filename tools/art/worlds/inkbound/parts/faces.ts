@@ -12,9 +12,11 @@ import {
   type Drawing,
 } from '@tokkun/art';
 
-import { drawAt, drawLines, type Material } from '../../../parts/form';
+import type { Material } from '../../../parts/form';
+import { drawAt } from '../../../parts/placement';
+import { drawLines } from '../../../parts/taperedLines';
 
-export interface FaceOptions {
+interface FaceOptions {
   skin: Material;
   eye: Drawing;
   /** Drawn around (-10, 58). */

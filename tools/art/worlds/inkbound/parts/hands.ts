@@ -8,8 +8,9 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { BRASS, drawAt, drawForm, type Material } from '../../../parts/form';
-import { parseSpine } from '../../../parts/geometry';
+import { BRASS, drawForm, type Material } from '../../../parts/form';
+import { parseSpine } from '../../../parts/parsing';
+import { drawAt } from '../../../parts/placement';
 
 /** The wrist is at the origin and the hand points up. Each finger lists its joints as "x y width". */
 export interface HandPose {

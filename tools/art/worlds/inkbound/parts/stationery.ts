@@ -8,20 +8,14 @@ import {
   type Drawing,
 } from '@tokkun/art';
 
-import {
-  BONE,
-  BRASS,
-  createMaterial,
-  drawAt,
-  drawForm,
-  STEEL,
-  type Material,
-} from '../../../parts/form';
-import { createLimb, sampleCurve } from '../../../parts/geometry';
+import { sampleCurve } from '../../../parts/curves';
+import { BONE, BRASS, createMaterial, drawForm, STEEL, type Material } from '../../../parts/form';
+import { drawAt } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
 import { drawPrint } from './writing';
 
 export const PAPER = createMaterial('#F6E9CC', '#FFFFFF');
-export const WAX = createMaterial('#FFF0CE', '#FFFFFF');
+const WAX = createMaterial('#FFF0CE', '#FFFFFF');
 export const CRIMSON = createMaterial('#D42F4E', '#FFB0A0');
 export const CANDLELIGHT = '#FFB852';
 

@@ -10,8 +10,8 @@ import {
   type Drawing,
 } from '@tokkun/art';
 
-import { drawAt } from '../../../parts/form';
-import { sampleCurve } from '../../../parts/geometry';
+import { sampleCurve } from '../../../parts/curves';
+import { drawAt } from '../../../parts/placement';
 import { createRandom } from '../../../random';
 
 /** A pointed arch that stands on `bottom`. */

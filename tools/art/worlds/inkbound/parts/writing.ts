@@ -10,9 +10,9 @@ import {
 import range from 'lodash/range';
 import times from 'lodash/times';
 
-import { type Area } from '../../../parts/effects';
-import { drawAt } from '../../../parts/form';
-import { sampleCurve } from '../../../parts/geometry';
+import { sampleCurve } from '../../../parts/curves';
+import type { Area } from '../../../parts/geometry';
+import { drawAt } from '../../../parts/placement';
 import { createRandom } from '../../../random';
 
 const GLYPHS = [

@@ -14,11 +14,14 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawVignette } from '../../../parts/scenery';
+import { drawBeam } from '../../../parts/beams';
+import { drawGradientFlames } from '../../../parts/flames';
+import { createEvenGradient, drawEvenBand } from '../../../parts/gradients';
+import { drawVignette } from '../../../parts/haze';
+import { drawParticles } from '../../../parts/particles';
+import { drawSizedCopies } from '../../../parts/placement';
 import { createRandom } from '../../../random';
-import { drawGradientBand } from '../parts/atmosphere';
-import { drawBeam, drawFlames, drawParticles, drawPlume } from '../parts/effects';
-import { createEvenGradient } from '../parts/features';
+import { drawPlume } from '../parts/effects';
 import { createFrame, getAnchor, nestFrame, type Frame } from '../parts/frames';
 import { createFloorTiles, drawBrickwork } from '../parts/interiors';
 import {
@@ -32,7 +35,6 @@ import {
 } from '../parts/materials';
 import { drawHose, drawPiston, drawWheel } from '../parts/mechanisms';
 import { createBoxOutline } from '../parts/outlines';
-import { placeCopies } from '../parts/scenery';
 import { assembleMachine, drawLathe, drawLimb, drawPlate } from '../parts/solids';
 
 const BOILER_IRON = createMaterial('#463E58', FIRE_LIGHT);
@@ -49,7 +51,7 @@ function drawTally(x: number, groupCount: number): Drawing {
 function drawWall(): Drawing {
   const windowPath = 'M44 400V220A76 76 0 0 1 196 220V400Z';
   return [
-    drawGradientBand(0, 1040, ['#1A1228', '#44243A', '#7A3A34', '#5A2A2C']),
+    drawEvenBand(0, 1040, ['#1A1228', '#44243A', '#7A3A34', '#5A2A2C']),
     drawBrickwork([0, 0, 800, 1030], ['#140C20', '#B8603E']),
     outlinePath(windowPath, createEvenGradient(['#2C4E8E', '#9CCCEC']), '#1E1428', 16),
     strokePath('M94 150V400M146 150V400M44 226H196M44 284H196M44 342H196', '#1E1428', 5),
@@ -62,7 +64,7 @@ function drawWall(): Drawing {
     ),
     drawTally(38, 5),
     drawTally(120, 2),
-    drawGradientBand(1030, 1600, ['#3A2030', '#4E2C34', '#1A1226']),
+    drawEvenBand(1030, 1600, ['#3A2030', '#4E2C34', '#1A1226']),
     fillPath(createFloorTiles([400, 760], 1030), '#120C1E', 0.26),
   ];
 }
@@ -83,7 +85,7 @@ function drawBoiler(): Drawing {
   const fireholePath = createEllipse(0, 0, 96);
   const fire = clipToPath(fireholePath, [
     fillPath(fireholePath, createEvenGradient(['#B8281E', '#FF9A2A'])),
-    drawFlames([
+    drawGradientFlames([
       [-56, 96, -70, -60, 60, -16],
       [56, 96, 66, -70, 60, 18],
       [0, 100, 8, -130, 100, 24],
@@ -158,7 +160,7 @@ function drawCoalHeap(): Drawing {
     strokePath('M170 1100L226 850M226 850l-20 -14l10 -40l48 10l-8 40Z', '#D8925A', 9),
     shadePath('M140 1020L226 1040L204 1150L116 1130Z', STEEL.tones, { rim: FIRE_LIGHT, depth: 30 }),
     lumps.map((lump, index) =>
-      placeCopies(
+      drawSizedCopies(
         lump,
         drawPlate(
           createFrame([0, 0, 0], [random(-40, 40), random(-40, 30), index * 67]),

@@ -21,13 +21,15 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { parseSpine } from '../../../parts/geometry';
-import { drawVignette } from '../../../parts/scenery';
-import { drawGradientBand } from '../parts/atmosphere';
-import { drawBeam, drawParticles } from '../parts/effects';
-import { createEvenGradient, drawClock } from '../parts/features';
-import { createFloorTiles, drawHangingLamps, repeatInDepth } from '../parts/interiors';
-import { repeatAlongSpine } from '../parts/mechanisms';
+import { drawBeam } from '../../../parts/beams';
+import { createEvenGradient, drawEvenBand } from '../../../parts/gradients';
+import { drawVignette } from '../../../parts/haze';
+import { parseSpine } from '../../../parts/parsing';
+import { drawParticles } from '../../../parts/particles';
+import { repeatInDepth } from '../../../parts/placement';
+import { drawSpineSegments } from '../../../parts/spines';
+import { drawClock } from '../parts/features';
+import { createFloorTiles, drawHangingLamps } from '../parts/interiors';
 
 const VANISHING_POINT: Point = [400, 820];
 const IRONWORK = '#1C2438';
@@ -38,7 +40,7 @@ function drawEndWall(): Drawing {
     createPolygon([getPolarPoint([400, 430], 70, angle), getPolarPoint([400, 430], 164, angle)]),
   );
   return [
-    drawGradientBand(0, 1600, ['#14162E', '#3A3048', '#6A4A44', '#2A2034']),
+    drawEvenBand(0, 1600, ['#14162E', '#3A3048', '#6A4A44', '#2A2034']),
     fillPath(
       'M190 940V420A210 210 0 0 1 610 420V940Z',
       createEvenGradient(['#38406A', '#6A5E78', '#7A5C58']),
@@ -86,7 +88,7 @@ function drawFloor(): Drawing {
     }),
   );
   return clipToPath(floorPath, [
-    drawGradientBand(940, 1600, ['#A08C8C', '#7A5E60', '#33263E']),
+    drawEvenBand(940, 1600, ['#A08C8C', '#7A5E60', '#33263E']),
     fillPath(createFloorTiles(VANISHING_POINT, 940), '#2E2038', 0.55),
     applyBlur(4, fillPath(panes.join(''), '#B8E0FF', 0.3)),
     drawGlow(110, 1160, 200, 150, '#FFB04A', 0.6),
@@ -171,7 +173,7 @@ function drawBunting(spine: string): Drawing {
   const colors = ['#C8504A', '#E8D8B4', '#4E8E78'];
   return [
     strokePath(createCurve(parseSpine(spine).map(([x, y]) => [x, y])), INK, 2),
-    repeatAlongSpine(spine, 14, (width, index) =>
+    drawSpineSegments(spine, 14, (width, index) =>
       fillPath(
         `M${-width / 2} 0H${width / 2}L2 ${width * 1.3}Z`,
         colors[index % colors.length] ?? INK,

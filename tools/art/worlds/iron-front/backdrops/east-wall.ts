@@ -16,15 +16,17 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawHaze, drawVignette } from '../../../parts/scenery';
+import { drawBeam } from '../../../parts/beams';
+import { createEvenGradient, drawEvenBand } from '../../../parts/gradients';
+import { drawHaze, drawVignette } from '../../../parts/haze';
+import { drawParticles } from '../../../parts/particles';
+import { drawSizedCopies } from '../../../parts/placement';
 import { createRandom } from '../../../random';
-import { drawClouds, drawGradientBand, drawRidge, drawSnowfall } from '../parts/atmosphere';
-import { drawBeam, drawParticles, drawPlume } from '../parts/effects';
-import { createEvenGradient } from '../parts/features';
+import { drawClouds, drawRidge, drawSnowfall } from '../parts/atmosphere';
+import { drawPlume } from '../parts/effects';
 import { createFrame, type Anchor } from '../parts/frames';
 import { drawBrickwork, drawLanterns } from '../parts/interiors';
 import { createMaterial, createMatteMaterial, SNOW } from '../parts/materials';
-import { placeCopies } from '../parts/scenery';
 import { assembleMachine, drawLimb, drawPlate } from '../parts/solids';
 import { drawInspector, drawWalker } from '../parts/walkers';
 
@@ -33,7 +35,7 @@ const GUN_METAL = createMaterial('#4E6A66');
 
 function drawPlain(): Drawing {
   return [
-    drawGradientBand(0, 800, ['#060E28', '#11284E', '#26547A', '#6EA2B4']),
+    drawEvenBand(0, 800, ['#060E28', '#11284E', '#26547A', '#6EA2B4']),
     drawParticles([0, 0, 800, 460], 60, 1.6),
     drawGlow(610, 290, 330, 330, '#A8DCF0', 0.7),
     fillPath(createEllipse(610, 290, 124), createEvenGradient(['#FBFDF0', '#B4DCEC'])),
@@ -46,14 +48,17 @@ function drawPlain(): Drawing {
     ),
     drawClouds('260 190 440, 770 420 360, 300 540 460, 740 620 380', '#1C3A62', '#6CA0BE'),
     drawRidge(780, 120, ['#8CB8D0', '#4E7E9E'], '#2A4E7A'),
-    drawGradientBand(780, 1200, ['#86B2C8', '#41668E', '#22365E']),
+    drawEvenBand(780, 1200, ['#86B2C8', '#41668E', '#22365E']),
     drawParticles([200, 764, 800, 812], 110, 1.9, '#FFC46A'),
     strokePath('M250 1000Q380 860 420 782M300 1000Q400 860 424 782', '#22365E', 2.5),
     applyTransform('translate(606 812) scale(0.8)', drawInspector('#2E4A74', '#BDEBFF')),
     drawHaze(622, 886, '#8CBCD0', 0.6),
     applyTransform('translate(800 0) scale(-1 1)', [
-      placeCopies('60 850 44, 190 846 40, 330 850 46, 480 842 38', drawWalker('#365680', false)),
-      placeCopies('110 920 80, 270 906 66, 440 916 76', drawWalker('#1E3258', true)),
+      drawSizedCopies(
+        '60 850 44, 190 846 40, 330 850 46, 480 842 38',
+        drawWalker('#365680', false),
+      ),
+      drawSizedCopies('110 920 80, 270 906 66, 440 916 76', drawWalker('#1E3258', true)),
     ]),
   ];
 }
@@ -156,9 +161,9 @@ export default function drawEastWall(): Drawing {
     drawPlain(),
     drawTower(),
     drawGun(),
-    drawGradientBand(1060, 1600, ['#101836', '#2C3C6A', '#6480B0', '#3A4C80']),
+    drawEvenBand(1060, 1600, ['#101836', '#2C3C6A', '#6480B0', '#3A4C80']),
     drawGlow(170, 1340, 320, 110, '#FFB060', 0.4),
-    placeCopies(
+    drawSizedCopies(
       '330 1540 100, 420 1480 92, 350 1420 82, 430 1370 72, 376 1326 62',
       fillPath(createEllipse(0, 0, 26, 17) + createEllipse(-4, 28, 19, 9), '#26345E', 0.7),
     ),

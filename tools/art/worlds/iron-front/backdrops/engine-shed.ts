@@ -18,28 +18,25 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawHaze, drawVignette } from '../../../parts/scenery';
+import { drawBeam } from '../../../parts/beams';
+import { drawLensFlare } from '../../../parts/glows';
+import { createEvenGradient, drawEvenBand } from '../../../parts/gradients';
+import { drawHaze, drawVignette } from '../../../parts/haze';
+import { drawParticles } from '../../../parts/particles';
+import { drawSizedCopies, repeatInDepth } from '../../../parts/placement';
 import { createRandom } from '../../../random';
-import { drawGradientBand } from '../parts/atmosphere';
-import { drawBeam, drawParticles } from '../parts/effects';
-import {
-  createEvenGradient,
-  createLampGradient,
-  drawLensFlare,
-  drawStripes,
-} from '../parts/features';
+import { createLampGradient, drawStripes } from '../parts/features';
 import { createFrame, getAnchor, nestFrame, projectPoint } from '../parts/frames';
 import {
   createFloorTiles,
   drawBrickwork,
   drawHangingLamps,
   drawLanterns,
-  repeatInDepth,
 } from '../parts/interiors';
 import { BRASS, createMaterial, FIRE_LIGHT, IRON, STEEL } from '../parts/materials';
 import { drawBall, drawWheel } from '../parts/mechanisms';
 import { createBoxOutline } from '../parts/outlines';
-import { placeCopies, WINDOW_LIGHT } from '../parts/scenery';
+import { WINDOW_LIGHT } from '../parts/scenery';
 import { assembleMachine, drawColumn, drawLathe, drawLimb, drawPlate } from '../parts/solids';
 
 const VANISHING_POINT: Point = [660, 860];
@@ -52,9 +49,9 @@ function drawShed(): Drawing {
   const truss =
     'M-900 -480H500M-900 -480L-200 -800L500 -480M-200 -800V-480L-440 -690V-480L-660 -590V-480M-200 -480L40 -690V-480L260 -590V-480';
   return [
-    drawGradientBand(0, 1000, ['#0E1630', '#22385A', '#4A6C8C', '#34486A']),
+    drawEvenBand(0, 1000, ['#0E1630', '#22385A', '#4A6C8C', '#34486A']),
     drawBrickwork([0, 480, 800, 980], ['#16223E']),
-    placeCopies('70 800 100, 250 800 100, 570 800 100, 740 800 100', [
+    drawSizedCopies('70 800 100, 250 800 100, 570 800 100, 740 800 100', [
       fillPath('M-46 0V-200A46 46 0 0 1 46 -200V0Z', createEvenGradient(['#DCF2FF', '#7CA8CC'])),
       strokePath('M-15 -240V0M15 -240V0M-46 -190H46M-46 -126H46M-46 -62H46', '#22385A', 4),
     ]),
@@ -81,7 +78,7 @@ function drawTurntable(): Drawing {
     .join('');
   const rails = 'M760 972L-20 1226V1244L760 977ZM300 1030L-20 1104V1116L300 1036Z';
   return [
-    drawGradientBand(920, 1600, ['#4A5E80', '#46557C', '#161A34']),
+    drawEvenBand(920, 1600, ['#4A5E80', '#46557C', '#161A34']),
     fillPath(createFloorTiles([400, 700], 920), '#161A34', 0.2),
     outlinePath(rimPath, createEvenGradient(['#2A3252', '#6A6484']), '#12162C', 14),
     clipToPath(rimPath, strokePath(planks, '#1C2040', 2.5, 0.7)),
@@ -93,7 +90,7 @@ function drawTurntable(): Drawing {
 }
 
 function drawChurns(): Drawing {
-  return placeCopies('690 1380 100, 772 1440 120', [
+  return drawSizedCopies('690 1380 100, 772 1440 120', [
     drawGlow(0, 0, 90, 22, INK, 1),
     outlinePath(
       'M-52 0L-44 -110L-26 -142V-160H-34V-172H34V-160H26V-142L44 -110L52 0Q0 16 -52 0Z',

@@ -11,17 +11,12 @@ import {
   type Point,
 } from '@tokkun/art';
 
-import { drawHaze, drawVignette } from '../../../parts/scenery';
-import {
-  drawClouds,
-  drawGradientBand,
-  drawRailway,
-  drawRidge,
-  drawSnowfall,
-} from '../parts/atmosphere';
-import { drawParticles } from '../parts/effects';
-import { repeatInDepth } from '../parts/interiors';
-import { placeCopies, WINDOW_LIGHT } from '../parts/scenery';
+import { drawEvenBand } from '../../../parts/gradients';
+import { drawHaze, drawVignette } from '../../../parts/haze';
+import { drawParticles } from '../../../parts/particles';
+import { drawSizedCopies, repeatInDepth } from '../../../parts/placement';
+import { drawClouds, drawRailway, drawRidge, drawSnowfall } from '../parts/atmosphere';
+import { WINDOW_LIGHT } from '../parts/scenery';
 import { drawInspector, drawWalker } from '../parts/walkers';
 
 const VANISHING_POINT: Point = [400, 800];
@@ -32,7 +27,7 @@ function drawRanks(scales: number[]): Drawing {
     const color = mixColors(HAZE_COLOR, '#14142E', Math.min(1, 0.25 + scale * 1.5));
     return addMirror(
       [-1500, -980, -500].map((x, index) =>
-        placeCopies(
+        drawSizedCopies(
           `${x} 480 ${370 + index * 20}`,
           drawWalker(color, (index + scales.indexOf(scale)) % 2 === 0),
         ),
@@ -56,12 +51,12 @@ function drawTelegraphLine(): Drawing {
 
 export default function drawMainLine(): Drawing {
   return [
-    drawGradientBand(0, 820, ['#0C1236', '#232A66', '#5A4E96', '#C486A8', '#FFD0A8']),
+    drawEvenBand(0, 820, ['#0C1236', '#232A66', '#5A4E96', '#C486A8', '#FFD0A8']),
     drawParticles([0, 0, 800, 420], 70, 1.6),
     drawClouds('90 300 460, 730 220 380, 660 520 460, 110 610 380', '#3E3C7C', '#A87CB0'),
     drawGlow(400, 780, 420, 240, '#FFE2B8', 0.9),
     drawRidge(800, 100, ['#C4A8D0', HAZE_COLOR], '#6E62A4'),
-    drawGradientBand(800, 1600, ['#D6B4CC', '#7E7CB8', '#4A5090', '#282C5C']),
+    drawEvenBand(800, 1600, ['#D6B4CC', '#7E7CB8', '#4A5090', '#282C5C']),
     drawParticles([0, 770, 330, 830], 90, 1.9, WINDOW_LIGHT),
     drawParticles([470, 770, 800, 830], 91, 1.9, WINDOW_LIGHT),
     applyBlur(5, fillPath('M210 900H276L60 1600H-260ZM524 900H590L1060 1600H740Z', '#1C1E4E', 0.4)),

@@ -21,13 +21,15 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawHaze } from '../../../parts/scenery';
+import { drawBeam } from '../../../parts/beams';
+import { drawLensFlare } from '../../../parts/glows';
+import { createEvenGradient, drawEvenBand } from '../../../parts/gradients';
+import { drawHaze } from '../../../parts/haze';
+import { drawSizedCopies } from '../../../parts/placement';
 import { createRandom } from '../../../random';
-import { drawClouds, drawGradientBand, drawRidge } from '../parts/atmosphere';
-import { drawBeam } from '../parts/effects';
-import { createEvenGradient, drawLensFlare } from '../parts/features';
+import { drawClouds, drawRidge } from '../parts/atmosphere';
 import { drawBrickwork } from '../parts/interiors';
-import { drawCottages, placeCopies, WINDOW_LIGHT } from '../parts/scenery';
+import { drawCottages, WINDOW_LIGHT } from '../parts/scenery';
 
 const ARCH_COUNT = 30;
 
@@ -44,7 +46,7 @@ function drawSeaAndSky(): Drawing {
     return [x - halfWidth, y, x + halfWidth, y, 3.4];
   });
   return [
-    drawGradientBand(0, 502, ['#2C4A94', '#6C80C4', '#E0A0B8', '#FFC890', '#FFEDB8']),
+    drawEvenBand(0, 502, ['#2C4A94', '#6C80C4', '#E0A0B8', '#FFC890', '#FFEDB8']),
     applyBlur(
       14,
       [-128, -74, -58].map((angle) =>
@@ -55,7 +57,7 @@ function drawSeaAndSky(): Drawing {
     drawClouds('520 440 260, 150 460 200', '#F0B0A4', '#FFF4D0'),
     drawGlow(330, 478, 300, 220, '#FFF4C8', 1),
     fillPath(createEllipse(330, 478, 48), '#FFFFF4'),
-    drawGradientBand(500, 700, ['#F4C0A4', '#7C8CC4', '#4A64A8']),
+    drawEvenBand(500, 700, ['#F4C0A4', '#7C8CC4', '#4A64A8']),
     drawStrokes(glitter, '#FFF6D8'),
   ];
 }
@@ -77,7 +79,7 @@ function drawHarbor(): Drawing {
         '760 526 26, 700 546 24, 786 552 30, 738 562 28, 660 562 22, 622 576 24, 690 582 28, 770 592 32, 590 594 22',
       ),
     ),
-    placeCopies(
+    drawSizedCopies(
       '420 590 26, 520 548 18, 200 560 20',
       fillPath('M-50 0H50L36 18H-36ZM0 -100L44 -8H0ZM-6 -80V-8H-40Z', '#5A5490'),
     ),
@@ -85,7 +87,8 @@ function drawHarbor(): Drawing {
 }
 
 function drawArches(): Drawing {
-  const format = (span: number, drop: number): string => formatPoint(getViaductPoint(span, drop));
+  const formatSpanPoint = (span: number, drop: number): string =>
+    formatPoint(getViaductPoint(span, drop));
   const createCourse = (top: number, bottom: number): string =>
     createPolygon([
       ...range(ARCH_COUNT + 1).map((span) => getViaductPoint(span, top)),
@@ -93,8 +96,8 @@ function drawArches(): Drawing {
     ]);
   const arches = range(ARCH_COUNT - 1, -1).map((span) => {
     const haze = Math.min(0.75, span / 14);
-    const soffit = `${format(span + 0.87, 190)}C${format(span + 0.87, 30)} ${format(span + 0.13, 30)} ${format(span + 0.13, 190)}`;
-    const outline = `M${format(span, 0)}L${format(span + 1.02, 0)}L${format(span + 1.02, 760)}L${format(span + 0.84, 760)}L${soffit}L${format(span + 0.16, 760)}L${format(span, 760)}Z`;
+    const soffit = `${formatSpanPoint(span + 0.87, 190)}C${formatSpanPoint(span + 0.87, 30)} ${formatSpanPoint(span + 0.13, 30)} ${formatSpanPoint(span + 0.13, 190)}`;
+    const outline = `M${formatSpanPoint(span, 0)}L${formatSpanPoint(span + 1.02, 0)}L${formatSpanPoint(span + 1.02, 760)}L${formatSpanPoint(span + 0.84, 760)}L${soffit}L${formatSpanPoint(span + 0.16, 760)}L${formatSpanPoint(span, 760)}Z`;
     const createStone = (color: string): Gradient =>
       createLinearGradient([
         [0, mixColors(color, '#E8BCC4', haze)],
@@ -181,14 +184,14 @@ function drawForeground(): Drawing {
         0.45,
       ),
     ),
-    placeCopies('566 1170 130, 650 1150 240', drawFir('#3E5480')),
-    placeCopies('764 1150 440', drawFir('#243A5C')),
+    drawSizedCopies('566 1170 130, 650 1150 240', drawFir('#3E5480')),
+    drawSizedCopies('764 1150 440', drawFir('#243A5C')),
     strokePath(
       'M-20 1290Q40 1300 84 1250Q190 1280 286 1236Q390 1256 476 1214M-20 1360Q40 1360 84 1320Q190 1340 286 1296Q390 1312 476 1268',
       '#33264A',
       2.5,
     ),
-    placeCopies('84 1404 120, 286 1372 106, 476 1334 94', post),
+    drawSizedCopies('84 1404 120, 286 1372 106, 476 1334 94', post),
   ];
 }
 
@@ -196,9 +199,9 @@ export default function drawViaduct(): Drawing {
   return [
     drawSeaAndSky(),
     drawHarbor(),
-    drawGradientBand(880, 1600, ['#8A8CC8', '#5A62A8']),
+    drawEvenBand(880, 1600, ['#8A8CC8', '#5A62A8']),
     drawRidge(790, 110, ['#FFE0D4', '#9C98D0'], '#7470B4'),
-    placeCopies(
+    drawSizedCopies(
       range(0, 820, 27)
         .map((x) => `${x} ${850 + ((x * 7) % 40)} ${44 + (x % 22)}`)
         .join(),
@@ -214,11 +217,14 @@ export default function drawViaduct(): Drawing {
         [1, '#9C98D0', 0],
       ]),
     ),
-    placeCopies('650 650 36, 690 668 44, 740 646 38, 776 676 50, 618 690 40', drawFir('#7C78B4')),
+    drawSizedCopies(
+      '650 650 36, 690 668 44, 740 646 38, 776 676 50, 618 690 40',
+      drawFir('#7C78B4'),
+    ),
     drawHaze(863, 1236, '#E4D4EC', 0.8),
     drawGlow(340, 600, 460, 220, '#FFD8A0', 0.4),
     drawForeground(),
-    placeCopies(
+    drawSizedCopies(
       '520 250 26, 580 216 18, 470 206 15',
       strokePath('M-80 0Q-40 -40 0 10Q40 -50 84 -16', '#FFF8F0', 12),
     ),

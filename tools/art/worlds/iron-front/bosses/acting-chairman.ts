@@ -15,21 +15,15 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { createLimb } from '../../../parts/geometry';
+import { drawLensFlare } from '../../../parts/glows';
+import { drawSparkStreaks } from '../../../parts/sparks';
+import { createLimb, drawSpineSegments } from '../../../parts/spines';
 import { drawBoardroomWindow, drawDesk, drawOrders, RED_INK } from '../parts/boardroom';
 import { drawChairmanPortrait } from '../parts/chairmanPortrait';
-import { drawSparks } from '../parts/effects';
-import { createLampGradient, drawClock, drawLensFlare } from '../parts/features';
+import { createLampGradient, drawClock } from '../parts/features';
 import { createFrame, nestFrame, type Anchor } from '../parts/frames';
 import { BRASS, createMatteMaterial, ENAMEL, SIGNAL_RED, STEEL } from '../parts/materials';
-import {
-  drawArmoredLimb,
-  drawChain,
-  drawHand,
-  drawJoint,
-  drawPiston,
-  repeatAlongSpine,
-} from '../parts/mechanisms';
+import { drawArmoredLimb, drawChain, drawHand, drawJoint, drawPiston } from '../parts/mechanisms';
 import { createBoxOutline, createGearOutline } from '../parts/outlines';
 import { assembleMachine, drawColumn, drawLimb, drawPlate } from '../parts/solids';
 
@@ -103,7 +97,7 @@ function drawSuit(): Drawing {
       shadePath('M0 -66L66 -130L76 -70L40 -36Z', COLLAR, { depth: 6 }),
     ]),
     shadePath('M-18 -72H18L12 -46L30 -6L0 22L-30 -6L-12 -46Z', SIGNAL_RED.tones),
-    repeatAlongSpine('-176 -94 0, -130 20 0, 0 96 0, 130 20 0, 176 -94 0', 14, () =>
+    drawSpineSegments('-176 -94 0, -130 20 0, 0 96 0, 130 20 0, 176 -94 0', 14, () =>
       shadePath(createBoxOutline(34, 28, 8), BRASS.tones, {
         depth: 6,
         detail: outlinePath(createEllipse(0, 0, 6), RED_INK, INK, 1.6),
@@ -202,7 +196,7 @@ export default function drawActingChairman(): Drawing {
     outlinePath(signature, RED_INK, '#8A1030', 2),
     assembleMachine([drawChairmanPortrait(), drawReachingArm(), drawPenArm()]),
     drawOrders(),
-    drawSparks([-118, 314], 100, [190, 350], RED_INK),
+    drawSparkStreaks([-118, 314], 100, [190, 350], RED_INK),
     drawLensFlare(26, -222, 80, RED_INK),
   ];
 }

@@ -14,15 +14,11 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawPlume, drawSparks } from '../parts/effects';
-import {
-  createEvenGradient,
-  createLampGradient,
-  drawAngryEyes,
-  drawLensFlare,
-  drawStripes,
-  drawTeeth,
-} from '../parts/features';
+import { drawLensFlare } from '../../../parts/glows';
+import { createEvenGradient } from '../../../parts/gradients';
+import { drawSparkStreaks } from '../../../parts/sparks';
+import { drawPlume } from '../parts/effects';
+import { createLampGradient, drawAngryEyes, drawStripes, drawTeeth } from '../parts/features';
 import { createFrame, nestFrame, type Anchor, type Frame } from '../parts/frames';
 import {
   BRASS,
@@ -217,7 +213,7 @@ function drawExpress(): Drawing {
     applyTransform('translate(-290 342)', carriage),
     applyTransform('translate(-204 340) rotate(-4)', carriage),
     applyTransform('translate(-116 332) rotate(-12)', engine),
-    drawSparks([-80, 330], 70, [200, 360]),
+    drawSparkStreaks([-80, 330], 70, [200, 360]),
   ];
 }
 

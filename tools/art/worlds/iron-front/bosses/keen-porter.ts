@@ -14,8 +14,11 @@ import {
   type Drawing,
 } from '@tokkun/art';
 
-import { drawPlume, drawSparks } from '../parts/effects';
-import { createEvenGradient, drawLens, drawLensFlare } from '../parts/features';
+import { drawLensFlare } from '../../../parts/glows';
+import { createEvenGradient } from '../../../parts/gradients';
+import { drawSparkStreaks } from '../../../parts/sparks';
+import { drawPlume } from '../parts/effects';
+import { drawLens } from '../parts/features';
 import { createFrame, getAnchor, nestFrame, type Frame } from '../parts/frames';
 import {
   BRASS,
@@ -194,7 +197,7 @@ export default function drawKeenPorter(): Drawing {
         ENAMEL,
       ),
     ]),
-    drawSparks([110, 350], 130, [290, 358]),
+    drawSparkStreaks([110, 350], 130, [290, 358]),
     drawLensFlare(-150, -186, 56, '#4DE8FF'),
   ];
 }

@@ -13,8 +13,10 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawImpact } from '../parts/effects';
-import { drawLens, drawLensFlare } from '../parts/features';
+import { drawLensFlare } from '../../../parts/glows';
+import { drawImpact } from '../../../parts/sparks';
+import { drawSpineSegments } from '../../../parts/spines';
+import { drawLens } from '../parts/features';
 import { createFrame, getAnchor, nestFrame, type Anchor } from '../parts/frames';
 import {
   BRASS,
@@ -32,7 +34,6 @@ import {
   drawHose,
   drawJoint,
   drawPiston,
-  repeatAlongSpine,
   SPIKE_PROFILE,
 } from '../parts/mechanisms';
 import { drawSnowbank } from '../parts/scenery';
@@ -139,7 +140,7 @@ function drawHead(): Drawing {
 }
 
 function drawTickets(): Drawing {
-  return repeatAlongSpine(
+  return drawSpineSegments(
     '176 66 0, 262 96 0, 334 150 0, 344 226 0, 300 282 0, 340 340 0',
     10,
     (_, index) => [

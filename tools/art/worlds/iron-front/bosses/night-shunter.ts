@@ -12,14 +12,10 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
+import { drawLensFlare } from '../../../parts/glows';
+import { createEvenGradient } from '../../../parts/gradients';
 import { drawDebris, drawPlume } from '../parts/effects';
-import {
-  createEvenGradient,
-  drawGlowingEyes,
-  drawLensFlare,
-  drawStripes,
-  drawTeeth,
-} from '../parts/features';
+import { drawGlowingEyes, drawStripes, drawTeeth } from '../parts/features';
 import { createFrame, drawOnPlane, getAnchor, nestFrame } from '../parts/frames';
 import {
   BRASS,

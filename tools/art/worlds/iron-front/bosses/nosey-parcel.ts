@@ -14,9 +14,10 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { parseSpine } from '../../../parts/geometry';
+import { drawLensFlare } from '../../../parts/glows';
+import { parseSpine } from '../../../parts/parsing';
 import { drawPlume } from '../parts/effects';
-import { drawLens, drawLensFlare } from '../parts/features';
+import { drawLens } from '../parts/features';
 import { createFrame, getAnchor, nestFrame, projectPolygon, type Anchor } from '../parts/frames';
 import {
   BRASS,

@@ -12,7 +12,10 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawDebris, drawElectricArc, drawImpact, drawPlume } from '../parts/effects';
+import { drawElectricArc } from '../../../parts/lightning';
+import { drawImpact } from '../../../parts/sparks';
+import { drawSpineSegments } from '../../../parts/spines';
+import { drawDebris, drawPlume } from '../parts/effects';
 import { drawLens, drawStripes } from '../parts/features';
 import { createFrame, nestFrame, type Anchor } from '../parts/frames';
 import {
@@ -24,7 +27,7 @@ import {
   STEEL,
   WOOD,
 } from '../parts/materials';
-import { drawHose, drawJoint, drawPiston, repeatAlongSpine } from '../parts/mechanisms';
+import { drawHose, drawJoint, drawPiston } from '../parts/mechanisms';
 import { createBoxOutline, createGearOutline } from '../parts/outlines';
 import { assembleMachine, drawLathe, drawLimb, drawPlate } from '../parts/solids';
 
@@ -119,7 +122,7 @@ function drawSock(): Drawing {
     'M-40 108Q50 112 106 46L116 70Q56 138 -30 138ZM-14 168Q66 164 120 92L126 110Q76 190 0 198ZM130 108Q126 200 150 270L184 246Q150 190 146 100ZM166 88Q180 170 220 224L246 200Q200 150 186 66ZM204 50Q220 120 272 176L292 146Q240 110 224 38Z',
     RED_WOOL.base,
   );
-  const stitches = repeatAlongSpine(spine, 14, () =>
+  const stitches = drawSpineSegments(spine, 14, () =>
     strokePath(
       range(-66, 100, 19)
         .map((y) => `M-3 ${y}l7 4l-7 4`)

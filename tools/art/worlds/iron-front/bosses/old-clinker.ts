@@ -15,8 +15,11 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawDebris, drawFlames, drawParticles, drawPlume } from '../parts/effects';
-import { createEvenGradient, drawGlowingEyes } from '../parts/features';
+import { drawGradientFlames } from '../../../parts/flames';
+import { createEvenGradient } from '../../../parts/gradients';
+import { drawParticles } from '../../../parts/particles';
+import { drawDebris, drawPlume } from '../parts/effects';
+import { drawGlowingEyes } from '../parts/features';
 import { createFrame, nestFrame, type Anchor } from '../parts/frames';
 import { BRASS, createMaterial, createMatteMaterial, FIRE_LIGHT, STEEL } from '../parts/materials';
 import { drawArmoredLimb, drawBall, drawHand, drawJoint, SPIKE_PROFILE } from '../parts/mechanisms';
@@ -64,7 +67,7 @@ function drawFurnace(): Drawing {
     fillPath(archPath, createEvenGradient(['#7A1420', '#FF5A1E'])),
     clipToPath(
       archPath,
-      drawFlames([
+      drawGradientFlames([
         [-48, 90, -60, -70, 56, -16],
         [48, 90, 56, -80, 56, 16],
         [0, 90, 6, -130, 84, 20],
@@ -159,7 +162,7 @@ function drawLadleArm(): Drawing {
       profile: '0 0.4, 0.3 0.82, 0.9 1, 0.9 1.1, 1 1.1',
       decal: outlinePath(createEllipse(0, 0, 47), MOLTEN, INK),
     }),
-    drawFlames([
+    drawGradientFlames([
       [276, -200, 262, -290, 30, -12],
       [310, -204, 336, -296, 30, 12],
       [292, -196, 300, -340, 44, 20],
@@ -179,7 +182,7 @@ export default function drawOldClinker(): Drawing {
       createEvenGradient(['#C42032', '#E8402A', '#FF8A2A']),
     ),
     drawPlume('130 -220 40, 140 -290 90, 210 -320 100', createTones('#7A6A88'), 6),
-    drawFlames([
+    drawGradientFlames([
       [-44, -300, -150, -384, 70, -14],
       [-30, -300, -20, -388, 70, 16],
       [-160, -200, -270, -340, 56, -22],

@@ -16,6 +16,7 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
+import { drawSpineSegments } from '../../../parts/spines';
 import { createLampGradient } from '../parts/features';
 import { createFrame, getAnchor, type Anchor } from '../parts/frames';
 import {
@@ -28,14 +29,7 @@ import {
   WOOD,
   type Material,
 } from '../parts/materials';
-import {
-  drawArmoredLimb,
-  drawHand,
-  drawHose,
-  drawJoint,
-  drawLattice,
-  repeatAlongSpine,
-} from '../parts/mechanisms';
+import { drawArmoredLimb, drawHand, drawHose, drawJoint, drawLattice } from '../parts/mechanisms';
 import { drawSnowbank } from '../parts/scenery';
 import { assembleMachine, drawLimb, drawPlate } from '../parts/solids';
 
@@ -154,7 +148,7 @@ function drawBarbedWire(): Drawing {
     'M-26 26C40 26 34 -36 0 -36S-40 26 26 26M-6 -42l12 12m0 -12l-12 12M18 -6l14 4m-5 -10l-4 15';
   return [
     [-280, -110, 130, 310].map((x) => drawLimb([x, 356, 0], [x + (x % 30), 262, 0], 7, WOOD)),
-    repeatAlongSpine('-330 316 0, 0 326 0, 340 316 0', 9, () =>
+    drawSpineSegments('-330 316 0, 0 326 0, 340 316 0', 9, () =>
       applyTransform('translate(0 14) scale(1.44 0.8)', [
         strokePath(coil, INK, 6),
         strokePath(coil, STEEL.tones.base, 2.6),

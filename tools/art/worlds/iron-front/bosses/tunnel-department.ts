@@ -14,9 +14,12 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { parseSpine } from '../../../parts/geometry';
-import { drawDebris, drawPlume, drawSparks } from '../parts/effects';
-import { createLampGradient, drawAngryEyes, drawLensFlare, drawTeeth } from '../parts/features';
+import { drawLensFlare } from '../../../parts/glows';
+import { parseSpine } from '../../../parts/parsing';
+import { drawSizedCopies } from '../../../parts/placement';
+import { drawSparkStreaks } from '../../../parts/sparks';
+import { drawDebris, drawPlume } from '../parts/effects';
+import { createLampGradient, drawAngryEyes, drawTeeth } from '../parts/features';
 import {
   createAimedFrame,
   createFrame,
@@ -38,7 +41,7 @@ import {
 } from '../parts/materials';
 import { drawHose, SPIKE_PROFILE } from '../parts/mechanisms';
 import { createGearOutline } from '../parts/outlines';
-import { drawCottages, drawPines, placeCopies } from '../parts/scenery';
+import { drawCottages, drawPines } from '../parts/scenery';
 import { assembleMachine, drawColumn, drawLathe, drawLimb, drawPlate } from '../parts/solids';
 import { getDistance } from '../parts/vectors';
 
@@ -67,7 +70,7 @@ function drawMountain(): Drawing {
         ROCK.tones,
         { depth: 16, detail: [snow, ridges] },
       ),
-      placeCopies('-284 312 56, -176 330 44, 316 326 46', portal),
+      drawSizedCopies('-284 312 56, -176 330 44, 316 326 46', portal),
       fillPath(createEllipse(122, 262, 126, 62), createLampGradient('#FF7A2A')),
     ],
     2,
@@ -190,7 +193,7 @@ export default function drawTunnelDepartment(): Drawing {
     ),
     drawPines('-346 356 44, -232 366 40, -110 372 46, -80 374 32, 250 368 40, 354 356 36'),
     drawCottages('-30 368 34, 196 370 30'),
-    drawSparks([-300, 94], 84),
+    drawSparkStreaks([-300, 94], 84),
     drawLensFlare(-312, 100, 70, FIRE_LIGHT),
     drawLensFlare(-136, -268, 110, '#FFF0A0'),
   ];

@@ -12,15 +12,16 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { parseSpine } from '../../../parts/geometry';
+import { drawGradientFlames } from '../../../parts/flames';
+import { drawLensFlare } from '../../../parts/glows';
+import { parseSpine } from '../../../parts/parsing';
 import { createRandom } from '../../../random';
 import { drawCanteen } from '../parts/canteen';
-import { drawDebris, drawFlames, drawPlume } from '../parts/effects';
+import { drawDebris, drawPlume } from '../parts/effects';
 import {
   createLampGradient,
   drawClock,
   drawGlowingEyes,
-  drawLensFlare,
   drawStripes,
   drawTeeth,
 } from '../parts/features';
@@ -87,7 +88,7 @@ function drawChimneys(): Drawing {
           SMOKE,
           5,
         ),
-        drawFlames([[topX, topY + 8, topX + 8, topY - 46, 22, 7]]),
+        drawGradientFlames([[topX, topY + 8, topX + 8, topY - 46, 22, 7]]),
         drawColumn(
           WORKS,
           [x, -height, -110],

@@ -12,8 +12,9 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawElectricArc } from '../parts/effects';
-import { drawAngryEyes, drawLens, drawLensFlare, drawTeeth } from '../parts/features';
+import { drawLensFlare } from '../../../parts/glows';
+import { drawElectricArc } from '../../../parts/lightning';
+import { drawAngryEyes, drawLens, drawTeeth } from '../parts/features';
 import { createFrame, nestFrame, type Anchor } from '../parts/frames';
 import { BRASS, createMaterial, ENAMEL, STEEL, WOOD } from '../parts/materials';
 import { drawArmoredLimb, drawBall, drawHand, drawJoint } from '../parts/mechanisms';

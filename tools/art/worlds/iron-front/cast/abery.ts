@@ -15,9 +15,8 @@ import {
 } from '@tokkun/art';
 import type { Expression } from '@tokkun/contract';
 
-import { RESTING_HAND } from '../../../parts/acting';
+import { PINCHING_HAND, RESTING_HAND } from '../../../parts/castHands';
 import { drawFigure, poseArm, type Figure, type FigurePoses } from '../../../parts/figure';
-import { PINCHING_HAND } from '../../../parts/figureHands';
 import { placeParts, type FigurePart } from '../../../parts/figureParts';
 import { DATE_STAMP, LETTER } from '../parts/castProps';
 

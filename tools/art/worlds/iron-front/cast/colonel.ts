@@ -10,7 +10,8 @@ import {
 } from '@tokkun/art';
 import type { Expression } from '@tokkun/contract';
 
-import { CUPPED_HAND, drawBushyBrows, RESTING_HAND } from '../../../parts/acting';
+import { drawBushyBrows } from '../../../parts/acting';
+import { CUPPED_HAND, RESTING_HAND } from '../../../parts/castHands';
 import { drawFigure, poseArm, type Figure, type FigurePoses } from '../../../parts/figure';
 import { createSparkle, placeParts, type FigurePart } from '../../../parts/figureParts';
 import { createSeedling } from '../parts/castProps';

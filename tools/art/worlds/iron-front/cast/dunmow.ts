@@ -12,8 +12,8 @@ import {
 } from '@tokkun/art';
 import type { Expression } from '@tokkun/contract';
 
+import { PINCHING_HAND } from '../../../parts/castHands';
 import { drawFigure, poseArm, type Figure, type FigurePoses } from '../../../parts/figure';
-import { PINCHING_HAND } from '../../../parts/figureHands';
 import {
   createSparkle,
   placeParts,

@@ -10,7 +10,7 @@ import {
 } from '@tokkun/art';
 import type { Expression } from '@tokkun/contract';
 
-import { RESTING_HAND } from '../../../parts/acting';
+import { RESTING_HAND } from '../../../parts/castHands';
 import {
   drawFigure,
   poseArm,

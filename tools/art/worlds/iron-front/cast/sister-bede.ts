@@ -12,9 +12,8 @@ import {
 } from '@tokkun/art';
 import type { Expression } from '@tokkun/contract';
 
-import { RESTING_HAND } from '../../../parts/acting';
+import { RESTING_HAND, THUMB_HAND } from '../../../parts/castHands';
 import { drawFigure, poseArm, type Figure, type FigurePoses } from '../../../parts/figure';
-import { THUMB_HAND } from '../../../parts/figureHands';
 import { placeParts, SHOCK_LINES, type FigurePart } from '../../../parts/figureParts';
 import { SPANNER } from '../parts/castProps';
 

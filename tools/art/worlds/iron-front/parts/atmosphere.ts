@@ -5,22 +5,16 @@ import {
   createEllipse,
   createLinearGradient,
   createPolygon,
-  createRectangle,
   fillPath,
   type Drawing,
   type Point,
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { parseSpine } from '../../../parts/geometry';
+import { createEvenGradient } from '../../../parts/gradients';
+import { parseSpine } from '../../../parts/parsing';
+import { drawParticles } from '../../../parts/particles';
 import { createRandom } from '../../../random';
-import { drawParticles } from './effects';
-import { createEvenGradient } from './features';
-
-/** Fills the backdrop's full width between `top` and `bottom`. */
-export function drawGradientBand(top: number, bottom: number, colors: string[]): Drawing {
-  return fillPath(createRectangle(0, top, 800, bottom - top), createEvenGradient(colors));
-}
 
 /** `banks` holds triples of x, y and width. Each bank is lit along its lower edge. */
 export function drawClouds(banks: string, color: string, litColor: string): Drawing {

@@ -13,9 +13,9 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { parseSpine } from '../../../parts/geometry';
-import { drawParticles } from './effects';
-import { createEvenGradient } from './features';
+import { createEvenGradient } from '../../../parts/gradients';
+import { parseSpine } from '../../../parts/parsing';
+import { drawParticles } from '../../../parts/particles';
 import { BRASS, ENAMEL, IRON, SNOW, WOOD } from './materials';
 import { drawCottages, drawPines } from './scenery';
 

@@ -3,9 +3,7 @@ import {
   applyTransform,
   clipToPath,
   createEllipse,
-  createLinearGradient,
   createRadialGradient,
-  createStar,
   drawGlow,
   fillPath,
   INK,
@@ -17,13 +15,7 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-/** A gradient through evenly spaced `colors`. */
-export function createEvenGradient(colors: string[], angle = 90): Gradient {
-  return createLinearGradient(
-    colors.map((color, index) => [index / (colors.length - 1), color]),
-    angle,
-  );
-}
+import { createEvenGradient } from '../../../parts/gradients';
 
 /** White at the center, through `color`, to a dark edge. */
 export function createLampGradient(color: string): Gradient {
@@ -87,16 +79,6 @@ export function drawTeeth(
 export function drawStripes(path: string, color: string, width = 18): Drawing {
   const stripes = range(-600, 600, width * 2).map((x) => `M${x} -300h${width}l-400 600h${-width}Z`);
   return clipToPath(path, fillPath(stripes.join(''), color));
-}
-
-export function drawLensFlare(x: number, y: number, radius: number, color: string): Drawing {
-  return [
-    drawGlow(x, y, radius * 0.7, radius * 0.5, color, 0.75),
-    applyTransform(
-      `translate(${x} ${y}) rotate(-10) scale(1 0.5)`,
-      fillPath(createStar(0, 0, radius, radius * 0.07), '#FFFFFF', 0.95),
-    ),
-  ];
 }
 
 /** The hands stand at ten past four. */

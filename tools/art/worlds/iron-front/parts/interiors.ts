@@ -1,5 +1,4 @@
 import {
-  applyTransform,
   createEllipse,
   createPolygon,
   createRectangle,
@@ -13,11 +12,13 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import type { Area } from '../../../parts/effects';
+import { drawBeam } from '../../../parts/beams';
+import type { Area } from '../../../parts/geometry';
+import { createEvenGradient } from '../../../parts/gradients';
+import { drawSizedCopies } from '../../../parts/placement';
 import { createRandom } from '../../../random';
-import { drawBeam } from './effects';
-import { createEvenGradient, createLampGradient } from './features';
-import { placeCopies, WINDOW_LIGHT } from './scenery';
+import { createLampGradient } from './features';
+import { WINDOW_LIGHT } from './scenery';
 
 /** Scattered bricks that suggest a whole wall. */
 export function drawBrickwork([left, top, right, bottom]: Area, colors: string[]): Drawing {
@@ -30,9 +31,9 @@ export function drawBrickwork([left, top, right, bottom]: Area, colors: string[]
   );
 }
 
-/** `positions` is as `placeCopies` takes it. */
+/** `positions` is as `drawSizedCopies` takes it. */
 export function drawHangingLamps(positions: string): Drawing {
-  return placeCopies(positions, [
+  return drawSizedCopies(positions, [
     strokePath('M0 -2000V-30', INK, 4),
     drawBeam([0, 0], [0, 520], 480, WINDOW_LIGHT, 0.26),
     drawGlow(0, 10, 170, 150, '#FFB85A', 0.75),
@@ -48,7 +49,7 @@ export function drawHangingLamps(positions: string): Drawing {
 
 /** Each lantern stands on its position. */
 export function drawLanterns(positions: string): Drawing {
-  return placeCopies(positions, [
+  return drawSizedCopies(positions, [
     drawGlow(0, -44, 230, 200, '#FF9E3E', 0.7),
     outlinePath(
       'M-18 -14Q-30 -44 -13 -72H13Q30 -44 18 -14Z',
@@ -59,15 +60,6 @@ export function drawLanterns(positions: string): Drawing {
     fillPath('M-28 0L-22 -16H22L28 0ZM-20 -70L-10 -88H10L20 -70Z', '#2A2038'),
     strokePath('M-24 -12Q-40 -60 -16 -80Q0 -130 16 -80Q40 -60 24 -12', '#2A2038', 3.5),
   ]);
-}
-
-/** Calls `draw` for each of `scales`, with the origin on the vanishing point. */
-export function repeatInDepth(
-  [x, y]: Point,
-  scales: number[],
-  draw: (scale: number) => Drawing,
-): Drawing {
-  return scales.map((scale) => applyTransform(`translate(${x} ${y}) scale(${scale})`, draw(scale)));
 }
 
 /** Alternate floor tiles in one-point perspective, from `top` to the bottom edge. */

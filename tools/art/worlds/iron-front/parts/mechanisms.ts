@@ -7,7 +7,6 @@ import {
   getPolarPoint,
   INK,
   outlinePath,
-  sampleSpine,
   shadePath,
   strokePath,
   type Drawing,
@@ -15,7 +14,7 @@ import {
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 
-import { createLimb, parseSpine } from '../../../parts/geometry';
+import { createLimb, drawSpineSegments, listSpineSamples } from '../../../parts/spines';
 import {
   createFrame,
   getAnchor,
@@ -30,18 +29,6 @@ import { addVectors, getDistance, mixVectors } from './vectors';
 
 export const SPIKE_PROFILE = '0 1, 0.35 0.9, 1 0.03';
 const BALL_PROFILE = '-1 0.05, -0.87 0.5, -0.5 0.87, 0 1, 0.38 0.92, 0.71 0.71, 0.92 0.38, 1 0.02';
-
-/** Repeats a drawing along `spine`, with its x axis in the direction of travel. */
-export function repeatAlongSpine(
-  spine: string,
-  count: number,
-  drawItem: (width: number, index: number) => Drawing,
-): Drawing {
-  return range(count).map((index) => {
-    const { x, y, width, angle } = sampleSpine(parseSpine(spine), (index + 0.5) / count);
-    return applyTransform(`translate(${x} ${y}) rotate(${angle})`, drawItem(width, index));
-  });
-}
 
 export function drawBall(anchor: Anchor, radius: number, material = IRON): Drawing {
   return drawLathe(createFrame(anchor, [], radius), BALL_PROFILE, {
@@ -100,7 +87,7 @@ export function drawArmoredLimb(
   return to[2] > from[2] ? [armor, cuff, core] : [core, cuff, armor];
 }
 
-export interface HandPose {
+interface HandPose {
   /** The bend at each knuckle in degrees, for the thumb and then each finger. */
   curls: readonly number[];
   /** 1 puts the thumb on the positive x side. */
@@ -150,7 +137,7 @@ export function drawHand(
 
 /** `spine` is as `parseSpine` takes it. */
 export function drawHose(spine: string, material = IRON, ribCount = 16): Drawing {
-  const ribs = repeatAlongSpine(spine, ribCount, (width) =>
+  const ribs = drawSpineSegments(spine, ribCount, (width) =>
     strokePath(`M0 ${-width / 2}Q5 0 0 ${width / 2}`, material.tones.line, 1.6),
   );
   return shadePath(createLimb(spine), material.tones, {
@@ -161,7 +148,7 @@ export function drawHose(spine: string, material = IRON, ribCount = 16): Drawing
 }
 
 export function drawChain(spine: string, linkCount: number): Drawing {
-  return repeatAlongSpine(spine, linkCount, (width, index) => {
+  return drawSpineSegments(spine, linkCount, (width, index) => {
     const link =
       index % 2
         ? `M${-width * 0.7} 0H${width * 0.7}`
@@ -175,9 +162,7 @@ export function drawChain(spine: string, linkCount: number): Drawing {
 
 /** A flat lattice girder along `spine`. */
 export function drawLattice(spine: string, bayCount: number, { tones }: Material): Drawing {
-  const samples = range(bayCount + 1).map((index) =>
-    sampleSpine(parseSpine(spine), index / bayCount),
-  );
+  const samples = listSpineSamples(spine, bayCount + 1);
   const createRail = (getTurn: (index: number) => number): string =>
     createPolygon(
       samples.map(({ x, y, width, angle }, index) =>

@@ -1,13 +1,13 @@
-import { createPolygon, getPolarPoint } from '@tokkun/art';
+import { createPolygon, getPolarPoint, type Point } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { parsePoints } from '../../../parts/geometry';
+import { evaluateBezier } from '../../../parts/curves';
+import { parsePoints } from '../../../parts/parsing';
 import {
   addVectors,
   getCrossProduct,
   getDistance,
   getDotProduct,
-  mixVectors,
   normalizeVector,
   subtractVectors,
   sumVectors,
@@ -30,30 +30,21 @@ export function getPolygonNormal(points: readonly Vector[]): Vector {
   return normalizeVector(sumVectors(listEdges(points).map((edge) => getCrossProduct(...edge))));
 }
 
-/** De Casteljau's algorithm. The result holds the one point at `ratio`. */
-function sampleBezier(controlPoints: Vector[], ratio: number): Vector[] {
-  if (controlPoints.length === 1) return controlPoints;
-  return sampleBezier(
-    listPairs(controlPoints).map((pair) => mixVectors(...pair, ratio)),
-    ratio,
-  );
-}
-
 /** The vertices of `path`, which is one closed outline of absolute M, L, Q and C commands. */
 export function flattenOutline(path: string): Vector[] {
-  const vertices: Vector[] = [];
+  const vertices: Point[] = [];
   for (const command of path.match(/[MLQC][^MLQC]+/g) ?? []) {
-    const points = parsePoints(command).map(([x, y]): Vector => [x, y, 0]);
+    const points = parsePoints(command);
     if (/^[ML]/.test(command)) {
       vertices.push(...points);
       continue;
     }
     const controlPoints = [...vertices.slice(-1), ...points];
     for (const step of range(1, CURVE_SAMPLE_COUNT + 1)) {
-      vertices.push(...sampleBezier(controlPoints, step / CURVE_SAMPLE_COUNT));
+      vertices.push(evaluateBezier(controlPoints, step / CURVE_SAMPLE_COUNT));
     }
   }
-  return listEdges(vertices)
+  return listEdges(vertices.map(([x, y]): Vector => [x, y, 0]))
     .filter((edge) => getDistance(...edge) > 0.01)
     .map(([start]) => start);
 }

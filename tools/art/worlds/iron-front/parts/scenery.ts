@@ -10,20 +10,13 @@ import {
   type Drawing,
 } from '@tokkun/art';
 
-import { parseSpine } from '../../../parts/geometry';
+import { drawSizedCopies } from '../../../parts/placement';
 import { SNOW } from './materials';
 
 export const WINDOW_LIGHT = '#FFD875';
 
-/** `positions` holds triples of x, y and size. `drawing` is 100 units in size. */
-export function placeCopies(positions: string, drawing: Drawing): Drawing {
-  return parseSpine(positions).map(([x, y, size]) =>
-    applyTransform(`translate(${x} ${y}) scale(${size / 100})`, drawing),
-  );
-}
-
 export function drawPines(positions: string): Drawing {
-  return placeCopies(positions, [
+  return drawSizedCopies(positions, [
     outlinePath(
       'M0 -100L16 -68H9L25 -38H15L33 -8H4V0H-4V-8H-33L-15 -38H-25L-9 -68H-16Z',
       '#24505A',
@@ -38,7 +31,7 @@ export function drawPines(positions: string): Drawing {
 }
 
 export function drawCottages(positions: string): Drawing {
-  return placeCopies(positions, [
+  return drawSizedCopies(positions, [
     outlinePath('M-50 0V-40L-24 -70L2 -40V0Z', '#B9705A', INK, 4),
     outlinePath('M2 0V-40H56V-4Z', '#6B4258', INK, 4),
     outlinePath('M16 -64V-86H28V-64Z', '#6B4258', INK, 4),
@@ -50,7 +43,7 @@ export function drawCottages(positions: string): Drawing {
 /** Seen from behind, in greatcoat and helmet, with a shovel. */
 export function drawSoldiers(positions: string): Drawing {
   const coat = createTones('#66713F');
-  return placeCopies(positions, [
+  return drawSizedCopies(positions, [
     strokePath('M-8 -26L-14 -2M8 -26L15 -2', INK, 10),
     strokePath('M30 -4L36 -86', INK, 4),
     outlinePath('M28 -84L30 -104L39 -110L45 -102L44 -83Z', '#C9D4E0', INK, 3),

@@ -17,7 +17,7 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { parsePoints } from '../../../parts/geometry';
+import { parsePoints } from '../../../parts/parsing';
 import {
   createAimedFrame,
   drawOnPlane,
@@ -33,7 +33,7 @@ import { flattenOutline, insetPolygon } from './outlines';
 import { drawRivets, drawWeathering, shadeFace } from './surfaces';
 import { getDistance, type Vector } from './vectors';
 
-export interface SolidStyle extends Material {
+interface SolidStyle extends Material {
   hasRivets?: boolean;
   /** Flat art for the front face, in the part's own coordinates. */
   decal?: Drawing;

@@ -12,8 +12,9 @@ import {
   type Drawing,
 } from '@tokkun/art';
 
-import { drawBeam } from './effects';
-import { createLampGradient, drawClock, drawLensFlare } from './features';
+import { drawBeam } from '../../../parts/beams';
+import { drawLensFlare } from '../../../parts/glows';
+import { createLampGradient, drawClock } from './features';
 import { createFrame, nestFrame, projectPoint, type Anchor } from './frames';
 import { createMaterial, type Material } from './materials';
 import { drawHose, drawLattice } from './mechanisms';

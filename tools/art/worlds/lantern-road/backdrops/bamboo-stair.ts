@@ -16,19 +16,15 @@ import {
 import range from 'lodash/range';
 import times from 'lodash/times';
 
+import { createEvenGradient } from '../../../parts/gradients';
+import { drawGlowingHaze, drawVignette } from '../../../parts/haze';
+import { createLobes } from '../../../parts/outlines';
+import { drawCopies } from '../../../parts/placement';
+import { scatterCopies } from '../../../parts/scattering';
+import { drawInk } from '../../../parts/taperedLines';
 import { createRandom } from '../../../random';
-import { createLobes } from '../parts/geometry';
-import { createEvenGradient, drawInk } from '../parts/painting';
-import { drawAt, scatterCopies } from '../parts/placement';
 import { drawStars } from '../parts/props';
-import {
-  createRidge,
-  drawGrassTuft,
-  drawLitLantern,
-  drawMist,
-  drawSky,
-  drawVignette,
-} from '../parts/scenery';
+import { createRidge, drawGrassTuft, drawLitLantern, drawSky, VIGNETTE } from '../parts/scenery';
 
 const STEP_COUNT = 28;
 
@@ -57,7 +53,7 @@ function drawFarGrove(): Drawing {
   return [
     applyBlur(
       3,
-      drawAt(
+      drawCopies(
         '400 0',
         addMirror(
           scatterCopies(15, [130, 700, 420, 900], drawBambooStalk('#2A6474', '#3E8088'), 4),
@@ -68,7 +64,7 @@ function drawFarGrove(): Drawing {
       scatterCopies(34, [0, 0, 240, 420], drawLeafSpray('#1C4C5C')),
       scatterCopies(35, [560, 0, 800, 420], drawLeafSpray('#1C4C5C')),
     ]),
-    drawMist(520, '#8AD8D0', 0.6),
+    drawGlowingHaze(520, '#8AD8D0', 0.6),
   ];
 }
 
@@ -85,14 +81,14 @@ function drawBellGate(): Drawing {
   const tiles = range(-8, 9)
     .map((index) => `M${index * 12} 246Q${index * 15} 290 ${index * 21} 316`)
     .join('');
-  return drawAt('400 0', [
+  return drawCopies('400 0', [
     addMirror([
       fillPath('M104 450H420V560H104Z', createEvenGradient(['#3A5A6C', '#7AA4A4'])),
       fillPath('M100 432H420V458H94Z', '#182A40'),
       fillPath('M86 320H108V550H86Z', createEvenGradient(['#A85A50', '#48243A'], 0)),
     ]),
     fillPath('M-136 318H136V338H-136ZM-124 352H124V364H-124Z', '#5A2C3C'),
-    drawAt('0 384 0 1.35, -56 380 0 0.8, 56 380 0 0.8, -160 340 4 0.75, 160 340 4 0.75', bell),
+    drawCopies('0 384 0 1.35, -56 380 0 0.8, 56 380 0 0.8, -160 340 4 0.75, 160 340 4 0.75', bell),
     fillPath(
       createSymmetricPath('M0 238L104 236L114 222L116 246Q140 292 206 292L186 318Q90 326 0 324'),
       createEvenGradient(['#3A5878', '#142038']),
@@ -134,7 +130,7 @@ function drawStairs(): Drawing {
         2,
         0.6,
       ),
-      drawAt(
+      drawCopies(
         `${left + random(0, 30)} ${edgeY} 0 ${height / 44}, ${right - random(0, 40)} ${edgeY} 0 ${-height / 50}`,
         fillPath(createLobes('M-50 0Q0-22 54-2Q0 20-50 0Z', 14), '#2A5E50'),
       ),
@@ -144,18 +140,21 @@ function drawStairs(): Drawing {
 
 function drawNearGrove(): Drawing {
   return [
-    drawAt(
+    drawCopies(
       '170 800 -2 0.7, 110 900 -1 0.9, 640 790 2 -0.7, 690 930 1 -1',
       drawBambooStalk('#16404C', '#4A9488'),
     ),
-    drawAt(
+    drawCopies(
       '160 806, 104 910 0 1.2, 640 800, 690 940 0 1.3, 240 660 0 0.7, 566 670 0 0.7, 130 1090 0 1.6, 690 1120 0 1.7',
       drawGrassTuft('#1A4C48'),
     ),
-    drawAt('66 1300 -1 1.7, 4 1600 1 2.6', drawBambooStalk('#0E2830', '#A8884C')),
-    drawAt('738 1340 1 -1.6, 800 1640 -1 -2.6', drawBambooStalk('#0A202C', '#2E6C68')),
-    drawAt('66 1320 0 2, 738 1360 0 -2, 30 1620 0 3.4, 780 1630 0 -3.4', drawGrassTuft('#0A2428')),
-    drawAt(
+    drawCopies('66 1300 -1 1.7, 4 1600 1 2.6', drawBambooStalk('#0E2830', '#A8884C')),
+    drawCopies('738 1340 1 -1.6, 800 1640 -1 -2.6', drawBambooStalk('#0A202C', '#2E6C68')),
+    drawCopies(
+      '66 1320 0 2, 738 1360 0 -2, 30 1620 0 3.4, 780 1630 0 -3.4',
+      drawGrassTuft('#0A2428'),
+    ),
+    drawCopies(
       '40 130 -10 1.7, 130 40 10 1.5, 30 380 0 1.3, 770 160 10 -1.8, 670 60 -10 -1.4, 780 520 0 -1.4, 790 900 0 -1.5',
       drawLeafSpray('#0A242C'),
     ),
@@ -173,9 +172,14 @@ export default function drawBambooStair(): Drawing {
       createRidge('M-20 540Q400 556 830 540', 1600),
       createEvenGradient(['#2E6468', '#10303C', '#060E1C']),
     ),
-    scatterCopies(90, [0, 550, 800, 1150], drawAt('0 0 -130 0.8', drawLeafSpray('#22585A')), 40),
+    scatterCopies(
+      90,
+      [0, 550, 800, 1150],
+      drawCopies('0 0 -130 0.8', drawLeafSpray('#22585A')),
+      40,
+    ),
     drawStairs(),
-    drawMist(580, '#A8E8E0', 0.5),
+    drawGlowingHaze(580, '#A8E8E0', 0.5),
     applyBlur(
       12,
       fillPath(
@@ -189,8 +193,8 @@ export default function drawBambooStair(): Drawing {
     drawNearGrove(),
     drawGlow(290, 900, 320, 240, '#FF8A5A', 0.4),
     strokePath('M150 1030C130 760 150 590 226 606', '#B8884C', 8),
-    drawAt('226 620 0 1.15', drawLitLantern()),
+    drawCopies('226 620 0 1.15', drawLitLantern()),
     scatterCopies(16, [180, 200, 700, 1200], drawInk('M-18 0Q0-8 18 0', '#9AD8A0', 8, 0.8)),
-    drawVignette('#040A18'),
+    drawVignette('#040A18', VIGNETTE),
   ];
 }

@@ -11,17 +11,19 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { createEvenGradient, drawInk } from '../parts/painting';
-import { drawAt, repeatAlongPath, scatterCopies } from '../parts/placement';
+import { createEvenGradient } from '../../../parts/gradients';
+import { drawGlowingHaze, drawVignette } from '../../../parts/haze';
+import { drawCopies } from '../../../parts/placement';
+import { scatterAlongPath, scatterCopies } from '../../../parts/scattering';
+import { drawInk } from '../../../parts/taperedLines';
 import { drawCedar, drawStars } from '../parts/props';
 import {
   createRidge,
   drawGalaxy,
   drawGrassTuft,
-  drawMist,
   drawSky,
   drawTallCedar,
-  drawVignette,
+  VIGNETTE,
 } from '../parts/scenery';
 
 const SHORE_Y = 720;
@@ -34,19 +36,19 @@ function drawMountain(): Drawing {
   );
   return [
     drawGlow(480, 430, 480, 400, '#6A8AE8', 0.55),
-    drawAt('-3 -3', fillPath(peak, '#A8C0F8')),
+    drawCopies('-3 -3', fillPath(peak, '#A8C0F8')),
     fillPath(peak, createEvenGradient(['#04040F', '#0A0C26', '#1C285C'])),
     fillPath(
       'M456 222L440 310L452 300L410 400L428 392L350 520L384 400ZM488 214L500 300L486 350L520 450L506 350L516 300Z',
       '#2C3A78',
       0.5,
     ),
-    drawMist(670, '#7A98D8', 0.55),
+    drawGlowingHaze(670, '#7A98D8', 0.55),
     fillPath(
       createRidge('M-20 640Q140 640 320 706Q600 716 830 664', SHORE_Y + 2, 4),
       createEvenGradient(['#5A74B4', '#2C407C']),
     ),
-    scatterCopies(44, [330, 712, 800, 722], drawAt('0 0 0 0.6', drawCedar('#16204C')), 0),
+    scatterCopies(44, [330, 712, 800, 722], drawCopies('0 0 0 0.6', drawCedar('#16204C')), 0),
   ];
 }
 
@@ -58,13 +60,13 @@ function drawIce(): Drawing {
     fillPath(lake, createEvenGradient(['#5878C0', '#243878', '#0A1030'])),
     clipToPath(lake, [
       drawStars(70, [0, 900, 800, 1500]),
-      applyOpacity(0.7, applyBlur(5, drawAt(`0 ${SHORE_Y * 1.85} 0 1 -0.85`, drawMountain()))),
+      applyOpacity(0.7, applyBlur(5, drawCopies(`0 ${SHORE_Y * 1.85} 0 1 -0.85`, drawMountain()))),
     ]),
     scatterCopies(34, [0, 730, 800, 1400], drawInk('M-170 0Q0-8 170 0', '#B8D4FF', 9, 0.2), 2),
     applyBlur(7, drawInk(cracks, '#58C8FF', 14, 0.35)),
-    drawAt('3 12', drawInk(cracks, '#58A8F0', 9, 0.3)),
+    drawCopies('3 12', drawInk(cracks, '#58A8F0', 9, 0.3)),
     drawInk(cracks, '#DCF4FF', 3),
-    repeatAlongPath(
+    scatterAlongPath(
       cracks,
       70,
       drawInk('M0 0L20 14L26 36L54 48M20 14L48 12M10 0L24-20L50-26', '#B8E0FF', 1.8, 0.6),
@@ -94,7 +96,7 @@ function drawLongHouse(): Drawing {
 
 function drawSnowBank(): Drawing {
   return [
-    drawAt('200 700 0 0.45, 130 710 0 0.7, 30 720 0 1.05', drawTallCedar('#121C44', '#8CA4DC')),
+    drawCopies('200 700 0 0.45, 130 710 0 0.7, 30 720 0 1.05', drawTallCedar('#121C44', '#8CA4DC')),
     drawLongHouse(),
     fillPath('M0 900L420 872Q340 930 230 960Q150 1040 0 1070Z', '#101A48', 0.5),
     fillPath(
@@ -102,19 +104,19 @@ function drawSnowBank(): Drawing {
       createEvenGradient(['#D0E0FC', '#6A84C8']),
     ),
     drawInk('M0 880Q120 850 260 880M10 950Q90 940 160 906', '#5A70B8', 16, 0.45),
-    drawAt('250 900 8 0.6, 120 990 10 0.9, 360 868 6 0.45', drawGrassTuft('#2A3060')),
+    drawCopies('250 900 8 0.6, 120 990 10 0.9, 360 868 6 0.45', drawGrassTuft('#2A3060')),
     fillPath(
       'M800 1330Q640 1370 560 1480Q400 1520 330 1600H800Z',
       createEvenGradient(['#8CA4DC', '#34447C']),
     ),
-    drawAt('750 1400 6 2.6, 660 1470 0 1.8', drawGrassTuft('#141A40')),
+    drawCopies('750 1400 6 2.6, 660 1470 0 1.8', drawGrassTuft('#141A40')),
   ];
 }
 
 export default function drawFrozenLake(): Drawing {
   return [
     drawSky(['#0C1038', '#222E78', '#5A78C0'], SHORE_Y),
-    drawAt('400 290 24', drawGalaxy()),
+    drawCopies('400 290 24', drawGalaxy()),
     drawStars(260, [0, 0, 800, 640]),
     drawMountain(),
     drawIce(),
@@ -123,6 +125,6 @@ export default function drawFrozenLake(): Drawing {
       2,
       scatterCopies(44, [0, 560, 800, 1500], fillPath(createEllipse(0, 0, 5), '#FFFFFF', 0.7)),
     ),
-    drawVignette('#04061C'),
+    drawVignette('#04061C', VIGNETTE),
   ];
 }

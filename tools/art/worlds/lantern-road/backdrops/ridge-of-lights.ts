@@ -8,19 +8,22 @@ import {
   type Drawing,
 } from '@tokkun/art';
 
+import { samplePath, splitSubpaths } from '../../../parts/curves';
+import { createEvenGradient } from '../../../parts/gradients';
+import { drawGlowingHaze, drawVignette } from '../../../parts/haze';
+import { drawCopies } from '../../../parts/placement';
+import { scatterAlongPath, scatterCopies } from '../../../parts/scattering';
+import { createLimbs } from '../../../parts/spines';
+import { drawInk } from '../../../parts/taperedLines';
 import { createRandom } from '../../../random';
-import { createTubes, samplePath, splitSubpaths } from '../parts/geometry';
-import { createEvenGradient, drawInk } from '../parts/painting';
-import { drawAt, repeatAlongPath, scatterCopies } from '../parts/placement';
 import { drawCedar, drawStars } from '../parts/props';
 import {
   createRidge,
   drawGrassTuft,
-  drawMist,
   drawPineFoliage,
   drawSky,
   drawTallCedar,
-  drawVignette,
+  VIGNETTE,
 } from '../parts/scenery';
 
 const HILL_SKYLINES = [
@@ -37,10 +40,10 @@ function drawCountry(): Drawing {
     const color = mixColors('#3A3C84', '#0C0E2C', index / (HILL_SKYLINES.length - 1));
     return [
       index > 1 &&
-        repeatAlongPath(
+        scatterAlongPath(
           skyline,
           8 + index * 4,
-          drawAt(`0 6 0 ${index * 0.11}`, drawCedar(color, color)),
+          drawCopies(`0 6 0 ${index * 0.11}`, drawCedar(color, color)),
           0.4,
         ),
       fillPath(
@@ -88,7 +91,7 @@ function drawLitRoads(): Drawing {
       0.95,
     ),
     drawLampTrail('M420 880C240 900 220 970 380 1010C520 1040 560 1090 440 1170', 1.5),
-    drawAt(
+    drawCopies(
       '70 392 0 0.5, 700 424 0 0.6, 130 504 0 0.7, 690 510 0 0.8, 90 606 0 0.9, 250 350 0 0.4, 130 776, 730 764',
       drawLampCluster(),
     ),
@@ -110,14 +113,14 @@ function drawLedge(): Drawing {
   );
   return [
     drawGlow(420, 1140, 420, 170, '#FF8A48', 0.6),
-    drawAt('0 -6', fillPath(ledge, '#FFD0A0')),
+    drawCopies('0 -6', fillPath(ledge, '#FFD0A0')),
     fillPath(ledge, createEvenGradient(['#9A88B8', '#48488C', '#181A44'])),
     fillPath(
       'M40 1180L110 1130L170 1160L210 1230L90 1240ZM620 1230L680 1150L750 1140L800 1200V1260Z',
       '#1C1A40',
     ),
     drawInk('M40 1180L110 1130L170 1160M620 1230L680 1150L750 1140', '#E8C0C0', 12),
-    drawAt(
+    drawCopies(
       '200 1244 6 0.9, 90 1256 0 1.1, 630 1246 -6 0.9, 740 1270 0 1.2',
       drawGrassTuft('#2A2450'),
     ),
@@ -126,14 +129,14 @@ function drawLedge(): Drawing {
 }
 
 function drawLeaningPine(): Drawing {
-  const trunk = createTubes(
+  const trunk = createLimbs(
     '790 1140 70, 770 800 46, 800 500 38, 750 240 28, 600 150 8',
     '776 330 16, 700 280 10, 650 270 4',
   );
   return [
-    drawAt('-4 2', fillPath(trunk, '#C8704C')),
+    drawCopies('-4 2', fillPath(trunk, '#C8704C')),
     fillPath(trunk, '#120E28'),
-    drawAt(
+    drawCopies(
       '620 140 -4 1.1, 770 190 4 1.1, 690 264 0 0.7, 760 60 0 1.2',
       drawPineFoliage('#0E142C', '#7A84C0'),
     ),
@@ -145,13 +148,13 @@ export default function drawRidgeOfLights(): Drawing {
     drawSky(['#0A0C30', '#282468', '#5A58A8'], 350),
     drawStars(130, [0, 0, 800, 280]),
     drawCountry(),
-    drawMist(440, '#B890C8', 0.25),
-    drawMist(650, '#9A70B8', 0.25),
+    drawGlowingHaze(440, '#B890C8', 0.25),
+    drawGlowingHaze(650, '#9A70B8', 0.25),
     drawLitRoads(),
     drawLeaningPine(),
-    drawAt('40 1070 0 0.7, 130 1100 0 0.44', drawTallCedar('#0C0C24', '#6A4C74')),
+    drawCopies('40 1070 0 0.7, 130 1100 0 0.44', drawTallCedar('#0C0C24', '#6A4C74')),
     drawLedge(),
     scatterCopies(26, [40, 500, 740, 1200], drawGlow(0, 0, 13, 13, '#FFD890', 0.8)),
-    drawVignette('#08061C'),
+    drawVignette('#08061C', VIGNETTE),
   ];
 }

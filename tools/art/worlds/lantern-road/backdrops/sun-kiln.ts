@@ -17,19 +17,25 @@ import {
 import range from 'lodash/range';
 import times from 'lodash/times';
 
+import { drawFlame } from '../../../parts/flames';
+import { createEvenGradient } from '../../../parts/gradients';
+import { drawVignette } from '../../../parts/haze';
+import { createLobes } from '../../../parts/outlines';
+import { parseSpine } from '../../../parts/parsing';
+import { drawCopies } from '../../../parts/placement';
+import { scatterAlongPath, scatterCopies } from '../../../parts/scattering';
+import { createLimbs } from '../../../parts/spines';
+import { drawInk } from '../../../parts/taperedLines';
 import { createRandom } from '../../../random';
-import { createLobes, createTubes, parseSpine } from '../parts/geometry';
-import { createEvenGradient, drawInk } from '../parts/painting';
-import { drawAt, repeatAlongPath, scatterCopies } from '../parts/placement';
-import { drawFlame, drawStars } from '../parts/props';
-import { createRidge, drawGalaxy, drawSky, drawTallCedar, drawVignette } from '../parts/scenery';
+import { drawStars } from '../parts/props';
+import { createRidge, drawGalaxy, drawSky, drawTallCedar, VIGNETTE } from '../parts/scenery';
 
 const DOME = 'M60 900C60 560 180 350 400 340C620 350 740 560 740 900Z';
 const MOUTH = 'M190 900L190 700C190 420 610 420 610 700L610 900Z';
 
 function drawCloudSea(): Drawing {
   return ['#6A68B0', '#54549C', '#3E4084'].map((color, index) =>
-    drawAt(
+    drawCopies(
       `${index * -30} ${690 + index * 56}`,
       fillPath(
         createLobes('M-60 0Q400 30 920-10L920 200L-60 200Z', 50 + index * 14),
@@ -54,7 +60,7 @@ function drawChimneyRoofs(): Drawing {
       'M386 184L392 164C372 150 394 138 400 116C406 138 428 150 408 164L414 184Z',
       '#C8A060',
     ),
-    drawAt('400 216 0 0.68, 400 300', roof),
+    drawCopies('400 216 0 0.68, 400 300', roof),
   ];
 }
 
@@ -105,7 +111,7 @@ function drawKiln(): Drawing {
       ),
     ]),
     fillPath(MOUTH, '#0A0618'),
-    repeatAlongPath('M190 880L190 700C190 420 610 420 610 700L610 910', 45, archStone),
+    scatterAlongPath('M190 880L190 700C190 420 610 420 610 700L610 910', 45, archStone),
   ];
 }
 
@@ -144,7 +150,7 @@ function drawSummit(): Drawing {
       createRidge('M-20 900Q400 850 830 900', 1600),
       createEvenGradient(['#54569C', '#8A78B0', '#5A5094']),
     ),
-    drawAt('20 940 0 1.1, 786 940 0 1.2', drawTallCedar('#141838', '#5A64A4')),
+    drawCopies('20 940 0 1.1, 786 940 0 1.2', drawTallCedar('#141838', '#5A64A4')),
     steps,
     drawInk(
       'M-20 1110Q140 1060 300 1100M520 1180Q680 1130 820 1170M-20 1300Q120 1250 260 1290',
@@ -158,13 +164,13 @@ function drawSummit(): Drawing {
 function drawStrap(): Drawing {
   const spine =
     '426 544 14, 456 640 34, 450 780 40, 424 890 40, 430 1000 46, 520 1060 38, 520 1130 48, 380 1176 36, 260 1230 56, 300 1350 80, 620 1640 130';
-  const strap = createTubes(spine);
+  const strap = createLimbs(spine);
   const centreLine = createCurve(parseSpine(spine).map(([x, y]) => [x, y]));
   return [
-    applyBlur(5, drawAt('4 8', fillPath(strap, '#201438', 0.55))),
+    applyBlur(5, drawCopies('4 8', fillPath(strap, '#201438', 0.55))),
     outlinePath(strap, createEvenGradient(['#4A2830', '#8A4A38', '#5A2C2C']), '#2C1424', 3),
     clipToPath(strap, drawGlow(430, 940, 60, 110, '#FFD8A0', 0.9)),
-    repeatAlongPath(centreLine, 22, strokePath('M0-15H9M0 15H9', '#E8C090', 1.6, 0.6)),
+    scatterAlongPath(centreLine, 22, strokePath('M0-15H9M0 15H9', '#E8C090', 1.6, 0.6)),
     strokePath(createEllipse(454, 738, 32), '#E0B060', 9),
   ];
 }
@@ -172,7 +178,7 @@ function drawStrap(): Drawing {
 function drawBowlLamp(): Drawing {
   return [
     drawGlow(0, -16, 120, 80, '#FFB060', 0.6),
-    drawAt('0 -18 0 0.5', drawFlame('#FFA03C')),
+    drawCopies('0 -18 0 0.5', drawFlame('#FFA03C')),
     fillPath('M-28-20H28Q24 0 10 2H-10Q-24 0-28-20Z', '#4A2C48'),
   ];
 }
@@ -180,7 +186,7 @@ function drawBowlLamp(): Drawing {
 export default function drawSunKiln(): Drawing {
   return [
     drawSky(['#080A2C', '#242268', '#7A68B0'], 720),
-    drawAt('400 250 -20', drawGalaxy()),
+    drawCopies('400 250 -20', drawGalaxy()),
     drawStars(150, [0, 0, 800, 640]),
     drawCloudSea(),
     drawChimneyRoofs(),
@@ -189,11 +195,11 @@ export default function drawSunKiln(): Drawing {
     drawSummit(),
     drawStrap(),
     drawGlow(400, 1000, 560, 360, '#FF8A48', 0.3),
-    drawAt(
+    drawCopies(
       '130 922 0 0.4, 660 922 0 0.4, 220 952 0 0.45, 590 952 0 0.45, 60 984 0 0.5, 300 984 0 0.5, 730 984 0 0.5, 160 1060 0 0.65, 650 1080 0 0.7, 50 1140 0 0.85, 750 1170 0 0.9, 130 1330 0 1.2, 660 1360 0 1.3',
       drawBowlLamp(),
     ),
     scatterCopies(24, [20, 560, 780, 1300], drawGlow(0, 0, 10, 10, '#FFD890', 0.9)),
-    drawVignette('#0A0620'),
+    drawVignette('#0A0620', VIGNETTE),
   ];
 }

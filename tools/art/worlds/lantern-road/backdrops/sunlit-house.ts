@@ -16,9 +16,12 @@ import {
   type Segment,
 } from '@tokkun/art';
 
-import { createLobes, createTubes } from '../parts/geometry';
-import { createEvenGradient, drawInk } from '../parts/painting';
-import { drawAt, repeatAroundOrigin, scatterCopies } from '../parts/placement';
+import { createEvenGradient } from '../../../parts/gradients';
+import { createLobes } from '../../../parts/outlines';
+import { drawCopies, repeatAroundOrigin } from '../../../parts/placement';
+import { scatterCopies } from '../../../parts/scattering';
+import { createLimbs } from '../../../parts/spines';
+import { drawInk } from '../../../parts/taperedLines';
 import { drawCedar } from '../parts/props';
 import { createRidge, drawGrassTuft, drawSky } from '../parts/scenery';
 
@@ -31,7 +34,7 @@ function drawSummerHills(): Drawing {
   );
   return [
     fillPath(cloud, '#C4DCF8'),
-    clipToPath(cloud, applyBlur(3, drawAt('-22 -34', fillPath(cloud, '#FFFFFF')))),
+    clipToPath(cloud, applyBlur(3, drawCopies('-22 -34', fillPath(cloud, '#FFFFFF')))),
     fillPath(
       createRidge('M-20 660Q60 640 120 570L140 566Q220 660 830 680', 900, 3),
       createEvenGradient(['#78A8D8', '#C0E4E8']),
@@ -40,7 +43,7 @@ function drawSummerHills(): Drawing {
       createRidge('M-20 720Q120 680 300 740L830 740', 950, 3),
       createEvenGradient(['#6AB88A', '#C8E890']),
     ),
-    drawAt('30 750 0 0.9, 62 756 0 0.7, 200 760 0 0.8', drawCedar('#4A9878')),
+    drawCopies('30 750 0 0.9, 62 756 0 0.7, 200 760 0 0.8', drawCedar('#4A9878')),
     fillPath(
       'M0 810Q200 780 800 820V1600H0Z',
       createEvenGradient(['#C0E070', '#78BC50', '#2E7A4C']),
@@ -125,7 +128,7 @@ function drawStepAndJar(): Drawing {
     outlinePath(createEllipse(701, 850, 42, 11), '#6AB8E8', '#7A4838', 7),
     drawInk('M686 856L694 878L686 890L696 914', '#38202C', 5),
     drawInk('M662 880Q650 910 660 944', '#FFE8C8', 7),
-    drawAt('470 1060, 410 1150 0 -1.25, 440 1270 0 1.55, 360 1430 0 -2', stone),
+    drawCopies('470 1060, 410 1150 0 -1.25, 440 1270 0 1.55, 360 1430 0 -2', stone),
   ];
 }
 
@@ -160,7 +163,7 @@ function drawPeachTree(): Drawing {
       fillPath(createLobes('M90 1040Q240 980 370 1040Q300 1110 90 1040Z', 34), '#1E5A58', 0.45),
     ),
     shadePath(
-      createTubes(
+      createLimbs(
         '100 1030 78, 124 900 52, 116 780 54, 200 650 44, 232 480 38, 420 320 20',
         '226 520 24, 240 360 18, 330 240 10',
         '170 690 22, 130 590 14, 150 500 6',
@@ -172,12 +175,12 @@ function drawPeachTree(): Drawing {
         detail: drawInk('M96 1000Q90 900 130 800M160 730Q200 640 216 560', '#4A3030', 4),
       },
     ),
-    drawAt(
+    drawCopies(
       '740 130 0 1.4, 540 170 10 1.3, 370 230 -10 1.1, 770 290 0 1.2, 600 310 6 1.15, 430 340 0 0.95, 280 350 -10 0.75, 140 500 0 0.5',
       drawFoliage(),
     ),
-    drawAt('300 400, 400 300, 470 400, 560 250, 640 380, 720 220, 750 370, 340 210', peach),
-    drawAt(
+    drawCopies('300 400, 400 300, 470 400, 560 250, 640 380, 720 220, 750 370, 340 210', peach),
+    drawCopies(
       '70 1064, 124 1070 0 -0.9, 300 920 0 0.7, 350 970 0 0.6, 650 1010 0 0.6',
       drawGrassTuft('#58A848'),
     ),
@@ -200,7 +203,7 @@ function drawClover(): Drawing {
         4,
       ),
     ),
-    scatterCopies(170, [0, 860, 800, 1400], drawAt('0 0 0 0.4', drawGrassTuft('#C4E878')), 14),
+    scatterCopies(170, [0, 860, 800, 1400], drawCopies('0 0 0 0.4', drawGrassTuft('#C4E878')), 14),
     scatterCopies(70, [0, 1060, 800, 1600], leaf),
     scatterCopies(56, [0, 1000, 800, 1560], bloom),
     scatterCopies(22, [0, 1100, 800, 1620], drawGrassTuft('#3E9048'), 10),
@@ -226,7 +229,7 @@ export default function drawSunlitHouse(): Drawing {
     drawGlow(110, 200, 300, 300, '#FFF8D0', 0.95),
     applyBlur(
       6,
-      drawAt('110 200', [
+      drawCopies('110 200', [
         fillPath(createEllipse(0, 0, 46), '#FFFFFF'),
         fillPath(createStar(0, 0, 140, 20, 8), '#FFFFFF', 0.8),
       ]),

@@ -13,35 +13,43 @@ import {
 } from '@tokkun/art';
 import times from 'lodash/times';
 
+import { samplePath } from '../../../parts/curves';
+import { createLobes, createTufts } from '../../../parts/outlines';
+import { drawCopies } from '../../../parts/placement';
+import { scatterAlongPath, scatterCopies } from '../../../parts/scattering';
+import { createLimbs } from '../../../parts/spines';
+import { drawInk } from '../../../parts/taperedLines';
 import { drawFist, drawHand } from '../parts/anatomy';
-import { createLobes, createTubes, createTufts, samplePath } from '../parts/geometry';
-import { createShader, drawInk } from '../parts/painting';
-import { drawAt, repeatAlongPath, scatterCopies } from '../parts/placement';
+import { createShader } from '../parts/painting';
 
-const shade = createShader('#FFB45C');
+const shadeForm = createShader('#FFB45C');
 const STRAW = '#E6B856';
 const WOOD = '#9A6A48';
 const COAT = '#4A68B0';
 const EMBER = '#FF8A1E';
 
 function drawStraw(outline: string, flowAngle: number, color = STRAW): Drawing {
-  const stalk = drawAt(`0 0 ${flowAngle}`, [
+  const stalk = drawCopies(`0 0 ${flowAngle}`, [
     drawInk('M-40 0Q0-5 40 0', '#6A3E24', 3.4, 0.7),
     drawInk('M-30 9Q0 4 44 9', '#FFF0B8', 3.4, 0.8),
   ]);
   const stalks = samplePath(outline, 22).map(({ x, y }, index) =>
-    drawAt(formatPoint(getPolarPoint([x, y], -10 - (index % 4) * 22, flowAngle)), stalk),
+    drawCopies(formatPoint(getPolarPoint([x, y], -10 - (index % 4) * 22, flowAngle)), stalk),
   );
-  return shade(createTufts(outline, 30, flowAngle), color, { depth: 18, pattern: stalks });
+  return shadeForm(createTufts(outline, 30, flowAngle), color, { depth: 18, pattern: stalks });
 }
 
 function drawField(): Drawing {
   const barley = [
     strokePath('M0 0Q-4-50 10-76L30-62', '#C9A66A', 3.5),
-    repeatAlongPath('M26-66L52-34', 8, outlinePath('M12-8L0 0L12 8L6 0Z', '#C9A66A', '#C9A66A', 3)),
+    scatterAlongPath(
+      'M26-66L52-34',
+      8,
+      outlinePath('M12-8L0 0L12 8L6 0Z', '#C9A66A', '#C9A66A', 3),
+    ),
   ];
   return [
-    shade(
+    shadeForm(
       'M-150 356L-90 322L-20 314L20 292L70 304L110 286L160 312L240 320L310 356Q80 384-150 356Z',
       '#7A5A58',
       {
@@ -49,7 +57,7 @@ function drawField(): Drawing {
         highlights: 'M-86 328L-20 320L18 300',
       },
     ),
-    drawAt('-70 334 -10 -1, -10 324 0 -0.7, 190 330 8, 250 340 16 0.7', barley),
+    drawCopies('-70 334 -10 -1, -10 324 0 -0.7, 190 330 8, 250 340 16 0.7', barley),
   ];
 }
 
@@ -63,18 +71,18 @@ function drawCoat(): Drawing {
     ),
   ];
   return [
-    shade(createTubes('10 80 30, 54 200 26, 88 314 24'), WOOD, {
+    shadeForm(createLimbs('10 80 30, 54 200 26, 88 314 24'), WOOD, {
       depth: 9,
       lines: 'M44 180L66 260M66 220L86 300',
     }),
     drawStraw('M-30 90L70 60Q130 130 140 190L10 200Z', 60),
-    shade(
+    shadeForm(
       'M-110-70L60-130C84-60 66 0 70 50C110 90 170 110 214 108L176 136L196 166L134 156L128 196L84 160L56 206L30 164L-14 204L-22 160L-62 176C-40 130-36 100-40 76C-80 40-104-10-110-70Z',
       COAT,
       {
         depth: 30,
         pattern: [
-          drawAt('96 122 -24 0.9', patch),
+          drawCopies('96 122 -24 0.9', patch),
           fillPath('M-70-80L30-110Q30-20 6 50Q-50 0-70-80Z', '#25142A'),
           drawGlow(-10, -20, 50, 64, EMBER, 1),
           drawInk('M-60-44Q-14-30 32-66M-46-14Q-6-4 28-34M-30 14Q0 20 20-4', STRAW, 11),
@@ -83,7 +91,7 @@ function drawCoat(): Drawing {
         lines: 'M-10 96Q0 130-12 170M30 96L52 170M-84-20Q-64 30-36 56',
       },
     ),
-    repeatAlongPath(
+    scatterAlongPath(
       'M-42 78Q16 82 74 48',
       13,
       outlinePath('M-9 9Q-8-8 8-11Q12 6-9 9Z', '#E8D0A0', INK, 2),
@@ -94,37 +102,37 @@ function drawCoat(): Drawing {
 function drawArms(): Drawing {
   const clapper = [
     strokePath('M0 0V30', '#E8D0A0', 3),
-    shade('M-17 38L0 26L17 38V76H-17Z', '#D8B080', {
+    shadeForm('M-17 38L0 26L17 38V76H-17Z', '#D8B080', {
       depth: 5,
       pattern: strokePath('M-9 44V70M0 44V70M9 44V70', '#B8323C', 5),
     }),
   ];
   return [
-    shade(createTubes('-270 10 26, 0 -86 24, 262 -190 20'), WOOD, { depth: 8 }),
-    drawAt('206 -160 -34, 246 -178 -46 0.9', clapper),
+    shadeForm(createLimbs('-270 10 26, 0 -86 24, 262 -190 20'), WOOD, { depth: 8 }),
+    drawCopies('206 -160 -34, 246 -178 -46 0.9', clapper),
     drawStraw('M150-170L200-190L214-150L164-120Z', -20),
     drawStraw('M-220-30L-170-44L-156 14L-206 24Z', 160),
-    shade('M30-132L166-180L196-96L168-108L164-62L134-84L112-36L92-64L62-40Z', COAT, {
+    shadeForm('M30-132L166-180L196-96L168-108L164-62L134-84L112-36L92-64L62-40Z', COAT, {
       depth: 18,
       lines: 'M90-136L108-70M134-150L152-100',
     }),
-    shade('M-84-88L-192-44L-186 70L-160 44L-138 92L-120 40L-92 54L-76-10Z', COAT, {
+    shadeForm('M-84-88L-192-44L-186 70L-160 44L-138 92L-120 40L-92 54L-76-10Z', COAT, {
       depth: 18,
       lines: 'M-156-36L-150 40M-116-50L-108 24',
       highlights: 'M-100-72L-180-38',
     }),
-    drawAt('256 -188 56 0.68', drawHand('grasping', WOOD, '#F0E0C0')),
+    drawCopies('256 -188 56 0.68', drawHand('grasping', WOOD, '#F0E0C0')),
   ];
 }
 
 function drawScythe(): Drawing {
   return [
-    shade(
-      createTubes('-318 -250 15, -296 -110 18, -268 30 19, -270 170 20, -290 262 21'),
+    shadeForm(
+      createLimbs('-318 -250 15, -296 -110 18, -268 30 19, -270 170 20, -290 262 21'),
       '#B8885A',
       { depth: 7, lines: 'M-304-170L-286-60M-268 80L-272 180' },
     ),
-    shade('M-312 216C-230 290-90 296 20 236C-50 340-230 366-326 280Z', '#B8C8DC', {
+    shadeForm('M-312 216C-230 290-90 296 20 236C-50 340-230 366-326 280Z', '#B8C8DC', {
       pattern: [
         drawInk('M-312 220C-230 294-90 300 20 238', '#FFFFFF', 24),
         scatterCopies(
@@ -134,11 +142,11 @@ function drawScythe(): Drawing {
         ),
       ],
     }),
-    shade('M-316 214L-266 226L-276 284L-330 274Z', '#6A6484', {
+    shadeForm('M-316 214L-266 226L-276 284L-330 274Z', '#6A6484', {
       depth: 7,
       lines: 'M-320 234L-268 246M-324 254L-272 266',
     }),
-    drawAt('-272 10 -14 1.15', drawFist(WOOD)),
+    drawCopies('-272 10 -14 1.15', drawFist(WOOD)),
   ];
 }
 
@@ -149,10 +157,10 @@ function drawHead(): Drawing {
     [1, '#F0501E'],
   ]);
   return [
-    shade('M-40 60L44 56L78 108L40 96L26 124L0 100L-30 122L-38 96L-72 102Z', '#C8A478', {
+    shadeForm('M-40 60L44 56L78 108L40 96L26 124L0 100L-30 122L-38 96L-72 102Z', '#C8A478', {
       shadows: 'M-80 50H80V84Q0 112-80 84Z',
     }),
-    shade('M-76-50L78-50C92 0 74 56 36 78Q-4 94-40 76C-76 50-90 0-76-50Z', '#E2C69A', {
+    shadeForm('M-76-50L78-50C92 0 74 56 36 78Q-4 94-40 76C-76 50-90 0-76-50Z', '#E2C69A', {
       depth: 18,
       pattern: strokePath(
         times(16, (index) => `M${index * 11 - 88}-50v150M-90 ${index * 11 - 50}h180`).join(''),
@@ -170,7 +178,7 @@ function drawHead(): Drawing {
     fillPath(createEllipse(-44, 3, 4) + createEllipse(36, 2, 5), INK),
     outlinePath('M-66 26Q-4 56 64 20Q44 74-4 74Q-48 70-66 26Z', fire, INK, 4),
     drawInk('M-44 32L-38 68M-20 30L-18 76M2 32L4 80M24 32L22 72M46 24L38 66', '#3A2028', 4),
-    shade('M-168-14Q-70-64-4-136Q70-74 170-42L124-30L108-48L98-26Q-30-32-168-14Z', '#C9964A', {
+    shadeForm('M-168-14Q-70-64-4-136Q70-74 170-42L124-30L108-48L98-26Q-30-32-168-14Z', '#C9964A', {
       depth: 16,
       lines:
         'M-4-132L-120-20M-4-132L-66-24M-4-132L-12-28M-4-132L44-28M-4-132L92-34M-76-70Q0-62 70-84M-120-42Q0-40 120-58',
@@ -193,8 +201,11 @@ export default function drawLastFarmhand(): Drawing {
       drawCoat(),
       drawStraw('M-130-84Q-50-150 70-156L90-124Q-20-90-116-56Z', 70),
       drawScythe(),
-      drawAt('-56 -190 -15 1.2', drawHead()),
+      drawCopies('-56 -190 -15 1.2', drawHead()),
     ]),
-    drawAt('170 -310 -30, 300 200 40, 226 246 -20 0.7, -170 170 30 0.9, 330 -70 70 0.7', feather),
+    drawCopies(
+      '170 -310 -30, 300 200 40, 226 246 -20 0.7, -170 170 30 0.9, 330 -70 70 0.7',
+      feather,
+    ),
   ];
 }

@@ -9,25 +9,21 @@ import {
   type Drawing,
 } from '@tokkun/art';
 
+import { drawFlame } from '../../../parts/flames';
+import { drawSparkle } from '../../../parts/glows';
+import { createEvenGradient } from '../../../parts/gradients';
+import { createLobes, createTufts } from '../../../parts/outlines';
+import { drawCopies } from '../../../parts/placement';
+import { scatterAlongPath } from '../../../parts/scattering';
+import { createLimbs } from '../../../parts/spines';
+import { drawInk } from '../../../parts/taperedLines';
 import { drawFangs, drawFist, drawHand } from '../parts/anatomy';
-import { createLobes, createTubes, createTufts, samplePath } from '../parts/geometry';
-import { createEvenGradient, createShader, drawInk } from '../parts/painting';
-import { drawAt, repeatAlongPath } from '../parts/placement';
-import { drawFlame, drawSparkle } from '../parts/props';
+import { drawAdoringEye, drawAntenna, drawEyespot, HEART } from '../parts/mothFeatures';
+import { createShader } from '../parts/painting';
 
-const shade = createShader('#FFB3D9');
+const shadeForm = createShader('#FFB3D9');
 const FUR = '#FFF0DC';
 const CHITIN = '#8468C8';
-const HEART = 'M0 30C-50-4-34-44-10-32Q-3-28 0-18Q3-28 10-32C34-44 50-4 0 30Z';
-
-function drawEyespot(): Drawing {
-  return [
-    drawAt('0 2 0 1.75', outlinePath(HEART, '#FFE7A8', '#5B2257', 2)),
-    drawAt('0 1 0 1.35', fillPath(HEART, '#5B2257')),
-    fillPath(HEART, createEvenGradient(['#FF8FB4', '#E81E63'])),
-    drawInk('M-22-8Q-26-26-10-25', '#FFFFFF', 5),
-  ];
-}
 
 function drawScorchMark(): Drawing {
   const hole = createLobes('M-20 0Q-16-20 6-16Q28-4 14 14Q-12 22-20 0Z', 13);
@@ -37,7 +33,7 @@ function drawScorchMark(): Drawing {
 function drawWingPair(): Drawing {
   const foreMargin = 'M335-290Q352-120 270-30Q230 6 170 16';
   return [
-    shade(
+    shadeForm(
       'M10 10C100 0 220 10 262 62Q276 96 252 118Q244 156 208 172C188 220 215 270 250 300C190 316 150 250 130 200C70 170 25 100 10 10Z',
       '#E98FB4',
       {
@@ -46,13 +42,13 @@ function drawWingPair(): Drawing {
           drawGlow(60, 60, 170, 150, '#FFE2B8', 1),
           strokePath('M266 50Q262 130 204 170Q180 230 240 306', '#7A3478', 38),
           drawInk('M230 40Q236 110 178 156Q154 210 190 280', FUR, 8),
-          drawAt('150 104 -40 0.66', drawEyespot()),
+          drawCopies('150 104 -40 0.66', drawEyespot()),
         ],
         shadows: 'M0 0H270V44Q140 62 20 50Z',
         lines: 'M20 24Q140 40 250 104M20 30Q70 140 160 200',
       },
     ),
-    shade(
+    shadeForm(
       'M10-10C60-150 190-270 335-285Q358-240 338-200Q348-158 322-128Q324-86 294-62Q284-22 246-12C170 26 60 24 10 20Z',
       '#F7B2BE',
       {
@@ -61,7 +57,7 @@ function drawWingPair(): Drawing {
           drawGlow(130, -80, 190, 150, '#FFF3C8', 1),
           fillPath(createTufts('M0-60L70-130Q120-60 96 30L0 30Z', 24, -20), '#C9699F'),
           strokePath(foreMargin, '#7A3478', 58),
-          repeatAlongPath(foreMargin, 36, [
+          scatterAlongPath(foreMargin, 36, [
             fillPath(createEllipse(0, 13, 8, 5), '#FFD7E6'),
             strokePath('M-18 30Q0 52 18 30', '#B8508E', 6),
           ]),
@@ -71,8 +67,8 @@ function drawWingPair(): Drawing {
             3.4,
             0.7,
           ),
-          drawAt('212 -130 38', drawEyespot()),
-          drawAt('306 -244 0 1.1, 226 -26 70 0.7', drawScorchMark()),
+          drawCopies('212 -130 38', drawEyespot()),
+          drawCopies('306 -244 0 1.1, 226 -26 70 0.7', drawScorchMark()),
           drawInk('M10-10C60-150 190-270 335-285', '#7A3478', 26),
         ],
       },
@@ -92,9 +88,9 @@ function drawAbdomen(): Drawing {
     '12 40 -16 1',
   ];
   return placements.map((placement, index) =>
-    drawAt(
+    drawCopies(
       placement,
-      shade(segment, index % 2 ? '#C9699F' : FUR, {
+      shadeForm(segment, index % 2 ? '#C9699F' : FUR, {
         depth: 16,
         lines: 'M-30 10L-28 34M-4 18L-2 42M24 12L22 36',
       }),
@@ -104,7 +100,7 @@ function drawAbdomen(): Drawing {
 
 function drawBouquet(): Drawing {
   const candle = [
-    shade('M-12 40L-17-104Q0-114 17-104L12 40Z', '#D8283C', { depth: 9 }),
+    shadeForm('M-12 40L-17-104Q0-114 17-104L12 40Z', '#D8283C', { depth: 9 }),
     outlinePath(
       'M-19-104Q0-118 19-104V-86Q14-76 10-88V-92Q6-96 4-90V-72Q-2-62-6-72V-90Q-12-94-13-84Q-19-80-19-88Z',
       '#FFF8EA',
@@ -112,33 +108,37 @@ function drawBouquet(): Drawing {
       2,
     ),
     strokePath('M0-105Q-3-120 4-128', INK, 5),
-    outlinePath(createTubes('4 -134 1, -6 -152 8, 8 -172 11, 0 -196 0'), '#E4E0F4', '#4A3A66', 2),
+    outlinePath(createLimbs('4 -134 1, -6 -152 8, 8 -172 11, 0 -196 0'), '#E4E0F4', '#4A3A66', 2),
   ];
   return [
-    shade(createTubes('50 -6 30, 84 56 22, 96 96 26', '96 96 24, 130 104 21, 160 92 18'), CHITIN, {
-      depth: 8,
-    }),
-    drawAt('176 76 -8 1, 196 86 44 0.95, 184 76 18 1.2', addContour(candle, 2)),
-    drawAt('180 92 18 -1.05', drawFist(CHITIN)),
+    shadeForm(
+      createLimbs('50 -6 30, 84 56 22, 96 96 26', '96 96 24, 130 104 21, 160 92 18'),
+      CHITIN,
+      {
+        depth: 8,
+      },
+    ),
+    drawCopies('176 76 -8 1, 196 86 44 0.95, 184 76 18 1.2', addContour(candle, 2)),
+    drawCopies('180 92 18 -1.05', drawFist(CHITIN)),
   ];
 }
 
 function drawReachingArms(): Drawing {
-  const cuff = shade(createTufts('M-22-10L22-10Q28 14 0 18Q-28 14-22-10Z', 15, 90), FUR, {
+  const cuff = shadeForm(createTufts('M-22-10L22-10Q28 14 0 18Q-28 14-22-10Z', 15, 90), FUR, {
     depth: 7,
   });
   return [
-    shade(
-      createTubes('-80 10 30, -130 52 20, -160 62 24', '-160 62 24, -196 66 22, -232 88 16'),
+    shadeForm(
+      createLimbs('-80 10 30, -130 52 20, -160 62 24', '-160 62 24, -196 66 22, -232 88 16'),
       CHITIN,
       { depth: 8 },
     ),
-    drawAt('-230 86 -122 0.62', [
+    drawCopies('-230 86 -122 0.62', [
       drawHand('grasping', CHITIN, '#FF8FB4'),
-      drawAt('0 14 0 1.3', cuff),
+      drawCopies('0 14 0 1.3', cuff),
     ]),
-    shade(
-      createTubes('-20 40 36, -34 120 25, -44 164 31', '-44 164 30, -84 208 32, -132 240 24'),
+    shadeForm(
+      createLimbs('-20 40 36, -34 120 25, -44 164 31', '-44 164 30, -84 208 32, -132 240 24'),
       CHITIN,
       {
         depth: 10,
@@ -146,42 +146,17 @@ function drawReachingArms(): Drawing {
         highlights: 'M-32 80L-42 140M-66 182L-110 218',
       },
     ),
-    drawAt('-130 240 -118 -0.92', [
+    drawCopies('-130 240 -118 -0.92', [
       drawHand('grasping', CHITIN, '#FF8FB4'),
-      drawAt('0 14 0 1.2', cuff),
+      drawCopies('0 14 0 1.2', cuff),
     ]),
-  ];
-}
-
-function drawAntenna(): Drawing {
-  const shaft = 'M0 0C0-70 30-130 104-150';
-  const barbs = samplePath(shaft, 9)
-    .slice(3)
-    .map(({ x, y, angle }, index, samples) =>
-      drawAt(
-        `${x} ${y} ${angle} ${0.3 + Math.sin((Math.PI * (index + 1)) / (samples.length + 1)) * 0.8}`,
-        outlinePath('M22-34Q0-22-6 0Q0 22 22 34Q8 18 4 0Q8-18 22-34Z', '#FFD27A', '#7A3F2A', 1.4),
-      ),
-    );
-  return [barbs, strokePath(shaft, '#7A3478', 5)];
-}
-
-function drawAdoringEye(): Drawing {
-  const outline = 'M-28 2C-26-30 10-36 30-8C38 18 18 32-2 31C-20 30-29 18-28 2Z';
-  return [
-    outlinePath(outline, createEvenGradient(['#2A0B3C', '#9C1766', '#FF6FA5']), INK, 3),
-    drawGlow(0, 6, 28, 26, '#FFB45C', 1),
-    drawAt('0 7 0 0.46', fillPath(HEART, '#FFF6CE')),
-    fillPath(createEllipse(-13, -11, 6, 7) + createEllipse(19, 17, 3), '#FFFFFF'),
-    drawInk('M-31 4C-28-36 16-40 38 4M22-16L48-18M28-6L52 0', INK, 8),
-    drawInk('M-24 26Q4 40 32 20', '#BDF1FF', 7),
   ];
 }
 
 function drawHead(): Drawing {
   return [
-    drawAt('22 -70 22 0.86, -30 -70 0 -0.8', drawAntenna()),
-    shade(
+    drawCopies('22 -70 22 0.86, -30 -70 0 -0.8', drawAntenna()),
+    shadeForm(
       'M-76-20C-72-70-30-86 8-84C56-80 84-44 80 2C76 48 24 82-14 88C-50 74-80 34-76-20Z',
       '#F6D3E0',
       {
@@ -190,7 +165,7 @@ function drawHead(): Drawing {
         shadows: 'M-80-90H90V-20Q0-56-80-20Z',
       },
     ),
-    drawAt('32 2, -46 2 0 -0.74 0.95', drawAdoringEye()),
+    drawCopies('32 2, -46 2 0 -0.74 0.95', drawAdoringEye()),
     outlinePath(
       'M-34 46Q-22 42-12 47Q2 42 16 46Q8 76-12 76Q-28 72-34 46Z',
       createEvenGradient(['#3A0A2A', '#6A1238', '#FF6F8E']),
@@ -201,7 +176,7 @@ function drawHead(): Drawing {
       [-25, 46, -22, 60, 7],
       [6, 46, 3, 61, 8],
     ]),
-    shade(
+    shadeForm(
       'M-4-92C-60-108-104-50-88 30Q-80-14-62-40Q-58-30-50-26Q-46-48-30-58Q-24-34-6-24Q-8-44 2-58Q22-34 48-32Q40-42 42-52Q78-30 84 40C116-30 80-112-4-92Z',
       FUR,
       {
@@ -214,7 +189,7 @@ function drawHead(): Drawing {
 }
 
 function drawRuff(): Drawing {
-  return shade(
+  return shadeForm(
     createTufts('M-140-50Q-110-120-20-120Q70-116 84-50Q70 20-20 44Q-120 24-140-50Z', 34, 60),
     FUR,
     {
@@ -228,18 +203,18 @@ function drawRuff(): Drawing {
 export default function drawLovesickMoth(): Drawing {
   return [
     addContour([
-      drawAt('-10 -20 -6 -0.98 0.84, 20 -10 -6 1', drawWingPair()),
+      drawCopies('-10 -20 -6 -0.98 0.84, 20 -10 -6 1', drawWingPair()),
       drawAbdomen(),
       drawReachingArms(),
       drawRuff(),
       drawBouquet(),
-      drawAt('-52 -108 -16 1.16', drawHead()),
+      drawCopies('-52 -108 -16 1.16', drawHead()),
     ]),
-    drawAt('-296 246 -8 0.85', drawFlame('#FF9A3C')),
-    drawAt(
+    drawCopies('-296 246 -8 0.85', drawFlame('#FF9A3C')),
+    drawCopies(
       '-340 60 -20 0.45, -356 118 10 0.26, 110 -320 14 0.5, 150 -286 30 0.28',
       outlinePath(HEART, '#FF6FA5', '#FFE1EE', 4),
     ),
-    drawAt('-40 300, 40 340 0 0.6, 130 336 0 0.8, 330 200 0 0.7', drawSparkle(14, '#FFE2A8')),
+    drawCopies('-40 300, 40 340 0 0.6, 130 336 0 0.8, 330 200 0 0.7', drawSparkle(14, '#FFE2A8')),
   ];
 }

@@ -11,14 +11,18 @@ import {
   type Segment,
 } from '@tokkun/art';
 
+import { drawSparkle } from '../../../parts/glows';
+import { createEvenGradient } from '../../../parts/gradients';
+import { createTufts } from '../../../parts/outlines';
+import { drawCopies } from '../../../parts/placement';
+import { createLimbs } from '../../../parts/spines';
+import { drawInk } from '../../../parts/taperedLines';
 import { drawEye, drawFangs, drawTeeth } from '../parts/anatomy';
-import { createTubes, createTufts } from '../parts/geometry';
 import { drawPond } from '../parts/miniatureLandscapes';
-import { createEvenGradient, createShader, drawInk } from '../parts/painting';
-import { drawAt } from '../parts/placement';
-import { drawCloud, drawSparkle, drawStars } from '../parts/props';
+import { createShader } from '../parts/painting';
+import { drawCloud, drawStars } from '../parts/props';
 
-const shade = createShader('#FFF2B0');
+const shadeForm = createShader('#FFF2B0');
 const FUR = '#6A74B4';
 const DARK_FUR = '#454688';
 const SILVER = '#D4DCF4';
@@ -39,7 +43,7 @@ function drawPaw(color: string): Drawing {
     [16, 22, 10, 58, 17, 7],
   ];
   return [
-    shade(
+    shadeForm(
       'M-26-30L-30-62L-14-46L-4-72L8-46L26-66L28-36Q46 0 36 24Q16 36 0 26Q-20 36-36 22Q-58 28-64 10Q-56-14-26-30Z',
       color,
       { depth: 11, lines: 'M-36 22Q-34 4-22-8M0 26Q-2 8 6-6' },
@@ -50,7 +54,7 @@ function drawPaw(color: string): Drawing {
 
 function drawHindquarters(): Drawing {
   return [
-    shade(
+    shadeForm(
       createTufts(
         'M230-90C200-160 250-200 230-250C216-290 170-300 130-320C230-360 330-300 342-210C348-140 310-80 270-50Z',
         34,
@@ -63,12 +67,12 @@ function drawHindquarters(): Drawing {
         lines: 'M270-100Q310-160 296-220M250-150Q272-190 262-230',
       },
     ),
-    shade('M170 20L250 40L236 120L262 170L246 240L210 240L216 180L170 130Z', DARK_FUR),
-    drawAt('226 236 0 0.56', drawPaw(DARK_FUR)),
-    shade('M-150 0L-60 40L-130 150L-206 200L-226 270L-280 262L-256 168L-186 110Z', DARK_FUR, {
+    shadeForm('M170 20L250 40L236 120L262 170L246 240L210 240L216 180L170 130Z', DARK_FUR),
+    drawCopies('226 236 0 0.56', drawPaw(DARK_FUR)),
+    shadeForm('M-150 0L-60 40L-130 150L-206 200L-226 270L-280 262L-256 168L-186 110Z', DARK_FUR, {
       depth: 18,
     }),
-    drawAt('-256 274 8 0.86', drawPaw(DARK_FUR)),
+    drawCopies('-256 274 8 0.86', drawPaw(DARK_FUR)),
   ];
 }
 
@@ -103,13 +107,13 @@ function drawSwallowedMoon(): Drawing {
         '#E8CC80',
       ),
     ]),
-    clipToPath(cavity, shade(createTubes(...ribs), DARK_FUR, { depth: 7 })),
+    clipToPath(cavity, shadeForm(createLimbs(...ribs), DARK_FUR, { depth: 7 })),
   ];
 }
 
 function drawTorso(): Drawing {
   return [
-    shade(
+    shadeForm(
       createTufts(
         'M-120-120C-60-200 60-180 130-130C190-120 270-120 296-50C300 20 250 40 210 50C170 120 90 160 10 150C-80 130-150 20-120-120Z',
         30,
@@ -118,7 +122,7 @@ function drawTorso(): Drawing {
       FUR,
       { depth: 30, pattern: drawSwallowedMoon() },
     ),
-    shade(
+    shadeForm(
       'M220-70C270-110 326-60 322 10L334 40L318 36Q310 80 316 100L356 150L346 256L304 256L310 170C260 140 216 90 212 30L200 34L210 0Q204-40 220-70Z',
       FUR,
       {
@@ -127,8 +131,8 @@ function drawTorso(): Drawing {
         highlights: 'M226-40Q216 30 250 96',
       },
     ),
-    drawAt('324 256 -4 0.68', drawPaw(SILVER)),
-    shade(
+    drawCopies('324 256 -4 0.68', drawPaw(SILVER)),
+    shadeForm(
       'M-90-20C-50-70 24-40 30 30L40 70L22 62Q22 110 34 150L14 144L18 176L-2 166Q-16 230-6 296L-72 296Q-62 220-76 150C-100 100-110 30-90-20Z',
       FUR,
       {
@@ -137,13 +141,13 @@ function drawTorso(): Drawing {
         highlights: 'M-70 130Q-54 200-60 260',
       },
     ),
-    drawAt('-38 304 0 1.16', drawPaw(SILVER)),
+    drawCopies('-38 304 0 1.16', drawPaw(SILVER)),
   ];
 }
 
 function drawMane(): Drawing {
   return [
-    shade(
+    shadeForm(
       createTufts(
         'M-200-170C-170-260-60-280 20-220C50-160 20-60-20 0C-60 60-120 100-160 90C-210 20-220-80-200-170Z',
         50,
@@ -155,7 +159,7 @@ function drawMane(): Drawing {
         highlights: 'M-80-236Q-30-246 10-232M-30-190Q10-190 40-170M-30-120Q0-116 24-96',
       },
     ),
-    shade(
+    shadeForm(
       createTufts(
         'M-210-120C-160-220-70-220-36-160C-20-90-70 10-150 66C-200 30-220-40-210-120Z',
         40,
@@ -173,17 +177,17 @@ function drawMane(): Drawing {
 
 function drawHead(): Drawing {
   return [
-    shade('M-30-90Q-24-150 6-186Q34-140 34-90Z', DARK_FUR),
+    shadeForm('M-30-90Q-24-150 6-186Q34-140 34-90Z', DARK_FUR),
     outlinePath(
       'M-150 6L30 0L50 70L-112 142C-76 96-90 50-150 6Z',
       createEvenGradient(['#2A0716', '#8A1840']),
       INK,
     ),
     drawGlow(-6, 52, 80, 56, MOONLIGHT, 1),
-    shade(createTubes('0 72 20, -50 92 28, -100 96 24, -140 116 4'), '#F0608A', { depth: 7 }),
+    shadeForm(createLimbs('0 72 20, -50 92 28, -100 96 24, -140 116 4'), '#F0608A', { depth: 7 }),
     drawTeeth('M4 62Q-40 108-104 132', 15, 21),
     drawFangs([[-108, 138, -128, 88, 19, -6]]),
-    shade(
+    shadeForm(
       'M20 30L84 30L104 92L70 88L72 120L36 112L24 138L0 130C-40 150-74 168-104 166Q-128 156-122 134C-70 124-20 96 20 30Z',
       SILVER,
       { depth: 14 },
@@ -193,7 +197,7 @@ function drawHead(): Drawing {
       [-132, 14, -122, 84, 23, 8],
       [-40, 16, -38, 58, 18, 4],
     ]),
-    shade(
+    shadeForm(
       'M-172-24C-150-42-110-44-80-58C-62-90-20-110 30-104Q80-104 128-80L106-66Q134-50 152-22L120-24Q140 4 142 38L112 22L106 64L80 44L60 70Q44 34 18 26C-20 4-60 26-96 20C-120 28-150 24-166 10Z',
       FUR,
       {
@@ -210,12 +214,12 @@ function drawHead(): Drawing {
         highlights: 'M-62-72Q-30-100 20-98',
       },
     ),
-    shade('M40-84Q66-150 124-176Q130-110 96-60Z', FUR, {
+    shadeForm('M40-84Q66-150 124-176Q130-110 96-60Z', FUR, {
       pattern: fillPath('M62-80Q80-126 112-150Q112-104 92-72L84-90L76-72Z', '#2A1C54'),
     }),
     outlinePath('M-182-26Q-164-42-142-32Q-142-10-168-2Q-182-10-182-26Z', '#1C1434', INK),
     drawInk('M-174-26Q-164-34-150-30', SILVER, 5),
-    drawAt('-14 -48 -10 1.1', drawEye('#FFC83C')),
+    drawCopies('-14 -48 -10 1.1', drawEye('#FFC83C')),
     drawInk('M-66-34Q-40-76 44-88', INK, 11),
   ];
 }
@@ -228,10 +232,10 @@ export default function drawMoonSwallower(): Drawing {
       drawHindquarters(),
       drawTorso(),
       drawMane(),
-      drawAt('-168 -134 -9 1.06', drawHead()),
+      drawCopies('-168 -134 -9 1.06', drawHead()),
     ]),
-    drawAt('-270 150 0 0.9, 170 180 0 -0.8, 110 -230 0 0.7', drawCloud('#B8B4E8')),
-    drawAt(
+    drawCopies('-270 150 0 0.9, 170 180 0 -0.8, 110 -230 0 0.7', drawCloud('#B8B4E8')),
+    drawCopies(
       '-320 -290, 60 -300 0 0.6, -350 60 0 0.7, 70 210 0 0.6, -130 220 0 0.7',
       drawSparkle(16, MOONLIGHT),
     ),

@@ -7,25 +7,28 @@ import {
   createTube,
   drawGlow,
   fillPath,
-  getPolarPoint,
   INK,
   outlinePath,
-  sampleSpine,
   strokePath,
   type Drawing,
   type Segment,
   type SpinePoint,
 } from '@tokkun/art';
-import times from 'lodash/times';
 
+import { drawSparkle } from '../../../parts/glows';
+import { createEvenGradient } from '../../../parts/gradients';
+import { createTufts } from '../../../parts/outlines';
+import { parseSpine } from '../../../parts/parsing';
+import { drawCopies, repeatAroundOrigin, tileCopies } from '../../../parts/placement';
+import { createLimbs, createStripe, repeatAtMidpoints } from '../../../parts/spines';
+import { drawInk } from '../../../parts/taperedLines';
 import { drawEye, drawFangs, drawTeeth } from '../parts/anatomy';
-import { createTubes, createTufts, parseSpine } from '../parts/geometry';
 import { drawGorge } from '../parts/miniatureLandscapes';
-import { createEvenGradient, createShader, drawInk } from '../parts/painting';
-import { drawAt, repeatAroundOrigin, tileCopies } from '../parts/placement';
-import { drawSparkle, drawWaveCrest } from '../parts/props';
+import { createShader } from '../parts/painting';
+import { drawWaveCrest } from '../parts/props';
 
-const shade = createShader('#FFF0B0');
+const STRIPE_SAMPLE_COUNT = 25;
+const shadeForm = createShader('#FFF0B0');
 const ROSE = '#F0648A';
 const GOLD = '#FFC850';
 const FOAM = '#C8F4FF';
@@ -43,23 +46,6 @@ const SKY_BANDS = [
   ['#FF9A5A', 0.18, 0.24],
 ] as const;
 
-function createBand(spine: SpinePoint[], offsetRatio: number, widthRatio: number): string {
-  return createTube(
-    times(25, (index): SpinePoint => {
-      const { x, y, width, angle } = sampleSpine(spine, index / 24);
-      return [...getPolarPoint([x, y], width * offsetRatio, angle + 90), width * widthRatio];
-    }),
-  );
-}
-
-/** `drawing` is sized for a body 100 wide, with the belly towards positive y. */
-function repeatAlongSpine(spine: SpinePoint[], count: number, drawing: Drawing): Drawing {
-  return times(count, (index) => {
-    const { x, y, width, angle } = sampleSpine(spine, (index + 0.5) / count);
-    return drawAt(`${x} ${y} ${angle} ${width / 100}`, drawing);
-  });
-}
-
 function drawSerpentBody(spine: SpinePoint[]): Drawing {
   const scales = strokePath(
     'M0-50q-14 8 0 16q-14 8 0 16q-14 8 0 16q-14 8 0 16',
@@ -73,28 +59,28 @@ function drawSerpentBody(spine: SpinePoint[]): Drawing {
     fillPath(createEllipse(0, 26, 21), '#FFFFF4'),
   ];
   return [
-    repeatAlongSpine(spine, 15, drawAt('0 -44 0 1.1 0.85', drawWaveCrest())),
-    shade(createTube(spine), '#4A3AA0', {
+    repeatAtMidpoints(spine, 15, drawCopies('0 -44 0 1.1 0.85', drawWaveCrest())),
+    shadeForm(createTube(spine), '#4A3AA0', {
       depth: 20,
       pattern: [
         applyBlur(
           6,
           SKY_BANDS.map(([color, offset, width]) =>
-            fillPath(createBand(spine, offset, width), color),
+            fillPath(createStripe(spine, offset, width, STRIPE_SAMPLE_COUNT), color),
           ),
         ),
-        repeatAlongSpine(spine, 40, scales),
-        repeatAlongSpine(spine, 9, sunrise),
-        outlinePath(createBand(spine, 0.4, 0.28), '#FFE2A8', '#7A2E48', 2.6),
-        repeatAlongSpine(spine, 50, strokePath('M0 27Q-5 38 0 52', '#B8624A', 2.2)),
-        fillPath(createBand(spine, 0.5, 0.16), '#8A3A58', 0.4),
+        repeatAtMidpoints(spine, 40, scales),
+        repeatAtMidpoints(spine, 9, sunrise),
+        outlinePath(createStripe(spine, 0.4, 0.28, STRIPE_SAMPLE_COUNT), '#FFE2A8', '#7A2E48', 2.6),
+        repeatAtMidpoints(spine, 50, strokePath('M0 27Q-5 38 0 52', '#B8624A', 2.2)),
+        fillPath(createStripe(spine, 0.5, 0.16, STRIPE_SAMPLE_COUNT), '#8A3A58', 0.4),
       ],
     }),
   ];
 }
 
 function drawSundialHalo(): Drawing {
-  return drawAt('70 -130', [
+  return drawCopies('70 -130', [
     fillPath(createStar(0, 0, 256, 196, 24), '#FF9A4A'),
     outlinePath(
       createEllipse(0, 0, 208),
@@ -109,7 +95,7 @@ function drawSundialHalo(): Drawing {
     strokePath(createEllipse(0, 0, 184), '#5A2468', 38),
     repeatAroundOrigin(12, [
       fillPath('M-15-176A15 15 0 0 1 15-176Z', '#FFF0B0'),
-      drawAt('0 0 15', strokePath('M0-194V-174', GOLD, 3)),
+      drawCopies('0 0 15', strokePath('M0-194V-174', GOLD, 3)),
     ]),
   ]);
 }
@@ -121,7 +107,7 @@ function drawForeleg(): Drawing {
     [-224, 196, -196, 240, 19, 12],
     [-312, 84, -364, 92, 18, 13],
   ];
-  const limb = createTubes(
+  const limb = createLimbs(
     '-140 -6 8, -160 36 62, -184 86 44, -214 96 40, -250 122 46',
     '-250 122 34, -298 120 27, -330 150 22',
     '-250 122 34, -282 160 28, -284 200 23',
@@ -130,7 +116,7 @@ function drawForeleg(): Drawing {
   );
   return [
     drawFangs(claws),
-    shade(limb, ROSE, {
+    shadeForm(limb, ROSE, {
       depth: 13,
       pattern: [
         drawGlow(-160, 30, 110, 120, '#5A34B0', 1),
@@ -152,15 +138,15 @@ function drawMane(): Drawing {
     '10 70 44, -10 120 32, 0 156 18, -26 190 0',
   ];
   return locks.map((lock) =>
-    shade(createTubes(lock), WATER, {
-      pattern: fillPath(createBand(parseSpine(lock), 0.2, 0.3), FOAM),
+    shadeForm(createLimbs(lock), WATER, {
+      pattern: fillPath(createStripe(parseSpine(lock), 0.2, 0.3, STRIPE_SAMPLE_COUNT), FOAM),
     }),
   );
 }
 
 function drawHead(): Drawing {
-  const horn = shade(
-    createTubes(
+  const horn = shadeForm(
+    createLimbs(
       '0 0 28, -40 -56 21, -100 -90 15, -150 -146 0',
       '-36 -52 16, -30 -96 11, -44 -134 0',
       '-90 -84 12, -130 -84 8, -164 -98 0',
@@ -169,7 +155,7 @@ function drawHead(): Drawing {
     { depth: 8 },
   );
   return [
-    drawAt('30 -66 26 0.8', horn),
+    drawCopies('30 -66 26 0.8', horn),
     drawMane(),
     outlinePath(
       'M-10 10L170 10C110 50 104 90 134 128L-20 70Z',
@@ -180,14 +166,18 @@ function drawHead(): Drawing {
     fillPath(createStar(80, 62, 34, 19, 12), '#FFFBE0'),
     drawTeeth('M124 122Q60 100 10 60', 14, 19),
     drawFangs([[126, 128, 146, 82, 18, 6]]),
-    shade(createTufts('M30 110L120 140L70 170Z', 24, 130), FOAM, { depth: 8 }),
-    shade('M-50 20L-4 30C20 84 80 112 140 122Q150 144 124 152C60 150-10 120-50 80Z', '#FFD8A0', {
-      depth: 14,
-      lines: 'M10 84L-4 106M44 108L34 130M82 122L76 144',
-    }),
+    shadeForm(createTufts('M30 110L120 140L70 170Z', 24, 130), FOAM, { depth: 8 }),
+    shadeForm(
+      'M-50 20L-4 30C20 84 80 112 140 122Q150 144 124 152C60 150-10 120-50 80Z',
+      '#FFD8A0',
+      {
+        depth: 14,
+        lines: 'M10 84L-4 106M44 108L34 130M82 122L76 144',
+      },
+    ),
     drawTeeth('M10 26Q60 14 100 24Q140 30 176 14', 14, 20),
     drawFangs([[150, 18, 142, 82, 21, -8]]),
-    shade(
+    shadeForm(
       'M-70-50C-40-90 20-92 56-66Q80-40 116-42L128-66L146-52Q176-56 200-26Q196 0 178 18C150 34 120 24 96 22C60 12 20 20-4 44L-30 84L-42 56L-78 66L-68 34L-104 24L-76 2L-106-26Z',
       ROSE,
       {
@@ -202,11 +192,11 @@ function drawHead(): Drawing {
       },
     ),
     fillPath('M148-36Q168-36 182-20Q162-20 148-36Z', INK),
-    drawAt('-26 -62 -4 0.95', horn),
-    drawAt('22 -32 10 -1.16', drawEye('#7FF4FF')),
-    shade(createTufts('M-34-74L20-70L70-36L16-54Z', 20, -150), GOLD, { depth: 6 }),
-    shade(
-      createTubes(
+    drawCopies('-26 -62 -4 0.95', horn),
+    drawCopies('22 -32 10 -1.16', drawEye('#7FF4FF')),
+    shadeForm(createTufts('M-34-74L20-70L70-36L16-54Z', 20, -150), GOLD, { depth: 6 }),
+    shadeForm(
+      createLimbs(
         '150 -6 9, 210 20 8, 236 84 7, 204 140 5, 226 190 0',
         '176 -48 8, 214 -90 7, 196 -150 5, 220 -196 0',
       ),
@@ -225,8 +215,8 @@ export default function drawRiverOfHours(): Drawing {
       drawSerpentBody(COIL),
       drawGorge(),
       addContour(drawForeleg(), 1.5),
-      drawAt('50 -142 8 1.08', drawHead()),
+      drawCopies('50 -142 8 1.08', drawHead()),
     ]),
-    drawAt('340 -300, -350 -290 0 0.7, 356 30 0 0.7', drawSparkle(20, '#FFF0B0')),
+    drawCopies('340 -300, -350 -290 0 0.7, 356 30 0 0.7', drawSparkle(20, '#FFF0B0')),
   ];
 }

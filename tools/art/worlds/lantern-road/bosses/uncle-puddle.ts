@@ -8,33 +8,25 @@ import {
   fillPath,
   INK,
   outlinePath,
-  strokePath,
   type Drawing,
 } from '@tokkun/art';
 
-import { drawFist } from '../parts/anatomy';
-import { createTubes } from '../parts/geometry';
-import { createEvenGradient, createShader, drawInk } from '../parts/painting';
-import { drawAt, scatterCopies } from '../parts/placement';
+import { createEvenGradient } from '../../../parts/gradients';
+import { drawCopies } from '../../../parts/placement';
+import { scatterCopies } from '../../../parts/scattering';
+import { createLimbs } from '../../../parts/spines';
+import { drawInk } from '../../../parts/taperedLines';
+import { createShader } from '../parts/painting';
 import { drawStars, drawWaveCrest } from '../parts/props';
+import { drawSandal, drawTaxCollector } from '../parts/taxCollector';
 
-const shade = createShader('#A8FFF0');
+const shadeForm = createShader('#A8FFF0');
 const SKIN = '#3FA9B8';
 const BELLY = '#CDEFD8';
 const WATER = '#7FDDF0';
 
-function drawSandal(): Drawing {
-  return [
-    shade('M0-40C24-40 22-10 18 6C22 44-22 44-18 6C-22-10-24-40 0-40Z', '#E8C070', {
-      depth: 5,
-      lines: 'M-20-22L20-22M-20-8L20-8M-20 6L20 6M-20 20L20 20',
-    }),
-    strokePath('M-18 10Q-12-14 0-26Q12-14 18 10', '#D8323F', 6),
-  ];
-}
-
 function drawPuddle(): Drawing {
-  return shade(
+  return shadeForm(
     'M-350 270C-380 226-290 214-220 212L250 200C340 204 390 240 352 274C392 316 290 340 210 336C150 372 20 350-50 360C-150 372-190 336-260 336C-350 334-384 300-350 270Z',
     '#2C56A8',
     {
@@ -52,7 +44,7 @@ function drawBody(): Drawing {
     fillPath(createEllipse(0, 0, 11, 8), '#7FDDD8'),
   ];
   return [
-    shade(
+    shadeForm(
       'M-200-110C-140-200 60-220 150-160C230-120 268-40 272 40C310 120 300 220 260 272C130 316-100 312-190 270C-246 220-236 140-196 90Z',
       SKIN,
       {
@@ -61,7 +53,7 @@ function drawBody(): Drawing {
           drawGlow(200, 150, 190, 260, '#27308C', 0.9),
           drawStars(30, [150, -60, 290, 240]),
           scatterCopies(18, [160, -130, 270, 90], wart, 30),
-          shade('M-230 120L130 20C160 130 130 250 60 310L-220 300Z', BELLY, {
+          shadeForm('M-230 120L130 20C160 130 130 250 60 310L-220 300Z', BELLY, {
             depth: 30,
             lineWidth: 0,
             shadows: 'M-240 120L140 0Q120 230-90 236Q-190 230-240 180Z',
@@ -71,7 +63,7 @@ function drawBody(): Drawing {
         highlights: 'M170-130Q220-94 238-40',
       },
     ),
-    shade(
+    shadeForm(
       'M200 170C210 90 290 50 334 92C372 140 346 220 306 262L356 280Q362 298 326 294L334 312Q310 324 280 300L252 314Q220 300 216 262Z',
       SKIN,
       {
@@ -81,31 +73,6 @@ function drawBody(): Drawing {
         lines: 'M306 262Q270 264 250 244M310 150Q306 210 268 244',
       },
     ),
-  ];
-}
-
-function drawTaxCollector(): Drawing {
-  const foot = shade('M-12 8L-13-20Q-10-32 4-30L36-24Q44-12 30-8L12-4L12 8Z', '#FFFFFF', {
-    depth: 5,
-  });
-  return [
-    shade(
-      createTubes('-128 44 22, -168 14 22, -192 -6 15', '-52 20 22, -44 -14 22, -56 -40 15'),
-      '#F2BC94',
-      { depth: 6 },
-    ),
-    drawAt('-190 -4 -52 -0.9, -54 -34 -14 0.9', foot),
-    shade('M-104 140L-116 90L-160 48L-124 14L-84 56L-82 8L-26 4L-26 80L-34 140Z', '#8A55C8', {
-      depth: 12,
-      lines: 'M-84 56L-72 100M-138 38L-98 92M-56 14L-50 84',
-    }),
-    shade(createTubes('0 120 30, 22 84 28, 34 62 30'), '#F4ECDC', { depth: 7 }),
-    shade('M30 10L84-4C70 40 110 60 88 100L52 130C62 70 24 56 30 10Z', '#FFF3D0', {
-      depth: 6,
-      lines: 'M48 20L54 46M66 14L70 50',
-      pattern: strokePath(createEllipse(74, 86, 9), '#D8323F', 4),
-    }),
-    drawAt('38 44 110 0.48', drawFist('#F2BC94')),
   ];
 }
 
@@ -119,13 +86,13 @@ function drawMouth(): Drawing {
       drawStars(110, [-240, -70, 150, 150]),
     ]),
     drawTaxCollector(),
-    shade(
+    shadeForm(
       'M-214 130C-190 90-120 104-80 116C-40 96 20 96 50 120C10 180-150 200-214 130Z',
       '#F0708E',
       { highlights: 'M-180 120Q-150 110-120 120', lines: 'M-80 116Q-90 136-110 150' },
     ),
-    shade(
-      createTubes('-246 96 22, -214 152 36, -96 184 42, 40 152 38, 126 56 28, 152 -36 14'),
+    shadeForm(
+      createLimbs('-246 96 22, -214 152 36, -96 184 42, 40 152 38, 126 56 28, 152 -36 14'),
       '#6FCFC8',
       { depth: 12, highlights: 'M-220 140Q-170 176-100 174' },
     ),
@@ -135,7 +102,7 @@ function drawMouth(): Drawing {
 function drawSlyEye(): Drawing {
   const eyeball = createEllipse(-4, 0, 42, 38);
   return [
-    shade('M-62 40C-72-30-36-60 2-60C48-58 70-16 64 40Q0 70-62 40Z', SKIN, {
+    shadeForm('M-62 40C-72-30-36-60 2-60C48-58 70-16 64 40Q0 70-62 40Z', SKIN, {
       depth: 0,
       lineWidth: 0,
       highlights: 'M-44-26Q-30-50 0-50',
@@ -163,8 +130,8 @@ function drawSlyEye(): Drawing {
 
 function drawHead(): Drawing {
   return [
-    drawAt('-156 -192 -8 -0.84', drawSlyEye()),
-    shade(
+    drawCopies('-156 -192 -8 -0.84', drawSlyEye()),
+    shadeForm(
       'M-282-104C-270-160-180-186-100-196C0-214 130-190 168-110Q186-60 160-26C130-80 60-78-20-74C-120-66-230-50-272-74Q-286-86-282-104Z',
       SKIN,
       {
@@ -182,20 +149,24 @@ function drawHead(): Drawing {
         ],
       },
     ),
-    drawAt('44 -190 4 1.1', drawSlyEye()),
-    shade(
-      createTubes(
+    drawCopies('44 -190 4 1.1', drawSlyEye()),
+    shadeForm(
+      createLimbs(
         '-256 -96 13, -314 -124 12, -350 -180 9, -326 -218 6, -304 -196 0',
         '140 -84 15, 200 -104 13, 256 -150 10, 262 -214 6, 226 -214 0',
       ),
       BELLY,
       { depth: 4 },
     ),
-    drawAt('-56 -240 -12', [
-      shade(createTubes('0 -20 11, 4 -62 9, 30 -88 8'), '#4F9A48', { depth: 4 }),
-      shade('M-104 14Q-60-36 0-36Q66-38 104 2Q70 22 30 18L14-6L4 22Q-60 34-104 14Z', '#79C653', {
-        lines: 'M0-30L-70 14M0-30L-26 18M0-30L60 10',
-      }),
+    drawCopies('-56 -240 -12', [
+      shadeForm(createLimbs('0 -20 11, 4 -62 9, 30 -88 8'), '#4F9A48', { depth: 4 }),
+      shadeForm(
+        'M-104 14Q-60-36 0-36Q66-38 104 2Q70 22 30 18L14-6L4 22Q-60 34-104 14Z',
+        '#79C653',
+        {
+          lines: 'M0-30L-70 14M0-30L-26 18M0-30L60 10',
+        },
+      ),
     ]),
   ];
 }
@@ -208,8 +179,8 @@ function drawWebbedHand(): Drawing {
     '0 0 40, 42 -40 20, 66 -62 15, 74 -70 23',
   ];
   return [
-    shade('M0 0L-76-48Q-42-56-34-94Q-6-72 22-98Q36-66 68-64Z', '#9FE8D8', { depth: 5 }),
-    shade(createTubes(...fingers), SKIN, { depth: 7 }),
+    shadeForm('M0 0L-76-48Q-42-56-34-94Q-6-72 22-98Q36-66 68-64Z', '#9FE8D8', { depth: 5 }),
+    shadeForm(createLimbs(...fingers), SKIN, { depth: 7 }),
   ];
 }
 
@@ -218,24 +189,26 @@ export default function drawUnclePuddle(): Drawing {
   return [
     addContour([
       drawPuddle(),
-      shade(createTubes('-180 170 70, -268 168 50, -296 130 42, -300 84 34'), SKIN, { depth: 16 }),
-      drawAt('-300 84 -14 0.8', drawWebbedHand()),
+      shadeForm(createLimbs('-180 170 70, -268 168 50, -296 130 42, -300 84 34'), SKIN, {
+        depth: 16,
+      }),
+      drawCopies('-300 84 -14 0.8', drawWebbedHand()),
       drawBody(),
       drawMouth(),
       drawHead(),
-      shade(
+      shadeForm(
         'M166 70C200 40 246 70 250 130C252 180 214 220 190 268L140 262C150 220 180 180 178 156C160 130 150 96 166 70Z',
         SKIN,
         { depth: 22, highlights: 'M176 84Q196 66 216 82', lines: 'M178 156Q196 164 210 156' },
       ),
-      drawAt('164 268 196 1 0.66', drawWebbedHand()),
-      drawAt('-206 280 -6 1.3, -150 304 0 0.9, 10 312 4 -0.8, 330 286 0 -0.9', drawWaveCrest()),
-      drawAt(
+      drawCopies('164 268 196 1 0.66', drawWebbedHand()),
+      drawCopies('-206 280 -6 1.3, -150 304 0 0.9, 10 312 4 -0.8, 330 286 0 -0.9', drawWaveCrest()),
+      drawCopies(
         '310 -60 40, 180 -290 -50 0.85, -100 326 76 0.8, -300 284 -70 0.7, 322 -270 100 0.6, -230 -306 -30 0.7',
         drawSandal(),
       ),
     ]),
-    drawAt(
+    drawCopies(
       '-350 200 -30, -362 -60 -20 0.7, 350 20 30, 290 -140 30 0.7, 110 -310 10 0.8, -270 -250 -30 0.7, 250 -310 30 0.6',
       droplet,
     ),

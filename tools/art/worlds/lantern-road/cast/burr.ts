@@ -20,8 +20,9 @@ import {
 import type { Expression } from '@tokkun/contract';
 import range from 'lodash/range';
 
-import { BACK_OF_FIST, drawPosedCharacter, type BodyPoses } from '../../../parts/acting';
-import { drawAt } from '../../../parts/form';
+import { drawPosedCharacter, type BodyPoses } from '../../../parts/acting';
+import { BACK_OF_FIST } from '../../../parts/castHands';
+import { drawAt } from '../../../parts/placement';
 
 const RUST = '#B4582E';
 const ROPE = '#E4C888';

@@ -27,11 +27,11 @@ import {
   createArm,
   drawPosedCharacter,
   drawThickNeck,
-  RESTING_HAND,
   type BodyPoses,
 } from '../../../parts/acting';
-import { drawAt } from '../../../parts/form';
-import { sampleCurve } from '../../../parts/geometry';
+import { RESTING_HAND } from '../../../parts/castHands';
+import { sampleCurve } from '../../../parts/curves';
+import { drawAt } from '../../../parts/placement';
 
 const SKIN = '#D09868';
 const HAIR = '#3A3040';

@@ -18,15 +18,10 @@ import {
 } from '@tokkun/art';
 import type { Expression } from '@tokkun/contract';
 
-import {
-  BACK_OF_FIST,
-  createArm,
-  drawPosedCharacter,
-  RESTING_HAND,
-  type BodyPoses,
-} from '../../../parts/acting';
-import { drawFlare } from '../../../parts/effects';
-import { drawAt } from '../../../parts/form';
+import { createArm, drawPosedCharacter, type BodyPoses } from '../../../parts/acting';
+import { BACK_OF_FIST, RESTING_HAND } from '../../../parts/castHands';
+import { drawFlare } from '../../../parts/glows';
+import { drawAt } from '../../../parts/placement';
 
 const INDIGO = '#3C4494';
 const STRAW = '#DDB768';

@@ -18,9 +18,9 @@ import {
 import type { Expression } from '@tokkun/contract';
 
 import { drawPosedCharacter, type BodyPoses } from '../../../parts/acting';
-import { drawFlare } from '../../../parts/effects';
-import { drawAt } from '../../../parts/form';
-import { drawFlame } from '../parts/props';
+import { drawFlame } from '../../../parts/flames';
+import { drawFlare } from '../../../parts/glows';
+import { drawAt } from '../../../parts/placement';
 
 const SKIN = '#E2AC7E';
 const TEAL = '#2A9C9C';

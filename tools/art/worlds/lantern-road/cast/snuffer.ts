@@ -14,8 +14,8 @@ import {
 } from '@tokkun/art';
 import type { Expression } from '@tokkun/contract';
 
-import { drawAt } from '../../../parts/form';
-import { createLimb } from '../../../parts/geometry';
+import { drawAt } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
 import { drawOgreHead, OGRE_SKIN } from '../parts/ogreHead';
 
 const FADED_GOLD = '#CDB47C';

@@ -20,9 +20,10 @@ import {
 } from '@tokkun/art';
 import type { Expression } from '@tokkun/contract';
 
-import { createArm, drawPosedCharacter, RESTING_HAND, type BodyPoses } from '../../../parts/acting';
-import { drawAt } from '../../../parts/form';
-import { createLimb } from '../../../parts/geometry';
+import { createArm, drawPosedCharacter, type BodyPoses } from '../../../parts/acting';
+import { RESTING_HAND } from '../../../parts/castHands';
+import { drawAt } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
 import { drawLantern } from '../parts/props';
 
 const OCHRE = '#CE9438';

@@ -12,11 +12,15 @@ import {
   type Segment,
 } from '@tokkun/art';
 
-import { createTubes, parseSpine } from './geometry';
-import { createEvenGradient, createShader, drawInk } from './painting';
-import { drawAt, repeatAlongPath } from './placement';
+import { createEvenGradient } from '../../../parts/gradients';
+import { parseSpine } from '../../../parts/parsing';
+import { drawCopies } from '../../../parts/placement';
+import { scatterAlongPath } from '../../../parts/scattering';
+import { createLimbs } from '../../../parts/spines';
+import { drawInk } from '../../../parts/taperedLines';
+import { createShader } from './painting';
 
-const shade = createShader('#FFE9D6');
+const shadeForm = createShader('#FFE9D6');
 const PALM = 'M-17 8Q-20-14-30-36L-28-72Q0-84 32-62Q36-28 17 8Q0 22-17 8Z';
 const FINGER_POSES = {
   open: [
@@ -37,7 +41,7 @@ const FINGER_POSES = {
 
 function drawNail(finger: string, color: string): Drawing {
   const { x, y, angle } = sampleSpine(parseSpine(finger), 1);
-  return drawAt(
+  return drawCopies(
     `${x} ${y} ${angle}`,
     outlinePath('M-6-4Q10-8 26-2Q10 6-6 5Q-11 0-6-4Z', color, INK, 1.6),
   );
@@ -52,10 +56,10 @@ export function drawHand(
   const fingers = FINGER_POSES[pose];
   const creases = fingers.map((finger) => {
     const { x, y, angle } = sampleSpine(parseSpine(finger), 0.35);
-    return drawAt(`${x} ${y} ${angle}`, drawInk('M0-7Q4 0 0 7', INK, 2, 0.5));
+    return drawCopies(`${x} ${y} ${angle}`, drawInk('M0-7Q4 0 0 7', INK, 2, 0.5));
   });
   return [
-    shade(PALM + createTubes(...fingers), color, {
+    shadeForm(PALM + createLimbs(...fingers), color, {
       depth: 6,
       lineWidth: 2,
       pattern: [creases, drawInk('M-6-10L-17-62M2-14L0-66M9-12L16-60', INK, 2, 0.3)],
@@ -73,9 +77,9 @@ export function drawFist(color: string): Drawing {
     '14 -20 16, -11 -20 17, -21 -25 13',
   ];
   return [
-    shade('M0-30Q28-36 46-16L46 18Q26 36 2 30Z', color, { depth: 7 }),
-    fingers.map((finger) => shade(createTubes(finger), color, { depth: 4, lineWidth: 1.6 })),
-    shade(createTubes('32 -16 20, 14 -32 17, -8 -34 12'), color, { depth: 4, lineWidth: 1.6 }),
+    shadeForm('M0-30Q28-36 46-16L46 18Q26 36 2 30Z', color, { depth: 7 }),
+    fingers.map((finger) => shadeForm(createLimbs(finger), color, { depth: 4, lineWidth: 1.6 })),
+    shadeForm(createLimbs('32 -16 20, 14 -32 17, -8 -34 12'), color, { depth: 4, lineWidth: 1.6 }),
   ];
 }
 
@@ -109,9 +113,9 @@ export function drawTeeth(gumLine: string, width: number, length: number): Drawi
     INK,
     1.8,
   );
-  return repeatAlongPath(gumLine, width, tooth, 0.2);
+  return scatterAlongPath(gumLine, width, tooth, 0.2);
 }
 
 export function drawFangs(fangs: Segment[]): Drawing {
-  return fangs.map((fang) => shade(createSpike(fang), '#FFF8EA', { depth: 5, lineWidth: 1.8 }));
+  return fangs.map((fang) => shadeForm(createSpike(fang), '#FFF8EA', { depth: 5, lineWidth: 1.8 }));
 }

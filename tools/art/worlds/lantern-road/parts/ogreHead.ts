@@ -18,7 +18,7 @@ import {
 } from '@tokkun/art';
 import type { Expression } from '@tokkun/contract';
 
-import { drawAt } from '../../../parts/form';
+import { drawAt } from '../../../parts/placement';
 
 export const OGRE_SKIN = '#D4503E';
 const MANE = '#A9A8BC';

@@ -1,18 +1,14 @@
 import {
   createLinearGradient,
-  createPolygon,
   createTones,
   fillPath,
-  getPolarPoint,
   shadePath,
   strokePath,
   type Drawing,
-  type Gradient,
-  type Point,
 } from '@tokkun/art';
 
-import { samplePath, splitSubpaths } from './geometry';
-import { drawAt } from './placement';
+import { drawCopies } from '../../../parts/placement';
+import { drawInk } from '../../../parts/taperedLines';
 
 interface ShaderOptions {
   depth?: number;
@@ -40,28 +36,6 @@ const LIGHT_FALLOFF = createLinearGradient(
   60,
 );
 
-/** Draws each subpath of `path` as a brush stroke that tapers at both ends. */
-export function drawInk(path: string, color: string, width = 4, opacity?: number): Drawing {
-  const outlines = splitSubpaths(path).map((subpath) => {
-    const samples = samplePath(subpath, 3);
-    const listEdgePoints = (turn: number): Point[] =>
-      samples.map(({ x, y, angle }, index) => {
-        const taper = Math.sin((Math.PI * (index + 0.3)) / (samples.length - 0.4));
-        return getPolarPoint([x, y], (width / 2) * taper ** 0.8, angle + turn);
-      });
-    return createPolygon([...listEdgePoints(-90), ...listEdgePoints(90).reverse()]);
-  });
-  return fillPath(outlines.join(''), color, opacity);
-}
-
-/** A linear gradient with evenly spaced `colors`. */
-export function createEvenGradient(colors: string[], angle = 90): Gradient {
-  return createLinearGradient(
-    colors.map((color, index) => [index / (colors.length - 1), color]),
-    angle,
-  );
-}
-
 /** Cel shading with one `rim` light. The line goes under the fill, so overlapping subpaths merge. */
 export function createShader(rim: string): Shader {
   return (
@@ -77,7 +51,10 @@ export function createShader(rim: string): Shader {
       highlights !== undefined && drawInk(highlights, tones.light, 8),
       lines !== undefined && drawInk(lines, tones.line, 3.6, 0.85),
     ];
-    const dropShadow = drawAt(`2 ${Math.min(10, depth * 0.5)}`, fillPath(path, CAST_SHADOW, 0.38));
+    const dropShadow = drawCopies(
+      `2 ${Math.min(10, depth * 0.5)}`,
+      fillPath(path, CAST_SHADOW, 0.38),
+    );
     return [
       depth >= MIN_DROP_SHADOW_DEPTH && dropShadow,
       strokePath(path, tones.line, lineWidth * 2),

@@ -2,9 +2,7 @@ import {
   clipToPath,
   createEllipse,
   createRadialGradient,
-  createStar,
   createTones,
-  drawGlow,
   fillPath,
   INK,
   mixColors,
@@ -14,30 +12,17 @@ import {
 } from '@tokkun/art';
 import times from 'lodash/times';
 
-import { createEvenGradient, drawInk } from './painting';
-import { drawAt, scatterCopies, type Bounds } from './placement';
+import type { Area } from '../../../parts/geometry';
+import { drawSparkle } from '../../../parts/glows';
+import { createEvenGradient } from '../../../parts/gradients';
+import { drawCopies } from '../../../parts/placement';
+import { scatterCopies } from '../../../parts/scattering';
+import { drawInk } from '../../../parts/taperedLines';
 
-const FLAME =
-  'M0 0C-26-2-30-30-16-48C-12-38-8-38-8-46C-8-62 8-70 4-92C24-72 14-56 22-42C32-22 22-2 0 0Z';
-
-/** About 90 tall, standing on the origin. */
-export function drawFlame(color: string): Drawing {
+export function drawStars(count: number, area: Area): Drawing {
   return [
-    drawGlow(0, -32, 56, 66, color, 0.6),
-    fillPath(FLAME, color),
-    drawAt('0 -3 0 0.68', fillPath(FLAME, mixColors(color, '#FFFFFF', 0.55))),
-    drawAt('0 -5 0 0.38', fillPath(FLAME, '#FFFFFF')),
-  ];
-}
-
-export function drawSparkle(radius: number, color = '#FFFFFF'): Drawing {
-  return fillPath(createStar(0, 0, radius, radius * 0.22), color);
-}
-
-export function drawStars(count: number, bounds: Bounds): Drawing {
-  return [
-    scatterCopies(count, bounds, fillPath(createEllipse(0, 0, 1.9), '#E6ECFF', 0.9)),
-    scatterCopies(Math.ceil(count / 10), bounds, drawSparkle(10, '#FFF6D8'), 0),
+    scatterCopies(count, area, fillPath(createEllipse(0, 0, 1.9), '#E6ECFF', 0.9)),
+    scatterCopies(Math.ceil(count / 10), area, drawSparkle(10, '#FFF6D8'), 0),
   ];
 }
 
@@ -61,7 +46,7 @@ export function drawPagoda(wallColor: string, roofColor: string): Drawing {
   ];
   return [
     strokePath('M0-60V-90M-3-76H3M-3-81H3', wallColor, 2),
-    drawAt('0 0, 0 -25 0 0.86, 0 -47 0 0.72', storey),
+    drawCopies('0 0, 0 -25 0 0.86, 0 -47 0 0.72', storey),
   ];
 }
 

@@ -3,7 +3,6 @@ import {
   createEllipse,
   createLinearGradient,
   createPolygon,
-  createRadialGradient,
   createSpike,
   drawGlow,
   fillPath,
@@ -17,10 +16,13 @@ import {
 import range from 'lodash/range';
 import times from 'lodash/times';
 
+import { samplePath } from '../../../parts/curves';
+import type { VignetteStyle } from '../../../parts/haze';
+import { createTufts } from '../../../parts/outlines';
+import { drawCopies, repeatAroundOrigin } from '../../../parts/placement';
+import { scatterAlongPath, scatterCopies } from '../../../parts/scattering';
+import { drawInk } from '../../../parts/taperedLines';
 import { createRandom } from '../../../random';
-import { createTufts, samplePath } from './geometry';
-import { drawInk } from './painting';
-import { drawAt, repeatAlongPath, repeatAroundOrigin, scatterCopies } from './placement';
 import { drawLantern } from './props';
 
 const CANVAS = 'M0 0H800V1600H0Z';
@@ -54,13 +56,6 @@ export function createRidge(skyline: string, baseY: number, roughness = 5): stri
   return createPolygon([...points, [840, baseY], [-40, baseY]]);
 }
 
-export function drawMist(y: number, color: string, opacity = 0.5): Drawing {
-  return [
-    drawGlow(160, y, 460, 60, color, opacity),
-    drawGlow(660, y + 26, 420, 50, color, opacity),
-  ];
-}
-
 /** A flat pad of needles about 240 wide, centred on the origin. */
 export function drawPineFoliage(color: string, litColor: string): Drawing {
   const needles = range(-170, 0, 16)
@@ -68,7 +63,7 @@ export function drawPineFoliage(color: string, litColor: string): Drawing {
     .join('');
   const crown = 'M-112 14Q-80-16-30-12Q0-34 44-16Q96-12 116 14';
   return [
-    repeatAlongPath(crown, 19, strokePath(needles, litColor, 2), 0.3),
+    scatterAlongPath(crown, 19, strokePath(needles, litColor, 2), 0.3),
     fillPath(`${crown}Q0 34-112 14Z`, color),
     scatterCopies(34, [-104, -4, 104, 30], strokePath(needles, color, 3.4), 50),
   ];
@@ -89,23 +84,13 @@ export function drawGrassTuft(color: string): Drawing {
 export function drawLitLantern(): Drawing {
   return [
     drawGlow(0, 48, 260, 260, '#FF5A48', 0.55),
-    drawAt(
+    drawCopies(
       '0 48 10',
       applyBlur(5, repeatAroundOrigin(9, drawInk('M20 0L220 0', '#FFC890', 20, 0.14))),
     ),
     drawGlow(0, 48, 90, 96, '#FFC070', 0.95),
     drawLantern(),
   ];
-}
-
-export function drawVignette(color: string): Drawing {
-  return fillPath(
-    'M-300-500H1100V1750H-300Z',
-    createRadialGradient([
-      [0.5, color, 0],
-      [1, color, 0.8],
-    ]),
-  );
 }
 
 /** A conifer about 300 tall with separate boughs, standing on the origin. */
@@ -118,9 +103,15 @@ export function drawTallCedar(color: string, litColor: string): Drawing {
   );
   return [
     fillPath('M-8 0L0-300L8 0Z', color),
-    drawAt(tiers.join(), [
+    drawCopies(tiers.join(), [
       fillPath(bough, color),
-      drawAt('-12 -3 0 0.76 0.6', fillPath(bough, litColor)),
+      drawCopies('-12 -3 0 0.76 0.6', fillPath(bough, litColor)),
     ]),
   ];
 }
+
+export const VIGNETTE: VignetteStyle = {
+  outline: 'M-300-500H1100V1750H-300Z',
+  clearRatio: 0.5,
+  edgeOpacity: 0.8,
+};

@@ -12,21 +12,17 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawFlare, drawNeon, drawSparks } from '../../../parts/effects';
-import { createMaterial, drawAt } from '../../../parts/form';
+import { drawRays } from '../../../parts/beams';
+import { drawLadder, drawSkyline } from '../../../parts/buildings';
+import { createMaterial } from '../../../parts/form';
+import { drawFlare, drawNeon } from '../../../parts/glows';
+import { drawBand } from '../../../parts/gradients';
+import { drawHaze, drawVignette } from '../../../parts/haze';
 import { createCamera } from '../../../parts/perspective';
-import { drawOpenDoor, drawSkyline } from '../parts/props';
-import {
-  drawBand,
-  drawCloud,
-  drawHaze,
-  drawLadder,
-  drawRain,
-  drawRays,
-  drawReflection,
-  drawRipples,
-  drawVignette,
-} from '../../../parts/scenery';
+import { drawAt } from '../../../parts/placement';
+import { drawSparks } from '../../../parts/sparks';
+import { drawCloud, drawRain, drawReflection, drawRipples } from '../../../parts/weather';
+import { drawOpenDoor } from '../parts/props';
 
 const RIFT_LIGHT = '#A8FFB8';
 const LAMPLIGHT = '#FFC070';

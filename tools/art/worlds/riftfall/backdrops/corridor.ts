@@ -14,9 +14,12 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
+import { drawRays } from '../../../parts/beams';
 import { BRASS, drawForm } from '../../../parts/form';
-import { createCamera, type Interval } from '../../../parts/perspective';
-import { drawBand, drawRays, drawVignette } from '../../../parts/scenery';
+import type { Interval } from '../../../parts/geometry';
+import { drawBand } from '../../../parts/gradients';
+import { drawVignette } from '../../../parts/haze';
+import { createCamera } from '../../../parts/perspective';
 
 const DAYLIGHT = '#C8F0FF';
 const LAMPLIGHT = '#FFD890';

@@ -14,22 +14,18 @@ import {
 import range from 'lodash/range';
 import times from 'lodash/times';
 
-import { createRandom } from '../../../random';
-import { drawFlare, drawLightning } from '../../../parts/effects';
-import { BRASS, createMaterial, drawAt, drawForm, STEEL } from '../../../parts/form';
-import { parseSpine } from '../../../parts/geometry';
+import { drawRays } from '../../../parts/beams';
+import { drawLadder, drawSkyline } from '../../../parts/buildings';
+import { BRASS, createMaterial, drawForm, STEEL } from '../../../parts/form';
+import { drawFlare } from '../../../parts/glows';
+import { drawBand } from '../../../parts/gradients';
+import { drawVignette } from '../../../parts/haze';
+import { drawLightning } from '../../../parts/lightning';
+import { parseSpine } from '../../../parts/parsing';
 import { createCamera } from '../../../parts/perspective';
-import { drawSkyline } from '../parts/props';
-import {
-  drawBand,
-  drawCloud,
-  drawLadder,
-  drawRain,
-  drawRays,
-  drawReflection,
-  drawRipples,
-  drawVignette,
-} from '../../../parts/scenery';
+import { drawAt } from '../../../parts/placement';
+import { drawCloud, drawRain, drawReflection, drawRipples } from '../../../parts/weather';
+import { createRandom } from '../../../random';
 
 const RIFT_LIGHT = '#FFD890';
 const DOOR = 'M206 150H594L690 800H110Z';

@@ -13,11 +13,15 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { createRandom } from '../../../random';
-import { BRASS, createMaterial, drawAt, drawForm, drawLines, STEEL } from '../../../parts/form';
-import { parsePoints } from '../../../parts/geometry';
+import { drawRays } from '../../../parts/beams';
+import { BRASS, createMaterial, drawForm, STEEL } from '../../../parts/form';
+import { drawBand } from '../../../parts/gradients';
+import { drawVignette } from '../../../parts/haze';
+import { parsePoints } from '../../../parts/parsing';
 import { createCamera } from '../../../parts/perspective';
-import { drawBand, drawRays, drawVignette } from '../../../parts/scenery';
+import { drawAt } from '../../../parts/placement';
+import { drawLines } from '../../../parts/taperedLines';
+import { createRandom } from '../../../random';
 import { drawMap, drawTagBoard } from '../parts/wallBoards';
 
 const LAMPLIGHT = '#FFC868';

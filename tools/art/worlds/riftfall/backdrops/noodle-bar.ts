@@ -12,18 +12,18 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawNeon } from '../../../parts/effects';
-import { createMaterial, drawAt, drawForm, drawLines, STEEL } from '../../../parts/form';
-import { createLimb, parseSpine, sampleCurve } from '../../../parts/geometry';
+import { drawSkyline } from '../../../parts/buildings';
+import { sampleCurve } from '../../../parts/curves';
+import { createMaterial, drawForm, STEEL } from '../../../parts/form';
+import { drawNeon } from '../../../parts/glows';
+import { drawBand } from '../../../parts/gradients';
+import { drawVignette } from '../../../parts/haze';
+import { parseSpine } from '../../../parts/parsing';
 import { createCamera } from '../../../parts/perspective';
-import { drawSkyline } from '../parts/props';
-import {
-  drawBand,
-  drawRain,
-  drawReflection,
-  drawRipples,
-  drawVignette,
-} from '../../../parts/scenery';
+import { drawAt } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
+import { drawRain, drawReflection, drawRipples } from '../../../parts/weather';
 import { drawAwning, drawLantern, drawStool, LANTERN_LIGHT } from '../parts/stallFurniture';
 
 const KITCHEN_LIGHT = '#FFC868';

@@ -12,20 +12,16 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { createMaterial, drawAt } from '../../../parts/form';
-import { parsePoints } from '../../../parts/geometry';
+import { drawRays } from '../../../parts/beams';
+import { createWindows, drawSkyline } from '../../../parts/buildings';
+import { createMaterial } from '../../../parts/form';
+import { drawBand } from '../../../parts/gradients';
+import { drawHaze, drawVignette } from '../../../parts/haze';
+import { parsePoints } from '../../../parts/parsing';
 import { createCamera } from '../../../parts/perspective';
-import { createWindows, drawOpenDoor, drawSkyline } from '../parts/props';
-import {
-  drawBand,
-  drawCloud,
-  drawHaze,
-  drawRain,
-  drawRays,
-  drawReflection,
-  drawRipples,
-  drawVignette,
-} from '../../../parts/scenery';
+import { drawAt } from '../../../parts/placement';
+import { drawCloud, drawRain, drawReflection, drawRipples } from '../../../parts/weather';
+import { drawOpenDoor } from '../parts/props';
 
 const MOONLIGHT = '#B4D8FF';
 const DOORS = [

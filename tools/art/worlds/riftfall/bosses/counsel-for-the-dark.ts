@@ -13,19 +13,15 @@ import {
 import range from 'lodash/range';
 
 import { drawEye, drawFist, drawMouth, drawTeeth } from '../../../parts/anatomy';
+import { drawSkyline } from '../../../parts/buildings';
+import { sampleCurve } from '../../../parts/curves';
+import { drawFlames } from '../../../parts/flames';
+import { BONE, BRASS, createMaterial, drawForm, drawForms } from '../../../parts/form';
+import type { Area } from '../../../parts/geometry';
+import { drawFlare } from '../../../parts/glows';
+import { drawMist } from '../../../parts/haze';
+import { drawAt, flipHorizontally } from '../../../parts/placement';
 import { drawDeed, drawDeedJaws, PARCHMENT, WAX } from '../parts/deed';
-import { drawFlames, drawFlare, drawMist, type Area } from '../../../parts/effects';
-import {
-  BONE,
-  BRASS,
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawForms,
-  flipHorizontally,
-} from '../../../parts/form';
-import { sampleCurve } from '../../../parts/geometry';
-import { drawSkyline } from '../parts/props';
 
 const RIM = '#FFB85A';
 const SCALES = createMaterial('#38A884', RIM);

@@ -21,8 +21,10 @@ import range from 'lodash/range';
 import times from 'lodash/times';
 
 import { drawEye, drawMouth, drawOpenHand, drawTeeth } from '../../../parts/anatomy';
-import { drawFlare, drawNeon, drawShards } from '../../../parts/effects';
-import { BONE, createMaterial, drawAt, drawForm, flipHorizontally } from '../../../parts/form';
+import { BONE, createMaterial, drawForm } from '../../../parts/form';
+import { drawFlare, drawNeon } from '../../../parts/glows';
+import { drawShards } from '../../../parts/particles';
+import { drawAt, flipHorizontally } from '../../../parts/placement';
 import { drawOpenDoor } from '../parts/props';
 
 const RIM = '#FF6A4A';
@@ -75,7 +77,7 @@ function drawDoorCrown(): Drawing {
 }
 
 function drawFloor(): Drawing {
-  const project = (column: number, row: number): Point => {
+  const projectCorner = (column: number, row: number): Point => {
     const scale = 1 / (1 + row * 0.3);
     return [column * 82 * scale, 110 + 266 * scale];
   };
@@ -83,10 +85,10 @@ function drawFloor(): Drawing {
     times(5, (row) =>
       fillPath(
         createPolygon([
-          project(column, row),
-          project(column, row + 1),
-          project(column + 1, row + 1),
-          project(column + 1, row),
+          projectCorner(column, row),
+          projectCorner(column, row + 1),
+          projectCorner(column + 1, row + 1),
+          projectCorner(column + 1, row),
         ]),
         (column + row) % 2 ? '#3A2450' : '#E8B898',
       ),

@@ -16,17 +16,11 @@ import {
 import times from 'lodash/times';
 
 import { drawEye, drawFist, drawOpenHand } from '../../../parts/anatomy';
-import {
-  BONE,
-  BRASS,
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawForms,
-  drawLines,
-  flipHorizontally,
-} from '../../../parts/form';
-import { createLimb, listSpikes } from '../../../parts/geometry';
+import { BONE, BRASS, createMaterial, drawForm, drawForms } from '../../../parts/form';
+import { listSpikes } from '../../../parts/outlines';
+import { drawAt, flipHorizontally } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
 
 const RIM = '#FFE08A';
 const SKIN = createMaterial('#63D3C0', RIM);

@@ -13,19 +13,22 @@ import {
 } from '@tokkun/art';
 
 import { drawEye, drawTeeth } from '../../../parts/anatomy';
-import { drawFlare, drawLightning, drawNeon, drawSparks } from '../../../parts/effects';
+import { sampleCurve } from '../../../parts/curves';
 import {
   BRASS,
   createMaterial,
-  drawAt,
   drawForm,
   drawForms,
-  drawLines,
-  flipHorizontally,
   STEEL,
   type Material,
 } from '../../../parts/form';
-import { createLimb, parseSpine, sampleCurve } from '../../../parts/geometry';
+import { drawFlare, drawNeon } from '../../../parts/glows';
+import { drawLightning } from '../../../parts/lightning';
+import { parseSpine } from '../../../parts/parsing';
+import { drawAt, flipHorizontally } from '../../../parts/placement';
+import { drawSparks } from '../../../parts/sparks';
+import { createLimb } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
 
 const RIM = '#8CF0FF';
 const LIVERY = createMaterial('#1FA598', RIM);

@@ -11,18 +11,19 @@ import {
 } from '@tokkun/art';
 
 import { drawEye, drawMouth, drawTeeth } from '../../../parts/anatomy';
-import { drawFlames, drawSparks } from '../../../parts/effects';
+import { drawFlames } from '../../../parts/flames';
 import {
   BONE,
   BRASS,
   createMaterial,
-  drawAt,
   drawForm,
   drawForms,
-  drawLines,
   type Material,
 } from '../../../parts/form';
-import { parseSpine } from '../../../parts/geometry';
+import { parseSpine } from '../../../parts/parsing';
+import { drawAt } from '../../../parts/placement';
+import { drawSparks } from '../../../parts/sparks';
+import { drawLines } from '../../../parts/taperedLines';
 import { drawDoor } from '../parts/props';
 
 const RIM = '#9CFFC8';

@@ -12,18 +12,12 @@ import {
 import range from 'lodash/range';
 
 import { drawEye, drawFist, drawOpenHand } from '../../../parts/anatomy';
-import { drawFlames, drawFlare, drawNeon } from '../../../parts/effects';
-import {
-  BONE,
-  BRASS,
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawForms,
-  flipHorizontally,
-  STEEL,
-} from '../../../parts/form';
-import { listSpikes, parseSpine } from '../../../parts/geometry';
+import { drawFlames } from '../../../parts/flames';
+import { BONE, BRASS, createMaterial, drawForm, drawForms, STEEL } from '../../../parts/form';
+import { drawFlare, drawNeon } from '../../../parts/glows';
+import { listSpikes } from '../../../parts/outlines';
+import { parseSpine } from '../../../parts/parsing';
+import { drawAt, flipHorizontally } from '../../../parts/placement';
 
 const RIM = '#8CFFB4';
 const COAT = createMaterial('#4E5A94', RIM);

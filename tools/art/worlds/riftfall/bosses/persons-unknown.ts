@@ -16,13 +16,12 @@ import {
   BONE,
   BRASS,
   createMaterial,
-  drawAt,
   drawForm,
   drawForms,
-  drawLines,
-  flipHorizontally,
   type Material,
 } from '../../../parts/form';
+import { drawAt, flipHorizontally } from '../../../parts/placement';
+import { drawLines } from '../../../parts/taperedLines';
 
 const CYAN = '#5CE8FF';
 const PINK = '#FF6AD0';

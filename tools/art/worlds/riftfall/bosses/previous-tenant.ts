@@ -13,18 +13,16 @@ import {
 } from '@tokkun/art';
 
 import { drawEye, drawFist, drawOpenHand } from '../../../parts/anatomy';
-import { drawFlare, drawMist, drawSparks } from '../../../parts/effects';
-import {
-  BONE,
-  BRASS,
-  createMaterial,
-  drawAt,
-  drawForm,
-  flipHorizontally,
-} from '../../../parts/form';
-import { createLimb, parseSpine, sampleCurve } from '../../../parts/geometry';
+import { drawSkyline } from '../../../parts/buildings';
+import { sampleCurve } from '../../../parts/curves';
+import { BONE, BRASS, createMaterial, drawForm } from '../../../parts/form';
+import { drawFlare } from '../../../parts/glows';
+import { drawMist } from '../../../parts/haze';
+import { parseSpine } from '../../../parts/parsing';
+import { drawAt, flipHorizontally } from '../../../parts/placement';
+import { drawSparks } from '../../../parts/sparks';
+import { createLimb } from '../../../parts/spines';
 import { drawKey, drawKeyHalo } from '../parts/keys';
-import { drawSkyline } from '../parts/props';
 
 const RIM = '#6CFFDC';
 const SHROUD = createMaterial('#D4D8EC', RIM);

@@ -9,19 +9,14 @@ import {
 } from '@tokkun/art';
 
 import { drawEye, drawMouth, drawTeeth } from '../../../parts/anatomy';
+import { createWindows, drawSkyline } from '../../../parts/buildings';
+import { BONE, BRASS, createMaterial, drawForm, drawForms } from '../../../parts/form';
+import { drawFlare } from '../../../parts/glows';
+import { drawMist } from '../../../parts/haze';
+import { drawLightning } from '../../../parts/lightning';
+import { drawAt, flipHorizontally } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
 import { drawBridge } from '../parts/bridge';
-import { drawFlare, drawLightning, drawMist } from '../../../parts/effects';
-import {
-  BONE,
-  BRASS,
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawForms,
-  flipHorizontally,
-} from '../../../parts/form';
-import { createLimb } from '../../../parts/geometry';
-import { createWindows, drawSkyline } from '../parts/props';
 
 const RIM = '#7CE8FF';
 const HIDE = createMaterial('#6658B4', RIM);

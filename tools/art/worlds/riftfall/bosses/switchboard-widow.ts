@@ -15,17 +15,11 @@ import {
 import range from 'lodash/range';
 
 import { drawEye, drawFist, drawOpenHand } from '../../../parts/anatomy';
-import {
-  BONE,
-  BRASS,
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawForms,
-  drawLines,
-  flipHorizontally,
-} from '../../../parts/form';
-import { parsePoints, parseSpine } from '../../../parts/geometry';
+import { BONE, BRASS, createMaterial, drawForm, drawForms } from '../../../parts/form';
+import { getDirection } from '../../../parts/geometry';
+import { parsePoints, parseSpine } from '../../../parts/parsing';
+import { drawAt, flipHorizontally } from '../../../parts/placement';
+import { drawLines } from '../../../parts/taperedLines';
 import { drawWeb } from '../parts/mastWeb';
 
 const RIM = '#6CF5E4';
@@ -38,7 +32,7 @@ const RECEIVER = 'M-56 20Q-62-16-34-22Q0-30 34-22Q62-16 56 20L24 20L26-2Q0-8-26-
 /** `joints` lists the hip, the knee and the ankle, which ends in a jack plug. */
 function drawLeg(joints: string, width: number): Drawing {
   const [hip = [0, 0], knee = [0, 0], ankle = [0, 0]] = parsePoints(joints);
-  const angle = (Math.atan2(ankle[1] - knee[1], ankle[0] - knee[0]) * 180) / Math.PI;
+  const angle = getDirection(knee, ankle);
   const drawBone = (start: Point, end: Point): Drawing =>
     drawForm(
       createTube([

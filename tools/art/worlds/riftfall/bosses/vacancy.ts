@@ -16,18 +16,14 @@ import range from 'lodash/range';
 import times from 'lodash/times';
 
 import { drawEye, drawOpenHand, drawTeeth } from '../../../parts/anatomy';
-import { drawFlames, drawShards, drawSparks, type Area } from '../../../parts/effects';
-import {
-  BONE,
-  BRASS,
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawForms,
-  drawLines,
-  flipHorizontally,
-} from '../../../parts/form';
-import { createWindows } from '../parts/props';
+import { createWindows } from '../../../parts/buildings';
+import { drawFlames } from '../../../parts/flames';
+import { BONE, BRASS, createMaterial, drawForm, drawForms } from '../../../parts/form';
+import type { Area } from '../../../parts/geometry';
+import { drawShards } from '../../../parts/particles';
+import { drawAt, flipHorizontally } from '../../../parts/placement';
+import { drawSparks } from '../../../parts/sparks';
+import { drawLines } from '../../../parts/taperedLines';
 
 const RIM = '#FF8AF0';
 const VOID = createMaterial('#5A3CC8', RIM);

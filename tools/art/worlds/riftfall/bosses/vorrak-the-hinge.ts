@@ -6,25 +6,16 @@ import {
   fillPath,
   INK,
   outlinePath,
-  sampleSpine,
   strokePath,
   type Drawing,
 } from '@tokkun/art';
-import times from 'lodash/times';
 
 import { drawEye, drawMouth, drawTeeth } from '../../../parts/anatomy';
-import { drawFlare } from '../../../parts/effects';
-import {
-  BONE,
-  BRASS,
-  createMaterial,
-  drawAt,
-  drawForm,
-  flipHorizontally,
-  STEEL,
-  type Material,
-} from '../../../parts/form';
-import { createLimb, parseSpine } from '../../../parts/geometry';
+import { BONE, BRASS, createMaterial, drawForm, STEEL, type Material } from '../../../parts/form';
+import { drawFlare } from '../../../parts/glows';
+import { parseSpine } from '../../../parts/parsing';
+import { drawAt, flipHorizontally } from '../../../parts/placement';
+import { createLimb, repeatAlongSpine } from '../../../parts/spines';
 import { drawOpenDoor } from '../parts/props';
 
 const RIM = '#FFC65A';
@@ -78,10 +69,7 @@ function drawSegment(material: Material): Drawing {
 }
 
 function drawCoil(spine: string, count: number, material: Material): Drawing {
-  return times(count, (index) => {
-    const { x, y, angle, width } = sampleSpine(parseSpine(spine), index / (count - 1));
-    return drawAt(x, y, angle, width / 100, drawSegment(material));
-  });
+  return repeatAlongSpine(spine, count, drawSegment(material));
 }
 
 function drawCathedralDoor(): Drawing {

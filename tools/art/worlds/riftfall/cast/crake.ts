@@ -21,9 +21,9 @@ import type { Expression } from '@tokkun/contract';
 import range from 'lodash/range';
 
 import { createArm, drawPosedCharacter, type BodyPoses } from '../../../parts/acting';
-import { drawFlare } from '../../../parts/effects';
-import { drawAt } from '../../../parts/form';
-import { createLimb } from '../../../parts/geometry';
+import { drawFlare } from '../../../parts/glows';
+import { drawAt } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
 
 const PLUM = '#74346E';
 const MINT = '#56D6B8';

@@ -14,13 +14,8 @@ import {
 } from '@tokkun/art';
 import type { Expression } from '@tokkun/contract';
 
-import {
-  CLASPING_HAND,
-  createArm,
-  drawPosedCharacter,
-  RESTING_HAND,
-  type BodyPoses,
-} from '../../../parts/acting';
+import { createArm, drawPosedCharacter, type BodyPoses } from '../../../parts/acting';
+import { CLASPING_HAND, RESTING_HAND } from '../../../parts/castHands';
 
 const COAT = '#F3F2FA';
 const BLUE = '#3C8CF0';

@@ -18,12 +18,12 @@ import type { Expression } from '@tokkun/contract';
 
 import {
   createArm,
-  CUPPED_HAND,
   drawBushyBrows,
   drawPosedCharacter,
   drawThickNeck,
   type BodyPoses,
 } from '../../../parts/acting';
+import { CUPPED_HAND } from '../../../parts/castHands';
 
 const SKIN = '#E0A878';
 const RED = '#D8403C';

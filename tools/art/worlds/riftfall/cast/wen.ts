@@ -20,15 +20,14 @@ import {
 import type { Expression } from '@tokkun/contract';
 
 import {
-  BACK_OF_FIST,
   createArm,
   drawBushyBrows,
   drawPosedCharacter,
   drawThickNeck,
-  RESTING_HAND,
   type BodyPoses,
 } from '../../../parts/acting';
-import { drawAt } from '../../../parts/form';
+import { BACK_OF_FIST, RESTING_HAND } from '../../../parts/castHands';
+import { drawAt } from '../../../parts/placement';
 
 const SKIN = '#7C4E33';
 const ORANGE = '#F07E2A';

@@ -1,7 +1,8 @@
 import { addMirror, fillPath, formatPoint, strokePath, type Drawing } from '@tokkun/art';
 
-import { createMaterial, drawForm, drawLines } from '../../../parts/form';
-import { sampleCurve } from '../../../parts/geometry';
+import { sampleCurve } from '../../../parts/curves';
+import { createMaterial, drawForm } from '../../../parts/form';
+import { drawLines } from '../../../parts/taperedLines';
 
 const GIRDER = createMaterial('#C8584C');
 

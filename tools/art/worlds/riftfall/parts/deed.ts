@@ -1,10 +1,11 @@
-import { createEllipse, createStar, sampleSpine, strokePath, type Drawing } from '@tokkun/art';
+import { createEllipse, createStar, strokePath, type Drawing } from '@tokkun/art';
 import times from 'lodash/times';
 
-import { createRandom } from '../../../random';
 import { drawEye, drawMouth, drawTeeth } from '../../../parts/anatomy';
-import { createMaterial, drawAt, drawForm } from '../../../parts/form';
-import { createLimb, parseSpine } from '../../../parts/geometry';
+import { createMaterial, drawForm } from '../../../parts/form';
+import { drawAt } from '../../../parts/placement';
+import { createLimb, listSpineMidpoints } from '../../../parts/spines';
+import { createRandom } from '../../../random';
 
 export const PARCHMENT = createMaterial('#F6DFA8');
 export const WAX = createMaterial('#D82C48');
@@ -12,8 +13,7 @@ export const WAX = createMaterial('#D82C48');
 /** The width of `spine` narrows wherever the parchment twists. */
 export function drawDeed(spine: string, lineCount: number): Drawing {
   const random = createRandom(lineCount);
-  const print = times(lineCount, (index) => {
-    const { x, y, angle, width } = sampleSpine(parseSpine(spine), (index + 0.5) / lineCount);
+  const print = listSpineMidpoints(spine, lineCount).map(({ x, y, angle, width }, index) => {
     const script = times(7, () => `q${random(-7, 7)} 4 0 8`).join('');
     return drawAt(
       x,

@@ -9,7 +9,8 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { BRASS, drawAt, drawForm } from '../../../parts/form';
+import { BRASS, drawForm } from '../../../parts/form';
+import { drawAt } from '../../../parts/placement';
 
 export function drawKey(gemColor: string): Drawing {
   return [

@@ -9,8 +9,8 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawFlare } from '../../../parts/effects';
 import { createMaterial, drawForm } from '../../../parts/form';
+import { drawFlare } from '../../../parts/glows';
 
 export function drawWeb(): Drawing {
   const angles = range(15, 375, 30);

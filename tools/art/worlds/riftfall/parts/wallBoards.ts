@@ -2,16 +2,11 @@ import { createEllipse, fillPath, INK, outlinePath, strokePath, type Drawing } f
 import range from 'lodash/range';
 import times from 'lodash/times';
 
+import { BRASS, createMaterial, drawForm, type Material } from '../../../parts/form';
+import { drawAt } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
 import { createRandom } from '../../../random';
-import {
-  BRASS,
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawLines,
-  type Material,
-} from '../../../parts/form';
-import { createLimb } from '../../../parts/geometry';
 
 export function drawMap(): Drawing {
   const random = createRandom(6);

@@ -21,16 +21,14 @@ import {
 import range from 'lodash/range';
 import times from 'lodash/times';
 
-import {
-  createFade,
-  createVerticalGradient,
-  drawBillows,
-  drawCopies,
-  drawSpecks,
-} from '../parts/effects';
+import { createEvenGradient, createFade } from '../../../parts/gradients';
+import { drawVignette } from '../../../parts/haze';
+import { drawSpecks } from '../../../parts/particles';
+import { applyTransforms } from '../../../parts/placement';
+import { drawBillows } from '../parts/effects';
 import { createPainter } from '../parts/painter';
 import { getSunColor } from '../parts/props';
-import { CANVAS, drawFloorSeams, drawPipe, drawVignette } from '../parts/scenery';
+import { CANVAS, drawFloorSeams, drawPipe, VIGNETTE } from '../parts/scenery';
 
 const HAZE = '#F0A068';
 const LIGHT = '#FFE4A0';
@@ -90,7 +88,7 @@ function drawHouse(side: number, index: number): Drawing {
     ),
     outlinePath(
       createWallPanel(x, top, 320, near, far),
-      createVerticalGradient(shadow, color, color),
+      createEvenGradient([shadow, color, color]),
       deep,
       2,
     ),
@@ -153,7 +151,7 @@ function drawStreet(): Drawing {
   return [
     fillPath(
       'M0 960H800V1600H0Z',
-      createVerticalGradient('#D08860', '#4C3050', '#241838', '#140E24'),
+      createEvenGradient(['#D08860', '#4C3050', '#241838', '#140E24']),
     ),
     drawFloorSeams(VANISHING_POINT, 960, INK),
     times(7, (index) =>
@@ -190,7 +188,7 @@ export default function drawDownstairs(): Drawing {
   return [
     fillPath(
       CANVAS,
-      createVerticalGradient('#181030', '#5C3460', '#C87060', '#FFD090', '#181030', '#181030'),
+      createEvenGradient(['#181030', '#5C3460', '#C87060', '#FFD090', '#181030', '#181030']),
     ),
     drawSpecks(2, 160, [100, 150, 700, 900], LIGHT, 2),
     drawVault(),
@@ -217,11 +215,11 @@ export default function drawDownstairs(): Drawing {
     fillPath('M0 0H800V300H0Z', createFade('#100A24')),
     drawPipe('M-20 70H820', 54, '#4C3C60'),
     drawPipe('M-20 150H170Q210 150 210 110V-10M820 140H640Q600 140 600 100V-10', 26, '#8C543C'),
-    drawVignette('#0C0820'),
+    drawVignette('#0C0820', VIGNETTE),
     drawBulbString(2.8, -420),
     drawBulbString(1.9, -520),
     drawBulbString(1.4, -600),
     drawBulbString(1.02, -600),
-    drawCopies(['translate(90 1250)', 'translate(716 1220) scale(-.8 .8)'], drawSaucepans()),
+    applyTransforms(['translate(90 1250)', 'translate(716 1220) scale(-.8 .8)'], drawSaucepans()),
   ];
 }

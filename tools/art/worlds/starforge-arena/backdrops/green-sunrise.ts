@@ -16,11 +16,15 @@ import {
 } from '@tokkun/art';
 import times from 'lodash/times';
 
+import { drawSpotlight } from '../../../parts/beams';
+import { createEvenGradient } from '../../../parts/gradients';
+import { drawSpecks } from '../../../parts/particles';
+import { applyTransforms } from '../../../parts/placement';
+import { drawTaperedArcs } from '../../../parts/taperedLines';
 import { createRandom } from '../../../random';
-import { createVerticalGradient, drawBillows, drawCopies, drawSpecks } from '../parts/effects';
-import { drawTaperedLines } from '../parts/painter';
+import { drawBillows } from '../parts/effects';
 import { drawTug } from '../parts/props';
-import { CANVAS, drawBeam, drawBucket, drawPipe, drawSheet } from '../parts/scenery';
+import { CANVAS, drawBucket, drawPipe, drawSheet } from '../parts/scenery';
 
 const LIGHT = '#E8FFC0';
 const SUN: Point = [470, 470];
@@ -38,17 +42,17 @@ function drawSky(): Drawing {
     ['#FFFFE0', '#D0F4D0', '#A8DCCC'],
   );
   return [
-    fillPath('M0 0H800V720H0Z', createVerticalGradient('#143C78', '#2C8CA0', '#8CE0B0', '#FFF4B8')),
+    fillPath('M0 0H800V720H0Z', createEvenGradient(['#143C78', '#2C8CA0', '#8CE0B0', '#FFF4B8'])),
     drawSpecks(3, 40, [0, 0, 800, 200], '#DFF4FF', 1.6),
     applyBlur(
       10,
       times(12, (index) =>
-        drawBeam(SUN, index * 30 + (index % 3) * 7, 640, 50 + (index % 4) * 40, LIGHT, 0.45),
+        drawSpotlight(SUN, index * 30 + (index % 3) * 7, 640, 50 + (index % 4) * 40, LIGHT, 0.45),
       ),
     ),
     applyBlur(
       2,
-      drawCopies(
+      applyTransforms(
         [
           'translate(130 250) scale(1.2 .9)',
           'translate(700 180) scale(-1 .7)',
@@ -67,7 +71,7 @@ function drawSky(): Drawing {
         [1, '#4CF088'],
       ]),
     ),
-    drawCopies(
+    applyTransforms(
       [
         'translate(640 290) rotate(160) scale(.4 -.4)',
         'translate(590 260) rotate(160) scale(.26 -.26)',
@@ -81,7 +85,7 @@ function drawValley(): Drawing {
   return [
     fillPath(
       'M0 520L70 470L130 520L210 480L330 570L420 548L500 566L600 520L690 450L750 500L800 480V760H0Z',
-      createVerticalGradient('#5C9CB0', '#C0ECC0'),
+      createEvenGradient(['#5C9CB0', '#C0ECC0']),
     ),
     fillPath(
       'M70 470L130 520L96 508L84 530L72 500L40 492ZM210 480L290 540L240 524L226 546L208 506L176 498ZM690 450L730 484L696 480L676 516L664 492L620 506Z',
@@ -89,11 +93,11 @@ function drawValley(): Drawing {
     ),
     fillPath(
       'M0 590L110 560L240 630L380 660L560 650L680 590L800 570V780H0Z',
-      createVerticalGradient('#3C8490', '#8CCCA8'),
+      createEvenGradient(['#3C8490', '#8CCCA8']),
     ),
     fillPath(
       'M0 700Q400 660 800 700V1000H0Z',
-      createVerticalGradient('#D8FFD0', '#48A8B0', '#2C7898'),
+      createEvenGradient(['#D8FFD0', '#48A8B0', '#2C7898']),
     ),
     drawGlow(470, 760, 80, 160, '#FFFFFF', 1),
     times(9, (index) =>
@@ -103,7 +107,7 @@ function drawValley(): Drawing {
         0.8,
       ),
     ),
-    drawCopies(
+    applyTransforms(
       [
         'translate(640 760)',
         'translate(730 820) scale(1.5)',
@@ -129,7 +133,7 @@ function drawHill(): Drawing {
   const tufts = times(90, (index) => {
     const y = random(950, 1600);
     return applyTransform(`translate(${random(0, 800)} ${y}) scale(${(y - 760) / 520})`, [
-      drawTaperedLines(
+      drawTaperedArcs(
         'M0 0Q-2-16-12-26M3 0Q4-20 8-34M6 0Q12-12 22-18',
         index % 2 ? '#B0E870' : '#246C48',
         4,
@@ -138,9 +142,9 @@ function drawHill(): Drawing {
     ]);
   });
   return [
-    outlinePath(hill, createVerticalGradient('#A8DC68', '#48A058', '#144844'), LIGHT, 4),
+    outlinePath(hill, createEvenGradient(['#A8DC68', '#48A058', '#144844']), LIGHT, 4),
     applyBlur(8, fillPath('M60 900L330 950L230 1130L-60 1060Z', '#144844', 0.3)),
-    drawCopies(
+    applyTransforms(
       [
         'translate(660 1010)',
         'translate(90 1150) scale(1.4)',
@@ -159,7 +163,7 @@ function drawWashingLine(): Drawing {
   return [
     drawPipe('M26 500L34 900M372 610L362 930', 13, '#8C6444'),
     strokePath('M26 520Q190 590 372 626', '#4C3C38', 3),
-    drawCopies(
+    applyTransforms(
       [
         'translate(44 528) skewY(20) scale(.72 .76)',
         'translate(214 588) skewY(14) scale(.66 .66) skewX(10)',

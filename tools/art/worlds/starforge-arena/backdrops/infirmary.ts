@@ -9,24 +9,27 @@ import {
   drawGlow,
   fillPath,
   INK,
-  sampleSpine,
   strokePath,
   type Drawing,
   type SpinePoint,
 } from '@tokkun/art';
 import times from 'lodash/times';
 
-import { createVerticalGradient, drawCopies, drawSpecks } from '../parts/effects';
+import { drawSpotlight } from '../../../parts/beams';
+import { createEvenGradient } from '../../../parts/gradients';
+import { drawVignette } from '../../../parts/haze';
+import { drawSpecks } from '../../../parts/particles';
+import { applyTransforms } from '../../../parts/placement';
+import { listSpineSamples } from '../../../parts/spines';
 import { createPainter } from '../parts/painter';
 import { drawTug } from '../parts/props';
 import {
   CANVAS,
-  drawBeam,
   drawFloorSeams,
   drawPipe,
   drawSheet,
   drawStarField,
-  drawVignette,
+  VIGNETTE,
 } from '../parts/scenery';
 
 const LIGHT = '#FFE0A0';
@@ -35,8 +38,7 @@ const paintWood = createPainter('#8C6458', LIGHT);
 const paintLinen = createPainter('#D8D8F0', LIGHT);
 
 function drawChain(spine: SpinePoint[]): Drawing {
-  return times(18, (index) => {
-    const { x, y, width, angle } = sampleSpine(spine, index / 17);
+  return listSpineSamples(spine, 18).map(({ x, y, width, angle }, index) => {
     return applyTransform(
       `translate(${x} ${y}) rotate(${angle})`,
       strokePath(createEllipse(0, 0, width, index % 2 ? 1 : width / 2), '#C87838', 3),
@@ -46,7 +48,7 @@ function drawChain(spine: SpinePoint[]): Drawing {
 
 function drawCapturedSun(): Drawing {
   return [
-    fillPath(WINDOW, createVerticalGradient('#080A30', '#2C2460', '#141848')),
+    fillPath(WINDOW, createEvenGradient(['#080A30', '#2C2460', '#141848'])),
     drawStarField(6, [170, 150, 630, 860]),
     drawGlow(450, 400, 300, 300, '#FF9A2E', 1),
     applyBlur(5, fillPath(createStar(450, 400, 132, 86, 18), '#FFC23D', 0.8)),
@@ -82,7 +84,7 @@ function drawCapturedSun(): Drawing {
       [480, 590, 6],
       [466, 680, 6],
     ]),
-    drawCopies(
+    applyTransforms(
       [
         'translate(256 614) rotate(-28)',
         'translate(238 456) rotate(-12) scale(.7)',
@@ -162,14 +164,14 @@ function drawBedsideTable(): Drawing {
 
 export default function drawInfirmary(): Drawing {
   return [
-    fillPath(CANVAS, createVerticalGradient('#1C2448', '#3C4C78', '#4C5480', '#1C2040')),
+    fillPath(CANVAS, createEvenGradient(['#1C2448', '#3C4C78', '#4C5480', '#1C2040'])),
     fillPath('M0 900H800V1110H0Z', '#2C4860'),
     strokePath(
       times(14, (index) => `M${index * 60} 904V1110`).join('') + 'M0 902H800',
       '#182440',
       4,
     ),
-    fillPath('M0 1110H800V1600H0Z', createVerticalGradient('#4C4C78', '#181834')),
+    fillPath('M0 1110H800V1600H0Z', createEvenGradient(['#4C4C78', '#181834'])),
     drawFloorSeams([400, 760], 1110, INK),
     applyBlur(
       6,
@@ -180,11 +182,11 @@ export default function drawInfirmary(): Drawing {
     drawBed(),
     drawBedsideTable(),
     applyBlur(8, [
-      drawBeam([450, 400], 18, 1000, 260, LIGHT, 0.35),
-      drawBeam([450, 400], -2, 1100, 200, LIGHT, 0.3),
-      drawBeam([450, 400], -18, 800, 90, LIGHT, 0.3),
+      drawSpotlight([450, 400], 18, 1000, 260, LIGHT, 0.35),
+      drawSpotlight([450, 400], -2, 1100, 200, LIGHT, 0.3),
+      drawSpotlight([450, 400], -18, 800, 90, LIGHT, 0.3),
     ]),
     drawSpecks(5, 40, [160, 700, 620, 1200], LIGHT, 2),
-    drawVignette('#080A20'),
+    drawVignette('#080A20', VIGNETTE),
   ];
 }

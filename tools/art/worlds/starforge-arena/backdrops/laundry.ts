@@ -17,23 +17,22 @@ import {
 } from '@tokkun/art';
 import times from 'lodash/times';
 
-import {
-  createFade,
-  createVerticalGradient,
-  drawBillows,
-  drawCopies,
-  drawSpecks,
-} from '../parts/effects';
-import { createPainter, drawTaperedLines } from '../parts/painter';
+import { drawSpotlight } from '../../../parts/beams';
+import { createEvenGradient, createFade } from '../../../parts/gradients';
+import { drawVignette } from '../../../parts/haze';
+import { drawSpecks } from '../../../parts/particles';
+import { applyTransforms } from '../../../parts/placement';
+import { drawTaperedArcs } from '../../../parts/taperedLines';
+import { drawBillows } from '../parts/effects';
+import { createPainter } from '../parts/painter';
 import { getSunColor } from '../parts/props';
 import {
   CANVAS,
-  drawBeam,
   drawBucket,
   drawFloorSeams,
   drawPipe,
   drawSheet,
-  drawVignette,
+  VIGNETTE,
 } from '../parts/scenery';
 
 const LIGHT = '#B8FFF4';
@@ -43,15 +42,15 @@ const paintBrass = createPainter('#D0903C', '#FFF0C8');
 function drawRoom(): Drawing {
   const courses = times(16, (index) => `M250 ${index * 52 + 200}L400 ${index * 83 - 64}`).join('');
   return [
-    fillPath(CANVAS, createVerticalGradient('#141C30', '#2C5460', '#3C6C70', '#141C30')),
-    fillPath('M0 980H800V1600H0Z', createVerticalGradient('#5C8890', '#2C405C', '#141830')),
+    fillPath(CANVAS, createEvenGradient(['#141C30', '#2C5460', '#3C6C70', '#141C30'])),
+    fillPath('M0 980H800V1600H0Z', createEvenGradient(['#5C8890', '#2C405C', '#141830'])),
     drawFloorSeams([400, 640], 980, INK),
     applyTransform(
       'translate(400 0)',
       addMirror([
         fillPath(
           'M250 200L400-64V1184L250 980Z',
-          createVerticalGradient('#2C2438', '#8C5C4C', '#3C3048'),
+          createEvenGradient(['#2C2438', '#8C5C4C', '#3C3048']),
         ),
         strokePath(courses, INK, 2, 0.3),
       ]),
@@ -94,7 +93,7 @@ function drawWashingMachine(): Drawing {
     ),
     outlinePath(
       createRectangle(-190, -300, 106, 40, 6),
-      createVerticalGradient('#0C4C4C', '#3CE0B8'),
+      createEvenGradient(['#0C4C4C', '#3CE0B8']),
       INK,
     ),
     paintBrass(createEllipse(0, 0, 196), { gloss: 4 }),
@@ -115,7 +114,7 @@ function drawWashingMachine(): Drawing {
       times(9, (index) =>
         applyTransform(
           `rotate(${index * 40})`,
-          drawTaperedLines('M30 0Q120-20 124 104', '#FFFFFF', 13, 0.5),
+          drawTaperedArcs('M30 0Q120-20 124 104', '#FFFFFF', 13, 0.5),
         ),
       ),
       drawSpecks(2, 40, [-160, -160, 160, 160], '#E8FFFF', 7),
@@ -123,7 +122,7 @@ function drawWashingMachine(): Drawing {
     drawGlow(0, 0, 360, 360, LIGHT, 0.5),
     applyBlur(
       8,
-      [-40, -14, 16, 42].map((angle) => drawBeam([0, 0], angle, 680, 130, LIGHT, 0.35)),
+      [-40, -14, 16, 42].map((angle) => drawSpotlight([0, 0], angle, 680, 130, LIGHT, 0.35)),
     ),
     drawGlow(0, 560, 210, 260, LIGHT, 0.6),
   ]);
@@ -144,7 +143,7 @@ function drawChalkTallies(): Drawing {
 function drawShelf(): Drawing {
   return applyTransform('translate(660 800) skewY(10)', [
     paintBrass('M22-124H112V0H22Z', { depth: 5 }),
-    fillPath('M31-115H103V-9H31Z', createVerticalGradient('#4C9C8C', '#F4E4B8')),
+    fillPath('M31-115H103V-9H31Z', createEvenGradient(['#4C9C8C', '#F4E4B8'])),
     fillPath(createEllipse(67, -97, 10), '#8CFF9C'),
     strokePath(
       `${createEllipse(67, -68, 4)}M67-62V-38L58-16M67-38L76-16M50-78L67-56L84-78M44-60L67-48L90-60`,
@@ -184,7 +183,7 @@ function drawBasket(): Drawing {
 function drawLamp(): Drawing {
   return [
     strokePath('M0-300V0', INK, 4),
-    drawBeam([0, 20], 0, 640, 420, '#FFD890'),
+    drawSpotlight([0, 20], 0, 640, 420, '#FFD890'),
     drawGlow(0, 34, 130, 110, '#FFD890'),
     fillPath(createEllipse(0, 32, 17), '#FFFFFF'),
     createPainter('#2C7C64', '#FFD890')('M-52 30Q-40-10 0-12Q40-10 52 30Z', { depth: 8 }),
@@ -231,7 +230,7 @@ export default function drawLaundry(): Drawing {
     ),
     drawBasket(),
     applyTransform('translate(110 1210)', drawBucket()),
-    drawVignette('#0C0C20'),
-    drawCopies(['translate(150 190)', 'translate(660 210) scale(.85)'], drawLamp()),
+    drawVignette('#0C0C20', VIGNETTE),
+    applyTransforms(['translate(150 190)', 'translate(660 210) scale(.85)'], drawLamp()),
   ];
 }

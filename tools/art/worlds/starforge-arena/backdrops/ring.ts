@@ -15,17 +15,20 @@ import {
 } from '@tokkun/art';
 import times from 'lodash/times';
 
-import { createVerticalGradient, drawGlint, drawSpecks } from '../parts/effects';
+import { drawSpotlight } from '../../../parts/beams';
+import { drawGlint } from '../../../parts/glows';
+import { createEvenGradient } from '../../../parts/gradients';
+import { drawVignette } from '../../../parts/haze';
+import { drawSpecks } from '../../../parts/particles';
 import { createPainter } from '../parts/painter';
 import { getSunColor } from '../parts/props';
 import {
   CANVAS,
-  drawBeam,
   drawBucket,
   drawFloorSeams,
   drawPipe,
   drawStarField,
-  drawVignette,
+  VIGNETTE,
 } from '../parts/scenery';
 
 const LIGHT = '#FFE9B0';
@@ -102,7 +105,7 @@ function drawFloodlight(): Drawing {
 function drawRing(): Drawing {
   const floor = 'M130 1080H670L800 1150V1600H0V1150Z';
   return [
-    fillPath(floor, createVerticalGradient('#6A5C8C', '#2A2448', '#100C20')),
+    fillPath(floor, createEvenGradient(['#6A5C8C', '#2A2448', '#100C20'])),
     clipToPath(floor, [
       drawFloorSeams([400, 860], 1080, INK),
       drawGlow(400, 1210, 380, 140, LIGHT, 0.7),
@@ -132,7 +135,7 @@ export default function drawArenaRing(): Drawing {
   return [
     fillPath(
       CANVAS,
-      createVerticalGradient('#080824', '#30206C', '#E0688C', '#30206C', '#080824', '#080824'),
+      createEvenGradient(['#080824', '#30206C', '#E0688C', '#30206C', '#080824', '#080824']),
     ),
     drawStarField(1, [0, 0, 800, 540]),
     drawPennants(),
@@ -144,13 +147,13 @@ export default function drawArenaRing(): Drawing {
       applyTransform(
         'translate(400 0)',
         addMirror([
-          drawBeam([310, 250], 17, 1150, 380, '#FFF8E8', 0.75),
-          drawBeam([310, 250], 36, 900, 120, '#8FD8FF'),
+          drawSpotlight([310, 250], 17, 1150, 380, '#FFF8E8', 0.75),
+          drawSpotlight([310, 250], 36, 900, 120, '#8FD8FF'),
         ]),
       ),
     ),
     drawRing(),
-    drawVignette('#08061C'),
+    drawVignette('#08061C', VIGNETTE),
     applyTransform('translate(400 0)', addMirror(drawFloodlight())),
   ];
 }

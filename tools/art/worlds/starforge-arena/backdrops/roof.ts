@@ -16,24 +16,24 @@ import {
 } from '@tokkun/art';
 import times from 'lodash/times';
 
+import { drawSpotlight } from '../../../parts/beams';
+import { drawGlint } from '../../../parts/glows';
+import { createEvenGradient } from '../../../parts/gradients';
+import { drawVignette } from '../../../parts/haze';
+import { drawSpecks } from '../../../parts/particles';
+import { applyTransforms } from '../../../parts/placement';
+import { drawTaperedArcs } from '../../../parts/taperedLines';
 import { createRandom } from '../../../random';
-import {
-  createVerticalGradient,
-  drawBillows,
-  drawCopies,
-  drawGlint,
-  drawSpecks,
-} from '../parts/effects';
-import { createPainter, drawTaperedLines } from '../parts/painter';
+import { drawBillows } from '../parts/effects';
+import { createPainter } from '../parts/painter';
 import { drawMiniatureRing, drawTug } from '../parts/props';
 import {
   CANVAS,
-  drawBeam,
   drawBucket,
   drawFloorSeams,
   drawPipe,
   drawStarField,
-  drawVignette,
+  VIGNETTE,
 } from '../parts/scenery';
 
 const LIGHT = '#FFC88A';
@@ -42,7 +42,7 @@ function drawSky(): Drawing {
   return [
     fillPath(
       CANVAS,
-      createVerticalGradient('#06082C', '#182068', '#5C3898', '#F08C84', '#182068', '#06082C'),
+      createEvenGradient(['#06082C', '#182068', '#5C3898', '#F08C84', '#182068', '#06082C']),
     ),
     applyOpacity(
       0.55,
@@ -81,10 +81,10 @@ function drawRingedPlanet(): Drawing {
     rings,
     fillPath(
       globe,
-      createVerticalGradient('#FFE8C0', '#F0A078', '#FFD0A8', '#D86C80', '#F0A890', '#8C4890'),
+      createEvenGradient(['#FFE8C0', '#F0A078', '#FFD0A8', '#D86C80', '#F0A890', '#8C4890']),
     ),
     clipToPath(globe, [
-      drawTaperedLines(
+      drawTaperedArcs(
         'M-150-80Q0-40 150-80M-160-20Q0 24 160-20M-140 70Q0 110 140 70',
         '#B85470',
         16,
@@ -114,7 +114,7 @@ function drawAirship(): Drawing {
     drawGlow(14, 0, 150, 100, '#6AE4FF'),
     outlinePath(
       createRectangle(-54, -40, 136, 80, 6),
-      createVerticalGradient('#E8FFFF', '#4CC0F0'),
+      createEvenGradient(['#E8FFFF', '#4CC0F0']),
       INK,
       4,
     ),
@@ -137,9 +137,9 @@ function drawSkyline(seed: number, baseline: number, color: string): Drawing {
 function drawStadiumBowl(): Drawing {
   return [
     applyBlur(4, [
-      drawBeam([250, 960], 158, 760, 130, '#DFF4FF', 0.6),
-      drawBeam([470, 960], 188, 640, 110, LIGHT, 0.6),
-      drawBeam([600, 960], 208, 700, 120, '#DFF4FF', 0.5),
+      drawSpotlight([250, 960], 158, 760, 130, '#DFF4FF', 0.6),
+      drawSpotlight([470, 960], 188, 640, 110, LIGHT, 0.6),
+      drawSpotlight([600, 960], 208, 700, 120, '#DFF4FF', 0.5),
     ]),
     outlinePath(
       createEllipse(400, 1010, 460, 86),
@@ -173,7 +173,7 @@ function drawDeck(): Drawing {
     }),
   ];
   return [
-    fillPath('M0 1070H800V1600H0Z', createVerticalGradient('#7C5C8C', '#2C2858', '#100E2C')),
+    fillPath('M0 1070H800V1600H0Z', createEvenGradient(['#7C5C8C', '#2C2858', '#100E2C'])),
     drawFloorSeams([400, 860], 1070, INK),
     drawGlow(400, 1100, 420, 130, LIGHT, 0.5),
     posts.map((x) => [
@@ -182,7 +182,7 @@ function drawDeck(): Drawing {
     ]),
     drawPipe('M-10 910H810', 20, '#7C6CA8'),
     drawPipe('M-10 1000H810', 10, '#4C4888'),
-    drawCopies(['translate(80 1170) scale(.9)', 'translate(166 1150) scale(-.8 .8)'], carton),
+    applyTransforms(['translate(80 1170) scale(.9)', 'translate(166 1150) scale(-.8 .8)'], carton),
     applyTransform('translate(710 1176) scale(.85)', drawBucket()),
   ];
 }
@@ -195,8 +195,8 @@ export default function drawRoof(): Drawing {
     drawSkyline(30, 950, '#3C2C70'),
     drawStadiumBowl(),
     drawAirship(),
-    drawCopies(['translate(600 660) scale(.5)', 'translate(680 700) scale(.3)'], drawTug()),
+    applyTransforms(['translate(600 660) scale(.5)', 'translate(680 700) scale(.3)'], drawTug()),
     drawDeck(),
-    drawVignette('#06061C'),
+    drawVignette('#06061C', VIGNETTE),
   ];
 }

@@ -10,15 +10,12 @@ import {
   type Segment,
 } from '@tokkun/art';
 
-import {
-  drawBillows,
-  drawBurst,
-  drawCopies,
-  drawFlames,
-  drawGlint,
-  drawShockRing,
-  drawSpecks,
-} from '../parts/effects';
+import { drawWavyFlames } from '../../../parts/flames';
+import { drawGlint } from '../../../parts/glows';
+import { drawSpecks } from '../../../parts/particles';
+import { applyTransforms } from '../../../parts/placement';
+import { drawBurst } from '../../../parts/sparks';
+import { drawBillows, drawShockRing } from '../parts/effects';
 import { drawEye, drawMouth } from '../parts/face';
 import { drawFist } from '../parts/hands';
 import { createPainter } from '../parts/painter';
@@ -33,7 +30,7 @@ const paintIvory = createPainter('#F4F2E4', RIM);
 
 function drawWave(): Drawing {
   return [
-    drawFlames(
+    drawWavyFlames(
       [
         [-200, 300, -372, 120, 100, 26],
         [-160, 330, -376, 280, 70, 16],
@@ -100,11 +97,11 @@ function drawCoat(): Drawing {
         ],
       },
     ),
-    drawCopies(
+    applyTransforms(
       ['translate(-86 56)', 'translate(-54 84) scale(.8)'],
       paintGold(createStar(0, 0, 22, 11, 6), { depth: 5 }),
     ),
-    drawCopies(
+    applyTransforms(
       ['translate(-156 -104) rotate(-18)', 'translate(160 -62) rotate(22) scale(.9)'],
       drawEpaulette(),
     ),
@@ -155,7 +152,7 @@ function drawHead(): Drawing {
       'M-44 24Q-20 72 22 84Q94 100 148 50Q166 60 152 84Q100 134 14 110Q-40 86-44 24Z',
       { depth: 9 },
     ),
-    drawCopies(
+    applyTransforms(
       ['translate(4 -18) scale(-1.25 1.25)', 'translate(96 -32) rotate(-8) scale(.75 1)'],
       drawEye('#FFB81E', '#FFFBD0'),
     ),

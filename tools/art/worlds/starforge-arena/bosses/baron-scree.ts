@@ -17,9 +17,14 @@ import {
 } from '@tokkun/art';
 import meanBy from 'lodash/meanBy';
 
-import { createVerticalGradient, drawCopies, drawGlint, drawSpecks } from '../parts/effects';
+import { drawGlint } from '../../../parts/glows';
+import { createEvenGradient } from '../../../parts/gradients';
+import { parsePoints } from '../../../parts/parsing';
+import { drawSpecks } from '../../../parts/particles';
+import { applyTransforms } from '../../../parts/placement';
+import { drawTaperedArcs } from '../../../parts/taperedLines';
 import { drawGlowingEye } from '../parts/face';
-import { createPainter, drawTaperedLines, parsePoints } from '../parts/painter';
+import { createPainter } from '../parts/painter';
 
 const RIM = '#FFC98A';
 const STONE = createTones('#CDB8A2');
@@ -94,7 +99,7 @@ function drawEstate(): Drawing {
       ),
     }),
     outlinePath('M207-246L221-276L235-246ZM245-270L261-306L277-270Z', '#D8384A', INK),
-    drawCopies(
+    applyTransforms(
       ['translate(-270 -150)', 'translate(-298 -120) scale(.8)', 'translate(308 -168) scale(.9)'],
       pine,
     ),
@@ -134,10 +139,10 @@ function drawWaterfall(): Drawing {
   return [
     outlinePath(
       'M-186-150L-160-144Q-190-90-186 10Q-186 90-176 170L-192 150L-204 184L-218 146Q-228-70-186-150Z',
-      createVerticalGradient('#FFFFFF', '#7FDCFF', '#3C94E8'),
+      createEvenGradient(['#FFFFFF', '#7FDCFF', '#3C94E8']),
       '#DFFFFF',
     ),
-    drawTaperedLines('M-190-110Q-212 0-208 130M-196-20Q-198 60-190 130', '#FFFFFF', 5),
+    drawTaperedArcs('M-190-110Q-212 0-208 130M-196-20Q-198 60-190 130', '#FFFFFF', 5),
     drawSpecks(5, 24, [-240, 140, -160, 200], '#DFFFFF', 7),
   ];
 }
@@ -153,18 +158,13 @@ function drawHead(): Drawing {
       gloss: 3,
       detail: outlinePath(createStar(0, -104, 11, 8), '#E8304A', INK),
     }),
-    drawCopies(
+    applyTransforms(
       ['translate(36 -12) scale(.95)', 'translate(-50 -8) scale(-.78 .9)'],
       drawGlowingEye('#FF9A1E'),
     ),
     drawRock('M-98-56L-14-30L-12-10L-92-30Z'),
     drawRock('M-4-30L88-72L98-46L-2-10Z'),
-    outlinePath(
-      'M-42 60L30 56L22 86L-34 88Z',
-      createVerticalGradient('#FFE27A', '#FF5A1E'),
-      INK,
-      4,
-    ),
+    outlinePath('M-42 60L30 56L22 86L-34 88Z', createEvenGradient(['#FFE27A', '#FF5A1E']), INK, 4),
     strokePath('M-22 60V86M-4 60V86M12 60V86', INK, 3),
     paintMoss(
       'M-10 30C30 14 60 54 96 40Q116 30 114 8C140 50 104 84 60 76Q14 72-10 52Q-34 74-72 76C-116 78-140 46-122 14Q-118 38-98 42C-66 48-48 16-10 30Z',
@@ -228,7 +228,7 @@ function drawNest(): Drawing {
 }
 
 export default function drawBaronScree(): Drawing {
-  const rubble = drawCopies(
+  const rubble = applyTransforms(
     [
       'translate(-320 250)',
       'translate(-290 340) scale(1.3)',

@@ -12,17 +12,17 @@ import {
   type Drawing,
 } from '@tokkun/art';
 
-import {
-  createVerticalGradient,
-  drawBillows,
-  drawBurst,
-  drawCopies,
-  drawGlint,
-  drawSpecks,
-} from '../parts/effects';
+import { drawGlint } from '../../../parts/glows';
+import { createEvenGradient } from '../../../parts/gradients';
+import { parsePoints } from '../../../parts/parsing';
+import { drawSpecks } from '../../../parts/particles';
+import { applyTransforms } from '../../../parts/placement';
+import { drawBurst } from '../../../parts/sparks';
+import { drawTaperedArcs } from '../../../parts/taperedLines';
+import { drawBillows } from '../parts/effects';
 import { drawGlowingEye, drawMouth } from '../parts/face';
 import { drawFist } from '../parts/hands';
-import { createPainter, drawTaperedLines, parsePoints } from '../parts/painter';
+import { createPainter } from '../parts/painter';
 
 const RIM = '#8FE4FF';
 const SMOKE_COLORS = ['#6C64C0', '#A8B4F0', '#F0F4FF'];
@@ -47,10 +47,10 @@ function drawCape(): Drawing {
   const outline =
     'M-130-140C-220-100-200 120-350 230Q-280 210-250 300Q-140 240-40 320Q90 250 230 330Q250 250 350 250Q320 180 378 130Q340 70 366-20C280 0 240-130 140-150Z';
   return [
-    fillPath(outline, createVerticalGradient('#1A1260', '#2C2C9C', '#7A34B0')),
+    fillPath(outline, createEvenGradient(['#1A1260', '#2C2C9C', '#7A34B0'])),
     clipToPath(outline, [
       drawGlow(250, 130, 160, 160, '#3C9CFF', 0.7),
-      drawTaperedLines(
+      drawTaperedArcs(
         'M-150 40Q-190 180-250 290M-40 100Q-30 200-40 310M140 40Q150 200 200 310',
         '#120A40',
         34,
@@ -98,7 +98,7 @@ function drawTorso(): Drawing {
       'M-170-90C-140-200 110-220 180-110C190-20 130 50 100 140L-74 146C-90 60-180 10-170-90Z',
       { depth: 36, lines: 'M130 20Q110 40 84 40M116 50Q100 66 80 66M-120 36Q-100 52-80 50' },
     ),
-    drawCopies(
+    applyTransforms(
       ['translate(2 84) scale(.92)', 'translate(-4 40)'],
       addMirror(paintHide('M0-26L62-30Q74 0 58 20Q26 32 0 24Z', { depth: 10 })),
     ),
@@ -177,20 +177,20 @@ function drawHead(): Drawing {
     detail: paintGold('M120-110L200-130V-180H120Z'),
   });
   return [
-    drawCopies(
+    applyTransforms(
       ['scale(1)', 'translate(-4 0) scale(-.9 .96)'],
       [paintHide('M66-14Q110-24 134 8Q96 30 66 16Z', { depth: 8 }), horn],
     ),
     paintMask('M-66-66Q0-112 70-66C88-20 84 30 60 70L-62 70C-84 30-82-24-66-66Z', {
       depth: 18,
       gloss: 3,
-      detail: drawCopies(
+      detail: applyTransforms(
         ['translate(-8 0)', 'translate(-8 0) scale(-.86 1)'],
         paintGold('M6 8L20-26L44-40L46-62L62-44L88-60L78-8Q60 28 6 8Z', { depth: 5 }),
       ),
     }),
     paintGold(createStar(-8, -58, 25, 10, 5), { depth: 4 }),
-    drawCopies(
+    applyTransforms(
       ['translate(34 -12) scale(.85)', 'translate(-45 -12) scale(-.72 .85)'],
       drawGlowingEye('#4DD8FF'),
     ),
@@ -202,9 +202,9 @@ function drawHead(): Drawing {
     ),
     createPainter('#F0B48C', RIM)(
       'M-44 20Q-10 4 28 20C62 34 66 72 40 80Q-10 70-56 80C-84 68-74 32-44 20Z',
-      { depth: 10, detail: drawTaperedLines('M-54 36Q-48 56-28 54M36 36Q30 56 8 54', INK, 13) },
+      { depth: 10, detail: drawTaperedArcs('M-54 36Q-48 56-28 54M36 36Q30 56 8 54', INK, 13) },
     ),
-    drawTaperedLines('M-26 10Q-8 0 10 10M-22-2Q-8-10 6-2', INK),
+    drawTaperedArcs('M-26 10Q-8 0 10 10M-22-2Q-8-10 6-2', INK),
   ];
 }
 

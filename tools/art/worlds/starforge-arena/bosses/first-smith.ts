@@ -16,13 +16,13 @@ import {
 } from '@tokkun/art';
 import times from 'lodash/times';
 
-import {
-  createVerticalGradient,
-  drawCopies,
-  drawFlames,
-  drawShockRing,
-  drawSpecks,
-} from '../parts/effects';
+import { drawWavyFlames } from '../../../parts/flames';
+import { createEvenGradient } from '../../../parts/gradients';
+import { parsePoints } from '../../../parts/parsing';
+import { drawSpecks } from '../../../parts/particles';
+import { applyTransforms } from '../../../parts/placement';
+import { drawTaperedArcs } from '../../../parts/taperedLines';
+import { drawShockRing } from '../parts/effects';
 import { drawEye, drawMouth } from '../parts/face';
 import {
   drawAnvil,
@@ -34,7 +34,7 @@ import {
   paintIron,
 } from '../parts/forge';
 import { drawFist, drawOpenHand } from '../parts/hands';
-import { createPainter, drawTaperedLines, parsePoints } from '../parts/painter';
+import { createPainter } from '../parts/painter';
 import { drawTug } from '../parts/props';
 
 const paintSkin = createPainter('#7C9CF0', FORGE_LIGHT, '#3A3498');
@@ -59,7 +59,7 @@ function drawCoat(): Drawing {
       detail: strokePath('M330-118L374-72', '#FFD35E', 14),
     }),
     paintWool('M90-70C210-86 260 0 372-6Q340 70 380 148Q310 150 308 240Q220 196 130 256Z'),
-    fillPath(lining, createVerticalGradient('#120C48', '#2C48C8', '#B04CE0')),
+    fillPath(lining, createEvenGradient(['#120C48', '#2C48C8', '#B04CE0'])),
     clipToPath(lining, [
       drawGlow(272, 90, 60, 44, '#FFFFFF', 1),
       applyTransform('translate(272 90) rotate(-28)', [
@@ -139,7 +139,7 @@ function drawBody(): Drawing {
         ],
       },
     ),
-    drawCopies(
+    applyTransforms(
       ['translate(-78 -32)', 'translate(54 -16)'],
       paintGold(createEllipse(0, 0, 12), { depth: 4 }),
     ),
@@ -154,7 +154,7 @@ function drawBraid(): Drawing {
     [-300, 70, 44],
   ];
   return [
-    drawFlames([
+    drawWavyFlames([
       [-300, 70, -370, 200, 60, 14],
       [-300, 70, -376, 20, 40, -10],
       [-300, 70, -290, 190, 44, -10],
@@ -173,7 +173,7 @@ function drawHead(): Drawing {
   const lens = paintIron(createEllipse(0, 0, 21, 18), {
     depth: 4,
     detail: [
-      outlinePath(createEllipse(0, 0, 14, 11), createVerticalGradient('#0C6A6A', '#5CF0C8'), INK),
+      outlinePath(createEllipse(0, 0, 14, 11), createEvenGradient(['#0C6A6A', '#5CF0C8']), INK),
       strokePath('M-7 3L1-6', '#FFFFFF', 3),
     ],
   });
@@ -191,11 +191,11 @@ function drawHead(): Drawing {
         detail: fillPath(createStar(-17, -34, 13, 4), '#FFFFFF'),
       },
     ),
-    drawCopies(
+    applyTransforms(
       ['translate(19 -4) scale(.78 .8)', 'translate(-38 -2) scale(-.5 .74)'],
       drawEye('#FFA81E', '#FFF8D8'),
     ),
-    drawTaperedLines('M-8-12Q18-30 50-32M-24-10Q-38-24-57-26', '#8C3410', 7),
+    drawTaperedArcs('M-8-12Q18-30 50-32M-24-10Q-38-24-57-26', '#8C3410', 7),
     drawMouth(
       'M-32 41Q-10 45 20 34Q8 58-14 57Q-26 52-32 41Z',
       'M-34 34H22V40Q-8 56-34 47Z',
@@ -206,7 +206,7 @@ function drawHead(): Drawing {
       { depth: 8 },
     ),
     strokePath('M-62-58Q0-84 64-52', '#5A2C1C', 11),
-    drawCopies(['translate(-40 -72) rotate(-20) scale(.8 1)', 'translate(2 -76)'], lens),
+    applyTransforms(['translate(-40 -72) rotate(-20) scale(.8 1)', 'translate(2 -76)'], lens),
     strokePath(createEllipse(62, 28, 9, 13), '#FFD35E', 4),
   ];
 }
@@ -228,7 +228,7 @@ export default function drawFirstSmith(): Drawing {
       3.5,
     ),
     drawNewStar(),
-    drawCopies(
+    applyTransforms(
       [
         'translate(-320 -300) rotate(10) scale(-.4 .4)',
         'translate(300 320) rotate(12) scale(.45)',

@@ -12,10 +12,14 @@ import {
   type Drawing,
 } from '@tokkun/art';
 
-import { createVerticalGradient, drawCopies, drawGlint, drawShockRing } from '../parts/effects';
+import { drawGlint } from '../../../parts/glows';
+import { createEvenGradient } from '../../../parts/gradients';
+import { applyTransforms } from '../../../parts/placement';
+import { drawTaperedArcs } from '../../../parts/taperedLines';
+import { drawShockRing } from '../parts/effects';
 import { drawMouth } from '../parts/face';
 import { drawGlove } from '../parts/hands';
-import { createPainter, drawTaperedLines } from '../parts/painter';
+import { createPainter } from '../parts/painter';
 
 const RIM = '#E8FF9A';
 const GLOVE_COLOR = '#EE3340';
@@ -27,7 +31,7 @@ const paintGold = createPainter('#F2B632', RIM);
 function drawWing(): Drawing {
   const outline = 'M0 0C60-70 220-96 310-50C280 20 120 50 0 0Z';
   return [
-    fillPath(outline, createVerticalGradient('#E4FFFF', '#6FD8F0', '#8C6CE0')),
+    fillPath(outline, createEvenGradient(['#E4FFFF', '#6FD8F0', '#8C6CE0'])),
     clipToPath(
       outline,
       strokePath(
@@ -42,7 +46,7 @@ function drawWing(): Drawing {
 
 function drawLowerBody(): Drawing {
   return [
-    drawTaperedLines(
+    drawTaperedArcs(
       'M290 130Q370 110 372 10M290 134Q360 140 384 84M290 130Q340 80 326 0',
       '#E4EE9A',
       7,
@@ -50,7 +54,7 @@ function drawLowerBody(): Drawing {
     paintChitin('M110 70C180 50 270 80 312 130C270 190 170 190 110 140Z', {
       depth: 22,
       gloss: 5,
-      detail: drawTaperedLines(
+      detail: drawTaperedArcs(
         'M170 50Q204 120 164 190M214 60Q244 124 210 190M258 80Q278 130 254 180',
         '#1F5A3C',
         18,
@@ -139,13 +143,13 @@ function drawCompoundEye(): Drawing {
         fillPath(createEllipse(54, 4, 6, 15), INK),
       ],
     }),
-    drawTaperedLines('M2 12Q46-26 98-54', INK, 13),
+    drawTaperedArcs('M2 12Q46-26 98-54', INK, 13),
   ];
 }
 
 function drawHead(): Drawing {
   return [
-    drawTaperedLines('M-14-64Q-40-160 60-172M20-66Q40-140 140-140', '#B6E85A', 10),
+    drawTaperedArcs('M-14-64Q-40-160 60-172M20-66Q40-140 140-140', '#B6E85A', 10),
     paintChitin('M-88-44Q-60-84 0-84Q66-84 92-44Q84 30 44 62L20 96H-24L-46 60Q-84 24-88-44Z', {
       depth: 18,
       lines: 'M-10-20Q-6 0-12 16M6-20Q2 0 8 16',
@@ -154,7 +158,7 @@ function drawHead(): Drawing {
       depth: 7,
       detail: strokePath('M-86-62Q0-38 90-62', GLOVE_COLOR, 9),
     }),
-    drawCopies(['translate(0 2)', 'translate(-6 2) scale(-.86 .95)'], drawCompoundEye()),
+    applyTransforms(['translate(0 2)', 'translate(-6 2) scale(-.86 .95)'], drawCompoundEye()),
     drawMouth(
       'M-32 42Q-2 28 32 42L20 84H-22Z',
       'M-34 30H34V46L20 54L12 46L0 54L-12 46L-22 54L-34 46Z',
@@ -181,20 +185,20 @@ function drawFatherPortrait(): Drawing {
 
 export default function drawJabsMcThorax(): Drawing {
   const afterimage = [
-    drawTaperedLines('M-34 70Q-28 200-10 330M0 70Q0 200 0 280M32 70Q24 200 10 310', '#B6E85A', 20),
+    drawTaperedArcs('M-34 70Q-28 200-10 330M0 70Q0 200 0 280M32 70Q24 200 10 310', '#B6E85A', 20),
     drawGlove('#FF7A70', RIM),
-    drawTaperedLines(
+    drawTaperedArcs(
       'M-70 0Q-64 80-50 170M80 10Q70 80 54 180M-20 0Q-20 60-16 140M20 30Q20 80 16 150',
       '#FFF3E0',
       7,
     ),
   ];
   return [
-    drawCopies(
+    applyTransforms(
       ['translate(90 -100) rotate(-44)', 'translate(96 -90) rotate(-16) scale(.92)'],
       drawWing(),
     ),
-    drawCopies(
+    applyTransforms(
       [
         'translate(-270 -224) rotate(-64) scale(.72)',
         'translate(-290 150) rotate(-124) scale(.72)',

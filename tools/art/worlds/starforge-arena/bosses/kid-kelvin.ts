@@ -15,17 +15,15 @@ import {
 } from '@tokkun/art';
 import times from 'lodash/times';
 
-import {
-  createFade,
-  createVerticalGradient,
-  drawBurst,
-  drawCopies,
-  drawFlames,
-  drawSpecks,
-} from '../parts/effects';
+import { drawWavyFlames } from '../../../parts/flames';
+import { createEvenGradient, createFade } from '../../../parts/gradients';
+import { drawSpecks } from '../../../parts/particles';
+import { applyTransforms } from '../../../parts/placement';
+import { drawBurst } from '../../../parts/sparks';
+import { drawTaperedArcs } from '../../../parts/taperedLines';
 import { drawEye, drawMouth } from '../parts/face';
 import { drawFist } from '../parts/hands';
-import { createPainter, drawTaperedLines } from '../parts/painter';
+import { createPainter } from '../parts/painter';
 import { drawMiniatureRing } from '../parts/props';
 
 const RIM = '#FFF6C8';
@@ -45,13 +43,13 @@ function drawCorona(): Drawing {
       20,
     ];
   });
-  return drawFlames(tongues, ['#8C1438', '#C8222C', '#F0501E']);
+  return drawWavyFlames(tongues, ['#8C1438', '#C8222C', '#F0501E']);
 }
 
 function drawTail(): Drawing {
   return [
     applyTransform('translate(130 346) scale(.9)', drawMiniatureRing()),
-    drawFlames([
+    drawWavyFlames([
       [90, 120, 350, 150, 90, -26],
       [110, 160, 310, 270, 80, -20],
       [60, 150, 10, 310, 70, 14],
@@ -144,7 +142,7 @@ function drawPunch(): Drawing {
       depth: 22,
       lines: 'M-140-36Q-106-24-92 10',
     }),
-    drawFlames([
+    drawWavyFlames([
       [-240, 60, -330, -90, 80, 16],
       [-200, 40, -220, -110, 80, -14],
       [-140, 120, -30, 190, 70, 12],
@@ -163,7 +161,7 @@ function drawPunch(): Drawing {
 function drawHead(): Drawing {
   return [
     addContour(
-      drawFlames(
+      drawWavyFlames(
         [
           [-50, -20, -140, -110, 60, 12],
           [50, -10, 160, -70, 64, -12],
@@ -180,13 +178,13 @@ function drawHead(): Drawing {
       'M-62-50L-66 6C-60 40-38 66-14 78C20 70 50 48 60 18L86-14L64-10L62-50Q0-90-62-50Z',
       { depth: 11, shadow: 'M-66-30L-14-2L64-40V-4L-14 12L-66 0Z', lines: 'M-16 10Q-24 20-14 23' },
     ),
-    fillPath(`${FRINGE}Q0-130-70-56Z`, createVerticalGradient('#FFFBE0', '#FFFBE0', '#FFD447')),
+    fillPath(`${FRINGE}Q0-130-70-56Z`, createEvenGradient(['#FFFBE0', '#FFFBE0', '#FFD447'])),
     strokePath(FRINGE, '#7A1420', 2.6),
-    drawCopies(
+    applyTransforms(
       ['translate(22 -4) scale(.92 1)', 'translate(-42 -2) scale(-.66 .94)'],
       drawEye('#1E9CFF'),
     ),
-    drawTaperedLines('M-10-6Q20-32 58-38M-22-4Q-40-26-66-30', '#7A1420', 9),
+    drawTaperedArcs('M-10-6Q20-32 58-38M-22-4Q-40-26-66-30', '#7A1420', 9),
     drawMouth(
       'M-44 28Q-6 38 42 18Q26 64-12 66Q-34 56-44 28Z',
       'M-46 20H46L34 30L26 44L20 35Q-6 44-26 39L-32 47L-38 34Z',
@@ -201,7 +199,7 @@ function drawHead(): Drawing {
 
 function drawBurningContract(): Drawing {
   return [
-    drawFlames([[6, -20, 22, -84, 44, 8]]),
+    drawWavyFlames([[6, -20, 22, -84, 44, 8]]),
     createPainter('#FBF4E4', RIM)('M-28-30L-10-22L0-34L12-20L28-26L30 40H-26Z', {
       depth: 6,
       lines: 'M-18-8Q0-10 20-8M-18 4Q0 2 20 4M-18 26Q-8 12 2 26',
@@ -219,7 +217,7 @@ export default function drawKidKelvin(): Drawing {
     drawBurst([-196, 100], 100, 190, 22, '#FFFFFF'),
     drawPunch(),
     applyTransform('translate(0 -124) rotate(-6) scale(1.2)', drawHead()),
-    drawCopies(
+    applyTransforms(
       ['translate(-300 -250) rotate(-24)', 'translate(330 320) rotate(20) scale(.85)'],
       drawBurningContract(),
     ),

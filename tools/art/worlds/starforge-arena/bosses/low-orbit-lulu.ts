@@ -11,16 +11,15 @@ import {
   type Drawing,
 } from '@tokkun/art';
 
-import {
-  createVerticalGradient,
-  drawCopies,
-  drawFlames,
-  drawGlint,
-  drawShockRing,
-} from '../parts/effects';
+import { drawWavyFlames } from '../../../parts/flames';
+import { drawGlint } from '../../../parts/glows';
+import { createEvenGradient } from '../../../parts/gradients';
+import { applyTransforms } from '../../../parts/placement';
+import { drawTaperedArcs } from '../../../parts/taperedLines';
+import { drawShockRing } from '../parts/effects';
 import { drawEye, drawMouth } from '../parts/face';
 import { drawGlove } from '../parts/hands';
-import { createPainter, drawTaperedLines } from '../parts/painter';
+import { createPainter } from '../parts/painter';
 
 const RIM = '#9FF3FF';
 const paintFur = createPainter('#F59BB8', RIM);
@@ -63,7 +62,7 @@ function drawHead(): Drawing {
   const lens = paintScarf(createEllipse(0, 0, 25, 20), {
     depth: 5,
     detail: [
-      outlinePath(createEllipse(0, 0, 17, 13), createVerticalGradient('#2458C8', RIM), INK),
+      outlinePath(createEllipse(0, 0, 17, 13), createEvenGradient(['#2458C8', RIM]), INK),
       strokePath('M-8 4L2-7', '#FFFFFF', 4),
     ],
   });
@@ -91,13 +90,13 @@ function drawHead(): Drawing {
     outlinePath('M-112 6Q-98-6-80 4Q-84 20-100 24Z', '#7A1F4C', INK),
     applyTransform('translate(10 -12) scale(1.1 1.25)', drawEye('#20C9E8')),
     applyTransform('translate(-52 -16) scale(-.5 1)', drawEye('#20C9E8')),
-    drawTaperedLines(
+    drawTaperedArcs(
       'M40-34Q52-36 60-46M44-26Q56-26 64-34M-22-26Q4-50 44-46M-100 24Q-96 36-80 36M18 14Q30 16 32 28',
       INK,
       5,
     ),
     strokePath('M-50-56Q10-80 62-48', '#5A3558', 12),
-    drawCopies(['translate(-42 -64) rotate(-24) scale(.75 .95)', 'translate(4 -72)'], lens),
+    applyTransforms(['translate(-42 -64) rotate(-24) scale(.75 .95)', 'translate(4 -72)'], lens),
   ];
 }
 
@@ -160,7 +159,7 @@ function drawKickingLeg(): Drawing {
         lines: 'M-312 26Q-300 50-286 66M-244-4Q-236 20-230 42M-206 190Q-184 184-170 164',
       },
     ),
-    drawCopies(
+    applyTransforms(
       [
         'translate(-324 66) rotate(-34) scale(.85)',
         'translate(-276 18) rotate(-22)',
@@ -179,7 +178,7 @@ function drawKickingLeg(): Drawing {
 export default function drawLowOrbitLulu(): Drawing {
   return [
     applyTransform('translate(0 110) rotate(24)', drawShockRing(384, 170, 20, RIM)),
-    drawFlames(
+    drawWavyFlames(
       [
         [-300, 60, -270, -130, 110, 14],
         [-220, 30, -110, -90, 110, -12],
@@ -192,7 +191,7 @@ export default function drawLowOrbitLulu(): Drawing {
     addContour(
       [
         drawMoon(),
-        drawCopies(
+        applyTransforms(
           [
             'translate(-300 -220) rotate(-24) scale(1.15)',
             'translate(-180 -306) rotate(18) scale(.9)',

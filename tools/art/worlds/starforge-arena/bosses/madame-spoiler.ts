@@ -18,11 +18,14 @@ import {
 } from '@tokkun/art';
 import times from 'lodash/times';
 
+import { createEvenGradient } from '../../../parts/gradients';
+import { drawSpecks } from '../../../parts/particles';
+import { applyTransforms } from '../../../parts/placement';
+import { drawTaperedArcs } from '../../../parts/taperedLines';
 import { createRandom } from '../../../random';
-import { createVerticalGradient, drawCopies, drawSpecks } from '../parts/effects';
 import { drawEye, drawMouth } from '../parts/face';
 import { drawOpenHand } from '../parts/hands';
-import { createPainter, drawTaperedLines } from '../parts/painter';
+import { createPainter } from '../parts/painter';
 
 const RIM = '#7DFFE8';
 const paintSkin = createPainter('#C9B4F5', RIM);
@@ -55,7 +58,7 @@ function drawFilm(spine: SpinePoint[], frameCount: number): Drawing {
     const ratio = (index + 0.9) / (frameCount + 0.6);
     const { x, y, width, angle } = sampleSpine(spine, ratio);
     return applyTransform(`translate(${x} ${y}) rotate(${angle}) scale(${width / 80})`, [
-      fillPath(createRectangle(-32, -24, 64, 48, 5), createVerticalGradient('#F0FFFA', '#5CE8D8')),
+      fillPath(createRectangle(-32, -24, 64, 48, 5), createEvenGradient(['#F0FFFA', '#5CE8D8'])),
       [-30, -13, 4, 21].map((left) =>
         fillPath(createRectangle(left, -35, 9, 7) + createRectangle(left, 28, 9, 7), '#BFFFF4'),
       ),
@@ -168,15 +171,10 @@ function drawThirdEye(): Drawing {
     strokePath(outline, RIM, 13),
     outlinePath(outline, '#FFFFFF', INK, 5),
     clipToPath(outline, [
-      outlinePath(
-        createEllipse(-11, -62, 18),
-        createVerticalGradient('#0A6A8C', '#3CFFD8'),
-        INK,
-        2,
-      ),
+      outlinePath(createEllipse(-11, -62, 18), createEvenGradient(['#0A6A8C', '#3CFFD8']), INK, 2),
       strokePath('M-11-75V-62L-2-56', INK, 4),
     ]),
-    drawTaperedLines(
+    drawTaperedArcs(
       'M-38-70Q-44-80-50-88M-22-78Q-24-90-28-100M-2-80Q0-90 2-102M16-72Q22-82 30-90',
       INK,
       6,
@@ -201,11 +199,11 @@ function drawHead(): Drawing {
         detail: fillPath('M-6 0Q16-28 52-24L42-4ZM-26 2Q-40-20-58-18V0Z', '#7A3AC8'),
       },
     ),
-    drawCopies(
+    applyTransforms(
       ['translate(20 0) scale(.78 .66)', 'translate(-39 2) scale(-.5 .62)'],
       drawEye('#FF4DB8'),
     ),
-    drawTaperedLines('M-8-8Q18-24 50-36M-24-6Q-38-18-58-26', INK, 6),
+    drawTaperedArcs('M-8-8Q18-24 50-36M-24-6Q-38-18-58-26', INK, 6),
     strokePath('M-34 40Q-10 46 20 32Q8 60-14 60Q-28 54-34 40Z', '#D81E6A', 8),
     drawMouth(
       'M-34 40Q-10 46 20 32Q8 58-14 58Q-28 54-34 40Z',
@@ -228,7 +226,7 @@ export default function drawMadameSpoiler(): Drawing {
     applyTransform('rotate(4.5 0 300)', drawSilhouette(figure, '#5CE8D8', 2)),
     addContour([figure, drawArms(), head, drawWhisperingHand()], 4),
     drawFilm(FRONT_FILM, 9),
-    drawCopies(
+    applyTransforms(
       [
         'translate(-150 -270) rotate(-20) scale(.8)',
         'translate(250 150) rotate(14) scale(.9)',

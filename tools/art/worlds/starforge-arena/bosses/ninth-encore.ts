@@ -15,11 +15,15 @@ import {
 } from '@tokkun/art';
 import times from 'lodash/times';
 
-import { drawBurst, drawCopies, drawFlames, drawGlint } from '../parts/effects';
+import { drawWavyFlames } from '../../../parts/flames';
+import { drawGlint } from '../../../parts/glows';
+import { applyTransforms } from '../../../parts/placement';
+import { drawBurst } from '../../../parts/sparks';
+import { drawTaperedArcs } from '../../../parts/taperedLines';
 import { drawGlowingEye, drawMouth } from '../parts/face';
 import { drawFist, drawOpenHand } from '../parts/hands';
 import { drawMusic, drawOrchestra } from '../parts/orchestra';
-import { createPainter, drawTaperedLines, type Painter } from '../parts/painter';
+import { createPainter, type Painter } from '../parts/painter';
 
 const RIM = '#FFB8F0';
 const paintPorcelain = createPainter('#F2ECFA', RIM);
@@ -51,7 +55,7 @@ function drawCurtain(): Drawing {
       light: 'M150-40Q270-6 340-60Q280 20 150-40ZM120-10Q240 50 300 120Q220 60 120-10Z',
       detail: strokePath(`M372-110${hem}`, '#F7BE3A', 18),
     }),
-    drawCopies(
+    applyTransforms(
       ['translate(368 70)', 'translate(328 198)', 'translate(368 -108)'],
       paintGold('M0 0Q12 8 5 16L11 48H-11L-5 16Q-12 8 0 0Z', { depth: 5 }),
     ),
@@ -84,8 +88,8 @@ function drawMaskHalo(): Drawing {
 }
 
 /** An earlier form's head, split open by the one that rose out of it. */
-function drawHusk(paint: Painter): Drawing {
-  return paint(createSymmetricPath('M0-4L22-30L40-14L66-50L84-28L130-70C116 10 60 64 0 76'), {
+function drawHusk(paintHusk: Painter): Drawing {
+  return paintHusk(createSymmetricPath('M0-4L22-30L40-14L66-50L84-28L130-70C116 10 60 64 0 76'), {
     depth: 18,
     detail: addMirror(
       fillPath('M18 20L82-10Q70 28 18 20ZM0 44Q26 44 46 34Q26 62 0 64Z', '#2A0C48'),
@@ -96,7 +100,7 @@ function drawHusk(paint: Painter): Drawing {
 function drawHusks(): Drawing {
   return [
     addMirror(
-      drawFlames(
+      drawWavyFlames(
         [
           [50, 150, 200, 0, 90, -16],
           [30, 230, 170, 150, 60, -12],
@@ -158,7 +162,7 @@ function drawArms(): Drawing {
 
 function drawHead(): Drawing {
   return [
-    drawFlames(
+    drawWavyFlames(
       [
         [-30, -30, -104, 50, 46, 12],
         [30, -30, 120, 30, 50, -14],
@@ -173,10 +177,10 @@ function drawHead(): Drawing {
       depth: 10,
       detail: [
         fillPath('M4-80L-4-40L8-20L-4 14L6 40L-6 80H70V-80Z', '#2A1668'),
-        drawTaperedLines('M-32 0Q-36 16-32 30', '#D8244C', 6),
+        drawTaperedArcs('M-32 0Q-36 16-32 30', '#D8244C', 6),
       ],
     }),
-    drawCopies(
+    applyTransforms(
       ['translate(27 -16) rotate(-8) scale(.72)', 'translate(-29 -16) rotate(8) scale(-.68 .72)'],
       drawGlowingEye('#FF4DC8'),
     ),

@@ -1,6 +1,9 @@
 import { addContour, applyTransform, createEllipse, strokePath, type Drawing } from '@tokkun/art';
 
-import { drawBillows, drawCopies, drawFlames, drawShockRing, drawSpecks } from '../parts/effects';
+import { drawWavyFlames } from '../../../parts/flames';
+import { drawSpecks } from '../../../parts/particles';
+import { applyTransforms } from '../../../parts/placement';
+import { drawBillows, drawShockRing } from '../parts/effects';
 import { drawGlowingEye, drawMouth } from '../parts/face';
 import { drawFist } from '../parts/hands';
 import { drawGalaxy, drawOrrery, drawPlanet } from '../parts/homeworld';
@@ -121,7 +124,7 @@ function drawHead(): Drawing {
       { depth: 8, lines: 'M6 36Q40 60 76 58M-24 38Q-50 62-80 62' },
     ),
     paintSkin('M-16-10H-2L12 22Q-8 40-32 24Z', { depth: 7 }),
-    drawCopies(
+    applyTransforms(
       ['translate(26 -8) scale(.68 .6)', 'translate(-38 -6) scale(-.52 .56)'],
       drawGlowingEye('#4DE4FF'),
     ),
@@ -145,7 +148,7 @@ export default function drawOldManHomeworld(): Drawing {
       drawShockRing(322, 68, 14, RIM),
     ]),
     applyTransform('translate(96 -142)', drawPlanet()),
-    drawFlames(
+    drawWavyFlames(
       [
         [-300, 100, -340, -110, 120, 18],
         [-230, 60, -200, -170, 130, -18],
@@ -170,8 +173,8 @@ export default function drawOldManHomeworld(): Drawing {
     ),
     drawSpecks(14, 60, [-300, 300, 340, 360], '#FFFFFF', 2.6),
     addContour(applyTransform('translate(-50 -92) rotate(-4) scale(1.1)', drawHead()), 3),
-    addContour(drawCopies(['translate(-230 -330)', 'translate(330 -310) scale(.6)'], moon), 2),
-    drawCopies(
+    addContour(applyTransforms(['translate(-230 -330)', 'translate(330 -310) scale(.6)'], moon), 2),
+    applyTransforms(
       [
         'translate(40 296) rotate(-8) scale(.6)',
         'translate(120 326) rotate(-8) scale(.36)',

@@ -13,10 +13,14 @@ import {
   type Drawing,
 } from '@tokkun/art';
 
-import { createVerticalGradient, drawCopies, drawGlint, drawSpecks } from '../parts/effects';
+import { drawGlint } from '../../../parts/glows';
+import { createEvenGradient } from '../../../parts/gradients';
+import { drawSpecks } from '../../../parts/particles';
+import { applyTransforms } from '../../../parts/placement';
+import { drawTaperedArcs } from '../../../parts/taperedLines';
 import { drawMouth } from '../parts/face';
 import { drawGlove } from '../parts/hands';
-import { createPainter, drawTaperedLines } from '../parts/painter';
+import { createPainter } from '../parts/painter';
 
 const RIM = '#FFF0B8';
 const CUSTARD = { ...createTones('#FFD35E'), shadow: '#E58F35', light: '#FFF3B8' };
@@ -47,8 +51,8 @@ function drawSlappingArm(): Drawing {
     'M130-10C200-10 250-60 232-140C206-160 160-176 150-216C148-246 182-244 200-220L216-208C204-250 178-300 196-326C222-346 238-300 254-256C258-300 256-352 284-354C314-350 298-296 298-254C314-280 330-314 354-304C376-288 346-250 334-210C328-180 312-156 304-134C312-96 318-70 316-40C316-16 332 10 316 20C298 24 302-4 290 4C270 60 230 100 170 120Z',
     22,
     [
-      drawTaperedLines('M236-196Q268-166 308-200M252-150Q266-100 256-60', CUSTARD.shadow, 8),
-      drawTaperedLines(
+      drawTaperedArcs('M236-196Q268-166 308-200M252-150Q266-100 256-60', CUSTARD.shadow, 8),
+      drawTaperedArcs(
         'M204-316Q204-290 218-262M276-340Q268-316 270-286M180-6Q226-24 242-70',
         '#FFFFFF',
         8,
@@ -68,13 +72,13 @@ function drawBody(): Drawing {
         applyTransform('translate(20 232) rotate(110) scale(.44)', drawGlove('#E0342F', RIM)),
         applyTransform('translate(136 150) rotate(24) scale(.42)', drawGlove('#1F9E68', RIM)),
       ]),
-      drawTaperedLines(
+      drawTaperedArcs(
         'M-168 100Q-160 200-192 296M-74 140Q-66 230-84 320M40 130Q64 220 52 316M104 40Q170 180 168 292',
         CUSTARD.shadow,
         17,
         0.85,
       ),
-      drawTaperedLines(
+      drawTaperedArcs(
         'M-186 150Q-196 190-212 226M-48 230Q-46 266-54 294M86 226Q90 256 84 284',
         '#FFFFFF',
         10,
@@ -97,7 +101,7 @@ function drawTopping(): Drawing {
       {
         depth: 14,
         light: 'M-180-156C-140-210 10-246 76-218C30-186-100-150-180-156Z',
-        detail: drawTaperedLines(
+        detail: drawTaperedArcs(
           'M-178-164Q-150-192-104-206M-200-110Q-202-80-200-54M104-170Q116-140 120-110',
           '#FFFFFF',
           8,
@@ -122,10 +126,10 @@ function drawTopping(): Drawing {
 function drawWideEye(): Drawing {
   const outline = 'M-44 8L36-42C62-10 46 34 2 34Q-32 32-44 8Z';
   return [
-    outlinePath(outline, createVerticalGradient('#C9B4E0', '#FFFFFF', '#FFFFFF'), INK, 5),
+    outlinePath(outline, createEvenGradient(['#C9B4E0', '#FFFFFF', '#FFFFFF']), INK, 5),
     outlinePath(
       createEllipse(2, 6, 18),
-      createVerticalGradient('#8E1230', '#FF4D3A', '#FFC23D'),
+      createEvenGradient(['#8E1230', '#FF4D3A', '#FFC23D']),
       INK,
     ),
     fillPath(createEllipse(2, 6, 6), INK),
@@ -138,7 +142,7 @@ function drawFace(): Drawing {
   return [
     drawGlow(76, -12, 46, 28, '#FF6A5A'),
     drawGlow(-168, 24, 32, 24, '#FF6A5A'),
-    drawCopies(
+    applyTransforms(
       ['translate(24 -70) rotate(-8)', 'translate(-126 -44) rotate(-8) scale(-.8 .86)'],
       drawWideEye(),
     ),
@@ -147,7 +151,7 @@ function drawFace(): Drawing {
       'M-150 20L-126 64L-110 38L-88 66L-68 38L-44 62L-26 30L0 50L14 16L42 38L50 0L72 14L80-30Z',
       'M-100 130C-90 80-40 78-24 90C0 64 46 70 50 110L0 150Z',
     ),
-    drawTaperedLines(
+    drawTaperedArcs(
       'M-164 34Q-158 20-142 16M62-28Q82-28 90-12M-70 150Q-30 158 6 142M-2-24Q40-22 68-50',
       CUSTARD.line,
       5,
@@ -163,15 +167,15 @@ function drawTrophyArm(): Drawing {
       'M-182 140C-240 130-250 60-262 10C-268-14-284-24-294-16C-290 6-312 20-326 6C-344 20-366 0-360-24C-380-40-368-66-352-76C-330-116-262-112-236-62C-218-26-220 20-194 44',
       15,
       [
-        drawTaperedLines('M-326 6Q-332-20-320-46M-360-24Q-354-46-340-60', CUSTARD.line),
-        drawTaperedLines('M-336-80Q-304-102-270-84', '#FFFFFF', 9),
+        drawTaperedArcs('M-326 6Q-332-20-320-46M-360-24Q-354-46-340-60', CUSTARD.line),
+        drawTaperedArcs('M-336-80Q-304-102-270-84', '#FFFFFF', 9),
       ],
     ),
   ];
 }
 
 export default function drawPuddingOfOolm(): Drawing {
-  const droplets = drawCopies(
+  const droplets = applyTransforms(
     [
       'translate(330 90) rotate(-50)',
       'translate(300 170) rotate(-70) scale(.7)',
@@ -182,7 +186,7 @@ export default function drawPuddingOfOolm(): Drawing {
     drawCustard('M0-30C6-10 18 0 16 12C12 30-14 30-16 12C-16 0-4-10 0-30Z', 7),
   );
   return [
-    drawTaperedLines(
+    drawTaperedArcs(
       'M300-350Q366-300 372-210M304-290Q340-250 342-190M350-110Q372-40 350 30',
       RIM,
       8,

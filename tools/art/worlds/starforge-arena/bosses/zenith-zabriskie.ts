@@ -11,16 +11,14 @@ import {
   type Drawing,
 } from '@tokkun/art';
 
+import { drawGlint } from '../../../parts/glows';
+import { createEvenGradient } from '../../../parts/gradients';
+import { applyTransforms } from '../../../parts/placement';
+import { drawTaperedArcs } from '../../../parts/taperedLines';
 import { drawRoofHole, paintSteel, STARLIGHT } from '../parts/brokenRoof';
-import {
-  createVerticalGradient,
-  drawBillows,
-  drawCopies,
-  drawGlint,
-  drawShockRing,
-} from '../parts/effects';
+import { drawBillows, drawShockRing } from '../parts/effects';
 import { drawEye } from '../parts/face';
-import { createPainter, drawTaperedLines } from '../parts/painter';
+import { createPainter } from '../parts/painter';
 
 const paintSkin = createPainter('#FFD8B8', '#FFFFFF', '#E0907C');
 const paintHair = createPainter('#2ED0A8', '#E8FFC0');
@@ -46,9 +44,9 @@ function drawKickTrail(): Drawing {
   return [
     fillPath(
       'M40 366C380 340 440 0 310-170L140-120C250 20 240 250 40 366Z',
-      createVerticalGradient('#FFFFFF', '#4AD0FF', '#3C3CD0'),
+      createEvenGradient(['#FFFFFF', '#4AD0FF', '#3C3CD0']),
     ),
-    drawTaperedLines(
+    drawTaperedArcs(
       'M140 336Q400 200 320-100M130 300Q320 150 220-80M120 250Q230 120 150-40M260 330Q380 240 380 80M200 270Q320 130 270-80',
       '#FFFFFF',
       10,
@@ -160,26 +158,26 @@ function drawHead(): Drawing {
         detail: drawGlow(-24, 28, 22, 12, '#FF6A7A'),
       },
     ),
-    drawCopies(
+    applyTransforms(
       ['translate(-16 3) scale(-.82 .98)', 'translate(40 5) scale(.5 .92)'],
       drawEye('#1EC8F0'),
     ),
     outlinePath('M-1 43L3 53L8 46Z', '#FFFFFF', INK, 1.4),
-    drawTaperedLines('M-10 36Q6 52 30 45', INK, 5),
+    drawTaperedArcs('M-10 36Q6 52 30 45', INK, 5),
     paintHair(
       'M-68-30C-70-90-10-112 36-94C76-80 84-30 70 24L56-34L42-22L34-50L16-4L2-52L-22-28L-24-50L-46-22L-52 50Q-72 10-68-30Z',
       {
         depth: 8,
-        detail: drawTaperedLines('M-54-52Q0-92 62-56', '#E8FFE0', 11),
+        detail: drawTaperedArcs('M-54-52Q0-92 62-56', '#E8FFE0', 11),
         lines: 'M-10-92Q-24-72-24-50M14-92Q2-72 2-52M36-84Q38-66 34-50',
       },
     ),
-    drawTaperedLines('M8-12Q-16-28-44-28M28-10Q42-22 58-22', INK),
+    drawTaperedArcs('M8-12Q-16-28-44-28M28-10Q42-22 58-22', INK),
   ];
 }
 
 export default function drawZenithZabriskie(): Drawing {
-  const debris = drawCopies(
+  const debris = applyTransforms(
     [
       'translate(-90 -340) rotate(20)',
       'translate(350 -350) rotate(80) scale(.7)',

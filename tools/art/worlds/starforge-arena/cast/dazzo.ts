@@ -25,9 +25,10 @@ import {
 } from '@tokkun/art';
 import type { Expression } from '@tokkun/contract';
 
-import { BACK_OF_FIST, createArm, drawPosedCharacter, type BodyPoses } from '../../../parts/acting';
-import { drawAt } from '../../../parts/form';
-import { createLimb } from '../../../parts/geometry';
+import { createArm, drawPosedCharacter, type BodyPoses } from '../../../parts/acting';
+import { BACK_OF_FIST } from '../../../parts/castHands';
+import { drawAt } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
 import { drawBellowsRobot } from '../parts/bellowsRobot';
 
 const SCARLET = '#E8343C';

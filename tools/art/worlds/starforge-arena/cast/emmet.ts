@@ -11,13 +11,8 @@ import {
 import type { Expression } from '@tokkun/contract';
 import range from 'lodash/range';
 
-import {
-  BACK_OF_FIST,
-  createArm,
-  drawPosedCharacter,
-  RESTING_HAND,
-  type BodyPoses,
-} from '../../../parts/acting';
+import { createArm, drawPosedCharacter, type BodyPoses } from '../../../parts/acting';
+import { BACK_OF_FIST, RESTING_HAND } from '../../../parts/castHands';
 
 const VEST = '#F4F2EE';
 const GREEN = '#3CB86C';

@@ -22,8 +22,9 @@ import {
 } from '@tokkun/art';
 import type { Expression } from '@tokkun/contract';
 
-import { createArm, drawPosedCharacter, RESTING_HAND, type BodyPoses } from '../../../parts/acting';
-import { drawAt } from '../../../parts/form';
+import { createArm, drawPosedCharacter, type BodyPoses } from '../../../parts/acting';
+import { RESTING_HAND } from '../../../parts/castHands';
+import { drawAt } from '../../../parts/placement';
 import { drawFinEars } from '../parts/finEars';
 
 const SKIN = '#C4DEB0';

@@ -22,14 +22,9 @@ import {
 } from '@tokkun/art';
 import type { Expression } from '@tokkun/contract';
 
-import {
-  CLASPING_HAND,
-  drawPosedCharacter,
-  drawThickNeck,
-  RESTING_HAND,
-  type BodyPoses,
-} from '../../../parts/acting';
-import { drawAt } from '../../../parts/form';
+import { drawPosedCharacter, drawThickNeck, type BodyPoses } from '../../../parts/acting';
+import { CLASPING_HAND, RESTING_HAND } from '../../../parts/castHands';
+import { drawAt } from '../../../parts/placement';
 import { drawFinEars } from '../parts/finEars';
 
 const SKIN = '#A8C496';

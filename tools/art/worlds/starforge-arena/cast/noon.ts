@@ -27,8 +27,9 @@ import {
 import type { Expression } from '@tokkun/contract';
 import range from 'lodash/range';
 
-import { createArm, RESTING_HAND } from '../../../parts/acting';
-import { drawAt } from '../../../parts/form';
+import { createArm } from '../../../parts/acting';
+import { RESTING_HAND } from '../../../parts/castHands';
+import { drawAt } from '../../../parts/placement';
 import { getSunColor } from '../parts/props';
 
 const PLATE = '#F4BC3C';
@@ -117,10 +118,10 @@ function drawHelmet({ slot, lightColor, rayLength }: HelmetPose): Drawing {
   const opening = createSymmetricPath(slot);
   const rays = range(-6, 7).map((index) => {
     const length = rayLength * (index % 2 ? 0.76 : 1) * (1 - Math.abs(index) * 0.025);
-    const place = (path: string): string => placePath(path, [0, -12], index * 16 - 90);
+    const placeRay = (path: string): string => placePath(path, [0, -12], index * 16 - 90);
     return {
-      shape: place(`M60 -12L104 -17L${length} 0L104 17L60 12Z`),
-      shadow: place(`M60 0L${length} 0L104 17L60 12Z`),
+      shape: placeRay(`M60 -12L104 -17L${length} 0L104 17L60 12Z`),
+      shadow: placeRay(`M60 0L${length} 0L104 17L60 12Z`),
       color: index % 2 ? '#F08A2C' : '#FFDA68',
     };
   });

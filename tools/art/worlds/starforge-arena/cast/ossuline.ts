@@ -21,14 +21,9 @@ import {
 import type { Expression } from '@tokkun/contract';
 import range from 'lodash/range';
 
-import {
-  CLASPING_HAND,
-  createArm,
-  drawPosedCharacter,
-  RESTING_HAND,
-  type BodyPoses,
-} from '../../../parts/acting';
-import { drawAt } from '../../../parts/form';
+import { createArm, drawPosedCharacter, type BodyPoses } from '../../../parts/acting';
+import { CLASPING_HAND, RESTING_HAND } from '../../../parts/castHands';
+import { drawAt } from '../../../parts/placement';
 
 const CREAM = '#F4E8CC';
 const WINE = '#8E2C54';

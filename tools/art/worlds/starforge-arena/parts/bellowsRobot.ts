@@ -11,7 +11,7 @@ import {
 } from '@tokkun/art';
 import type { Expression } from '@tokkun/contract';
 
-import { drawAt } from '../../../parts/form';
+import { drawAt } from '../../../parts/placement';
 
 const SCREEN_LIGHT = '#7CF4FF';
 

@@ -10,8 +10,11 @@ import {
   type Drawing,
 } from '@tokkun/art';
 
-import { createVerticalGradient, drawBurst, drawSpecks } from './effects';
-import { createPainter, parsePoints } from './painter';
+import { createEvenGradient } from '../../../parts/gradients';
+import { parsePoints } from '../../../parts/parsing';
+import { drawSpecks } from '../../../parts/particles';
+import { drawBurst } from '../../../parts/sparks';
+import { createPainter } from './painter';
 
 export const STARLIGHT = '#8FF4FF';
 export const paintSteel = createPainter('#7C84B4', STARLIGHT);
@@ -33,7 +36,7 @@ export function drawRoofHole(): Drawing {
       ),
       3,
     ),
-    fillPath(hole, createVerticalGradient('#120E48', '#2440B0', '#3CA0E8')),
+    fillPath(hole, createEvenGradient(['#120E48', '#2440B0', '#3CA0E8'])),
     clipToPath(hole, [
       drawSpecks(5, 80, [-40, -360, 360, -30], '#FFFFFF'),
       drawGlow(150, -290, 170, 150, STARLIGHT, 0.9),

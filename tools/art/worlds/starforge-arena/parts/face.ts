@@ -10,8 +10,8 @@ import {
   type Drawing,
 } from '@tokkun/art';
 
-import { createVerticalGradient } from './effects';
-import { drawTaperedLines } from './painter';
+import { createEvenGradient } from '../../../parts/gradients';
+import { drawTaperedArcs } from '../../../parts/taperedLines';
 
 const EYE_OUTLINE = 'M-28 9Q-10-14 32-17Q31 10 8 15Q-12 17-28 9Z';
 
@@ -23,7 +23,7 @@ export function drawEye(irisColor: string, scleraColor = '#FFFFFF'): Drawing {
     clipToPath(EYE_OUTLINE, [
       outlinePath(
         createEllipse(1, -1, 13, 15),
-        createVerticalGradient(iris.deep, iris.base, iris.light),
+        createEvenGradient([iris.deep, iris.base, iris.light]),
         iris.line,
         2,
       ),
@@ -41,14 +41,14 @@ export function drawGlowingEye(color: string): Drawing {
     strokePath(EYE_OUTLINE, INK, 10),
     drawGlow(2, 0, 48, 34, color, 0.9),
     outlinePath(EYE_OUTLINE, '#FFFFFF', color, 4),
-    drawTaperedLines('M14-6Q52-16 74-50', color, 9, 0.9),
+    drawTaperedArcs('M14-6Q52-16 74-50', color, 9, 0.9),
   ];
 }
 
 /** `teeth` and `tongue` are paths, which are clipped to `outline`. */
 export function drawMouth(outline: string, teeth: string, tongue: string): Drawing {
   return [
-    fillPath(outline, createVerticalGradient('#24061A', '#7C1636')),
+    fillPath(outline, createEvenGradient(['#24061A', '#7C1636'])),
     clipToPath(outline, [
       outlinePath(tongue, '#F0607C', '#8E1F45'),
       outlinePath(teeth, '#FFFBF0', '#5A4668', 1.6),

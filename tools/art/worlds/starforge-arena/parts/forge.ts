@@ -14,7 +14,11 @@ import {
 } from '@tokkun/art';
 import times from 'lodash/times';
 
-import { createVerticalGradient, drawBurst, drawFlames, drawGlint, drawSpecks } from './effects';
+import { drawWavyFlames } from '../../../parts/flames';
+import { drawGlint } from '../../../parts/glows';
+import { createEvenGradient } from '../../../parts/gradients';
+import { drawSpecks } from '../../../parts/particles';
+import { drawBurst } from '../../../parts/sparks';
 import { createPainter } from './painter';
 import { drawMiniatureRing, getSunColor } from './props';
 
@@ -34,7 +38,7 @@ export function drawHalo(): Drawing {
       '#7A3410',
       2,
     ),
-    fillPath(disc, createVerticalGradient('#0C0834', '#2C1068', '#C8303C')),
+    fillPath(disc, createEvenGradient(['#0C0834', '#2C1068', '#C8303C'])),
     clipToPath(disc, [
       drawGlow(10, -90, 250, 220, '#FF4DA0', 0.8),
       drawSpecks(3, 150, [-276, -276, 276, 276], '#FFFFFF'),
@@ -95,7 +99,7 @@ export function drawAnvil(): Drawing {
 export function drawNewStar(): Drawing {
   return applyTransform('translate(-50 128)', [
     drawBurst([0, 0], 60, 190, 26, '#FFF6C8'),
-    drawFlames(
+    drawWavyFlames(
       times(12, (index): Segment => [
         ...getPolarPoint([0, 0], 36, index * 30),
         ...getPolarPoint([0, 0], 98, index * 30 + 14),

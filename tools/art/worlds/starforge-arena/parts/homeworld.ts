@@ -15,9 +15,13 @@ import {
 } from '@tokkun/art';
 import times from 'lodash/times';
 
+import { parsePoints } from '../../../parts/parsing';
+import { drawSpecks } from '../../../parts/particles';
+import { applyTransforms } from '../../../parts/placement';
+import { drawTaperedArcs } from '../../../parts/taperedLines';
 import { createRandom } from '../../../random';
-import { drawBillows, drawCopies, drawSpecks } from './effects';
-import { createPainter, drawTaperedLines, parsePoints } from './painter';
+import { drawBillows } from './effects';
+import { createPainter } from './painter';
 
 const ATMOSPHERE_COLOR = '#8FE9FF';
 const paintLand = createPainter('#58C060', '#F4E8A0');
@@ -77,7 +81,7 @@ export function drawPlanet(): Drawing {
         { depth: 6, detail: drawGlow(90, -50, 60, 50, '#F4D878', 1) },
       ),
       paintLand(createCoastline('M-30-40L0-30L-6 0L-36-8Z'), { depth: 4 }),
-      drawCopies(
+      applyTransforms(
         ['rotate(-24)', 'translate(30 50) rotate(26) scale(.8)', 'translate(20 -44) rotate(16)'],
         drawBillows(
           3,
@@ -144,7 +148,7 @@ export function drawGalaxy(): Drawing {
       ]),
     ),
     clipToPath(disc, [
-      drawTaperedLines(
+      drawTaperedArcs(
         'M-360 0Q-200 80 160 40M360 0Q200-80-160-40M-250-10Q-160 46 90 20M260 14Q300-20 100-34',
         '#F0E0FF',
         8,

@@ -11,8 +11,9 @@ import {
 } from '@tokkun/art';
 import times from 'lodash/times';
 
-import { drawCopies } from './effects';
-import { createPainter, drawTaperedLines } from './painter';
+import { applyTransforms } from '../../../parts/placement';
+import { drawTaperedArcs } from '../../../parts/taperedLines';
+import { createPainter } from './painter';
 
 const paintStage = createPainter('#F7BE3A', '#FFF8D8');
 
@@ -43,11 +44,11 @@ export function drawMusic(): Drawing {
     times(5, (index) =>
       applyTransform(
         `translate(0 ${index * 11})`,
-        drawTaperedLines('M-370 240Q60 350 370 110', '#FFF0B8', 3),
+        drawTaperedArcs('M-370 240Q60 350 370 110', '#FFF0B8', 3),
       ),
     ),
     addContour(
-      drawCopies(
+      applyTransforms(
         [
           'translate(-300 274) rotate(8)',
           'translate(-140 294) scale(.8)',

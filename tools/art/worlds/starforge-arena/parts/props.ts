@@ -1,6 +1,6 @@
 import { fillPath, INK, outlinePath, strokePath, type Drawing } from '@tokkun/art';
 
-import { createFade } from './effects';
+import { createFade } from '../../../parts/gradients';
 import { createPainter } from './painter';
 
 /** A space tug about 100 units long, heading left. */

@@ -2,7 +2,6 @@ import {
   applyTransform,
   clipToPath,
   createEllipse,
-  createRadialGradient,
   createRectangle,
   createTones,
   drawGlow,
@@ -17,32 +16,20 @@ import {
 } from '@tokkun/art';
 import times from 'lodash/times';
 
-import { createFade, createVerticalGradient, drawSpecks, type Bounds } from './effects';
-import { createPainter, drawTaperedLines } from './painter';
+import type { Area } from '../../../parts/geometry';
+import { createEvenGradient } from '../../../parts/gradients';
+import type { VignetteStyle } from '../../../parts/haze';
+import { drawSpecks } from '../../../parts/particles';
+import { drawTaperedArcs } from '../../../parts/taperedLines';
+import { createPainter } from './painter';
 
 export const CANVAS = createRectangle(0, 0, 800, 1600);
 
-export function drawStarField(seed: number, bounds: Bounds): Drawing {
+export function drawStarField(seed: number, area: Area): Drawing {
   return [
-    drawSpecks(seed, 240, bounds, '#B8C4FF', 1.4),
-    drawSpecks(seed + 1, 50, bounds, '#FFFFFF', 2.4),
+    drawSpecks(seed, 240, area, '#B8C4FF', 1.4),
+    drawSpecks(seed + 1, 50, area, '#FFFFFF', 2.4),
   ];
-}
-
-/** A soft cone of light from `origin`. An `angle` of 0 points down. */
-export function drawBeam(
-  origin: Point,
-  angle: number,
-  length: number,
-  width: number,
-  color: string,
-  opacity = 0.4,
-): Drawing {
-  const cone = `M-10 0H10L${width / 2} ${length}H${-width / 2}Z`;
-  return applyTransform(
-    `translate(${formatPoint(origin)}) rotate(${angle})`,
-    fillPath(cone, createFade(color), opacity),
-  );
 }
 
 /** The seams of a floor that runs from `top` to the bottom of the canvas. */
@@ -58,16 +45,6 @@ export function drawFloorSeams(vanishingPoint: Point, top: number, color: string
   );
 }
 
-export function drawVignette(color: string): Drawing {
-  return fillPath(
-    createRectangle(-260, -320, 1320, 2100),
-    createRadialGradient([
-      [0.45, color, 0],
-      [1, color, 0.85],
-    ]),
-  );
-}
-
 /** The hero's bucket, about 100 units tall, standing on the origin. */
 export function drawBucket(): Drawing {
   const paintZinc = createPainter('#A8B8D8', '#FFF0C8');
@@ -80,7 +57,7 @@ export function drawBucket(): Drawing {
     }),
     outlinePath(
       createEllipse(0, -90, 48, 12),
-      createVerticalGradient('#2C6CC8', '#B8F0FF'),
+      createEvenGradient(['#2C6CC8', '#B8F0FF']),
       '#E8F0FF',
       4,
     ),
@@ -93,14 +70,14 @@ export function drawSheet(lightColor: string, shadowColor: string): Drawing {
   const outline =
     'M0 0Q50 14 100 2Q150 14 200 0C204 100 230 190 262 268Q210 262 180 296Q120 280 90 308Q60 296 36 304C20 200-6 110 0 0Z';
   return [
-    fillPath(outline, createVerticalGradient(lightColor, mixColors(lightColor, shadowColor, 0.5))),
+    fillPath(outline, createEvenGradient([lightColor, mixColors(lightColor, shadowColor, 0.5)])),
     clipToPath(outline, [
       fillPath(
         'M100 2Q112 170 90 310H128Q130 150 100 2ZM200 0Q176 140 180 300L218 280Q194 140 200 0ZM0 0Q44 140 36 306H58Q60 130 0 0Z',
         shadowColor,
         0.55,
       ),
-      drawTaperedLines('M6 8Q50 70 96 10M104 10Q150 64 194 8', shadowColor, 9, 0.5),
+      drawTaperedArcs('M6 8Q50 70 96 10M104 10Q150 64 194 8', shadowColor, 9, 0.5),
     ]),
     strokePath('M3-10V14M100-8V16M197-10V14', '#B8743C', 7),
   ];
@@ -116,3 +93,9 @@ export function drawPipe(path: string, width: number, color: string): Drawing {
     ]),
   ];
 }
+
+export const VIGNETTE: VignetteStyle = {
+  outline: createRectangle(-260, -320, 1320, 2100),
+  clearRatio: 0.45,
+  edgeOpacity: 0.85,
+};

@@ -15,10 +15,17 @@ import {
 import range from 'lodash/range';
 import zipWith from 'lodash/zipWith';
 
-import { createMaterial, drawAt, drawForm, drawLines } from '../../../parts/form';
-import { createLimb, parseSpine, sampleCurve } from '../../../parts/geometry';
-import { createCamera, type Interval } from '../../../parts/perspective';
-import { drawBand, drawCloud, drawRays } from '../../../parts/scenery';
+import { drawRays } from '../../../parts/beams';
+import { sampleCurve } from '../../../parts/curves';
+import { createMaterial, drawForm } from '../../../parts/form';
+import type { Interval } from '../../../parts/geometry';
+import { drawBand } from '../../../parts/gradients';
+import { parseSpine } from '../../../parts/parsing';
+import { createCamera } from '../../../parts/perspective';
+import { drawAt } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
+import { drawCloud } from '../../../parts/weather';
 import { createRandom } from '../../../random';
 import { drawBucket, drawRope, IRON, TIMBER } from '../parts/props';
 import {

@@ -10,10 +10,16 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { createMaterial, drawAt, drawForm, drawLines, flipHorizontally } from '../../../parts/form';
-import { parsePoints, sampleCurve } from '../../../parts/geometry';
+import { drawRays } from '../../../parts/beams';
+import { sampleCurve } from '../../../parts/curves';
+import { createMaterial, drawForm } from '../../../parts/form';
+import { drawBand } from '../../../parts/gradients';
+import { drawHaze } from '../../../parts/haze';
+import { parsePoints } from '../../../parts/parsing';
 import { createCamera } from '../../../parts/perspective';
-import { drawBand, drawCloud, drawHaze, drawRays, drawReflection } from '../../../parts/scenery';
+import { drawAt, flipHorizontally } from '../../../parts/placement';
+import { drawLines } from '../../../parts/taperedLines';
+import { drawCloud, drawReflection } from '../../../parts/weather';
 import { createRandom } from '../../../random';
 import { drawBucket, drawCottage, drawPalm, drawRope, IRON, SAND, SCARLET } from '../parts/props';
 import {

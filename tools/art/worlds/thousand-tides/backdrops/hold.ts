@@ -13,25 +13,16 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawSparks } from '../../../parts/effects';
-import {
-  BONE,
-  BRASS,
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawLines,
-  flipHorizontally,
-} from '../../../parts/form';
+import { drawRays } from '../../../parts/beams';
+import { drawLadder } from '../../../parts/buildings';
+import { BONE, BRASS, createMaterial, drawForm } from '../../../parts/form';
+import { drawBand } from '../../../parts/gradients';
+import { drawVignette } from '../../../parts/haze';
 import { createCamera } from '../../../parts/perspective';
-import {
-  drawBand,
-  drawLadder,
-  drawRays,
-  drawReflection,
-  drawRipples,
-  drawVignette,
-} from '../../../parts/scenery';
+import { drawAt, flipHorizontally } from '../../../parts/placement';
+import { drawSparks } from '../../../parts/sparks';
+import { drawLines } from '../../../parts/taperedLines';
+import { drawReflection, drawRipples } from '../../../parts/weather';
 import { createRandom } from '../../../random';
 import { drawBeads, drawBucket, IRON, SAND } from '../parts/props';
 import { drawBarrel, drawLeak, drawOpenSea } from '../parts/seascape';

@@ -1,9 +1,14 @@
 import { drawGlow, fillPath, outlinePath, strokePath, type Drawing } from '@tokkun/art';
 
-import { drawSparks } from '../../../parts/effects';
-import { createMaterial, drawAt, drawForm, drawLines } from '../../../parts/form';
-import { parseSpine, sampleCurve } from '../../../parts/geometry';
-import { drawBand, drawCloud, drawRays, drawReflection } from '../../../parts/scenery';
+import { drawRays } from '../../../parts/beams';
+import { sampleCurve } from '../../../parts/curves';
+import { createMaterial, drawForm } from '../../../parts/form';
+import { drawBand } from '../../../parts/gradients';
+import { parseSpine } from '../../../parts/parsing';
+import { drawAt } from '../../../parts/placement';
+import { drawSparks } from '../../../parts/sparks';
+import { drawLines } from '../../../parts/taperedLines';
+import { drawCloud, drawReflection } from '../../../parts/weather';
 import { drawIrisEye, drawScales } from '../parts/creatures';
 import { drawPalm } from '../parts/props';
 import { drawGulls, drawJungle, drawMountain, drawOpenSea } from '../parts/seascape';

@@ -14,16 +14,16 @@ import {
 import range from 'lodash/range';
 import times from 'lodash/times';
 
-import { drawFlare, drawSparks } from '../../../parts/effects';
-import { createMaterial, drawAt, type Material } from '../../../parts/form';
-import { createLimb, parsePoints, parseSpine, sampleCurve } from '../../../parts/geometry';
-import {
-  drawBand,
-  drawCloud,
-  drawHaze,
-  drawReflection,
-  drawVignette,
-} from '../../../parts/scenery';
+import { sampleCurve } from '../../../parts/curves';
+import { createMaterial, type Material } from '../../../parts/form';
+import { drawFlare } from '../../../parts/glows';
+import { drawBand } from '../../../parts/gradients';
+import { drawHaze, drawVignette } from '../../../parts/haze';
+import { parsePoints, parseSpine } from '../../../parts/parsing';
+import { drawAt } from '../../../parts/placement';
+import { drawSparks } from '../../../parts/sparks';
+import { createLimb } from '../../../parts/spines';
+import { drawCloud, drawReflection } from '../../../parts/weather';
 import { createRandom } from '../../../random';
 import { drawOpenSea } from '../parts/seascape';
 import { drawShip } from '../parts/ships';

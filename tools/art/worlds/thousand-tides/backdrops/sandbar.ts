@@ -12,17 +12,15 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawSparks } from '../../../parts/effects';
-import { BONE, createMaterial, drawAt, drawForm, drawLines } from '../../../parts/form';
-import { parseSpine } from '../../../parts/geometry';
-import {
-  drawBand,
-  drawCloud,
-  drawHaze,
-  drawRays,
-  drawReflection,
-  drawVignette,
-} from '../../../parts/scenery';
+import { drawRays } from '../../../parts/beams';
+import { BONE, createMaterial, drawForm } from '../../../parts/form';
+import { drawBand } from '../../../parts/gradients';
+import { drawHaze, drawVignette } from '../../../parts/haze';
+import { parseSpine } from '../../../parts/parsing';
+import { drawAt } from '../../../parts/placement';
+import { drawSparks } from '../../../parts/sparks';
+import { drawLines } from '../../../parts/taperedLines';
+import { drawCloud, drawReflection } from '../../../parts/weather';
 import { drawPlank, IRON, SCARLET } from '../parts/props';
 import { drawGulls, drawOpenSea } from '../parts/seascape';
 

@@ -13,20 +13,15 @@ import range from 'lodash/range';
 import times from 'lodash/times';
 
 import { drawMouth, drawTeeth } from '../../../parts/anatomy';
-import { drawFlare, drawSparks, type Area } from '../../../parts/effects';
-import {
-  BONE,
-  BRASS,
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawLines,
-  flipHorizontally,
-  STEEL,
-} from '../../../parts/form';
-import { createLimb } from '../../../parts/geometry';
+import { BONE, BRASS, createMaterial, drawForm, STEEL } from '../../../parts/form';
+import type { Area } from '../../../parts/geometry';
+import { drawFlare } from '../../../parts/glows';
+import { drawAt, flipHorizontally } from '../../../parts/placement';
+import { drawSparks } from '../../../parts/sparks';
+import { createLimb, createStripe } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
 import { createRandom } from '../../../random';
-import { createStripe, drawIrisEye } from '../parts/creatures';
+import { drawIrisEye } from '../parts/creatures';
 import { drawBeads, SAND, SCARLET } from '../parts/props';
 
 const RIM = '#FFE08C';

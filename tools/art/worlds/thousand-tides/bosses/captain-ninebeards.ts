@@ -11,18 +11,11 @@ import {
 } from '@tokkun/art';
 
 import { drawMouth } from '../../../parts/anatomy';
-import { drawFlare } from '../../../parts/effects';
-import {
-  BONE,
-  BRASS,
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawForms,
-  drawLines,
-  STEEL,
-} from '../../../parts/form';
-import { createLimb } from '../../../parts/geometry';
+import { BONE, BRASS, createMaterial, drawForm, drawForms, STEEL } from '../../../parts/form';
+import { drawFlare } from '../../../parts/glows';
+import { drawAt } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
 import { drawBraidedBeard, drawCurlyBeard, drawFlowingBeard } from '../parts/beards';
 import { drawIrisEye, drawPlumes } from '../parts/creatures';
 import { drawPalm, SAND, SCARLET } from '../parts/props';

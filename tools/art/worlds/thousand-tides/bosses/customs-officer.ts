@@ -1,16 +1,11 @@
 import { addContour, createStar, drawGlow, strokePath, type Drawing } from '@tokkun/art';
 
 import { drawMouth } from '../../../parts/anatomy';
-import { drawFlare } from '../../../parts/effects';
-import {
-  BONE,
-  BRASS,
-  createMaterial,
-  drawAt,
-  drawForm,
-  flipHorizontally,
-} from '../../../parts/form';
-import { createLimb, sampleCurve } from '../../../parts/geometry';
+import { sampleCurve } from '../../../parts/curves';
+import { BONE, BRASS, createMaterial, drawForm } from '../../../parts/form';
+import { drawFlare } from '../../../parts/glows';
+import { drawAt, flipHorizontally } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
 import { drawIrisEye, drawPlumes } from '../parts/creatures';
 import { drawBeads, drawEpaulette, SAND, SCARLET, TIMBER } from '../parts/props';
 

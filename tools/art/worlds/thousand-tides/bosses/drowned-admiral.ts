@@ -15,18 +15,20 @@ import {
 import range from 'lodash/range';
 
 import { drawTeeth } from '../../../parts/anatomy';
+import { sampleCurve } from '../../../parts/curves';
 import {
   BONE,
   createMaterial,
-  drawAt,
   drawForm,
   drawForms,
-  drawLines,
-  flipHorizontally,
+  drawJoinedLimbs,
   STEEL,
 } from '../../../parts/form';
-import { createLimb, parsePoints, parseSpine, sampleCurve } from '../../../parts/geometry';
-import { drawFingerBones, drawJoinedLimbs, drawPlumes, repeatAlongSpine } from '../parts/creatures';
+import { parsePoints, parseSpine } from '../../../parts/parsing';
+import { drawAt, flipHorizontally } from '../../../parts/placement';
+import { createLimb, repeatAlongSpine } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
+import { drawFingerBones, drawPlumes } from '../parts/creatures';
 import { drawBeads, drawEpaulette } from '../parts/props';
 import { drawShip, type ShipStyle } from '../parts/ships';
 import { drawSeaPatch, FOAM, SEA } from '../parts/water';

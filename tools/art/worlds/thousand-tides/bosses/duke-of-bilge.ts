@@ -16,14 +16,15 @@ import {
   BONE,
   BRASS,
   createMaterial,
-  drawAt,
   drawForm,
   drawForms,
-  drawLines,
-  flipHorizontally,
+  drawJoinedLimbs,
 } from '../../../parts/form';
-import { createLimb, parseSpine } from '../../../parts/geometry';
-import { drawFin, drawIrisEye, drawJoinedLimbs, drawScales } from '../parts/creatures';
+import { parseSpine } from '../../../parts/parsing';
+import { drawAt, flipHorizontally } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
+import { drawFin, drawIrisEye, drawScales } from '../parts/creatures';
 import { drawBeads, drawBucket, drawPlank, SCARLET } from '../parts/props';
 import { drawSeaPatch, drawWave } from '../parts/water';
 

@@ -16,16 +16,13 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import {
-  BRASS,
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawLines,
-  type Material,
-} from '../../../parts/form';
-import { createLimb, parsePoints, sampleCurve } from '../../../parts/geometry';
-import { createStripe, drawFin, drawIrisEye, repeatAlongSpine } from '../parts/creatures';
+import { sampleCurve } from '../../../parts/curves';
+import { BRASS, createMaterial, drawForm, type Material } from '../../../parts/form';
+import { parsePoints } from '../../../parts/parsing';
+import { drawAt } from '../../../parts/placement';
+import { createLimb, createStripe, repeatAlongSpine } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
+import { drawFin, drawIrisEye } from '../parts/creatures';
 import { drawBeads, drawCottage, drawPalm, IRON, SAND, SCARLET } from '../parts/props';
 import { drawShip } from '../parts/ships';
 import { FOAM, SEA } from '../parts/water';

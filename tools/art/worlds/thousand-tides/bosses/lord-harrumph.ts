@@ -11,17 +11,12 @@ import {
 } from '@tokkun/art';
 
 import { drawMouth } from '../../../parts/anatomy';
-import { drawFlare } from '../../../parts/effects';
-import {
-  BONE,
-  BRASS,
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawForms,
-  flipHorizontally,
-} from '../../../parts/form';
-import { createLimb, parsePoints, sampleCurve } from '../../../parts/geometry';
+import { sampleCurve } from '../../../parts/curves';
+import { BONE, BRASS, createMaterial, drawForm, drawForms } from '../../../parts/form';
+import { drawFlare } from '../../../parts/glows';
+import { parsePoints } from '../../../parts/parsing';
+import { drawAt, flipHorizontally } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
 import { drawFin, drawIrisEye, drawPlumes } from '../parts/creatures';
 import { drawBeads, drawEpaulette } from '../parts/props';
 import { drawShipHull } from '../parts/ships';
@@ -35,7 +30,7 @@ const WIG = { ...createMaterial('#F4F0FF'), shadow: '#A8A0D0' };
 const FELT = createMaterial('#3C48A0', RIM);
 
 function drawBody(): Drawing {
-  const braid = (path: string): Drawing => [
+  const drawBraid = (path: string): Drawing => [
     strokePath(path, BRASS.line, 30),
     strokePath(path, BRASS.base, 24),
   ];
@@ -63,7 +58,7 @@ function drawBody(): Drawing {
       COAT,
       32,
       {
-        pattern: braid('M110 262C140 150 110 20 50-40'),
+        pattern: drawBraid('M110 262C140 150 110 20 50-40'),
         lines: 'M200 180Q210 220 204 256M232 170Q240 210 256 240',
       },
     ),
@@ -71,7 +66,7 @@ function drawBody(): Drawing {
       'M-116-120L-110-50C-190 20-216 110-200 210L-268 200C-270 60-210-60-116-120Z',
       COAT,
       16,
-      { pattern: braid('M-110-50C-190 20-216 110-200 210') },
+      { pattern: drawBraid('M-110-50C-190 20-216 110-200 210') },
     ),
     drawBeads('M-150-20C-130 120 50 110 100-30', 17, 11, BRASS),
     drawForm(createStar(-56, 108, 44, 27, 10), BRASS, 7),

@@ -10,25 +10,20 @@ import {
   type Drawing,
 } from '@tokkun/art';
 
-import { drawFlare } from '../../../parts/effects';
 import {
   BONE,
   BRASS,
   createMaterial,
-  drawAt,
   drawForm,
   drawForms,
-  drawLines,
-  flipHorizontally,
-} from '../../../parts/form';
-import { createLimb, parseSpine } from '../../../parts/geometry';
-import {
-  createStripe,
-  drawFin,
-  drawIrisEye,
   drawJoinedLimbs,
-  drawScales,
-} from '../parts/creatures';
+} from '../../../parts/form';
+import { drawFlare } from '../../../parts/glows';
+import { parseSpine } from '../../../parts/parsing';
+import { drawAt, flipHorizontally } from '../../../parts/placement';
+import { createLimb, createStripe } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
+import { drawFin, drawIrisEye, drawScales } from '../parts/creatures';
 import { drawBeads, drawMusicNote, IRON } from '../parts/props';
 import { drawShip } from '../parts/ships';
 import { drawSeaPatch } from '../parts/water';

@@ -12,19 +12,21 @@ import {
 } from '@tokkun/art';
 
 import { drawMouth, drawTeeth } from '../../../parts/anatomy';
-import { drawFlare } from '../../../parts/effects';
 import {
   BONE,
   createMaterial,
-  drawAt,
   drawForm,
   drawForms,
-  drawLines,
-  flipHorizontally,
   STEEL,
   type Material,
 } from '../../../parts/form';
-import { createLimb, listSpikes, parsePoints } from '../../../parts/geometry';
+import { getDirection } from '../../../parts/geometry';
+import { drawFlare } from '../../../parts/glows';
+import { listSpikes } from '../../../parts/outlines';
+import { parsePoints } from '../../../parts/parsing';
+import { drawAt, flipHorizontally } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
 import { drawIrisEye } from '../parts/creatures';
 import { drawBarnacles, drawBeads, SAND, TIMBER } from '../parts/props';
 import { FOAM, SEA } from '../parts/water';
@@ -77,7 +79,7 @@ function drawLegPlate(
   [endX, endY]: Point,
   material: Material,
 ): Drawing {
-  const angle = (Math.atan2(endY - startY, endX - startX) * 180) / Math.PI;
+  const angle = getDirection([startX, startY], [endX, endY]);
   const scale = Math.hypot(endX - startX, endY - startY) / 100;
   const plate = drawForm(outline, material, 9, {
     pattern: drawGlow(110, 0, 50, 40, BELLY.base),

@@ -11,18 +11,14 @@ import {
 } from '@tokkun/art';
 
 import { drawMouth } from '../../../parts/anatomy';
-import { drawFlare, drawMist } from '../../../parts/effects';
-import {
-  BONE,
-  BRASS,
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawForms,
-  drawLines,
-  flipHorizontally,
-} from '../../../parts/form';
-import { createLimb, parseSpine, sampleCurve } from '../../../parts/geometry';
+import { sampleCurve } from '../../../parts/curves';
+import { BONE, BRASS, createMaterial, drawForm, drawForms } from '../../../parts/form';
+import { drawFlare } from '../../../parts/glows';
+import { drawMist } from '../../../parts/haze';
+import { parseSpine } from '../../../parts/parsing';
+import { drawAt, flipHorizontally } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
 import { drawIrisEye } from '../parts/creatures';
 import { drawRope, IRON, SCARLET } from '../parts/props';
 import { drawShip } from '../parts/ships';

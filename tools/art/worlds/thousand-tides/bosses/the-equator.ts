@@ -14,16 +14,13 @@ import {
 } from '@tokkun/art';
 
 import { drawMouth, drawTeeth } from '../../../parts/anatomy';
-import { drawFlare, drawMist } from '../../../parts/effects';
-import { BONE, BRASS, createMaterial, drawAt, drawForm } from '../../../parts/form';
-import { createLimb, parsePoints, parseSpine } from '../../../parts/geometry';
-import {
-  createStripe,
-  drawFin,
-  drawIrisEye,
-  drawScales,
-  repeatAlongSpine,
-} from '../parts/creatures';
+import { BONE, BRASS, createMaterial, drawForm } from '../../../parts/form';
+import { drawFlare } from '../../../parts/glows';
+import { drawMist } from '../../../parts/haze';
+import { parsePoints, parseSpine } from '../../../parts/parsing';
+import { drawAt } from '../../../parts/placement';
+import { createLimb, createStripe, repeatAlongSpine } from '../../../parts/spines';
+import { drawFin, drawIrisEye, drawScales } from '../parts/creatures';
 import { SAND } from '../parts/props';
 import { drawShip } from '../parts/ships';
 import { FOAM, SEA } from '../parts/water';

@@ -18,7 +18,7 @@ import {
   SHOCK_LINES,
   type FigurePart,
 } from '../../../parts/figureParts';
-import { createLimb } from '../../../parts/geometry';
+import { createLimb } from '../../../parts/spines';
 import { RIM_COLOR } from '../parts/castParts';
 import { drawGoatHead, GOAT_FUR, type GoatFace } from '../parts/goatHead';
 

@@ -9,11 +9,10 @@ import {
 } from '@tokkun/art';
 import type { Expression } from '@tokkun/contract';
 
-import { CUPPED_HAND, RESTING_HAND } from '../../../parts/acting';
-import { drawFigure, poseArm, type Figure, type FigurePoses } from '../../../parts/figure';
-import { PINCHING_HAND } from '../../../parts/figureHands';
-import { placeParts, type FigurePart } from '../../../parts/figureParts';
 import { HALF_MOON_GLASSES } from '../../../parts/accessories';
+import { CUPPED_HAND, PINCHING_HAND, RESTING_HAND } from '../../../parts/castHands';
+import { drawFigure, poseArm, type Figure, type FigurePoses } from '../../../parts/figure';
+import { placeParts, type FigurePart } from '../../../parts/figureParts';
 import { FISHBONE_BADGE, RIM_COLOR } from '../parts/castParts';
 
 const PINK = '#F490B4';

@@ -13,10 +13,10 @@ import {
 import type { Expression } from '@tokkun/contract';
 import range from 'lodash/range';
 
-import { RESTING_HAND } from '../../../parts/acting';
+import { GOLD_EPAULETTES } from '../../../parts/accessories';
+import { RESTING_HAND } from '../../../parts/castHands';
 import { drawFigure, poseArm, type Figure, type FigurePoses } from '../../../parts/figure';
 import { placeParts, type FigurePart } from '../../../parts/figureParts';
-import { GOLD_EPAULETTES } from '../../../parts/accessories';
 import { RIM_COLOR } from '../parts/castParts';
 
 const WHITE = '#F6F6FC';

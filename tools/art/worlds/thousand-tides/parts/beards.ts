@@ -1,8 +1,7 @@
 import { createRectangle, fillPath, type Drawing } from '@tokkun/art';
 
 import { BRASS, drawForm, drawForms, type Material } from '../../../parts/form';
-import { createLimb } from '../../../parts/geometry';
-import { createStripe, repeatAlongSpine } from './creatures';
+import { createLimb, createStripe, repeatAlongSpine } from '../../../parts/spines';
 
 function drawBeardRing(): Drawing {
   return drawForm(createRectangle(-18, -54, 38, 108, 12), BRASS, 12);

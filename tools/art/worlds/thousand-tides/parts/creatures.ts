@@ -9,25 +9,23 @@ import {
   drawStrokes,
   fillPath,
   formatPoint,
-  getPolarPoint,
   INK,
   outlinePath,
-  sampleSpine,
   strokePath,
   type Drawing,
   type Point,
   type Segment,
-  type SpineSample,
 } from '@tokkun/art';
 import range from 'lodash/range';
-import times from 'lodash/times';
 import zipWith from 'lodash/zipWith';
 
-import { type Area } from '../../../parts/effects';
-import { drawAt, drawForm, drawLines, type FormDetails, type Material } from '../../../parts/form';
-import { createLimb, parsePoints, parseSpine, sampleCurve } from '../../../parts/geometry';
+import { sampleCurve } from '../../../parts/curves';
+import { drawForm, type Material } from '../../../parts/form';
+import type { Area } from '../../../parts/geometry';
+import { parsePoints } from '../../../parts/parsing';
+import { drawLines } from '../../../parts/taperedLines';
 
-export interface Eye {
+interface Eye {
   outline: string;
   /** The curve of the upper lid. */
   lash: string;
@@ -128,37 +126,6 @@ export function drawScales([left, top, right, bottom]: Area, size: number, color
     ]),
   );
   return drawStrokes(arcs, color, 0.45);
-}
-
-function listSpineSamples(spine: string, count: number): SpineSample[] {
-  return times(count, (index) => sampleSpine(parseSpine(spine), index / (count - 1)));
-}
-
-/** Repeats `motif`, drawn for a spine that is 100 wide and runs along the x axis. */
-export function repeatAlongSpine(spine: string, count: number, motif: Drawing): Drawing[] {
-  return listSpineSamples(spine, count)
-    .filter(({ width }) => width > 1)
-    .map(({ x, y, angle, width }) => drawAt(x, y, angle, width / 100, motif));
-}
-
-/** A lengthwise stripe. Both ratios are fractions of the width of `spine`. */
-export function createStripe(spine: string, offsetRatio: number, widthRatio: number): string {
-  return createTube(
-    listSpineSamples(spine, 24).map(({ x, y, angle, width }) => [
-      ...getPolarPoint([x, y], width * offsetRatio, angle + 90),
-      width * widthRatio,
-    ]),
-  );
-}
-
-/** Merges the limbs of `spines` into one form, such as a palm and its fingers. */
-export function drawJoinedLimbs(
-  spines: string[],
-  material: Material,
-  depth = 6,
-  details: FormDetails = {},
-): Drawing {
-  return drawForm(spines.map(createLimb).join(''), material, depth, details);
 }
 
 /** `joints` lists the points of one finger, from the wrist to the tip. */

@@ -11,9 +11,9 @@ import {
 } from '@tokkun/art';
 
 import { drawFigureParts, placeParts, type FigurePart } from '../../../parts/figureParts';
-import { createLimb } from '../../../parts/geometry';
-import { drawIrisEye, repeatAlongSpine } from './creatures';
+import { createLimb, repeatAlongSpine } from '../../../parts/spines';
 import { RIM_COLOR } from './castParts';
+import { drawIrisEye } from './creatures';
 
 export const GOAT_FUR = '#FAF5EC';
 const HORN = '#C8A070';

@@ -9,8 +9,11 @@ import {
   type Drawing,
 } from '@tokkun/art';
 
-import { BONE, BRASS, createMaterial, drawAt, drawForm, type Material } from '../../../parts/form';
-import { createLimb, parseSpine, sampleCurve } from '../../../parts/geometry';
+import { sampleCurve } from '../../../parts/curves';
+import { BONE, BRASS, createMaterial, drawForm, type Material } from '../../../parts/form';
+import { parseSpine } from '../../../parts/parsing';
+import { drawAt } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
 import { drawPlumes } from './creatures';
 
 export const TIMBER = createMaterial('#B9763E', '#FFD9A0');

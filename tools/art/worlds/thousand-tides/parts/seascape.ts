@@ -13,9 +13,12 @@ import {
 } from '@tokkun/art';
 import times from 'lodash/times';
 
-import { drawAt, drawForm, drawLines } from '../../../parts/form';
-import { parseSpine, sampleCurve } from '../../../parts/geometry';
-import { drawBand } from '../../../parts/scenery';
+import { sampleCurve } from '../../../parts/curves';
+import { drawForm } from '../../../parts/form';
+import { drawBand } from '../../../parts/gradients';
+import { parseSpine } from '../../../parts/parsing';
+import { drawAt } from '../../../parts/placement';
+import { drawLines } from '../../../parts/taperedLines';
 import { createRandom } from '../../../random';
 import { IRON, TIMBER } from './props';
 import { drawSpray } from './water';

@@ -1,8 +1,9 @@
 import { fillPath, strokePath, type Drawing } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { BONE, drawAt, drawForm, type Material } from '../../../parts/form';
-import { parseSpine } from '../../../parts/geometry';
+import { BONE, drawForm, type Material } from '../../../parts/form';
+import { parseSpine } from '../../../parts/parsing';
+import { drawAt } from '../../../parts/placement';
 import { TIMBER } from './props';
 
 const FULL_SAIL = 'M-40 0L42 6Q64 42 40 76Q4 58-42 72Q-20 36-40 0Z';

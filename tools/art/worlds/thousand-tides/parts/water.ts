@@ -8,8 +8,10 @@ import {
 } from '@tokkun/art';
 import times from 'lodash/times';
 
-import { createMaterial, drawAt, drawForm, drawLines } from '../../../parts/form';
-import { sampleCurve } from '../../../parts/geometry';
+import { sampleCurve } from '../../../parts/curves';
+import { createMaterial, drawForm } from '../../../parts/form';
+import { drawAt } from '../../../parts/placement';
+import { drawLines } from '../../../parts/taperedLines';
 import { createRandom } from '../../../random';
 
 export const SEA = createMaterial('#1FA8DC', '#9CFFF4');

@@ -9,12 +9,17 @@ import {
   type Point,
 } from '@tokkun/art';
 
-import { createMaterial, drawAt, drawForm, drawLines } from '../../../parts/form';
-import { drawBand, drawCloud, drawHaze, drawRays, drawReflection } from '../../../parts/scenery';
-import { createLobes } from '../../lantern-road/parts/geometry';
-import { drawFog, drawFoliage, drawGroundStreaks, fillGraded, PAW_PRINT } from '../parts/landscape';
+import { drawRays } from '../../../parts/beams';
+import { createMaterial, drawForm } from '../../../parts/form';
+import { drawBand, fillGradient } from '../../../parts/gradients';
+import { drawFog, drawHaze } from '../../../parts/haze';
+import { createLobes } from '../../../parts/outlines';
+import { drawAt, drawCopies } from '../../../parts/placement';
+import { scatterInEllipse } from '../../../parts/scattering';
+import { drawLines } from '../../../parts/taperedLines';
+import { drawCloud, drawReflection } from '../../../parts/weather';
+import { drawFoliage, drawGroundStreaks, PAW_PRINT } from '../parts/landscape';
 import { drawBirds, drawCottage, drawShip } from '../parts/miniatures';
-import { drawCopies, scatterWithin } from '../parts/placement';
 import { drawFlower, drawGrass, drawPeak, drawTree } from '../parts/terrain';
 
 const SUN: Point = [170, 170];
@@ -47,7 +52,7 @@ function drawCoast(): Drawing {
       [1, '#1C5C48'],
     ]),
     drawGroundStreaks(420, '#F4FFA0', '#247060'),
-    fillGraded(
+    fillGradient(
       'M290 426Q350 392 420 414Q470 400 520 420Q620 404 680 396Q750 380 820 404V430Z',
       '#94BCB8',
       '#C4E4B0',
@@ -59,13 +64,13 @@ function drawCoast(): Drawing {
       0.24,
     ),
     strokePath(sea, '#FFF0C0', 14),
-    fillGraded(sea, '#A4E4F0', '#2098D0'),
+    fillGradient(sea, '#A4E4F0', '#2098D0'),
     drawReflection(120, 426, 170, 50, '#FFFFFF'),
-    scatterWithin([290, 446, 390, 476], 12, 0.4, ruin),
-    scatterWithin([180, 526, 300, 610], 26, 0.42, drawCottage()),
+    scatterInEllipse([290, 446, 390, 476], 12, 0.4, ruin),
+    scatterInEllipse([180, 526, 300, 610], 26, 0.42, drawCottage()),
     drawCopies('80 560 0 0.7, 120 500 0 0.42', drawShip()),
-    scatterWithin([590, 430, 860, 476], 70, 0.3, drawTree('#88C09C')),
-    scatterWithin([590, 510, 880, 610], 70, 0.6, drawTree('#58AC68')),
+    scatterInEllipse([590, 430, 860, 476], 70, 0.3, drawTree('#88C09C')),
+    scatterInEllipse([590, 510, 880, 610], 70, 0.6, drawTree('#58AC68')),
   ];
 }
 
@@ -80,7 +85,7 @@ function drawPond(): Drawing {
     applyBlur(6, strokePath(PAW_PRINT, '#2C7448', 22, 0.7)),
     fillPath(PAW_PRINT, '#7C5C48'),
     clipToPath(PAW_PRINT, [
-      drawAt(0, 13, 0, 1, fillGraded(PAW_PRINT, '#C4F0FF', '#2890E0')),
+      drawAt(0, 13, 0, 1, fillGradient(PAW_PRINT, '#C4F0FF', '#2890E0')),
       drawLines(
         'M-70 70L30 50M-20 100L80 80M-76 -90L-20 -102M20 -80L80 -92M-150 -10L-96 -22M96 -10L150 -22',
         7,
@@ -116,11 +121,11 @@ export default function drawAmityCoast(): Drawing {
       '548 428 0 0.05, 520 437 0 0.075, 566 450 0 0.11, 506 470 0 0.17, 562 504 0 0.26, 462 566 0 0.46, 390 830 0 1.65',
       drawPond(),
     ),
-    scatterWithin([-80, 720, 130, 960], 34, 1, drawTree('#48A058')),
-    scatterWithin([600, 900, 860, 1020], 24, 1.2, drawTree('#48A058')),
+    scatterInEllipse([-80, 720, 130, 960], 34, 1, drawTree('#48A058')),
+    scatterInEllipse([600, 900, 860, 1020], 24, 1.2, drawTree('#48A058')),
     drawGrass('M190 926Q250 966 340 962', 12, 30, '#2C7448'),
     drawGrass('M470 978Q530 976 540 940', 7, 32, '#2C7448'),
-    scatterWithin([120, 980, 600, 1060], 40, 0.16, drawFlower('#FFFFFF')),
+    scatterInEllipse([120, 980, 600, 1060], 40, 0.16, drawFlower('#FFFFFF')),
     drawBirds('M280 250L420 190', 6, 0.8, '#FFFFFF'),
     drawRays(SUN, 1100, [28, 44, 58, 76, 92], '#FFFBD0', 0.5),
     drawLookoutTree(),

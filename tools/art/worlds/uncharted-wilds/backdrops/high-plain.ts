@@ -10,20 +10,18 @@ import {
   type Point,
 } from '@tokkun/art';
 
-import { drawSparks } from '../../../parts/effects';
-import { drawAt, drawLines } from '../../../parts/form';
-import { sampleCurve } from '../../../parts/geometry';
-import { drawBand, drawCloud, drawHaze, drawRays, drawReflection } from '../../../parts/scenery';
+import { drawRays } from '../../../parts/beams';
+import { sampleCurve } from '../../../parts/curves';
+import { drawBand, fillGradient } from '../../../parts/gradients';
+import { drawFog, drawHaze } from '../../../parts/haze';
+import { drawAt, drawCopies } from '../../../parts/placement';
+import { scatterAlongCurve, scatterInEllipse } from '../../../parts/scattering';
+import { drawSparks } from '../../../parts/sparks';
+import { drawLines } from '../../../parts/taperedLines';
+import { drawCloud, drawReflection } from '../../../parts/weather';
 import { createRandom } from '../../../random';
-import {
-  drawFog,
-  drawFoliage,
-  drawGroundStreaks,
-  drawRoundHill,
-  fillGraded,
-} from '../parts/landscape';
+import { drawFoliage, drawGroundStreaks, drawRoundHill } from '../parts/landscape';
 import { drawBirds, drawTent } from '../parts/miniatures';
-import { drawCopies, scatterAlong, scatterWithin } from '../parts/placement';
 import { drawFlower, drawGrass, drawTree } from '../parts/terrain';
 
 const SUN: Point = [250, 590];
@@ -63,8 +61,8 @@ function drawHills(): Drawing {
     fillPath(createEllipse(680, 812, 270, 36) + createEllipse(30, 776, 170, 22), '#1C4858', 0.35),
     drawAt(60, 756, 0, 0.8, drawRoundHill(HAZE, 0.2)),
     drawAt(620, 786, 0, 1.2, drawRoundHill(HAZE, 0.04)),
-    scatterWithin([370, 788, 860, 826], 70, 0.46, drawTree('#4C9C58')),
-    scatterWithin([-60, 760, 250, 784], 36, 0.34, drawTree('#6CAC74')),
+    scatterInEllipse([370, 788, 860, 826], 70, 0.46, drawTree('#4C9C58')),
+    scatterInEllipse([-60, 760, 250, 784], 36, 0.34, drawTree('#6CAC74')),
     drawFog('M340 836Q600 810 900 846M-80 790Q100 780 280 796', 24, '#FFF8E8', 0.55),
   ];
 }
@@ -74,7 +72,7 @@ function drawRiver(): Drawing {
     'M262 664C220 700 330 720 290 770C230 840 120 900 220 1020C300 1120 120 1260 -20 1340V1620H300C520 1380 640 1160 440 1010C300 910 360 840 346 770C350 710 246 700 272 664Z';
   const stone = [
     drawLines('M-40 8Q0 20 40 8', 4, '#FFFFFF', 0.8),
-    fillGraded('M-28 6L-18 -12L10 -16L28 4Q0 16 -28 6Z', '#E0D0C0', '#5C5C84'),
+    fillGradient('M-28 6L-18 -12L10 -16L28 4Q0 16 -28 6Z', '#E0D0C0', '#5C5C84'),
   ];
   return [
     strokePath(river, '#D8CC94', 10),
@@ -91,7 +89,7 @@ function drawRiver(): Drawing {
       drawReflection(290, 760, 620, 90, '#FFFFFF'),
       drawGroundStreaks(800, '#FFFFFF', '#3868B8'),
     ]),
-    scatterAlong('M236 1076L480 1056', 6, 0.8, stone),
+    scatterAlongCurve('M236 1076L480 1056', 6, 0.8, stone),
   ];
 }
 
@@ -125,7 +123,7 @@ export default function drawHighPlain(): Drawing {
     drawBirds('M120 460L330 400', 7, 0.7, '#4C4C8C'),
     drawGrass('M520 1360L820 1240', 9, 130, '#2C7050'),
     drawGrass('M330 1640L820 1620', 12, 260, '#103438'),
-    scatterWithin([560, 1090, 820, 1330], 34, 0.3, drawFlower('#FFE0F0')),
+    scatterInEllipse([560, 1090, 820, 1330], 34, 0.3, drawFlower('#FFE0F0')),
     drawGrass('M440 980Q520 1040 550 1150', 9, 50, '#3C8454'),
   ];
 }

@@ -11,14 +11,17 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawSparks } from '../../../parts/effects';
-import { drawAt, drawLines, flipHorizontally } from '../../../parts/form';
-import { sampleCurve } from '../../../parts/geometry';
-import { drawBand, drawHaze, drawRays } from '../../../parts/scenery';
+import { drawRays } from '../../../parts/beams';
+import { sampleCurve } from '../../../parts/curves';
+import { drawBand, fillGradient } from '../../../parts/gradients';
+import { drawHaze } from '../../../parts/haze';
+import { createTufts } from '../../../parts/outlines';
+import { drawAt, drawCopies, flipHorizontally } from '../../../parts/placement';
+import { scatterAlongCurve, scatterInEllipse } from '../../../parts/scattering';
+import { drawSparks } from '../../../parts/sparks';
+import { drawLines } from '../../../parts/taperedLines';
 import { createRandom } from '../../../random';
-import { createTufts } from '../../lantern-road/parts/geometry';
-import { drawFoliage, fillGraded } from '../parts/landscape';
-import { drawCopies, scatterAlong, scatterWithin } from '../parts/placement';
+import { drawFoliage } from '../parts/landscape';
 import { drawFlower, drawGrass } from '../parts/terrain';
 
 const MOON: Point = [400, 400];
@@ -73,7 +76,7 @@ function drawOrchardTree(): Drawing {
     'M-30 1180Q60 1060 40 860Q20 700 -20 560L10 540Q50 640 76 700Q110 600 90 440L116 440Q146 580 116 740Q170 690 230 600L242 614Q190 730 120 830Q110 1060 190 1170Z';
   return [
     drawAt(4, -2, 0, 1, fillPath(trunk, '#98A8F0')),
-    fillGraded(trunk, '#38347C', '#141840'),
+    fillGradient(trunk, '#38347C', '#141840'),
     drawLines('M70 760Q96 900 70 1100M100 860Q96 1000 130 1120M50 700L20 600', 6, '#6C70C0', 0.5),
     drawFoliage('M-20 1190L170 1180', 4, 1.05, '#101C40', '#38689C'),
     drawFoliage('M-20 200Q-10 400 10 560', 6, 1.7, '#4C4CA0', '#8C90DC'),
@@ -108,10 +111,10 @@ function drawGlade(): Drawing {
     drawGlow(400, 980, 260, 130, '#D0F0FF', 0.5),
     drawHaze(790, 910, '#D8D8FF', 0.6),
     fillPath('M-30 1170L190 1166L60 1500H-30ZM830 1130L620 1126L760 1460H830Z', '#0C1438', 0.4),
-    scatterWithin([180, 900, 640, 1020], 22, 0.26, flower),
-    scatterWithin([160, 1040, 660, 1220], 12, 0.55, flower),
+    scatterInEllipse([180, 900, 640, 1020], 22, 0.26, flower),
+    scatterInEllipse([160, 1040, 660, 1220], 12, 0.55, flower),
     drawGrass('M0 1600L800 1600', 14, 240, '#0A1830'),
-    scatterAlong('M40 1290Q400 1520 770 1280', 7, 1.2, flower),
+    scatterAlongCurve('M40 1290Q400 1520 770 1280', 7, 1.2, flower),
   ];
 }
 
@@ -124,7 +127,7 @@ export default function drawMothOrchard(): Drawing {
     ]),
     drawSparks(5, 30, [100, 0, 700, 300], '#D8E0FF'),
     drawGlow(...MOON, 420, 420, '#D8E4FF', 0.9),
-    fillGraded(createEllipse(...MOON, 180), '#FFFDEC', '#FFE8B8'),
+    fillGradient(createEllipse(...MOON, 180), '#FFFDEC', '#FFE8B8'),
     drawGlade(),
     drawRays(MOON, 900, [58, 72, 86, 102, 116], '#E8F0FF', 0.5),
     drawMothCanopy('M420 740C760 560 640 160 240 110', 26, 0.13, '#FFFFFF'),

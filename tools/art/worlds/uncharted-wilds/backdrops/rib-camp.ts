@@ -12,21 +12,16 @@ import {
   type Point,
 } from '@tokkun/art';
 
-import { drawAt, drawLines } from '../../../parts/form';
-import { sampleCurve } from '../../../parts/geometry';
-import {
-  drawBand,
-  drawCloud,
-  drawRain,
-  drawRays,
-  drawReflection,
-  drawRipples,
-  drawVignette,
-} from '../../../parts/scenery';
-import { createLobes } from '../../lantern-road/parts/geometry';
-import { drawFog, drawFoliage, drawGroundStreaks } from '../parts/landscape';
+import { drawRays } from '../../../parts/beams';
+import { sampleCurve } from '../../../parts/curves';
+import { drawBand } from '../../../parts/gradients';
+import { drawFog, drawVignette } from '../../../parts/haze';
+import { createLobes } from '../../../parts/outlines';
+import { drawAt, drawCopies } from '../../../parts/placement';
+import { drawLines } from '../../../parts/taperedLines';
+import { drawCloud, drawRain, drawReflection, drawRipples } from '../../../parts/weather';
+import { drawFoliage, drawGroundStreaks } from '../parts/landscape';
 import { drawHarpoon, drawTent } from '../parts/miniatures';
-import { drawCopies } from '../parts/placement';
 
 const VANISHING_POINT: Point = [430, 860];
 const NIGHT_HAZE = '#4C7C9C';

@@ -14,13 +14,17 @@ import {
   type Tones,
 } from '@tokkun/art';
 
-import { drawAt, drawLines } from '../../../parts/form';
-import { drawBand, drawCloud, drawRays } from '../../../parts/scenery';
-import { createLobes } from '../../lantern-road/parts/geometry';
+import { drawRays } from '../../../parts/beams';
+import { drawBand } from '../../../parts/gradients';
+import { drawFog } from '../../../parts/haze';
+import { createLobes } from '../../../parts/outlines';
+import { drawAt, drawCopies } from '../../../parts/placement';
+import { scatterInEllipse } from '../../../parts/scattering';
+import { drawLines } from '../../../parts/taperedLines';
+import { drawCloud } from '../../../parts/weather';
 import { drawScales } from '../parts/creatures';
-import { drawCliff, drawFog, drawGroundStreaks, drawRoundHill } from '../parts/landscape';
+import { drawCliff, drawGroundStreaks, drawRoundHill } from '../parts/landscape';
 import { drawBirds } from '../parts/miniatures';
-import { drawCopies, scatterWithin } from '../parts/placement';
 import { drawGrass, drawTree, drawWaterfall } from '../parts/terrain';
 
 const SUN: Point = [150, 606];
@@ -137,8 +141,8 @@ export default function drawWalkingHills(): Drawing {
     drawFog('M-100 850Q300 800 600 870M300 880Q600 840 960 880', 60, '#FFE0B0', 0.65),
     drawRays(SUN, 1000, [-140, -100, -60, -30, 70, 96, 116], '#FFF0C0', 0.36),
     drawBirds('M330 340Q480 240 660 310', 11, 0.66, '#FFF4E0'),
-    scatterWithin([-60, 920, 330, 1020], 60, 0.6, drawTree('#8C9C4C')),
-    scatterWithin([520, 990, 900, 1170], 50, 0.95, drawTree('#68804C')),
+    scatterInEllipse([-60, 920, 330, 1020], 60, 0.6, drawTree('#8C9C4C')),
+    scatterInEllipse([520, 990, 900, 1170], 50, 0.95, drawTree('#68804C')),
     drawCliff(
       'M-20 1130L70 1110L150 1190L200 1320L340 1420L380 1620H-20Z',
       '#5C4060',

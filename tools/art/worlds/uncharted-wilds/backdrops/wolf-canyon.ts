@@ -9,21 +9,19 @@ import {
   type Drawing,
 } from '@tokkun/art';
 
-import { BRASS, createMaterial, drawAt, drawForm, drawLines } from '../../../parts/form';
-import { drawBand, drawHaze, drawRays } from '../../../parts/scenery';
-import { createTufts } from '../../lantern-road/parts/geometry';
+import { drawRays } from '../../../parts/beams';
+import { BRASS, createMaterial, drawForm } from '../../../parts/form';
+import { drawBand, fillGradient } from '../../../parts/gradients';
+import { drawFog, drawHaze } from '../../../parts/haze';
+import { createTufts } from '../../../parts/outlines';
+import { drawAt, drawCopies } from '../../../parts/placement';
+import { scatterInEllipse } from '../../../parts/scattering';
+import { drawLines } from '../../../parts/taperedLines';
 import { drawLocks } from '../parts/creatures';
-import {
-  drawCliff,
-  drawFog,
-  drawFoliage,
-  drawGroundStreaks,
-  fillGraded,
-  PAW_PRINT,
-} from '../parts/landscape';
+import { drawCliff, drawFoliage, drawGroundStreaks, PAW_PRINT } from '../parts/landscape';
 import { drawBirds, TIMBER } from '../parts/miniatures';
-import { addFarSide, createTurnedPath, drawCopies, scatterWithin } from '../parts/placement';
 import { drawGrass } from '../parts/terrain';
+import { addFarSide, createTurnedPath } from '../parts/turnedHeads';
 
 const FUR = { ...createMaterial('#A4ACC8', '#FFF0D0'), shadow: '#7478A8', line: '#545484' };
 const PALE_FUR = { ...createMaterial('#E8E8F4', '#FFF8E0'), shadow: '#ACACD0', line: '#7474A0' };
@@ -180,9 +178,9 @@ export default function drawWolfCanyon(): Drawing {
     ),
     applyTransform('translate(410 1290) scale(1.5 0.62)', [
       drawAt(0, 9, 0, 1, fillPath(PAW_PRINT, '#F0B488', 0.7)),
-      fillGraded(PAW_PRINT, '#8C5454', '#5C3448'),
+      fillGradient(PAW_PRINT, '#8C5454', '#5C3448'),
     ]),
-    scatterWithin([160, 980, 760, 1180], 14, 0.6, drawBoulder()),
+    scatterInEllipse([160, 980, 760, 1180], 14, 0.6, drawBoulder()),
     drawCopies('60 1420 0 3, 760 1480 0 3.8, 660 1520 0 1.6', drawBoulder()),
     drawOak(),
     drawAt(640, 1120, 0, 0.9, drawMedicineChest()),

@@ -11,21 +11,15 @@ import {
 import range from 'lodash/range';
 
 import { drawMouth, drawTeeth } from '../../../parts/anatomy';
-import { drawMist } from '../../../parts/effects';
-import {
-  BRASS,
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawForms,
-  drawLines,
-  type Material,
-} from '../../../parts/form';
-import { sampleCurve } from '../../../parts/geometry';
-import { createTufts } from '../../lantern-road/parts/geometry';
+import { sampleCurve } from '../../../parts/curves';
+import { BRASS, createMaterial, drawForm, drawForms, type Material } from '../../../parts/form';
+import { drawMist } from '../../../parts/haze';
+import { createTufts } from '../../../parts/outlines';
+import { drawAt, drawCopies } from '../../../parts/placement';
+import { scatterAlongCurve } from '../../../parts/scattering';
+import { drawLines } from '../../../parts/taperedLines';
 import { drawBeastEye, drawClaw, drawLocks } from '../parts/creatures';
 import { CANVAS, drawExplorer, TIMBER } from '../parts/miniatures';
-import { drawCopies, scatterAlong } from '../parts/placement';
 import { drawGround, drawPine } from '../parts/terrain';
 
 const RIM = '#B4FFE0';
@@ -178,8 +172,8 @@ export default function drawBristlingForest(): Drawing {
       drawBody(),
       drawPinnedWagon(),
       drawAt(14, -10, -5, 1, drawHead()),
-      scatterAlong('M-330 336L-100 364', 8, 0.5, drawPine('#5CC080')),
-      scatterAlong('M160 358L330 326', 6, 0.5, drawPine('#5CC080')),
+      scatterAlongCurve('M-330 336L-100 364', 8, 0.5, drawPine('#5CC080')),
+      scatterAlongCurve('M160 358L330 326', 6, 0.5, drawPine('#5CC080')),
       drawCopies('-60 364 -10 0.6, -34 370 10 0.6', drawExplorer('#E8504A')),
     ],
     2,

@@ -16,20 +16,16 @@ import {
 import range from 'lodash/range';
 
 import { drawMouth, drawTeeth } from '../../../parts/anatomy';
-import { drawFlare, drawMist } from '../../../parts/effects';
-import {
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawForms,
-  drawLines,
-  type Material,
-} from '../../../parts/form';
-import { listSpikes } from '../../../parts/geometry';
-import { drawRays } from '../../../parts/scenery';
+import { drawRays } from '../../../parts/beams';
+import { createMaterial, drawForm, drawForms, type Material } from '../../../parts/form';
+import { drawFlare } from '../../../parts/glows';
+import { drawMist } from '../../../parts/haze';
+import { listSpikes } from '../../../parts/outlines';
+import { drawAt, drawCopies } from '../../../parts/placement';
+import { scatterAlongCurve } from '../../../parts/scattering';
+import { drawLines } from '../../../parts/taperedLines';
 import { drawClaw, drawHorn, drawScales, SLIT_PUPIL } from '../parts/creatures';
 import { CANVAS, drawBirds, drawCottage, drawExplorer, TIMBER } from '../parts/miniatures';
-import { drawCopies, scatterAlong } from '../parts/placement';
 import { drawTree } from '../parts/terrain';
 
 const RIM = '#FFE08A';
@@ -61,8 +57,8 @@ function drawView(): Drawing {
       'M196 -36C120 -20 210 10 110 34Q40 50 -20 40V80Q90 84 160 46C230 10 150 -16 206 -36Z',
       '#FFE2A0',
     ),
-    scatterAlong('M40 -24L130 -40', 4, 0.6, drawTree('#3C9C60')),
-    scatterAlong('M256 -30L310 -6', 3, 0.7, drawTree('#3C9C60')),
+    scatterAlongCurve('M40 -24L130 -40', 4, 0.6, drawTree('#3C9C60')),
+    scatterAlongCurve('M256 -30L310 -6', 3, 0.7, drawTree('#3C9C60')),
     drawGlow(204, -54, 70, 56, '#FFF0A0'),
     drawAt(200, -32, 0, 1.4, drawCottage()),
     drawScales([-350, -320, 340, 130], 21, '#5A2060'),

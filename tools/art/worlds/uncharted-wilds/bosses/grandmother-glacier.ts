@@ -10,20 +10,12 @@ import {
   type Drawing,
 } from '@tokkun/art';
 
-import { drawSparks } from '../../../parts/effects';
-import {
-  BONE,
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawForms,
-  type Material,
-} from '../../../parts/form';
-import { listSpikes } from '../../../parts/geometry';
-import { createTufts } from '../../lantern-road/parts/geometry';
+import { BONE, createMaterial, drawForm, drawForms, type Material } from '../../../parts/form';
+import { createTufts, listSpikes } from '../../../parts/outlines';
+import { drawAt, drawCopies } from '../../../parts/placement';
+import { drawSparks } from '../../../parts/sparks';
 import { drawBeastEye, drawHorn, drawLocks, ROUND_PUPIL } from '../parts/creatures';
 import { drawHarpoon, drawShip } from '../parts/miniatures';
-import { drawCopies } from '../parts/placement';
 import { drawBillow, drawGround, FOAM } from '../parts/terrain';
 
 const RIM = '#9CFFF0';

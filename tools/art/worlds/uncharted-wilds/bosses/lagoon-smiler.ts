@@ -17,19 +17,13 @@ import {
 } from '@tokkun/art';
 
 import { drawMouth } from '../../../parts/anatomy';
-import {
-  BONE,
-  BRASS,
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawLines,
-  flipHorizontally,
-} from '../../../parts/form';
-import { sampleCurve } from '../../../parts/geometry';
+import { sampleCurve } from '../../../parts/curves';
+import { BONE, BRASS, createMaterial, drawForm } from '../../../parts/form';
+import { drawAt, drawCopies, flipHorizontally } from '../../../parts/placement';
+import { scatterAlongCurve } from '../../../parts/scattering';
+import { drawLines } from '../../../parts/taperedLines';
 import { drawHorn } from '../parts/creatures';
 import { drawExplorer, TIMBER } from '../parts/miniatures';
-import { drawCopies, scatterAlong } from '../parts/placement';
 import { drawBillow, FOAM, WATER } from '../parts/terrain';
 
 const SKIN = { ...createMaterial('#FFC4CE', '#A8FFF4'), shadow: '#D478AC' };
@@ -96,7 +90,7 @@ function drawHead(): Drawing {
           drawGlow(10, -120, 170, 80, '#FF7FB0'),
           drawGlow(134, 14, 50, 34, '#FF4F86'),
           drawGlow(-160, 14, 36, 30, '#FF4F86'),
-          scatterAlong(
+          scatterAlongCurve(
             'M-60 -90Q30 -124 120 -76',
             9,
             1,
@@ -154,7 +148,7 @@ function drawBody(): Drawing {
           4,
           SKIN.shadow,
         ),
-        scatterAlong(
+        scatterAlongCurve(
           'M130 140Q180 200 176 280',
           7,
           1,

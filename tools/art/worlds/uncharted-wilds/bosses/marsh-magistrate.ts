@@ -11,19 +11,13 @@ import {
   type Drawing,
 } from '@tokkun/art';
 
-import { drawFlare } from '../../../parts/effects';
-import {
-  BONE,
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawLines,
-  type Material,
-} from '../../../parts/form';
-import { sampleCurve } from '../../../parts/geometry';
+import { sampleCurve } from '../../../parts/curves';
+import { BONE, createMaterial, drawForm, type Material } from '../../../parts/form';
+import { drawFlare } from '../../../parts/glows';
+import { drawAt, drawCopies } from '../../../parts/placement';
+import { drawLines } from '../../../parts/taperedLines';
 import { drawBeastEye, drawHorn, drawLocks, drawScales, ROUND_PUPIL } from '../parts/creatures';
 import { drawExplorer, TIMBER } from '../parts/miniatures';
-import { drawCopies } from '../parts/placement';
 import { drawGrass, drawGround, TURF } from '../parts/terrain';
 
 const RIM = '#FFE9A0';

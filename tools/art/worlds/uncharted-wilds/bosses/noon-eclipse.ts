@@ -17,11 +17,15 @@ import {
 import range from 'lodash/range';
 
 import { drawMouth, drawTeeth } from '../../../parts/anatomy';
-import { drawFlare, drawLightning, drawSparks } from '../../../parts/effects';
-import { createMaterial, drawAt, drawForm, drawLines } from '../../../parts/form';
+import { createMaterial, drawForm } from '../../../parts/form';
+import { drawFlare } from '../../../parts/glows';
+import { drawLightning } from '../../../parts/lightning';
+import { drawAt, drawCopies } from '../../../parts/placement';
+import { scatterAlongCurve } from '../../../parts/scattering';
+import { drawSparks } from '../../../parts/sparks';
+import { drawLines } from '../../../parts/taperedLines';
 import { drawBeastEye, drawHorn } from '../parts/creatures';
 import { drawCottage } from '../parts/miniatures';
-import { drawCopies, scatterAlong } from '../parts/placement';
 import { drawBillow, drawGround, drawPeak, drawPine, TURF } from '../parts/terrain';
 
 const RIM = '#FFE2A0';
@@ -130,8 +134,8 @@ function drawLand(): Drawing {
   return [
     drawCopies('-190 338 0 0.24, -140 332 0 0.32, 190 334 0 0.24', drawPeak(STORM)),
     applyTransform('translate(0 196) scale(0.96 0.49)', drawGround(TURF)),
-    scatterAlong('M-70 352L70 358', 7, 0.3, drawCottage()),
-    scatterAlong('M-290 356L-120 366', 10, 0.24, drawPine('#2C7C58')),
+    scatterAlongCurve('M-70 352L70 358', 7, 0.3, drawCottage()),
+    scatterAlongCurve('M-290 356L-120 366', 10, 0.24, drawPine('#2C7C58')),
   ];
 }
 

@@ -1,19 +1,13 @@
 import { addContour, applyTransform, fillPath, strokePath, type Drawing } from '@tokkun/art';
 
 import { drawMouth, drawTeeth } from '../../../parts/anatomy';
-import { drawShards } from '../../../parts/effects';
-import {
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawLines,
-  flipHorizontally,
-  STEEL,
-} from '../../../parts/form';
-import { createLobes, createTufts } from '../../lantern-road/parts/geometry';
+import { createMaterial, drawForm, STEEL } from '../../../parts/form';
+import { createLobes, createTufts } from '../../../parts/outlines';
+import { drawShards } from '../../../parts/particles';
+import { drawAt, drawCopies, flipHorizontally } from '../../../parts/placement';
+import { drawLines } from '../../../parts/taperedLines';
 import { drawBeastEye, drawHoof, drawHorn, drawLocks, ROUND_PUPIL } from '../parts/creatures';
 import { CANVAS, drawExplorer, drawTent } from '../parts/miniatures';
-import { drawCopies } from '../parts/placement';
 import { drawGround, TURF, WATER } from '../parts/terrain';
 
 const RIM = '#FFC878';

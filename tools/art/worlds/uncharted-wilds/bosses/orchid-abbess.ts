@@ -17,17 +17,17 @@ import {
   BONE,
   BRASS,
   createMaterial,
-  drawAt,
   drawForm,
   drawForms,
-  drawLines,
   type Material,
 } from '../../../parts/form';
-import { listSpikes } from '../../../parts/geometry';
+import { listSpikes } from '../../../parts/outlines';
+import { drawAt, drawCopies } from '../../../parts/placement';
+import { drawLines } from '../../../parts/taperedLines';
 import { drawHorn, drawScales } from '../parts/creatures';
 import { CANVAS, drawExplorer } from '../parts/miniatures';
-import { addFarSide, createTurnedPath, drawCopies } from '../parts/placement';
 import { drawFlower, drawGrass, drawGround, TURF } from '../parts/terrain';
+import { addFarSide, createTurnedPath } from '../parts/turnedHeads';
 
 const RIM = '#B8FFD8';
 const IVORY = { ...createMaterial('#FFF2F2', RIM), shadow: '#C48CC4' };

@@ -8,13 +8,18 @@ import {
   type Drawing,
 } from '@tokkun/art';
 
-import { drawFlare, drawLightning, drawShards } from '../../../parts/effects';
-import { createMaterial, drawAt, drawForm, drawLines, flipHorizontally } from '../../../parts/form';
-import { createTufts } from '../../lantern-road/parts/geometry';
+import { createMaterial, drawForm } from '../../../parts/form';
+import { drawFlare } from '../../../parts/glows';
+import { drawLightning } from '../../../parts/lightning';
+import { createTufts } from '../../../parts/outlines';
+import { drawShards } from '../../../parts/particles';
+import { drawAt, drawCopies, flipHorizontally } from '../../../parts/placement';
+import { scatterAlongCurve } from '../../../parts/scattering';
+import { drawLines } from '../../../parts/taperedLines';
 import { BAR_PUPIL, drawBeastEye, drawHoof, drawHorn, drawLocks } from '../parts/creatures';
 import { drawCottage } from '../parts/miniatures';
-import { addFarSide, createTurnedPath, drawCopies, scatterAlong } from '../parts/placement';
 import { drawBillow, drawGround, drawPeak, drawPine, FOAM } from '../parts/terrain';
+import { addFarSide, createTurnedPath } from '../parts/turnedHeads';
 
 const RIM = '#8CE4FF';
 const WOOL = { ...createMaterial('#F2EADC', RIM), shadow: '#9C90BC' };
@@ -105,7 +110,7 @@ function drawFoothills(): Drawing {
       36,
       createMaterial('#D8CCD8'),
     ),
-    scatterAlong('M-220 368L-110 368', 6, 0.4, drawPine('#4CB080')),
+    scatterAlongCurve('M-220 368L-110 368', 6, 0.4, drawPine('#4CB080')),
     drawCopies('-30 376 0 0.46, 4 380 0 0.4, 150 366 0 0.4', drawCottage()),
   ];
 }

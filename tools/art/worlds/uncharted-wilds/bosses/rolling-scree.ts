@@ -14,14 +14,16 @@ import {
 import times from 'lodash/times';
 
 import { drawMouth } from '../../../parts/anatomy';
-import { drawShards, drawSparks } from '../../../parts/effects';
-import { createMaterial, drawAt, drawForm, drawLines, flipHorizontally } from '../../../parts/form';
-import { parseSpine } from '../../../parts/geometry';
+import { createMaterial, drawForm } from '../../../parts/form';
+import { createLobes } from '../../../parts/outlines';
+import { parseSpine } from '../../../parts/parsing';
+import { drawShards } from '../../../parts/particles';
+import { drawAt, drawCopies, flipHorizontally } from '../../../parts/placement';
+import { drawSparks } from '../../../parts/sparks';
+import { drawLines } from '../../../parts/taperedLines';
 import { createRandom } from '../../../random';
-import { createLobes } from '../../lantern-road/parts/geometry';
 import { drawClaw, drawHorn } from '../parts/creatures';
 import { drawExplorer } from '../parts/miniatures';
-import { drawCopies } from '../parts/placement';
 import { drawBillow, drawPine } from '../parts/terrain';
 
 const RIM = '#FFC27A';

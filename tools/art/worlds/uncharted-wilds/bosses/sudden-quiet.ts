@@ -13,22 +13,16 @@ import {
 import range from 'lodash/range';
 
 import { drawEye, drawMouth, drawTeeth } from '../../../parts/anatomy';
-import { drawFlare } from '../../../parts/effects';
-import {
-  BONE,
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawForms,
-  drawLines,
-  type Material,
-} from '../../../parts/form';
-import { listSpikes } from '../../../parts/geometry';
-import { createTufts } from '../../lantern-road/parts/geometry';
+import { BONE, createMaterial, drawForm, drawForms, type Material } from '../../../parts/form';
+import { drawFlare } from '../../../parts/glows';
+import { createTufts, listSpikes } from '../../../parts/outlines';
+import { drawAt, drawCopies } from '../../../parts/placement';
+import { scatterAlongCurve } from '../../../parts/scattering';
+import { drawLines } from '../../../parts/taperedLines';
 import { drawClaw, drawLocks } from '../parts/creatures';
 import { CANVAS } from '../parts/miniatures';
-import { addFarSide, createTurnedPath, drawCopies, scatterAlong } from '../parts/placement';
 import { drawGround, drawPine } from '../parts/terrain';
+import { addFarSide, createTurnedPath } from '../parts/turnedHeads';
 
 const RIM = '#8CFFEA';
 const FUR = createMaterial('#665CB8', RIM);
@@ -196,7 +190,7 @@ function drawValley(): Drawing {
   ];
   return [
     drawGround(createMaterial('#2C7484', RIM)),
-    scatterAlong('M-320 300Q0 250 320 290', 26, 0.42, drawPine('#3C9498')),
+    scatterAlongCurve('M-320 300Q0 250 320 290', 26, 0.42, drawPine('#3C9498')),
     drawCopies('-220 346 0 0.9, 60 364 0 0.8, 290 336 0 0.6', hidingBeast),
     drawAt(
       -80,

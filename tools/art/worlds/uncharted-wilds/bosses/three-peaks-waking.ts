@@ -16,12 +16,15 @@ import {
 import range from 'lodash/range';
 
 import { drawMouth, drawTeeth } from '../../../parts/anatomy';
-import { drawMist, drawNeon } from '../../../parts/effects';
-import { createMaterial, drawAt, drawForm, drawLines } from '../../../parts/form';
+import { createMaterial, drawForm } from '../../../parts/form';
+import { drawNeon } from '../../../parts/glows';
+import { drawMist } from '../../../parts/haze';
+import { drawAt, drawCopies } from '../../../parts/placement';
+import { scatterAlongCurve } from '../../../parts/scattering';
+import { drawLines } from '../../../parts/taperedLines';
 import { createRandom } from '../../../random';
 import { drawBeastEye, drawScales } from '../parts/creatures';
 import { drawBirds, drawCottage, drawShip } from '../parts/miniatures';
-import { drawCopies, scatterAlong } from '../parts/placement';
 import { drawGround, drawPeak, drawPine, drawWaterfall, FOAM, TURF } from '../parts/terrain';
 
 const RIM = '#FFD890';
@@ -130,9 +133,9 @@ function drawHead(): Drawing {
     applyTransform('translate(-146 -66) scale(-0.4 0.85)', drawBeastEye('#FFA820')),
     drawSummitHorn(22, -104, -8, 170, 270),
     drawSummitHorn(-186, -8, -30, 104, 160),
-    scatterAlong('M-54 -84Q20 -84 100 -110', 16, 0.36, drawPine('#4CB868')),
-    scatterAlong('M-170 -76L-70 -116', 9, 0.3, drawPine('#4CB868')),
-    scatterAlong('M-222 20L-140 -24', 9, 0.28, drawPine('#4CB868')),
+    scatterAlongCurve('M-54 -84Q20 -84 100 -110', 16, 0.36, drawPine('#4CB868')),
+    scatterAlongCurve('M-170 -76L-70 -116', 9, 0.3, drawPine('#4CB868')),
+    scatterAlongCurve('M-222 20L-140 -24', 9, 0.28, drawPine('#4CB868')),
     drawCopies('-170 198 0 0.9, 150 74 0 0.8', drawWaterfall()),
   ];
 }
@@ -173,9 +176,9 @@ function drawBlanket(): Drawing {
           'M240 100Q210 240 130 350L190 350Q240 240 240 100ZM330 90Q350 220 310 340H390V100ZM-200 220Q-40 280 160 160L100 160ZM20 250Q-10 300 -70 340L-10 350Z',
       },
     ),
-    scatterAlong('M210 104Q270 30 336 84', 14, 0.36, drawPine('#38A060')),
-    scatterAlong('M-60 290L50 280', 6, 0.36, drawCottage()),
-    scatterAlong('M280 220L340 200', 4, 0.34, drawCottage()),
+    scatterAlongCurve('M210 104Q270 30 336 84', 14, 0.36, drawPine('#38A060')),
+    scatterAlongCurve('M-60 290L50 280', 6, 0.36, drawCottage()),
+    scatterAlongCurve('M280 220L340 200', 4, 0.34, drawCottage()),
     drawCopies('246 312 0 0.5, 78 326 0 0.45', drawWaterfall()),
   ];
 }
@@ -195,7 +198,7 @@ function drawForefoot(): Drawing {
         lines: 'M-286 244L-294 290M-240 240L-236 290M-200 246L-184 290',
       },
     ),
-    scatterAlong('M-336 120Q-316 76 -270 78', 7, 0.32, drawPine('#4CB868')),
+    scatterAlongCurve('M-336 120Q-316 76 -270 78', 7, 0.32, drawPine('#4CB868')),
     drawCopies(
       '-318 282 10 1, -264 288 2 1.15, -210 288 -6 1.1, -162 282 -14 0.9',
       drawForm('M-22 0Q0 -28 22 0Q22 30 0 48Q-22 30 -22 0Z', createMaterial('#D8AC68', RIM), 9),

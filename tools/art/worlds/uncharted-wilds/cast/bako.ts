@@ -16,10 +16,10 @@ import {
 } from '@tokkun/art';
 import type { Expression } from '@tokkun/contract';
 
-import { CUPPED_HAND, RESTING_HAND } from '../../../parts/acting';
+import { CUPPED_HAND, RESTING_HAND } from '../../../parts/castHands';
+import { sampleCurve } from '../../../parts/curves';
 import { drawFigure, poseArm, type Figure, type FigurePoses } from '../../../parts/figure';
 import { placeParts, SHOCK_LINES, type FigurePart } from '../../../parts/figureParts';
-import { sampleCurve } from '../../../parts/geometry';
 import { FRYING_PAN, PIE } from '../parts/castProps';
 
 const TEAL = '#22A0A0';

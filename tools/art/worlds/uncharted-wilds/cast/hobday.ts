@@ -15,8 +15,8 @@ import {
 } from '@tokkun/art';
 import type { Expression } from '@tokkun/contract';
 
+import { VICTORY_HAND } from '../../../parts/castHands';
 import { drawFigure, poseArm, type Figure, type FigurePoses } from '../../../parts/figure';
-import { VICTORY_HAND } from '../../../parts/figureHands';
 import { placeParts, type FigurePart } from '../../../parts/figureParts';
 import { HARPOON } from '../parts/castProps';
 

@@ -11,8 +11,8 @@ import {
 } from '@tokkun/art';
 import type { Expression } from '@tokkun/contract';
 
+import { PINCHING_HAND } from '../../../parts/castHands';
 import { drawFigure, poseArm, type Figure, type FigurePoses } from '../../../parts/figure';
-import { PINCHING_HAND } from '../../../parts/figureHands';
 import { placeParts, type FigurePart } from '../../../parts/figureParts';
 import { CARROT, NOTEBOOK } from '../parts/castProps';
 

@@ -18,9 +18,12 @@ import {
 import range from 'lodash/range';
 import times from 'lodash/times';
 
-import { type Area } from '../../../parts/effects';
-import { BONE, drawAt, drawForm, drawLines, type Material } from '../../../parts/form';
-import { parseSpine, sampleCurve } from '../../../parts/geometry';
+import { sampleCurve } from '../../../parts/curves';
+import { BONE, drawForm, type Material } from '../../../parts/form';
+import type { Area } from '../../../parts/geometry';
+import { parseSpine } from '../../../parts/parsing';
+import { drawAt } from '../../../parts/placement';
+import { drawLines } from '../../../parts/taperedLines';
 import { createRandom } from '../../../random';
 
 export const SLIT_PUPIL = 'M3 -20Q13 2 3 22Q-7 2 3 -20Z';

@@ -1,7 +1,6 @@
 import {
   applyBlur,
   clipToPath,
-  createLinearGradient,
   drawStrokes,
   fillPath,
   mixColors,
@@ -12,10 +11,12 @@ import {
 import range from 'lodash/range';
 import times from 'lodash/times';
 
-import { drawLines } from '../../../parts/form';
+import { fillGradient } from '../../../parts/gradients';
+import { createLobes } from '../../../parts/outlines';
+import { drawCopies } from '../../../parts/placement';
+import { scatterAlongCurve, scatterInEllipse } from '../../../parts/scattering';
+import { drawLines } from '../../../parts/taperedLines';
 import { createRandom } from '../../../random';
-import { createLobes } from '../../lantern-road/parts/geometry';
-import { drawCopies, scatterAlong, scatterWithin } from './placement';
 import { drawTree } from './terrain';
 
 /** A wolf's print, about 300 wide, with the toes pointing up. */
@@ -26,16 +27,6 @@ export const PAW_PRINT = [
   'M-146 -96C-96 -70 -66 10 -106 28C-156 30 -166 -40 -146 -96Z',
   'M146 -96C166 -40 156 30 106 28C66 10 96 -70 146 -96Z',
 ].join('');
-
-export function fillGraded(path: string, topColor: string, bottomColor: string): Drawing {
-  return fillPath(
-    path,
-    createLinearGradient([
-      [0, topColor],
-      [1, bottomColor],
-    ]),
-  );
-}
 
 /** Streaks of light and shade that grow from `horizonY` towards the viewer. */
 export function drawGroundStreaks(
@@ -75,7 +66,7 @@ export function drawFoliage(
       mixColors(darkColor, lightColor, index ** 1.4 / 2.7),
     ),
   );
-  return scatterAlong(curve, count, scale, clump);
+  return scatterAlongCurve(curve, count, scale, clump);
 }
 
 /** A wooded dome, 400 wide and 220 high. `pattern` is painted on the turf, under the trees. */
@@ -88,7 +79,7 @@ export function drawRoundHill(hazeColor: string, hazeRatio: number, pattern?: Dr
     fillPath('M-24 4L-14 -8L10 -10L0 -2Z', applyHaze('#E8DCC0')),
   ];
   return [
-    fillGraded(dome, applyHaze('#C0DC68'), applyHaze('#4C945C')),
+    fillGradient(dome, applyHaze('#C0DC68'), applyHaze('#4C945C')),
     clipToPath(dome, [
       pattern,
       drawLines(
@@ -107,9 +98,9 @@ export function drawRoundHill(hazeColor: string, hazeRatio: number, pattern?: Dr
         ),
       ),
     ]),
-    scatterWithin([30, -176, 130, -100], 20, 0.26, tree),
-    scatterWithin([-200, -76, -50, 12], 44, 0.3, tree),
-    scatterWithin([60, -70, 210, 14], 36, 0.3, drawTree(applyHaze('#34785C'))),
+    scatterInEllipse([30, -176, 130, -100], 20, 0.26, tree),
+    scatterInEllipse([-200, -76, -50, 12], 44, 0.3, tree),
+    scatterInEllipse([60, -70, 210, 14], 36, 0.3, drawTree(applyHaze('#34785C'))),
   ];
 }
 
@@ -142,7 +133,7 @@ export function drawCliff(
     );
   });
   return [
-    fillGraded(outline, topColor, bottomColor),
+    fillGradient(outline, topColor, bottomColor),
     clipToPath(outline, [
       drawStrokes(strata, '#38204C', 0.16),
       facets,
@@ -150,13 +141,4 @@ export function drawCliff(
       strokePath(outline, rimColor, 8, 0.7),
     ]),
   ];
-}
-
-export function drawFog(
-  curves: string,
-  thickness: number,
-  color: string,
-  opacity: number,
-): Drawing {
-  return applyBlur(thickness / 7, drawLines(curves, thickness, color, opacity));
 }

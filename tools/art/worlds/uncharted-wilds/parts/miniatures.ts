@@ -9,8 +9,9 @@ import {
   type Drawing,
 } from '@tokkun/art';
 
-import { createMaterial, drawForm, drawLines, STEEL } from '../../../parts/form';
-import { scatterAlong } from './placement';
+import { createMaterial, drawForm, STEEL } from '../../../parts/form';
+import { scatterAlongCurve } from '../../../parts/scattering';
+import { drawLines } from '../../../parts/taperedLines';
 
 export const TIMBER = createMaterial('#C07F45', '#FFD9A0');
 export const CANVAS = createMaterial('#F6E3B4');
@@ -72,7 +73,7 @@ export function drawHarpoon(): Drawing {
 }
 
 export function drawBirds(curve: string, count: number, scale: number, color: string): Drawing {
-  return scatterAlong(
+  return scatterAlongCurve(
     curve,
     count,
     scale,

@@ -12,9 +12,11 @@ import {
 } from '@tokkun/art';
 import times from 'lodash/times';
 
-import { createMaterial, drawAt, drawForm, drawLines, type Material } from '../../../parts/form';
-import { createLobes } from '../../lantern-road/parts/geometry';
-import { scatterAlong } from './placement';
+import { createMaterial, drawForm, type Material } from '../../../parts/form';
+import { createLobes } from '../../../parts/outlines';
+import { drawAt } from '../../../parts/placement';
+import { scatterAlongCurve } from '../../../parts/scattering';
+import { drawLines } from '../../../parts/taperedLines';
 
 export const TURF = createMaterial('#62B850', '#E2FF9A');
 export const WATER = createMaterial('#35BEDC', '#D5FFFA');
@@ -99,7 +101,7 @@ export function drawWaterfall(): Drawing {
 export function drawGrass(curve: string, count: number, height: number, color: string): Drawing {
   const blades =
     'M-8 0Q-12 -30 -34 -52Q-8 -38 -2 -14Q-6 -60 8 -100Q2 -54 6 -18Q16 -50 40 -64Q16 -38 10 0Z';
-  return scatterAlong(curve, count, height / 100, fillPath(blades, color));
+  return scatterAlongCurve(curve, count, height / 100, fillPath(blades, color));
 }
 
 export function drawFlower(color: string): Drawing {

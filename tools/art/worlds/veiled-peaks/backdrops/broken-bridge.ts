@@ -15,11 +15,16 @@ import {
 import range from 'lodash/range';
 import times from 'lodash/times';
 
-import { drawAt, drawLines } from '../../../parts/form';
-import { createLimb, parseSpine, sampleCurve } from '../../../parts/geometry';
-import { drawBand, drawCloud, drawRays, drawVignette } from '../../../parts/scenery';
+import { drawRays } from '../../../parts/beams';
+import { sampleCurve } from '../../../parts/curves';
+import { drawBand } from '../../../parts/gradients';
+import { drawVignette } from '../../../parts/haze';
+import { parseSpine } from '../../../parts/parsing';
+import { drawAt, drawCopies } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
+import { drawCloud } from '../../../parts/weather';
 import { createRandom } from '../../../random';
-import { drawCopies } from '../parts/props';
 import { drawCliff, drawFoliage, drawGrass, drawPeak, type TerrainColors } from '../parts/terrain';
 
 const SUNLIGHT = '#FFD890';

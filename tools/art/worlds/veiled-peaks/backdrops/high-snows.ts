@@ -15,12 +15,16 @@ import {
 import range from 'lodash/range';
 import times from 'lodash/times';
 
-import { drawFlare, drawSparks } from '../../../parts/effects';
-import { drawAt, drawLines } from '../../../parts/form';
-import { createLimb, sampleCurve } from '../../../parts/geometry';
-import { drawBand, drawCloud, drawRays } from '../../../parts/scenery';
+import { drawRays } from '../../../parts/beams';
+import { sampleCurve } from '../../../parts/curves';
+import { drawFlare } from '../../../parts/glows';
+import { drawBand } from '../../../parts/gradients';
+import { drawAt, drawCopies } from '../../../parts/placement';
+import { drawSparks } from '../../../parts/sparks';
+import { createLimb } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
+import { drawCloud } from '../../../parts/weather';
 import { createRandom } from '../../../random';
-import { drawCopies } from '../parts/props';
 import { createRoughShape, drawPeak } from '../parts/terrain';
 
 const SNOW_SHADOW = '#8CA8E8';

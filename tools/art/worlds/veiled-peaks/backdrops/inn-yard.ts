@@ -20,12 +20,16 @@ import {
 import range from 'lodash/range';
 import times from 'lodash/times';
 
-import { drawAt, drawLines } from '../../../parts/form';
-import { sampleCurve } from '../../../parts/geometry';
-import { drawBand, drawCloud, drawRays, drawVignette } from '../../../parts/scenery';
+import { drawRays } from '../../../parts/beams';
+import { sampleCurve } from '../../../parts/curves';
+import { drawBand } from '../../../parts/gradients';
+import { drawVignette } from '../../../parts/haze';
+import { drawAt, drawCopies } from '../../../parts/placement';
+import { drawLines } from '../../../parts/taperedLines';
+import { drawCloud } from '../../../parts/weather';
 import { createRandom } from '../../../random';
 import { drawPine } from '../parts/landscape';
-import { drawCopies, drawHandwriting } from '../parts/props';
+import { drawHandwriting } from '../parts/props';
 import { drawFoliage, drawGrass, drawPeak } from '../parts/terrain';
 
 const SUNLIGHT = '#FFC878';

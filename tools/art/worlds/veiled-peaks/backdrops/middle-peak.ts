@@ -9,12 +9,14 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawSparks } from '../../../parts/effects';
-import { drawAt } from '../../../parts/form';
+import { drawRays } from '../../../parts/beams';
+import { drawBand } from '../../../parts/gradients';
+import { drawHaze, drawVignette } from '../../../parts/haze';
 import { createCamera } from '../../../parts/perspective';
-import { drawBand, drawCloud, drawHaze, drawRays, drawVignette } from '../../../parts/scenery';
+import { drawAt, drawCopies } from '../../../parts/placement';
+import { drawSparks } from '../../../parts/sparks';
+import { drawCloud } from '../../../parts/weather';
 import { drawKeep, drawPine, drawStorey } from '../parts/landscape';
-import { drawCopies } from '../parts/props';
 import { createRoughShape, drawCliff, drawPeak } from '../parts/terrain';
 
 const MOONLIGHT = '#B8E4FF';

@@ -15,10 +15,14 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawAt, drawLines } from '../../../parts/form';
-import { createLimb, parseSpine, sampleCurve } from '../../../parts/geometry';
-import { drawBand, drawHaze, drawRain, drawReflection, drawVignette } from '../../../parts/scenery';
-import { drawCopies } from '../parts/props';
+import { sampleCurve } from '../../../parts/curves';
+import { drawBand } from '../../../parts/gradients';
+import { drawHaze, drawVignette } from '../../../parts/haze';
+import { parseSpine } from '../../../parts/parsing';
+import { drawAt, drawCopies } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
+import { drawRain, drawReflection } from '../../../parts/weather';
 import { drawFoliage, drawPeak } from '../parts/terrain';
 
 const MIST = '#78C4C4';

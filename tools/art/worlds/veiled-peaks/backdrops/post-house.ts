@@ -17,13 +17,16 @@ import {
 import range from 'lodash/range';
 import times from 'lodash/times';
 
-import { drawSparks } from '../../../parts/effects';
-import { drawAt } from '../../../parts/form';
-import { sampleCurve } from '../../../parts/geometry';
+import { drawRays } from '../../../parts/beams';
+import { sampleCurve } from '../../../parts/curves';
+import { drawBand } from '../../../parts/gradients';
+import { drawVignette } from '../../../parts/haze';
 import { createCamera } from '../../../parts/perspective';
-import { drawBand, drawRays, drawReflection, drawVignette } from '../../../parts/scenery';
+import { drawAt, drawCopies } from '../../../parts/placement';
+import { drawSparks } from '../../../parts/sparks';
+import { drawReflection } from '../../../parts/weather';
 import { createRandom } from '../../../random';
-import { drawCopies, drawHandwriting } from '../parts/props';
+import { drawHandwriting } from '../parts/props';
 import { drawPeak } from '../parts/terrain';
 
 const CAMERA = createCamera(400, 680);

@@ -1,21 +1,15 @@
 import { addContour, createStar, drawGlow, fillPath, strokePath, type Drawing } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawFlare, drawSparks } from '../../../parts/effects';
-import { createMaterial, drawAt, drawForm, drawLines } from '../../../parts/form';
-import { createLimb } from '../../../parts/geometry';
-import { createSkin, drawEyePair, drawLocks } from '../parts/face';
+import { createMaterial, drawForm, drawLimbs } from '../../../parts/form';
+import { drawFlare } from '../../../parts/glows';
+import { drawAt, drawCopies } from '../../../parts/placement';
+import { drawSparks } from '../../../parts/sparks';
+import { createLimb } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
+import { createSkin, drawEyePair } from '../parts/face';
 import { drawHand, drawSandalledFoot, drawWrappedLimb } from '../parts/limbs';
-import {
-  CRIMSON,
-  drawCloudCurl,
-  drawCopies,
-  drawTextile,
-  MOTIFS,
-  PAPER,
-  STRAW,
-  TIMBER,
-} from '../parts/props';
+import { CRIMSON, drawCloudCurl, drawTextile, MOTIFS, PAPER, STRAW, TIMBER } from '../parts/props';
 
 const RIM = '#9CE4FF';
 const SUIT = createMaterial('#5468C8', RIM);
@@ -34,7 +28,7 @@ function drawTwig(): Drawing {
 
 function drawHead(): Drawing {
   return [
-    drawLocks(['50 -56 14, 72 -96 24, 104 -122 0', '56 -50 14, 92 -76 22, 130 -90 0'], SUIT),
+    drawLimbs(['50 -56 14, 72 -96 24, 104 -122 0', '56 -50 14, 92 -76 22, 130 -90 0'], SUIT),
     drawForm('M-68-30Q-62-86 0-88Q62-86 74-24Q78 30 42 60Q4 82-22 78Q-70 48-68-30Z', SUIT, 15, {
       lines: 'M-14 26Q-22 44-20 68M-8 34Q24 46 56 32M0 54Q20 58 40 50',
       glints: 'M-50-62Q-34-80-8-80',
@@ -44,7 +38,7 @@ function drawHead(): Drawing {
     }),
     drawAt(0, -3, 0, 1, drawEyePair({ iris: '#FFB020', openness: 1.15 })),
     fillPath(createStar(22, -3, 9, 2.6) + createStar(-37, -2, 7, 2), '#FFFFFF'),
-    drawLocks(
+    drawLimbs(
       [
         '-4 -46 20, -12 -30 14, -10 -12 0',
         '52 -44 16, 58 -24 13, 54 0 0',
@@ -101,7 +95,7 @@ function drawTorso(): Drawing {
       ],
     }),
     drawForm('M-46 74Q20 100 94 88L84 118Q10 128-50 102Z', CRIMSON, 8),
-    drawLocks(['36 112 18, 54 146 26, 46 190 0', '32 112 18, 16 144 22, -8 166 0'], CRIMSON),
+    drawLimbs(['36 112 18, 54 146 26, 46 190 0', '32 112 18, 16 144 22, -8 166 0'], CRIMSON),
     drawForm('M-16-76Q50-40 140-60Q156-30 126-8Q50 20-18-36Z', CRIMSON, 14, {
       lines: 'M0-44Q60-6 130-34',
     }),
@@ -141,7 +135,7 @@ export default function drawApprenticeNobody(): Drawing {
         '200 296 -14 0.9, 110 322 -4 1.15, -260 256 4 1.15, -160 316 0 1.3',
         drawCloudCurl(SMOKE),
       ),
-      drawLocks(['110 -30 36, 180 64 44, 270 74 20, 330 36 46, 384 60 0'], CRIMSON, 12),
+      drawLimbs(['110 -30 36, 180 64 44, 270 74 20, 330 36 46, 384 60 0'], CRIMSON, 12),
       drawLegs(),
       drawTorso(),
       drawAt(62, -160, 15, 1.55, drawHead()),

@@ -14,20 +14,16 @@ import {
 import range from 'lodash/range';
 
 import { drawMouth, drawTeeth } from '../../../parts/anatomy';
-import { drawNeon, drawSparks } from '../../../parts/effects';
-import {
-  BRASS,
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawForms,
-  drawLines,
-  STEEL,
-} from '../../../parts/form';
-import { createLimb, parsePoints } from '../../../parts/geometry';
+import { BRASS, createMaterial, drawForm, drawForms, STEEL } from '../../../parts/form';
+import { drawNeon } from '../../../parts/glows';
+import { parsePoints } from '../../../parts/parsing';
+import { drawAt, drawCopies } from '../../../parts/placement';
+import { drawSparks } from '../../../parts/sparks';
+import { createLimb } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
 import { drawFace } from '../parts/face';
 import { drawClaw, drawHand, drawSandalledFoot, drawWrappedLimb } from '../parts/limbs';
-import { CRIMSON, drawCloudCurl, drawCopies, TIMBER } from '../parts/props';
+import { CRIMSON, drawCloudCurl, TIMBER } from '../parts/props';
 
 const RIM = '#A0FFE8';
 const JACKET = createMaterial('#2C7C9C', RIM);

@@ -13,19 +13,15 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import {
-  BONE,
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawLines,
-  flipHorizontally,
-} from '../../../parts/form';
-import { createLimb, sampleCurve } from '../../../parts/geometry';
-import { createSkin, drawFace, drawLocks, drawSharpEye } from '../parts/face';
+import { sampleCurve } from '../../../parts/curves';
+import { BONE, createMaterial, drawForm, drawLimbs } from '../../../parts/form';
+import { drawAt, drawCopies, flipHorizontally } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
+import { createSkin, drawFace, drawSharpEye } from '../parts/face';
 import { drawPine, drawTraveller } from '../parts/landscape';
 import { drawHand, drawSandalledFoot } from '../parts/limbs';
-import { CRIMSON, drawCopies, drawHandwriting, PAPER, STRAW, TIMBER } from '../parts/props';
+import { CRIMSON, drawHandwriting, PAPER, STRAW, TIMBER } from '../parts/props';
 
 const RIM = '#FFE6A0';
 const ROBE = createMaterial('#6C4C9C', '#E0A8FF');
@@ -141,7 +137,7 @@ function drawHead(): Drawing {
     drawLines('M-54 6Q-38-12-22 6', 6.5),
     outlinePath('M-40 44Q-6 60 42 32Q22 66-10 66Q-30 62-40 44Z', '#FFFFFF', INK, 3),
     drawLines('M34 24Q46 28 46 40M8 20Q24 24 42 14', 2.2),
-    drawLocks(
+    drawLimbs(
       [
         '4 -20 8, 34 -26 15, 60 -6 12, 72 34 0',
         '-26 -18 8, -48 -22 13, -68 -4 10, -78 30 0',

@@ -9,20 +9,16 @@ import {
   type Drawing,
 } from '@tokkun/art';
 
-import { drawFlare } from '../../../parts/effects';
-import {
-  BRASS,
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawForms,
-  drawLines,
-  flipHorizontally,
-} from '../../../parts/form';
-import { createLimb, listSpikes, sampleCurve } from '../../../parts/geometry';
-import { drawLocks, drawSharpEye } from '../parts/face';
+import { sampleCurve } from '../../../parts/curves';
+import { BRASS, createMaterial, drawForm, drawForms, drawLimbs } from '../../../parts/form';
+import { drawFlare } from '../../../parts/glows';
+import { listSpikes } from '../../../parts/outlines';
+import { drawAt, drawCopies, flipHorizontally } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
+import { drawSharpEye } from '../parts/face';
 import { drawWrappedLimb } from '../parts/limbs';
-import { CRIMSON, drawCopies, drawFeathers, drawTextile, MOTIFS, TIMBER } from '../parts/props';
+import { CRIMSON, drawFeathers, drawTextile, MOTIFS, TIMBER } from '../parts/props';
 
 const RIM = '#D8FFFF';
 const DOWN = createMaterial('#F4F8FF', '#9CE8FF');
@@ -80,7 +76,7 @@ function drawLegs(): Drawing {
   return [
     drawWrappedLimb('40 130 26, 44 216 14, 44 232 24, 40 250 13, 30 328 13', SHANK),
 
-    drawLocks(
+    drawLimbs(
       [
         '-76 226 14, -104 256 11, -104 296 0',
         '-76 226 14, -72 266 11, -54 300 0',
@@ -110,7 +106,7 @@ function drawKimono(): Drawing {
           'M6 70Q-30 100-40 144L-66 140Q-40 96 6 70ZM56 66Q96 110 100 150L80 180Q80 120 56 66Z',
       },
     ),
-    drawLocks(['84 34 18, 140 70 30, 200 66 12, 260 110 26, 320 104 0'], CRIMSON),
+    drawLimbs(['84 34 18, 140 70 30, 200 66 12, 260 110 26, 320 104 0'], CRIMSON),
     drawForm('M-28 12Q30 22 92 8L92 54Q30 70-22 56Z', CRIMSON, 10, {
       pattern: strokePath('M-26 34Q30 46 92 30', BRASS.base, 6),
     }),
@@ -119,7 +115,7 @@ function drawKimono(): Drawing {
 
 function drawHead(): Drawing {
   return [
-    drawLocks(
+    drawLimbs(
       ['30 -20 14, 110 -10 14, 170 -34 9, 220 -20 0', '30 -10 12, 100 16 12, 160 10 7, 196 34 0'],
       QUILL,
       4,
@@ -144,7 +140,7 @@ function drawHead(): Drawing {
       glints: 'M-74 0L-170 56',
     }),
     drawAt(-12, -4, -12, 1.1, drawSharpEye({ iris: '#FFC820', sclera: '#FFF8C0', openness: 0.8 })),
-    drawLocks(['-44 -8 4, -10 -28 11, 30 -38 9, 56 -30 0'], DOWN, 3),
+    drawLimbs(['-44 -8 4, -10 -28 11, 30 -38 9, 56 -30 0'], DOWN, 3),
   ];
 }
 

@@ -8,27 +8,14 @@ import {
   type Drawing,
 } from '@tokkun/art';
 
-import { drawLightning } from '../../../parts/effects';
-import {
-  BRASS,
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawLines,
-  flipHorizontally,
-} from '../../../parts/form';
-import { createLimb } from '../../../parts/geometry';
-import { createSkin, drawEyePair, drawFace, drawLocks } from '../parts/face';
+import { BRASS, createMaterial, drawForm, drawLimbs } from '../../../parts/form';
+import { drawLightning } from '../../../parts/lightning';
+import { drawAt, drawCopies, flipHorizontally } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
+import { createSkin, drawEyePair, drawFace } from '../parts/face';
 import { drawHand, drawSandalledFoot, drawWrappedLimb } from '../parts/limbs';
-import {
-  CRIMSON,
-  drawCoin,
-  drawCopies,
-  drawFeathers,
-  drawLetter,
-  PAPER,
-  TIMBER,
-} from '../parts/props';
+import { CRIMSON, drawCoin, drawFeathers, drawLetter, PAPER, TIMBER } from '../parts/props';
 
 const RIM = '#FFF4B0';
 const COAT = createMaterial('#FFC22E', RIM);
@@ -119,7 +106,7 @@ function drawNewsChest(): Drawing {
 
 function drawHead(): Drawing {
   return [
-    drawLocks(
+    drawLimbs(
       [
         '50 10 30, 96 20 24, 150 8 0',
         '50 -20 40, 116 -24 34, 186 -48 0',
@@ -135,7 +122,7 @@ function drawHead(): Drawing {
     drawLines('M-2-12Q22-34 48-28M-22-8L-54-22', 5.5),
     outlinePath('M-28 54Q0 56 26 40Q16 64-8 64Z', '#FFFFFF', INK, 2.6),
     drawWrappedLimb('-56 -44 14, 0 -52 16, 64 -36 14', CRIMSON),
-    drawLocks(
+    drawLimbs(
       [
         '-6 -80 30, -52 -72 26, -82 -22 0',
         '0 -78 26, -22 -54 20, -16 -14 0',

@@ -12,27 +12,14 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import {
-  BRASS,
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawLines,
-  flipHorizontally,
-} from '../../../parts/form';
-import { createLimb } from '../../../parts/geometry';
-import { createSkin, drawEyePair, drawFace, drawLocks } from '../parts/face';
+import { BRASS, createMaterial, drawForm, drawLimbs } from '../../../parts/form';
+import { drawAt, drawCopies, flipHorizontally } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
+import { createSkin, drawEyePair, drawFace } from '../parts/face';
 import { drawKeep, drawStorey } from '../parts/landscape';
 import { drawHand } from '../parts/limbs';
-import {
-  CRIMSON,
-  drawCopies,
-  drawHandwriting,
-  drawLetter,
-  drawTextile,
-  MOTIFS,
-  PAPER,
-} from '../parts/props';
+import { CRIMSON, drawHandwriting, drawLetter, drawTextile, MOTIFS, PAPER } from '../parts/props';
 
 const RIM = '#E8B8FF';
 const SILK = createMaterial('#F6F0FF', RIM);
@@ -200,7 +187,7 @@ export default function drawPoliteRegret(): Drawing {
   return [
     drawFramedNotes(),
     addContour([
-      drawLocks(
+      drawLimbs(
         [
           '20 -200 60, 110 -150 60, 220 -60 50, 310 -30 30, 372 40 0',
           '30 -240 50, 110 -200 46, 190 -200 26, 250 -160 0',

@@ -1,29 +1,13 @@
 import { addContour, INK, outlinePath, strokePath, type Drawing } from '@tokkun/art';
 
-import { drawFlare } from '../../../parts/effects';
-import {
-  BRASS,
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawForms,
-  drawLines,
-  flipHorizontally,
-  STEEL,
-} from '../../../parts/form';
-import { createLimb } from '../../../parts/geometry';
-import { createSkin, drawFace, drawLocks, drawSharpEye } from '../parts/face';
+import { BRASS, createMaterial, drawForm, drawForms, drawLimbs, STEEL } from '../../../parts/form';
+import { drawFlare } from '../../../parts/glows';
+import { drawAt, drawCopies, flipHorizontally } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
+import { createSkin, drawFace, drawSharpEye } from '../parts/face';
 import { drawHand, drawSandalledFoot, drawWrappedLimb } from '../parts/limbs';
-import {
-  CRIMSON,
-  drawCopies,
-  drawLetter,
-  drawTextile,
-  MOTIFS,
-  PAPER,
-  STRAW,
-  TIMBER,
-} from '../parts/props';
+import { CRIMSON, drawLetter, drawTextile, MOTIFS, PAPER, STRAW, TIMBER } from '../parts/props';
 
 const RIM = '#C8FFB0';
 const JACKET = createMaterial('#2FA57E', RIM);
@@ -63,7 +47,7 @@ function drawHead(): Drawing {
     drawLines('M-54-2Q-38 8-22 6M-4-10L46-28M-22-8L-54-20', 6.5),
     outlinePath('M-32 52Q-4 56 26 42Q14 66-10 66Q-26 64-32 52Z', '#FFFFFF', INK, 2.6),
     drawAt(112, 44, -6, 0.7, drawArrow(300)),
-    drawLocks(
+    drawLimbs(
       [
         '50 -66 26, 60 -24 20, 50 30 0',
         '-30 -76 30, -62 -48 24, -74 4 0',
@@ -134,7 +118,7 @@ function drawTorso(): Drawing {
         lines: 'M110-60Q90 0 50 40',
       },
     ),
-    drawLocks(
+    drawLimbs(
       [
         '110 58 20, 180 50 32, 236 84 14, 290 80 28, 346 108 0',
         '110 62 18, 170 86 24, 230 130 22, 290 140 0',

@@ -11,12 +11,13 @@ import {
 } from '@tokkun/art';
 import times from 'lodash/times';
 
-import { BRASS, createMaterial, drawAt, drawForm, flipHorizontally } from '../../../parts/form';
-import { createLimb } from '../../../parts/geometry';
+import { BRASS, createMaterial, drawForm, drawLimbs } from '../../../parts/form';
+import { drawAt, drawCopies, flipHorizontally } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
 import { createRandom } from '../../../random';
-import { createSkin, drawEyePair, drawFace, drawLocks } from '../parts/face';
+import { createSkin, drawEyePair, drawFace } from '../parts/face';
 import { drawClaw, drawSandalledFoot, drawWrappedLimb } from '../parts/limbs';
-import { CRIMSON, drawCopies, drawFeathers, drawLetter } from '../parts/props';
+import { CRIMSON, drawFeathers, drawLetter } from '../parts/props';
 
 const RIM = '#8CF0FF';
 const PLUMAGE = createMaterial('#39357E', RIM);
@@ -88,7 +89,7 @@ function drawTorso(): Drawing {
 
 function drawHead(): Drawing {
   return [
-    drawLocks(
+    drawLimbs(
       [
         '50 10 30, 100 50 34, 150 44 22, 204 76 0',
         '40 -30 40, 110 -6 44, 170 -20 26, 232 6 0',
@@ -106,7 +107,7 @@ function drawHead(): Drawing {
       lines: 'M14 28Q-90 20-162 86M-62 8L-40 4',
       glints: 'M-66 0Q-116 18-140 52',
     }),
-    drawLocks(
+    drawLimbs(
       ['10 -80 28, -40 -66 26, -70 -22 0', '0 -80 26, 44 -64 26, 68 -10 18, 62 56 0'],
       HAIR,
     ),

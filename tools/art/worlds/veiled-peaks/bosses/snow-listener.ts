@@ -11,13 +11,15 @@ import {
 import range from 'lodash/range';
 
 import { drawTeeth } from '../../../parts/anatomy';
-import { drawNeon } from '../../../parts/effects';
-import { BRASS, createMaterial, drawAt, drawForm, drawForms, drawLines } from '../../../parts/form';
-import { listSpikes } from '../../../parts/geometry';
-import { drawFace, drawLocks } from '../parts/face';
+import { BRASS, createMaterial, drawForm, drawForms, drawLimbs } from '../../../parts/form';
+import { drawNeon } from '../../../parts/glows';
+import { listSpikes } from '../../../parts/outlines';
+import { drawAt, drawCopies } from '../../../parts/placement';
+import { drawLines } from '../../../parts/taperedLines';
+import { drawFace } from '../parts/face';
 import { drawKeep, drawPine, drawTraveller } from '../parts/landscape';
 import { drawHand, drawWrappedLimb } from '../parts/limbs';
-import { CRIMSON, drawCopies, STRAW } from '../parts/props';
+import { CRIMSON, STRAW } from '../parts/props';
 
 const RIM = '#C8FAFF';
 const SKIN = createMaterial('#8CB8E8', RIM);
@@ -129,7 +131,7 @@ function drawSwordArm(): Drawing {
 
 function drawHead(): Drawing {
   return [
-    drawLocks(
+    drawLimbs(
       [
         '-50 -16 14, -110 -60 22, -160 -62 8, -204 -96 22, -262 -84 0',
         '-50 -8 14, -100 -84 18, -130 -104 8, -176 -112 0',
@@ -164,7 +166,7 @@ function drawHead(): Drawing {
       FUR,
       5,
     ),
-    drawLocks(['-6 -20 6, 24 -36 13, 62 -56 0', '-22 -20 6, -46 -32 12, -72 -50 0'], FUR, 4),
+    drawLimbs(['-6 -20 6, 24 -36 13, 62 -56 0', '-22 -20 6, -46 -32 12, -72 -50 0'], FUR, 4),
     strokePath(createEllipse(76, 34, 9), BRASS.base, 4),
   ];
 }

@@ -17,20 +17,16 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawFlare, drawNeon } from '../../../parts/effects';
-import {
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawLines,
-  flipHorizontally,
-  type Material,
-} from '../../../parts/form';
-import { parseSpine, sampleCurve } from '../../../parts/geometry';
-import { drawLocks, drawSharpEye } from '../parts/face';
+import { sampleCurve } from '../../../parts/curves';
+import { createMaterial, drawForm, drawLimbs, type Material } from '../../../parts/form';
+import { drawFlare, drawNeon } from '../../../parts/glows';
+import { parseSpine } from '../../../parts/parsing';
+import { drawAt, drawCopies, flipHorizontally } from '../../../parts/placement';
+import { drawLines } from '../../../parts/taperedLines';
+import { drawSharpEye } from '../parts/face';
 import { drawCrag, drawStorey } from '../parts/landscape';
 import { drawClaw } from '../parts/limbs';
-import { CRIMSON, drawCloudCurl, drawCopies, drawHandwriting } from '../parts/props';
+import { CRIMSON, drawCloudCurl, drawHandwriting } from '../parts/props';
 
 const RIM = '#9CFFF0';
 const MIST = createMaterial('#DCE4FA', RIM);
@@ -107,7 +103,7 @@ function drawBreast(): Drawing {
 }
 
 function drawMane(): Drawing {
-  const wisp = (material: Material): Drawing =>
+  const drawWisp = (material: Material): Drawing =>
     drawForm(
       'M0-30C50-56 80-10 130-34C160-50 176-40 206-62C196-20 160-14 140-4Q166 4 186-6C160 34 120 14 90 30Q50 46 0 30Z',
       material,
@@ -118,9 +114,9 @@ function drawMane(): Drawing {
     );
   return [
     addMirror(
-      drawCopies('40 70 66 0.8, 56 30 30 0.8, 60 -20 0 0.86, 50 -60 -26 0.8', wisp(DEEP_MIST)),
+      drawCopies('40 70 66 0.8, 56 30 30 0.8, 60 -20 0 0.86, 50 -60 -26 0.8', drawWisp(DEEP_MIST)),
     ),
-    drawCopies('50 -60 0 1.2, 20 -84 -20 0.76', wisp(MIST)),
+    drawCopies('50 -60 0 1.2, 20 -84 -20 0.76', drawWisp(MIST)),
   ];
 }
 
@@ -143,7 +139,7 @@ function drawSewnMouth(): Drawing {
     sampleCurve('M-48 92Q0 74 48 92', 6).map(({ point, angle }, index) =>
       drawAt(...point, angle + (index % 2 ? 16 : -16), 1, stitch),
     ),
-    drawLocks(['54 108 5, 84 140 5, 74 170 5, 92 200 5'], CRIMSON, 2),
+    drawLimbs(['54 108 5, 84 140 5, 74 170 5, 92 200 5'], CRIMSON, 2),
     drawForm(createStar(92, 208, 19, 16, 9), CRIMSON, 5),
     drawFlare(-62, 106, 40, WORD_LIGHT),
   ];

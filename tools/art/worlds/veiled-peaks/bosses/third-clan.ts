@@ -17,22 +17,22 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawNeon } from '../../../parts/effects';
 import {
   BRASS,
   createMaterial,
-  drawAt,
   drawForm,
   drawForms,
-  drawLines,
-  flipHorizontally,
+  drawLimbs,
   type Material,
 } from '../../../parts/form';
-import { listSpikes } from '../../../parts/geometry';
-import { drawLocks, drawSharpEye } from '../parts/face';
+import { drawNeon } from '../../../parts/glows';
+import { listSpikes } from '../../../parts/outlines';
+import { drawAt, drawCopies, flipHorizontally } from '../../../parts/placement';
+import { drawLines } from '../../../parts/taperedLines';
+import { drawSharpEye } from '../parts/face';
 import { drawCrag, drawKeep, drawPine } from '../parts/landscape';
 import { drawClaw, drawWrappedLimb } from '../parts/limbs';
-import { CRIMSON, drawCloudCurl, drawCopies } from '../parts/props';
+import { CRIMSON, drawCloudCurl } from '../parts/props';
 
 const RIM = '#FFB45C';
 const CLOAK = createMaterial('#52449A', RIM);
@@ -188,7 +188,7 @@ export default function drawThirdClan(): Drawing {
   return [
     drawEclipse(),
     addContour([
-      drawLocks(
+      drawLimbs(
         [
           '40 -130 40, 180 -190 44, 260 -200 16, 320 -260 44, 384 -270 0',
           '40 -120 30, 200 -150 30, 300 -176 30, 384 -170 0',

@@ -11,23 +11,16 @@ import {
 } from '@tokkun/art';
 
 import { drawMouth } from '../../../parts/anatomy';
-import { drawShards } from '../../../parts/effects';
-import {
-  BONE,
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawLines,
-  flipHorizontally,
-} from '../../../parts/form';
-import { createLimb } from '../../../parts/geometry';
-import { drawLocks } from '../parts/face';
+import { BONE, createMaterial, drawForm, drawLimbs } from '../../../parts/form';
+import { drawShards } from '../../../parts/particles';
+import { drawAt, drawCopies, flipHorizontally } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
 import { drawWrappedLimb } from '../parts/limbs';
 import {
   CRIMSON,
   drawCloudCurl,
   drawCoin,
-  drawCopies,
   drawHandwriting,
   drawLetter,
   PAPER,
@@ -130,7 +123,7 @@ function drawHead(): Drawing {
   return [
     drawWrappedLimb('-44 -60 44, -72 -124 42, -128 -146 32, -172 -112 20, -196 -140 0', HORN),
     drawForm('M-56-44Q-110-66-148-36Q-104-10-58-18Z', HIDE, 8),
-    drawLocks(['-40 100 40, -30 146 32, -2 184 0', '-62 110 34, -62 156 28, -42 204 0'], FLEECE),
+    drawLimbs(['-40 100 40, -30 146 32, -2 184 0', '-62 110 34, -62 156 28, -42 204 0'], FLEECE),
     drawForm('M-96 92L20 40Q10 90-40 124Q-76 136-92 116Z', HIDE, 9),
     drawMouth('M-100 80L10 44Q-10 90-50 108Q-80 116-94 104Z'),
     drawForm('M-100 80L2 48L-6 68Q-50 100-96 100Z', BONE, 3, {
@@ -154,7 +147,7 @@ function drawHead(): Drawing {
     }),
     drawAt(8, -10, 0, 1, drawGoatEye()),
     applyTransform('translate(-63 -14) scale(-0.42 0.8)', drawGoatEye()),
-    drawLocks(['-10 -72 30, -34 -50 26, -42 -14 0', '-14 -70 24, -8 -96 20, -30 -122 0'], FLEECE),
+    drawLimbs(['-10 -72 30, -34 -50 26, -42 -14 0', '-14 -70 24, -8 -96 20, -30 -122 0'], FLEECE),
     drawWrappedLimb(
       '26 -58 54, 54 -128 56, 126 -160 48, 190 -124 36, 232 -130 20, 262 -176 0',
       HORN,

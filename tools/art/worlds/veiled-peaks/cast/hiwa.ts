@@ -10,12 +10,11 @@ import {
 } from '@tokkun/art';
 import type { Expression } from '@tokkun/contract';
 
-import { RESTING_HAND } from '../../../parts/acting';
+import { PINCHING_HAND, RESTING_HAND } from '../../../parts/castHands';
 import { drawFigure, poseArm, type Figure, type FigurePoses } from '../../../parts/figure';
-import { PINCHING_HAND } from '../../../parts/figureHands';
 import { placeParts, SHOCK_LINES, type FigurePart } from '../../../parts/figureParts';
-import { createLimb } from '../../../parts/geometry';
 import type { ArmPose } from '../../../parts/jointedArm';
+import { createLimb } from '../../../parts/spines';
 import { createWrapCollars, RIM_COLOR, SEALED_LETTER } from '../parts/castParts';
 
 const MOSS = '#B4A83E';

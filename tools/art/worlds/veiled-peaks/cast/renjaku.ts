@@ -11,9 +11,8 @@ import {
 import type { Expression } from '@tokkun/contract';
 import range from 'lodash/range';
 
-import { RESTING_HAND } from '../../../parts/acting';
+import { PINCHING_HAND, RESTING_HAND } from '../../../parts/castHands';
 import { drawFigure, poseArm, type Figure, type FigurePoses } from '../../../parts/figure';
-import { PINCHING_HAND } from '../../../parts/figureHands';
 import { placeParts, SHOCK_LINES, type FigurePart } from '../../../parts/figureParts';
 import { createWrapCollars, RIM_COLOR } from '../parts/castParts';
 

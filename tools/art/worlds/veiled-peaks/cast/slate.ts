@@ -11,7 +11,7 @@ import {
 } from '@tokkun/art';
 import type { Expression } from '@tokkun/contract';
 
-import { RESTING_HAND } from '../../../parts/acting';
+import { RESTING_HAND } from '../../../parts/castHands';
 import { drawFigure, poseArm, type Figure, type FigurePoses } from '../../../parts/figure';
 import { placeParts, SHOCK_LINES, type FigurePart } from '../../../parts/figureParts';
 import { RIM_COLOR } from '../parts/castParts';

@@ -15,7 +15,7 @@ import {
 } from '@tokkun/art';
 import type { Expression } from '@tokkun/contract';
 
-import { CUPPED_HAND, RESTING_HAND } from '../../../parts/acting';
+import { CUPPED_HAND, RESTING_HAND } from '../../../parts/castHands';
 import { drawFigure, poseArm, type Figure, type FigurePoses } from '../../../parts/figure';
 import { placeParts, SHOCK_LINES, type FigurePart } from '../../../parts/figureParts';
 import { createWrapCollars, RIM_COLOR } from '../parts/castParts';

@@ -11,17 +11,11 @@ import {
   type Drawing,
 } from '@tokkun/art';
 
-import {
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawForms,
-  drawLines,
-  type Material,
-} from '../../../parts/form';
-import { createLimb } from '../../../parts/geometry';
+import { createMaterial, drawForm, type Material } from '../../../parts/form';
+import { drawAt } from '../../../parts/placement';
+import { drawLines } from '../../../parts/taperedLines';
 
-export interface EyeStyle {
+interface EyeStyle {
   iris: string;
   /** 1 is alert, and 0.6 is narrowed. */
   openness?: number;
@@ -93,9 +87,4 @@ export function drawEyePair(style: EyeStyle): Drawing {
     drawAt(21, 2, -3, 0.92, eye),
     applyTransform('translate(-37 3) rotate(3) scale(-0.6 0.86)', eye),
   ];
-}
-
-/** Each of `spines` is a lock of hair or a streamer, as `createLimb` takes it. */
-export function drawLocks(spines: string[], material: Material, depth = 7): Drawing {
-  return drawForms(spines.map(createLimb), material, depth);
 }

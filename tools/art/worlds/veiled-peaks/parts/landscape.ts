@@ -11,9 +11,12 @@ import {
 } from '@tokkun/art';
 import range from 'lodash/range';
 
-import { drawAt, drawForm, drawLines, type Material } from '../../../parts/form';
-import { createLimb, sampleCurve } from '../../../parts/geometry';
-import { drawCopies, STRAW } from './props';
+import { sampleCurve } from '../../../parts/curves';
+import { drawForm, type Material } from '../../../parts/form';
+import { drawAt, drawCopies } from '../../../parts/placement';
+import { createLimb } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
+import { STRAW } from './props';
 
 /** A wind-bent pine, 200 tall, rooted at the origin. */
 export function drawPine(color: string, lightColor: string): Drawing {

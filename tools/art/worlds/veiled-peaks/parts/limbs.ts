@@ -3,14 +3,14 @@ import {
   createTube,
   formatPoint,
   getPolarPoint,
-  sampleSpine,
   strokePath,
   type Drawing,
 } from '@tokkun/art';
-import times from 'lodash/times';
 
-import { drawForm, drawForms, drawLines, type Material } from '../../../parts/form';
-import { createLimb, parsePoints, parseSpine } from '../../../parts/geometry';
+import { drawForm, drawLimbs, type Material } from '../../../parts/form';
+import { parsePoints, parseSpine } from '../../../parts/parsing';
+import { createLimbs, listSpineSamples } from '../../../parts/spines';
+import { drawLines } from '../../../parts/taperedLines';
 import { STRAW } from './props';
 
 const PALM = 'M-17 8L-19-14Q-30-36-25-62Q0-72 27-56Q30-30 18-12L17 8Z';
@@ -51,9 +51,9 @@ const HAND_POSES = {
 export function drawHand(pose: keyof typeof HAND_POSES, skin: Material): Drawing {
   const { extended, folded } = HAND_POSES[pose];
   return [
-    drawForm(PALM + extended.map(createLimb).join(''), skin, 6),
+    drawForm(PALM + createLimbs(...extended), skin, 6),
     drawLines('M-8-14Q-10-36-15-52M1-16L-1-54M9-16Q12-34 13-50', 1.8, skin.line, 0.5),
-    drawForms(folded.map(createLimb), skin, 3),
+    drawLimbs(folded, skin, 3),
   ];
 }
 
@@ -95,8 +95,7 @@ export function drawClaw(skin: Material, nail: Material): Drawing {
 /** A forearm or shin in crossed bindings. */
 export function drawWrappedLimb(spine: string, material: Material): Drawing {
   const points = parseSpine(spine);
-  const bindings = times(9, (index) => {
-    const { x, y, width, angle } = sampleSpine(points, index / 8);
+  const bindings = listSpineSamples(points, 9).map(({ x, y, width, angle }, index) => {
     const slant = angle + (index % 2 ? 72 : 104);
     const [start, end] = [-0.7, 0.7].map((ratio) =>
       formatPoint(getPolarPoint([x, y], width * ratio, slant)),

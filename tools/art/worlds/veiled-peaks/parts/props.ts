@@ -1,16 +1,11 @@
 import { createEllipse, createSpike, fillPath, strokePath, type Drawing } from '@tokkun/art';
 import range from 'lodash/range';
 
-import {
-  BRASS,
-  createMaterial,
-  drawAt,
-  drawForm,
-  drawLines,
-  type Material,
-} from '../../../parts/form';
-import { sampleCurve } from '../../../parts/geometry';
-import { type Interval } from '../../../parts/perspective';
+import { sampleCurve } from '../../../parts/curves';
+import { BRASS, createMaterial, drawForm, type Material } from '../../../parts/form';
+import type { Interval } from '../../../parts/geometry';
+import { drawAt, drawCopies } from '../../../parts/placement';
+import { drawLines } from '../../../parts/taperedLines';
 
 export const STRAW = createMaterial('#E6BC6A', '#FFEFB8');
 export const PAPER = createMaterial('#FFF3DA');
@@ -31,14 +26,6 @@ export function drawTextile(motif: string, color: string, opacity = 0.45): Drawi
     range(-400, 400, 40).map((x) => `M${x + (row % 2) * 20} ${y}${motif}`),
   );
   return strokePath(units.join(''), color, 1.8, opacity);
-}
-
-/** Repeats `drawing` at each of `placements`, a comma-separated list of "x y angle scale". */
-export function drawCopies(placements: string, drawing: Drawing): Drawing {
-  return placements.split(',').map((placement) => {
-    const [x = 0, y = 0, angle = 0, scale = 1] = placement.trim().split(' ').map(Number);
-    return drawAt(x, y, angle, scale, drawing);
-  });
 }
 
 /** A column of illegible cursive, 60 tall. */

@@ -13,7 +13,8 @@ import {
 } from '@tokkun/art';
 import times from 'lodash/times';
 
-import { parsePoints, parseSpine, sampleCurve } from '../../../parts/geometry';
+import { sampleCurve } from '../../../parts/curves';
+import { parsePoints, parseSpine } from '../../../parts/parsing';
 import { createRandom } from '../../../random';
 
 export type TerrainColors = readonly [light: string, shadow: string, haze: string];

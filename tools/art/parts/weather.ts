@@ -1,52 +1,21 @@
 import {
   applyBlur,
-  clipToPath,
   createEllipse,
-  createLinearGradient,
-  createPolygon,
-  createRadialGradient,
-  createRectangle,
   drawGlow,
   drawStrokes,
   fillPath,
-  getPolarPoint,
   mixColors,
   strokePath,
   type Drawing,
-  type GradientStop,
   type Point,
   type Segment,
 } from '@tokkun/art';
-import range from 'lodash/range';
 import times from 'lodash/times';
 
 import { createRandom } from '../random';
-import { type Area } from './effects';
-import { drawAt } from './form';
-import { sampleCurve } from './geometry';
-
-/** A full-width band with a vertical gradient. */
-export function drawBand(top: number, bottom: number, stops: GradientStop[]): Drawing {
-  return fillPath(createRectangle(0, top, 800, bottom - top), createLinearGradient(stops));
-}
-
-export function drawHaze(top: number, bottom: number, color: string, opacity: number): Drawing {
-  return drawBand(top, bottom, [
-    [0, color, 0],
-    [0.7, color, opacity],
-    [1, color, 0],
-  ]);
-}
-
-export function drawVignette(): Drawing {
-  return fillPath(
-    createRectangle(-260, -360, 1320, 2160),
-    createRadialGradient([
-      [0.5, '#080620', 0],
-      [1, '#080620', 0.75],
-    ]),
-  );
-}
+import { sampleCurve } from './curves';
+import type { Area } from './geometry';
+import { drawAt } from './placement';
 
 /** A bank of cloud along `curve`, in three tiers, lit from the side that the last argument points to. */
 export function drawCloud(
@@ -130,33 +99,4 @@ export function drawRipples(top: number): Drawing {
     return createEllipse(x, y, radius, radius / 4) + createEllipse(x, y, radius / 2, radius / 8);
   });
   return strokePath(rings.join(''), '#BCD8FF', 1.4, 0.3);
-}
-
-export function drawRays(
-  origin: Point,
-  radius: number,
-  angles: number[],
-  color: string,
-  opacity: number,
-): Drawing {
-  const wedges = angles.map((angle, index) =>
-    createPolygon([
-      origin,
-      getPolarPoint(origin, radius, angle),
-      getPolarPoint(origin, radius, angle + 3 + (index % 3) * 3),
-    ]),
-  );
-  return applyBlur(
-    4,
-    clipToPath(wedges.join(''), drawGlow(...origin, radius, radius, color, opacity)),
-  );
-}
-
-/** The feet are at the origin. */
-export function drawLadder(height: number, color: string): Drawing {
-  const rungs = range(30, height, 40).map(
-    (y) => `M${-34 + (y / height) * 10} ${-y}H${34 - (y / height) * 10}`,
-  );
-  const frame = `M-34 0L-24 ${-height}M34 0L24 ${-height}${rungs.join('')}`;
-  return [strokePath(frame, '#141430', 10), drawAt(-1, -2, 0, 1, strokePath(frame, color, 4))];
 }
