@@ -5,31 +5,31 @@ import { changeSettings } from '@tokkun/mobile/src/actions/changeSettings';
 import { saveHero } from '@tokkun/mobile/src/actions/game/changeHero';
 import { claimBoss } from '@tokkun/mobile/src/actions/game/claims';
 import { equipTitle } from '@tokkun/mobile/src/actions/game/equipTitle';
+import { markSceneSeen } from '@tokkun/mobile/src/actions/game/markSceneSeen';
 import { rollPeriods } from '@tokkun/mobile/src/actions/game/rollPeriods';
 import { savePlace } from '@tokkun/mobile/src/actions/plan/places';
-import { importWorkouts, openImport, previewImport } from '@tokkun/mobile/src/actions/transfer';
 import * as workout from '@tokkun/mobile/src/actions/workout';
 import { readLogger } from '@tokkun/mobile/src/queries/workout/readLogger';
 import { HOUR, mondayOf, toKg } from '@tokkun/rules';
 
 import { GYM_BEGINNER, onboard } from '../../dev/scenarios/onboarding';
 import { exerciseOf, logSession, type Trainee } from '../../dev/scenarios/sessions';
-
-export const SAMPLE_IMPORT = `Date,Exercise,Category,Weight (kg),Reps,Time,Comment
-2025-11-20,Zercher carry,Legs,42.5,,0:00:40,"Träge, 重い 💪"`;
-
-async function importSample(trainee: Trainee): Promise<void> {
-  const file = new File([SAMPLE_IMPORT], 'old-log.csv');
-  await importWorkouts(trainee, await previewImport(trainee, await openImport(file)));
-}
+import { seedImports } from './sampleImports';
+import { seedPlanChanges } from './samplePlan';
 
 /** Four workouts of 170 XP deal 340 damage, to a boss with 300 HP. */
 async function beatBoss(trainee: Trainee): Promise<void> {
-  for (const pounds of [95, 115, 135, 125]) {
+  const workouts: [workout.SessionSource, number][] = [
+    [{ kind: 'planned', routineId: 'full-body-a', makeUpFor: trainee.today() }, 95],
+    [{ kind: 'planned', routineId: 'full-body-b' }, 115],
+    [{ kind: 'empty' }, 135],
+    [{ kind: 'planned', routineId: 'full-body-c' }, 125],
+  ];
+  for (const [source, pounds] of workouts) {
     const from = trainee.now() + 23 * HOUR;
     const values = { weightKg: toKg(pounds, 'lb'), reps: 100 };
     await logSession(trainee, {
-      source: { kind: 'empty' },
+      source,
       perform: () => [exerciseOf(trainee, 'barbell-back-squat', 10, values)],
       from,
       until: from + HOUR / 2,
@@ -49,24 +49,27 @@ async function leaveWorkoutRunning(trainee: Trainee): Promise<void> {
   });
   await workout.addExercises(trainee, ['barbell-shrug']);
   const shrug = (await readLogger(trainee))?.exercises.at(-1);
-  const [first, second] = shrug?.sets ?? [];
-  if (!shrug || !first || !second) throw new Error('A new lift should come with sets');
+  const [first, second, third] = shrug?.sets ?? [];
+  if (!shrug || !first || !second || !third) throw new Error('A new lift should come with sets');
 
   await workout.setExerciseRest(trainee, { sessionExerciseId: shrug.id, restSeconds: 75 });
   await workout.typeSetValue(trainee, { setId: first.id, field: 'reps', text: '11' });
   await workout.typeSetValue(trainee, { setId: second.id, field: 'reps', text: '8.5' });
   await workout.tickSet(trainee, first.id);
+  await workout.skipSets(trainee, [third.id]);
 }
 
 /** From a Monday morning, a few days that leave something in every table. */
 export async function seedSampleAccount(trainee: Trainee): Promise<void> {
   await onboard(trainee, GYM_BEGINNER);
   await changeSettings(trainee, { unit: 'lb', reminderTime: '07:30' });
-  await importSample(trainee);
+  await seedImports(trainee);
   await saveMeasurement(trainee, { kind: 'weight', day: trainee.today(), value: toKg(181, 'lb') });
   await saveMeasurementGoal(trainee, 'weight', toKg(170, 'lb'));
   await beatBoss(trainee);
   await saveHero(trainee, { ...DEFAULT_HERO, name: 'Zoë 蓮', gearIds: ['cheek-plaster'] });
+  await markSceneSeen(trainee, 'chapter-1');
   await rollPeriods(trainee);
+  await seedPlanChanges(trainee);
   await leaveWorkoutRunning(trainee);
 }

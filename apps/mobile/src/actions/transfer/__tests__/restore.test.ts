@@ -42,7 +42,7 @@ async function phoneInUse() {
 test('the preview says what comes and what goes, the workout in progress included', async () => {
   const account = await phoneInUse();
   const { backup, inBackup, onPhone } = await openBackup(account, picked(text));
-  expect(inBackup).toEqual({ workouts: 5, xp: 980, lastDay: '2026-03-06', inProgress: true });
+  expect(inBackup).toEqual({ workouts: 6, xp: 980, lastDay: '2026-03-06', inProgress: true });
   expect(onPhone).toEqual({ workouts: 1, xp: 58, lastDay: '2026-03-02', inProgress: true });
   expect((await squatRecord(account))?.value).toBe(77);
 
@@ -130,7 +130,7 @@ describe('a bad file names its cause and changes nothing', () => {
     ['a strange column', withValue('character', 'level', 1), /table of character/],
     ['text for a number', withValue('sets', 'reps', 'ten'), /table of sets/],
     ['a weight past the limit', withValue('sets', 'weight_kg', 600), /table of sets/],
-    ['a repeated id', withValue('sets', 'id', 2), /table of sets/],
+    ['a repeated id', withValue('sessions', 'id', 2), /table of sessions/],
     ['an impossible day', withValue('sessions', 'day', '2026-13-01'), /table of sessions/],
     ['broken JSON', withValue('training', 'equipment', '['), /table of training/],
     ['JSON of another shape', withValue('schedules', 'weekdays', '["Mon"]'), /table of schedules/],
@@ -157,6 +157,11 @@ describe('a bad file names its cause and changes nothing', () => {
     await expect(openBackup(account, file)).rejects.toThrow(/over 50 MB/);
     expect(file.text).not.toHaveBeenCalled();
   });
+});
+
+test('the sample account has a row in every table', async () => {
+  const tables = await dumpTables(source);
+  expect(Object.keys(tables).filter((name) => tables[name].length === 0)).toEqual([]);
 });
 
 test('every column that holds JSON has a schema', async () => {
