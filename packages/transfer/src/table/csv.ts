@@ -39,26 +39,33 @@ function normalizeText(text: string, isLast: boolean): string {
   return text.replace(isLast ? /\r\n?/g : /\r\n|\r(?!$)/g, '\n').replace(/\0/g, '');
 }
 
+/** Visits rows as they are parsed: a list of them would outlive the young generation of the heap. */
 function parseText(
   text: string,
-  config: { delimiter: string; preview?: number },
-  firstLine: number,
-): { rows: Row[]; hasUnclosedQuote: boolean } {
-  const quotedText = normalizeQuotes(text, config.delimiter);
-  const { data, errors } = Papa.parse<string[]>(quotedText, { ...config, newline: '\n' });
+  { firstLine, ...config }: { delimiter: string; preview?: number; firstLine: number },
+  visit: (row: Row, hasUnclosedQuote: boolean) => void,
+): void {
+  const lastLine = firstLine + countLineBreaks(text);
   let nextLine = firstLine;
   let cells: string[] = [];
-  const rows = data.map((record, index) => {
-    const line = nextLine;
-    nextLine += 1 + sumBy(record, countLineBreaks);
-    cells = trimCells(record, cells);
-    return { line, cells, isUnterminated: index === data.length - 1 };
+  Papa.parse<string[]>(normalizeQuotes(text, config.delimiter), {
+    ...config,
+    newline: '\n',
+    step({ data: record, errors }) {
+      const line = nextLine;
+      nextLine += 1 + sumBy(record, countLineBreaks);
+      cells = trimCells(record, cells);
+      const hasUnclosedQuote = errors.some(({ code }) => code === 'MissingQuotes');
+      visit({ line, cells, isUnterminated: nextLine > lastLine }, hasUnclosedQuote);
+    },
   });
-  return { rows, hasUnclosedQuote: errors.some(({ code }) => code === 'MissingQuotes') };
 }
 
 export function parseFirstRows(openingText: string, delimiter: string, count: number): Row[] {
-  return parseText(normalizeText(openingText, true), { delimiter, preview: count }, 1).rows;
+  const rows: Row[] = [];
+  const config = { delimiter, preview: count, firstLine: 1 };
+  parseText(normalizeText(openingText, true), config, (row) => rows.push(row));
+  return rows;
 }
 
 /** Calls `visit` with every row, blank ones included. Only one chunk is in memory at a time. */
@@ -73,24 +80,27 @@ export async function forEachCsvRow(
   for (;;) {
     const { text: chunkText, fraction, isLast } = await readChunk();
     const text = normalizeText(pendingText + chunkText, isLast);
-    const { rows, hasUnclosedQuote } = parseText(text, { delimiter }, firstLine);
-    const lastRowLine = rows.at(-1)?.line ?? firstLine;
-    if (isLast) {
-      if (hasUnclosedQuote) throw createUnclosedQuoteError(lastRowLine);
-      for (const row of rows) visit(row);
-      return pace(fraction);
-    }
+    const overlapLine = firstLine + countLineBreaks(text.slice(0, -OVERLAP_LENGTH));
+    let pendingLine = Infinity;
+    let endsInsideQuotes = false;
+    parseText(text, { delimiter, firstLine }, (row, hasUnclosedQuote) => {
+      endsInsideQuotes = hasUnclosedQuote;
+      if (isLast && hasUnclosedQuote) throw createUnclosedQuoteError(row.line);
+      if (isLast || (row.line < overlapLine && !row.isUnterminated)) visit(row);
+      else pendingLine = Math.min(pendingLine, row.line);
+    });
+    await pace(fraction);
+    if (isLast) return;
+    if (text === '') continue;
 
-    const lines = text.split('\n');
-    const overlapLine = firstLine + lines.length - 1 - countLineBreaks(text.slice(-OVERLAP_LENGTH));
-    const pendingLine = rows.find(({ line }) => line >= overlapLine)?.line ?? lastRowLine;
-    for (const row of rows) if (row.line < pendingLine) visit(row);
-    pendingText = lines.slice(pendingLine - firstLine).join('\n');
+    pendingText = text
+      .split('\n')
+      .slice(pendingLine - firstLine)
+      .join('\n');
     firstLine = pendingLine;
     if (pendingText.length > MAX_ROW_LENGTH) {
-      throw hasUnclosedQuote ? createUnclosedQuoteError(firstLine) : createLongRowError(firstLine);
+      throw endsInsideQuotes ? createUnclosedQuoteError(firstLine) : createLongRowError(firstLine);
     }
-    await pace(fraction);
   }
 }
 
