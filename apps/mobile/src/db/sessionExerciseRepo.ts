@@ -37,7 +37,8 @@ export async function insertSessionExercises(
     id,
     sessionId: session.id,
     position,
-    exercise: { ...NO_GUIDANCE, ...exercise },
+    // In V8, spreading these two leaves garbage in the old generation for every row.
+    exercise: Object.assign({}, NO_GUIDANCE, exercise),
   }));
   await insertRows(sql, sessionExercisesTable, rows);
   await insertSets(
