@@ -67,7 +67,7 @@ function prepareStatement(database: BetterSqlite.Database, sqlText: string): Pre
   return {
     execute: <Row>(params: SqlValue[]) =>
       withPlainErrors(() => {
-        const bound = bind(sqlText, params);
+        const bound = createBindings(sqlText, params);
         if (statement.reader) return statement.all(bound) as Row[];
         statement.run(bound);
         return [];
@@ -77,12 +77,11 @@ function prepareStatement(database: BetterSqlite.Database, sqlText: string): Pre
   };
 }
 
-/** better-sqlite3 binds whole numbers as REAL, and takes ?1, ?2… by name. The phone does neither. */
-function bind(text: string, params: SqlValue[]): unknown {
-  const values = params.map((value) => (Number.isInteger(value) ? BigInt(value as number) : value));
-  return /\?\d/.test(text)
-    ? Object.fromEntries(values.map((value, index) => [index + 1, value]))
-    : values;
+/** better-sqlite3 takes ?1, ?2… by name. Like expo-sqlite on iOS, it binds every number as REAL. */
+function createBindings(sqlText: string, params: SqlValue[]): unknown {
+  return /\?\d/.test(sqlText)
+    ? Object.fromEntries(params.map((value, index) => [index + 1, value]))
+    : params;
 }
 
 /** Jest does not recognise errors made by a native module. */
