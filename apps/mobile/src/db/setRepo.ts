@@ -1,12 +1,4 @@
-import type { LoggingKind } from '@tokkun/contract';
-import type {
-  DraftSet,
-  Instant,
-  LoggedSet,
-  RoundProgress,
-  SessionSet,
-  TickedInRound,
-} from '@tokkun/rules';
+import type { DraftSet, Instant, LoggedSet, SessionSet } from '@tokkun/rules';
 
 import type { Sql } from './database';
 import type { RawRow } from './defineTable';
@@ -57,20 +49,16 @@ export function updateSet(sql: Sql, set: SessionSet): Promise<void> {
   return updateRows(sql, setsTable, changes, 'id = ?', set.id);
 }
 
-/** Returns null unless `setId` is an unticked set of the active session. */
-export async function saveTick(
-  sql: Sql,
-  setId: number,
-  tickedAt: Instant,
-): Promise<SessionSet | null> {
-  const row = await sql.get<RawRow>(
+/** Returns false unless `setId` is an unticked set of the active session. */
+export async function saveTick(sql: Sql, setId: number, tickedAt: Instant): Promise<boolean> {
+  await sql.run(
     `UPDATE sets SET ticked_at = ?, skipped_at = NULL
-     WHERE id = ? AND ticked_at IS NULL AND ${IN_ACTIVE_SESSION}
-     RETURNING ${setsTable.columns}`,
+     WHERE id = ? AND ticked_at IS NULL AND ${IN_ACTIVE_SESSION}`,
     tickedAt,
     setId,
   );
-  return row && decodeSet(row);
+  // Success selects no row, because expo-sqlite makes two more native calls to return one.
+  return (await sql.get('SELECT 1 WHERE changes() = 0')) === null;
 }
 
 /** Skips those of `ids` that are neither ticked nor skipped already. */
@@ -81,30 +69,6 @@ export function saveSkips(sql: Sql, ids: readonly number[], skippedAt: Instant):
 
 export function clearSkips(sql: Sql, ids: readonly number[]): Promise<void> {
   return updateRows(sql, setsTable, { skippedAt: null }, `id ${IN_LIST}`, JSON.stringify(ids));
-}
-
-export interface SetContext extends Omit<TickedInRound, 'warmUp'> {
-  logging: LoggingKind;
-}
-
-/** The progress, in working sets, of the exercise that holds `setId` and of its superset partners. */
-export async function readSetContext(sql: Sql, setId: number): Promise<SetContext> {
-  const [own, ...partners] = await sql.all<
-    RoundProgress & Pick<SetContext, 'logging' | 'restSeconds'>
-  >(
-    `SELECT entry.logging, entry.rest_seconds AS restSeconds, entry.position,
-       count(coalesce(sets.ticked_at, sets.skipped_at)) AS ticked, count(sets.id) AS total
-     FROM session_exercises own
-     JOIN session_exercises entry ON entry.session_id = own.session_id
-       AND (entry.id = own.id OR entry.superset = own.superset)
-     LEFT JOIN sets ON sets.session_exercise_id = entry.id AND NOT sets.warm_up
-     WHERE own.id = (SELECT session_exercise_id FROM sets WHERE id = ?)
-     GROUP BY entry.id ORDER BY entry.id <> own.id`,
-    setId,
-  );
-  if (!own) throw new Error(`Unknown set ${setId}`);
-  const { logging, restSeconds, ...progress } = own;
-  return { logging, restSeconds, progress, partners };
 }
 
 export function deleteSets(sql: Sql, ids: readonly number[]): Promise<void> {

@@ -1,18 +1,20 @@
 import {
   findSetFault,
+  findStep,
   isValidEffort,
-  getRestSecondsAfterSet,
   startRest,
   typeIntoSet,
   type Instant,
   type Rest,
+  type Session,
   type SessionSet,
   type SetField,
 } from '@tokkun/rules';
 
 import type { Account } from '../../account/account';
+import { readActiveSession } from '../../db/sessionReadRepo';
 import { clearRest, saveRest } from '../../db/sessionRepo';
-import { readActiveSets, readSetContext, saveTick, updateSet } from '../../db/setRepo';
+import { readActiveSets, saveTick, updateSet } from '../../db/setRepo';
 import { UserError } from '../errors';
 import { changeActiveSession, restartIfIdle } from './activeSession';
 
@@ -26,25 +28,28 @@ export interface Tick {
 
 /**
  * Ticks a set and starts the rest that follows it. Null if it is ticked already, or gone.
- * `timer` is the session's stored timer. An expired countdown of this set dates the tick at its
- * deadline, and a countdown of another set keeps running.
+ * An expired countdown of this set dates the tick at its deadline, and a countdown of another set
+ * keeps running. A caller that holds the stored session passes it as `cachedSession` to skip reads.
  */
 export function tickSet(
   account: Account,
   setId: number,
-  timer: Rest | null = null,
+  cachedSession?: Session | null,
 ): Promise<Tick | null> {
   return account.db.write(async (sql) => {
+    const session = cachedSession ?? (await readActiveSession(sql));
+    const step = session && findStep(session, setId, account.catalog.getState().exercise);
+    if (!step || step.set.done) return null;
+    const fault = findSetFault(step.set, step.entry.logging, account.settings.getState().unit);
+    if (fault) throw new UserError(fault.message);
+
+    const timer = session.rest;
     const now = account.now();
     const tickedAt = timer?.timedSetId === setId ? Math.min(timer.endsAt, now) : now;
-    const set = await saveTick(sql, setId, tickedAt);
-    if (!set) return null;
-    const { logging, ...round } = await readSetContext(sql, setId);
-    const fault = findSetFault(set, logging, account.settings.getState().unit);
-    // Throwing rolls the tick back.
-    if (fault) throw new UserError(fault.message);
+    if (!(await saveTick(sql, setId, tickedAt))) return null;
+    const set = { ...step.set, done: true };
     if (timer?.timedSetId && timer.timedSetId !== setId) return { set, tickedAt, rest: timer };
-    const rest = startRest(getRestSecondsAfterSet({ ...round, warmUp: set.warmUp }), tickedAt);
+    const rest = startRest(step.restSeconds, tickedAt);
     await saveRest(sql, rest);
     return { set, tickedAt, rest };
   });

@@ -9,7 +9,7 @@ import { useUnit } from '../data';
 import { findLiveRecord, findSet } from './loggerState';
 import { SetRow } from './SetRow';
 import { TimeLeft } from './TimeLeft';
-import { useLogger, useLoggerState } from './useLogger';
+import { useDeferredLoggerState, useLogger } from './useLogger';
 import { useSpotlightRef } from './useSpotlight';
 
 interface LiveSetProps {
@@ -27,7 +27,7 @@ export const LiveSet = memo(function LiveSet({
   const spotlightRef = useSpotlightRef(setId);
   // Chosen at focus, so that a set is not swept along because "100" passed through "10".
   const carryOver = useRef<Pick<TypedValue, 'followerIds' | 'initialValues'>>({});
-  const row = useLoggerState(({ session }) => {
+  const row = useDeferredLoggerState(({ session }) => {
     const exercise = session.exercises.find(({ id }) => id === sessionExerciseId);
     const set = exercise?.sets.find(({ id }) => id === setId);
     if (!exercise || !set) return null;
@@ -42,7 +42,7 @@ export const LiveSet = memo(function LiveSet({
       record: set.done ? findLiveRecord(session, exercise, setId) : undefined,
       timer: session.rest?.timedSetId === setId ? session.rest : null,
     };
-  });
+  }, setId);
   if (!row) return null;
   const { timer, ...shown } = row;
 
@@ -55,10 +55,12 @@ export const LiveSet = memo(function LiveSet({
     logger.setState({ spotlight: { setId } });
   }
 
-  async function toggleTick(): Promise<void> {
+  async function toggleTick(): Promise<boolean> {
     Keyboard.dismiss();
-    if (shown.set.done) await logger.untick(setId);
-    else if (await logger.tick(setId)) await impactAsync(ImpactFeedbackStyle.Medium);
+    if (shown.set.done) return logger.untick(setId).then(() => true);
+    const isTicked = (await logger.tick(setId)) ?? false;
+    if (isTicked) void impactAsync(ImpactFeedbackStyle.Medium);
+    return isTicked;
   }
 
   async function toggleCountdown(): Promise<void> {

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { space } from '../../theme/tokens';
 import { Text } from '../../ui';
-import { useLoggerState } from './useLogger';
+import { useDeferredLoggerState } from './useLogger';
 
 const HEADINGS: Record<PlanPart, string> = {
   'warm-up': 'Warm-up',
@@ -26,7 +26,7 @@ function getHeading({
 
 /** Names a part of a planned workout above its first exercise. */
 export function PartHeading({ id }: { id: number }): ReactNode {
-  const heading = useLoggerState(({ session: { exercises } }) => {
+  const heading = useDeferredLoggerState(({ session: { exercises } }) => {
     const index = exercises.findIndex((exercise) => exercise.id === id);
     const plannedAbove = findLast(
       exercises.slice(0, index),

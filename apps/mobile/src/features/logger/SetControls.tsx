@@ -1,8 +1,9 @@
 import type { LoggedSet } from '@tokkun/rules';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import debounce from 'lodash/debounce';
+import { useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
 
-import { colors, radius } from '../../theme/tokens';
+import { colors, layout, radius } from '../../theme/tokens';
 import { Icon, IconButton, Text, Touchable } from '../../ui';
 import { columns, setName } from './setLayout';
 import { SET_TAG_LABELS } from './setTags';
@@ -46,18 +47,34 @@ interface TickProps {
   onPress(): void;
 }
 
+/** Longer than a write, so that the release causes no frame of its own before the stored tick. */
+const RELEASE_DELAY_MS = 200;
+
 export function Tick({ name, done, disabled, onPress }: TickProps): ReactNode {
+  const [doneAtPressIn, setDoneAtPressIn] = useState<boolean | null>(null);
+  const [release] = useState(() => debounce(() => setDoneAtPressIn(null), RELEASE_DELAY_MS));
   return (
-    <IconButton
+    <Pressable
       role="checkbox"
       aria-checked={done}
-      label={`${name} done`}
-      icon="checkmark-sharp"
-      tone={done ? 'onBright' : 'muted'}
+      aria-label={`${name} done`}
       disabled={disabled}
+      onPressIn={() => {
+        release.cancel();
+        setDoneAtPressIn(done);
+      }}
+      onPressOut={release}
       onPress={() => onPress()}
-      style={[styles.key, done && styles.done]}
-    />
+      style={[
+        styles.key,
+        styles.tick,
+        done && styles.done,
+        doneAtPressIn === done && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+    >
+      <Icon name="checkmark-sharp" size={22} tone={done ? 'onBright' : 'muted'} />
+    </Pressable>
   );
 }
 
@@ -87,5 +104,8 @@ export function CountdownButton({
 const styles = StyleSheet.create({
   number: { alignItems: 'center', justifyContent: 'center' },
   key: { borderRadius: radius.sm, backgroundColor: colors.control },
+  tick: { width: layout.touch, minHeight: layout.touch, alignItems: 'center', justifyContent: 'center' },
   done: { backgroundColor: colors.done },
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.3 },
 });

@@ -31,8 +31,8 @@ export interface SetRowProps {
   onType(field: SetField, text: string): unknown;
   onMenu(): void;
   onFocus?(field: SetField): void;
-  /** Makes this a row of a running workout; the props below belong to such a row. */
-  onTick?(): void;
+  /** Only for a row of a running workout, like the props below. Resolves to false if refused. */
+  onTick?(): Promise<boolean>;
   previous?: SetValues | null;
   record?: RecordKind;
   countdown?: Countdown;
@@ -105,9 +105,8 @@ export function SetRow({
               name={name}
               done={set.done}
               disabled={hasBadText}
-              onPress={() => {
-                setTickTried(true);
-                onTick();
+              onPress={async () => {
+                if (!(await onTick())) setTickTried(true);
               }}
             />
           )}

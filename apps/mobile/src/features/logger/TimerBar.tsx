@@ -1,20 +1,18 @@
 import { REST_STEP_SECONDS, formatClock, type Rest } from '@tokkun/rules';
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { adjustRest, resumeCountdown, skipRest } from '../../actions/workout';
 import { Button, Ring, Row, Stack, Text } from '../../ui';
 import { RestReminderOffer } from './RestReminderOffer';
-import { useLogger, useLoggerState } from './useLogger';
+import { useDeferredLoggerState, useLogger } from './useLogger';
 import { useRunningTimer } from './useRunningTimer';
 
 export function TimerBar(): ReactNode {
   // A countdown must not run out and tick its set while the user is asked about it.
-  const timer = useLoggerState(({ session, countdownOffer }) =>
+  const timer = useDeferredLoggerState(({ session, countdownOffer }) =>
     countdownOffer ? null : session.rest,
   );
-  // The bar mounts in a deferred render, so that the tick that starts the timer is painted first.
-  const isVisible = useDeferredValue(timer !== null);
-  if (!timer || !isVisible) return null;
+  if (!timer) return null;
   return (
     <>
       {timer.timedSetId === null && <RestReminderOffer />}

@@ -107,7 +107,7 @@ export async function openLogger(
     if (heldSeconds !== null) {
       showSets(await typeSetValue(account, { setId, field: 'seconds', text: String(heldSeconds) }));
     }
-    const ticked = await tickSet(account, setId, before.rest);
+    const ticked = await tickSet(account, setId, store.getState().session);
     if (!ticked) return false;
     const ticks = [
       ...before.ticks,

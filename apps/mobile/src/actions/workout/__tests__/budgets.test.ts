@@ -28,7 +28,8 @@ const operations: [string, number, Prepare][] = [
     5,
     async (account) => {
       const { squat } = await startPlanned(account);
-      return () => workout.tickSet(account, squat.setIds[0]);
+      const session = await readLogger(account);
+      return () => workout.tickSet(account, squat.setIds[0], session);
     },
   ],
   [

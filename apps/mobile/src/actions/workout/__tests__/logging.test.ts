@@ -113,6 +113,13 @@ describe('sets', () => {
     ).toEqual(['600', '20', '60']);
   });
 
+  test('a tick is refused if the cached session has since been abandoned', async () => {
+    const [setId] = (await startPlanned(account)).squat.setIds;
+    const cachedSession = await active(account);
+    await workout.abandonSession(account);
+    expect(await workout.tickSet(account, setId, cachedSession)).toBeNull();
+  });
+
   test('a tick stores a rest deadline once, which can be moved or skipped', async () => {
     const [setId] = (await startPlanned(account)).squat.setIds;
     const left = async () => restSecondsLeft((await active(account)).rest, account.now());
