@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import times from 'lodash/times';
 import moment from 'moment';
 
@@ -23,11 +24,16 @@ export function localDateOf(instant: Instant): LocalDate {
 
 /** The first instant of that date in the device's time zone, also where midnight is skipped. */
 export function startOfDay(date: LocalDate): Instant {
-  return moment(date, 'YYYY-MM-DD').valueOf();
+  return Date.parse(`${date}T00:00:00`);
 }
 
+// One read of the calendar formats the same few weeks hundreds of times.
+const formatEpochDay = memoize(
+  (epochDay: number): LocalDate => new Date(epochDay * UTC_DAY).toISOString().slice(0, 10),
+);
+
 export function addDays(date: LocalDate, days: number): LocalDate {
-  return new Date(Date.parse(date) + days * UTC_DAY).toISOString().slice(0, 10);
+  return formatEpochDay(Date.parse(date) / UTC_DAY + days);
 }
 
 export function daysBetween(from: LocalDate, to: LocalDate): number {

@@ -2,6 +2,7 @@ import { CHAPTER_COUNT, type ObjectiveType, type World } from '@tokkun/contract'
 import findLast from 'lodash/findLast';
 import findLastIndex from 'lodash/findLastIndex';
 
+import { memoizeWeakly } from '../memoizeWeakly';
 import { numberChapters, storyCount, type NumberedChapter, type Story } from './story';
 
 export const PROLOGUE_ID = 'prologue';
@@ -46,7 +47,7 @@ function listInterludes(world: World, { number, objective }: NumberedChapter): S
   }));
 }
 
-function listOutlines(world: World): SceneOutline[] {
+const listOutlines = memoizeWeakly((world: World): SceneOutline[] => {
   const getPosition = (
     chapterNumber: number,
   ): Pick<SceneOutline, 'chapterNumber' | 'requirement'> => ({
@@ -73,7 +74,7 @@ function listOutlines(world: World): SceneOutline[] {
       ...getPosition(CHAPTER_COUNT + 1),
     },
   ];
-}
+});
 
 /** An interlude that has been seen stays unlocked when a session is deleted. */
 function isUnlocked({ id, kind, chapterNumber, requirement }: SceneOutline, story: Story): boolean {
@@ -84,21 +85,37 @@ function isUnlocked({ id, kind, chapterNumber, requirement }: SceneOutline, stor
   );
 }
 
-/** Every scene in story order. No locked scene comes before an unlocked one. */
+/** No locked scene comes before an unlocked one. */
+function countUnlockedScenes(world: World, story: Story): number {
+  return findLastIndex(listOutlines(world), (outline) => isUnlocked(outline, story)) + 1;
+}
+
+/** The prologue is a trailer, so it never waits to be seen. */
+function isSeen({ id, kind }: SceneOutline, story: Story): boolean {
+  return kind === 'prologue' || story.seenSceneIds.includes(id);
+}
+
+/** Every scene in story order. */
 export function listScenes(world: World, story: Story): StoryScene[] {
-  const outlines = listOutlines(world);
-  const lastUnlockedIndex = findLastIndex(outlines, (outline) => isUnlocked(outline, story));
-  return outlines.map((outline, index) => {
-    if (index > lastUnlockedIndex) return { ...outline, status: 'locked' };
-    // The prologue is a trailer, so it never waits to be seen.
-    const isSeen = outline.kind === 'prologue' || story.seenSceneIds.includes(outline.id);
-    return { ...outline, status: isSeen ? 'seen' : 'new' };
+  const unlockedCount = countUnlockedScenes(world, story);
+  return listOutlines(world).map((outline, index) => {
+    if (index >= unlockedCount) return { ...outline, status: 'locked' };
+    return { ...outline, status: isSeen(outline, story) ? 'seen' : 'new' };
   });
+}
+
+/** The earliest unlocked scene that has not been seen. */
+export function findNewScene(world: World, story: Story): StoryScene | null {
+  const unlockedOutlines = listOutlines(world).slice(0, countUnlockedScenes(world, story));
+  const newOutline = unlockedOutlines.find((outline) => !isSeen(outline, story));
+  return newOutline ? { ...newOutline, status: 'new' } : null;
 }
 
 /** The first scene that is locked in `before` and unlocked in `after`. */
 export function findUnlockedSceneId(world: World, before: Story, after: Story): string | null {
-  const index = listScenes(world, before).findIndex(({ status }) => status === 'locked');
-  const scene = listScenes(world, after)[index];
-  return scene && scene.status !== 'locked' ? scene.id : null;
+  const [outline] = listOutlines(world).slice(
+    countUnlockedScenes(world, before),
+    countUnlockedScenes(world, after),
+  );
+  return outline?.id ?? null;
 }

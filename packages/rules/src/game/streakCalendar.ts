@@ -1,6 +1,4 @@
-import moment from 'moment';
-
-import { listDates, type DateRange, type LocalDate } from '../calendar';
+import { addDays, listDates, type DateRange, type LocalDate } from '../calendar';
 import {
   getDayStatus,
   isBeforeFirstDay,
@@ -33,9 +31,12 @@ function markDay(calendar: TrainingCalendar, day: LocalDate): DayMark {
   return UNTRAINED_MARKS[getDayStatus(calendar, day)];
 }
 
+const MAX_DAYS_PER_MONTH = 31;
+const getMonthStart = (date: LocalDate): LocalDate => date.replace(/\d\d$/, '01');
+
 export function getMonthRange(date: LocalDate): DateRange {
-  const month = moment.utc(date);
-  return [month.format('YYYY-MM-01'), month.endOf('month').format('YYYY-MM-DD')];
+  const firstDay = getMonthStart(date);
+  return [firstDay, addDays(getMonthStart(addDays(firstDay, MAX_DAYS_PER_MONTH)), -1)];
 }
 
 export function markDays(calendar: TrainingCalendar, range: DateRange): MarkedDay[] {

@@ -5,7 +5,7 @@ import type { Account } from '../../account/account';
 import { findCharacter, saveCharacter } from '../../db/characterRepo';
 import type { Sql } from '../../db/database';
 import { saveFight } from '../../db/fightRepo';
-import { insertQuests } from '../../db/questRepo';
+import { hasStoredPeriods, insertQuests } from '../../db/questRepo';
 import { readGameState, type GameState } from '../../queries/game/gameState';
 import { advanceStory } from './advanceStory';
 import { rollDate } from './rollDate';
@@ -34,9 +34,14 @@ export async function advanceGameToToday(
   // Periods are stored only with active access, so that targets fit the date of a (re)subscription.
   if (account.access() !== 'active') return { character: rolled, opened: false };
 
-  const state = await openPeriods(sql, account, rolled);
-  const { character } = await advanceStory(sql, account, state.character);
-  return { character, opened: state.unsaved.fight || state.unsaved.quests.length > 0 };
+  const isUpToDate =
+    rolled === before &&
+    rolled.subscribedOn !== null &&
+    (await hasStoredPeriods(sql, rolled.rolledOn, rolled.themeId));
+  const state = isUpToDate ? null : await openPeriods(sql, account, rolled);
+  const { character } = await advanceStory(sql, account, state?.character ?? rolled);
+  const opened = state !== null && (state.unsaved.fight || state.unsaved.quests.length > 0);
+  return { character, opened };
 }
 
 /** For launch, the foreground, midnight and a change of access. True if screens should read again. */

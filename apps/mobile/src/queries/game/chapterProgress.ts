@@ -1,7 +1,7 @@
 import type { World } from '@tokkun/contract';
 import {
   chapterStatus,
-  listScenes,
+  findNewScene,
   numberChapters,
   storyCount,
   type ChapterStatus,
@@ -22,17 +22,25 @@ export interface ChapterProgress extends NumberedChapter {
   newScene: StoryScene | null;
 }
 
-export function chapterProgress(theme: World, story: Story): ChapterProgress[] {
-  const newScene = listScenes(theme, story).find(({ status }) => status === 'new') ?? null;
-  return numberChapters(theme.chapters).map((chapter) => {
-    const { type, target } = chapter.objective;
-    const status = chapterStatus(story, chapter.number);
-    return {
-      ...chapter,
-      status,
-      progress: status === 'done' ? target : Math.min(target, storyCount(story, type)),
-      unit: getUnit(type, target),
-      newScene: status === 'active' ? newScene : null,
-    };
-  });
+function getChapterProgress(theme: World, story: Story, chapter: NumberedChapter): ChapterProgress {
+  const { type, target } = chapter.objective;
+  const status = chapterStatus(story, chapter.number);
+  return {
+    ...chapter,
+    status,
+    progress: status === 'done' ? target : Math.min(target, storyCount(story, type)),
+    unit: getUnit(type, target),
+    newScene: status === 'active' ? findNewScene(theme, story) : null,
+  };
+}
+
+export function listChapterProgress(theme: World, story: Story): ChapterProgress[] {
+  return numberChapters(theme.chapters).map((chapter) => getChapterProgress(theme, story, chapter));
+}
+
+/** Null once the story is over. */
+export function findActiveChapter(theme: World, story: Story): ChapterProgress | null {
+  const chapter = theme.chapters[story.chaptersDone];
+  if (!chapter) return null;
+  return getChapterProgress(theme, story, { ...chapter, number: story.chaptersDone + 1 });
 }

@@ -16,7 +16,7 @@ import {
 import type { Account } from '../../account/account';
 import { readUnclaimedBefore } from '../../db/fightRepo';
 import { readActiveSummary, type ActiveSummary } from '../../db/sessionReadRepo';
-import { chapterProgress, type ChapterProgress } from './chapterProgress';
+import { findActiveChapter, type ChapterProgress } from './chapterProgress';
 import { readCharacterView, type CharacterView } from './characterView';
 import { fightView, type FightView } from './fightView';
 import { readGame } from './gameState';
@@ -52,7 +52,6 @@ export function readHome(account: Account): Promise<HomeView> {
     const fights = [fight, ...(await readUnclaimedBefore(sql, fight.weekStart))];
     const weekPlan = getWeekPlan(account, state);
     const quests = questViews(state);
-    const chapters = chapterProgress(theme, character.story);
     return {
       character: await readCharacterView(sql, character, theme),
       streak: currentStreak(calendar, calendar.run),
@@ -62,7 +61,7 @@ export function readHome(account: Account): Promise<HomeView> {
       activeSession: await readActiveSummary(sql),
       fight: fightView(account, fight, today),
       quests: quests.filter(({ scope }) => scope === 'daily'),
-      chapter: chapters.find(({ status }) => status === 'active') ?? null,
+      chapter: findActiveChapter(theme, character.story),
       unclaimed: {
         quests: quests.filter(({ status }) => status === 'complete').length,
         bosses: fights.filter(({ hp, claimed }) => hp === 0 && !claimed).length,

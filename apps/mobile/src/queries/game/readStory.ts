@@ -3,7 +3,7 @@ import { chapterKey, listScenes, type Story, type StoryScene } from '@tokkun/rul
 import type { Account } from '../../account/account';
 import { readCharacter } from '../../db/characterRepo';
 import { readPaidKeys } from '../../db/rewardRepo';
-import { chapterProgress, type ChapterProgress } from './chapterProgress';
+import { listChapterProgress, type ChapterProgress } from './chapterProgress';
 
 export interface ChapterView extends ChapterProgress {
   /** True before the chapter is done if an earlier visit to this world was paid for it. */
@@ -22,7 +22,7 @@ export function readStory(account: Account): Promise<StoryView> {
   return account.db.read(async (sql) => {
     const { story, themeId } = await readCharacter(sql);
     const theme = account.catalog.getState().theme(themeId);
-    const chapters = chapterProgress(theme, story);
+    const chapters = listChapterProgress(theme, story);
     const keyOf = ({ number }: ChapterProgress): string => chapterKey(theme.id, number);
     const paidKeys = await readPaidKeys(sql, 'story', chapters.map(keyOf));
     return {
