@@ -18,6 +18,7 @@ export * from './art/useIdleLoop';
 export * from './art/useTimeline';
 export * from './art/WorldImage';
 export * from './Badge';
+export * from './BelowFold';
 export * from './Button';
 export * from './Card';
 export * from './Checkbox';

@@ -2,7 +2,7 @@ import { listLandedHits } from '@tokkun/rules';
 import type { ReactNode } from 'react';
 
 import { readPastFights, type BossView } from '../../queries/game/readBoss';
-import { Card, Section, Stack, Text } from '../../ui';
+import { BelowFold, Card, Section, Stack, Text } from '../../ui';
 import { useRead } from '../data';
 import { WeekPlanCard } from '../weekPlan/WeekPlanCard';
 import { BossHeading } from './BossHeading';
@@ -11,13 +11,23 @@ import { DamageLog } from './DamageLog';
 import { PastFightCard } from './PastFightCard';
 import { Spoils } from './Spoils';
 
-export function BossDetails({ fight, weekPlan, damageLog, unclaimed }: BossView): ReactNode {
-  const previous = useRead(readPastFights, null).data?.[0];
-
+export function BossDetails(view: BossView): ReactNode {
+  const { fight, weekPlan } = view;
   return (
     <Stack gap="md">
       <BossHeading fight={fight} />
       {fight.hp > 0 ? <WeekPlanCard plan={weekPlan} hasMissionsButton /> : <Spoils fight={fight} />}
+      <BelowFold>
+        <FightHistory {...view} />
+      </BelowFold>
+    </Stack>
+  );
+}
+
+function FightHistory({ fight, damageLog, unclaimed }: BossView): ReactNode {
+  const previous = useRead(readPastFights, null).data?.[0];
+  return (
+    <>
       {unclaimed.map((victory) => (
         <PastFightCard key={victory.weekStart} fight={victory} />
       ))}
@@ -35,6 +45,6 @@ export function BossDetails({ fight, weekPlan, damageLog, unclaimed }: BossView)
         </Section>
       )}
       <BossLinks weekStart={fight.weekStart} hasPastFights={previous !== undefined} />
-    </Stack>
+    </>
   );
 }

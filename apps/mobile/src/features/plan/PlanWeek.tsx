@@ -3,7 +3,7 @@ import { weekdayOf, type LocalDate, type Weekday } from '@tokkun/rules';
 import { useState, type ReactNode } from 'react';
 
 import type { PlanView } from '../../queries/plan/readPlan';
-import { Button, PageTitle, Screen, Section } from '../../ui';
+import { BelowFold, Button, PageTitle, Screen, Section } from '../../ui';
 import { WeekPlanCard } from '../weekPlan/WeekPlanCard';
 import { ClashCard } from './ClashCard';
 import { DayActions } from './DayActions';
@@ -63,12 +63,14 @@ export function PlanWeek({ view }: { view: PlanView }): ReactNode {
       ) : (
         <RestDay />
       )}
+<BelowFold>
       <WeekPlanCard plan={view.weekPlan} />
       <Section title="Your programme">
         <OmissionsCard plan={plan} profile={profile} />
         <VolumeCard plan={plan} trainedWeeks={trainedWeeks} />
         <PlanUpkeep plan={plan} profile={profile} />
       </Section>
+</BelowFold>
       {moving && routine && trainingDay && (
         <MoveSheet
           plan={plan}

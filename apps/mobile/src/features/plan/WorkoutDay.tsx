@@ -4,11 +4,13 @@ import type { PlanItem, PlanPart, Profile, Routine } from '@tokkun/rules';
 import { useState, type ReactNode } from 'react';
 
 import type { NextTarget } from '../../queries/plan/readNextTargets';
-import { Button, IconButton, Row, Section, Stack, Text } from '../../ui';
+import { BelowFold, Button, IconButton, Row, Section, Stack, Text } from '../../ui';
 import { useCatalog } from '../data';
 import { PlanItemList } from './PlanItemList';
 import { SwapSheet } from './SwapSheet';
 import { describeRoutineSize } from './wording';
+
+const VISIBLE_SECTION_COUNT = 2;
 
 const SECTION_OF: Record<PlanPart, string> = {
   'warm-up': 'Warm-up',
@@ -42,6 +44,16 @@ export function WorkoutDay({ routine, nextTargets, profile, onMove }: WorkoutDay
   const navigation = useNavigation();
   const [swapping, setSwapping] = useState<string | null>(null);
   const catalog = useCatalog();
+  const sections = splitIntoSections(routine.items).map(([title, items], index) => (
+        <Section key={index} title={title}>
+          <PlanItemList
+            items={items}
+            getNextTarget={(item) => nextTargets[routine.items.indexOf(item)]}
+            ownedEquipment={profile.equipment}
+            onSwap={setSwapping}
+          />
+        </Section>
+      ));
   return (
     <Stack role="tabpanel" aria-label={routine.name} gap="lg">
       <Stack>
@@ -63,16 +75,8 @@ export function WorkoutDay({ routine, nextTargets, profile, onMove }: WorkoutDay
         </Row>
         <Text tone="muted">{describeRoutineSize(routine, catalog.exercise)}</Text>
       </Stack>
-      {splitIntoSections(routine.items).map(([title, items], index) => (
-        <Section key={index} title={title}>
-          <PlanItemList
-            items={items}
-            getNextTarget={(item) => nextTargets[routine.items.indexOf(item)]}
-            ownedEquipment={profile.equipment}
-            onSwap={setSwapping}
-          />
-        </Section>
-      ))}
+      {sections.slice(0, VISIBLE_SECTION_COUNT)}
+<BelowFold>{sections.slice(VISIBLE_SECTION_COUNT)}</BelowFold>
       {swapping && (
         <SwapSheet
           routine={routine}

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { readOverview } from '../../queries/progress/overview';
 import { readThenAndNow } from '../../queries/progress/thenAndNow';
-import { Card, Text } from '../../ui';
+import { BelowFold, Card, Text } from '../../ui';
 import { BodyCard } from '../body/BodyCard';
 import { Loaded, useClock, useRead, useSettings } from '../data';
 import { MonthRecapCard } from './MonthRecapCard';
@@ -24,6 +24,7 @@ export function Overview(): ReactNode {
         <>
           <Loaded read={thenAndNow}>{(view) => <ThenAndNowCard {...view} />}</Loaded>
           <WeeklyXpCard weeks={weeks} />
+<BelowFold>
           <MonthCards today={today} />
           {isBodyShown && <BodyCard />}
           <TrainingWeeks today={today} />
@@ -36,6 +37,7 @@ export function Overview(): ReactNode {
               <TotalsGrid totals={totals} />
             </Card>
           )}
+</BelowFold>
         </>
       )}
     </Loaded>
