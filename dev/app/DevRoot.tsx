@@ -2,6 +2,7 @@ import { createApp } from '@tokkun/mobile/src/App';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { BareButton } from './BareButton';
+import { BareTextField } from './BareTextField';
 import { controls } from './controls';
 import { DevPanel } from './panel/DevPanel';
 import { devServices } from './services';
@@ -24,6 +25,7 @@ export function DevRoot(): ReactNode {
     App && (
       <App>
         <BareButton />
+        <BareTextField />
         <DevPanel />
         <SnackbarToast />
       </App>

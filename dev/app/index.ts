@@ -3,6 +3,7 @@ import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { Platform } from 'react-native';
 
 import { showBareButton } from './BareButton';
+import { showBareTextField } from './BareTextField';
 import { configureBrowser } from './configureBrowser';
 import { controls } from './controls';
 import { DevRoot } from './DevRoot';
@@ -13,7 +14,7 @@ import { scheduled } from './standIns/notifications';
 
 // The handle through which the browser tests and the benchmark steer the stand-ins.
 Object.assign(globalThis, {
-  tokkunDev: { controls, scheduled, expireSubscription, installDatabase, showBareButton },
+  tokkunDev: { controls, scheduled, expireSubscription, installDatabase, showBareButton, showBareTextField },
 });
 quietSvgPropWarnings();
 if (Platform.OS === 'web') configureBrowser();
