@@ -13,10 +13,22 @@ export function BareTextField(): ReactNode {
   const [text, setText] = useState('');
   if (!isVisible) return null;
   return (
-    <TextInput aria-label="Bare text field" value={text} onChangeText={setText} style={styles.field} />
+    <TextInput
+      aria-label="Bare text field"
+      value={text}
+      onChangeText={setText}
+      style={styles.field}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  field: { position: 'absolute', top: 0, left: '50%', width: 150, height: 44, backgroundColor: 'white' },
+  field: {
+    position: 'absolute',
+    top: 0,
+    left: '50%',
+    width: 150,
+    height: 44,
+    backgroundColor: 'white',
+  },
 });

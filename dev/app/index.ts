@@ -14,7 +14,14 @@ import { scheduled } from './standIns/notifications';
 
 // The handle through which the browser tests and the benchmark steer the stand-ins.
 Object.assign(globalThis, {
-  tokkunDev: { controls, scheduled, expireSubscription, installDatabase, showBareButton, showBareTextField },
+  tokkunDev: {
+    controls,
+    scheduled,
+    expireSubscription,
+    installDatabase,
+    showBareButton,
+    showBareTextField,
+  },
 });
 quietSvgPropWarnings();
 if (Platform.OS === 'web') configureBrowser();

@@ -28,8 +28,8 @@ export function startOfDay(date: LocalDate): Instant {
 }
 
 // One read of the calendar formats the same few weeks hundreds of times.
-const formatEpochDay = memoize(
-  (epochDay: number): LocalDate => new Date(epochDay * UTC_DAY).toISOString().slice(0, 10),
+const formatEpochDay = memoize((epochDay: number): LocalDate =>
+  new Date(epochDay * UTC_DAY).toISOString().slice(0, 10),
 );
 
 export function addDays(date: LocalDate, days: number): LocalDate {

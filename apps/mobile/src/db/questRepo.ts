@@ -52,7 +52,11 @@ export async function readQuestBoard(sql: Sql, today: LocalDate): Promise<QuestB
 }
 
 /** Whether the quests of `today` and of its week are stored, with a fight in the world `themeId`. */
-export async function hasStoredPeriods(sql: Sql, today: LocalDate, themeId: string): Promise<boolean> {
+export async function hasStoredPeriods(
+  sql: Sql,
+  today: LocalDate,
+  themeId: string,
+): Promise<boolean> {
   const row = await sql.get(
     `SELECT 1 FROM fights WHERE week_start = ?2 AND theme_id = ?3
        AND EXISTS (SELECT 1 FROM quests WHERE period_start = ?1 AND scope = 'daily')

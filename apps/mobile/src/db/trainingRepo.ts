@@ -1,11 +1,11 @@
 import { WEEKS_TO_FULL_VOLUME, atVolume, mondayOf } from '@tokkun/rules';
 import type { Limit, LocalDate, Plan, Profile, Routine, RoutineSource } from '@tokkun/rules';
-import groupBy from 'lodash/groupBy';
 
 import { saveSchedule } from './calendarRepo';
 import type { Sql } from './database';
 import type { RawRow } from './defineTable';
-import { insertRows, selectRow, selectRows, upsertRows } from './rows';
+import { readRoutines } from './routineReadRepo';
+import { insertRows, selectRow, upsertRows } from './rows';
 import { routineItemsTable, routinesTable, schedulesTable, trainingTable } from './tables';
 
 export interface Training extends RoutineSource {
@@ -16,16 +16,6 @@ export interface Training extends RoutineSource {
   basePlan: Plan;
   /** Earlier weeks with a planned session, counted only as far as they add volume. */
   trainedWeeks: number;
-}
-
-async function readRoutines(sql: Sql): Promise<Routine[]> {
-  const routineRows = await selectRows(sql, routinesTable, 'ORDER BY position');
-  const itemRows = await selectRows(sql, routineItemsTable, 'ORDER BY routine_id, position');
-  const itemsByRoutine = groupBy(itemRows, 'routineId');
-  return routineRows.map(({ routine }) => ({
-    ...routine,
-    items: (itemsByRoutine[routine.id] ?? []).map(({ item }) => item),
-  }));
 }
 
 /** Which of `routineIds` was done last. */

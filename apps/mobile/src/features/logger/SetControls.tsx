@@ -104,7 +104,12 @@ export function CountdownButton({
 const styles = StyleSheet.create({
   number: { alignItems: 'center', justifyContent: 'center' },
   key: { borderRadius: radius.sm, backgroundColor: colors.control },
-  tick: { width: layout.touch, minHeight: layout.touch, alignItems: 'center', justifyContent: 'center' },
+  tick: {
+    width: layout.touch,
+    minHeight: layout.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   done: { backgroundColor: colors.done },
   pressed: { opacity: 0.65 },
   disabled: { opacity: 0.3 },

@@ -63,14 +63,14 @@ export function PlanWeek({ view }: { view: PlanView }): ReactNode {
       ) : (
         <RestDay />
       )}
-<BelowFold>
-      <WeekPlanCard plan={view.weekPlan} />
-      <Section title="Your programme">
-        <OmissionsCard plan={plan} profile={profile} />
-        <VolumeCard plan={plan} trainedWeeks={trainedWeeks} />
-        <PlanUpkeep plan={plan} profile={profile} />
-      </Section>
-</BelowFold>
+      <BelowFold>
+        <WeekPlanCard plan={view.weekPlan} />
+        <Section title="Your programme">
+          <OmissionsCard plan={plan} profile={profile} />
+          <VolumeCard plan={plan} trainedWeeks={trainedWeeks} />
+          <PlanUpkeep plan={plan} profile={profile} />
+        </Section>
+      </BelowFold>
       {moving && routine && trainingDay && (
         <MoveSheet
           plan={plan}

@@ -45,15 +45,15 @@ export function WorkoutDay({ routine, nextTargets, profile, onMove }: WorkoutDay
   const [swapping, setSwapping] = useState<string | null>(null);
   const catalog = useCatalog();
   const sections = splitIntoSections(routine.items).map(([title, items], index) => (
-        <Section key={index} title={title}>
-          <PlanItemList
-            items={items}
-            getNextTarget={(item) => nextTargets[routine.items.indexOf(item)]}
-            ownedEquipment={profile.equipment}
-            onSwap={setSwapping}
-          />
-        </Section>
-      ));
+    <Section key={index} title={title}>
+      <PlanItemList
+        items={items}
+        getNextTarget={(item) => nextTargets[routine.items.indexOf(item)]}
+        ownedEquipment={profile.equipment}
+        onSwap={setSwapping}
+      />
+    </Section>
+  ));
   return (
     <Stack role="tabpanel" aria-label={routine.name} gap="lg">
       <Stack>
@@ -76,7 +76,7 @@ export function WorkoutDay({ routine, nextTargets, profile, onMove }: WorkoutDay
         <Text tone="muted">{describeRoutineSize(routine, catalog.exercise)}</Text>
       </Stack>
       {sections.slice(0, VISIBLE_SECTION_COUNT)}
-<BelowFold>{sections.slice(VISIBLE_SECTION_COUNT)}</BelowFold>
+      <BelowFold>{sections.slice(VISIBLE_SECTION_COUNT)}</BelowFold>
       {swapping && (
         <SwapSheet
           routine={routine}

@@ -24,20 +24,20 @@ export function Overview(): ReactNode {
         <>
           <Loaded read={thenAndNow}>{(view) => <ThenAndNowCard {...view} />}</Loaded>
           <WeeklyXpCard weeks={weeks} />
-<BelowFold>
-          <MonthCards today={today} />
-          {isBodyShown && <BodyCard />}
-          <TrainingWeeks today={today} />
-          <MusclesCard today={today} />
-          {totals.setCount > 0 && (
-            <Card role="group" aria-label="All time">
-              <Text variant="label" role="heading">
-                All time
-              </Text>
-              <TotalsGrid totals={totals} />
-            </Card>
-          )}
-</BelowFold>
+          <BelowFold>
+            <MonthCards today={today} />
+            {isBodyShown && <BodyCard />}
+            <TrainingWeeks today={today} />
+            <MusclesCard today={today} />
+            {totals.setCount > 0 && (
+              <Card role="group" aria-label="All time">
+                <Text variant="label" role="heading">
+                  All time
+                </Text>
+                <TotalsGrid totals={totals} />
+              </Card>
+            )}
+          </BelowFold>
         </>
       )}
     </Loaded>

@@ -1,0 +1,62 @@
+import type { Routine } from '@tokkun/rules';
+import groupBy from 'lodash/groupBy';
+import sortBy from 'lodash/sortBy';
+import zipObject from 'lodash/zipObject';
+
+import type { SqlValue } from '../services/sqlite';
+import type { Sql } from './database';
+import type { Table } from './defineTable';
+import { exactReal } from './exactJson';
+import { routineItemsTable, routinesTable } from './tables';
+
+interface SerializedRoutines {
+  routinesJson: string;
+  itemsJson: string;
+}
+
+const REAL_COLUMNS = ['target_meters'];
+
+/** A subquery for all of `table` as one JSON array of rows. */
+function serializeRows<Row>({ name, columnNames }: Table<Row>): string {
+  const values = columnNames.map((column) =>
+    REAL_COLUMNS.includes(column) ? exactReal(column) : column,
+  );
+  return `(SELECT json_group_array(json_array(${values.join(', ')})) FROM ${name})`;
+}
+
+function parseRows<Row extends { position: number }>(
+  { name, columnNames, decode }: Table<Row>,
+  json: string,
+): Row[] {
+  const aliases = columnNames.map((column) => `${name}.${column}`);
+  const rows: SqlValue[][] = JSON.parse(json);
+  return sortBy(
+    rows.map((values) => decode(zipObject(aliases, values))),
+    'position',
+  );
+}
+
+function parseRoutines({ routinesJson, itemsJson }: SerializedRoutines): Routine[] {
+  const itemsByRoutine = groupBy(parseRows(routineItemsTable, itemsJson), 'routineId');
+  return parseRows(routinesTable, routinesJson).map(({ routine }) => ({
+    ...routine,
+    items: (itemsByRoutine[routine.id] ?? []).map(({ item }) => item),
+  }));
+}
+
+const SELECT_ROUTINES = `SELECT ${serializeRows(routinesTable)} AS routinesJson,
+  ${serializeRows(routineItemsTable)} AS itemsJson`;
+
+const lastReads = new WeakMap<Sql, SerializedRoutines & { routines: Routine[] }>();
+
+/** Most screens and actions need these, so they are decoded again only when their text changes. */
+export async function readRoutines(sql: Sql): Promise<Routine[]> {
+  const stored = await sql.one<SerializedRoutines>(SELECT_ROUTINES);
+  const lastRead = lastReads.get(sql);
+  if (lastRead?.routinesJson === stored.routinesJson && lastRead.itemsJson === stored.itemsJson) {
+    return lastRead.routines;
+  }
+  const routines = parseRoutines(stored);
+  lastReads.set(sql, { ...stored, routines });
+  return routines;
+}
