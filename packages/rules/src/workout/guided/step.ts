@@ -64,15 +64,23 @@ function getRound(
 function predictRestSeconds(
   { exercises, skips }: GuidedSession,
   group: readonly SessionExercise[],
-  { entry, set }: Pick<GuidedStep, 'entry' | 'set'>,
+  { entry, set, side }: Pick<GuidedStep, 'entry' | 'set' | 'side'>,
+  getExercise: ExerciseLookup,
 ): number {
   const isPlayed = ({ id, done }: SessionSet): boolean =>
     done || id === set.id || skips.some(({ setId }) => setId === id);
-  const getProgress = (member: SessionExercise): RoundProgress => ({
-    position: exercises.indexOf(member),
-    ticked: listWorkingSets(member).filter(isPlayed).length,
-    total: listWorkingSets(member).length,
-  });
+  const nextSet = entry.sets[entry.sets.indexOf(set) + 1];
+  // Both sides belong to one round, and a superset rests only after a round.
+  if (group.length > 1 && side === 'left' && nextSet && !isPlayed(nextSet)) return 0;
+
+  function getProgress(member: SessionExercise): RoundProgress {
+    const exercise = getExercise(member.exerciseId);
+    return {
+      position: exercises.indexOf(member),
+      ticked: countRounds(listWorkingSets(member).filter(isPlayed), exercise),
+      total: countRounds(listWorkingSets(member), exercise),
+    };
+  }
   return getRestSecondsAfterSet({
     warmUp: set.warmUp,
     restSeconds: entry.restSeconds,
@@ -99,12 +107,13 @@ export function findStep<Entry extends SessionExercise>(
     number: countRounds(similarSets.slice(0, similarSets.indexOf(set) + 1), exercise),
     count: countRounds(similarSets, exercise),
   };
+  const side = getSide(exercise, entry.sets.indexOf(set));
   const hasRounds = group.length > 1 && !set.warmUp;
   return {
     entry,
     exercise,
     set,
-    side: getSide(exercise, entry.sets.indexOf(set)),
+    side,
     exerciseOrdinal: { number: exercises.indexOf(entry) + 1, count: exercises.length },
     setOrdinal,
     round: hasRounds
@@ -113,6 +122,6 @@ export function findStep<Entry extends SessionExercise>(
           groupName: getSupersetName(group.length),
         }
       : null,
-    restSeconds: predictRestSeconds(session, group, { entry, set }),
+    restSeconds: predictRestSeconds(session, group, { entry, set, side }, getExercise),
   };
 }

@@ -111,6 +111,12 @@ describe('a circuit', () => {
       'Side plank, right side',
     ]);
   });
+
+  test('rests after the second side, and not between the sides', async () => {
+    await swapEntry(entries.plank.id, 'side-plank');
+    const steps = await playSets(4);
+    expect(steps.map((step) => step.actualRestSeconds > 0)).toEqual([false, false, false, true]);
+  });
 });
 
 describe('skips', () => {
