@@ -20,13 +20,12 @@ export function PlayerStage({ step }: { step: Step }): ReactNode {
       <View style={StyleSheet.absoluteFill}>
         <DemoVideo exercise={exercise} height="100%" hidesErrors />
       </View>
-      <IconButton
-        icon="information-circle-outline"
-        label={`How to do ${exercise.name}`}
-        onPress={() => logger.show({ of: 'exercise', name: 'demo', id: entry.id })}
-        style={styles.topLeft}
-      />
-      <View style={styles.topRight}>
+      <View style={styles.topLeft}>
+        <IconButton
+          icon="information-circle-outline"
+          label={`How to do ${exercise.name}`}
+          onPress={() => logger.show({ of: 'exercise', name: 'demo', id: entry.id })}
+        />
         <MuteButton />
       </View>
       {hasSkip && (
@@ -44,7 +43,7 @@ export function PlayerStage({ step }: { step: Step }): ReactNode {
 
 const styles = StyleSheet.create({
   stage: { flex: 1, minHeight: 2 * layout.touch + space.md },
-  topLeft: { position: 'absolute', top: space.xs, left: space.sm },
-  topRight: { position: 'absolute', top: space.xs, right: space.sm },
+  // Some clips have a close-up in their top right corner.
+  topLeft: { position: 'absolute', top: space.xs, left: space.sm, flexDirection: 'row' },
   bottomLeft: { position: 'absolute', bottom: space.sm, left: space.sm },
 });
