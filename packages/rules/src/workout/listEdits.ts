@@ -1,3 +1,4 @@
+import findLast from 'lodash/findLast';
 import takeWhile from 'lodash/takeWhile';
 
 import { EMPTY_SET, type SessionExercise, type SessionSet } from './model';
@@ -29,16 +30,16 @@ export function updateSets(
   );
 }
 
-/** Adds an unticked working set with the values of the last set. */
+/** Adds an unticked working set with the values of the last set that is not a drop set. */
 export function appendSet(
   exercises: ExerciseList,
   sessionExerciseId: number,
   setId: number,
 ): ExerciseList {
-  return updateSets(exercises, sessionExerciseId, ({ sets, logging }) => [
-    ...sets,
-    { ...repeatSet(sets.at(-1) ?? EMPTY_SET, logging), id: setId, warmUp: false, rejected: {} },
-  ]);
+  return updateSets(exercises, sessionExerciseId, ({ sets, logging }) => {
+    const lastSet = findLast(sets, ({ tag }) => tag !== 'drop') ?? EMPTY_SET;
+    return [...sets, { ...repeatSet(lastSet, logging), id: setId, warmUp: false, rejected: {} }];
+  });
 }
 
 function findRemoval(exercises: ExerciseList, { kind, id }: RemovalTarget): Removal | null {
