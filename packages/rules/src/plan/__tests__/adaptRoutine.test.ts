@@ -38,6 +38,13 @@ test('without equipment, each lift becomes the same movement with as many sets',
   ]);
 });
 
+test('a long rest is shortened before its lift is left out', () => {
+  const [routine] = planFor().routines;
+  const items = [{ ...routine.items.find(isLift), restSeconds: 600 }];
+  const adapted = adaptRoutine({ ...routine, items }, { minutes: 10 }, profileOf(), catalog);
+  expect(adapted.items).toMatchObject([{ sets: 3, restSeconds: 150 }]);
+});
+
 test('a place with dumbbells loads a bodyweight plan', () => {
   const { items } = adaptFirstRoutine({}, { equipment: ['dumbbell'] });
   expect(items.find(isLift)?.exerciseId).toBe('goblet-squat');

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { FIRST_CHOICE_SEED, LIMITS, MAX_MINUTES_OPTIONS, atVolume, getPlanDays } from '..';
 import { FIT_RULES } from './fitRules';
-import { EVERY_KIND_OF_TRAINEE, FULL_GYM, planFor } from './plans';
+import { EVERY_KIND_OF_TRAINEE, FULL_GYM, liftsOf, planFor } from './plans';
 
 const anyRestrictions = fc.record({
   equipment: fc.oneof(fc.subarray(FULL_GYM, { maxLength: 2 }), fc.subarray(FULL_GYM)),
@@ -15,6 +15,17 @@ const EXTREMES = [[], FULL_GYM].flatMap((equipment) => [
   { equipment, maxMinutes: 30, limits: [] },
   { equipment, maxMinutes: 15, limits: LIMITS },
 ]);
+
+test('a 15-minute day with two one-sided lifts keeps two lifts at five sets', () => {
+  const basePlan = planFor({
+    goal: 'general',
+    equipment: ['barbell', 'dip-bars'],
+    maxMinutes: 15,
+    limits: ['knees', 'back', 'wrists', 'floor', 'jumping'],
+  });
+  const liftCounts = atVolume(basePlan, 8).routines.map((routine) => liftsOf(routine).length);
+  expect(Math.min(...liftCounts)).toBe(2);
+});
 
 test.each(EVERY_KIND_OF_TRAINEE)(
   'a $goal plan for $daysPerWeek days at $experience level fits any minutes and limits',

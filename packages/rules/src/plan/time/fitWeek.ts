@@ -2,6 +2,7 @@ import difference from 'lodash/difference';
 import intersection from 'lodash/intersection';
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
+import union from 'lodash/union';
 
 import { usesCircuits } from '../doses';
 import { estimateSeconds } from '../estimateDayMinutes';
@@ -16,6 +17,8 @@ import {
 } from './arrangements';
 import { rankLifts } from './rankLifts';
 import { selectItems } from './selectItems';
+
+const MIN_LIFT_COUNT = 2;
 
 type FitTest = (items: PlanItem[], step: number) => boolean;
 
@@ -52,11 +55,14 @@ function fitDay(
     ? createCircuit(rankedLifts)
     : (listPairings(items, rankedLifts, exerciseOf).find(keepsEveryItem) ??
       createPairs(rankedLifts, exerciseOf));
-  const selected = selectItems(items, rankedLifts, (selection) =>
-    fits(applyArrangement(selection, arrangement), 0),
-  );
-  const rankedIds = rankedLifts.map(({ exerciseId }) => exerciseId);
-  return scheduleDrops(applyArrangement(selected, arrangement), rankedIds, fits);
+  const selectAtStep = (lifts: PlanItem[], step: number): PlanItem[] =>
+    selectItems(items, lifts, (selection) => fits(applyArrangement(selection, arrangement), step));
+
+  // A dropped lift never returns, so two that fit together at the last step are ranked first.
+  const finalLifts = intersection(rankedLifts, selectAtStep(rankedLifts, LAST_VOLUME_STEP));
+  const lifts = union(finalLifts.slice(0, MIN_LIFT_COUNT), rankedLifts);
+  const rankedIds = lifts.map(({ exerciseId }) => exerciseId);
+  return scheduleDrops(applyArrangement(selectAtStep(lifts, 0), arrangement), rankedIds, fits);
 }
 
 /** Pairs and drops exercises so that each day keeps to `maxMinutes` at every volume step. */

@@ -1,7 +1,7 @@
 import maxBy from 'lodash/maxBy';
 import range from 'lodash/range';
 
-import { getMaxCardioMinutes, getWarmUpMinutes, usesCircuits } from '../doses';
+import { GOAL_DOSES, getMaxCardioMinutes, getWarmUpMinutes, usesCircuits } from '../doses';
 import { estimateSeconds, estimateTimedSeconds } from '../estimateDayMinutes';
 import type { ExerciseLookup, PlanItem } from '../model';
 import { dayKindOf, getSetsPerRound } from '../planDay';
@@ -13,6 +13,8 @@ import { rankLifts } from './rankLifts';
 import { selectItems } from './selectItems';
 
 const MIN_SETS = 2;
+/** The longest rest that the planner gives. */
+const LONGEST_REST_SECONDS = GOAL_DOSES.strength.heavy.restSeconds;
 /** The rest of a routine with no lifts is left for its warm-up and stretches. */
 const CARDIO_ONLY_SHARE = 0.8;
 
@@ -30,6 +32,10 @@ function shortenCardio(items: PlanItem[], minutes: number, exerciseOf: ExerciseL
       ? { ...item, ...getCardioDose(exercise, maxMinutes), targetMeters: null }
       : item;
   });
+}
+
+function limitRest(item: PlanItem): PlanItem {
+  return { ...item, restSeconds: Math.min(item.restSeconds, LONGEST_REST_SECONDS) };
 }
 
 function limitSets(item: PlanItem, maxSets: number, exerciseOf: ExerciseLookup): PlanItem {
@@ -63,7 +69,7 @@ export function shortenItems(
   exerciseOf: ExerciseLookup,
 ): PlanItem[] {
   if (estimateSeconds(items, exerciseOf) <= minutes * 60) return items;
-  const withShortCardio = shortenCardio(items, minutes, exerciseOf);
+  const withShortCardio = shortenCardio(items.map(limitRest), minutes, exerciseOf);
   const versions = range(VOLUME.mostSets, MIN_SETS - 1).flatMap((maxSets) => {
     const limited = withShortCardio.map((item) => limitSets(item, maxSets, exerciseOf));
     return listFittedVersions(limited, minutes, exerciseOf);
