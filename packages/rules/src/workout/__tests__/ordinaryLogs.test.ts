@@ -68,6 +68,12 @@ describe('working sets', () => {
     last.sets.push(lifted(90, reps));
     expect(suggest(squat, [last]).rows).toEqual(['60×11', '60×11', '60×11']);
   });
+
+  test('a ramp to a heavy double is not lowered as if its fives were a limit', () => {
+    const last = did(3, 100, [5, 5], null);
+    last.sets.push(lifted(120, 2));
+    expect(suggest(squat, [last]).rows).toEqual(['100×8', '100×8', '100×8']);
+  });
 });
 
 describe('the session that is compared', () => {

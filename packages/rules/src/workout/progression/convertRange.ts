@@ -1,7 +1,8 @@
 import { nextLoadKg, raiseLoadKg, roundShareOfLoadKg } from '../loads';
 import type { LoggedSet } from '../model';
-import { getMaxRatio } from '../summary';
+import { getMaxRatio, isWorkingSet } from '../summary';
 import { isSameRange, type ComparedPerformance } from './comparison';
+import { getBestMaxKg } from './maxLimit';
 import type { PlannedInput, SuggestedSets } from './model';
 import { getLoading, resetToTarget } from './targetSets';
 import { getEvidence, type Verdict } from './verdict';
@@ -12,7 +13,7 @@ const MAX_CREDITED_REPS = 12;
 /** A weight that was lifted for up to this many reps below the range is kept. */
 const MAX_REP_SHORTFALL = 2;
 
-/** Lowers a load that was lifted for too few reps to the same estimated max. Null if it can stay. */
+/** Lowers a load that was lifted for too few reps to suit the best estimated max. Null if it can stay. */
 export function convertToMoreReps(
   lastSets: readonly LoggedSet[],
   last: ComparedPerformance,
@@ -26,7 +27,9 @@ export function convertToMoreReps(
   if (minReps - bestReps <= MAX_REP_SHORTFALL) return null;
 
   const breakShare = verdict.outcome === 'break' ? verdict.loadShare : 1;
-  const share = (breakShare * getMaxRatio(bestReps)) / getMaxRatio(minReps);
+  // A ramp's sets are far from failure, so a max attempt or a back-off set may show more strength.
+  const bestMaxKg = getBestMaxKg(last.sets.filter((set) => isWorkingSet(set) && !!set.reps));
+  const share = breakShare * Math.min(1, bestMaxKg / getMaxRatio(minReps) / loadKg);
   const convertedKg = roundShareOfLoadKg(loadKg, share, getLoading(input));
   if (convertedKg === loadKg) return null;
   const sets = lastSets.map((set) => ({
