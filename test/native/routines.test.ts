@@ -169,6 +169,18 @@ describe('the schedule', () => {
     ]);
   });
 
+  test('a day of the rotation moves to a free weekday', async () => {
+    for (const name of ['Push', 'Pull']) await createRoutine(name);
+    await app.press(/^Schedule/);
+    await app.selectRadio('Rotation');
+    await app.press('Save schedule');
+    await app.goBack();
+    await app.press('Move');
+    expect(app.sheet.getText()).not.toContain('Tuesday');
+    await app.press(/^Wednesday/);
+    expect(app.getNames('tab', /Push|Pull/).slice(0, 2)).toEqual(['Tue 2, Push', 'Wed 3, Pull']);
+  });
+
   test('cannot be saved with one day', async () => {
     await app.press(/^Schedule/);
     for (const weekday of [/^Mon /, /^Tue /, /^Thu /]) {

@@ -36,7 +36,9 @@ export function listOutdatedOverrides(calendar: TrainingCalendar, schedule: Sche
     .filter(({ day, isTraining }) => day > today || (day === today && isTraining))
     .filter(({ day, routineId }) =>
       changedDays.some(
-        (changed) => changed.weekday === weekdayOf(day) || changed.routineId === routineId,
+        (changed) =>
+          changed.weekday === weekdayOf(day) ||
+          (routineId !== null && changed.routineId === routineId),
       ),
     )
     .map(({ day }) => day);

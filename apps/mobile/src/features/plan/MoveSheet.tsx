@@ -1,7 +1,7 @@
 import {
   WEEKDAYS,
   clashesOfMove,
-  getPlanDays,
+  findRoutine,
   type Plan,
   type TrainingDay,
   type Weekday,
@@ -29,12 +29,21 @@ export function MoveSheet({ plan, name, day, onMoved, onClose }: MoveSheetProps)
   const [doubted, setDoubted] = useState<Weekday | null>(null);
   const move = useAction(moveWorkout, onMoved);
   const moveTo = (to: Weekday): Promise<void> => move.run({ day, to });
+  const isRotationDay = day.routineId === null;
+  // Trading places with a day of the same routine, or of the rotation, would change nothing.
+  const targets = WEEKDAYS.filter(
+    (weekday) =>
+      !plan.schedule.days.some(
+        (other) => other.weekday === weekday && other.routineId === day.routineId,
+      ),
+  );
   const warningFor = (to: Weekday): string =>
     clashesOfMove(plan, day.weekday, to, exercise).map(describeClash).join(' ');
 
   function describeWeekday(weekday: Weekday): string {
-    const other = getPlanDays(plan).find((planDay) => planDay.weekday === weekday);
-    return other ? `Trades places with ${other.name}` : capitalTerm('restDay');
+    const other = plan.schedule.days.find((scheduled) => scheduled.weekday === weekday);
+    if (!other) return capitalTerm('restDay');
+    return `Trades places with ${findRoutine(plan, other.routineId)?.name ?? 'a rotation day'}`;
   }
 
   if (doubted !== null) {
@@ -51,12 +60,15 @@ export function MoveSheet({ plan, name, day, onMoved, onClose }: MoveSheetProps)
     );
   }
   return (
-    <Sheet title={`Move ${name}`} onClose={onClose}>
+    <Sheet
+      title={`Move ${isRotationDay ? `${weekdayName(day.weekday)}’s workout` : name}`}
+      onClose={onClose}
+    >
       <Text tone="muted">
         It moves for every week. If the new day is still ahead, it is due this week too.
       </Text>
       <ListGroup>
-        {WEEKDAYS.filter((weekday) => weekday !== day.weekday).map((weekday) => (
+        {targets.map((weekday) => (
           <ListRow
             key={weekday}
             title={weekdayName(weekday)}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { weekdayOf, type LocalDate, type Weekday } from '@tokkun/rules';
+import { findTrainingDay, weekdayOf, type LocalDate, type Weekday } from '@tokkun/rules';
 import { useState, type ReactNode } from 'react';
 
 import type { PlanView } from '../../queries/plan/readPlan';
@@ -27,8 +27,7 @@ export function PlanWeek({ view }: { view: PlanView }): ReactNode {
   const selectedDay = days.find((day) => day.date === date);
   const routine = selectedDay?.routine;
   const weekday = weekdayOf(date);
-  const routineDays = plan.schedule.days.filter(({ routineId }) => routineId === routine?.id);
-  const trainingDay = routineDays.find((day) => day.weekday === weekday) ?? routineDays[0];
+  const trainingDay = routine ? findTrainingDay(plan.schedule, routine.id, weekday) : undefined;
 
   function followMove(to: Weekday): void {
     setChosen(days.find((day) => day.date >= today && weekdayOf(day.date) === to)?.date ?? null);

@@ -1,10 +1,10 @@
-import { getPlanDays, getWeekdays } from '@tokkun/rules';
+import { findTrainingDay, getPlanDays, getWeekdays } from '@tokkun/rules';
 
 import { changeSchedule, deleteRoutine } from '..';
 import { logSession } from '../../../../../../dev/scenarios/sessions';
 import { readHome } from '../../../queries/game/readHome';
 import { changeDays, followPlan, march, openPlayer, visit } from '../../game/__tests__/player';
-import { regenerate } from '../../plan';
+import { moveWorkout, regenerate, rescheduleWorkout } from '../../plan';
 import { createRoutine, readCurrentPlan } from './ownRoutines';
 
 const buildDays = (weekdays: number[], routineId = null) =>
@@ -49,6 +49,22 @@ describe('a rotation', () => {
     const { schedule } = await readCurrentPlan(account);
     expect(schedule).toEqual({ days: buildDays(getWeekdays(schedule)), rotation });
     expect(schedule.days).toHaveLength(5);
+  });
+
+  test('keeps its order when one of its days moves', async () => {
+    const { account, rotation } = await openRotation();
+    const day = findTrainingDay((await readCurrentPlan(account)).schedule, rotation[1], 1);
+    await moveWorkout(account, { day, to: 2 });
+    const { schedule } = await readCurrentPlan(account);
+    expect(schedule).toEqual({ days: buildDays([0, 2, 3, 4]), rotation });
+  });
+
+  test('keeps a move for this week when another of its days changes', async () => {
+    const { account, rotation } = await openRotation();
+    await rescheduleWorkout(account, { from: march(2), to: march(4) });
+    await changeSchedule(account, { days: buildDays([0, 1, 3, 5]), rotation });
+    await visit(account, `${march(4)}T18:00`);
+    expect((await readHome(account)).today.kind).toBe('workout');
   });
 
   test('closes up when a routine is deleted', async () => {
