@@ -20,6 +20,7 @@ export async function readBackupRowFilters(sql: Sql): Promise<RowFilters> {
   const usedIds = [
     ...references.map(({ tableName, columnName }) => `SELECT "${columnName}" FROM "${tableName}"`),
     "SELECT advice ->> 'exerciseId' FROM session_exercises WHERE advice IS NOT NULL",
+    "SELECT value ->> 'exerciseId' FROM import_corrections, json_each(previous, '$.exercises')",
   ];
   return {
     catalog_version: 'false',
