@@ -1,5 +1,6 @@
 import type { Routine } from '@tokkun/rules';
 import groupBy from 'lodash/groupBy';
+import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
 import zipObject from 'lodash/zipObject';
 
@@ -12,6 +13,14 @@ import { routineItemsTable, routinesTable } from './tables';
 interface SerializedRoutines {
   routinesJson: string;
   itemsJson: string;
+  /** Seconds by exercise id. */
+  savedRestsJson: string;
+}
+
+interface StoredRoutines {
+  routines: Routine[];
+  /** A rest that was saved in the logger replaces the item's own. */
+  routinesWithSavedRests: Routine[];
 }
 
 const REAL_COLUMNS = ['target_meters'];
@@ -44,19 +53,31 @@ function parseRoutines({ routinesJson, itemsJson }: SerializedRoutines): Routine
   }));
 }
 
-const SELECT_ROUTINES = `SELECT ${serializeRows(routinesTable)} AS routinesJson,
-  ${serializeRows(routineItemsTable)} AS itemsJson`;
+function applySavedRests(routines: Routine[], savedRests: Record<string, number>): Routine[] {
+  return routines.map((routine) => ({
+    ...routine,
+    items: routine.items.map((item) => ({
+      ...item,
+      restSeconds: savedRests[item.exerciseId] ?? item.restSeconds,
+    })),
+  }));
+}
 
-const lastReads = new WeakMap<Sql, SerializedRoutines & { routines: Routine[] }>();
+const SELECT_ROUTINES = `SELECT ${serializeRows(routinesTable)} AS routinesJson,
+  ${serializeRows(routineItemsTable)} AS itemsJson,
+  (SELECT json_group_object(exercise_id, rest_seconds) FROM exercise_preferences
+   WHERE rest_seconds IS NOT NULL) AS savedRestsJson`;
+
+const lastReads = new WeakMap<Sql, { serialized: SerializedRoutines; result: StoredRoutines }>();
 
 /** Most screens and actions need these, so they are decoded again only when their text changes. */
-export async function readRoutines(sql: Sql): Promise<Routine[]> {
-  const stored = await sql.one<SerializedRoutines>(SELECT_ROUTINES);
+export async function readRoutines(sql: Sql): Promise<StoredRoutines> {
+  const serialized = await sql.one<SerializedRoutines>(SELECT_ROUTINES);
   const lastRead = lastReads.get(sql);
-  if (lastRead?.routinesJson === stored.routinesJson && lastRead.itemsJson === stored.itemsJson) {
-    return lastRead.routines;
-  }
-  const routines = parseRoutines(stored);
-  lastReads.set(sql, { ...stored, routines });
-  return routines;
+  if (lastRead && isEqual(lastRead.serialized, serialized)) return lastRead.result;
+  const routines = parseRoutines(serialized);
+  const routinesWithSavedRests = applySavedRests(routines, JSON.parse(serialized.savedRestsJson));
+  const result = { routines, routinesWithSavedRests };
+  lastReads.set(sql, { serialized, result });
+  return result;
 }

@@ -10,7 +10,7 @@ import { routineItemsTable, routinesTable, schedulesTable, trainingTable } from 
 
 export interface Training extends RoutineSource {
   profile: Profile;
-  /** At this week's volume. */
+  /** At this week's volume, with the rests that were saved in the logger. */
   plan: Plan;
   /** As stored, at the starting volume. Edits are made to this one. */
   basePlan: Plan;
@@ -43,10 +43,11 @@ export async function readTraining(sql: Sql, today: LocalDate): Promise<Training
   );
   const { profile, plan } = trainingTable.decode(row);
   const { days, rotation } = schedulesTable.decode(row);
-  const basePlan = { ...plan, routines: await readRoutines(sql), schedule: { days, rotation } };
+  const { routines, routinesWithSavedRests } = await readRoutines(sql);
+  const basePlan = { ...plan, routines, schedule: { days, rotation } };
   return {
     profile: { ...profile, daysPerWeek: days.length },
-    plan: atVolume(basePlan, trainedWeeks),
+    plan: atVolume({ ...basePlan, routines: routinesWithSavedRests }, trainedWeeks),
     basePlan,
     trainedWeeks,
     lastRotationId: await findLastDoneRoutine(sql, rotation),

@@ -1,3 +1,4 @@
+import { findRoutine } from '@tokkun/rules';
 import pick from 'lodash/pick';
 import uniq from 'lodash/uniq';
 
@@ -8,17 +9,11 @@ import { readPlan } from '../../queries/plan/readPlan';
 import { readHistoryPage, readSessionDetail } from '../../queries/progress/history';
 import { readMonth, readOverview } from '../../queries/progress/overview';
 import { readRecordsByExercise } from '../../queries/progress/records';
+import { readCurrentTraining } from '../../queries/settings/readCurrentTraining';
 
 const RELEASED_RECORD_KINDS = ['weight', 'reps', 'seconds'];
 const SET_FIELDS = ['reps', 'weightKg', 'seconds', 'distanceMeters', 'warmUp', 'effort'];
-const PLAN_ITEM_FIELDS = [
-  'exerciseId',
-  'sets',
-  'targetReps',
-  'maxReps',
-  'targetSeconds',
-  'restSeconds',
-];
+const PLAN_ITEM_FIELDS = ['exerciseId', 'sets', 'targetReps', 'maxReps', 'targetSeconds'];
 
 async function readAllPages(account, readPage) {
   const items = [];
@@ -48,6 +43,7 @@ export async function readFacts(account) {
   const today = account.today();
   const { character, streak, chapter } = await readHome(account);
   const { profile, nextWeek } = await readPlan(account);
+  const { basePlan } = await readCurrentTraining(account);
   const history = await readAllPages(account, readHistoryPage);
   const fights = [
     (await readBoss(account)).fight,
@@ -73,7 +69,11 @@ export async function readFacts(account) {
       ({ routine }) =>
         routine && {
           name: routine.name,
-          items: routine.items.map((item) => pick(item, PLAN_ITEM_FIELDS)),
+          items: routine.items.map((item, index) => ({
+            ...pick(item, PLAN_ITEM_FIELDS),
+            // The fixtures hold the routine's own rest, not one that was saved in the logger.
+            restSeconds: findRoutine(basePlan, routine.id).items[index].restSeconds,
+          })),
         },
     ),
     workouts: await Promise.all(history.map(({ sessionId }) => readWorkout(account, sessionId))),

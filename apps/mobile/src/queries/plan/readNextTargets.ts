@@ -2,7 +2,6 @@ import { isLift, type Routine, type SuggestedSets } from '@tokkun/rules';
 
 import type { Account } from '../../account/account';
 import type { Sql } from '../../db/database';
-import { readPreferences } from '../../db/exercisePreferenceRepo';
 import type { Training } from '../../db/trainingRepo';
 import { readProgression } from '../workout/readProgression';
 
@@ -23,7 +22,6 @@ export async function readNextTargets(
 ): Promise<NextTargets> {
   const getIds = (items: Routine['items']): string[] => items.map((item) => item.exerciseId);
   const allItems = plan.routines.flatMap(({ items }) => items);
-  const preferences = await readPreferences(sql, getIds(allItems));
   const { getHistory, suggest } = await readProgression(
     sql,
     account,
@@ -37,7 +35,7 @@ export async function readNextTargets(
       const hasHistory = isLift(item) && getHistory(exerciseId).length > 0;
       return {
         sets: hasHistory ? suggest(exerciseId, item, getIds(items)).sets : [],
-        restSeconds: preferences.get(exerciseId)?.restSeconds ?? item.restSeconds,
+        restSeconds: item.restSeconds,
       };
     });
   }

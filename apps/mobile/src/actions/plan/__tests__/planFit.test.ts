@@ -1,8 +1,9 @@
-import { hasExercise } from '@tokkun/rules';
+import { estimateDayMinutes, hasExercise } from '@tokkun/rules';
 
 import { changeTrainingSettings, regenerate, swapPlanExercise } from '..';
 import { HOME_BEGINNER } from '../../../../../../dev/scenarios/onboarding';
 import { failEachStatement } from '../../../__tests__/support/faultSweep';
+import { readHome } from '../../../queries/game/readHome';
 import { readPlaces } from '../../../queries/plan/readPlaces';
 import { readPlan } from '../../../queries/plan/readPlan';
 import { readLogger } from '../../../queries/workout/readLogger';
@@ -154,6 +155,18 @@ describe('a change for today', () => {
     await abandonSession(account);
     expect(findSquat(await startMonday(account, { minutes: 10 })).restSeconds).toBe(30);
   });
+});
+
+test('a day’s minutes include a rest saved in the logger', async () => {
+  const account = await openPlayer();
+  const { exercise } = account.catalog.getState();
+  const readMinutes = async () =>
+    estimateDayMinutes((await readHome(account)).today.workout, exercise);
+  const minutesBefore = await readMinutes();
+  const exercises = await startMonday(account);
+  const { id, restSeconds } = exercises.find(({ exerciseId }) => exerciseId === 'bodyweight-squat');
+  await setExerciseRest(account, { sessionExerciseId: id, restSeconds: restSeconds + 120 });
+  expect(await readMinutes()).toBe(minutesBefore + 6);
 });
 
 describe('a place', () => {
