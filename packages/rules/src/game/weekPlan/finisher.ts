@@ -2,6 +2,7 @@ import type { Exercise, Mission, Muscle } from '@tokkun/contract';
 import maxBy from 'lodash/maxBy';
 import sumBy from 'lodash/sumBy';
 
+import { memoizeWeakly } from '../../memoizeWeakly';
 import type { ExerciseLookup } from '../../plan/model';
 
 export interface ExerciseSets {
@@ -28,6 +29,11 @@ function getMuscleShares(
   return shares;
 }
 
+/** Cached for each catalog and mission. */
+const getMissionShares = memoizeWeakly((getExercise: ExerciseLookup) =>
+  memoizeWeakly(({ steps }: Mission) => getMuscleShares(steps, getExercise)),
+);
+
 export const isCoolDown = ({ kind }: Mission): boolean => kind === 'cool-down';
 
 /** The cool-down in `missions` whose muscles overlap most with those that `workout` trains. */
@@ -40,8 +46,8 @@ export function selectFinisher(
   const trainedShares = [...getMuscleShares(training, getExercise)];
 
   // The geometric mean favours covering every trained muscle over dwelling on a few.
-  function getOverlap({ steps }: Mission): number {
-    const shares = getMuscleShares(steps, getExercise);
+  function getOverlap(mission: Mission): number {
+    const shares = getMissionShares(getExercise)(mission);
     return sumBy(trainedShares, ([muscle, share]) => Math.sqrt(share * (shares.get(muscle) ?? 0)));
   }
   return maxBy(missions.filter(isCoolDown), getOverlap) ?? null;
