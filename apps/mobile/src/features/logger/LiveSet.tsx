@@ -42,7 +42,7 @@ export const LiveSet = memo(function LiveSet({
       record: set.done ? findLiveRecord(session, exercise, setId) : undefined,
       timer: session.rest?.timedSetId === setId ? session.rest : null,
     };
-  }, setId);
+  });
   if (!row) return null;
   const { timer, ...shown } = row;
 
@@ -73,6 +73,7 @@ export const LiveSet = memo(function LiveSet({
     <View ref={spotlightRef} collapsable={false}>
       <SetRow
         {...shown}
+        setId={setId}
         unit={unit}
         countdown={
           logsTime(shown.logging) ? { running: !!timer, onPress: toggleCountdown } : undefined

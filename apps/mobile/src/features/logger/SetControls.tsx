@@ -3,10 +3,12 @@ import debounce from 'lodash/debounce';
 import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { colors, layout, radius } from '../../theme/tokens';
+import { colors, layout, radius, withAlpha } from '../../theme/tokens';
 import { Icon, IconButton, Text, Touchable } from '../../ui';
+import { findSet } from './loggerState';
 import { columns, setName } from './setLayout';
 import { SET_TAG_LABELS } from './setTags';
+import { useLoggerState } from './useLogger';
 
 interface SetNumberProps {
   set: LoggedSet;
@@ -42,7 +44,7 @@ export function SetNumber({ set, number, onPress }: SetNumberProps): ReactNode {
 
 interface TickProps {
   name: string;
-  done: boolean;
+  setId: number;
   disabled: boolean;
   onPress(): void;
 }
@@ -50,30 +52,32 @@ interface TickProps {
 /** Longer than a write, so that the release causes no frame of its own before the stored tick. */
 const RELEASE_DELAY_MS = 200;
 
-export function Tick({ name, done, disabled, onPress }: TickProps): ReactNode {
-  const [doneAtPressIn, setDoneAtPressIn] = useState<boolean | null>(null);
-  const [release] = useState(() => debounce(() => setDoneAtPressIn(null), RELEASE_DELAY_MS));
+/** Follows the store by itself, because the rest of its row follows a tick one frame late. */
+export function Tick({ name, setId, disabled, onPress }: TickProps): ReactNode {
+  const isChecked = useLoggerState(({ session }) => findSet(session, setId)?.set.done ?? false);
+  const [checkedAtPressIn, setCheckedAtPressIn] = useState<boolean | null>(null);
+  const [release] = useState(() => debounce(() => setCheckedAtPressIn(null), RELEASE_DELAY_MS));
   return (
     <Pressable
       role="checkbox"
-      aria-checked={done}
+      aria-checked={isChecked}
       aria-label={`${name} done`}
       disabled={disabled}
       onPressIn={() => {
         release.cancel();
-        setDoneAtPressIn(done);
+        setCheckedAtPressIn(isChecked);
       }}
       onPressOut={release}
       onPress={() => onPress()}
       style={[
         styles.key,
         styles.tick,
-        done && styles.done,
-        doneAtPressIn === done && styles.pressed,
+        isChecked && styles.done,
+        checkedAtPressIn === isChecked && (isChecked ? styles.donePressed : styles.pressed),
         disabled && styles.disabled,
       ]}
     >
-      <Icon name="checkmark-sharp" size={22} tone={done ? 'onBright' : 'muted'} />
+      <Icon name="checkmark-sharp" size={22} tone={isChecked ? 'onBright' : 'muted'} />
     </Pressable>
   );
 }
@@ -111,6 +115,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   done: { backgroundColor: colors.done },
-  pressed: { opacity: 0.65 },
+  pressed: { backgroundColor: colors.card },
+  donePressed: { backgroundColor: withAlpha(colors.done, 0.65) },
   disabled: { opacity: 0.3 },
 });

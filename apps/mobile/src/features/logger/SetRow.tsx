@@ -33,6 +33,7 @@ export interface SetRowProps {
   onFocus?(field: SetField): void;
   /** Only for a row of a running workout, like the props below. Resolves to false if refused. */
   onTick?(): Promise<boolean>;
+  setId?: number;
   previous?: SetValues | null;
   record?: RecordKind;
   countdown?: Countdown;
@@ -55,6 +56,7 @@ export function SetRow({
   onMenu,
   onFocus,
   onTick,
+  setId,
   previous,
   record,
   countdown,
@@ -100,10 +102,10 @@ export function SetRow({
           {countdown && (
             <CountdownButton name={name} disabled={ticked || hasBadText} {...countdown} />
           )}
-          {onTick && (
+          {onTick && setId !== undefined && (
             <Tick
               name={name}
-              done={set.done}
+              setId={setId}
               disabled={hasBadText}
               onPress={async () => {
                 if (!(await onTick())) setTickTried(true);

@@ -29,19 +29,16 @@ export function useLoggerState<Value>(select: Selector<Value>): Value {
   return useSelection(useLogger().subscribe, select);
 }
 
-/**
- * Like `useLoggerState`, but follows a tick one frame late unless it is that of `ownSetId`, so that
- * the first frame renders only the ticked row.
- */
-export function useDeferredLoggerState<Value>(select: Selector<Value>, ownSetId?: number): Value {
+/** Like `useLoggerState`, but follows a tick one frame late, so that its checkbox is painted first. */
+export function useDeferredLoggerState<Value>(select: Selector<Value>): Value {
   const logger = useLogger();
   const subscribe = useCallback(
     (onChange: () => void) =>
       logger.subscribe(({ lastTick }, previous) => {
-        if (lastTick === previous.lastTick || lastTick?.setId === ownSetId) onChange();
+        if (lastTick === previous.lastTick) onChange();
         else void waitForPaint().then(onChange);
       }),
-    [logger, ownSetId],
+    [logger],
   );
   return useSelection(subscribe, select);
 }
