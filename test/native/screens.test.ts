@@ -62,7 +62,7 @@ async function expectRendered(app: App, routeName: string) {
 
 describe('every screen renders', () => {
   test('each route of the stack has steps that open it', () => {
-    // story.test.ts opens Finale, and battle.test.ts opens NewWeek.
+    // story.ios.test.ts opens Finale, and battle.ios.test.ts opens NewWeek.
     const coveredRoutes = [
       ...Object.keys(STEPS_BY_ROUTE),
       'Finale',
