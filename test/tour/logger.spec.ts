@@ -71,9 +71,9 @@ test("tour: a beginner's workout at home, and the harder version next time", asy
   await logger.finish();
   await logger.leaveResults();
 
-  await expect(app.text('Done for today')).toBeVisible();
+  await expect(app.text('1-day duty streak')).toBeVisible();
   await app.setNow('2026-06-08T09:00-04:00');
-  await expect(app.text('Done for today')).toBeHidden();
+  await expect(app.text('1-day duty streak')).toBeHidden();
   await app.tab('Plan').click();
   await app.text('Next: 12 reps').scrollIntoViewIfNeeded();
   await inspect('plan-next-target');
