@@ -5,9 +5,9 @@ import type { Instant } from '../calendar';
 import { buildDay } from './buildDay';
 import { findEarnedVersion } from './earnedVersions';
 import type { ExerciseLookup, Plan, PlanDay, Profile } from './model';
-import { dayKindOf } from './planDay';
+import { classifyRoutine } from './planDay';
 import { dayAfter, hardMusclesOfDay } from './recovery';
-import { listFallbackSplits, splitFor, type Split } from './splits';
+import { listFallbackSplits, buildSplit, type Split } from './splits';
 import { fitWeek } from './time/fitWeek';
 import { isLift } from './volume';
 
@@ -73,14 +73,14 @@ function hasEnoughLifts(days: readonly PlanDay[], split: Split): boolean {
   return days.every(
     (day, index) =>
       split[index]?.template.kind === 'light' ||
-      (dayKindOf(day) === 'lifting' && day.items.filter(isLift).length >= MIN_LIFTS_PER_DAY),
+      (classifyRoutine(day) === 'lifting' && day.items.filter(isLift).length >= MIN_LIFTS_PER_DAY),
   );
 }
 
 /** The week of the first split that the trainee's limits leave enough lifts for, or of the last. */
 function buildBestWeek(request: PlanRequest, exerciseOf: ExerciseLookup): PlanDay[] {
   let days: PlanDay[] = [];
-  for (const split of [splitFor(request.profile), ...listFallbackSplits(request.profile)]) {
+  for (const split of [buildSplit(request.profile), ...listFallbackSplits(request.profile)]) {
     days = buildWeek(split, request, exerciseOf);
     if (hasEnoughLifts(days, split)) break;
   }

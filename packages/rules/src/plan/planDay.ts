@@ -7,7 +7,7 @@ export function hasExercise({ items }: Pick<Routine, 'items'>, id: string): bool
   return items.some(({ exerciseId }) => exerciseId === id);
 }
 
-export function dayKindOf({ items }: Pick<Routine, 'items'>): DayKind {
+export function classifyRoutine({ items }: Pick<Routine, 'items'>): DayKind {
   return items.some(({ part }) => part === 'main') ? 'lifting' : 'light';
 }
 

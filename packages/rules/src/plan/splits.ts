@@ -68,7 +68,7 @@ function selectSplit(weeks: Record<number, Week>, { daysPerWeek }: SplitProfile)
   return week.flatMap((template, weekday) => (template ? [{ weekday, template }] : []));
 }
 
-export function splitFor(profile: SplitProfile): Split {
+export function buildSplit(profile: SplitProfile): Split {
   return selectSplit(profile.experience === 'beginner' ? BEGINNER_WEEKS : TRAINED_WEEKS, profile);
 }
 

@@ -5,7 +5,7 @@ import type { Target } from '../workout/model';
 import { logsTime } from '../workout/setLimits';
 import { suitsLimits } from './limits';
 import type { PlanItem, Profile, Routine } from './model';
-import { dayKindOf, getRoundCount, getSetsPerRound, hasExercise } from './planDay';
+import { classifyRoutine, getRoundCount, getSetsPerRound, hasExercise } from './planDay';
 import { prescribe } from './prescribe';
 import { canEquip, levelsBelow } from './traits';
 
@@ -54,7 +54,7 @@ export function createReplacement(
 ): PlanItem {
   const { part, superset, restSeconds, droppedAtStep } = item;
   return {
-    ...prescribe(replacement, part, dayKindOf(day), profile),
+    ...prescribe(replacement, part, classifyRoutine(day), profile),
     ...(superset !== null && { superset, restSeconds }),
     droppedAtStep,
   };

@@ -11,7 +11,7 @@ import { DAYS_PER_WEEK } from './model';
 import type { ExerciseLookup, Plan, Profile, TrainingDay } from './model';
 import { findClashes, type Clash } from './recovery';
 import { CREATED_ID_PREFIX, findRoutine, getWeekdays, listScheduledIds } from './schedule';
-import { splitFor } from './splits';
+import { buildSplit } from './splits';
 
 function mapWeekdays(
   plan: Plan,
@@ -125,7 +125,7 @@ export function suggestWeekdays(
   profile: Pick<Profile, 'experience' | 'daysPerWeek'>,
 ): Weekday[] {
   if (chosen.length === profile.daysPerWeek) return sortBy(chosen);
-  const defaults = splitFor(profile).map(({ weekday }) => weekday);
+  const defaults = buildSplit(profile).map(({ weekday }) => weekday);
   const toggles = chosen.length < profile.daysPerWeek ? difference(WEEKDAYS, chosen) : chosen;
   const [best = defaults] = sortBy(
     toggles.map((weekday) => sortBy(xor(chosen, [weekday]))),

@@ -24,7 +24,7 @@ import { readStreakSummary } from '../../db/streakRepo';
 import { fightView, type FightView } from '../../queries/game/fightView';
 import type { GameState } from '../../queries/game/gameState';
 import { questViews, type QuestView } from '../../queries/game/questView';
-import { listGearFor, readMilestoneGear } from '../../queries/game/readGear';
+import { listGearByRequirement, readMilestoneGear } from '../../queries/game/readGear';
 import type { FinishedChapter } from './advanceStory';
 import { changeWork } from './changeWork';
 import { fulfilWorkout, type CalendarEntry } from './fulfilWorkout';
@@ -89,7 +89,7 @@ export async function creditSession(
   );
   const newGear = [
     ...(completesWeek ? await readMilestoneGear(sql, 'weeks') : []),
-    ...(endsStory ? listGearFor({ source: 'story', worldId: state.theme.id }) : []),
+    ...(endsStory ? listGearByRequirement({ source: 'story', worldId: state.theme.id }) : []),
   ];
   const facts = { day, scheduledDay, beatsRecord, completesWeek };
   const situation = getSessionSituation(calendar, calendar.run, facts);

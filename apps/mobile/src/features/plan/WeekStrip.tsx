@@ -1,4 +1,4 @@
-import { dayKindOf, type AgendaDay, type DayStatus, type LocalDate } from '@tokkun/rules';
+import { classifyRoutine, type AgendaDay, type DayStatus, type LocalDate } from '@tokkun/rules';
 import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -54,7 +54,7 @@ function getDayIcon({ routine, status }: AgendaDay): DayIcon {
   if (mark) return mark.icon;
   if (!routine) return { name: 'moon-outline', tone: 'muted' };
   const tone = status === 'due' ? 'accent' : 'muted';
-  return { name: dayKindOf(routine) === 'light' ? 'heart' : 'barbell', tone };
+  return { name: classifyRoutine(routine) === 'light' ? 'heart' : 'barbell', tone };
 }
 
 interface DayTabProps {

@@ -41,13 +41,13 @@ export const GEAR_PIECES: readonly GearPiece[] = [
   ...[...KEEPSAKES].map(([worldId, piece]) => createPiece(piece, { source: 'story', worldId })),
 ];
 
-export function listGearFor(requirement: GearRequirement): GearPiece[] {
+export function listGearByRequirement(requirement: GearRequirement): GearPiece[] {
   return GEAR_PIECES.filter((piece) => isEqual(piece.requirement, requirement));
 }
 
 /** The gear for the current count of `source`. Call it just after that count has risen by one. */
 export async function readMilestoneGear(sql: Sql, source: GearCounter): Promise<GearPiece[]> {
-  return listGearFor({ source, count: (await readGearCounts(sql))[source] });
+  return listGearByRequirement({ source, count: (await readGearCounts(sql))[source] });
 }
 
 export async function readGearView(sql: Sql): Promise<GearView> {

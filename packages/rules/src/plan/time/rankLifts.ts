@@ -3,7 +3,7 @@ import difference from 'lodash/difference';
 import sortBy from 'lodash/sortBy';
 
 import type { ExerciseLookup, PlanItem } from '../model';
-import { dayKindOf } from '../planDay';
+import { classifyRoutine } from '../planDay';
 import { isInGroup } from '../traits';
 import { isLift } from '../volume';
 
@@ -33,7 +33,7 @@ export function rankLifts(days: readonly PlanItem[][], exerciseOf: ExerciseLooku
     getMovement(lift) !== undefined && !picked.map(getMovement).includes(getMovement(lift));
 
   const rankings = days.map((items) => ({
-    kind: dayKindOf({ items }),
+    kind: classifyRoutine({ items }),
     lifts: items.filter(isLift),
     picked: [] as PlanItem[],
   }));

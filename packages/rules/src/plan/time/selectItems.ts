@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 
 import type { DayKind } from '../doses';
 import type { PlanItem, PlanPart } from '../model';
-import { dayKindOf } from '../planDay';
+import { classifyRoutine } from '../planDay';
 import { isLift } from '../volume';
 
 type Role = PlanPart | 'lift';
@@ -27,7 +27,7 @@ const PRIORITIES: Record<DayKind, readonly Role[]> = {
 };
 
 function sortByPriority(items: PlanItem[], rankedLifts: readonly PlanItem[]): PlanItem[] {
-  const roles = PRIORITIES[dayKindOf({ items })];
+  const roles = PRIORITIES[classifyRoutine({ items })];
   return sortBy(items, (item) => {
     const role = isLift(item) ? 'lift' : item.part;
     const peers = isLift(item) ? rankedLifts : items.filter(({ part }) => part === role);

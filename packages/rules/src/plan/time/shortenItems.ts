@@ -4,7 +4,7 @@ import range from 'lodash/range';
 import { GOAL_DOSES, getMaxCardioMinutes, getWarmUpMinutes, usesCircuits } from '../doses';
 import { estimateSeconds, estimateTimedSeconds } from '../estimateDayMinutes';
 import type { ExerciseLookup, PlanItem } from '../model';
-import { dayKindOf, getSetsPerRound } from '../planDay';
+import { classifyRoutine, getSetsPerRound } from '../planDay';
 import { getCardioDose } from '../prescribe';
 import { isBigBarbellLift } from '../traits';
 import { VOLUME, isLift } from '../volume';
@@ -20,7 +20,7 @@ const CARDIO_ONLY_SHARE = 0.8;
 
 function shortenCardio(items: PlanItem[], minutes: number, exerciseOf: ExerciseLookup): PlanItem[] {
   const cardioMinutes = items.some(isLift)
-    ? getMaxCardioMinutes(minutes, dayKindOf({ items }))
+    ? getMaxCardioMinutes(minutes, classifyRoutine({ items }))
     : Math.floor(minutes * CARDIO_ONLY_SHARE);
   return items.map((item) => {
     const exercise = exerciseOf(item.exerciseId);

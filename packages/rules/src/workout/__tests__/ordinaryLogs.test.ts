@@ -4,14 +4,14 @@ import { lifted } from './builders';
 import {
   aPerformance,
   anExercise,
-  did,
+  createLiftPerformance,
   heavy,
-  held,
+  createHoldPerformance,
   hold,
   plank,
   pushUp,
   squat,
-  suggest,
+  getSuggestion,
   target,
   today,
 } from './progressionBuilders';
@@ -30,26 +30,26 @@ describe('working sets', () => {
     ['untagged', lifted(60, 6)],
     ['small tagged', lifted(90, 6, { tag: 'drop' })],
   ])('a %s drop set neither holds the weight back nor becomes a fourth set', (_, dropSet) => {
-    const history = [3, 7].map((daysAgo) => did(daysAgo, 100, [12, 12, 12]));
+    const history = [3, 7].map((daysAgo) => createLiftPerformance(daysAgo, 100, [12, 12, 12]));
     for (const { sets } of history) sets.push(dropSet);
-    const { rows } = suggest(squat, history, { target: { ...target, sets: 4 } });
+    const { rows } = getSuggestion(squat, history, { target: { ...target, sets: 4 } });
     expect(rows).toEqual(Array(4).fill('102.5×8'));
   });
 
   test('a set to failure is a working set', () => {
     const sets = [lifted(100, 12), lifted(100, 12), lifted(100, 12, { tag: 'failure' })];
-    expect(suggest(squat, [aPerformance(3, sets)]).sets[2]).toMatchObject({
+    expect(getSuggestion(squat, [aPerformance(3, sets)]).sets[2]).toMatchObject({
       weightKg: 102.5,
       tag: null,
     });
   });
 
   test('a ramp reaches its top weight', () => {
-    expect(suggest(squat, [ramp]).rows).toEqual(['80×11', '100×9', '100×9']);
+    expect(getSuggestion(squat, [ramp]).rows).toEqual(['80×11', '100×9', '100×9']);
   });
 
   test('a routine with as many sets as the ramp keeps all of it', () => {
-    const { sets } = suggest(squat, [ramp], { target: { ...target, sets: 5 } });
+    const { sets } = getSuggestion(squat, [ramp], { target: { ...target, sets: 5 } });
     expect(sets.map((set) => set.weightKg)).toEqual([40, 60, 80, 100, 100]);
   });
 
@@ -60,19 +60,19 @@ describe('working sets', () => {
 
   test('a beginner who searched for the weight starts the next session at it', () => {
     const first = aPerformance(3, [lifted(20, 8), lifted(30, 8), lifted(40, 8)]);
-    expect(suggest(squat, [first]).rows).toEqual(['40×9', '40×9', '40×9']);
+    expect(getSuggestion(squat, [first]).rows).toEqual(['40×9', '40×9', '40×9']);
   });
 
   test.each([1, 0])('a max attempt of %i reps does not become the working weight', (reps) => {
-    const last = did(3, 60, [10, 10, 10]);
+    const last = createLiftPerformance(3, 60, [10, 10, 10]);
     last.sets.push(lifted(90, reps));
-    expect(suggest(squat, [last]).rows).toEqual(['60×11', '60×11', '60×11']);
+    expect(getSuggestion(squat, [last]).rows).toEqual(['60×11', '60×11', '60×11']);
   });
 
   test('a ramp to a heavy double is not lowered as if its fives were a limit', () => {
-    const last = did(3, 100, [5, 5], null);
+    const last = createLiftPerformance(3, 100, [5, 5], null);
     last.sets.push(lifted(120, 2));
-    expect(suggest(squat, [last]).rows).toEqual(['100×8', '100×8', '100×8']);
+    expect(getSuggestion(squat, [last]).rows).toEqual(['100×8', '100×8', '100×8']);
   });
 });
 
@@ -81,51 +81,69 @@ describe('the session that is compared', () => {
     ['planned', target],
     ['imported', null],
   ])('one light set in a free workout does not replace the %s weight', (_, range) => {
-    const history = [did(1, 4, [12], null), did(3, 18, [9, 9, 9, 9, 9], range)];
-    expect(suggest(curl, history).rows).toEqual(['18×10', '18×10', '18×10']);
+    const history = [
+      createLiftPerformance(1, 4, [12], null),
+      createLiftPerformance(3, 18, [9, 9, 9, 9, 9], range),
+    ];
+    expect(getSuggestion(curl, history).rows).toEqual(['18×10', '18×10', '18×10']);
   });
 
   test('a light free workout after a month away is a restart', () => {
-    const history = [did(2, 10, [8, 8, 8], null), did(32, 18, [9, 9, 9])];
-    expect(suggest(curl, history).rows[0]).toBe('10×9');
+    const history = [
+      createLiftPerformance(2, 10, [8, 8, 8], null),
+      createLiftPerformance(32, 18, [9, 9, 9]),
+    ];
+    expect(getSuggestion(curl, history).rows[0]).toBe('10×9');
   });
 
   test('a heavier free workout counts', () => {
-    const history = [did(1, 22, [8, 8, 8], null), did(3, 18, [9, 9, 9])];
-    expect(suggest(curl, history).rows[0]).toBe('22×9');
+    const history = [
+      createLiftPerformance(1, 22, [8, 8, 8], null),
+      createLiftPerformance(3, 18, [9, 9, 9]),
+    ];
+    expect(getSuggestion(curl, history).rows[0]).toBe('22×9');
   });
 
   test('a lighter weight in a planned workout counts', () => {
-    expect(suggest(curl, [did(1, 10, [8, 8, 8]), did(3, 18, [9, 9, 9])]).rows[0]).toBe('10×9');
+    expect(
+      getSuggestion(curl, [
+        createLiftPerformance(1, 10, [8, 8, 8]),
+        createLiftPerformance(3, 18, [9, 9, 9]),
+      ]).rows[0],
+    ).toBe('10×9');
   });
 
   test('two routines whose ranges share a bottom progress apart', () => {
     const narrow = { ...target, maxReps: 10 };
-    const history = [did(2, 70, [10, 10, 10], narrow), did(4, 60, [9, 9, 9])];
-    expect(suggest(squat, history, { target: narrow }).rows[0]).toBe('72.5×8');
-    expect(suggest(squat, history).rows[0]).toBe('60×10');
+    const history = [
+      createLiftPerformance(2, 70, [10, 10, 10], narrow),
+      createLiftPerformance(4, 60, [9, 9, 9]),
+    ];
+    expect(getSuggestion(squat, history, { target: narrow }).rows[0]).toBe('72.5×8');
+    expect(getSuggestion(squat, history).rows[0]).toBe('60×10');
   });
 
   test('a routine that comes up rarely is no break while the lift is trained in another', () => {
     const history = [
-      did(5, 80, [5, 5, 5], heavy),
-      did(12, 80, [4, 4, 4], heavy),
-      did(20, 60, [9, 9, 9]),
+      createLiftPerformance(5, 80, [5, 5, 5], heavy),
+      createLiftPerformance(12, 80, [4, 4, 4], heavy),
+      createLiftPerformance(20, 60, [9, 9, 9]),
     ];
-    expect(suggest(squat, history).rows[0]).toBe('60×10');
+    expect(getSuggestion(squat, history).rows[0]).toBe('60×10');
   });
 
   test('imported sets were given no target, so they never fell short', () => {
-    const history = [2, 4].map((daysAgo) => did(daysAgo, 60, [8, 7, 6], null));
-    expect(suggest(squat, history).advice?.kind).toBe('reach-top');
+    const history = [2, 4].map((daysAgo) => createLiftPerformance(daysAgo, 60, [8, 7, 6], null));
+    expect(getSuggestion(squat, history).advice?.kind).toBe('reach-top');
   });
 });
 
 describe('holds', () => {
-  const suggestHold = (history: Performance[]) => suggest(plank, history, { target: shortHold });
+  const suggestHold = (history: Performance[]) =>
+    getSuggestion(plank, history, { target: shortHold });
 
   test('a hold is judged against what was asked', () => {
-    expect(suggestHold([held(2, [22, 22, 22], 35, shortHold)])).toMatchObject({
+    expect(suggestHold([createHoldPerformance(2, [22, 22, 22], 35, shortHold)])).toMatchObject({
       rows: ['null×35', 'null×35', 'null×35'],
       advice: { kind: 'reach-time', seconds: 35 },
     });
@@ -133,35 +151,37 @@ describe('holds', () => {
 
   test('a hold with no record of what was asked is judged against the time before', () => {
     const history = [
-      held(2, [22, 22, 22], undefined, shortHold),
-      held(4, [30, 30, 30], undefined, shortHold),
+      createHoldPerformance(2, [22, 22, 22], undefined, shortHold),
+      createHoldPerformance(4, [30, 30, 30], undefined, shortHold),
     ];
     expect(suggestHold(history).advice).toEqual({ kind: 'reach-time', seconds: 30 });
   });
 
   test('a hold that is missed twice returns to what was held', () => {
-    const history = [2, 4].map((daysAgo) => held(daysAgo, [22, 22, 22], 35, shortHold));
+    const history = [2, 4].map((daysAgo) =>
+      createHoldPerformance(daysAgo, [22, 22, 22], 35, shortHold),
+    );
     expect(suggestHold(history).rows[0]).toBe('null×22');
   });
 
   test('an own target of over a minute grows too', () => {
     const longHold = { ...hold, targetSeconds: 90 };
-    const history = [held(2, [90, 90, 90], 90, longHold)];
-    expect(suggest(plank, history, { target: longHold }).rows[0]).toBe('null×95');
+    const history = [createHoldPerformance(2, [90, 90, 90], 90, longHold)];
+    expect(getSuggestion(plank, history, { target: longHold }).rows[0]).toBe('null×95');
   });
 });
 
 describe('reasons', () => {
   test('after a change of goal, the reason states the reps that were done', () => {
-    const last = did(2, 60, [6, 6, 6], { ...target, targetReps: 6, maxReps: 10 });
-    const { advice } = suggest(squat, [last], { target: heavy });
+    const last = createLiftPerformance(2, 60, [6, 6, 6], { ...target, targetReps: 6, maxReps: 10 });
+    const { advice } = getSuggestion(squat, [last], { target: heavy });
     expect(describeAdvice(advice!, 'kg')).toBe(
       'You reached 6 reps in 3 sets at 60 kg. Up 2.5 kg today.',
     );
   });
 
   test('after 3 of 4 sets, the reason counts 3', () => {
-    const { advice } = suggest(squat, [did(2, 60, [12, 12, 12])], {
+    const { advice } = getSuggestion(squat, [createLiftPerformance(2, 60, [12, 12, 12])], {
       target: { ...target, sets: 4 },
     });
     expect(describeAdvice(advice!, 'kg')).toBe(
@@ -178,7 +198,7 @@ describe('ticking what is prefilled', () => {
   function tickPrefilled(exercise: typeof squat, range: Target, sessionCount: number) {
     const history: Performance[] = [];
     return Array.from({ length: sessionCount }, () => {
-      const { sets, rows } = suggest(exercise, history, { target: range });
+      const { sets, rows } = getSuggestion(exercise, history, { target: range });
       history.unshift(
         aPerformance(
           0,
@@ -207,28 +227,35 @@ describe('ticking what is prefilled', () => {
 });
 
 test('a first heavy day takes its weight from the light day’s estimated max', () => {
-  expect(suggest(squat, [did(2, 62.5, [12, 12, 12])], { target: heavy }).rows[0]).toBe('72.5×4');
+  expect(
+    getSuggestion(squat, [createLiftPerformance(2, 62.5, [12, 12, 12])], { target: heavy }).rows[0],
+  ).toBe('72.5×4');
 });
 
 test('a weight that was far too heavy is lowered at once', () => {
-  expect(suggest(squat, [did(2, 100, [3, 3, 3])]).rows[0]).toBe('87.5×8');
+  expect(getSuggestion(squat, [createLiftPerformance(2, 100, [3, 3, 3])]).rows[0]).toBe('87.5×8');
 });
 
 test('a lifter who is below the range but gaining keeps the weight', () => {
-  expect(suggest(squat, [did(2, 60, [8, 8, 7]), did(5, 60, [8, 7, 6])]).rows[2]).toBe('60×8');
+  expect(
+    getSuggestion(squat, [
+      createLiftPerformance(2, 60, [8, 8, 7]),
+      createLiftPerformance(5, 60, [8, 7, 6]),
+    ]).rows[2],
+  ).toBe('60×8');
 });
 
 describe('a step of over 15%', () => {
   test('waits after one topped session', () => {
-    expect(suggest(curl, [did(2, 10, [12, 12, 12])])).toMatchObject({
+    expect(getSuggestion(curl, [createLiftPerformance(2, 10, [12, 12, 12])])).toMatchObject({
       rows: ['10×12', '10×12', '10×12'],
       advice: { kind: 'confirm-top' },
     });
   });
 
   test('is taken after two', () => {
-    const history = [2, 4].map((daysAgo) => did(daysAgo, 10, [12, 12, 12]));
-    expect(suggest(curl, history).rows[0]).toBe('12×8');
+    const history = [2, 4].map((daysAgo) => createLiftPerformance(daysAgo, 10, [12, 12, 12]));
+    expect(getSuggestion(curl, history).rows[0]).toBe('12×8');
   });
 });
 
@@ -237,16 +264,20 @@ test.each([
   [60, '90×8'],
 ])('%i days without a lift, while training others, give %s', (daysAgo, expected) => {
   const recentWorkoutDays = [2, 4, 7, 9, 11, 14].map((days) => addDays(today, -days));
-  expect(suggest(squat, [did(daysAgo, 100, [9, 9, 9])], { recentWorkoutDays }).rows[0]).toBe(
-    expected,
-  );
+  expect(
+    getSuggestion(squat, [createLiftPerformance(daysAgo, 100, [9, 9, 9])], { recentWorkoutDays })
+      .rows[0],
+  ).toBe(expected);
 });
 
 test('a short break takes reps off a light dumbbell, and not a quarter of its weight', () => {
-  expect(suggest(curl, [did(15, 4, [11, 11, 11])]).rows[0]).toBe('4×8');
+  expect(getSuggestion(curl, [createLiftPerformance(15, 4, [11, 11, 11])]).rows[0]).toBe('4×8');
 });
 
 test('a beginner who twice managed no reps is offered the easier version', () => {
-  const history = [2, 4].map((daysAgo) => did(daysAgo, null, [0, 0, 0]));
-  expect(suggest(pushUp, history).advice).toEqual({ kind: 'easier-version', exerciseId: 'knee' });
+  const history = [2, 4].map((daysAgo) => createLiftPerformance(daysAgo, null, [0, 0, 0]));
+  expect(getSuggestion(pushUp, history).advice).toEqual({
+    kind: 'easier-version',
+    exerciseId: 'knee',
+  });
 });

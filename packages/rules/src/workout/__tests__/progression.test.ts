@@ -3,26 +3,28 @@ import { lifted } from './builders';
 import {
   anExercise,
   assisted,
-  did,
+  createLiftPerformance,
   heavy,
-  held,
+  createHoldPerformance,
   hold,
   plank,
   pushUp,
   squat,
-  suggest,
+  getSuggestion,
   target,
 } from './progressionBuilders';
 
 test('a first-timer starts at the empty bar and is told how to go on', () => {
-  const { rows, advice } = suggest(squat, []);
+  const { rows, advice } = getSuggestion(squat, []);
   expect(rows).toEqual(['20×8', '20×8', '20×8']);
   expect(describeAdvice(advice!, 'kg')).toMatch(/empty bar/);
 });
 
 test('last time is prefilled with one more rep, raised to the target, and an added set copies the last', () => {
   expect(
-    suggest(squat, [did(2, 60, [11, 9, 6])], { target: { ...target, sets: 4 } }),
+    getSuggestion(squat, [createLiftPerformance(2, 60, [11, 9, 6])], {
+      target: { ...target, sets: 4 },
+    }),
   ).toMatchObject({
     rows: ['60×12', '60×10', '60×8', '60×8'],
     advice: { kind: 'reach-top', reps: 12 },
@@ -30,9 +32,9 @@ test('last time is prefilled with one more rep, raised to the target, and an add
 });
 
 test('topping every set brings the next weight, whatever the warm-ups were', () => {
-  const last = did(2, 60, [12, 12, 13]);
+  const last = createLiftPerformance(2, 60, [12, 12, 13]);
   last.sets.unshift(lifted(20, 3, { warmUp: true }));
-  const { rows, advice } = suggest(squat, [last]);
+  const { rows, advice } = getSuggestion(squat, [last]);
   expect(rows).toEqual(['62.5×8', '62.5×8', '62.5×8']);
   expect(describeAdvice(advice!, 'kg')).toBe(
     'You reached 12 reps in 3 sets at 60 kg. Up 2.5 kg today.',
@@ -40,83 +42,122 @@ test('topping every set brings the next weight, whatever the warm-ups were', () 
 });
 
 test('one good set out of three planned is not every set', () => {
-  expect(suggest(squat, [did(2, 60, [12])]).rows[0]).toBe('60×12');
+  expect(getSuggestion(squat, [createLiftPerformance(2, 60, [12])]).rows[0]).toBe('60×12');
 });
 
 test('two misses at one weight, or two weeks away, take a tenth off', () => {
   const eased = (after: string) => ({ rows: ['55×8', '55×8', '55×8'], advice: { after } });
-  expect(suggest(squat, [did(2, 60, [8, 7, 6]), did(5, 60, [8, 8, 7])])).toMatchObject(
-    eased('misses'),
+  expect(
+    getSuggestion(squat, [
+      createLiftPerformance(2, 60, [8, 7, 6]),
+      createLiftPerformance(5, 60, [8, 8, 7]),
+    ]),
+  ).toMatchObject(eased('misses'));
+  expect(getSuggestion(squat, [createLiftPerformance(14, 60, [12, 12, 12])])).toMatchObject(
+    eased('break'),
   );
-  expect(suggest(squat, [did(14, 60, [12, 12, 12])])).toMatchObject(eased('break'));
-  expect(suggest(squat, [did(13, 60, [8, 7, 6]), did(15, 60, [8, 8, 8])]).rows[0]).toBe('60×9');
-  expect(suggest(squat, [did(2, 55, [8, 8, 7]), did(5, 60, [8, 7, 6])]).rows[0]).toBe('55×9');
+  expect(
+    getSuggestion(squat, [
+      createLiftPerformance(13, 60, [8, 7, 6]),
+      createLiftPerformance(15, 60, [8, 8, 8]),
+    ]).rows[0],
+  ).toBe('60×9');
+  expect(
+    getSuggestion(squat, [
+      createLiftPerformance(2, 55, [8, 8, 7]),
+      createLiftPerformance(5, 60, [8, 7, 6]),
+    ]).rows[0],
+  ).toBe('55×9');
 });
 
 test('on an assisted exercise progress is less help', () => {
-  expect(suggest(assisted, [did(2, 30, [12, 12, 12])])).toMatchObject({
+  expect(getSuggestion(assisted, [createLiftPerformance(2, 30, [12, 12, 12])])).toMatchObject({
     rows: ['27.5×8', '27.5×8', '27.5×8'],
     advice: { kind: 'less-help', byKg: 2.5 },
   });
-  expect(suggest(assisted, [did(20, 30, [9, 9, 9])]).rows[0]).toBe('32.5×8');
+  expect(getSuggestion(assisted, [createLiftPerformance(20, 30, [9, 9, 9])]).rows[0]).toBe(
+    '32.5×8',
+  );
 });
 
 test('a harder version that breaks a limit is skipped', () => {
-  const topped = [did(2, null, [12, 12, 12])];
-  const { advice } = suggest(pushUp, topped, { ownedEquipment: ['bench'], limits: ['shoulders'] });
+  const topped = [createLiftPerformance(2, null, [12, 12, 12])];
+  const { advice } = getSuggestion(pushUp, topped, {
+    ownedEquipment: ['bench'],
+    limits: ['shoulders'],
+  });
   expect(advice).toMatchObject({ kind: 'harder-version', exerciseId: 'archer' });
 });
 
 test('bodyweight work moves to the nearest version that the equipment allows', () => {
-  const topped = [did(2, null, [12, 12, 12])];
-  const missed = [did(2, null, [5, 4, 4]), did(4, null, [5, 5, 3])];
-  expect(suggest(pushUp, topped).advice).toMatchObject({
+  const topped = [createLiftPerformance(2, null, [12, 12, 12])];
+  const missed = [
+    createLiftPerformance(2, null, [5, 4, 4]),
+    createLiftPerformance(4, null, [5, 5, 3]),
+  ];
+  expect(getSuggestion(pushUp, topped).advice).toMatchObject({
     kind: 'harder-version',
     exerciseId: 'archer',
   });
-  expect(suggest(pushUp, topped, { ownedEquipment: ['bench'] }).advice).toMatchObject({
+  expect(getSuggestion(pushUp, topped, { ownedEquipment: ['bench'] }).advice).toMatchObject({
     exerciseId: 'decline',
   });
-  expect(suggest(pushUp, topped, { inSession: ['archer'] }).advice).toMatchObject({
+  expect(getSuggestion(pushUp, topped, { inSession: ['archer'] }).advice).toMatchObject({
     kind: 'add-reps',
   });
-  expect(suggest(pushUp, missed).advice).toEqual({ kind: 'easier-version', exerciseId: 'knee' });
-  expect(suggest(pushUp, [did(2, 10, [12, 12, 12])]).rows[0]).toBe('12.5×8');
-});
-
-test('a hold grows by 5 s, and a stretch stays as planned', () => {
-  const history = [held(0, [35, 35, 35], 35)];
-  expect(suggest(plank, history, { target: hold }).rows[0]).toBe('null×40');
-  expect(suggest(plank, history, { target: { ...hold, part: 'stretch' } }).rows[0]).toBe('null×30');
-});
-
-test('a heavy day does not set the weight of a light day', () => {
-  expect(suggest(squat, [did(2, 90, [4, 4, 4], heavy), did(5, 60, [9, 9, 9])]).rows[0]).toBe(
-    '60×10',
+  expect(getSuggestion(pushUp, missed).advice).toEqual({
+    kind: 'easier-version',
+    exerciseId: 'knee',
+  });
+  expect(getSuggestion(pushUp, [createLiftPerformance(2, 10, [12, 12, 12])]).rows[0]).toBe(
+    '12.5×8',
   );
 });
 
+test('a hold grows by 5 s, and a stretch stays as planned', () => {
+  const history = [createHoldPerformance(0, [35, 35, 35], 35)];
+  expect(getSuggestion(plank, history, { target: hold }).rows[0]).toBe('null×40');
+  expect(getSuggestion(plank, history, { target: { ...hold, part: 'stretch' } }).rows[0]).toBe(
+    'null×30',
+  );
+});
+
+test('a heavy day does not set the weight of a light day', () => {
+  expect(
+    getSuggestion(squat, [
+      createLiftPerformance(2, 90, [4, 4, 4], heavy),
+      createLiftPerformance(5, 60, [9, 9, 9]),
+    ]).rows[0],
+  ).toBe('60×10');
+});
+
 test('a weight lifted for fewer reps is converted to the planned range', () => {
-  expect(suggest(squat, [did(2, 102.5, [4, 4, 4], heavy)])).toMatchObject({
+  expect(getSuggestion(squat, [createLiftPerformance(2, 102.5, [4, 4, 4], heavy)])).toMatchObject({
     rows: ['92.5×8', '92.5×8', '92.5×8'],
     advice: { kind: 'new-range' },
   });
 });
 
 test('eight weeks away take a quarter off', () => {
-  expect(suggest(squat, [did(55, 100, [9, 9, 9])]).rows[0]).toBe('90×8');
-  expect(suggest(squat, [did(56, 100, [9, 9, 9])]).rows[0]).toBe('75×8');
+  expect(getSuggestion(squat, [createLiftPerformance(55, 100, [9, 9, 9])]).rows[0]).toBe('90×8');
+  expect(getSuggestion(squat, [createLiftPerformance(56, 100, [9, 9, 9])]).rows[0]).toBe('75×8');
 });
 
 test('a break eases the light day even after the heavy day has resumed', () => {
-  const history = [did(2, 80, [4, 4, 4], heavy), did(30, 60, [12, 12, 12])];
-  expect(suggest(squat, history).rows[0]).toBe('55×8');
+  const history = [
+    createLiftPerformance(2, 80, [4, 4, 4], heavy),
+    createLiftPerformance(30, 60, [12, 12, 12]),
+  ];
+  expect(getSuggestion(squat, history).rows[0]).toBe('55×8');
 });
 
 test('two misses with the empty bar advise another exercise', () => {
-  const history = [did(2, 20, [6, 5, 5]), did(4, 20, [6, 6, 4])];
-  expect(suggest(squat, history).advice).toEqual({ kind: 'swap-exercise' });
-  expect(suggest({ ...squat, easier: 'knee' }, history).advice).toEqual({
+  const history = [
+    createLiftPerformance(2, 20, [6, 5, 5]),
+    createLiftPerformance(4, 20, [6, 6, 4]),
+  ];
+  expect(getSuggestion(squat, history).advice).toEqual({ kind: 'swap-exercise' });
+  expect(getSuggestion({ ...squat, easier: 'knee' }, history).advice).toEqual({
     kind: 'easier-version',
     exerciseId: 'knee',
   });
@@ -134,8 +175,10 @@ test.each([
       equipment: [equipment],
       harder: 'archer',
     });
-    const history = [2, 4].map((daysAgo) => did(daysAgo, null, [reps, reps, reps]));
-    expect(suggest(exercise, history).advice).toMatchObject({ kind });
+    const history = [2, 4].map((daysAgo) =>
+      createLiftPerformance(daysAgo, null, [reps, reps, reps]),
+    );
+    expect(getSuggestion(exercise, history).advice).toMatchObject({ kind });
   },
 );
 
@@ -144,13 +187,15 @@ test.each([
   [20, 'harder-version'],
 ])('%i reps before an advanced one-sided version advise %s', (reps, expected) => {
   const archer = anExercise('archer', { difficulty: 'advanced', perSide: true });
-  const history = [did(2, null, [reps, reps, reps])];
-  const { advice } = suggest({ ...pushUp, harder: 'archer' }, history, { catalog: [archer] });
+  const history = [createLiftPerformance(2, null, [reps, reps, reps])];
+  const { advice } = getSuggestion({ ...pushUp, harder: 'archer' }, history, { catalog: [archer] });
   expect(advice?.kind).toBe(expected);
 });
 
 test('a hold that shortened from set to set does not grow', () => {
-  expect(suggest(plank, [held(0, [40, 35, 30], 40)], { target: hold })).toMatchObject({
+  expect(
+    getSuggestion(plank, [createHoldPerformance(0, [40, 35, 30], 40)], { target: hold }),
+  ).toMatchObject({
     rows: ['null×40', 'null×40', 'null×40'],
     advice: { kind: 'reach-time', seconds: 40 },
   });
@@ -159,11 +204,15 @@ test('a hold that shortened from set to set does not grow', () => {
 test('a long cardio session does not lengthen a shorter planned one', () => {
   const walk = anExercise('walk', { category: 'cardio', logging: 'time-distance' });
   const finisher: Target = { ...hold, part: 'cardio', sets: 1, targetSeconds: 360 };
-  expect(suggest(walk, [held(0, [1200])], { target: finisher }).rows).toEqual(['null×360']);
+  expect(
+    getSuggestion(walk, [createHoldPerformance(0, [1200])], { target: finisher }).rows,
+  ).toEqual(['null×360']);
 });
 
 test('outside the plan, last time is repeated as it was', () => {
-  expect(suggest(squat, [did(30, 60, [12, 5])], { target: null })).toMatchObject({
+  expect(
+    getSuggestion(squat, [createLiftPerformance(30, 60, [12, 5])], { target: null }),
+  ).toMatchObject({
     rows: ['60×12', '60×5'],
     advice: null,
   });

@@ -39,7 +39,7 @@ const catalog = [
   anExercise('archer', { stresses: [] }),
 ];
 
-export function did(
+export function createLiftPerformance(
   daysAgo: number,
   weightKg: number | null,
   reps: number[],
@@ -60,13 +60,18 @@ export function aPerformance(
   return { day: addDays(today, -daysAgo), target: range, askedSets: null, sets };
 }
 
-export function held(daysAgo: number, durations: number[], askedSeconds?: number, range = hold) {
+export function createHoldPerformance(
+  daysAgo: number,
+  durations: number[],
+  askedSeconds?: number,
+  range = hold,
+) {
   const sets = durations.map((seconds) => aSet({ seconds, done: true }));
   const askedSets = askedSeconds ? sets.map(() => aSet({ seconds: askedSeconds })) : null;
   return { ...aPerformance(daysAgo, sets, range), askedSets };
 }
 
-export function suggest(
+export function getSuggestion(
   exercise: Exercise,
   history: Performance[],
   more: Partial<ProgressionInput> = {},

@@ -13,7 +13,7 @@ import {
   plank,
   pushUp,
   squat,
-  suggest,
+  getSuggestion,
   target,
   today,
 } from './progressionBuilders';
@@ -77,7 +77,7 @@ function anyCase(exercise: typeof squat) {
 const anySuggestion = (...exercises: (typeof squat)[]) =>
   fc
     .oneof(...exercises.map(anyCase))
-    .map((input) => ({ ...input, ...suggest(input.exercise, input.history, input) }));
+    .map((input) => ({ ...input, ...getSuggestion(input.exercise, input.history, input) }));
 const anyExerciseSuggestion = anySuggestion(squat, curl, bandRow, assisted, pushUp, plank, carry);
 
 const getAmount = (set: Pick<LoggedSet, 'reps' | 'seconds'>) => set.reps ?? set.seconds ?? 0;
