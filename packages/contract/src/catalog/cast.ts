@@ -10,7 +10,6 @@ export const castMemberSchema = z.object({
   /** What the portrait shows, for a screen reader. */
   description: textSchema,
 });
-export type CastMember = z.infer<typeof castMemberSchema>;
 
 /** What the mentor or the rival can react to: the first six on Home, and the rest on Results. */
 export const SITUATIONS = [

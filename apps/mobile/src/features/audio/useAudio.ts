@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { AppState } from 'react-native';
 
 import type { SoundName } from '../../services/audio';
@@ -33,10 +33,4 @@ export function useAudio(): Audio {
       stopSpeaking: () => void speech.stop().catch(logError),
     };
   }, [settings, sound, speech, logError]);
-}
-
-/** `names` must be a constant. */
-export function usePreloadedSounds(names: readonly SoundName[]): void {
-  const { preloadSound } = useAudio();
-  useEffect(() => names.forEach(preloadSound), [names, preloadSound]);
 }
