@@ -1,6 +1,8 @@
-import { openAccount, type Account, type LocalServices } from '@tokkun/mobile/src/account/account';
+import { getDatabaseName, openAccount, type Account, type LocalServices } from '@tokkun/mobile/src/account/account';
+import { copyDatabaseToFile } from '@tokkun/mobile/src/db/databaseFile';
 import type { KeyValueStore } from '@tokkun/mobile/src/services/storage';
 import type { Access, Instant } from '@tokkun/rules';
+import once from 'lodash/once';
 import moment from 'moment';
 
 import { watchSqlite } from '../watchSqlite';
@@ -34,6 +36,11 @@ export function createMemoryStorage(): KeyValueStore {
   };
 }
 
+/** Copying a migrated database is many times faster than migrating and installing the catalog. */
+const openTemplateAccount = once((services: LocalServices) =>
+  openAccount({ ...services, sqlite: createNodeSqlite() }, 'template'),
+);
+
 export async function openNodeAccount(options: NodeAccountOptions = {}): Promise<NodeAccount> {
   let now = moment(options.now ?? A_MONDAY_MORNING).valueOf();
   let onStatement: ((statement: string) => void) | undefined;
@@ -45,8 +52,13 @@ export async function openNodeAccount(options: NodeAccountOptions = {}): Promise
     ),
     storage: createMemoryStorage(),
   };
+  const { userId = 'trainee' } = options;
+  if (!options.directory) {
+    const template = await openTemplateAccount(services);
+    await copyDatabaseToFile(template.db, services.sqlite, getDatabaseName(userId));
+  }
   const account: NodeAccount = {
-    ...(await openAccount(services, options.userId ?? 'trainee')),
+    ...(await openAccount(services, userId)),
     services,
     setNow(time) {
       now = moment(time).valueOf();
