@@ -27,21 +27,25 @@ export function startOfDay(date: LocalDate): Instant {
   return Date.parse(`${date}T00:00:00`);
 }
 
-// One read of the calendar formats the same few weeks hundreds of times.
+// One read of the calendar parses and formats the same few weeks hundreds of times.
+const parseDate = memoize((date: LocalDate) => {
+  const midnight = new Date(date);
+  return { epochDay: midnight.getTime() / UTC_DAY, weekday: (midnight.getUTCDay() + 6) % 7 };
+});
 const formatEpochDay = memoize((epochDay: number): LocalDate =>
   new Date(epochDay * UTC_DAY).toISOString().slice(0, 10),
 );
 
 export function addDays(date: LocalDate, days: number): LocalDate {
-  return formatEpochDay(Date.parse(date) / UTC_DAY + days);
+  return formatEpochDay(parseDate(date).epochDay + days);
 }
 
 export function daysBetween(from: LocalDate, to: LocalDate): number {
-  return (Date.parse(to) - Date.parse(from)) / UTC_DAY;
+  return parseDate(to).epochDay - parseDate(from).epochDay;
 }
 
 export function weekdayOf(date: LocalDate): Weekday {
-  return (new Date(date).getUTCDay() + 6) % 7;
+  return parseDate(date).weekday;
 }
 
 export function mondayOf(date: LocalDate): LocalDate {
