@@ -1,4 +1,9 @@
-import { getDatabaseName, openAccount, type Account, type LocalServices } from '@tokkun/mobile/src/account/account';
+import {
+  getDatabaseName,
+  openAccount,
+  type Account,
+  type LocalServices,
+} from '@tokkun/mobile/src/account/account';
 import { copyDatabaseToFile } from '@tokkun/mobile/src/db/databaseFile';
 import type { KeyValueStore } from '@tokkun/mobile/src/services/storage';
 import type { Access, Instant } from '@tokkun/rules';
