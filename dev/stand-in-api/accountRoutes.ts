@@ -2,7 +2,7 @@ import type { AuthReply } from '@tokkun/contract';
 
 import * as accountEndpoints from '../../apps/backend/src/account/endpoints';
 import { describeEntitlement } from '../../apps/backend/src/account/entitlements';
-import { bearerToken } from '../../apps/backend/src/auth/authenticate';
+import { bearerToken } from '../../apps/backend/src/auth/caller';
 import * as authEndpoints from '../../apps/backend/src/auth/endpoints';
 import { ApiError } from '../../apps/backend/src/http/errors';
 import type { Api } from '../../apps/backend/src/http/shell';

@@ -1,4 +1,4 @@
-import { authenticate, identifyCaller } from '../auth/authenticate';
+import { requireAccount, identifyCaller } from '../auth/caller';
 import { getClientAddress } from '../http/clientAddress';
 import { ApiError } from '../http/errors';
 import type { Api } from '../http/shell';
@@ -10,7 +10,7 @@ import * as endpoints from './endpoints';
 
 export function addAccountRoutes(api: Api, services: Services): void {
   api.openapi(endpoints.show, async (c) => {
-    const account = await authenticate(services, c);
+    const account = await requireAccount(services, c);
     return c.json(describeAccount(account, services.now()), 200);
   });
 
@@ -28,13 +28,13 @@ export function addAccountRoutes(api: Api, services: Services): void {
   });
 
   api.openapi(endpoints.resendConfirmation, async (c) => {
-    const { user } = await authenticate(services, c);
+    const { user } = await requireAccount(services, c);
     await resendConfirmation(services, user);
     return c.body(null, 204);
   });
 
   api.openapi(endpoints.confirmEmail, async (c) => {
-    const account = await authenticate(services, c);
+    const account = await requireAccount(services, c);
     const clientAddress = getClientAddress(c, services.settings);
     const confirmed = await confirmEmail(
       services,

@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { slugSchema } from '@tokkun/contract';
 
-import { authenticate } from '../auth/authenticate';
+import { requireAccount } from '../auth/caller';
 import { ApiError } from '../http/errors';
 import type { Api } from '../http/shell';
 import type { Services } from '../services';
@@ -14,7 +14,7 @@ export function addMediaRoutes(api: Api, services: Services): void {
   const { keys, settings, now } = services;
 
   api.openapi(endpoints.videoLink, async (c) => {
-    await authenticate(services, c);
+    await requireAccount(services, c);
     const videoId = slugSchema.safeParse(c.req.valid('param').videoId).data;
     if (!videoId) throw noSuchVideo();
     const file = `${videoId}.mp4`;

@@ -60,18 +60,18 @@ export function createApi(network: NetworkService, apiUrl: string): Api {
   ): Promise<Body> => bodyOf(await send(network, base + path, request), schema);
   const tell = async (path: string, request: HttpRequest): Promise<void> =>
     requireNoContent(await send(network, base + path, { method: 'POST', ...request }));
-  const authenticate = (path: string, body: unknown): Promise<AuthReply> =>
+  const requestTokens = (path: string, body: unknown): Promise<AuthReply> =>
     ask(path, authReplySchema, { method: 'POST', body });
 
   return {
     supportUrl: `${base}/support`,
     config: () => ask('/config', serverConfigSchema),
-    signUp: (credentials) => authenticate('/auth/signup', credentials),
-    logIn: (credentials) => authenticate('/auth/login', credentials),
-    refresh: (refreshToken) => authenticate('/auth/refresh', { refreshToken }),
+    signUp: (credentials) => requestTokens('/auth/signup', credentials),
+    logIn: (credentials) => requestTokens('/auth/login', credentials),
+    refresh: (refreshToken) => requestTokens('/auth/refresh', { refreshToken }),
     logOut: (refreshToken) => tell('/auth/logout', { body: { refreshToken } }),
     mailResetCode: (email) => tell('/auth/password/forgot', { body: { email } }),
-    resetPassword: (reset) => authenticate('/auth/password/reset', reset),
+    resetPassword: (reset) => requestTokens('/auth/password/reset', reset),
     socialStartUrl: (providerId, start) =>
       `${base}/auth/social/${encodeURIComponent(providerId)}/start?${new URLSearchParams(start)}`,
     exchangeSocial: (exchange) =>

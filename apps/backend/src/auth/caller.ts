@@ -26,7 +26,7 @@ export async function identifyCaller(
   return { userId, account: await signIns.findSignedInAccount(signInId, now()) };
 }
 
-export async function authenticate(services: Services, c: Context): Promise<Account> {
+export async function requireAccount(services: Services, c: Context): Promise<Account> {
   const { account } = await identifyCaller(services, c);
   if (!account) throw new ApiError('sign_in_ended');
   return account;
