@@ -45,8 +45,8 @@ export function renderSupportPage(site: Site): Html {
 
     <h2>I used another training app</h2>
     <p>
-      Export a CSV file from Strong, Hevy or FitNotes, then choose <b>Import workouts</b> in
-      Settings.
+      Export a CSV file from Strong, Hevy, FitNotes, Fitbod or JEFIT, then choose
+      <b>Import workouts</b> in Settings.
     </p>
 
     <h2>Reminders do not appear</h2>

@@ -1,3 +1,5 @@
+import { APP_SOURCES, SOURCE_NAMES } from '@tokkun/transfer';
+
 import { useBackend } from '../../__tests__/support/testBackend';
 
 const backend = useBackend();
@@ -17,6 +19,10 @@ test.each(['/privacy', '/terms', '/support', '/account/delete'])(
     expect(body).toContain('href="mailto:hello@tokkun.test"');
   },
 );
+
+test.each(APP_SOURCES)('the support page names the importer for %s', async (source) => {
+  expect((await backend.get('/support')).body).toContain(SOURCE_NAMES[source]);
+});
 
 test('the pages name the configured operator and contact', async () => {
   const { body } = await customized.get('/privacy');
