@@ -6,6 +6,7 @@ import type { Api } from './http/shell';
 import { deleteExpiredRows } from './operations/cleanUp';
 import { createServices, type Services } from './services';
 import type { Settings } from './settings/settings';
+import { sendDuePasswordNotices } from './social/passwordNotices';
 import { revokeDueGrants } from './social/revocations';
 import { HOUR, MINUTE, SECOND, type Clock } from './time';
 
@@ -31,6 +32,7 @@ export async function openBackend(
   background.run('delete expired rows', cleanUp);
   background.repeat('delete expired rows', HOUR, cleanUp);
   background.repeat('revoke provider grants', MINUTE, () => revokeDueGrants(services));
+  background.repeat('mail password notices', MINUTE, () => sendDuePasswordNotices(services));
   background.repeat('refresh catalog', settings.CATALOG_POLL_SECONDS * SECOND, catalog.refresh);
 
   return {

@@ -89,6 +89,16 @@ export const pendingRevocations = pgTable('pending_revocations', {
   dueAt: timestamp(WITH_ZONE).notNull(),
 });
 
+/** Notices of a removed password, each kept until SMTP accepts it or it expires. */
+export const pendingPasswordNotices = pgTable('pending_password_notices', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, CASCADE),
+  providerName: text().notNull(),
+  dueAt: timestamp(WITH_ZONE).notNull(),
+  expiresAt: timestamp(WITH_ZONE).notNull(),
+});
+
 export const socialAttempts = pgTable('social_attempts', {
   stateHash: text().primaryKey(),
   providerId: text().notNull(),

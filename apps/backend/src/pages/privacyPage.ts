@@ -59,10 +59,10 @@ export function renderPrivacyPage(site: Site): Html {
         Hashes of each sign-in’s tokens. Kept until you sign out, or for 180 days after their last
         use.
       </dd>
-      <dt>Codes and sign-in attempts</dt>
+      <dt>Codes, sign-in attempts and notices</dt>
       <dd>
         A hash of each mailed code, for ${EMAIL_CODE_MINUTES} minutes. An unfinished sign-in with a
-        provider, for 10 minutes.
+        provider, for 10 minutes. A security notice that we could not mail yet, for 3 days.
       </dd>
       <dt>Counters against abuse</dt>
       <dd>

@@ -2,11 +2,11 @@ import type { SocialExchange, SocialReply, SocialStart } from '@tokkun/contract'
 
 import { startSignIn } from '../auth/signIns';
 import { ApiError } from '../http/errors';
-import { writePasswordRemovedMail } from '../mail/passwordRemovedMail';
 import type { Services } from '../services';
 import { answerAttempt, openAttempt, takeAttempt } from './attempts';
 import type { ProviderAnswer } from './endpoints';
 import { linkIdentity } from './linkIdentity';
+import { sendDuePasswordNotices } from './passwordNotices';
 import type { Provider } from './provider';
 import { buildReturnUrl, isAllowedReturnUrl } from './returnUrl';
 
@@ -61,10 +61,9 @@ export async function finishSocialSignIn(
     .catch((cause: unknown) => {
       throw cause instanceof ApiError ? cause : new ApiError('social_failed', { cause });
     });
-  const { account, passwordRemoved } = await linkIdentity(services, identity);
+  const { account, passwordRemoved } = await linkIdentity(services, identity, provider.name);
   if (passwordRemoved) {
-    const mail = writePasswordRemovedMail(account.user.email, provider.name);
-    services.background.run('mail password removal', () => services.mailer.send(mail));
+    services.background.run('mail password notices', () => sendDuePasswordNotices(services));
   }
   return { ...(await startSignIn(services, account)), passwordRemoved };
 }

@@ -7,6 +7,7 @@ import { identities, users } from '../db/schema';
 import { ApiError } from '../http/errors';
 import type { Services } from '../services';
 import { sealGrant } from './grants';
+import { enqueuePasswordNotice } from './passwordNotices';
 import type { ProviderIdentity } from './provider';
 
 interface LinkResult {
@@ -39,6 +40,7 @@ async function resolveAccount(
 export async function linkIdentity(
   { db, keys, now }: Services,
   identity: ProviderIdentity,
+  providerName: string,
 ): Promise<LinkResult> {
   const { providerId, subject, grant } = identity;
   const sealedGrant = grant && (await sealGrant(keys, grant));
@@ -59,9 +61,9 @@ export async function linkIdentity(
       return { account: known, passwordRemoved: false };
     }
     const result = await resolveAccount(tx, identity, now());
-    await tx
-      .insert(identities)
-      .values({ providerId, subject, userId: result.account.user.id, sealedGrant });
+    const userId = result.account.user.id;
+    await tx.insert(identities).values({ providerId, subject, userId, sealedGrant });
+    if (result.passwordRemoved) await enqueuePasswordNotice(tx, { userId, providerName }, now());
     return result;
   });
 }
