@@ -1,13 +1,17 @@
 import { eq } from 'drizzle-orm';
 
-import { mailCode, redeemCode } from '../auth/emailCodes';
+import { mailConfirmationCode, redeemCode } from '../auth/emailCodes';
 import { users } from '../db/schema';
 import type { Services } from '../services';
 import type { Account, UserRow } from './accounts';
 
-export async function resendConfirmation(services: Services, user: UserRow): Promise<void> {
+export async function resendConfirmation(
+  services: Services,
+  user: UserRow,
+  clientAddress: string,
+): Promise<void> {
   if (user.emailConfirmedAt) return;
-  await mailCode(services, user, 'confirm-email');
+  await mailConfirmationCode(services, user, clientAddress);
 }
 
 export async function confirmEmail(

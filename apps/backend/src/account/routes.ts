@@ -29,7 +29,7 @@ export function addAccountRoutes(api: Api, services: Services): void {
 
   api.openapi(endpoints.resendConfirmation, async (c) => {
     const { user } = await requireAccount(services, c);
-    await resendConfirmation(services, user);
+    await resendConfirmation(services, user, getClientAddress(c, services.settings));
     return c.body(null, 204);
   });
 

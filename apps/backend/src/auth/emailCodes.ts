@@ -11,33 +11,51 @@ import { MINUTE, later } from '../time';
 
 const TRIES_PER_CODE = 5;
 
-interface CodeAttempt {
+interface CodeRequest {
   email: string;
   purpose: CodePurpose;
-  code: string;
   clientAddress: string;
 }
 
-/** Each purpose has its own allowances, so that using up one never blocks another. */
-function getScope(email: string, purpose: CodePurpose): string {
-  return `${purpose} ${email}`;
+interface CodeAttempt extends CodeRequest {
+  code: string;
+}
+
+/**
+ * Each purpose has its own allowances, so that using up one never blocks another. Spend the
+ * client's smaller allowance first, so that one client cannot exhaust the shared one.
+ */
+function getScopes({ email, purpose, clientAddress }: CodeRequest): {
+  scope: string;
+  clientScope: string;
+} {
+  const scope = `${purpose} ${email}`;
+  return { scope, clientScope: `${scope} ${clientAddress}` };
 }
 
 function hashCode(keys: Keys, scope: string, code: string): string {
   return keyedHash(keys.emailCodes, `${scope} ${code}`);
 }
 
-/** Replaces the earlier code only once SMTP accepts the mail. A failure refunds the allowance. */
+async function spendMailAllowances({ limits }: Services, request: CodeRequest): Promise<void> {
+  const { scope, clientScope } = getScopes(request);
+  await limits.mailsPerClient.spend(clientScope);
+  await limits.mailsPerEmail.spend(scope);
+}
+
+/** Replaces the earlier code only once SMTP accepts the mail. A failure refunds the allowances. */
 async function sendAndStoreCode(
   { db, keys, limits, mailer, now }: Services,
-  user: UserRow,
-  purpose: CodePurpose,
+  userId: string,
+  request: CodeRequest,
 ): Promise<void> {
-  const scope = getScope(user.email, purpose);
+  const { email, purpose } = request;
+  const { scope, clientScope } = getScopes(request);
   const code = randomCode();
   try {
-    await mailer.send(writeCodeMail(user.email, purpose, code));
+    await mailer.send(writeCodeMail(email, purpose, code));
   } catch (cause) {
+    await limits.mailsPerClient.refund(clientScope);
     await limits.mailsPerEmail.refund(scope);
     const message = 'The e-mail could not be sent. Please try again shortly.';
     throw new ApiError('unavailable', { message, cause });
@@ -49,29 +67,26 @@ async function sendAndStoreCode(
   };
   await db
     .insert(emailCodes)
-    .values({ userId: user.id, purpose, ...values })
+    .values({ userId, purpose, ...values })
     .onConflictDoUpdate({ target: [emailCodes.userId, emailCodes.purpose], set: values });
 }
 
-export async function mailCode(
+export async function mailConfirmationCode(
   services: Services,
   user: UserRow,
-  purpose: CodePurpose,
+  clientAddress: string,
 ): Promise<void> {
-  await services.limits.mailsPerEmail.spend(getScope(user.email, purpose));
-  await sendAndStoreCode(services, user, purpose);
+  const request: CodeRequest = { email: user.email, purpose: 'confirm-email', clientAddress };
+  await spendMailAllowances(services, request);
+  await sendAndStoreCode(services, user.id, request);
 }
 
 /** For anonymous callers. Resolves before the look-up, so known and unknown addresses look alike. */
-export async function requestCode(
-  services: Services,
-  email: string,
-  purpose: CodePurpose,
-): Promise<void> {
-  await services.limits.mailsPerEmail.spend(getScope(email, purpose));
-  services.background.run(`mail ${purpose} code`, async () => {
-    const account = await findAccountByEmail(services.db, email);
-    if (account) await sendAndStoreCode(services, account.user, purpose);
+export async function requestCode(services: Services, request: CodeRequest): Promise<void> {
+  await spendMailAllowances(services, request);
+  services.background.run(`mail ${request.purpose} code`, async () => {
+    const account = await findAccountByEmail(services.db, request.email);
+    if (account) await sendAndStoreCode(services, account.user.id, request);
   });
 }
 
@@ -92,9 +107,7 @@ export async function redeemCode(
   // With no code to guess, counting the attempt would only help a stranger lock the owner out.
   if ((await db.$count(emailCodes, isRedeemable)) === 0) throw new ApiError('invalid_code');
 
-  const scope = getScope(email, purpose);
-  const clientScope = `${scope} ${clientAddress}`;
-  // The client's smaller allowance comes first, so that one client cannot exhaust the shared one.
+  const { scope, clientScope } = getScopes({ email, purpose, clientAddress });
   await limits.codeTriesPerClient.spend(clientScope);
   await limits.codeTriesPerEmail.spend(scope);
 

@@ -3,19 +3,20 @@ import type { AuthReply, Credentials } from '@tokkun/contract';
 import { createAccount } from '../account/accounts';
 import { ApiError } from '../http/errors';
 import type { Services } from '../services';
-import { mailCode } from './emailCodes';
+import { mailConfirmationCode } from './emailCodes';
 import { hashPassword, passwordMatches } from './passwords';
 import { startSignIn } from './signIns';
 
 export async function signUp(
   services: Services,
   { email, password }: Credentials,
+  clientAddress: string,
 ): Promise<AuthReply> {
   const passwordHash = await hashPassword(password);
   const account = await createAccount(services.db, { email, passwordHash });
   if (!account) throw new ApiError('email_taken');
   services.background.run('mail confirmation code', () =>
-    mailCode(services, account.user, 'confirm-email'),
+    mailConfirmationCode(services, account.user, clientAddress),
   );
   return startSignIn(services, account);
 }

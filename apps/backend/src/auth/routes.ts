@@ -8,9 +8,10 @@ import { logIn, signUp } from './passwordSignIn';
 import { endSignIn, refreshSignIn } from './signIns';
 
 export function addAuthRoutes(api: Api, services: Services): void {
-  api.openapi(endpoints.signUp, async (c) =>
-    c.json(await signUp(services, c.req.valid('json')), 201),
-  );
+  api.openapi(endpoints.signUp, async (c) => {
+    const clientAddress = getClientAddress(c, services.settings);
+    return c.json(await signUp(services, c.req.valid('json'), clientAddress), 201);
+  });
 
   api.openapi(endpoints.logIn, async (c) =>
     c.json(await logIn(services, c.req.valid('json')), 200),
@@ -26,7 +27,9 @@ export function addAuthRoutes(api: Api, services: Services): void {
   });
 
   api.openapi(endpoints.forgotPassword, async (c) => {
-    await requestCode(services, c.req.valid('json').email, 'reset-password');
+    const { email } = c.req.valid('json');
+    const clientAddress = getClientAddress(c, services.settings);
+    await requestCode(services, { email, purpose: 'reset-password', clientAddress });
     return c.body(null, 204);
   });
 

@@ -18,6 +18,7 @@ interface RateLimit {
 export type RateLimits = Record<
   | 'requestsPerClient'
   | 'loginsPerEmail'
+  | 'mailsPerClient'
   | 'mailsPerEmail'
   | 'codeTriesPerClient'
   | 'codeTriesPerEmail',
@@ -68,7 +69,8 @@ export function createRateLimits(db: Database, key: Uint8Array, multiplier: numb
   return {
     requestsPerClient: limit('client', 60, MINUTE),
     loginsPerEmail: limit('login', 10, 15 * MINUTE),
-    mailsPerEmail: limit('mail', 5, HOUR),
+    mailsPerClient: limit('client-mail', 5, HOUR),
+    mailsPerEmail: limit('mail', 20, HOUR),
     codeTriesPerClient: limit('client-code', 10, DAY),
     codeTriesPerEmail: limit('code', 50, DAY),
   };

@@ -59,7 +59,8 @@ export function addDeletionPages(api: Api, services: Services): void {
   const handleRequest = createFormHandler(services, {
     schema: requestSchema,
     renderForm: (form) => renderRequestPage(site, form),
-    submit: ({ email }) => requestCode(services, email, 'delete-account'),
+    submit: ({ email }, clientAddress) =>
+      requestCode(services, { email, purpose: 'delete-account', clientAddress }),
     renderSuccess: (form) => renderConfirmationPage(site, form),
   });
 

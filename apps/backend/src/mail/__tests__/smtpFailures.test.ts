@@ -10,6 +10,9 @@ let confirmationCode: string;
 
 const resendConfirmation = () => backend.post('/account/email/resend', undefined, bearer(signIn));
 
+const readMailCounters = () =>
+  backend.query("SELECT * FROM rate_limits WHERE key LIKE '%mail:%' AND points <> 0 ORDER BY key");
+
 async function requestReset() {
   await backend.post('/auth/password/forgot', { email });
   await backend.services.background.flush();
@@ -29,9 +32,11 @@ describe.each([
   ['reset', requestReset],
 ])('a %s mail', (_, requestMail) => {
   test('costs no allowance while SMTP is down', async () => {
+    const expectedCounters = await readMailCounters();
     backend.setSmtpFault('unavailable');
     for (let attempt = 0; attempt < 6; attempt++) await requestMail();
     expect(backend.inbox.read(email)).toHaveLength(1);
+    expect(await readMailCounters()).toEqual(expectedCounters);
 
     backend.setSmtpFault(null);
     await requestMail();

@@ -3,6 +3,9 @@ import countBy from 'lodash/countBy';
 import { atOnce, failure, newEmail, type Client } from '../../__tests__/support/client';
 import { useBackend } from '../../__tests__/support/testBackend';
 
+const OWNER_ADDRESS = '198.51.100.1';
+const STRANGER_ADDRESS = '192.0.2.1';
+
 const direct = useBackend(() => ({ RATE_LIMIT_MULTIPLIER: '1' }));
 const proxied = useBackend(() => ({
   DATABASE_URL: direct.services.settings.DATABASE_URL,
@@ -41,15 +44,33 @@ test('a right password clears the count of wrong ones', async () => {
   expect((await direct.logIn(email)).status).toBe(200);
 });
 
-test('an address is mailed five times an hour', async () => {
-  const body = { email: newEmail() };
-  expect(
-    await statusCounts(6, (index) => either(index).post('/auth/password/forgot', body)),
-  ).toEqual({ 204: 5, 429: 1 });
+describe('mails to one address', () => {
+  const requestMail = (email: string, clientAddress: string) =>
+    proxied.post('/auth/password/forgot', { email }, { 'X-Forwarded-For': clientAddress });
+
+  test('are limited to five an hour for one client, across instances', async () => {
+    const body = { email: newEmail() };
+    expect(
+      await statusCounts(6, (index) => either(index).post('/auth/password/forgot', body)),
+    ).toEqual({ 204: 5, 429: 1 });
+  });
+
+  test('are limited to twenty an hour across all clients', async () => {
+    const email = newEmail();
+    expect(await statusCounts(21, (index) => requestMail(email, `192.0.2.${index}`))).toEqual({
+      204: 20,
+      429: 1,
+    });
+  });
+
+  test("cost the shared allowance nothing once a client's own is spent", async () => {
+    const email = newEmail();
+    await atOnce(25, () => requestMail(email, STRANGER_ADDRESS));
+    expect((await requestMail(email, OWNER_ADDRESS)).status).toBe(204);
+  });
 });
 
 describe('wrong reset codes', () => {
-  const OWNER_ADDRESS = '198.51.100.1';
   let email: string;
   beforeEach(async () => {
     email = (await proxied.signUp()).user.email;
@@ -63,25 +84,33 @@ describe('wrong reset codes', () => {
       { 'X-Forwarded-For': clientAddress },
     );
 
-  async function requestCode() {
-    await proxied.query("DELETE FROM rate_limits WHERE key LIKE 'mail:%'");
-    return proxied.requestResetCode(email, proxied.inbox.read(email).length);
+  async function requestCode(clientAddress: string) {
+    const mailCount = proxied.inbox.read(email).length;
+    const headers = { 'X-Forwarded-For': clientAddress };
+    expect((await proxied.post('/auth/password/forgot', { email }, headers)).status).toBe(204);
+    return proxied.mailedCode(email, mailCount + 1);
   }
 
   async function guessNewCode(clientAddress: string, guessCount = 5) {
-    const wrongCode = (await requestCode()) === '000000' ? '000001' : '000000';
+    const wrongCode = (await requestCode(clientAddress)) === '000000' ? '000001' : '000000';
     return statusCounts(guessCount, () => submitCode(wrongCode, clientAddress));
   }
 
   test('cost nothing while no code is requested', async () => {
     expect(await statusCounts(55, () => submitCode('123456', OWNER_ADDRESS))).toEqual({ 400: 55 });
-    expect((await submitCode(await requestCode(), OWNER_ADDRESS)).status).toBe(200);
+    expect((await submitCode(await requestCode(OWNER_ADDRESS), OWNER_ADDRESS)).status).toBe(200);
+  });
+
+  test('from a stranger who has used up their mails do not block the owner', async () => {
+    for (let index = 0; index < 4; index++) await requestCode(STRANGER_ADDRESS);
+    await guessNewCode(STRANGER_ADDRESS);
+    expect((await submitCode(await requestCode(OWNER_ADDRESS), OWNER_ADDRESS)).status).toBe(200);
   });
 
   test("block their client after ten, and leave the owner's code valid", async () => {
-    await guessNewCode('192.0.2.1');
-    await guessNewCode('192.0.2.1');
-    expect(await guessNewCode('192.0.2.1', 45)).toEqual({ 429: 45 });
+    await guessNewCode(STRANGER_ADDRESS);
+    await guessNewCode(STRANGER_ADDRESS);
+    expect(await guessNewCode(STRANGER_ADDRESS, 45)).toEqual({ 429: 45 });
     expect((await submitCode(proxied.inbox.read(email)[0]!.code!, OWNER_ADDRESS)).status).toBe(200);
   });
 
