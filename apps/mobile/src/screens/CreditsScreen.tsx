@@ -27,9 +27,9 @@ const CREDITS = [
     url: 'https://rsms.me/inter/',
   },
   {
-    title: 'Roboto',
-    subtitle: 'By the Roboto Project Authors. SIL Open Font License 1.1.',
-    url: 'https://fonts.google.com/specimen/Roboto',
+    title: 'Google Sans',
+    subtitle: 'By the Google Sans Project Authors. SIL Open Font License 1.1.',
+    url: 'https://fonts.google.com/specimen/Google+Sans',
   },
   { title: 'Ionicons', subtitle: 'By Ionic. MIT licence.', url: 'https://ionic.io/ionicons' },
 ];

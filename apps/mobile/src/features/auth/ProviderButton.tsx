@@ -1,4 +1,4 @@
-import { Roboto_500Medium } from '@expo-google-fonts/roboto/500Medium';
+import { GoogleSans_500Medium } from '@expo-google-fonts/google-sans/500Medium';
 import appleLogo from '@iconify-icons/logos/apple';
 import googleLogo from '@iconify-icons/logos/google-icon';
 import type { SocialProvider } from '@tokkun/contract';
@@ -15,7 +15,9 @@ import { SvgXml } from 'react-native-svg';
 import { layout, radius, space } from '../../theme/tokens';
 import { Button, Touchable } from '../../ui';
 
-const LOGO_SIZE = 22;
+const APPLE_LOGO_SIZE = 22;
+/** Google specifies a 40-point button, which may be scaled as a whole. */
+const GOOGLE_SCALE = layout.button / 40;
 
 interface ProviderButtonProps {
   provider: SocialProvider;
@@ -51,6 +53,7 @@ function AppleButton({ onPress }: PressProps): ReactNode {
     <BrandedButton
       title="Continue with Apple"
       logo={appleLogo}
+      logoSize={APPLE_LOGO_SIZE}
       titleStyle={styles.appleTitle}
       onPress={onPress}
     />
@@ -58,15 +61,16 @@ function AppleButton({ onPress }: PressProps): ReactNode {
 }
 
 function GoogleButton({ onPress }: PressProps): ReactNode {
-  const [isFontLoaded] = useFonts({ Roboto_500Medium });
+  const [isFontLoaded] = useFonts({ GoogleSans_500Medium });
   return (
     <BrandedButton
       title="Continue with Google"
       logo={googleLogo}
+      logoSize={20 * GOOGLE_SCALE}
       style={styles.googleButton}
       titleStyle={{
         ...styles.googleTitle,
-        fontFamily: isFontLoaded ? 'Roboto_500Medium' : undefined,
+        fontFamily: isFontLoaded ? 'GoogleSans_500Medium' : undefined,
       }}
       onPress={onPress}
     />
@@ -76,16 +80,24 @@ function GoogleButton({ onPress }: PressProps): ReactNode {
 interface BrandedButtonProps extends PressProps {
   title: string;
   logo: typeof appleLogo;
+  logoSize: number;
   style?: ViewStyle;
   titleStyle: TextStyle;
 }
 
-function BrandedButton({ title, logo, style, titleStyle, onPress }: BrandedButtonProps): ReactNode {
+function BrandedButton({
+  title,
+  logo,
+  logoSize,
+  style,
+  titleStyle,
+  onPress,
+}: BrandedButtonProps): ReactNode {
   const xml = `<svg viewBox="0 0 ${logo.width} ${logo.height}">${logo.body}</svg>`;
   return (
     <Touchable style={[styles.button, style]} onPress={onPress}>
       <View aria-hidden>
-        <SvgXml xml={xml} width={LOGO_SIZE} height={LOGO_SIZE} />
+        <SvgXml xml={xml} width={logoSize} height={logoSize} />
       </View>
       <Text allowFontScaling={false} style={titleStyle}>
         {title}
@@ -107,6 +119,6 @@ const styles = StyleSheet.create({
   },
   // Apple sets the title at 43% of the button's height.
   appleTitle: { color: '#000000', fontSize: Math.round(layout.button * 0.43), fontWeight: '500' },
-  googleButton: { borderWidth: 1, borderColor: '#747775' },
-  googleTitle: { color: '#1F1F1F', fontSize: 18 },
+  googleButton: { gap: 10 * GOOGLE_SCALE, borderWidth: 1, borderColor: '#747775' },
+  googleTitle: { color: '#1F1F1F', fontSize: 14 * GOOGLE_SCALE, lineHeight: 20 * GOOGLE_SCALE },
 });
