@@ -16,10 +16,12 @@ const introspectConfig = memoize((appDirectory) => {
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     encoding: 'utf8',
   });
-  const { ios, android } = JSON.parse(output)._internal.modResults;
+  const config = JSON.parse(output);
+  const { ios, android } = config._internal.modResults;
   return {
     infoPlist: ios.infoPlist,
     entitlements: ios.entitlements,
+    privacyManifest: config.ios.privacyManifests,
     manifest: android.manifest.manifest,
   };
 });
@@ -71,6 +73,40 @@ describe('permissions', () => {
         'WRITE_EXTERNAL_STORAGE',
       ]),
     );
+  });
+});
+
+describe('the iOS privacy manifest', () => {
+  const getPrivacyManifest = () => introspectConfig(RELEASE_APP).privacyManifest;
+
+  test('declares no tracking', () => {
+    expect(getPrivacyManifest()).toMatchObject({
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+    });
+  });
+
+  test('declares the data that the backend stores, for app functionality alone', () => {
+    expect(getPrivacyManifest().NSPrivacyCollectedDataTypes).toEqual(
+      ['EmailAddress', 'UserID', 'PurchaseHistory'].map((dataType) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+        NSPrivacyCollectedDataTypeLinked: true,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+      })),
+    );
+  });
+
+  test.each([
+    ['UserDefaults', ['CA92.1']],
+    ['FileTimestamp', ['C617.1', '3B52.1']],
+    ['DiskSpace', ['E174.1']],
+    ['SystemBootTime', ['35F9.1']],
+  ])('gives the reasons for the %s APIs', (category, reasons) => {
+    expect(getPrivacyManifest().NSPrivacyAccessedAPITypes).toContainEqual({
+      NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+      NSPrivacyAccessedAPITypeReasons: reasons,
+    });
   });
 });
 
