@@ -12,7 +12,7 @@ export interface Controls {
   clockOffset: number;
   offline: boolean;
   diskFull: boolean;
-  purchases: 'succeed' | 'fail' | 'cancel';
+  purchases: 'succeed' | 'fail' | 'cancel' | 'pending';
   /** Whether the store answers questions about prices and entitlement. */
   storeReachable: boolean;
   permission: NotificationPermission;

@@ -32,6 +32,7 @@ const PURCHASE_OUTCOMES = [
   { value: 'succeed', label: 'Succeed' },
   { value: 'fail', label: 'Fail' },
   { value: 'cancel', label: 'Cancel' },
+  { value: 'pending', label: 'Pending' },
 ] as const;
 
 export function DevPanel(): ReactNode {

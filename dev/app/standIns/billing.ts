@@ -71,6 +71,7 @@ export function localBillingFor({ userId }: { userId: string }): BillingService 
       const { purchases } = controls.getState();
       if (purchases === 'cancel') throw new BillingError('cancelled');
       if (purchases === 'fail') throw new Error('The stand-in store declined the card');
+      if (purchases === 'pending') return getEntitlement();
       const expiresAt = moment(movableClock.now())
         .add(1, plan === 'annual' ? 'year' : 'month')
         .valueOf();
