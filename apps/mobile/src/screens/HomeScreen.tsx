@@ -6,6 +6,7 @@ import { Loaded, useRead } from '../features/data';
 import { CastLine } from '../features/hero/CastLine';
 import { BossCard } from '../features/home/BossCard';
 import { ChapterCard } from '../features/home/ChapterCard';
+import { ConfirmEmailButton } from '../features/home/ConfirmEmailButton';
 import { HomePrompt } from '../features/home/prompts/HomePrompt';
 import { QuestChips } from '../features/home/QuestChips';
 import { TodayCard } from '../features/home/TodayCard';
@@ -33,6 +34,7 @@ export function HomeScreen(): ReactNode {
             <TodayCard home={home} />
             <BossCard fight={home.fight} />
             <HomePrompt home={home} />
+            <ConfirmEmailButton />
             <QuestChips quests={home.quests} />
             {home.chapter && <ChapterCard chapter={home.chapter} />}
           </Stack>

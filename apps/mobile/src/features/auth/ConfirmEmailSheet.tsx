@@ -34,8 +34,8 @@ export function ConfirmEmailSheet({ email, children, onClose }: ConfirmEmailShee
   return (
     <Sheet title="Confirm your e-mail" onClose={onClose}>
       <Text tone="muted">
-        Look for Tokkun’s code in the inbox of {email}. A code works for {EMAIL_CODE_MINUTES}{' '}
-        minutes, so you may need a new one.
+        This keeps your account and password yours. Look for Tokkun’s code in the inbox of {email}.
+        A code works for {EMAIL_CODE_MINUTES} minutes, so you may need a new one.
       </Text>
       <AuthField control={control} name="code" kind="code" />
       <Button label="Confirm" busy={confirm.busy} onPress={handleSubmit(confirm.run)} />

@@ -3,7 +3,6 @@ import type { ComponentType, ReactNode } from 'react';
 import type { HomeView } from '../../../queries/game/readHome';
 import { AccessPrompt } from './AccessPrompt';
 import { MakeUpPrompt, ShortWorkoutPrompt } from './calendarPrompts';
-import { ConfirmEmailPrompt } from './ConfirmEmailPrompt';
 import { GracePrompt } from './GracePrompt';
 import { HeroPrompt } from './HeroPrompt';
 import type { PromptProps } from './PromptCard';
@@ -20,7 +19,6 @@ const PROMPT_SOURCES: readonly ComponentType<PromptProps>[] = [
   MakeUpPrompt,
   HeroPrompt,
   ReminderPrompt,
-  ConfirmEmailPrompt,
 ];
 
 /** Shows at most one prompt. */

@@ -1,23 +1,24 @@
 import { useState, type ReactNode } from 'react';
 
-import { Button } from '../../../ui';
-import { ConfirmEmailSheet } from '../../auth/ConfirmEmailSheet';
-import { useAuthState, useBackend, useTask } from '../../data';
-import { PromptCard, type PromptProps } from './PromptCard';
+import { Button } from '../../ui';
+import { ConfirmEmailSheet } from '../auth/ConfirmEmailSheet';
+import { useAuthState, useBackend, useTask } from '../data';
 
-export function ConfirmEmailPrompt({ fallback }: PromptProps): ReactNode {
+/** Separate from `HomePrompt`, where a prompt that never ends would hide it. */
+export function ConfirmEmailButton(): ReactNode {
   const { auth } = useBackend();
   const { signIn } = useAuthState();
   const [isOpen, setIsOpen] = useState(false);
   const dismiss = useTask(() => auth.setFlags({ isEmailPromptDismissed: true }));
-  if (!signIn || signIn.user.emailConfirmed || signIn.isEmailPromptDismissed) return fallback;
+  if (!signIn || signIn.user.emailConfirmed || signIn.isEmailPromptDismissed) return null;
 
   return (
     <>
-      <PromptCard
-        icon="mail"
-        title="Confirm your e-mail"
-        message="It keeps your account and password yours."
+      <Button
+        label="Confirm your e-mail"
+        icon="mail-outline"
+        variant="plain"
+        small
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
