@@ -15,7 +15,10 @@ export const deviceAuthBrowser: AuthBrowser = {
   },
   watchRedirects(listener) {
     function handleLink(url: string | null): void {
-      if (url?.startsWith(redirectUri)) listener(url);
+      if (!url?.startsWith(redirectUri)) return;
+      // expo-linking caches the latest link for the life of the process.
+      Linking.clearInitialURL();
+      listener(url);
     }
     // Unlike `getInitialURL`, this includes a link that arrived while Android recreated the app.
     handleLink(Linking.getLinkingURL());

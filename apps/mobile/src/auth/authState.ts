@@ -19,7 +19,12 @@ const signInSchema = authReplySchema.extend({
 });
 export type SignIn = z.infer<typeof signInSchema>;
 
-const socialAttemptSchema = z.object({ providerName: z.string(), verifier: z.string() });
+const socialAttemptSchema = z.object({
+  providerName: z.string(),
+  verifier: z.string(),
+  /** The last link that was handled, which Android may deliver again. */
+  lastRedirectUrl: z.string().optional(),
+});
 export type SocialAttempt = z.infer<typeof socialAttemptSchema>;
 
 const authStateSchema = z.object({

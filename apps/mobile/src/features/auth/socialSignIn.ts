@@ -37,14 +37,17 @@ export async function beginSocialSignIn(
   });
 }
 
-/** Does nothing unless an attempt is stored, so a repeated or unsolicited link is ignored. */
+/**
+ * Ignores a repeated link, and any link while no attempt is stored. A failure keeps the attempt,
+ * because a recreated Android activity replays the link that first launched it.
+ */
 export async function finishSocialSignIn(
   { api, auth }: Backend,
   redirectUrl: string,
 ): Promise<void> {
   const attempt = auth.state.getState().socialAttempt;
-  if (!attempt) return;
-  await auth.setSocialAttempt(null);
+  if (!attempt || attempt.lastRedirectUrl === redirectUrl) return;
+  await auth.setSocialAttempt({ ...attempt, lastRedirectUrl: redirectUrl });
 
   const result = socialReturnSchema
     .catch({ error: 'failed' })
