@@ -52,6 +52,15 @@ function getStorageKeys(
   };
 }
 
+/** The ids of the users to whom any of `storageKeys` belongs. */
+export function findUserIds(storageKeys: readonly string[]): string[] {
+  const prefixes = Object.values(getStorageKeys(''));
+  const userIds = storageKeys.flatMap((key) =>
+    prefixes.filter((prefix) => key.startsWith(prefix)).map((prefix) => key.slice(prefix.length)),
+  );
+  return [...new Set(userIds)];
+}
+
 export async function loadAccountBase(
   services: LocalServices,
   userId: string,

@@ -2,12 +2,14 @@ import { Mutex } from 'async-mutex';
 import memoize from 'lodash/memoize';
 import { z } from 'zod';
 
+import { findUserIds } from '../account/accountBase';
 import { loadStoredValue, type ReadableStore } from '../account/storedValue';
-import type { KeyValueStore } from '../services/storage';
+import type { EnumerableStore } from '../services/storage';
 
 const localAccountSchema = z.object({
   id: z.string(),
-  email: z.string(),
+  /** Null if the account is known only from its storage keys. */
+  email: z.string().nullable(),
   status: z.enum([
     'active',
     // This phone sent a deletion, and does not know its outcome.
@@ -37,8 +39,20 @@ export interface LocalAccounts {
 const omitAccount = (accounts: LocalAccount[], userId: string): LocalAccount[] =>
   accounts.filter(({ id }) => id !== userId);
 
-export async function loadLocalAccounts(storage: KeyValueStore): Promise<LocalAccounts> {
-  const schema = z.array(localAccountSchema).catch([]);
+/** Version 1.0.0 kept no list, so the accounts that were signed out then are missing from it. */
+function addUnlistedAccounts(accounts: LocalAccount[], userIds: string[]): LocalAccount[] {
+  const unlistedAccounts = userIds
+    .filter((userId) => !accounts.some(({ id }) => id === userId))
+    .map((id): LocalAccount => ({ id, email: null, status: 'active' }));
+  return [...unlistedAccounts, ...accounts];
+}
+
+export async function loadLocalAccounts(storage: EnumerableStore): Promise<LocalAccounts> {
+  const userIds = findUserIds(await storage.getAllKeys());
+  const schema = z
+    .array(localAccountSchema)
+    .catch([])
+    .transform((accounts) => addUnlistedAccounts(accounts, userIds));
   const state = await loadStoredValue(storage, 'local-accounts', schema);
 
   return {

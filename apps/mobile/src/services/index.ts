@@ -8,7 +8,7 @@ import type { FileService } from './files';
 import type { ImageService } from './images';
 import type { NetworkService } from './network';
 import type { ReminderService, RestAlertService } from './reminders';
-import type { KeyValueStore } from './storage';
+import type { EnumerableStore, KeyValueStore } from './storage';
 
 export interface BillingCustomer {
   userId: string;
@@ -29,5 +29,6 @@ export interface Services extends LocalServices {
   secureStorage: KeyValueStore;
   sound: SoundService;
   speech: SpeechService;
+  storage: EnumerableStore;
   toast(message: string): void;
 }

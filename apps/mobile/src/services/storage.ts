@@ -3,3 +3,7 @@ export interface KeyValueStore {
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
 }
+
+export interface EnumerableStore extends KeyValueStore {
+  getAllKeys(): Promise<readonly string[]>;
+}

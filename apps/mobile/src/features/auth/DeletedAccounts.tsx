@@ -28,7 +28,9 @@ function DeletedAccountCard({ account }: { account: LocalAccount }): ReactNode {
 
   return (
     <Card tone="gold" padding="md" gap="sm">
-      <Text variant="strong">The account {account.email} was deleted</Text>
+      <Text variant="strong">
+        {account.email ? `The account ${account.email}` : 'An earlier account'} was deleted
+      </Text>
       <Text variant="caption">
         Its training is still on this phone. Back it up to restore in a new account, or erase it.
       </Text>
@@ -46,7 +48,7 @@ function DeletedAccountCard({ account }: { account: LocalAccount }): ReactNode {
       {isConfirming && (
         <ConfirmSheet
           title="Erase this training?"
-          message={`Everything that ${account.email} kept on this phone is removed for good. Only a backup file can bring it back.`}
+          message={`Everything that ${account.email ?? 'this account'} kept on this phone is removed for good. Only a backup file can bring it back.`}
           confirmLabel="Erase for good"
           danger
           busy={erase.busy}
