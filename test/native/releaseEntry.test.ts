@@ -6,6 +6,7 @@ import { getLinkingURL } from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { DeviceEventEmitter } from 'react-native';
 
+import { controls } from '../../dev/app/controls';
 import { createEmail, PASSWORD, type App } from './support';
 import { completeOnboarding, signOut, signUp } from './support/account';
 import {
@@ -78,12 +79,13 @@ describe('a subscriber', () => {
 
   test('whose deletion loses its response is erased once online, with no second request', async () => {
     await openDeletionSheet();
-    await app.setControls({ offline: true });
     jest.mocked(fetch).mockImplementationOnce(async (url, init) => {
       await trackRequest(requestApi(url.slice(API_URL.length), init));
+      controls.setState({ offline: true });
       throw new Error('Connection lost');
     });
     await app.press('Delete for good');
+    expect(app.sheet.getText()).toContain('erased once you are online');
     await app.restart();
     expect(await readXpOnHome(app)).toBe(990);
 
@@ -98,6 +100,7 @@ describe('a subscriber', () => {
     await openDeletionSheet();
     await app.setControls({ offline: true });
     await app.press('Delete for good');
+    expect(app.getToasts()).toEqual(['You are offline, so nothing was deleted.']);
     await app.setControls({ offline: false });
     await app.advanceTimers(30 * SECOND);
     expect((await requestAccount('GET')).status).toBe(200);
@@ -146,7 +149,7 @@ describe('a subscriber', () => {
   });
 });
 
-describe("Home's invitation to confirm the address", () => {
+describe("Home's invitation to confirm the address, with no subscription", () => {
   let code: string;
 
   beforeEach(async () => {
@@ -154,8 +157,8 @@ describe("Home's invitation to confirm the address", () => {
     code = await readMailedCode(app.user.email, 'Confirm');
     const signIn = { ...(await readSavedSignIn(app)), isEmailPromptDismissed: false };
     await app.services.secureStorage.setItem('sign-in', JSON.stringify({ signIn }));
-    await grantSubscription();
     await app.start();
+    expect(app.getText()).toMatch(/Unlock your training|subscription has ended/);
     await app.press(/Confirm your e-mail/);
   });
 
@@ -196,6 +199,14 @@ describe('social sign-in', () => {
   test('completes from the link after the app was killed', async () => {
     jest.mocked(getLinkingURL).mockReturnValueOnce(await signInAfterDismissal());
     await app.restart();
+    expect(app.getText()).toContain('Signed in as');
+  });
+
+  test("completes after Android has replayed an earlier attempt's link", async () => {
+    const earlierLink = await signInAfterDismissal();
+    const link = await signInAfterDismissal();
+    await emitLink(earlierLink);
+    await emitLink(link);
     expect(app.getText()).toContain('Signed in as');
   });
 

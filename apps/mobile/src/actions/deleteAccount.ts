@@ -2,10 +2,14 @@ import type { Pace } from '@tokkun/transfer';
 
 import { openAccount } from '../account/account';
 import { eraseAccountData } from '../account/accountBase';
+import { RefusedError } from '../api/http';
 import type { Backend } from '../auth/backend';
 import type { AccountOwner, LocalAccount } from '../auth/localAccounts';
 import type { Services } from '../services';
+import { UserError } from './errors';
 import { saveBackup } from './transfer';
+
+type DeletionOutcome = 'deleted' | 'unconfirmed';
 
 async function recordDeletion(
   { auth, localAccounts }: Backend,
@@ -16,16 +20,45 @@ async function recordDeletion(
   await localAccounts.setStatus(owner, status);
 }
 
+/** False after a lost response or a server fault, when the deletion may have been committed. */
+function isDefiniteFailure(error: unknown): boolean {
+  return (
+    error instanceof RefusedError && error.code !== 'internal_error' && error.code !== 'unavailable'
+  );
+}
+
+function requestDeletion({ api, auth }: Backend): Promise<DeletionOutcome> {
+  return auth.withToken(async (token) => {
+    try {
+      await api.deleteAccount(token);
+      return 'deleted';
+    } catch (error) {
+      if (isDefiniteFailure(error)) throw error;
+      return 'unconfirmed';
+    }
+  });
+}
+
 /**
  * The phone's copy is the only one, so it is marked for erasure only after the server confirms.
- * If the response is lost, `checkAccountStatuses` learns the outcome without resending the request.
+ * After `unconfirmed`, `checkAccountStatuses` learns the outcome without resending the request.
  */
-export function deleteAccount(backend: Backend, owner: AccountOwner): Promise<void> {
-  const { api, auth, localAccounts } = backend;
+export async function deleteAccount(
+  backend: Backend,
+  owner: AccountOwner,
+  { isOnline }: { isOnline: boolean },
+): Promise<DeletionOutcome> {
+  // `fetch` rejects alike for a request that was never sent and for a lost response.
+  if (!isOnline) throw new UserError('You are offline, so nothing was deleted.');
+  const { localAccounts } = backend;
   return localAccounts.requestQueue.runExclusive(async () => {
     await localAccounts.setStatus(owner, 'deletion-sent');
-    await auth.withToken(api.deleteAccount);
-    await recordDeletion(backend, owner, 'erasure-pending');
+    const outcome = await requestDeletion(backend).catch(async (error: unknown) => {
+      await localAccounts.setStatus(owner, 'active');
+      throw error;
+    });
+    if (outcome === 'deleted') await recordDeletion(backend, owner, 'erasure-pending');
+    return outcome;
   });
 }
 

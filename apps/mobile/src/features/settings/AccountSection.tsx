@@ -1,17 +1,29 @@
 import { useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 
 import { deleteAccount } from '../../actions/deleteAccount';
+import type { AccountOwner } from '../../auth/localAccounts';
 import { ConfirmSheet, ListGroup, ListRow, Section } from '../../ui';
 import { ConfirmEmailSheet } from '../auth/ConfirmEmailSheet';
-import { useAuthState, useBackend, useTask } from '../data';
+import { useAuthState, useBackend, useOnline, useTask } from '../data';
+import { UnconfirmedDeletionSheet } from './UnconfirmedDeletionSheet';
 
 export function AccountSection(): ReactNode {
   const backend = useBackend();
   const user = useAuthState().signIn?.user;
-  const [sheet, setSheet] = useState<'confirm' | 'sign-out' | 'delete' | null>(null);
+  const [sheet, setSheet] = useState<'confirm' | 'sign-out' | 'delete' | 'unconfirmed' | null>(
+    null,
+  );
   const close = (): void => setSheet(null);
   const signOut = useTask(backend.auth.signOut);
-  const remove = useTask(deleteAccount);
+  const isOnline = useOnline();
+  const remove = useTask(async (owner: AccountOwner) => {
+    const outcome = await deleteAccount(backend, owner, { isOnline });
+    if (outcome === 'unconfirmed') setSheet('unconfirmed');
+  });
+  const isDeletionPending = useStore(backend.localAccounts.state, (accounts) =>
+    accounts.some(({ id, status }) => id === user?.id && status === 'deletion-sent'),
+  );
   if (!user) return null;
 
   return (
@@ -27,8 +39,9 @@ export function AccountSection(): ReactNode {
         <ListRow
           icon="trash-outline"
           title="Delete account"
+          subtitle={isDeletionPending ? 'Not confirmed yet' : undefined}
           tone="danger"
-          onPress={() => setSheet('delete')}
+          onPress={() => setSheet(isDeletionPending ? 'unconfirmed' : 'delete')}
         />
       </ListGroup>
       {sheet === 'confirm' && <ConfirmEmailSheet email={user.email} onClose={close} />}
@@ -48,9 +61,12 @@ export function AccountSection(): ReactNode {
           confirmLabel="Delete for good"
           danger
           busy={remove.busy}
-          onConfirm={() => remove.run(backend, user)}
+          onConfirm={() => remove.run(user)}
           onClose={close}
         />
+      )}
+      {sheet === 'unconfirmed' && (
+        <UnconfirmedDeletionSheet isPending={isDeletionPending} onClose={close} />
       )}
     </Section>
   );
