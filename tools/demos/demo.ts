@@ -40,7 +40,7 @@ export interface Performance extends Take {
   sceneAt: (moment: Moment) => Scene;
 }
 
-export function perform({ motion, props = [], workingSide = 'both' }: Demo): Performance {
+export function createPerformance({ motion, props = [], workingSide = 'both' }: Demo): Performance {
   const take = motion(false);
   const mirroredSide = mirrorWorkingSide(workingSide);
   const sceneAt = memoize((moment: Moment) => {

@@ -1,9 +1,9 @@
 import { INSET, VIEW, dumbbells, rep, standing } from '../language';
-import { fingerprintOf } from '../media/fingerprint';
+import { calculateFingerprint } from '../media/fingerprint';
 
 const raise = { base: standing(), to: { arms: { out: 90 } } };
 const fingerprint = (changes = {}, muscles = ['shoulders'], athlete = 'man') =>
-  fingerprintOf({
+  calculateFingerprint({
     athlete,
     exercise: { muscles },
     demo: { view: VIEW.front, motion: rep(raise), ...changes },

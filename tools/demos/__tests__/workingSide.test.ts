@@ -1,6 +1,6 @@
 import maxBy from 'lodash/maxBy';
 
-import { perform, sampleScenes } from '../demo';
+import { createPerformance, sampleScenes } from '../demo';
 import { OTHER, SIDES, locate } from '../language';
 import { PALETTE, pixelOf } from '../render/palette';
 import { getFigureTones } from '../render/tones';
@@ -22,7 +22,7 @@ function listLitSides(muscle, muscles, workingSide) {
 function listLitSidesAtPeak(exerciseId, muscle, measure, side) {
   const [{ demo, exercise }] = selectSubjects([exerciseId]);
   const peakScene = maxBy(
-    sampleScenes(perform(demo), 8),
+    sampleScenes(createPerformance(demo), 8),
     ({ body }) => measure(body, side) - measure(body, OTHER[side]),
   );
   return listLitSides(muscle, exercise.muscles, peakScene.workingSide);
@@ -72,7 +72,7 @@ test.each([
   ['wall-chest-stretch', 'the side of the raised arm', getHandHeight],
 ])('%s lights %s', (exerciseId, _, measure) => {
   const [{ demo, exercise }] = selectSubjects([exerciseId]);
-  const { keys, sceneAt } = perform(demo);
+  const { keys, sceneAt } = createPerformance(demo);
   const { body, workingSide } = sceneAt(keys.at(-1));
   const expectedSide = maxBy(SIDES, (side) => measure(body, side));
   expect(listLitSides(exercise.muscles[0], exercise.muscles, workingSide)).toEqual([expectedSide]);

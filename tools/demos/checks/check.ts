@@ -2,7 +2,7 @@ import type { Exercise } from '@tokkun/contract';
 import difference from 'lodash/difference';
 import uniqBy from 'lodash/uniqBy';
 
-import { perform, type Demo, type Performance, type Scene } from '../demo';
+import { createPerformance, type Demo, type Performance, type Scene } from '../demo';
 import { FRAMES_PER_SECOND, looped } from '../motion/take';
 import { jointLimits, reach } from './anatomy';
 import { clearance, throughFloor, throughItself, throughProps } from './collisions';
@@ -19,7 +19,7 @@ interface Sample {
 
 /** What is wrong with a demo, in words. It looks at every key, and at one frame in `stride`. */
 export function checkDemo(demo: Demo, exercise: Pick<Exercise, 'equipment'>, stride = 1): string[] {
-  const performance = perform(demo);
+  const performance = createPerformance(demo);
   const samples = sample(performance, stride);
   const distinct = uniqBy(samples, 'scene');
   const keys = performance.keys.map((key) => performance.sceneAt(key));

@@ -1,5 +1,5 @@
 import { renderClip } from '../media/clip';
-import { fingerprintOf } from '../media/fingerprint';
+import { calculateFingerprint } from '../media/fingerprint';
 import { selectSubjects } from '../subjects';
 import { run } from './run';
 
@@ -7,7 +7,7 @@ process.on('message', (exerciseId: string) =>
   run(async () => {
     for (const subject of selectSubjects([exerciseId])) {
       await renderClip(subject);
-      process.send?.(fingerprintOf(subject));
+      process.send?.(calculateFingerprint(subject));
     }
   }),
 );

@@ -3,7 +3,7 @@ import memoize from 'lodash/memoize';
 import sum from 'lodash/sum';
 import times from 'lodash/times';
 
-import { perform, sampleScenes, type Performance, type Scene } from '../demo';
+import { createPerformance, sampleScenes, type Performance, type Scene } from '../demo';
 import { frameCount, looped, type Moment } from '../motion/take';
 import { volumesOf } from '../rig/volumes';
 import type { Subject } from '../subjects';
@@ -28,7 +28,7 @@ const WEBP = '-vf format=bgra -c:v libwebp -quality 80 -compression_level 6'.spl
 export async function renderClip(subject: Subject): Promise<void> {
   const { demo } = subject;
   const { videoId } = subject.exercise;
-  const performance = perform(demo);
+  const performance = createPerformance(demo);
   const draw = memoize(createSubjectRenderer(subject, sampleScenes(performance, 1), CLIP_SIZE));
   const pictures = performance.frames.map((moment) => draw(performance.sceneAt(moment)));
   const repeats = Math.ceil(frameCount(SHORTEST_SECONDS) / pictures.length);

@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 
 import compact from 'lodash/compact';
 
-import { perform, sampleScenes, type Performance, type Scene } from '../demo';
+import { createPerformance, sampleScenes, type Performance, type Scene } from '../demo';
 import type { Subject } from '../subjects';
 import { clipFile, posterFile, type Manifest } from './files';
 
@@ -52,9 +52,9 @@ function listOptions(
 }
 
 /** A hash of what a clip shows, whatever the code that describes it looks like. */
-export function fingerprintOf(subject: Subject): string {
+export function calculateFingerprint(subject: Subject): string {
   const { demo, exercise } = subject;
-  const performance = perform(demo);
+  const performance = createPerformance(demo);
   const order = performance.frames.map((moment) => performance.frames.indexOf(moment));
   const shown = [
     RENDERER_VERSION,
@@ -74,6 +74,6 @@ export function isCurrent(subject: Subject, manifest: Manifest): boolean {
   return (
     existsSync(clipFile(videoId)) &&
     existsSync(posterFile(videoId)) &&
-    manifest[videoId] === fingerprintOf(subject)
+    manifest[videoId] === calculateFingerprint(subject)
   );
 }

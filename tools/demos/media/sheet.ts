@@ -4,7 +4,7 @@ import sortBy from 'lodash/sortBy';
 import times from 'lodash/times';
 import uniq from 'lodash/uniq';
 
-import { perform, type Performance } from '../demo';
+import { createPerformance, type Performance } from '../demo';
 import { looped, type Moment } from '../motion/take';
 import type { View } from '../render/camera';
 import type { Subject } from '../subjects';
@@ -45,7 +45,7 @@ export async function writeSheet(
   const pictures: Int32Array[] = [];
   const labels = subjects.map((subject) => {
     const { demo, exercise } = subject;
-    const performance = perform(demo);
+    const performance = createPerformance(demo);
     const scenes = strip(performance, frames).map((moment) => performance.sceneAt(moment));
     const first = pictures.length;
     const viewedSubject = { ...subject, demo: { ...demo, view: view ?? demo.view } };

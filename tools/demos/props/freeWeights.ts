@@ -47,7 +47,7 @@ interface BarbellOptions {
 }
 
 /** In both hands, or level at a given spot. */
-export function barbell({ plate = 0.165, at, translucentSide }: BarbellOptions = {}): Prop {
+export function createBarbell({ plate = 0.165, at, translucentSide }: BarbellOptions = {}): Prop {
   const bar = equipment(
     'barbell',
     disc(ORIGIN, 0.014, 1.3, 'steel'),

@@ -3,7 +3,7 @@ import times from 'lodash/times';
 import type { Body } from '../rig/body';
 import { locate } from '../rig/landmarks';
 import { frameAt, shifted, toWorld, vector, type Point, type Vec } from '../rig/space';
-import { barbell } from './freeWeights';
+import { createBarbell } from './freeWeights';
 import { post } from './furniture';
 import { beam, block, disc, find, pair, rod, within, type Spot } from './shapes';
 import { backdrop, equipment, soft, type Prop } from './solid';
@@ -85,6 +85,6 @@ export function smithMachine(at: Spot = 'hands'): Prop {
         frame(top, shifted(top, [0, 0, -0.16]), [0, 2.2, z - 0.16]),
       ];
     };
-    return equipment('machine', barbell({ at, plate: 0.13 }), backdrop(pair(side)));
+    return equipment('machine', createBarbell({ at, plate: 0.13 }), backdrop(pair(side)));
   };
 }

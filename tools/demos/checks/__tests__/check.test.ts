@@ -1,7 +1,7 @@
 import {
   VIEW,
   balanced,
-  barbell,
+  createBarbell,
   box,
   cycle,
   flatBack,
@@ -41,7 +41,7 @@ test.each([
   ['feet that skate', { motion: standThen(standing({ width: 0.4 })) }, /slide: the \w+ foot/],
   [
     'hands that slide along a bar',
-    { motion: standThen({ arms: { out: 60 } }), props: [barbell()] },
+    { motion: standThen({ arms: { out: 60 } }), props: [createBarbell()] },
     /slide: each hand/,
   ],
   [

@@ -5,7 +5,7 @@ import {
   OVERHAND,
   SIGN,
   band,
-  barbell,
+  createBarbell,
   disc,
   frameAt,
   goblet,
@@ -93,6 +93,6 @@ export function barOnHips(width: number, above = 0.04): Arm {
 }
 
 export const paddedBarbell: Prop = [
-  barbell({ plate: FULL_PLATE }),
+  createBarbell({ plate: FULL_PLATE }),
   soft(held('both', disc(ORIGIN, 0.042, 0.42, 'pad'))),
 ];

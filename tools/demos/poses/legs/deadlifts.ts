@@ -5,7 +5,7 @@ import {
   always,
   barHanging,
   barOverMidfoot,
-  barbell,
+  createBarbell,
   disc,
   elbowBend,
   equipment,
@@ -113,7 +113,7 @@ const BAR_ON_FLOOR = { y: FULL_PLATE, z: 0.09 };
 export const deadlifts: Demos = {
   'barbell-deadlift': deadlift(
     { stance: standing(), arms: barHanging(), handle: BAR_ON_FLOOR, knee: 78, finish: 0.12 },
-    barbell({ plate: FULL_PLATE }),
+    createBarbell({ plate: FULL_PLATE }),
     VIEW.rearQuarter,
   ),
   'sumo-deadlift': deadlift(
@@ -124,7 +124,7 @@ export const deadlifts: Demos = {
       knee: 88,
       finish: 0.13,
     },
-    barbell({ plate: FULL_PLATE }),
+    createBarbell({ plate: FULL_PLATE }),
     [138, 12],
   ),
   'trap-bar-deadlift': deadlift(

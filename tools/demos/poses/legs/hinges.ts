@@ -6,7 +6,7 @@ import {
   balanced,
   barHanging,
   barOnBack,
-  barbell,
+  createBarbell,
   cable,
   disc,
   dumbbell,
@@ -99,7 +99,7 @@ const emptyBar = equipment(
 );
 
 export const hinges: Demos = {
-  'romanian-deadlift': { ...romanianDeadlift(0.26, 0, barbell()), view: VIEW.rearQuarter },
+  'romanian-deadlift': { ...romanianDeadlift(0.26, 0, createBarbell()), view: VIEW.rearQuarter },
   'dumbbell-romanian-deadlift': romanianDeadlift(0.19, 0.03, dumbbells()),
   'band-romanian-deadlift': romanianDeadlift(0.22, 0, bandUnderfoot()),
   'landmine-romanian-deadlift': {

@@ -2,7 +2,7 @@ import {
   VIEW,
   always,
   barAtShoulders,
-  barbell,
+  createBarbell,
   dumbbells,
   flatBack,
   kneesTrackToes,
@@ -69,7 +69,7 @@ const pushPress: Demo = {
       { pose: [dip, { legs: { knee: 38 } }], seconds: 0.4 },
     ],
   ),
-  props: [barbell(), rack({ z: -0.6 })],
+  props: [createBarbell(), rack({ z: -0.6 })],
   form: [
     flatBack,
     kneesTrackToes,

@@ -2,7 +2,7 @@ import {
   BENCH_TOP,
   HIP_DEPTH,
   barOnBack,
-  barbell,
+  createBarbell,
   block,
   cable,
   cuppedDumbbell,
@@ -42,7 +42,7 @@ function frontLoaded(arms: Arm, load: Prop): Demo {
 }
 
 function racked(top: Pose, bottom: Pose): Demo {
-  return { ...squat(top, bottom, [barbell(), squatRack()]), view: PAST_THE_RACK };
+  return { ...squat(top, bottom, [createBarbell(), squatRack()]), view: PAST_THE_RACK };
 }
 
 const UNDER_THE_BAR: Pose = { arms: barOnBack, pitch: 7, place: { hands: { z: -0.01 } } };
@@ -60,7 +60,11 @@ const boxSquat: Demo = {
       },
     ],
   ),
-  props: [barbell(), squatRack(0.92), flatBench([0, BENCH_TOP, -0.36], { yaw: 90, length: 0.8 })],
+  props: [
+    createBarbell(),
+    squatRack(0.92),
+    flatBench([0, BENCH_TOP, -0.36], { yaw: 90, length: 0.8 }),
+  ],
   form: SQUAT_FORM,
 };
 

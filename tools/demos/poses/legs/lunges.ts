@@ -3,7 +3,7 @@ import {
   VIEW,
   alternate,
   barOnBack,
-  barbell,
+  createBarbell,
   bottoms,
   dumbbells,
   flatBack,
@@ -122,7 +122,7 @@ export const lunges: Demos = {
   'bulgarian-split-squat': bulgarianSplitSquat,
   'forward-lunge': lunge(alternate(stepForward(handsOnHips))),
   'barbell-lunge': {
-    ...lunge(stepForward(barOnBack), barbell(), rack({ z: -0.6 })),
+    ...lunge(stepForward(barOnBack), createBarbell(), rack({ z: -0.6 })),
     view: [44, 8],
   },
   'reverse-lunge': lunge(stepBack(handsOnHips)),

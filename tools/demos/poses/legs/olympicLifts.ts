@@ -3,7 +3,7 @@ import {
   OVERHAND,
   always,
   barHanging,
-  barbell,
+  createBarbell,
   bottoms,
   flatBack,
   kneesTrackToes,
@@ -93,7 +93,7 @@ function olympicLift(
         { pose: atKnees, seconds: 0.5, flows: true },
       ],
     ),
-    props: [barbell({ plate: FULL_PLATE })],
+    props: [createBarbell({ plate: FULL_PLATE })],
     form: [
       flatBack,
       kneesTrackToes,
@@ -129,7 +129,7 @@ export const olympicLifts: Demos = {
       bottoms('height of the hips over the knees', offset('y', 'hips', 'knees'), [0.08, 0.4]),
     ),
     view: [100, 8],
-    props: [barbell({ plate: FULL_PLATE, translucentSide: 'left' })],
+    props: [createBarbell({ plate: FULL_PLATE, translucentSide: 'left' })],
   },
   clean: olympicLift({ ...CLEAN, caught: DEEP_SQUAT }, squatDepth),
   snatch: olympicLift(

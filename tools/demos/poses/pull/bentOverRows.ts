@@ -4,7 +4,7 @@ import {
   KNEE_HEIGHT,
   ORIGIN,
   always,
-  barbell,
+  createBarbell,
   dumbbell,
   dumbbells,
   flatBench,
@@ -59,7 +59,7 @@ const pendlayRow: Demo = {
       seconds: 0.9,
     },
   ]),
-  props: [barbell({ plate: FULL_PLATE })],
+  props: [createBarbell({ plate: FULL_PLATE })],
   form: [...STRICT_ROW, always('lean of the trunk', trunkLean, [80, 95])],
 };
 
@@ -116,7 +116,7 @@ export const bentOverRows: Demos = {
   'barbell-row': row(
     bentOver(66, 0.87),
     { grip: ELBOWS_WIDE, from: dangling(0.28, 55), to: [0.28, -0.22, 0.125] },
-    [barbell()],
+    [createBarbell()],
     [132, 20],
   ),
   'pendlay-row': pendlayRow,

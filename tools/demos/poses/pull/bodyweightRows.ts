@@ -2,7 +2,7 @@ import {
   ELBOW_HEIGHT,
   INSET,
   UP,
-  barbell,
+  createBarbell,
   createTranslucentWall,
   flatBack,
   kneesUp,
@@ -35,7 +35,7 @@ const invertedRow: Demo = {
     to: { pitch: -54, arms: { ...SQUEEZED, elbow: 143 } },
   }),
   props: [
-    barbell({ at: [0, BAR_Y, BAR_Z], plate: 0.04 }),
+    createBarbell({ at: [0, BAR_Y, BAR_Z], plate: 0.04 }),
     makeTranslucent(rack({ z: BAR_Z - 0.05, hooks: BAR_Y })),
   ],
   form: [...FULL_PULL, straightBody()],

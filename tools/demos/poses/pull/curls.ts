@@ -1,7 +1,7 @@
 import {
   VIEW,
   band,
-  barbell,
+  createBarbell,
   cable,
   dumbbells,
   ezBar,
@@ -37,7 +37,7 @@ function standingCurl(grip: Arm, props: Prop[], view: View = VIEW.threeQuarter):
 export const curls: Demos = {
   'dumbbell-curl': standingCurl({ turn: 8 }, [dumbbells()]),
   'hammer-curl': standingCurl({ palm: 0 }, [dumbbells()]),
-  'barbell-curl': standingCurl({ width: 0.23 }, [barbell({ plate: 0.13 })], [32, 8]),
+  'barbell-curl': standingCurl({ width: 0.23 }, [createBarbell({ plate: 0.13 })], [32, 8]),
   'ez-bar-curl': standingCurl({ palm: 65, width: 0.21 }, [ezBar()], [32, 8]),
   'cable-curl': standingCurl({ width: 0.19 }, [cable([0, 0.15, 0.7], straightBar())], [62, 8]),
   'band-curl': standingCurl({}, [pair((_, side) => band(`${side}Foot`, stirrup(side)))]),

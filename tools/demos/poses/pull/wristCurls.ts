@@ -1,6 +1,6 @@
 import {
   BENCH_TOP,
-  barbell,
+  createBarbell,
   dumbbells,
   flatBench,
   rack,
@@ -59,14 +59,14 @@ export const wristCurls: Demos = {
     FOREARMS_ON_THIGHS,
     -90,
     [35, -60],
-    [barbell({ plate: 0.07 }), bench],
+    [createBarbell({ plate: 0.07 }), bench],
     [52, 16],
   ),
   'behind-the-back-wrist-curl': wristCurl(
     [standing(), { arms: { forward: -14, elbow: 3, width: 0.24 } }],
     -90,
     [-5, 70],
-    [barbell({ plate: 0.11 }), rack({ z: -0.45, hooks: 0.66 })],
+    [createBarbell({ plate: 0.11 }), rack({ z: -0.45, hooks: 0.66 })],
     [112, 16, 0.6],
   ),
 };

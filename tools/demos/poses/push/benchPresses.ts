@@ -1,6 +1,6 @@
 import {
   OVERHAND,
-  barbell,
+  createBarbell,
   block,
   dumbbells,
   flatBench,
@@ -66,18 +66,22 @@ const smithStops = pair((sign) => block([0.6 * sign, 0.63, -0.395], [0.07, 0.06,
 export const benchPresses: Demos = {
   'barbell-bench-press': benchPress({
     path: barPath(0.34, [-0.01, 0.622], [-0.13, 0.13]),
-    props: [barbell(), benchInRack(0.62)],
+    props: [createBarbell(), benchInRack(0.62)],
   }),
   'incline-barbell-bench-press': benchPress({
     lying: reclined(30),
     path: barPath(0.34, [0.32, 0.56], [-0.04, 0.13]),
     elbowTo: [0.8, -0.9, -0.3],
-    props: [barbell(), inclineBench(30), rack({ z: -0.72, hooks: 1.3, safeties: 0.83 })],
+    props: [createBarbell(), inclineBench(30), rack({ z: -0.72, hooks: 1.3, safeties: 0.83 })],
   }),
   'decline-barbell-bench-press': benchPress({
     lying: HEAD_DOWN,
     path: barPath(0.34, [-0.18, 0.595], [-0.16, 0.13]),
-    props: [barbell(), declineBench, rack({ z: -0.74, hooks: 1.08, safeties: 0.7, reach: 0.55 })],
+    props: [
+      createBarbell(),
+      declineBench,
+      rack({ z: -0.74, hooks: 1.08, safeties: 0.7, reach: 0.55 }),
+    ],
     view: [60, 40],
   }),
   'smith-machine-bench-press': benchPress({
@@ -87,12 +91,12 @@ export const benchPresses: Demos = {
   'close-grip-bench-press': benchPress({
     path: barPath(0.21, [-0.02, 0.645], [-0.2, 0.13]),
     elbowTo: [0.3, -1, -0.5],
-    props: [barbell(), benchInRack(0.62)],
+    props: [createBarbell(), benchInRack(0.62)],
   }),
   'jm-press': benchPress({
     path: barPath(0.21, [0, 0.645], [0.07, 0.22]),
     elbowTo: [0.35, -1, 0.2],
-    props: [barbell({ plate: 0.1 }), benchInRack(0.7)],
+    props: [createBarbell({ plate: 0.1 }), benchInRack(0.7)],
     view: [62, 22],
   }),
   'dumbbell-bench-press': benchPress({

@@ -1,6 +1,6 @@
 import {
   OVERHAND,
-  barbell,
+  createBarbell,
   bottoms,
   dumbbells,
   kettlebell,
@@ -55,7 +55,7 @@ export const floorPresses: Demos = {
       ],
       0.4,
     ),
-    barbell(),
+    createBarbell(),
     rack({ z: -0.78, hooks: 0.6, safeties: 0.27 }),
   ),
   'kettlebell-floor-press': {

@@ -3,7 +3,7 @@ import {
   VIEW,
   always,
   barAtShoulders,
-  barbell,
+  createBarbell,
   dumbbells,
   flatBack,
   handsOnHips,
@@ -63,7 +63,7 @@ export const overheadPresses: Demos = {
       via: [{ pitch: -5, nod: -14, arms: { at: [0.29, 0.33, 0.13], elbowTo: [0.7, -0.7, 0.6] } }],
       to: { pitch: 2, arms: { at: [0.29, 0.675, -0.01], elbowTo: [1, 0, 0.4] } },
     }),
-    [barbell(), rack({ z: -0.45 })],
+    [createBarbell(), rack({ z: -0.45 })],
   ),
   'kettlebell-overhead-press': {
     ...overheadPress(

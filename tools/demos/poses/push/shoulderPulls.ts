@@ -3,7 +3,7 @@ import {
   OVERHAND,
   always,
   atTheEnd,
-  barbell,
+  createBarbell,
   bySide,
   cable,
   elbowBend,
@@ -40,7 +40,7 @@ export const shoulderPulls: Demos = {
       from: { arms: { at: [0.27, -0.619, 0.12], elbowTo: [1, 0, -0.5] } },
       to: { arms: { at: [0.27, -0.19, 0.17], elbowTo: [1, 0.2, -0.1] } },
     }),
-    props: [barbell({ plate: 0.13 })],
+    props: [createBarbell({ plate: 0.13 })],
     form: [
       flatBack,
       locksOut('elbow'),

@@ -1,7 +1,7 @@
 import {
   always,
   barHanging,
-  barbell,
+  createBarbell,
   createTempoRep,
   dumbbells,
   elbowBend,
@@ -34,5 +34,5 @@ function shrug(arms: Arm, weight: Prop, view: View): Demo {
 
 export const shrugs: Demos = {
   'dumbbell-shrug': shrug(weightsAtSides, dumbbells(), [155, 8, 0.55]),
-  'barbell-shrug': shrug(barHanging(), barbell(), [142, 14, 0.55]),
+  'barbell-shrug': shrug(barHanging(), createBarbell(), [142, 14, 0.55]),
 };

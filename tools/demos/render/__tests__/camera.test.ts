@@ -1,4 +1,4 @@
-import { perform, sampleScenes } from '../../demo';
+import { createPerformance, sampleScenes } from '../../demo';
 import { locate, rep, standing, type Landmark, type View } from '../../language';
 import { frameLoop } from '../camera';
 
@@ -8,7 +8,7 @@ const CROPPED_VIEW: View = [20, 7, 0.9];
 /** Returns the landmark's y in the picture: 0 is the top edge and 1 is the bottom edge. */
 function projectLandmarkY(view: View, landmark: Landmark): number {
   const motion = rep({ base: standing(), to: { arms: { elbow: 90 } } });
-  const scenes = sampleScenes(perform({ view, motion }), 8);
+  const scenes = sampleScenes(createPerformance({ view, motion }), 8);
   return locate(scenes[0].body, landmark).applyMatrix4(frameLoop(view, scenes).projection).y;
 }
 

@@ -1,4 +1,4 @@
-import { perform, sampleScenes } from '../../demo';
+import { createPerformance, sampleScenes } from '../../demo';
 import { volumesOf } from '../../rig/volumes';
 import { subjects } from '../../subjects';
 import { INSET_DISC, frameLoop } from '../camera';
@@ -6,7 +6,7 @@ import { INSET_DISC, frameLoop } from '../camera';
 const subjectsWithInset = subjects.filter(({ demo }) => demo.inset);
 
 test.each(subjectsWithInset)('the inset of $exercise.id does not cover the athlete', ({ demo }) => {
-  const scenes = sampleScenes(perform(demo), 12);
+  const scenes = sampleScenes(createPerformance(demo), 12);
   const { projection, span } = frameLoop(demo.view, scenes, { hasInset: true });
   const distances = scenes
     .flatMap(({ body }) => volumesOf(body))

@@ -4,7 +4,7 @@ import { gunzipSync } from 'node:zlib';
 
 import { openNodeAccount } from '../../../../../dev/node/nodeAccount';
 import { getDatabaseName } from '../../account/account';
-import { restore } from '../../actions/transfer/__tests__/files';
+import { restoreBackupText } from '../../actions/transfer/__tests__/files';
 import { createTemporaryDirectory } from '../support/temporaryDirectory';
 
 export const listFixtures = (prefix: string) =>
@@ -20,6 +20,6 @@ export function openDatabaseFixture(name: string, now: string) {
 
 export async function restoreBackupFixture(name: string, now: string) {
   const account = await openNodeAccount({ now });
-  await restore(account, readFixture(name).toString());
+  await restoreBackupText(account, readFixture(name).toString());
   return account;
 }

@@ -3,7 +3,7 @@ import { listScenes } from '@tokkun/rules';
 
 import { openNodeAccount } from '../../../../../dev/node/nodeAccount';
 import { createBackup } from '../../actions/transfer';
-import { importText, restore } from '../../actions/transfer/__tests__/files';
+import { importText, restoreBackupText } from '../../actions/transfer/__tests__/files';
 import { openLifter } from '../../actions/workout/__tests__/lifter';
 import { readScene } from '../../queries/game/readScene';
 import { readStory } from '../../queries/game/readStory';
@@ -88,7 +88,7 @@ describe('after a migration that adds a table and a column', () => {
     const source = await openDatabase();
     await source.db.write((sql) => sql.run("UPDATE test_favourites SET exercise_id = 'clean'"));
     const account = await openNodeAccount({ now: NOW });
-    await restore(account, (await createBackup(source)).text);
+    await restoreBackupText(account, (await createBackup(source)).text);
     expect(await readAddedData(account)).toEqual([{ exercise_id: 'clean', minGroup: 7 }]);
   });
 });

@@ -16,7 +16,7 @@ import { readHome } from '../../queries/game/readHome';
 import { readScene } from '../../queries/game/readScene';
 import { startUp } from '../startUp';
 import { createBackup } from '../transfer';
-import { restore } from '../transfer/__tests__/files';
+import { restoreBackupText } from '../transfer/__tests__/files';
 
 jest.mock('@tokkun/content/bundled', () => {
   const actual = jest.requireActual('@tokkun/content/bundled');
@@ -98,7 +98,7 @@ describe('a format 4 world that the bundle lacks', () => {
 
   test('reaches another phone through a backup', async () => {
     const other = await openNodeAccount({ now: account.now() });
-    await restore(other, (await createBackup(account)).text);
+    await restoreBackupText(other, (await createBackup(account)).text);
     expect((await readScene(other, 'chapter-1')).script).toEqual(chapter.script);
   });
 });

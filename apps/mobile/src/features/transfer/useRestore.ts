@@ -52,7 +52,7 @@ export function useRestoreInto(target: RestoreTarget, onRestored?: () => void): 
     }),
   );
 
-  async function restore({ backup }: RestorePreview): Promise<void> {
+  async function applyBackup({ backup }: RestorePreview): Promise<void> {
     const { settingsApplied } = await restoreBackup(target, backup);
     restAlert.cancel().catch(logError);
     await rereadAll();
@@ -79,7 +79,7 @@ export function useRestoreInto(target: RestoreTarget, onRestored?: () => void): 
         progress.begin();
         setPreview(await openRestorePoint(target, point));
       }),
-    confirm: (confirmed) => run(() => restore(confirmed)),
+    confirm: (confirmed) => run(() => applyBackup(confirmed)),
     close() {
       setPreview(null);
       dismissRefusal();

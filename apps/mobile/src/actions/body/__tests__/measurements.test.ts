@@ -9,7 +9,7 @@ import { readBodyTrend, readMeasurementsPage } from '../../../queries/body/readB
 import { readHome } from '../../../queries/game/readHome';
 import { changeSettings } from '../../changeSettings';
 import { createBackup } from '../../transfer';
-import { restore } from '../../transfer/__tests__/files';
+import { restoreBackupText } from '../../transfer/__tests__/files';
 import { openLifter } from '../../workout/__tests__/lifter';
 
 let account;
@@ -89,7 +89,7 @@ test('a backup holds the entries and the goal', async () => {
   await saveWeight(0, toKg(180.4, 'lb'));
   await saveMeasurementGoal(account, 'weight', 76);
   const restored = await openNodeAccount();
-  await restore(restored, (await createBackup(account)).text);
+  await restoreBackupText(restored, (await createBackup(account)).text);
   expect(await readBodyTrend(restored, 'weight', 30)).toEqual(
     await readBodyTrend(account, 'weight', 30),
   );

@@ -16,7 +16,7 @@ import {
   statusesOf,
   storedPeriods,
   train,
-  visit,
+  openAppAt,
 } from './player';
 
 test('there is nothing to roll before onboarding', async () => {
@@ -26,9 +26,9 @@ test('there is nothing to roll before onboarding', async () => {
 test('someone who never subscribed sees a preview, and starts on the day they subscribe', async () => {
   const account = await openPlayer({ access: 'locked' });
   expect((await fightOf(account)).hp).toBe(300);
-  expect(await visit(account, march(9))).toBe(true);
+  expect(await openAppAt(account, march(9))).toBe(true);
   await account.setAccess('active');
-  await visit(account, march(14));
+  await openAppAt(account, march(14));
   expect(await storedPeriods(account)).toEqual({ fights: [march(9)], days: [march(14)] });
   await playMission(account);
   expect(await statusesOf(account, 'weekly')).toEqual(['complete', 'complete', 'complete']);
@@ -37,8 +37,8 @@ test('someone who never subscribed sees a preview, and starts on the day they su
 test('a Saturday resubscription gets weekly quests that can be met', async () => {
   const account = await openPlayer();
   await account.setAccess('lapsed');
-  await visit(account, march(9));
-  await visit(account, march(14));
+  await openAppAt(account, march(9));
+  await openAppAt(account, march(14));
   await account.setAccess('active');
   await rollPeriods(account);
   await playMission(account);
@@ -48,7 +48,7 @@ test('a Saturday resubscription gets weekly quests that can be met', async () =>
 test('opening the app during a lapse adds no escaped boss to the history', async () => {
   const account = await openPlayer();
   await account.setAccess('lapsed');
-  for (const date of [9, 16, 23]) await visit(account, march(date));
+  for (const date of [9, 16, 23]) await openAppAt(account, march(date));
   expect(await readPastFights(account, null)).toMatchObject([{ weekStart: march(2) }]);
 });
 

@@ -15,7 +15,7 @@ import {
   statusesOf,
   streakOf,
   train,
-  visit,
+  openAppAt,
 } from './player';
 
 let account;
@@ -68,9 +68,9 @@ describe.each([
   beforeEach(async () => {
     for (const sets of [74, 74]) await train(account, sets);
     expect((await fightOf(account)).hp).toBe(28);
-    await visit(account, `${march(date)}T${time}`);
+    await openAppAt(account, `${march(date)}T${time}`);
     await beginSquats(account);
-    if (date === 8) await visit(account, `${march(9)}T00:10`);
+    if (date === 8) await openAppAt(account, `${march(9)}T00:10`);
     setTime(9, '09:00');
     result = await workout.finishIdleSession(account);
   });

@@ -5,7 +5,7 @@ import { readBestiary } from '../../../queries/game/readBestiary';
 import { readBoss } from '../../../queries/game/readBoss';
 import { readWeekSummary } from '../../../queries/game/readWeekSummary';
 import { introduceFight } from '../introduceFight';
-import { beginSquats, march, openPlayer, trainOn, visit } from './player';
+import { beginSquats, march, openPlayer, trainOn, openAppAt } from './player';
 
 const [riftfall] = themes;
 const [hound] = riftfall.bossPool.E;
@@ -33,20 +33,20 @@ describe('introduceFight', () => {
 
   test('returns the opening only once', async () => {
     const account = await openPlayer();
-    await visit(account, `${march(9)}T08:00`);
+    await openAppAt(account, `${march(9)}T08:00`);
     expect(await introduceFight(account)).toMatchObject({ fight: { weekStart: march(9) } });
     expect(await introduceFight(account)).toBeNull();
   });
 
   test('names the last fight after weeks away', async () => {
     const account = await openPlayer();
-    await visit(account, `${march(26)}T08:00`);
+    await openAppAt(account, `${march(26)}T08:00`);
     expect(await introduceFight(account)).toMatchObject({ previousWeekStart: march(2) });
   });
 
   test('waits while a session is running', async () => {
     const account = await openPlayer();
-    await visit(account, `${march(9)}T08:00`);
+    await openAppAt(account, `${march(9)}T08:00`);
     await beginSquats(account);
     expect(await introduceFight(account)).toBeNull();
   });
@@ -55,8 +55,8 @@ describe('introduceFight', () => {
 test('a boss stays defeated in the bestiary when it returns', async () => {
   const account = await openPlayer();
   await trainOn(account, [2, 3, 4], 50);
-  await visit(account, `${march(9)}T08:00`);
-  await visit(account, `${march(16)}T08:00`);
+  await openAppAt(account, `${march(9)}T08:00`);
+  await openAppAt(account, `${march(16)}T08:00`);
   const { entries } = await readBestiary(account, riftfall.id);
   expect(entries.slice(0, 3).map(({ status }) => status)).toEqual(['defeated', 'met', 'unknown']);
 });

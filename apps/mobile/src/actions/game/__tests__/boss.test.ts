@@ -16,7 +16,7 @@ import {
   march,
   openPlayer,
   train,
-  visit,
+  openAppAt,
 } from './player';
 
 const [riftfall] = themes;
@@ -44,13 +44,13 @@ test('a victory pays 300 XP, two stats and a title exactly once, however fast th
 
 test('Sunday 23:59:59 is in time; then the boss escapes, pays nothing, and another appears', async () => {
   const account = await openPlayer();
-  await visit(account, `${march(8)}T23:59:59`);
+  await openAppAt(account, `${march(8)}T23:59:59`);
   expect((await train(account)).fight).toMatchObject({
     weekStart: WEEK,
     hp: 268,
     status: 'active',
   });
-  await visit(account, march(9));
+  await openAppAt(account, march(9));
   expect(await lastFight(account)).toMatchObject({ weekStart: WEEK, status: 'escaped' });
   await expect(claimBoss(account, WEEK)).rejects.toThrow('has not been defeated');
   expect(await fightOf(account)).toMatchObject({ hp: 300, boss: { id: otherBosses[0].id } });
@@ -60,16 +60,16 @@ test("a rank-up and a change from six days to two alter only next week's fight",
   const account = await openPlayer({ profile: { daysPerWeek: 6 } });
   for (const sets of [100, 100, 100]) await train(account, sets);
   await changeDays(account, 2);
-  await visit(account, march(3));
+  await openAppAt(account, march(3));
   expect(await fightOf(account)).toMatchObject({ rank: 'E', maxHp: 600 });
-  await visit(account, march(9));
+  await openAppAt(account, march(9));
   expect(await fightOf(account)).toMatchObject({ rank: 'D', maxHp: 240 });
 });
 
 test('a victory can be claimed months later', async () => {
   const account = await openPlayer();
   await defeatBoss(account);
-  await visit(account, '2026-09-01');
+  await openAppAt(account, '2026-09-01');
   expect((await readHome(account)).unclaimed.bosses).toBe(1);
   expect((await readBoss(account)).unclaimed).toMatchObject([{ weekStart: WEEK }]);
   expect((await claimBoss(account, WEEK)).xp).toBe(300);
@@ -81,7 +81,7 @@ test('beating the same boss again gives a numbered title, which can be equipped'
   await defeatBoss(account);
   await claimBoss(account, WEEK);
   for (let week = 1; week <= riftfall.bossPool.E.length; week += 1)
-    await visit(account, march(2 + 7 * week));
+    await openAppAt(account, march(2 + 7 * week));
   await defeatBoss(account);
   const { title } = await claimBoss(account, account.today());
   await equipTitle(account, title.id);
@@ -108,7 +108,7 @@ test.each([
   const account = await openPlayer();
   const [{ sessionId }] = await defeatBoss(account);
   if (expected.claimed) await claimBoss(account, WEEK);
-  await visit(account, march(on));
+  await openAppAt(account, march(on));
   await deleteSession(account, sessionId);
   expect((await lastFight(account)) ?? (await fightOf(account))).toMatchObject(expected);
   expect((await characterOf(account)).xpTotal).toBe(expected.claimed ? 620 : 320);
@@ -121,9 +121,9 @@ test.each([
   const account = await openPlayer();
   await train(account, 90);
   const { sessionId } = await train(account);
-  await visit(account, march(date));
+  await openAppAt(account, march(date));
   await editSets(account, sessionId, 90);
-  await visit(account, march(9));
+  await openAppAt(account, march(9));
   expect((await lastFight(account)).status).toBe(status);
 });
 

@@ -12,7 +12,7 @@ import {
   questsOf,
   streakOf,
   trainOn,
-  visit,
+  openAppAt,
 } from './player';
 
 let account;
@@ -29,7 +29,7 @@ describe('Friday’s workout done on Thursday', () => {
   });
 
   test('is done, and Friday is a rest day', async () => {
-    await visit(account, march(6));
+    await openAppAt(account, march(6));
     expect(await describeWeek(account)).toBe('2 A done, 4 B done, 6 C done');
     expect((await readHome(account)).today).toMatchObject({
       kind: 'rest',
@@ -38,12 +38,12 @@ describe('Friday’s workout done on Thursday', () => {
   });
 
   test('gives Friday the quests of a rest day', async () => {
-    await visit(account, march(6));
+    await openAppAt(account, march(6));
     expect((await questsOf(account, 'daily')).map(({ type }) => type)).not.toContain('reps');
   });
 
   test('keeps the streak', async () => {
-    await visit(account, march(7));
+    await openAppAt(account, march(7));
     expect(await streakOf(account)).toBe(3);
     expect(await firstWeekMarks(account)).toBe('trained rest trained trained rest rest rest');
   });
@@ -63,13 +63,13 @@ describe('Friday’s workout done on Thursday', () => {
 test('Friday’s workout done on Wednesday trades places with Wednesday’s, for this week', async () => {
   await doRoutine(account, 4, 'C');
   expect(await describeWeek(account)).toBe('2 A done, 4 C done, 6 B due');
-  await visit(account, march(9));
+  await openAppAt(account, march(9));
   expect(await describeWeek(account)).toBe('9 A due, 11 B due, 13 C due');
 });
 
 test('Monday’s workout done on Sunday fulfils Monday, and counts for Sunday’s week', async () => {
   expect((await doRoutine(account, 8, 'A')).game.fight.weekStart).toBe(march(2));
-  await visit(account, march(10));
+  await openAppAt(account, march(10));
   expect(await describeWeek(account)).toBe('9 A done, 11 B due, 13 C due');
   expect(await fightOf(account)).toMatchObject({ hp: 300 });
   expect((await questsOf(account, 'weekly')).map(({ progress }) => progress)).toEqual([0, 0, 0]);
@@ -77,7 +77,7 @@ test('Monday’s workout done on Sunday fulfils Monday, and counts for Sunday’
 
 describe('a missed Wednesday', () => {
   test('resets the streak, and is offered as a make-up', async () => {
-    await visit(account, march(5));
+    await openAppAt(account, march(5));
     expect(await readHome(account)).toMatchObject({
       streak: 0,
       bestStreak: 1,
@@ -101,6 +101,6 @@ test('a stored rotation advances only when a workout is done', async () => {
     };
   });
   expect(await describeWeek(account)).toBe('2 A done, 4 C due, 6 A due');
-  await visit(account, march(5));
+  await openAppAt(account, march(5));
   expect(await describeWeek(account)).toBe('2 A done, 4 C missed, 6 C due');
 });

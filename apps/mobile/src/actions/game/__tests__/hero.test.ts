@@ -7,7 +7,7 @@ import { GEAR_PIECES, readGear } from '../../../queries/game/readGear';
 import { readHero } from '../../../queries/game/readHero';
 import { pauseTraining } from '../../plan';
 import { createBackup } from '../../transfer';
-import { restore } from '../../transfer/__tests__/files';
+import { restoreBackupText } from '../../transfer/__tests__/files';
 import { deleteSession, finishSession } from '../../workout';
 import { addGearId, saveHero, wearGear } from '../changeHero';
 import { claimBoss } from '../claims';
@@ -19,7 +19,7 @@ import {
   march,
   openPlayer,
   trainOn,
-  visit,
+  openAppAt,
 } from './player';
 
 const [, MIKA] = READY_HEROES;
@@ -60,7 +60,7 @@ describe('the hero', () => {
     await completeWeek();
     await saveHero(account, { ...MIKA, gearIds: ['training-headband'] });
     const restored = await openNodeAccount();
-    await restore(restored, (await createBackup(account)).text);
+    await restoreBackupText(restored, (await createBackup(account)).text);
     expect(await readHero(restored)).toMatchObject({ ...MIKA, gearIds: ['training-headband'] });
     expect((await readGear(restored)).earnedIds).toEqual(['training-headband']);
   });
@@ -154,7 +154,7 @@ describe('a year of only following a 15-minute plan', () => {
     const trainee = await openPlayer({ profile: { maxMinutes: 15 } });
     for (let monday = FIRST_DAY; monday < LAST_DAY; monday = addDays(monday, 7)) {
       for (const day of [0, 2, 4].map((weekday) => addDays(monday, weekday))) {
-        await visit(trainee, `${day}T18:00`);
+        await openAppAt(trainee, `${day}T18:00`);
         outcomes.push({ day, ...(await followPlan(trainee)) });
       }
     }

@@ -4,7 +4,15 @@ import { openNodeAccount } from '../../../../../../dev/node/nodeAccount';
 import { scenarios } from '../../../../../../dev/scenarios';
 import { readHome } from '../../../queries/game/readHome';
 import { deleteSession } from '../../workout';
-import { characterOf, followPlan, march, openPlayer, playMission, train, visit } from './player';
+import {
+  characterOf,
+  followPlan,
+  march,
+  openPlayer,
+  playMission,
+  train,
+  openAppAt,
+} from './player';
 
 test('65 XP on top of 990 is a rank-up, but not when 1,000 is passed for the second time', async () => {
   const account = await openNodeAccount();
@@ -32,6 +40,6 @@ test('Home always has a workout to start', async () => {
   expect(await offer()).toEqual(['workout', true, march(2)]);
   await followPlan(account);
   expect(await offer()).toEqual(['trained', true, march(4)]);
-  await visit(account, march(7));
+  await openAppAt(account, march(7));
   expect(await offer()).toEqual(['rest', false, march(9)]);
 });

@@ -17,7 +17,7 @@ import {
   redate,
   streakOf,
   trainOn,
-  visit,
+  openAppAt,
 } from './player';
 
 const BEFORE_SUBSCRIPTION = '2026-02-27';
@@ -41,7 +41,7 @@ describe('a past workout', () => {
   });
 
   test('in this week counts for the boss and the weekly quests, but not today’s', async () => {
-    await visit(account, march(5));
+    await openAppAt(account, march(5));
     expect((await logPastSquats(account, march(4))).game).toMatchObject({
       xp: { total: 65 },
       fight: { hp: 268 },
@@ -50,7 +50,7 @@ describe('a past workout', () => {
   });
 
   test('in a closed week earns XP for that week, and nothing else', async () => {
-    await visit(account, march(10));
+    await openAppAt(account, march(10));
     const { sessionId } = await logPastSquats(account, march(6));
     expect(await readSessionDetail(account, sessionId)).toMatchObject({ xp: 65, damage: 0 });
     expect(await readLastWeeksXp()).toEqual([65, 0]);
@@ -103,7 +103,7 @@ describe('a new date', () => {
 
   test('in another week moves the XP in the chart, but not the damage or the quests', async () => {
     const [{ sessionId }] = await trainOn(account, [6]);
-    await visit(account, `${march(10)}T09:00`);
+    await openAppAt(account, `${march(10)}T09:00`);
     await redate(account, sessionId, march(10));
     expect(await readLastWeeksXp()).toEqual([0, 65]);
     expect([await fightOf(account), ...(await readPastFights(account, null))]).toMatchObject([
@@ -114,7 +114,7 @@ describe('a new date', () => {
   });
 
   test('in this week gives a workout that never dealt damage its one fight', async () => {
-    await visit(account, march(10));
+    await openAppAt(account, march(10));
     await redate(account, (await logPastSquats(account, march(8))).sessionId, march(9));
     expect((await fightOf(account)).hp).toBe(268);
   });
@@ -127,7 +127,7 @@ describe('a new date', () => {
 
   test('before the first subscription and back again credits only its first fight', async () => {
     const [{ sessionId }] = await trainOn(account, [6]);
-    await visit(account, march(10));
+    await openAppAt(account, march(10));
     for (const day of [BEFORE_SUBSCRIPTION, march(9)]) await redate(account, sessionId, day);
     expect((await characterOf(account)).xpTotal).toBe(65);
     expect([await fightOf(account), ...(await readPastFights(account, null))]).toMatchObject([

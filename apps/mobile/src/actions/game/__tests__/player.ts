@@ -28,7 +28,7 @@ export async function openPlayer({ profile = {}, ...options } = {}) {
 }
 
 /** Opens the app at that time. */
-export async function visit(account, time) {
+export async function openAppAt(account, time) {
   account.setNow(time);
   await finishIdleSession(account);
   return rollPeriods(account);
@@ -94,7 +94,7 @@ export async function followPlan(account) {
 
 /** Opens the app at 18:00 on that date of March, and does Full body A, B or C. */
 export async function doRoutine(account, date, letter, options = {}) {
-  await visit(account, `${march(date)}T18:00`);
+  await openAppAt(account, `${march(date)}T18:00`);
   const routineId = `full-body-${letter.toLowerCase()}`;
   return logSession(account, { source: { kind: 'planned', routineId, ...options } });
 }

@@ -17,7 +17,7 @@ import {
   questsOf,
   statusesOf,
   train,
-  visit,
+  openAppAt,
 } from './player';
 
 const ALL_OPEN = ['open', 'open', 'open'];
@@ -30,7 +30,7 @@ describe.each(DAYS_PER_WEEK)('at %i days a week', (daysPerWeek) => {
       const account = await openPlayer({ now: march(first), profile: { daysPerWeek } });
       expect(await statusesOf(account, 'weekly')).toEqual(ALL_OPEN);
       for (let date = first; date <= 8; date += 1) {
-        await visit(account, march(date));
+        await openAppAt(account, march(date));
         expect(await statusesOf(account, 'daily')).toEqual(ALL_OPEN);
         if ((await readHome(account)).today.kind === 'rest') continue;
         await followPlan(account);
@@ -45,7 +45,7 @@ describe.each(DAYS_PER_WEEK)('at %i days a week', (daysPerWeek) => {
 test("any one mission completes a rest day's quests, also after a missed day", async () => {
   for (const { id } of missions) {
     const account = await openPlayer();
-    await visit(account, march(3));
+    await openAppAt(account, march(3));
     await playMission(account, id);
     expect(await statusesOf(account, 'daily')).toEqual(ALL_COMPLETE);
   }
@@ -94,7 +94,7 @@ test('targets stay as they were created when the plan changes', async () => {
   const account = await openPlayer();
   const before = await questsOf(account, 'weekly');
   await changeDays(account, 6);
-  await visit(account, march(3));
+  await openAppAt(account, march(3));
   expect(await questsOf(account, 'weekly')).toEqual(before);
 });
 
@@ -105,7 +105,7 @@ test.each([
 ])('weekly quest rewards %s', async (_, { isDefeated, date, expectedXp }) => {
   const account = await openPlayer();
   if (isDefeated) await defeatBoss(account);
-  await visit(account, march(date));
+  await openAppAt(account, march(date));
   const quests = await questsOf(account, 'weekly');
   expect(quests.map(({ rewardXp }) => rewardXp)).toEqual([expectedXp, expectedXp, expectedXp]);
 });

@@ -4,7 +4,7 @@ import findKey from 'lodash/findKey';
 import { exerciseOf, logSession } from '../../../../../../dev/scenarios/sessions';
 import { readHome } from '../../../queries/game/readHome';
 import { pauseTraining } from '../../plan';
-import { doRoutine, march, openPlayer, trainOn, visit } from './player';
+import { doRoutine, march, openPlayer, trainOn, openAppAt } from './player';
 
 let account;
 beforeEach(async () => {
@@ -16,7 +16,7 @@ const findSituation = ({ reaction }) =>
 
 describe('Home', () => {
   async function describeHomeOn(date) {
-    await visit(account, `${march(date)}T20:00`);
+    await openAppAt(account, `${march(date)}T20:00`);
     const home = await readHome(account);
     return `${findSituation(home)}, ${home.mood}`;
   }

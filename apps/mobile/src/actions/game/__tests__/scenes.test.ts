@@ -5,7 +5,7 @@ import { readFinale } from '../../../queries/game/readFinale';
 import { readScene } from '../../../queries/game/readScene';
 import { readStory } from '../../../queries/game/readStory';
 import { createBackup } from '../../transfer';
-import { restore } from '../../transfer/__tests__/files';
+import { restoreBackupText } from '../../transfer/__tests__/files';
 import { deleteSession } from '../../workout';
 import { changeTheme } from '../changeTheme';
 import { markSceneSeen } from '../markSceneSeen';
@@ -65,7 +65,7 @@ describe('a seen interlude', () => {
 
   test('is still seen after a backup is restored', async () => {
     const restored = await openNodeAccount();
-    await restore(restored, (await createBackup(account)).text);
+    await restoreBackupText(restored, (await createBackup(account)).text);
     expect(await getStatus(FIRST_INTERLUDE, restored)).toBe('seen');
   });
 

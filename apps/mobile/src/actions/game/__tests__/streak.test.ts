@@ -11,7 +11,7 @@ import {
   streakOf,
   train,
   trainOn,
-  visit,
+  openAppAt,
 } from './player';
 
 test.each([
@@ -28,10 +28,10 @@ test.each([
 test('today is not missed until it is over', async () => {
   const account = await openPlayer();
   await train(account);
-  await visit(account, `${march(4)}T23:59:59`);
+  await openAppAt(account, `${march(4)}T23:59:59`);
   expect(await streakOf(account)).toBe(1);
   expect(await firstWeekMarks(account)).toBe('trained rest planned rest planned rest rest');
-  await visit(account, march(5));
+  await openAppAt(account, march(5));
   expect(await streakOf(account)).toBe(0);
   expect(await firstWeekMarks(account)).toBe('trained rest missed rest planned rest rest');
 });
@@ -39,9 +39,9 @@ test('today is not missed until it is over', async () => {
 test("Wednesday 23:00 to 01:00 is Wednesday's streak day, and counts for Thursday's quests", async () => {
   const account = await openPlayer();
   await train(account);
-  await visit(account, `${march(4)}T23:00`);
+  await openAppAt(account, `${march(4)}T23:00`);
   await beginSquats(account);
-  await visit(account, `${march(5)}T01:00`);
+  await openAppAt(account, `${march(5)}T01:00`);
   const { game } = await finishSession(account);
   expect(game.streak).toEqual({ days: 2, extended: true });
   expect(game.questsCompleted[0]).toMatchObject({ type: 'sessions', periodStart: march(5) });
@@ -53,14 +53,14 @@ test('a past day is judged by the schedule in force on it', async () => {
   await trainOn(account, [2, 4, 6]);
   await changeDays(account, 6);
   expect(await streakOf(account)).toBe(3);
-  await visit(account, march(8));
+  await openAppAt(account, march(8));
   expect(await firstWeekMarks(account)).toBe('trained rest trained rest trained missed rest');
 });
 
 test('a rest day is not missed because a new schedule planned it that evening', async () => {
   const account = await openPlayer();
   await train(account);
-  await visit(account, `${march(3)}T23:00`);
+  await openAppAt(account, `${march(3)}T23:00`);
   await changeDays(account, 6);
   expect((await readHome(account)).today.kind).toBe('workout');
   await trainOn(account, [4]);
@@ -69,10 +69,10 @@ test('a rest day is not missed because a new schedule planned it that evening', 
 
 test('days before the first subscription are not missed', async () => {
   const account = await openPlayer({ access: 'locked' });
-  await visit(account, march(4));
+  await openAppAt(account, march(4));
   await account.setAccess('active');
-  await visit(account, march(5));
-  await visit(account, march(7));
+  await openAppAt(account, march(5));
+  await openAppAt(account, march(7));
   expect(await firstWeekMarks(account)).toBe('blank blank blank rest missed rest rest');
 });
 
@@ -98,10 +98,10 @@ test('a schedule saved while the clock was in 2030 applies once the clock is cor
   const account = await openPlayer();
   await followPlan(account);
   const wednesdayWorkout = (await readHome(account)).today.workout;
-  await visit(account, '2030-01-07');
+  await openAppAt(account, '2030-01-07');
   await moveWorkout(account, { day: { weekday: 2, routineId: wednesdayWorkout.id }, to: 3 });
-  await visit(account, march(3));
-  await visit(account, march(5));
+  await openAppAt(account, march(3));
+  await openAppAt(account, march(5));
   await trainOn(account, [5]);
   expect(await streakOf(account)).toBe(2);
   expect(await firstWeekMarks(account)).toBe('trained rest rest trained planned rest rest');
@@ -111,17 +111,17 @@ test('regenerating the plan while the clock is set back keeps the schedule histo
   const account = await openPlayer();
   await trainOn(account, [2, 4, 6]);
   await changeDays(account, 6);
-  await visit(account, '2020-01-06');
+  await openAppAt(account, '2020-01-06');
   await regenerate(account);
-  await visit(account, march(7));
+  await openAppAt(account, march(7));
   expect(await streakOf(account)).toBe(3);
   expect(await firstWeekMarks(account)).toBe('trained rest trained rest trained planned rest');
 });
 
 test('a session logged while the clock is set back marks no day before the subscription as missed', async () => {
   const account = await openPlayer({ now: march(5) });
-  await visit(account, '2020-01-06');
+  await openAppAt(account, '2020-01-06');
   await train(account);
-  await visit(account, march(7));
+  await openAppAt(account, march(7));
   expect(await firstWeekMarks(account)).toBe('blank blank blank rest missed rest rest');
 });

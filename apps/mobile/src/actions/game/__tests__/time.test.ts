@@ -17,7 +17,7 @@ import {
   storedPeriods,
   streakOf,
   train,
-  visit,
+  openAppAt,
 } from './player';
 
 const offsetOf = (account) => moment(account.now()).format('Z');
@@ -43,7 +43,7 @@ describe.each([
   test('the day has one set of daily quests', async () => {
     const rolledAt = [];
     for (let now = account.now(); now <= startOfDay(morrow); now += HOUR / 2) {
-      if (await visit(account, now)) rolledAt.push(now);
+      if (await openAppAt(account, now)) rolledAt.push(now);
     }
     expect(rolledAt).toEqual([date, morrow].map(startOfDay));
     expect((await storedPeriods(account)).days).toEqual([eve, date, morrow]);
@@ -68,11 +68,11 @@ describe('flying from Tokyo to Los Angeles', () => {
   async function trainAndFly(departure, arrival) {
     setTimeZone('Asia/Tokyo');
     const account = await openPlayer({ now: `${march(1)}T12:00` });
-    await visit(account, departure);
+    await openAppAt(account, departure);
     expect(offsetOf(account)).toBe('+09:00');
     const [quest] = (await train(account)).questsCompleted;
     setTimeZone('America/Los_Angeles');
-    await visit(account, arrival);
+    await openAppAt(account, arrival);
     expect(offsetOf(account)).toBe('-08:00');
     return { account, quest };
   }
@@ -89,7 +89,7 @@ describe('flying from Tokyo to Los Angeles', () => {
   test('can bring Sunday back, and Monday is then found as it was left', async () => {
     const { account, quest } = await trainAndFly(`${march(2)}T01:00`, `${march(1)}T18:00`);
     expect(await fightOf(account)).toMatchObject({ weekStart: '2026-02-23', status: 'active' });
-    await visit(account, march(2));
+    await openAppAt(account, march(2));
     expect(await storedPeriods(account)).toEqual(periods);
     expect(await readHome(account)).toMatchObject({ fight: { hp: 268 }, quests: [quest, {}, {}] });
   });
@@ -102,8 +102,8 @@ describe('with a wrong clock', () => {
     const claimBoth = () =>
       Promise.all([claimBoss(account, march(2)), claimQuest(account, questsCompleted[0].id)]);
     await claimBoth();
-    await visit(account, march(10));
-    expect(await visit(account, march(2))).toBe(true);
+    await openAppAt(account, march(10));
+    expect(await openAppAt(account, march(2))).toBe(true);
     await defeatBoss(account);
     expect(await claimBoth()).toEqual([null, null]);
   });
@@ -111,9 +111,9 @@ describe('with a wrong clock', () => {
   test('what was done in 2030 keeps its XP, and blocks neither the streak nor the next boss', async () => {
     const account = await openPlayer();
     await train(account);
-    await visit(account, '2030-01-07');
+    await openAppAt(account, '2030-01-07');
     await defeatBoss(account);
-    await visit(account, march(3));
+    await openAppAt(account, march(3));
     expect((await characterOf(account)).xpTotal).toBe(705);
     expect(await streakOf(account)).toBe(1);
     expect(await readBoss(account)).toMatchObject({
@@ -122,7 +122,7 @@ describe('with a wrong clock', () => {
     });
     await expect(claimBoss(account, '2030-01-07')).rejects.toThrow('has not been defeated');
 
-    await visit(account, march(9));
+    await openAppAt(account, march(9));
     expect(await fightOf(account)).toMatchObject({ weekStart: march(9), hp: 300 });
     expect(await readPastFights(account, null)).toMatchObject([{ weekStart: march(2) }]);
   });
@@ -132,7 +132,7 @@ test('three months away leave one escaped boss, no streak, and only the current 
   const account = await openPlayer();
   await train(account);
   expect((await readHome(account)).isComeback).toBe(false);
-  await visit(account, '2026-06-03');
+  await openAppAt(account, '2026-06-03');
   expect(await readPastFights(account, null)).toMatchObject([{ status: 'escaped' }]);
   expect(await readHome(account)).toMatchObject({ streak: 0, isComeback: true });
   expect(await storedPeriods(account)).toEqual({

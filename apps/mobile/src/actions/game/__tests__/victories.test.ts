@@ -2,7 +2,7 @@ import { readBoss, readPastFights } from '../../../queries/game/readBoss';
 import { readSessionDetail } from '../../../queries/progress/history';
 import { changeTheme } from '../changeTheme';
 import { claimBoss } from '../claims';
-import { defeatBoss, editSets, fightOf, march, openPlayer, train, visit } from './player';
+import { defeatBoss, editSets, fightOf, march, openPlayer, train, openAppAt } from './player';
 
 let account;
 let winning;
@@ -15,7 +15,7 @@ const readVictoryAtStake = async ({ sessionId }) =>
   (await readSessionDetail(account, sessionId)).stakes.victory;
 
 test('last week’s victory is restored when its workout is edited down and then back', async () => {
-  await visit(account, march(10));
+  await openAppAt(account, march(10));
   await editSets(account, winning.sessionId, 5);
   expect(await readPastFights(account, null)).toMatchObject([{ status: 'escaped' }]);
   await editSets(account, winning.sessionId, 90);

@@ -15,12 +15,12 @@ import {
   playMission,
   select,
   train,
-  visit,
+  openAppAt,
 } from './player';
 
 async function followHome(account, firstDate) {
   for (let date = firstDate; date <= 8; date += 1) {
-    await visit(account, `${march(date)}T18:00`);
+    await openAppAt(account, `${march(date)}T18:00`);
     const { today } = await readHome(account);
     if (today.kind === 'workout') await followPlan(account);
     for (const { id } of today.extras) await playMission(account, id);
@@ -67,20 +67,20 @@ describe('the finisher', () => {
   });
 
   test('after squats is for the legs', async () => {
-    await visit(account, march(3));
+    await openAppAt(account, march(3));
     const { sessionId } = await train(account);
     expect((await readFinisherOffer(account, sessionId)).id).toBe('leg-cool-down');
   });
 
   test('is not offered after a mission', async () => {
-    await visit(account, march(3));
+    await openAppAt(account, march(3));
     const source = { kind: 'mission', missionId: 'lights-out' };
     const { sessionId } = await logSession(account, { source });
     expect(await readFinisherOffer(account, sessionId)).toBeNull();
   });
 
   test("is not offered for yesterday's workout", async () => {
-    await visit(account, `${march(3)}T18:00`);
+    await openAppAt(account, `${march(3)}T18:00`);
     const { sessionId } = await logPastSquats(account, march(2));
     expect(await readFinisherOffer(account, sessionId)).toBeNull();
   });
@@ -92,7 +92,7 @@ describe('the reminder of a nearly defeated boss', () => {
     (await readReminders(account)).filter(({ body }) => body.includes('HP left'));
 
   async function weakenBoss(date) {
-    await visit(account, `${march(date)}T09:00`);
+    await openAppAt(account, `${march(date)}T09:00`);
     await train(account, 90);
     await train(account, 63);
   }
@@ -127,7 +127,7 @@ describe('the reminder of a nearly defeated boss', () => {
 
   test('is not repeated once its day has passed', async () => {
     await weakenBoss(2);
-    await visit(account, march(4));
+    await openAppAt(account, march(4));
     expect(await readBossReminders()).toEqual([]);
   });
 

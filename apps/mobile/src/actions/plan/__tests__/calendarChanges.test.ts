@@ -19,7 +19,7 @@ import {
   march,
   openPlayer,
   streakOf,
-  visit,
+  openAppAt,
 } from '../../game/__tests__/player';
 
 let account;
@@ -27,7 +27,7 @@ let monday;
 beforeEach(async () => {
   account = await openPlayer();
   monday = await doRoutine(account, 2, 'A');
-  await visit(account, `${march(4)}T23:00`);
+  await openAppAt(account, `${march(4)}T23:00`);
 });
 
 const move = (from, to) => rescheduleWorkout(account, { from: march(from), to: march(to) });
@@ -46,13 +46,13 @@ describe('Not today', () => {
 
   test('makes the new day one that can be missed', async () => {
     await move(4, 5);
-    await visit(account, march(6));
+    await openAppAt(account, march(6));
     expect(await describeWeek(account)).toBe('2 A done, 5 B missed, 6 C due');
   });
 
   test('lasts for this week only', async () => {
     await move(4, 5);
-    await visit(account, march(9));
+    await openAppAt(account, march(9));
     expect(await describeWeek(account)).toBe('9 A due, 11 B due, 13 C due');
   });
 
@@ -94,7 +94,7 @@ describe('Not today', () => {
 describe('a pause', () => {
   test('keeps the streak while bosses come and go', async () => {
     await pause(4);
-    await visit(account, march(18));
+    await openAppAt(account, march(18));
     expect(await readHome(account)).toMatchObject({
       streak: 1,
       today: { kind: 'paused' },
@@ -105,13 +105,13 @@ describe('a pause', () => {
 
   test('covers only its own dates', async () => {
     await pause(5, 6);
-    await visit(account, march(8));
+    await openAppAt(account, march(8));
     expect(await firstWeekMarks(account)).toBe('trained rest missed paused paused rest rest');
   });
 
   test('offers the day’s workout when it is resumed', async () => {
     await pause(4);
-    await visit(account, march(6));
+    await openAppAt(account, march(6));
     await resumeTraining(account);
     expect(await describeWeek(account)).toBe('2 A done, 4 B paused, 6 C due');
   });
@@ -135,7 +135,7 @@ describe('a shorter workout', () => {
     [11, false],
     [12, true],
   ])('is offered on %i March after training on the 2nd: %s', async (date, expected) => {
-    await visit(account, march(date));
+    await openAppAt(account, march(date));
     expect((await readHome(account)).offersShortWorkout).toBe(expected);
   });
 

@@ -8,7 +8,7 @@ import { followPlan, openPlayer } from '../../game/__tests__/player';
 import { removeCustomExercise, saveCustomExercise } from '../../library';
 import { regenerate } from '../../plan';
 import { createBackup } from '../../transfer';
-import { restore } from '../../transfer/__tests__/files';
+import { restoreBackupText } from '../../transfer/__tests__/files';
 import * as workout from '../../workout';
 import {
   buildItem,
@@ -157,7 +157,7 @@ test('a backup holds own routines and their workouts', async () => {
   ]);
   await startRoutine(account, routineId);
   const newAccount = await openPlayer();
-  await restore(newAccount, (await createBackup(account)).text);
+  await restoreBackupText(newAccount, (await createBackup(account)).text);
   expect(await readCurrentPlan(newAccount)).toEqual(await readCurrentPlan(account));
 });
 

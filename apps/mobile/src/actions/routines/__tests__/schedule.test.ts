@@ -3,7 +3,7 @@ import { findTrainingDay, getPlanDays, getWeekdays } from '@tokkun/rules';
 import { changeSchedule, deleteRoutine } from '..';
 import { logSession } from '../../../../../../dev/scenarios/sessions';
 import { readHome } from '../../../queries/game/readHome';
-import { changeDays, followPlan, march, openPlayer, visit } from '../../game/__tests__/player';
+import { changeDays, followPlan, march, openPlayer, openAppAt } from '../../game/__tests__/player';
 import { moveWorkout, regenerate, rescheduleWorkout } from '../../plan';
 import { createRoutine, readCurrentPlan } from './ownRoutines';
 
@@ -20,7 +20,7 @@ async function openRotation() {
 }
 
 async function readOfferedName(account, date: number) {
-  await visit(account, `${march(date)}T18:00`);
+  await openAppAt(account, `${march(date)}T18:00`);
   return (await readHome(account)).today.workout.name;
 }
 
@@ -38,7 +38,7 @@ describe('a rotation', () => {
   test('waits through a missed day and an unscheduled routine', async () => {
     const { account } = await openRotation();
     await followPlan(account);
-    await visit(account, `${march(4)}T18:00`);
+    await openAppAt(account, `${march(4)}T18:00`);
     await logSession(account, { source: { kind: 'planned', routineId: 'full-body-a' } });
     expect(await readOfferedName(account, 5)).toBe('Pull');
   });
@@ -63,7 +63,7 @@ describe('a rotation', () => {
     const { account, rotation } = await openRotation();
     await rescheduleWorkout(account, { from: march(2), to: march(4) });
     await changeSchedule(account, { days: buildDays([0, 1, 3, 5]), rotation });
-    await visit(account, `${march(4)}T18:00`);
+    await openAppAt(account, `${march(4)}T18:00`);
     expect((await readHome(account)).today.kind).toBe('workout');
   });
 

@@ -10,7 +10,7 @@ import { readWorldStory } from '../../../db/catalogRepo';
 import { isDatabaseIntact } from '../../../db/databaseFile';
 import { isCorruptionError } from '../../../db/errors';
 import { startUp } from '../../startUp';
-import { picked, restore } from './files';
+import { picked, restoreBackupText } from './files';
 
 const PAGE_SIZE = 4096;
 const SWEEP_TIMEOUT_MS = 180_000;
@@ -97,14 +97,14 @@ test('restoring over intact data that will not open keeps it for Undo', async ()
   writeFileSync(path, intactBytes);
   const target = await loadRecoveryTarget();
   await target.restorePoint.update(() => null);
-  await restore(target, backupText);
+  await restoreBackupText(target, backupText);
   expect(target.restorePoint.getState()).toMatchObject({ replacedBy: 'restore' });
 });
 
 test('Restore replaces a garbled story, which SQLite does not report', async () => {
   const account = await openNodeAccount({ now: source.now() });
   await account.db.write((sql) => sql.run('UPDATE themes SET story = substr(story, 1, 5000)'));
-  await restore(account, backupText);
+  await restoreBackupText(account, backupText);
   const story = await account.db.read((sql) => readWorldStory(sql, 'riftfall'));
   expect(story.chapters).toHaveLength(15);
 });

@@ -26,7 +26,7 @@ export const importWithChoices = (
   choices: Partial<ImportChoices>,
 ) => importWorkouts(account, { ...previewed, choices: { ...previewed.choices, ...choices } });
 
-export async function restore(target: RestoreTarget, text: string) {
+export async function restoreBackupText(target: RestoreTarget, text: string) {
   const { backup } = await openBackup(target, picked(text));
   return restoreBackup(target, backup).finally(backup.scratch.db.close);
 }

@@ -12,7 +12,7 @@ import {
   openLifter,
   squatRecord,
 } from '../../workout/__tests__/lifter';
-import { importText, importWithChoices, preview, restore } from './files';
+import { importText, importWithChoices, preview, restoreBackupText } from './files';
 
 const log = (...rows: string[]) => ['Date,Exercise,Weight,Reps,Set Type', ...rows].join('\n');
 const START = '2026-02-27 18:00:30';
@@ -75,7 +75,7 @@ describe('an imported workout', () => {
 
     test('goes back when that import is undone, also from a restored backup', async () => {
       await takeChange(corrected);
-      await restore(account, (await createBackup(account)).text);
+      await restoreBackupText(account, (await createBackup(account)).text);
       await undoImport(account, 2);
       expect(await readHistoryPage(account, null)).toMatchObject([{ volumeKg: 500 }]);
       expect(await classify(corrected)).toBe('changed');

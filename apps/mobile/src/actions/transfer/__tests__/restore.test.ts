@@ -20,7 +20,7 @@ import {
 } from '../../workout/__tests__/lifter';
 import { createBackupWriter, parseBackup, type Block } from '../backupFile';
 import { JSON_COLUMNS } from '../storedJson';
-import { picked, restore } from './files';
+import { picked, restoreBackupText } from './files';
 
 let source: NodeAccount;
 let text: string;
@@ -53,7 +53,7 @@ test('the preview says what comes and what goes, the workout in progress include
 
 test('it needs no subscription and grants none', async () => {
   const account = await openNodeAccount({ access: 'locked', now: source.now() });
-  await restore(account, text);
+  await restoreBackupText(account, text);
   expect(account.access()).toBe('locked');
   expect((await createBackup(account)).text).toBe(text);
   expect(text).not.toMatch(/token|entitlement|expiresAt|annual/i);
@@ -64,7 +64,7 @@ test.each([
   ['on a phone whose clock is behind', '2026-02-25T09:00', '2026-02-23'],
 ])('restored %s, it has that week’s fight', async (_, now, weekStart) => {
   const account = await openNodeAccount({ now });
-  await restore(account, text);
+  await restoreBackupText(account, text);
   expect((await readHome(account)).fight).toMatchObject({ weekStart });
 });
 
@@ -77,7 +77,7 @@ test('this phone keeps its catalog, and history keeps the exercises that it lack
     await sql.run('DELETE FROM exercises');
     await replaceCatalogPart(sql, 'exercises', ownCatalog);
   });
-  await restore(account, text);
+  await restoreBackupText(account, text);
 
   const catalog = account.catalog.getState();
   expect(catalog.exercises).toMatchObject(ownCatalog);
@@ -88,7 +88,7 @@ test('this phone keeps its catalog, and history keeps the exercises that it lack
 test('a file that was only laid out differently still restores', async () => {
   const account = await openNodeAccount({ now: source.now() });
   const indented = JSON.stringify(JSON.parse(text), null, 2).replace(/\n/g, '\r\n');
-  await restore(account, `\uFEFF${indented}`);
+  await restoreBackupText(account, `\uFEFF${indented}`);
   expect(await squatRecord(account)).toEqual(await squatRecord(source));
 });
 
@@ -145,7 +145,7 @@ describe('a bad file names its cause and changes nothing', () => {
     ['no character', emptied('character'), /no character/],
     ['no profile', emptied('training'), /cannot be opened/],
   ])('%s', async (_, makeFile, cause) => {
-    const restoring = restore(account, await makeFile());
+    const restoring = restoreBackupText(account, await makeFile());
     await expect(restoring).rejects.toThrow(cause);
     await expect(restoring).rejects.toBeInstanceOf(FileError);
     expect(await dumpTables(account)).toEqual(before);
@@ -190,6 +190,6 @@ test('a fault at any statement leaves the data, the catalog and the settings as 
 test('settings that cannot be saved are reported, and the training stays restored', async () => {
   const account = await openNodeAccount({ now: source.now() });
   account.services.storage.setItem = () => Promise.reject(new Error('disk is full'));
-  expect(await restore(account, text)).toEqual({ settingsApplied: false });
+  expect(await restoreBackupText(account, text)).toEqual({ settingsApplied: false });
   expect(await squatRecord(account)).toEqual(await squatRecord(source));
 });

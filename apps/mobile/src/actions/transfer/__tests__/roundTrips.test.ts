@@ -9,7 +9,7 @@ import { readFinishedSessionIds } from '../../../db/exportRepo';
 import { editSession } from '../../workout';
 import { editOf, finished, logSquats, openLifter } from '../../workout/__tests__/lifter';
 import { anyLife, live } from './anyLife';
-import { importText, restore } from './files';
+import { importText, restoreBackupText } from './files';
 
 const RUNS = { seed: 9, numRuns: 15, endOnFailure: true };
 
@@ -26,7 +26,7 @@ test('backup then restore is the identity', () =>
       const other = await (phoneIsInUse ? openLifter() : openNodeAccount());
       if (phoneIsInUse) await logSquats(other, '77');
       other.setNow(original.now());
-      await restore(other, (await createBackup(original)).text);
+      await restoreBackupText(other, (await createBackup(original)).text);
 
       expect(await dumpComparableTables(other)).toEqual(await dumpComparableTables(original));
       expect(other.catalog.getState().exercise('custom:1').name).toBe(life.custom.name);

@@ -13,7 +13,7 @@ import { eraseAccountData } from '../../../account/accountBase';
 import { getRestorePointFileName } from '../../../account/restorePoint';
 import { changeSettings } from '../../changeSettings';
 import { openLifter, SQUAT, squatRecord } from '../../workout/__tests__/lifter';
-import { restore } from './files';
+import { restoreBackupText } from './files';
 
 let backupText;
 let directory;
@@ -44,7 +44,7 @@ beforeEach(async () => {
   await logSquats(account, 77);
   await changeSettings(account, { unit: 'lb' });
   originalText = (await createBackup(account)).text;
-  await restore(account, backupText);
+  await restoreBackupText(account, backupText);
 });
 
 afterEach(() => account.db.close());
@@ -84,7 +84,7 @@ test('a damaged copy is refused', async () => {
 });
 
 test('only one copy is kept', async () => {
-  await restore(account, backupText);
+  await restoreBackupText(account, backupText);
   expect(readdirSync(directory).filter((name) => name.includes('.undo-'))).toHaveLength(1);
 });
 
@@ -98,6 +98,6 @@ test('erasing the account erases every copy', async () => {
 
 test('a restore on a new phone has nothing to undo', async () => {
   const newAccount = await openNodeAccount();
-  await restore(newAccount, backupText);
+  await restoreBackupText(newAccount, backupText);
   expect(newAccount.restorePoint.getState()).toBeNull();
 });
