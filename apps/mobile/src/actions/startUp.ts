@@ -2,7 +2,7 @@ import { openAccount, type Account, type LocalServices } from '../account/accoun
 import { readThemeId } from '../db/characterRepo';
 import { logError } from './errorLog';
 import { rollPeriods } from './game/rollPeriods';
-import { finishIdleSession, type SessionResult } from './workout';
+import type { SessionResult } from './workout';
 
 export interface StartedAccount {
   account: Account;
@@ -21,9 +21,8 @@ export async function startUp(services: LocalServices, userId: string): Promise<
     // A full disk must not keep anyone from reading and exporting their data.
     const logFailure = (error: unknown): Promise<null> =>
       logError(services, 'open', error).then(() => null);
-    const idleResult = await finishIdleSession(account).catch(logFailure);
-    await rollPeriods(account).catch(logFailure);
-    return { account, themeId: await readWorldId(account), idleResult };
+    const rolled = await rollPeriods(account).catch(logFailure);
+    return { account, themeId: await readWorldId(account), idleResult: rolled?.idleResult ?? null };
   } catch (error) {
     await account.db.close();
     throw error;

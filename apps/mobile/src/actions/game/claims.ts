@@ -19,7 +19,7 @@ import type { GameState } from '../../queries/game/gameState';
 import { readMilestoneGear } from '../../queries/game/readGear';
 import { UserError, requireSubscription } from '../errors';
 import { calculateGrowth, type Growth } from './growth';
-import { openPeriods } from './rollPeriods';
+import { openPeriods } from './periods';
 
 export interface Claim extends Growth {
   xp: number;

@@ -29,7 +29,7 @@ import type { FinishedChapter } from './advanceStory';
 import { changeWork } from './changeWork';
 import { fulfilWorkout, type CalendarEntry } from './fulfilWorkout';
 import { calculateGrowth, type Growth } from './growth';
-import { openPeriods } from './rollPeriods';
+import { openPeriods } from './periods';
 import { getCreditedStoryNumber } from './storyCredit';
 
 /** All that Results shows of the game, as plain JSON. */

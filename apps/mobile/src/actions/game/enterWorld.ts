@@ -4,7 +4,7 @@ import type { Account } from '../../account/account';
 import { saveCharacter } from '../../db/characterRepo';
 import type { Sql } from '../../db/database';
 import { UserError } from '../errors';
-import { advanceGameToToday } from './rollPeriods';
+import { advanceGameToToday } from './periods';
 
 /** Saves a character who has just chosen a world, and gives them that world's boss. */
 export async function enterWorld(sql: Sql, account: Account, arriving: Character): Promise<void> {

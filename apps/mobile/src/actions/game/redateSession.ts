@@ -15,7 +15,7 @@ import { findCreditedFight } from '../../db/fightRepo';
 import { changeWork } from './changeWork';
 import { fulfilWorkout, type CalendarEntry } from './fulfilWorkout';
 import { reviseSession } from './reviseSession';
-import { advanceGameToToday } from './rollPeriods';
+import { advanceGameToToday } from './periods';
 import { getCreditedStoryNumber } from './storyCredit';
 
 /**

@@ -1,57 +1,29 @@
-import type { Character, LocalDate } from '@tokkun/rules';
 import isEqual from 'lodash/isEqual';
 
 import type { Account } from '../../account/account';
 import { findCharacter, saveCharacter } from '../../db/characterRepo';
-import type { Sql } from '../../db/database';
-import { saveFight } from '../../db/fightRepo';
-import { hasStoredPeriods, insertQuests } from '../../db/questRepo';
-import { readGameState, type GameState } from '../../queries/game/gameState';
-import { advanceStory } from './advanceStory';
-import { rollDate } from './rollDate';
+import { finishIfIdle } from '../workout/finishSession';
+import type { SessionResult } from '../workout/sessionResult';
+import { advanceGameToToday } from './periods';
 
-/** Freezes the fight and the quests of `date`. The caller saves the state's character. */
-export async function openPeriods(
-  sql: Sql,
-  account: Account,
-  character: Character,
-  date: LocalDate = account.today(),
-): Promise<GameState> {
-  const state = await readGameState(sql, account, character, date);
-  if (state.unsaved.fight) await saveFight(sql, state.fight);
-  await insertQuests(sql, state.unsaved.quests);
-  const subscribedOn = character.subscribedOn ?? state.today;
-  return { ...state, character: { ...character, subscribedOn } };
+interface RollResult {
+  /** That of a session which was left running, and has now finished itself. */
+  idleResult: SessionResult | null;
+  hasChanged: boolean;
 }
 
-/** Brings the game up to today, and gives the character to save and whether periods were stored. */
-export async function advanceGameToToday(
-  sql: Sql,
-  account: Account,
-  before: Character,
-): Promise<{ character: Character; opened: boolean }> {
-  const rolled = await rollDate(sql, account, before);
-  // Periods are stored only with active access, so that targets fit the date of a (re)subscription.
-  if (account.access() !== 'active') return { character: rolled, opened: false };
-
-  const isUpToDate =
-    rolled === before &&
-    rolled.subscribedOn !== null &&
-    (await hasStoredPeriods(sql, rolled.rolledOn, rolled.themeId));
-  const state = isUpToDate ? null : await openPeriods(sql, account, rolled);
-  const { character } = await advanceStory(sql, account, state?.character ?? rolled);
-  const opened = state !== null && (state.unsaved.fight || state.unsaved.quests.length > 0);
-  return { character, opened };
-}
-
-/** For launch, the foreground, midnight and a change of access. True if screens should read again. */
-export function rollPeriods(account: Account): Promise<boolean> {
+/**
+ * For launch, the foreground, midnight, a change of access and a restore. An idle session is
+ * finished first, because the new periods depend on what it won and fulfilled.
+ */
+export function rollPeriods(account: Account): Promise<RollResult> {
   return account.db.write(async (sql) => {
+    const idleResult = await finishIfIdle(sql, account);
     const before = await findCharacter(sql);
-    if (!before) return false;
+    if (!before) return { idleResult, hasChanged: false };
     const { character, opened } = await advanceGameToToday(sql, account, before);
-    if (isEqual(character, before)) return opened;
-    await saveCharacter(sql, character);
-    return true;
+    const hasCharacterChanged = !isEqual(character, before);
+    if (hasCharacterChanged) await saveCharacter(sql, character);
+    return { idleResult, hasChanged: idleResult !== null || opened || hasCharacterChanged };
   });
 }

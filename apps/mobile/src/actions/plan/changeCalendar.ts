@@ -4,7 +4,7 @@ import type { Account } from '../../account/account';
 import { readCalendar } from '../../db/calendarRepo';
 import { readCharacter, saveCharacter } from '../../db/characterRepo';
 import type { Sql } from '../../db/database';
-import { advanceGameToToday } from '../game/rollPeriods';
+import { advanceGameToToday } from '../game/periods';
 import { updateStreakFromToday } from '../game/trainedDays';
 
 /** Runs a change to what is due from today on, as one transaction. */

@@ -82,7 +82,7 @@ export async function finishIfIdle(sql: Sql, account: Account): Promise<SessionR
   return isIdle ? finishActiveSession(sql, account) : null;
 }
 
-/** `finishIfIdle` as a transaction of its own. Call it before the periods roll. */
+/** `finishIfIdle` as a transaction of its own. */
 export function finishIdleSession(account: Account): Promise<SessionResult | null> {
   return account.db.write((sql) => finishIfIdle(sql, account));
 }

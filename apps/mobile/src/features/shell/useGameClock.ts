@@ -58,10 +58,8 @@ export function useGameClock(startUpResult: SessionResult | null): void {
     if (lastRollKey.current === rollKey) return;
     lastRollKey.current = rollKey;
     let isCurrent = true;
-    // The session comes first, because new periods depend on what it won and fulfilled.
-    void finishIdleSession(account)
-      .then(showResult)
-      .then(() => rollPeriods(account))
+    void rollPeriods(account)
+      .then(({ idleResult }) => showResult(idleResult))
       // A sign-in that ends meanwhile closes the database, which is no failure to report.
       .catch((error: unknown) => isCurrent && reportFailure(error))
       .then(rereadAll);

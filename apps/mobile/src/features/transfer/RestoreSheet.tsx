@@ -87,7 +87,7 @@ export function RestoreSheet({ restore }: { restore: Restore }): ReactNode {
           />
         )}
         {inBackup.inProgress && (
-          <ListRow icon="play-outline" title="The backup has a workout to resume" />
+          <ListRow icon="play-outline" title="The backup has an unfinished workout" />
         )}
       </ListGroup>
     </ConfirmSheet>

@@ -20,7 +20,7 @@ import {
 } from './player';
 
 test('there is nothing to roll before onboarding', async () => {
-  expect(await rollPeriods(await openNodeAccount())).toBe(false);
+  expect((await rollPeriods(await openNodeAccount())).hasChanged).toBe(false);
 });
 
 test('someone who never subscribed sees a preview, and starts on the day they subscribe', async () => {
@@ -81,9 +81,9 @@ test('a chapter met by a correction during a lapse completes when the subscripti
   const { sessionId } = await train(account);
   await account.setAccess('lapsed');
   await editSets(account, sessionId, 60);
-  expect(await rollPeriods(account)).toBe(false);
+  expect((await rollPeriods(account)).hasChanged).toBe(false);
   expect((await readStory(account)).chaptersDone).toBe(1);
   await account.setAccess('active');
-  expect(await rollPeriods(account)).toBe(true);
+  expect((await rollPeriods(account)).hasChanged).toBe(true);
   expect((await readStory(account)).chaptersDone).toBe(2);
 });

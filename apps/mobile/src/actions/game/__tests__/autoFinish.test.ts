@@ -1,7 +1,10 @@
 import { missions } from '@tokkun/content';
 
+import { openNodeAccount } from '../../../../../../dev/node/nodeAccount';
 import { readBoss } from '../../../queries/game/readBoss';
 import { readHistoryPage } from '../../../queries/progress/history';
+import { createBackup } from '../../transfer';
+import { restoreBackupText } from '../../transfer/__tests__/files';
 import * as workout from '../../workout';
 import { active } from '../../workout/__tests__/lifter';
 import { claimBoss, claimQuest } from '../claims';
@@ -12,6 +15,7 @@ import {
   fightOf,
   march,
   openPlayer,
+  questsOf,
   statusesOf,
   streakOf,
   train,
@@ -124,4 +128,14 @@ test('a session that is idle all day does not finish itself before midnight', as
   await beginSquats(account);
   setTime(2, '23:59');
   expect(await workout.finishIdleSession(account)).toBeNull();
+});
+
+test('a restore finishes an idle winning workout before it sets the new week’s quests', async () => {
+  for (const sets of [74, 74]) await train(account, sets);
+  await beginSquats(account);
+  const restored = await openNodeAccount({ now: `${march(9)}T09:00` });
+  await restoreBackupText(restored, (await createBackup(account)).text);
+  expect((await questsOf(restored, 'weekly')).map(({ rewardXp }) => rewardXp)).toEqual([
+    40, 40, 40,
+  ]);
 });

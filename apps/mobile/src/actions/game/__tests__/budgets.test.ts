@@ -9,7 +9,7 @@ import { readStory } from '../../../queries/game/readStory';
 import { readTitles } from '../../../queries/game/readTitles';
 import { readReminders } from '../../../queries/settings/readReminders';
 import { pauseTraining, rescheduleWorkout } from '../../plan';
-import { deleteSession, finishIdleSession, finishSession } from '../../workout';
+import { abandonSession, deleteSession, finishIdleSession, finishSession } from '../../workout';
 import { changeTheme } from '../changeTheme';
 import { claimBoss, claimQuest } from '../claims';
 import { rollPeriods } from '../rollPeriods';
@@ -53,7 +53,6 @@ test.each([
   ['claiming a quest', 17, 4, () => claimQuest(account, `daily:${march(4)}:sessions`)],
   ['claiming a boss in a new week', 22, 9, () => claimBoss(account, march(2))],
   ['changing world', 17, 5, () => changeTheme(account, 'inkbound')],
-  ['rolling into a new week', 18, 9, () => rollPeriods(account)],
   ['finishing', 40, 4, () => finishSession(account)],
   ["deleting a streak's first day", 35, 9, () => deleteSession(account, monday.sessionId)],
   ['finishing an idle session', 48, 9, () => finishIdleSession(account)],
@@ -69,6 +68,12 @@ test.each([
 ])('%s is all or nothing, in %i statements at most', async (_, budget, date, action) => {
   account.setNow(`${march(date)}T20:00`);
   await expectCheap(await failEachStatement(account, action), budget);
+});
+
+test('rolling into a new week is all or nothing, in 18 statements at most', async () => {
+  await abandonSession(account);
+  account.setNow(`${march(9)}T20:00`);
+  await expectCheap(await failEachStatement(account, () => rollPeriods(account)), 18);
 });
 
 test.each([

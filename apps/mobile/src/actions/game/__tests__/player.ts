@@ -8,13 +8,7 @@ import { readHome } from '../../../queries/game/readHome';
 import { readQuests } from '../../../queries/game/readQuests';
 import { readPlan } from '../../../queries/plan/readPlan';
 import { changeTrainingSettings } from '../../plan';
-import {
-  editSession,
-  finishIdleSession,
-  finishSession,
-  logPastWorkout,
-  startSession,
-} from '../../workout';
+import { editSession, finishSession, logPastWorkout, startSession } from '../../workout';
 import { rollPeriods } from '../rollPeriods';
 
 /** A date in March 2026, whose 2nd and 9th are Mondays. */
@@ -30,8 +24,7 @@ export async function openPlayer({ profile = {}, ...options } = {}) {
 /** Opens the app at that time. */
 export async function openAppAt(account, time) {
   account.setNow(time);
-  await finishIdleSession(account);
-  return rollPeriods(account);
+  return (await rollPeriods(account)).hasChanged;
 }
 
 export const changeDays = (account, daysPerWeek) =>
