@@ -14,6 +14,15 @@ interface StoredFulfilment {
   completesWeek: boolean;
 }
 
+/** Returns true if the plan week of `date` is complete and was not stored before. */
+export async function saveWeekIfComplete(
+  sql: Sql,
+  calendar: TrainingCalendar,
+  date: LocalDate,
+): Promise<boolean> {
+  return isPlanWeekComplete(calendar, date) && insertCompletedWeek(sql, mondayOf(date));
+}
+
 /** Stores which scheduled workout `session` fulfils. `calendar` must not include the session. */
 export async function fulfilWorkout(
   sql: Sql,
@@ -30,8 +39,7 @@ export async function fulfilWorkout(
     overrides: [...overrides, ...calendar.overrides],
     sessions: [...calendar.sessions, { day, routineId, scheduledDay }],
   };
-  if (!scheduledDay || !isPlanWeekComplete(updatedCalendar, scheduledDay)) {
-    return { scheduledDay, completesWeek: false };
-  }
-  return { scheduledDay, completesWeek: await insertCompletedWeek(sql, mondayOf(scheduledDay)) };
+  const completesWeek =
+    scheduledDay !== null && (await saveWeekIfComplete(sql, updatedCalendar, scheduledDay));
+  return { scheduledDay, completesWeek };
 }

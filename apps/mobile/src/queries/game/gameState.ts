@@ -10,6 +10,7 @@ import {
   plannedWork,
   type AgendaDay,
   type Character,
+  type DateRange,
   type Fight,
   type LocalDate,
   type Quest,
@@ -43,10 +44,11 @@ export async function readGameState(
   account: Account,
   character: Character,
   today: LocalDate = account.today(),
+  extraCalendarRange?: DateRange,
 ): Promise<GameState> {
   const theme = account.catalog.getState().theme(character.themeId);
   const training = await readTraining(sql, today);
-  const calendar = await readCalendar(sql, today);
+  const calendar = await readCalendar(sql, today, extraCalendarRange);
   const latestFight = await findLatestFight(sql, today);
   const { quests, sessions } = await readQuestBoard(sql, today);
 

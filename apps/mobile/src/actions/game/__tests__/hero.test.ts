@@ -5,7 +5,7 @@ import { openNodeAccount } from '../../../../../../dev/node/nodeAccount';
 import { openDatabaseFixture, restoreBackupFixture } from '../../../__tests__/formats/fixtures';
 import { GEAR_PIECES, readGear } from '../../../queries/game/readGear';
 import { readHero } from '../../../queries/game/readHero';
-import { pauseTraining } from '../../plan';
+import { pauseTraining, resumeTraining } from '../../plan';
 import { createBackup } from '../../transfer';
 import { restoreBackupText } from '../../transfer/__tests__/files';
 import { deleteSession, finishSession } from '../../workout';
@@ -96,6 +96,30 @@ describe('a plan week', () => {
     account = await openPlayer({ now: `${march(date)}T09:00` });
     await doRoutines(lettersByDate);
     expect(await readWeekCount()).toBe(expectedCount);
+  });
+
+  describe('that is paused after two of three workouts', () => {
+    beforeEach(async () => {
+      await doRoutines({ 2: 'A', 4: 'B' });
+      await pauseTraining(account, { firstDay: march(5), lastDay: march(8) });
+    });
+
+    test('does not count before it ends', async () => {
+      await openAppAt(account, `${march(8)}T20:00`);
+      expect(await readWeekCount()).toBe(0);
+    });
+
+    test.each([march(9), '2026-06-10', '2028-01-05'])('counts at a launch on %s', async (day) => {
+      await openAppAt(account, `${day}T08:00`);
+      expect(await readWeekCount()).toBe(1);
+    });
+
+    test('does not count if the pause ends before the third', async () => {
+      await openAppAt(account, `${march(5)}T08:00`);
+      await resumeTraining(account);
+      await openAppAt(account, `${march(9)}T08:00`);
+      expect(await readWeekCount()).toBe(0);
+    });
   });
 
   test('counts once when its last workout is deleted and done again', async () => {
