@@ -180,6 +180,19 @@ describe('a corrupt database', () => {
     expect(app.getText()).toContain(SQUAT);
   });
 
+  test('in the overflow page that ends the world is cured by Restore', async () => {
+    await app.stop();
+    const path = join(app.databaseDirectory, getDatabaseName(app.user.id));
+    const bytes = readFileSync(path);
+    const pageStart = Math.floor(bytes.indexOf('}{"prologue":') / PAGE_SIZE) * PAGE_SIZE;
+    writeFileSync(path, bytes.fill(0, pageStart, pageStart + PAGE_SIZE));
+    await app.start();
+    await pickFile(app, /^Restore a backup/, backup);
+    expect(app.getText()).toContain('you can’t undo this');
+    await app.sheet.press('Restore');
+    expect(app.has('tab', 'Home')).toBe(true);
+  });
+
   test('can be erased by someone with no backup', async () => {
     await restartWithZeroedRootPage('character');
     await app.press('Erase and start again');

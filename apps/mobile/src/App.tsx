@@ -9,7 +9,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { ServicesContext } from './features/data';
-import { CrashBoundary } from './features/shell/CrashBoundary';
+import { AppCrashBoundary } from './navigation/AppCrashBoundary';
 import { Launch } from './navigation/Launch';
 import type { Services } from './services';
 import { colors, layout } from './theme/tokens';
@@ -29,9 +29,9 @@ export function createApp(services: Services): ComponentType<{ children?: ReactN
             <ServicesContext value={services}>
               <WorldProvider world={openingWorld}>
                 <View role="main" style={styles.column}>
-                  <CrashBoundary>
+                  <AppCrashBoundary>
                     <Launch />
-                  </CrashBoundary>
+                  </AppCrashBoundary>
                   {children}
                 </View>
               </WorldProvider>

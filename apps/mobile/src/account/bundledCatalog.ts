@@ -11,7 +11,7 @@ import {
 } from '../db/catalogRepo';
 import type { Database, Sql } from '../db/database';
 import type { PartVersion } from '../db/tables';
-import { CATALOG_PARTS } from './catalogParts';
+import { CATALOG_PARTS, parseUsableEntry } from './catalogParts';
 
 /**
  * The earlier app that stored a newer list dropped the fields and entries that it did not know.
@@ -22,13 +22,10 @@ async function completeStoredEntries<Part extends CatalogPart>(
   part: Part,
   bundled: readonly CatalogEntries[Part][],
 ): Promise<CatalogEntries[Part][]> {
-  const { entrySchema, readStored } = CATALOG_PARTS[part];
-  const stored = await readStored(sql);
+  const stored = await CATALOG_PARTS[part].readStored(sql);
   const usable = stored
     .filter(({ retired }) => !retired)
-    .map(
-      (row) => entrySchema.safeParse(row.parse()).data ?? bundled.find(({ id }) => id === row.id),
-    );
+    .map((row) => parseUsableEntry(part, row) ?? bundled.find(({ id }) => id === row.id));
   return [...compact(usable), ...differenceBy(bundled, stored, 'id')];
 }
 

@@ -1,4 +1,5 @@
 import { exerciseSchema, themeSchema } from '@tokkun/contract';
+import attempt from 'lodash/attempt';
 import type { ZodType } from 'zod';
 
 import {
@@ -13,7 +14,6 @@ import type { Sql } from '../db/database';
 interface PartDefinition<Entry> {
   /** Accepts the entries that this version of the app can use. */
   entrySchema: ZodType<Entry>;
-  /** An entry stored by an earlier version of the app may fail `entrySchema`. */
   readStored(sql: Sql): Promise<UnparsedEntry<Entry>[]>;
 }
 
@@ -21,3 +21,11 @@ export const CATALOG_PARTS: { [Part in CatalogPart]: PartDefinition<CatalogEntri
   exercises: { entrySchema: exerciseSchema, readStored: readExercises },
   themes: { entrySchema: themeSchema, readStored: readThemes },
 };
+
+/** Undefined if `row` is malformed, or an earlier app stored it in a shape that `part` no longer has. */
+export function parseUsableEntry<Part extends CatalogPart>(
+  part: Part,
+  row: UnparsedEntry<CatalogEntries[Part]>,
+): CatalogEntries[Part] | undefined {
+  return CATALOG_PARTS[part].entrySchema.safeParse(attempt(row.parse)).data;
+}

@@ -4,7 +4,7 @@ import compact from 'lodash/compact';
 import uniqBy from 'lodash/uniqBy';
 import { z } from 'zod';
 
-import { CATALOG_PARTS } from '../account/catalogParts';
+import { CATALOG_PARTS, parseUsableEntry } from '../account/catalogParts';
 import type { CatalogEntries, CatalogPart } from '../db/catalogRepo';
 import type { Sql } from '../db/database';
 
@@ -24,7 +24,9 @@ export async function selectUsableEntries<Part extends CatalogPart>(
     true,
 ): Promise<CatalogEntries[Part][]> {
   const { entrySchema, readStored } = CATALOG_PARTS[part];
-  const storedById = new Map((await readStored(sql)).map((row) => [row.id, row.parse()]));
+  const storedById = new Map(
+    (await readStored(sql)).map((row) => [row.id, parseUsableEntry(part, row)]),
+  );
   const parsed = list.map((entry) => ({ id: entry.id, entry: entrySchema.safeParse(entry).data }));
   if (parsed.every(({ entry }) => !entry))
     throw new Error(`No downloaded entry of ${part} is usable`);
@@ -33,7 +35,7 @@ export async function selectUsableEntries<Part extends CatalogPart>(
     parsed.map(({ id, entry }) => {
       const stored = storedById.get(id);
       const isUsable = entry && (!stored || canReplace(stored, entry));
-      return isUsable ? entry : entrySchema.safeParse(stored).data;
+      return isUsable ? entry : stored;
     }),
   );
 }

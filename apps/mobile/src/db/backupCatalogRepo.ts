@@ -30,9 +30,10 @@ export async function readBackupRowFilters(sql: Sql): Promise<RowFilters> {
 }
 
 /** SQLite does not notice damage to the last page of a long text, such as a world's story. */
-export async function hasGarbledTheme(sql: Sql): Promise<boolean> {
+export async function hasMalformedCatalogEntry(sql: Sql): Promise<boolean> {
   const row = await sql.get(
-    'SELECT 1 FROM themes WHERE NOT (json_valid(data) AND json_valid(story))',
+    `SELECT 1 FROM themes WHERE NOT (json_valid(data) AND json_valid(story))
+     UNION ALL SELECT 1 FROM exercises WHERE NOT (custom OR json_valid(data))`,
   );
   return row !== null;
 }

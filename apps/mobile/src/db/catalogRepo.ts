@@ -7,6 +7,7 @@ import {
 } from '@tokkun/contract';
 
 import type { Sql } from './database';
+import { parseStoredJson } from './parseStoredJson';
 import { selectRow, selectRows, updateRows, upsertRows } from './rows';
 import {
   catalogVersionTable,
@@ -96,7 +97,7 @@ export async function readExercises(sql: Sql): Promise<UnparsedEntry<StoredExerc
   return rows.map(({ id, retired, custom, data }) => ({
     id,
     retired: !!retired,
-    parse: () => ({ ...JSON.parse(data), custom: !!custom, retired: !!retired }),
+    parse: () => ({ ...parseStoredJson<Exercise>(data), custom: !!custom, retired: !!retired }),
   }));
 }
 
@@ -105,7 +106,7 @@ export async function readWorlds(sql: Sql): Promise<UnparsedEntry<World>[]> {
   return rows.map(({ id, retired, data }) => ({
     id,
     retired: !!retired,
-    parse: () => JSON.parse(data),
+    parse: () => parseStoredJson(data),
   }));
 }
 
@@ -114,11 +115,11 @@ export async function readThemes(sql: Sql): Promise<UnparsedEntry<Theme>[]> {
   return rows.map(({ id, retired, data, story }) => ({
     id,
     retired,
-    parse: () => ({ ...JSON.parse(data), ...JSON.parse(story) }),
+    parse: () => ({ ...parseStoredJson<Theme>(data), ...parseStoredJson<Partial<Theme>>(story) }),
   }));
 }
 
 export async function readWorldStory(sql: Sql, themeId: string): Promise<WorldStory> {
   const row = await sql.one<{ story: string }>('SELECT story FROM themes WHERE id = ?', themeId);
-  return JSON.parse(row.story);
+  return parseStoredJson(row.story);
 }

@@ -11,6 +11,7 @@ import {
 
 import type { Sql } from './database';
 import type { RawRow } from './defineTable';
+import { parseStoredJson } from './parseStoredJson';
 import { IN_LIST, insertRows } from './rows';
 import { decodeSet } from './setRepo';
 import { exerciseSummariesTable, setsTable } from './tables';
@@ -59,7 +60,7 @@ type SessionPerformance = Performance & { sessionId: number };
 /** Two entries of an exercise in one session are one performance, unless their ranges differ. */
 function findOrAddPerformance(history: SessionPerformance[], row: PerformanceRow): Performance {
   const { sessionId, day } = row;
-  const target: Performance['target'] = JSON.parse(String(row.target));
+  const target: Performance['target'] = parseStoredJson(String(row.target));
   const existing = history.find(
     (other) =>
       other.sessionId === sessionId &&
@@ -67,7 +68,7 @@ function findOrAddPerformance(history: SessionPerformance[], row: PerformanceRow
   );
   const performance = existing ?? { sessionId, day, target, askedSets: null, sets: [] };
   performance.target ??= target;
-  performance.askedSets ??= JSON.parse(String(row.askedSets));
+  performance.askedSets ??= parseStoredJson(String(row.askedSets));
   if (!existing) history.push(performance);
   return performance;
 }

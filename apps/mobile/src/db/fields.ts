@@ -1,4 +1,5 @@
 import type { SqlValue } from '../services/sqlite';
+import { parseStoredJson } from './parseStoredJson';
 
 export interface Column<Value> {
   name: string;
@@ -38,7 +39,7 @@ export const jsonColumn = <Value>(name: string): Field<Value> =>
   customColumn<Value>(
     name,
     (value) => (value === null ? null : JSON.stringify(value)),
-    (stored) => JSON.parse(String(stored)),
+    (stored) => parseStoredJson(String(stored)),
   );
 
 /** An object whose properties are stored in separate columns. */

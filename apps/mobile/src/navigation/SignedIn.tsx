@@ -4,6 +4,7 @@ import { memo, useState, type ReactNode } from 'react';
 import { readWorldId, type StartedAccount } from '../actions/startUp';
 import { PasswordRemovedSheet } from '../features/auth/PasswordRemovedSheet';
 import { AccountContext, useAlwaysRead, useCatalog, useLogError } from '../features/data';
+import { CrashBoundary } from '../features/shell/CrashBoundary';
 import { DatabaseRecovery } from '../features/shell/DatabaseRecovery';
 import { Upkeep } from '../features/shell/Upkeep';
 import { useStartedAccount } from '../features/shell/useStartedAccount';
@@ -37,14 +38,24 @@ function AccountRoot({ userId }: { userId: string }): ReactNode {
   if (opening.status === 'failed') {
     return (
       <NavigationRoot>
-        <DatabaseRecovery userId={userId} error={opening.error} onRetry={opening.retry} />
+        <DatabaseRecovery
+          userId={userId}
+          error={opening.error}
+          source={opening.source}
+          onRetry={opening.retry}
+        />
       </NavigationRoot>
     );
   }
   return (
-    <AccountContext value={opening.value.account}>
-      <InOwnWorld started={opening.value} />
-    </AccountContext>
+    <CrashBoundary
+      onError={(error) => opening.fail(error, 'render')}
+      renderFallback={() => <Spinner />}
+    >
+      <AccountContext value={opening.value.account}>
+        <InOwnWorld started={opening.value} />
+      </AccountContext>
+    </CrashBoundary>
   );
 }
 

@@ -1,6 +1,6 @@
 import { FileError, partOf, readWholeText, unpaced, type Pace } from '@tokkun/transfer';
 
-import type { Account } from '../../account/account';
+import { getDatabaseName, type Account } from '../../account/account';
 import { getRestorePointFileName, type RestorePoint } from '../../account/restorePoint';
 import { readHoldings, type Holdings } from '../../db/backupRepo';
 import { isDatabaseIntact, withDatabaseFile } from '../../db/databaseFile';
@@ -24,6 +24,8 @@ export interface RestorePreview {
   inBackup: Holdings;
   /** Null if the phone's database will not open. */
   onPhone: Holdings | null;
+  /** The database will not open and is corrupt, so the restore keeps no copy of it for Undo. */
+  isPhoneCorrupt: boolean;
 }
 
 /** Reads and checks a backup, and changes nothing. A FileError says why one is refused. */
@@ -69,7 +71,11 @@ export async function openRestorePoint(
 async function createPreview(target: RestoreTarget, backup: StagedBackup): Promise<RestorePreview> {
   try {
     const inBackup = await backup.scratch.db.read(readHoldings);
-    return { backup, inBackup, onPhone: target.db && (await target.db.read(readHoldings)) };
+    const onPhone = target.db && (await target.db.read(readHoldings));
+    const fileName = getDatabaseName(target.userId);
+    const isPhoneCorrupt =
+      !target.db && !(await withDatabaseFile(target.services.sqlite, fileName, isDatabaseIntact));
+    return { backup, inBackup, onPhone, isPhoneCorrupt };
   } catch (error) {
     await backup.scratch.db.close();
     throw error;

@@ -3,7 +3,7 @@ import type { AccountBase } from '../../account/accountBase';
 import {
   CATALOG_ROW_FILTERS,
   clearDanglingExerciseLinks,
-  hasGarbledTheme,
+  hasMalformedCatalogEntry,
   resetRestoredCatalog,
 } from '../../db/backupCatalogRepo';
 import { forEachPage, readTableShapes, upsertColumns } from '../../db/backupRepo';
@@ -15,7 +15,7 @@ export type RestoreTarget = Account | (AccountBase & { db: null });
 
 async function copyCatalog(source: Sql, destination: Sql): Promise<void> {
   // Without a copy, `loadAccount` installs the bundled catalog.
-  if (await hasGarbledTheme(source)) return;
+  if (await hasMalformedCatalogEntry(source)) return;
   for (const table of await readTableShapes(source)) {
     const filter = CATALOG_ROW_FILTERS[table.name];
     if (!filter) continue;

@@ -19,6 +19,7 @@ import {
   jsonColumn,
   nullableGroup,
 } from '../fields';
+import { parseStoredJson } from '../parseStoredJson';
 
 export interface SessionRow {
   id: number;
@@ -117,6 +118,6 @@ export const setsTable = defineTable<SetRow, 'id' | 'skippedAt'>('sets', {
   rejected: customColumn(
     'rejected',
     (rejected) => (isEmpty(rejected) ? null : JSON.stringify(rejected)),
-    (stored) => (stored === null ? {} : JSON.parse(String(stored))),
+    (stored) => (stored === null ? {} : parseStoredJson(String(stored))),
   ),
 });

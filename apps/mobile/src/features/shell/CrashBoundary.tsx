@@ -1,22 +1,17 @@
 import { Component, type ReactNode } from 'react';
 
-import { useLogError } from '../data';
-import { Recovery } from './Recovery';
-
-interface BoundaryProps {
+interface CrashBoundaryProps {
   children: ReactNode;
   onError(error: unknown): void;
+  /** Replaces `children` after they throw. `retry` mounts them again. */
+  renderFallback(retry: () => void): ReactNode;
 }
 
 interface CrashState {
   crashed: boolean;
 }
 
-export function CrashBoundary({ children }: { children: ReactNode }): ReactNode {
-  return <ErrorBoundary onError={useLogError('render')}>{children}</ErrorBoundary>;
-}
-
-class ErrorBoundary extends Component<BoundaryProps, CrashState> {
+export class CrashBoundary extends Component<CrashBoundaryProps, CrashState> {
   override state = { crashed: false };
 
   static getDerivedStateFromError(): CrashState {
@@ -28,13 +23,7 @@ class ErrorBoundary extends Component<BoundaryProps, CrashState> {
   }
 
   override render(): ReactNode {
-    if (!this.state.crashed) return this.props.children;
-    return (
-      <Recovery
-        title="Something went wrong"
-        message="Everything you logged is saved, a workout in progress included."
-        onRetry={() => this.setState({ crashed: false })}
-      />
-    );
+    const { children, renderFallback } = this.props;
+    return this.state.crashed ? renderFallback(() => this.setState({ crashed: false })) : children;
   }
 }

@@ -1,17 +1,19 @@
 import { useState, type ReactNode } from 'react';
 
 import { eraseTrainingData } from '../../account/accountBase';
+import type { ErrorSource } from '../../actions/errorLog';
 import { isCorruptionError, isStorageFullError } from '../../db/errors';
 import { NewerDatabaseError } from '../../db/migrate';
 import { ConfirmSheet, ListGroup, ListRow } from '../../ui';
 import { useBackend, useServices, useTask } from '../data';
 import { ErrorLogRow } from '../settings/ErrorLogRow';
-import { Recovery } from './Recovery';
+import { CRASH_NOTICE, Recovery } from './Recovery';
 import { RecoveryRestore } from './RecoveryRestore';
 
 interface DatabaseRecoveryProps {
   userId: string;
   error: unknown;
+  source: ErrorSource;
   onRetry(): void;
 }
 
@@ -24,7 +26,20 @@ function getAdvice(error: unknown): string {
   return 'Close Tokkun wherever it is open, then start it again.';
 }
 
-export function DatabaseRecovery({ userId, error, onRetry }: DatabaseRecoveryProps): ReactNode {
+function getNotice(error: unknown, source: ErrorSource): { title: string; message: string } {
+  if (source === 'render' && !isCorruptionError(error)) return CRASH_NOTICE;
+  return {
+    title: 'Your training data won’t open',
+    message: `${getAdvice(error)} Nothing has been erased.`,
+  };
+}
+
+export function DatabaseRecovery({
+  userId,
+  error,
+  source,
+  onRetry,
+}: DatabaseRecoveryProps): ReactNode {
   const services = useServices();
   const [confirming, setConfirming] = useState(false);
   const signOut = useTask(useBackend().auth.signOut);
@@ -32,8 +47,7 @@ export function DatabaseRecovery({ userId, error, onRetry }: DatabaseRecoveryPro
 
   return (
     <Recovery
-      title="Your training data won’t open"
-      message={`${getAdvice(error)} Nothing has been erased.`}
+      {...getNotice(error, source)}
       onRetry={onRetry}
       secondAction={<RecoveryRestore userId={userId} onRestored={onRetry} />}
     >

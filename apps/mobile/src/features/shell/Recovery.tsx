@@ -3,6 +3,11 @@ import { useEffect, type ReactNode } from 'react';
 
 import { Button, Notice, Screen } from '../../ui';
 
+export const CRASH_NOTICE = {
+  title: 'Something went wrong',
+  message: 'Everything you logged is saved, a workout in progress included.',
+};
+
 interface RecoveryProps {
   title: string;
   message: string;

@@ -1,5 +1,6 @@
 import { useCallback, useEffect } from 'react';
 
+import type { ErrorSource } from '../../actions/errorLog';
 import { startUp, type StartedAccount } from '../../actions/startUp';
 import { useBackend, useServices } from '../data';
 import { useAttempt, type Attempt } from './useAttempt';
@@ -23,10 +24,14 @@ export function useStartedAccount(userId: string): Attempt<StartedAccount> {
   const { fail } = attempt;
   const db = attempt.status === 'done' ? attempt.value.account.db : null;
 
+  // The recovery screen may delete the file, which must be closed by then.
+  const closeAndFail = useCallback(
+    (error: unknown, source: ErrorSource) => void db?.close().finally(() => fail(error, source)),
+    [db, fail],
+  );
   useEffect(() => {
-    // The recovery screen may delete the file, which must be closed by then.
-    void db?.corruption.then((error) => db.close().finally(() => fail(error)));
-  }, [db, fail]);
+    void db?.corruption.then((error) => closeAndFail(error, 'open'));
+  }, [db, closeAndFail]);
 
-  return attempt;
+  return { ...attempt, fail: closeAndFail };
 }

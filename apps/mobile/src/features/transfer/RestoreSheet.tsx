@@ -21,9 +21,11 @@ function describe({ workouts, xp, lastDay }: Holdings): string {
   ]).join(' · ');
 }
 
-function describeEffect({ backup, onPhone }: RestorePreview): string {
-  if (!onPhone) return 'It replaces the training data on this phone that won’t open.';
-  if (onPhone.xp === null) {
+function describeEffect({ backup, onPhone, isPhoneCorrupt }: RestorePreview): string {
+  if (isPhoneCorrupt) {
+    return 'It replaces the damaged training data on this phone, with anything you logged since the backup. No copy is kept, so you can’t undo this.';
+  }
+  if (onPhone?.xp === null) {
     return 'It brings back your plan, history, character, own exercises and settings.';
   }
   return RESTORE_WORDING[backup.operation].effect;

@@ -6,7 +6,6 @@ import { openNodeAccount } from '../../../../../../dev/node/nodeAccount';
 import { seedSampleAccount } from '../../../../../../tools/formats/sampleLife';
 import { createTemporaryDirectory } from '../../../__tests__/support/temporaryDirectory';
 import { getDatabaseName, loadAccountBase } from '../../../account/accountBase';
-import { readWorldStory } from '../../../db/catalogRepo';
 import { isDatabaseIntact } from '../../../db/databaseFile';
 import { isCorruptionError } from '../../../db/errors';
 import { startUp } from '../../startUp';
@@ -101,10 +100,12 @@ test('restoring over intact data that will not open keeps it for Undo', async ()
   expect(target.restorePoint.getState()).toMatchObject({ replacedBy: 'restore' });
 });
 
-test('Restore replaces a garbled story, which SQLite does not report', async () => {
-  const account = await openNodeAccount({ now: source.now() });
-  await account.db.write((sql) => sql.run('UPDATE themes SET story = substr(story, 1, 5000)'));
-  await restoreBackupText(account, backupText);
-  const story = await account.db.read((sql) => readWorldStory(sql, 'riftfall'));
-  expect(story.chapters).toHaveLength(15);
+test.each([
+  ['intact', false, () => writeFileSync(path, intactBytes)],
+  ['corrupt', true, () => zeroPage({ pageNumber: 1 })],
+])('the preview over a closed, %s file has isPhoneCorrupt %s', async (_, expected, writeFile) => {
+  writeFile();
+  const preview = await openBackup(await loadRecoveryTarget(), picked(backupText));
+  await preview.backup.scratch.db.close();
+  expect(preview.isPhoneCorrupt).toBe(expected);
 });
