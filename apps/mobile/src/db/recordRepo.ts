@@ -19,10 +19,11 @@ const EFFORT_RANKINGS: Record<Exclude<RecordKind, SetKind>, { column: string; or
   'fastest-10k': { column: 'seconds_10k', order: 'ASC' },
 };
 
-/** `earnsTrophy` as a condition on `records`. */
-export const EARNS_TROPHY = `(records.kind <> 'seconds' OR (
-  SELECT best_distance_meters FROM exercise_summaries
-  WHERE session_id = records.session_id AND exercise_id = records.exercise_id) IS NULL)`;
+/** `canEarnTrophies` and `earnsTrophy` as a condition on `records`. */
+export const EARNS_TROPHY = `(
+  SELECT NOT in_mission AND (records.kind <> 'seconds' OR best_distance_meters IS NULL)
+  FROM exercise_summaries
+  WHERE session_id = records.session_id AND exercise_id = records.exercise_id)`;
 
 /** Each exercise's highest value, then each next one down while it is within the margin. */
 function topValues(kind: SetKind): string {

@@ -4,7 +4,7 @@ import sortBy from 'lodash/sortBy';
 import type { Instant, LocalDate } from '../calendar';
 import { RACES, RACE_KINDS, isRaceKind, summarizeDistance } from './distanceSummary';
 import { formatClock, formatDistance, formatSeconds, formatWeight } from './format';
-import type { LoggedExercise, Unit } from './model';
+import type { LoggedExercise, Unit, SessionKind } from './model';
 
 /** The first that an exercise has is its headline. */
 export const RECORD_KINDS = ['weight', 'reps', ...RACE_KINDS, 'distance', 'seconds'] as const;
@@ -60,6 +60,9 @@ export function newRecords(
 }
 
 export type RecordValues = Partial<Record<RecordKind, number>>;
+
+/** A mission's times are prescribed, so its records are stored but never celebrated. */
+export const canEarnTrophies = ({ kind }: { kind: SessionKind }): boolean => kind !== 'mission';
 
 /** Over a distance, a longer time may only be a slower one. `entries` are one exercise in a session. */
 export function earnsTrophy(

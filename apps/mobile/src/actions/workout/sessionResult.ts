@@ -1,4 +1,4 @@
-import { RECORD_KINDS, SECOND, isWarmUpOrStretch, workOf } from '@tokkun/rules';
+import { RECORD_KINDS, SECOND, canEarnTrophies, isWarmUpOrStretch, workOf } from '@tokkun/rules';
 import type { LocalDate, NewRecord, SessionKind } from '@tokkun/rules';
 import sortBy from 'lodash/sortBy';
 
@@ -32,8 +32,7 @@ export async function scoreSession(
 ): Promise<SessionResult> {
   const { id: sessionId, kind, name, day, startedAt, endedAt, exercises } = session;
   const storedRecords = await deriveFromSessions(sql, [session]);
-  // A mission's times are prescribed, so its records are stored but not announced.
-  const records = kind === 'mission' ? [] : storedRecords;
+  const records = canEarnTrophies(session) ? storedRecords : [];
   const recordOrder = sortBy(exercises, ({ target = null }) => isWarmUpOrStretch(target));
   const beatsRecord = records.some(({ previous }) => previous !== null);
   return {

@@ -45,7 +45,7 @@ export const WorkoutCard = memo(function WorkoutCard({
               +{xp} XP
             </Text>
           )}
-          {recordCount > 0 && kind !== 'mission' && (
+          {recordCount > 0 && (
             <Badge icon="trophy" tone="gold" label={formatCount(recordCount, 'record')} />
           )}
         </Stack>

@@ -1,4 +1,5 @@
 import {
+  canEarnTrophies,
   isWarmUpOrStretch,
   liveRecords,
   type Advice,
@@ -76,7 +77,7 @@ export function findLiveRecord(
   { exerciseId, logging, records, target }: LoggerExercise,
   setId: number,
 ): RecordKind | undefined {
-  if (isWarmUpOrStretch(target)) return undefined;
+  if (!canEarnTrophies(session) || isWarmUpOrStretch(target)) return undefined;
   const sets = session.exercises
     .filter((exercise) => exercise.exerciseId === exerciseId)
     .flatMap((exercise) => exercise.sets);

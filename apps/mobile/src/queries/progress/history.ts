@@ -1,4 +1,10 @@
-import { filterTrophies, type LocalDate, type PersonalRecord, type Session } from '@tokkun/rules';
+import {
+  canEarnTrophies,
+  filterTrophies,
+  type LocalDate,
+  type PersonalRecord,
+  type Session,
+} from '@tokkun/rules';
 
 import type { Account } from '../../account/account';
 import { isSessionAfterVictory } from '../../db/fightRepo';
@@ -42,10 +48,8 @@ export function readSessionDetail(
     const session = await readFinishedSession(sql, sessionId);
     const totals = await readPastWorkout(sql, sessionId);
     if (!session || !totals) return null;
-    const records = await readRecordsOf(
-      sql,
-      session.exercises.map(({ exerciseId }) => exerciseId),
-    );
+    const exerciseIds = session.exercises.map(({ exerciseId }) => exerciseId);
+    const records = canEarnTrophies(session) ? await readRecordsOf(sql, exerciseIds) : [];
     return {
       ...session,
       ...totals,
