@@ -9,9 +9,7 @@ import { Header, Screen } from '../ui';
 export function MissionsScreen(): ReactNode {
   return (
     <Screen header={<Header title={useTerms().capitalTerm('missions')} />}>
-      <Loaded read={useRead(readMissions)}>
-        {(missions) => <MissionList missions={missions} />}
-      </Loaded>
+      <Loaded read={useRead(readMissions)}>{(view) => <MissionList {...view} />}</Loaded>
     </Screen>
   );
 }

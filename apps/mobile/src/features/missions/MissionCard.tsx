@@ -6,7 +6,12 @@ import { Badge, Card, Icon, Row, Stack, Text } from '../../ui';
 import { useCatalog } from '../data';
 import { ExercisePoster } from '../library';
 
-export function MissionWorth({ mission }: { mission: Mission }): ReactNode {
+export interface MissionProps {
+  mission: Mission;
+  isBossDefeated: boolean;
+}
+
+export function MissionWorth({ mission, isBossDefeated }: MissionProps): ReactNode {
   const catalog = useCatalog();
   const xp = sessionXp(missionWork(mission)).total;
   const isStanding = mission.steps.every(({ exerciseId }) => !catalog.exercise(exerciseId).onFloor);
@@ -14,7 +19,7 @@ export function MissionWorth({ mission }: { mission: Mission }): ReactNode {
     <Row gap="xs" wrap>
       <Badge tone="text" label={`${estimateMissionMinutes(mission)} min`} />
       <Badge label={`+${xp} XP`} />
-      <Badge tone="danger" label={`${damageOf(xp)} damage`} />
+      {!isBossDefeated && <Badge tone="danger" label={`${damageOf(xp)} damage`} />}
       {isStanding && <Badge tone="text" label="Standing" />}
     </Row>
   );
@@ -22,11 +27,9 @@ export function MissionWorth({ mission }: { mission: Mission }): ReactNode {
 
 export function MissionCard({
   mission,
+  isBossDefeated,
   onPress,
-}: {
-  mission: Mission;
-  onPress(): void;
-}): ReactNode {
+}: MissionProps & { onPress(): void }): ReactNode {
   // Missions open with much the same warm-up, so the middle step is the one that tells them apart.
   const { exerciseId } = takeTurn(mission.steps, Math.floor(mission.steps.length / 2));
   return (
@@ -39,7 +42,7 @@ export function MissionCard({
         </Stack>
         <Icon name="chevron-forward" size={14} tone="muted" />
       </Row>
-      <MissionWorth mission={mission} />
+      <MissionWorth mission={mission} isBossDefeated={isBossDefeated} />
     </Card>
   );
 }

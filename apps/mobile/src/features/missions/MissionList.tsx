@@ -6,6 +6,7 @@ import sortBy from 'lodash/sortBy';
 import upperFirst from 'lodash/upperFirst';
 import { useEffect, useState, type ReactNode } from 'react';
 
+import type { MissionsView } from '../../queries/workout/readMissions';
 import { Section, Segmented, Stack, Text } from '../../ui';
 import { MissionCard } from './MissionCard';
 import { MissionSheet } from './MissionSheet';
@@ -21,7 +22,7 @@ function getLengthHeading(mission: Mission): string {
   return minutes <= 15 ? '10 to 15 minutes' : 'About 20 minutes';
 }
 
-export function MissionList({ missions }: { missions: readonly Mission[] }): ReactNode {
+export function MissionList({ missions, isBossDefeated }: MissionsView): ReactNode {
   const navigation = useNavigation();
   const [kind, setKind] = useState<MissionKind>('mobility');
   const [opened, setOpened] = useState<Mission | null>(null);
@@ -38,11 +39,22 @@ export function MissionList({ missions }: { missions: readonly Mission[] }): Rea
       {Object.entries(sections).map(([heading, sectionMissions]) => (
         <Section key={heading} title={heading}>
           {sectionMissions.map((mission) => (
-            <MissionCard key={mission.id} mission={mission} onPress={() => setOpened(mission)} />
+            <MissionCard
+              key={mission.id}
+              mission={mission}
+              isBossDefeated={isBossDefeated}
+              onPress={() => setOpened(mission)}
+            />
           ))}
         </Section>
       ))}
-      {opened && <MissionSheet mission={opened} onClose={() => setOpened(null)} />}
+      {opened && (
+        <MissionSheet
+          mission={opened}
+          isBossDefeated={isBossDefeated}
+          onClose={() => setOpened(null)}
+        />
+      )}
     </Stack>
   );
 }

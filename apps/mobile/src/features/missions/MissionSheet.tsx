@@ -6,15 +6,13 @@ import { Row, Sheet, Stack, Text } from '../../ui';
 import { useCatalog } from '../data';
 import { StartButton } from '../home/StartButton';
 import { ExercisePoster } from '../library';
-import { MissionWorth } from './MissionCard';
+import { MissionWorth, type MissionProps } from './MissionCard';
 
 export function MissionSheet({
   mission,
+  isBossDefeated,
   onClose,
-}: {
-  mission: Mission;
-  onClose(): void;
-}): ReactNode {
+}: MissionProps & { onClose(): void }): ReactNode {
   return (
     <Sheet
       title={mission.name}
@@ -22,7 +20,7 @@ export function MissionSheet({
       footer={<StartButton source={{ kind: 'mission', missionId: mission.id }} />}
     >
       <Text tone="muted">{mission.summary}</Text>
-      <MissionWorth mission={mission} />
+      <MissionWorth mission={mission} isBossDefeated={isBossDefeated} />
       {mission.steps.map((step, index) => (
         <Step key={index} {...step} />
       ))}

@@ -1,10 +1,11 @@
 import { missions } from '@tokkun/content/missions';
 import type { Mission } from '@tokkun/contract';
-import { adaptMissions, type Limit } from '@tokkun/rules';
+import { adaptMissions, mondayOf, type Limit } from '@tokkun/rules';
 
 import type { Account } from '../../account/account';
 import type { Catalog } from '../../account/catalog';
 import type { Sql } from '../../db/database';
+import { findFight } from '../../db/fightRepo';
 import { readLimits } from '../../db/trainingRepo';
 
 // Finding substitutes searches the whole catalog, and every read of Home needs the result.
@@ -27,5 +28,14 @@ export async function selectMissions(sql: Sql, account: Account): Promise<Missio
   return getMissions(account, await readLimits(sql));
 }
 
-export const readMissions = (account: Account): Promise<Mission[]> =>
-  account.db.read((sql) => selectMissions(sql, account));
+export interface MissionsView {
+  missions: Mission[];
+  isBossDefeated: boolean;
+}
+
+export function readMissions(account: Account): Promise<MissionsView> {
+  return account.db.read(async (sql) => ({
+    missions: await selectMissions(sql, account),
+    isBossDefeated: (await findFight(sql, mondayOf(account.today())))?.hp === 0,
+  }));
+}

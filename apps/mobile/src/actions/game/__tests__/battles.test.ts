@@ -4,8 +4,9 @@ import { getBossQuote, listLandedHits } from '@tokkun/rules';
 import { readBestiary } from '../../../queries/game/readBestiary';
 import { readBoss } from '../../../queries/game/readBoss';
 import { readWeekSummary } from '../../../queries/game/readWeekSummary';
+import { readMissions } from '../../../queries/workout/readMissions';
 import { introduceFight } from '../introduceFight';
-import { beginSquats, march, openPlayer, trainOn, openAppAt } from './player';
+import { beginSquats, defeatBoss, march, openPlayer, trainOn, openAppAt } from './player';
 
 const [riftfall] = themes;
 const [hound] = riftfall.bossPool.E;
@@ -70,4 +71,14 @@ test('a week’s summary counts only its own sessions', async () => {
     damage: 64,
     trainedWeekdays: [0, 6],
   });
+});
+
+test.each([
+  [8, true],
+  [9, false],
+])('after a victory, the missions of %i March have isBossDefeated %s', async (date, expected) => {
+  const account = await openPlayer();
+  await defeatBoss(account);
+  await openAppAt(account, `${march(date)}T08:00`);
+  expect((await readMissions(account)).isBossDefeated).toBe(expected);
 });
