@@ -2,8 +2,8 @@ import { sundayOf, type Fight, type LocalDate } from '@tokkun/rules';
 
 import { getFightWeek, type Credit } from './creditRepo';
 import type { Sql } from './database';
-import { selectRow, selectRows, upsertRows } from './rows';
-import { fightsTable } from './tables';
+import { IN_LIST, selectRow, selectRows, upsertRows } from './rows';
+import { fightsTable, metBossesTable } from './tables';
 
 const PAGE_SIZE = 20;
 const NEWEST_FIRST = 'ORDER BY week_start DESC';
@@ -46,6 +46,24 @@ export async function readLowestHpByBoss(
     JSON.stringify(bossIds),
   );
   return new Map(rows.map(({ bossId, lowestHp }) => [bossId, lowestHp]));
+}
+
+/** Keeps the boss of `weekStart` as met. Does nothing if that week has no stored fight. */
+export function saveMetBoss(sql: Sql, weekStart: LocalDate): Promise<void> {
+  return sql.run(
+    'INSERT OR IGNORE INTO met_bosses (boss_id) SELECT boss_id FROM fights WHERE week_start = ?',
+    weekStart,
+  );
+}
+
+export async function readMetBossIds(sql: Sql, bossIds: readonly string[]): Promise<string[]> {
+  const rows = await selectRows(
+    sql,
+    metBossesTable,
+    `WHERE boss_id ${IN_LIST}`,
+    JSON.stringify(bossIds),
+  );
+  return rows.map(({ bossId }) => bossId);
 }
 
 /** True if earlier sessions had already defeated the boss of the session's week. */

@@ -17,6 +17,7 @@ import { guidedColumns } from './015_guided';
 import { addDistanceRecords } from './016_distance';
 import { importIdentityTables } from './017_import_identity';
 import { formerNameTable } from './018_former_names';
+import { metBossTable } from './019_met_bosses';
 
 /** A database's format version is how many of these it has run. Never edit a released one. */
 export const migrations: readonly Migration[] = [
@@ -38,4 +39,5 @@ export const migrations: readonly Migration[] = [
   addDistanceRecords,
   importIdentityTables,
   formerNameTable,
+  metBossTable,
 ];

@@ -129,3 +129,7 @@ export const sessionCreditsTable = defineTable<SessionCreditRow>('session_credit
   xp: column('xp'),
   damage: column('damage'),
 });
+
+export const metBossesTable = defineTable<{ bossId: string }>('met_bosses', {
+  bossId: column('boss_id'),
+});

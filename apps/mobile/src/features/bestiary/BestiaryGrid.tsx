@@ -1,3 +1,4 @@
+import countBy from 'lodash/countBy';
 import { useState, type ReactNode } from 'react';
 
 import type { Bestiary, BestiaryEntry } from '../../queries/game/readBestiary';
@@ -11,12 +12,12 @@ export function BestiaryGrid({ worldId, entries }: Bestiary): ReactNode {
   const world = useCatalog().theme(worldId);
   const [openEntry, setOpenEntry] = useState<BestiaryEntry | null>(null);
   const tileWidth = Math.floor((useColumnWidth() - 2 * space.lg - space.md) / 2);
-  const metCount = entries.filter(({ status }) => status !== 'unknown').length;
-  const defeatedCount = entries.filter(({ status }) => status === 'defeated').length;
+  const { met = 0, defeated = 0, outgrown = 0 } = countBy(entries, 'status');
   return (
     <>
       <Text tone="muted" center>
-        {metCount} of {entries.length} met · {defeatedCount} defeated
+        {met + defeated} of {entries.length} met · {defeated} defeated
+        {outgrown > 0 && ` · ${outgrown} revealed by your rank`}
       </Text>
       <Row gap="md" align="stretch" wrap>
         {entries.map((entry) => (

@@ -9,10 +9,16 @@ import { Stack, Text, Touchable, WorldImage } from '../../ui';
 
 export const STATUS_LABELS = {
   unknown: 'Not met yet',
-  met: 'Not beaten yet',
+  outgrown: 'Never fought',
+  met: 'Not beaten',
   defeated: 'Defeated',
 };
-const GLOW_COLORS = { unknown: '#465169', met: '#B02646', defeated: '#C9881C' };
+const GLOW_COLORS = {
+  unknown: '#465169',
+  outgrown: '#465169',
+  met: '#B02646',
+  defeated: '#C9881C',
+};
 
 interface BossTileProps {
   world: World;
@@ -21,7 +27,7 @@ interface BossTileProps {
   onPress(): void;
 }
 
-/** A boss that has not been met is a silhouette without a name, and does not open. */
+/** An `unknown` boss is a silhouette without a name, and does not open. */
 export function BossTile({ world, entry, width, onPress }: BossTileProps): ReactNode {
   const { boss, rank, status } = entry;
   const isKnown = status !== 'unknown';

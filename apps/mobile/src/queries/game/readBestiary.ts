@@ -1,13 +1,14 @@
 import { RANKS, type Rank, type World } from '@tokkun/contract';
 
 import type { Account } from '../../account/account';
-import { readLowestHpByBoss } from '../../db/fightRepo';
+import { readLowestHpByBoss, readMetBossIds } from '../../db/fightRepo';
 import { readGame } from './gameState';
 
 export interface BestiaryEntry {
   boss: World['bossPool'][Rank][number];
   rank: Rank;
-  status: 'unknown' | 'met' | 'defeated';
+  /** An `outgrown` boss was never met, and no new fight draws from its rank's pool. */
+  status: 'unknown' | 'outgrown' | 'met' | 'defeated';
 }
 
 export interface Bestiary {
@@ -21,16 +22,18 @@ export function readBestiary(account: Account, worldId: string): Promise<Bestiar
   const bosses = RANKS.flatMap((rank) => bossPool[rank].map((boss) => ({ boss, rank })));
   const bossIds = bosses.map(({ boss }) => boss.id);
 
-  return readGame(account, async ({ fight }, sql) => {
+  return readGame(account, async ({ fight, character }, sql) => {
     const lowestHpByBoss = await readLowestHpByBoss(sql, bossIds);
-    function getStatus(bossId: string): BestiaryEntry['status'] {
+    // Without a subscription, this week's fight is shown but not stored.
+    const metIds = [fight.boss.id, ...(await readMetBossIds(sql, bossIds))];
+    function getStatus(bossId: string, rank: Rank): BestiaryEntry['status'] {
       if (lowestHpByBoss.get(bossId) === 0) return 'defeated';
-      // Without a subscription, this week's fight is shown but not stored.
-      return lowestHpByBoss.has(bossId) || bossId === fight.boss.id ? 'met' : 'unknown';
+      if (lowestHpByBoss.has(bossId) || metIds.includes(bossId)) return 'met';
+      return RANKS.indexOf(rank) < RANKS.indexOf(character.rank) ? 'outgrown' : 'unknown';
     }
     return {
       worldId,
-      entries: bosses.map((entry) => ({ ...entry, status: getStatus(entry.boss.id) })),
+      entries: bosses.map((entry) => ({ ...entry, status: getStatus(entry.boss.id, entry.rank) })),
     };
   });
 }

@@ -5,6 +5,7 @@ import { readBestiary } from '../../../queries/game/readBestiary';
 import { readBoss } from '../../../queries/game/readBoss';
 import { readWeekSummary } from '../../../queries/game/readWeekSummary';
 import { readMissions } from '../../../queries/workout/readMissions';
+import { changeTheme } from '../changeTheme';
 import { introduceFight } from '../introduceFight';
 import { beginSquats, defeatBoss, march, openPlayer, trainOn, openAppAt } from './player';
 
@@ -58,8 +59,27 @@ test('a boss stays defeated in the bestiary when it returns', async () => {
   await trainOn(account, [2, 3, 4], 50);
   await openAppAt(account, `${march(9)}T08:00`);
   await openAppAt(account, `${march(16)}T08:00`);
-  const { entries } = await readBestiary(account, riftfall.id);
-  expect(entries.slice(0, 3).map(({ status }) => status)).toEqual(['defeated', 'met', 'unknown']);
+  expect(await readFirstStatuses(account, riftfall)).toEqual(['defeated', 'met', 'unknown']);
+});
+
+async function readFirstStatuses(account, world) {
+  const { entries } = await readBestiary(account, world.id);
+  return entries.slice(0, 3).map(({ status }) => status);
+}
+
+test('a boss stays met when a change of world replaces it mid-fight', async () => {
+  const account = await openPlayer();
+  await changeTheme(account, themes[1].id);
+  expect(await readFirstStatuses(account, riftfall)).toEqual(['met', 'unknown', 'unknown']);
+});
+
+test.each([
+  ['the current world', riftfall, ['defeated', 'outgrown', 'unknown']],
+  ['another world', themes[1], ['outgrown', 'outgrown', 'unknown']],
+])('rank D reveals the unmet rank E bosses of %s', async (_, world, expected) => {
+  const account = await openPlayer();
+  await trainOn(account, [2, 3, 4, 5], 90);
+  expect(await readFirstStatuses(account, world)).toEqual(expected);
 });
 
 test('a week’s summary counts only its own sessions', async () => {
