@@ -1,4 +1,5 @@
 import { deviceFiles } from '@tokkun/mobile/device/files';
+import { deviceImages } from '@tokkun/mobile/device/images';
 import { readWholeText } from '@tokkun/transfer';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
@@ -62,6 +63,16 @@ test('a save that fails rejects and leaves no partial file', async () => {
   });
   await expect(deviceFiles.save(CSV)).rejects.toThrow('ENOSPC');
   expect(directory.list()).toEqual([]);
+});
+
+test('a captured picture is stored decoded', async () => {
+  expect(await new File(await deviceImages.capture({ current: null })).text()).toBe('picture');
+});
+
+test('deleting the cached copies removes a captured picture', async () => {
+  const uri = await deviceImages.capture({ current: null });
+  await deviceFiles.deleteCachedCopies();
+  expect(new File(uri).exists).toBe(false);
 });
 
 test('deleting the cached copies removes picked and shared files', async () => {

@@ -18,7 +18,7 @@ const NON_SAVING_ACTIVITIES = [
 ];
 
 /** Holds the copies of picked and shared files. A receiving app may read one after `share` ends. */
-function openTransferDirectory(): Directory {
+export function openTransferDirectory(): Directory {
   const directory = new Directory(Paths.cache, 'transfer');
   directory.create({ idempotent: true });
   return directory;

@@ -1,1 +1,1 @@
-export const captureRef = jest.fn(async () => 'file:///cache/card.png');
+export const captureRef = jest.fn(async () => btoa('picture'));
