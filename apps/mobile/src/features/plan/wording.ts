@@ -1,11 +1,10 @@
 import type { Exercise } from '@tokkun/contract';
 import {
   estimateDayMinutes,
+  estimateRoutineXp,
   formatGoal,
   formatTarget,
   getRoundCount,
-  plannedWork,
-  sessionXp,
   type Clash,
   type ExerciseLookup,
   type PlanItem,
@@ -32,7 +31,7 @@ export function describeLength(items: PlanItem[], exerciseOf: ExerciseLookup): s
 
 /** "12 exercises · 41 min · about 130 XP" */
 export function describeRoutineSize(routine: Routine, exerciseOf: ExerciseLookup): string {
-  const xp = sessionXp(plannedWork(routine)).total;
+  const xp = estimateRoutineXp(routine, exerciseOf);
   return `${describeLength(routine.items, exerciseOf)} · about ${xp} XP`;
 }
 

@@ -56,7 +56,7 @@ export function readHome(account: Account): Promise<HomeView> {
       character: await readCharacterView(sql, character, theme),
       streak: currentStreak(calendar, calendar.run),
       bestStreak: calendar.bestStreak,
-      today: todayView(state, weekPlan),
+      today: todayView(state, weekPlan, account.catalog.getState().exercise),
       weekPlan,
       activeSession: await readActiveSummary(sql),
       fight: fightView(account, fight, today),

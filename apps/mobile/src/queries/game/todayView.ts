@@ -1,4 +1,5 @@
 import {
+  estimateRoutineXp,
   findDayToMakeUp,
   findPauseFrom,
   isExtraSession,
@@ -6,9 +7,8 @@ import {
   isTrained,
   listDueWorkouts,
   listSessionsOn,
-  plannedWork,
   resolveFulfilment,
-  sessionXp,
+  type ExerciseLookup,
   type ListedSession,
   type Pause,
   type ScheduledWorkout,
@@ -38,7 +38,10 @@ export interface TodayView {
   pause: Pause | null;
 }
 
-function findNextWorkout({ today, calendar, agenda }: GameState): NextWorkout | null {
+function findNextWorkout(
+  { today, calendar, agenda }: GameState,
+  getExercise: ExerciseLookup,
+): NextWorkout | null {
   const [next] = listDueWorkouts(agenda);
   if (!next) return null;
   const { scheduledDay } = resolveFulfilment(calendar, {
@@ -46,7 +49,7 @@ function findNextWorkout({ today, calendar, agenda }: GameState): NextWorkout | 
     day: today,
     makeUpFor: null,
   });
-  return { ...next, xp: sessionXp(plannedWork(next)).total, isExtra: scheduledDay !== next.date };
+  return { ...next, xp: estimateRoutineXp(next, getExercise), isExtra: scheduledDay !== next.date };
 }
 
 function findMakeUp({ calendar, agenda }: GameState): ScheduledWorkout | null {
@@ -64,9 +67,13 @@ function getDayKind(
   return isTrained(calendar, today) ? 'trained' : 'rest';
 }
 
-export function todayView(state: GameState, weekPlan: WeekPlan): TodayView {
+export function todayView(
+  state: GameState,
+  weekPlan: WeekPlan,
+  getExercise: ExerciseLookup,
+): TodayView {
   const { today, calendar } = state;
-  const workout = findNextWorkout(state);
+  const workout = findNextWorkout(state, getExercise);
   const kind = getDayKind(state, workout);
   return {
     kind,

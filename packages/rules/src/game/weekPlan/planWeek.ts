@@ -3,11 +3,10 @@ import sumBy from 'lodash/sumBy';
 
 import { sundayOf, type LocalDate } from '../../calendar';
 import { estimateDayMinutes } from '../../plan/estimateDayMinutes';
-import { plannedWork } from '../../plan/plannedWork';
+import { estimateRoutineXp } from '../../plan/plannedWork';
 import { isPaused, listDueWorkouts } from '../../trainingCalendar';
 import { damageOf } from '../boss';
 import { filterMissionsByMinutes } from '../missions';
-import { sessionXp } from '../work';
 import { fillSlot, scheduleExtras } from './extras';
 import type { ListedSession, WeekPlan, WeekPlanInput } from './model';
 import { groupMissionsBySize, selectSizes, type MissionSize } from './sizes';
@@ -20,7 +19,7 @@ function listWorkouts({ agenda, calendar, getExercise }: WeekPlanInput): ListedS
     name: workout.name,
     date: workout.date,
     minutes: estimateDayMinutes(workout, getExercise),
-    damage: damageOf(sessionXp(plannedWork(workout)).total),
+    damage: damageOf(estimateRoutineXp(workout, getExercise)),
   }));
 }
 
