@@ -102,6 +102,7 @@ test('a render error shows the recovery screen, and trying again carries on', as
   });
   await app.selectTab('Raids').finally(() => renderSpy.mockRestore());
   expect(app.getText()).toContain('Something went wrong');
+  expect(app.has('button', 'Restore a backup')).toBe(true);
 
   await app.press('Try again');
   expect(app.getText()).toContain('990 XP');

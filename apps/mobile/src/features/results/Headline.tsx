@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Stack, Text } from '../../ui';
 
 interface HeadlineProps {
-  label: string;
+  label?: string;
   title: string;
   line?: string;
 }
@@ -11,9 +11,11 @@ interface HeadlineProps {
 export function Headline({ label, title, line }: HeadlineProps): ReactNode {
   return (
     <Stack gap="xs">
-      <Text variant="label" tone="accent" center>
-        {label}
-      </Text>
+      {label && (
+        <Text variant="label" tone="accent" center>
+          {label}
+        </Text>
+      )}
       <Text variant="title" center>
         {title}
       </Text>

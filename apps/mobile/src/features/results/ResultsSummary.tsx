@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { ImpactFeedbackStyle } from 'expo-haptics';
 import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { GameOutcome } from '../../actions/game/creditSession';
 import type { SessionResult } from '../../actions/workout';
 import { useTerms } from '../../theme/useTerms';
-import { Screen } from '../../ui';
+import { Screen, screenPadding } from '../../ui';
 import { formatDate } from '../../utils/format';
 import { AttackStill } from '../attack/AttackStill';
 import { useCues, type Cue } from '../attack/useCues';
@@ -17,25 +18,29 @@ import { termOfSession } from '../home/useStartSession';
 import type { ShareSubject } from '../sharing/ShareCard';
 import { DoneButton } from './DoneButton';
 import { Headline } from './Headline';
-import { hasHitBoss, hasWonFight } from './outcome';
+import { listHighlights, type Highlight } from './highlights';
+import { hasWonFight } from './outcome';
 import { RankUpHero } from './RankUpHero';
 import { SessionGains } from './SessionGains';
 import { XpHero } from './XpHero';
 
 const NO_CUES: Cue[] = [];
-const FANFARE: Cue[] = [{ at: 0, sound: 'victory', haptic: ImpactFeedbackStyle.Heavy }];
+const createFanfare = (at: number): Cue[] => [
+  { at, sound: 'victory', haptic: ImpactFeedbackStyle.Heavy },
+];
+const FANFARE_AFTER_HIT = createFanfare(400);
+const FANFARE_AFTER_RANK_UP = createFanfare(3100);
 
-interface Highlight {
+interface HighlightView {
   stage: ReactNode;
   title?: string;
   line?: string;
   shareSubject?: ShareSubject;
 }
 
-/** The biggest thing that happened takes the stage. */
-function selectHighlight(game: GameOutcome, isMotionReduced: boolean): Highlight {
+function getHighlightView(highlight: Highlight | undefined, game: GameOutcome): HighlightView {
   const { rankUp, fight } = game;
-  if (rankUp) {
+  if (highlight === 'rankUp' && rankUp) {
     return {
       stage: <RankUpHero rankUp={rankUp} />,
       title: rankUp.name,
@@ -43,7 +48,7 @@ function selectHighlight(game: GameOutcome, isMotionReduced: boolean): Highlight
       shareSubject: { kind: 'rankUp', rankUp },
     };
   }
-  if (hasWonFight(game)) {
+  if (highlight === 'victory') {
     return {
       stage: <VictoryStage fight={fight} />,
       title: `You beat ${fight.boss.name}`,
@@ -51,8 +56,17 @@ function selectHighlight(game: GameOutcome, isMotionReduced: boolean): Highlight
       shareSubject: { kind: 'victory', fight },
     };
   }
-  if (isMotionReduced && hasHitBoss(game)) return { stage: <AttackStill game={game} /> };
+  if (highlight === 'attack') return { stage: <AttackStill game={game} /> };
   return { stage: <XpHero xp={game.xp.total} tone="accent" /> };
+}
+
+function LesserHighlight({ stage, title, line }: HighlightView): ReactNode {
+  return (
+    <>
+      <View style={styles.fullWidth}>{stage}</View>
+      {title && <Headline title={title} line={line} />}
+    </>
+  );
 }
 
 export function ResultsSummary({ result }: { result: SessionResult }): ReactNode {
@@ -63,9 +77,15 @@ export function ResultsSummary({ result }: { result: SessionResult }): ReactNode
   const plainWord = /workout/i.test(name) ? undefined : sessionTerm.caption;
   const isToday = day === useAccount().today();
   const label = compact([plainWord, name, !isToday && formatDate(day, 'ddd D MMM')]).join(' · ');
-  const { stage, title, line, shareSubject } = selectHighlight(game, isMotionReduced);
+  const [mainHighlight, ...lesserHighlights] = listHighlights(game, isMotionReduced);
+  const { stage, title, line, shareSubject } = getHighlightView(mainHighlight, game);
+  const renderIfLesser = (highlight: Highlight): ReactNode =>
+    lesserHighlights.includes(highlight) && (
+      <LesserHighlight {...getHighlightView(highlight, game)} />
+    );
+  const fanfare = game.rankUp ? FANFARE_AFTER_RANK_UP : FANFARE_AFTER_HIT;
   // With motion, the attack has already played the fanfare.
-  useCues(isMotionReduced && shareSubject?.kind === 'victory' ? FANFARE : NO_CUES);
+  useCues(isMotionReduced && hasWonFight(game) ? fanfare : NO_CUES);
 
   return (
     <Screen
@@ -78,7 +98,12 @@ export function ResultsSummary({ result }: { result: SessionResult }): ReactNode
       }
     >
       <Headline label={label} title={title ?? `${sessionTerm.label} complete`} line={line} />
-      <SessionGains result={result} />
+      {renderIfLesser('victory')}
+      <SessionGains result={result} attackStill={renderIfLesser('attack')} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  fullWidth: { marginHorizontal: -screenPadding.padding },
+});

@@ -18,7 +18,13 @@ import { StatGains } from './StatGains';
 import { Unlocks } from './Unlocks';
 import { XpCard } from './XpCard';
 
-export function SessionGains({ result }: { result: SessionResult }): ReactNode {
+interface SessionGainsProps {
+  result: SessionResult;
+  /** Drawn below the claim and the offer, so that it does not push them out of view. */
+  attackStill: ReactNode;
+}
+
+export function SessionGains({ result, attackStill }: SessionGainsProps): ReactNode {
   const { game, records } = result;
   const { fight, hpBefore, questsCompleted } = game;
   const questIds = questsCompleted.map(({ id }) => id);
@@ -42,6 +48,7 @@ export function SessionGains({ result }: { result: SessionResult }): ReactNode {
       </Row>
       <CastLine reaction={game.reaction} />
       <ResultsOffer result={result} />
+      {attackStill}
       <RewardSummary>
         <Unlocks growth={game} />
         {hasHitBoss(game) && <HitCard fight={fight} hpBefore={hpBefore} />}
