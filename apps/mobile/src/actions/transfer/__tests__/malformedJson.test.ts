@@ -11,7 +11,7 @@ describe.each([
   ['themes', 'data', readHome],
   ['themes', 'story', readStory],
   ['exercises', 'data', readHome],
-  ['schedules', 'days', readHome],
+  ['character', 'seen_scene_ids', readHome],
 ])('malformed JSON in %s.%s, which SQLite does not report', (table, column, read) => {
   let account;
   let backupText;
