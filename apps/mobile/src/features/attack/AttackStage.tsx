@@ -59,6 +59,8 @@ interface AttackStageProps {
   game: GameOutcome;
   time: SharedValue<number>;
   height: number;
+  /** `time` stays before the boss shatters, so a victory's finale is left out. */
+  isStill?: boolean;
   /** The space that only the background may enter. */
   padding?: { top: number; bottom: number };
 }
@@ -68,6 +70,7 @@ export function AttackStage({
   game,
   time,
   height,
+  isStill = false,
   padding: { top, bottom } = { top: 0, bottom: 0 },
 }: AttackStageProps): ReactNode {
   const { fight, attack, damage, hpBefore } = game;
@@ -76,9 +79,9 @@ export function AttackStage({
   const cutInHeight = Math.min(width * 0.37, contentHeight * 0.26);
   const bossAreaHeight = contentHeight - cutInHeight * CUT_IN_SLOT_RATIO;
   const bossSize = Math.min(width, bossAreaHeight * 1.08);
-  const isVictory = fight.hp === 0;
-  const replyMs = isVictory ? TIMING.lastWords : TIMING.reply;
-  const exitFrames = isVictory ? HIDE_AT_SHATTER : [];
+  const hasFinale = fight.hp === 0 && !isStill;
+  const replyMs = hasFinale ? TIMING.lastWords : TIMING.reply;
+  const exitFrames = hasFinale ? HIDE_AT_SHATTER : [];
 
   return (
     <View
@@ -91,7 +94,7 @@ export function AttackStage({
       <Keyframed time={time} frames={DIM_DURING_CUT_IN} style={styles.dim} />
       <EdgeFade edge="top" size={top + BAR_HEIGHT * 2} />
       <EdgeFade edge="bottom" size={bottom + cutInHeight} />
-      {isVictory && <VictoryFinale fight={fight} time={time} width={width} height={height} />}
+      {hasFinale && <VictoryFinale fight={fight} time={time} width={width} height={height} />}
       <View aria-hidden style={[styles.fill, { paddingTop: top, paddingBottom: bottom }]}>
         <Keyframed
           time={time}
@@ -101,7 +104,7 @@ export function AttackStage({
           <DrainingBar fight={fight} hpBefore={hpBefore} time={time} />
         </Keyframed>
         <View style={[styles.centered, { height: bossAreaHeight }]}>
-          {isVictory && (
+          {hasFinale && (
             <Keyframed
               time={time}
               frames={LEAKING_LIGHT}
@@ -111,7 +114,7 @@ export function AttackStage({
             </Keyframed>
           )}
           <StruckBoss fight={fight} time={time} size={bossSize} />
-          {isVictory && <Shatter fight={fight} time={time} size={bossSize} />}
+          {hasFinale && <Shatter fight={fight} time={time} size={bossSize} />}
           <TechniqueEffect attack={attack} time={time} bossSize={bossSize} />
           <Keyframed
             time={time}
@@ -140,7 +143,7 @@ export function AttackStage({
       </View>
       <Keyframed
         time={time}
-        frames={[...createFlash(impact, 0.55), ...(isVictory ? createFlash(shatter, 1) : [])]}
+        frames={[...createFlash(impact, 0.55), ...(hasFinale ? createFlash(shatter, 1) : [])]}
         style={styles.flash}
       />
     </View>

@@ -16,5 +16,5 @@ export function AttackStill({ game }: { game: GameOutcome }): ReactNode {
   const time = useSharedValue<number>(TIMING.still);
   const height = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_RATIO);
   useCues(CUES);
-  return <AttackStage game={game} time={time} height={height} />;
+  return <AttackStage game={game} time={time} height={height} isStill />;
 }
