@@ -3,6 +3,7 @@ import type { Equipment } from '@tokkun/contract';
 import { saveMeasurement, saveMeasurementGoal } from '@tokkun/mobile/src/actions/body';
 import { changeSettings } from '@tokkun/mobile/src/actions/changeSettings';
 import { saveHero } from '@tokkun/mobile/src/actions/game/changeHero';
+import { changeTheme } from '@tokkun/mobile/src/actions/game/changeTheme';
 import { claimBoss } from '@tokkun/mobile/src/actions/game/claims';
 import { equipTitle } from '@tokkun/mobile/src/actions/game/equipTitle';
 import { markSceneSeen } from '@tokkun/mobile/src/actions/game/markSceneSeen';
@@ -62,6 +63,8 @@ async function leaveWorkoutRunning(trainee: Trainee): Promise<void> {
 /** From a Monday morning, a few days that leave something in every table. */
 export async function seedSampleAccount(trainee: Trainee): Promise<void> {
   await onboard(trainee, GYM_BEGINNER);
+  await changeTheme(trainee, 'inkbound');
+  await changeTheme(trainee, 'riftfall');
   await changeSettings(trainee, { unit: 'lb', reminderTime: '07:30' });
   await seedImports(trainee);
   await saveMeasurement(trainee, { kind: 'weight', day: trainee.today(), value: toKg(181, 'lb') });
