@@ -25,6 +25,15 @@ export async function readPreferences(
   return indexRows(rows);
 }
 
+/** Seconds by exercise id. */
+export async function readSavedRests(sql: Sql): Promise<Map<string, number>> {
+  const rows = await sql.all<{ exerciseId: string; seconds: number }>(
+    `SELECT exercise_id AS exerciseId, rest_seconds AS seconds FROM exercise_preferences
+     WHERE rest_seconds IS NOT NULL`,
+  );
+  return new Map(rows.map(({ exerciseId, seconds }) => [exerciseId, seconds]));
+}
+
 export function savePreference(
   sql: Sql,
   exerciseId: string,

@@ -4,6 +4,7 @@ import type { Limit, LocalDate, Plan, Profile, Routine, RoutineSource } from '@t
 import { saveSchedule } from './calendarRepo';
 import type { Sql } from './database';
 import type { RawRow } from './defineTable';
+import { readSavedRests } from './exercisePreferenceRepo';
 import { readRoutines } from './routineReadRepo';
 import { insertRows, selectRow, upsertRows } from './rows';
 import { routineItemsTable, routinesTable, schedulesTable, trainingTable } from './tables';
@@ -30,6 +31,18 @@ async function findLastDoneRoutine(sql: Sql, routineIds: string[]): Promise<stri
   return row?.routineId ?? null;
 }
 
+/** A rest that was saved in the logger replaces the item's own. */
+function applySavedRests(plan: Plan, savedRests: ReadonlyMap<string, number>): Plan {
+  const routines = plan.routines.map((routine) => ({
+    ...routine,
+    items: routine.items.map((item) => {
+      const restSeconds = savedRests.get(item.exerciseId);
+      return restSeconds === undefined ? item : { ...item, restSeconds };
+    }),
+  }));
+  return { ...plan, routines };
+}
+
 /** The profile, and the plan at the volume of the week that holds `today`. */
 export async function readTraining(sql: Sql, today: LocalDate): Promise<Training> {
   const { trainedWeeks, ...row } = await sql.one<RawRow & { trainedWeeks: number }>(
@@ -43,11 +56,11 @@ export async function readTraining(sql: Sql, today: LocalDate): Promise<Training
   );
   const { profile, plan } = trainingTable.decode(row);
   const { days, rotation } = schedulesTable.decode(row);
-  const { routines, routinesWithSavedRests } = await readRoutines(sql);
-  const basePlan = { ...plan, routines, schedule: { days, rotation } };
+  const basePlan = { ...plan, routines: await readRoutines(sql), schedule: { days, rotation } };
+  const savedRests = await readSavedRests(sql);
   return {
     profile: { ...profile, daysPerWeek: days.length },
-    plan: atVolume({ ...basePlan, routines: routinesWithSavedRests }, trainedWeeks),
+    plan: atVolume(applySavedRests(basePlan, savedRests), trainedWeeks),
     basePlan,
     trainedWeeks,
     lastRotationId: await findLastDoneRoutine(sql, rotation),

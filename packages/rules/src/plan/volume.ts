@@ -1,6 +1,3 @@
-import memoize from 'lodash/memoize';
-
-import { memoizeWeakly } from '../memoizeWeakly';
 import type { Plan, PlanItem } from './model';
 import { listScheduledRoutines } from './schedule';
 import { groupBySuperset, numberSupersets } from './supersetGroups';
@@ -35,16 +32,14 @@ export function growItems(items: readonly PlanItem[], step: number): PlanItem[] 
   return numberSupersets(groupBySuperset(grownItems));
 }
 
-/** Cached for each list of routines and volume step. */
-const growRoutines = memoizeWeakly((routines: Plan['routines']) =>
-  memoize((step: number) =>
-    routines.map((routine) => ({ ...routine, items: growItems(routine.items, step) })),
-  ),
-);
-
 /** The plan after that many earlier weeks with a planned session in them. Generated lifts grow. */
 export function atVolume(plan: Plan, trainedWeeks: number): Plan {
-  return { ...plan, routines: growRoutines(plan.routines)(getVolumeStep(trainedWeeks)) };
+  const step = getVolumeStep(trainedWeeks);
+  const routines = plan.routines.map((routine) => ({
+    ...routine,
+    items: growItems(routine.items, step),
+  }));
+  return { ...plan, routines };
 }
 
 /** The set count to store, so that `atVolume` gives `item.sets` after `trainedWeeks`. */
