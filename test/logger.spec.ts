@@ -37,12 +37,17 @@ test('logger: exercises are reordered by menu and by drag', async ({ app, page }
   await walk.menu('Move down');
   await expect(logger.names).toHaveText(['Jumping jacks', 'Brisk walk']);
 
-  const { x, y } = (await app.button('Drag Brisk walk').boundingBox())!;
+  await app.tap('Reorder Brisk walk');
+  const handle = app.button('Drag Brisk walk');
+  await handle.click({ trial: true });
+  const { x, y } = (await handle.boundingBox())!;
   await page.mouse.move(x + 20, y + 20);
   await page.mouse.down();
-  await expect(walk.root.locator('..')).not.toHaveCSS('opacity', '1');
-  await page.mouse.move(x + 20, 90, { steps: 20 });
+  await expect(handle.locator('../..')).not.toHaveCSS('opacity', '1');
+  await page.mouse.move(x + 20, y - 50, { steps: 20 });
   await page.mouse.up();
+  await expect(app.button(/^Drag /).first()).toHaveAccessibleName('Drag Brisk walk');
+  await app.tap('Done');
   await expect(logger.names).toHaveText(['Brisk walk', 'Jumping jacks']);
   await walk.addSet();
   await page.reload();

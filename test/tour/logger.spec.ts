@@ -62,6 +62,12 @@ test("tour: a beginner's workout at home, and the harder version next time", asy
   await app.open('subscribed');
   await logger.open();
   await inspect('logger-planned');
+  await app
+    .button(/^Reorder /)
+    .first()
+    .click();
+  await inspect('logger-reorder');
+  await app.tap('Done');
   const name = await logger.cards
     .filter({ hasText: '3 × 8–12' })
     .first()

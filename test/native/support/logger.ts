@@ -76,7 +76,7 @@ export class Logger {
 
   /** Those of the mounted cards: the first four, and more after each `app.emitLayout()`. */
   getExerciseNames() {
-    return this.app.getNames('button', /^Drag /).map((name) => name.replace('Drag ', ''));
+    return this.app.getNames('button', /^How to do /).map((name) => name.replace('How to do ', ''));
   }
 
   /** The rest timer's text, or null when no rest is running. */

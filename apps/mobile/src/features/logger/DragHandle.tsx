@@ -3,7 +3,13 @@ import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { IconButton } from '../../ui';
 
-/** Out of reach of screen readers and keyboards, which have Move up and Move down in the menu. */
+/** Hides a control from screen readers and keyboards, which have Move up and Move down instead. */
+export const TOUCH_ONLY_PROPS = {
+  accessible: false,
+  importantForAccessibility: 'no',
+  tabIndex: -1,
+} as const;
+
 export function DragHandle({ name }: { name: string }): ReactNode {
   const drag = useReorderableDrag();
   return (
@@ -11,9 +17,7 @@ export function DragHandle({ name }: { name: string }): ReactNode {
       icon="reorder-three"
       tone="muted"
       label={`Drag ${name}`}
-      accessible={false}
-      importantForAccessibility="no"
-      tabIndex={-1}
+      {...TOUCH_ONLY_PROPS}
       // With onPressIn, a tap could end before its drag began, and leave the card lifted.
       onLongPress={drag}
       delayLongPress={100}

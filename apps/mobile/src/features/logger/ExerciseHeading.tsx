@@ -9,7 +9,7 @@ import { space } from '../../theme/tokens';
 import { IconButton, Row, Stack, Text } from '../../ui';
 import { useUnit } from '../data';
 import { DemoButton } from '../library';
-import { DragHandle } from './DragHandle';
+import { TOUCH_ONLY_PROPS } from './DragHandle';
 import { useLogger } from './useLogger';
 
 interface ExerciseHeadingProps extends Pick<Guidance, 'target' | 'restSeconds'> {
@@ -50,7 +50,13 @@ export function ExerciseHeading({
         label={`${exercise.name} options`}
         onPress={() => logger.show({ of: 'exercise', name: 'menu', id })}
       />
-      <DragHandle name={exercise.name} />
+      <IconButton
+        icon="swap-vertical"
+        tone="muted"
+        label={`Reorder ${exercise.name}`}
+        {...TOUCH_ONLY_PROPS}
+        onPress={() => logger.show({ of: 'workout', name: 'reorder' })}
+      />
     </Row>
   );
 }

@@ -1,22 +1,6 @@
-import {
-  startTransition,
-  useCallback,
-  useMemo,
-  useOptimistic,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
-import ReorderableList, {
-  reorderItems,
-  type ReorderableListDragEndEvent,
-  type ReorderableListReorderEvent,
-} from 'react-native-reorderable-list';
-import { scheduleOnRN } from 'react-native-worklets';
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 
-import { moveExercise } from '../../actions/workout';
 import { space } from '../../theme/tokens';
 import { Button, Notice, Stack } from '../../ui';
 import { NoteLine } from './CardLines';
@@ -25,10 +9,8 @@ import { PartHeading } from './PartHeading';
 import { useLogger, useLoggerState } from './useLogger';
 import { RowViewsContext, useSpotlight } from './useSpotlight';
 
-/** The mounted region, in screen heights. A dragged card must stay mounted as the list scrolls. */
-const WINDOW_SIZE = { idle: 5, reordering: 41 };
-/** Horizontal movement below this is left to the system's back swipe. */
-const BACK_SWIPE_OFFSET = 20;
+/** The mounted region, in screen heights. */
+const WINDOW_SIZE = 5;
 
 const renderCard = ({ item }: { item: number }): ReactElement => (
   <>
@@ -41,55 +23,22 @@ export function ExerciseList(): ReactNode {
   const logger = useLogger();
   const { rows, list, frame, origin, revealAboveKeyboard } = useSpotlight();
   const note = useLoggerState(({ session }) => session.note);
-  // A dropped card stays where it fell while the new order is being stored.
-  const [order, showOrder] = useOptimistic(
-    useLoggerState(({ session }) => session.exercises.map(({ id }) => id)),
-  );
-
-  const panGesture = useMemo(
-    () =>
-      Gesture.Pan().activeOffsetX([-BACK_SWIPE_OFFSET, BACK_SWIPE_OFFSET]).activeOffsetY([0, 0]),
-    [],
-  );
-  const [isReordering, setIsReordering] = useState(false);
-  const handleDragStart = useCallback(() => {
-    'worklet';
-    scheduleOnRN(setIsReordering, true);
-  }, []);
-  // A card dropped at its original index causes no `onReorder` call.
-  const handleDragEnd = useCallback(({ from, to }: ReorderableListDragEndEvent) => {
-    'worklet';
-    if (from === to) scheduleOnRN(setIsReordering, false);
-  }, []);
-
-  function reorder({ from, to }: ReorderableListReorderEvent): void {
-    const sessionExerciseId = order[from];
-    if (sessionExerciseId === undefined) return;
-    startTransition(async () => {
-      showOrder(reorderItems(order, from, to));
-      await logger.edit(moveExercise, { sessionExerciseId, toIndex: to });
-      setIsReordering(false);
-    });
-  }
+  const order = useLoggerState(({ session }) => session.exercises.map(({ id }) => id));
 
   return (
     <RowViewsContext value={rows}>
       <View ref={frame} onLayout={revealAboveKeyboard} style={styles.frame}>
-        <ReorderableList
+        <FlatList
           ref={list}
           data={order}
           keyExtractor={String}
           renderItem={renderCard}
-          panGesture={panGesture}
-          onDragStart={handleDragStart}
-          onDragEnd={handleDragEnd}
-          onReorder={reorder}
           onScrollBeginDrag={() => logger.setState({ spotlight: null })}
           onScrollToIndexFailed={({ index, averageItemLength }) =>
             list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false })
           }
           initialNumToRender={4}
-          windowSize={isReordering ? WINDOW_SIZE.reordering : WINDOW_SIZE.idle}
+          windowSize={WINDOW_SIZE}
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
           ListHeaderComponent={

@@ -5,6 +5,7 @@ import { MenuSheet } from '../../ui';
 import { AbandonSheet } from './AbandonSheet';
 import { AddPicker } from './ExercisePickers';
 import type { WorkoutSheetName } from './loggerState';
+import { ReorderSheet } from './ReorderSheet';
 import { TextSheet } from './TextSheet';
 import { useLogger, useLoggerState } from './useLogger';
 
@@ -38,6 +39,8 @@ export function WorkoutSheet({ name }: { name: WorkoutSheetName }): ReactNode {
       );
     case 'add':
       return <AddPicker />;
+    case 'reorder':
+      return <ReorderSheet />;
     case 'note':
       return (
         <TextSheet

@@ -12,7 +12,7 @@ import uniqBy from 'lodash/uniqBy';
 
 import type { LoggerExercise, LoggerSession } from '../../queries/workout/readLogger';
 
-export type WorkoutSheetName = 'menu' | 'add' | 'note' | 'name' | 'abandon';
+export type WorkoutSheetName = 'menu' | 'add' | 'reorder' | 'note' | 'name' | 'abandon';
 export type ExerciseSheetName =
   'menu' | 'demo' | 'history' | 'swap' | 'version' | 'note' | 'rest' | 'superset' | 'plates';
 
