@@ -16,6 +16,10 @@ export function watchSqlite(files: SqliteFiles, before: (statement: string) => v
           before(statement);
           return connection.query(statement, params);
         },
+        async mutate(statement, params) {
+          before(statement);
+          return connection.mutate(statement, params);
+        },
         async copyFrom(source) {
           // A page copy has no SQL text, but writes to the disk as a statement does.
           before('-- REPLACE all pages');

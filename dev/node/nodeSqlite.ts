@@ -36,6 +36,7 @@ function connect(
     getHandle: () => database,
     exec: (script) => withPlainErrors(() => void database.exec(script)),
     query: statements.query,
+    mutate: statements.mutate,
     copyFrom: (source) =>
       withPlainErrors(async () => {
         const sourceDatabase = source.getHandle() as BetterSqlite.Database;
@@ -65,13 +66,15 @@ function cloneInMemory(source: BetterSqlite.Database): BetterSqlite.Database {
 function prepareStatement(database: BetterSqlite.Database, sqlText: string): PreparedStatement {
   const statement = database.prepare(sqlText);
   return {
-    execute: <Row>(params: SqlValue[]) =>
+    query: <Row>(params: SqlValue[]) =>
       withPlainErrors(() => {
         const bound = createBindings(sqlText, params);
         if (statement.reader) return statement.all(bound) as Row[];
         statement.run(bound);
         return [];
       }),
+    mutate: (params) =>
+      withPlainErrors(() => statement.run(createBindings(sqlText, params)).changes),
     // better-sqlite3 finalizes a statement on garbage collection, or when the database closes.
     finalize: () => Promise.resolve(),
   };

@@ -1,5 +1,8 @@
+import ReorderableList from 'react-native-reorderable-list';
+
 import type { App } from './support';
 import { launchSquatWorkout, pickExercise, SQUAT, type Card, type Logger } from './support/logger';
+import { dispatchEvent } from './support/scheduler';
 
 let app: App;
 let logger: Logger;
@@ -48,6 +51,16 @@ describe('exercises', () => {
   test('Move down changes the stored order', async () => {
     await logger.addExercise('Jumping jacks');
     await squat.selectMenuItem('Move down');
+    await logger.restartAndResume();
+    expect(logger.getExerciseNames()).toEqual(['Jumping jacks', SQUAT]);
+  });
+
+  test('a drop in the reorder sheet changes the stored order', async () => {
+    await logger.addExercise('Jumping jacks');
+    await app.press(`Reorder ${SQUAT}`);
+    const list = app.get('dialog').findByType(ReorderableList);
+    await dispatchEvent(() => list.props.onReorder({ from: 0, to: 1 }));
+    expect(app.sheet.getNames('button', /^Drag /)).toEqual(['Drag Jumping jacks', `Drag ${SQUAT}`]);
     await logger.restartAndResume();
     expect(logger.getExerciseNames()).toEqual(['Jumping jacks', SQUAT]);
   });

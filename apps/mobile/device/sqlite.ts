@@ -27,6 +27,7 @@ async function openConnection(name: string): Promise<SqliteConnection> {
     getHandle: () => database,
     exec: (script) => database.execAsync(script),
     query: statements.query,
+    mutate: statements.mutate,
     copyFrom: (source) =>
       backupDatabaseAsync({
         sourceDatabase: source.getHandle() as SQLiteDatabase,
@@ -45,10 +46,11 @@ async function prepareStatement(
 ): Promise<PreparedStatement> {
   const statement = await database.prepareAsync(sqlText);
   return {
-    async execute<Row>(params: SqlValue[]) {
+    async query<Row>(params: SqlValue[]) {
       const result = await statement.executeAsync<Row>(params);
       return result.getAllAsync();
     },
+    mutate: async (params) => (await statement.executeAsync(params)).changes,
     finalize: () => statement.finalizeAsync(),
   };
 }

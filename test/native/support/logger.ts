@@ -74,7 +74,7 @@ export class Logger {
     return new Card(this.app, name);
   }
 
-  /** Those of the mounted cards: the first four, and more after each `app.emitLayout()`. */
+  /** Those of the mounted cards: the first screenful, and more after each `app.emitLayout()`. */
   getExerciseNames() {
     return this.app.getNames('button', /^How to do /).map((name) => name.replace('How to do ', ''));
   }

@@ -12,6 +12,8 @@ export interface Sql {
   /** For a statement that always gives a row, such as an aggregate or an INSERT … RETURNING. */
   one<Row>(statement: string, ...params: SqlValue[]): Promise<Row>;
   run(statement: string, ...params: SqlValue[]): Promise<void>;
+  /** Like `run`, and gives the number of rows that the statement changed. */
+  mutate(statement: string, ...params: SqlValue[]): Promise<number>;
   script(statements: string): Promise<void>;
 }
 
@@ -86,6 +88,7 @@ function createSql(connection: SqliteConnection): Sql {
     async run(statement, ...params) {
       await connection.query(statement, params);
     },
+    mutate: (statement, ...params) => connection.mutate(statement, params),
     script: (statements) => connection.exec(statements),
   };
 }

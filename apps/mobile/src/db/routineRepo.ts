@@ -18,14 +18,14 @@ export async function updateItemNote(
   { routineId, exerciseId }: { routineId: string; exerciseId: string },
   note: string,
 ): Promise<boolean> {
-  const updatedRows = await sql.all(
+  const changedRowCount = await sql.mutate(
     `UPDATE routine_items SET note = ?
-     WHERE routine_id = ? AND exercise_id = ? AND note IS NOT NULL RETURNING position`,
+     WHERE routine_id = ? AND exercise_id = ? AND note IS NOT NULL`,
     note,
     routineId,
     exerciseId,
   );
-  return updatedRows.length > 0;
+  return changedRowCount > 0;
 }
 
 /** The imported workouts of the weeks up to the latest import's last one, newest first. */

@@ -51,14 +51,13 @@ export function updateSet(sql: Sql, set: SessionSet): Promise<void> {
 
 /** Returns false unless `setId` is an unticked set of the active session. */
 export async function saveTick(sql: Sql, setId: number, tickedAt: Instant): Promise<boolean> {
-  await sql.run(
+  const changedRowCount = await sql.mutate(
     `UPDATE sets SET ticked_at = ?, skipped_at = NULL
      WHERE id = ? AND ticked_at IS NULL AND ${IN_ACTIVE_SESSION}`,
     tickedAt,
     setId,
   );
-  // Success selects no row, because expo-sqlite makes two more native calls to return one.
-  return (await sql.get('SELECT 1 WHERE changes() = 0')) === null;
+  return changedRowCount > 0;
 }
 
 /** Skips those of `ids` that are neither ticked nor skipped already. */

@@ -3,11 +3,12 @@ import noop from 'lodash/noop';
 import type { SqliteConnection, SqlValue } from '../services/sqlite';
 
 export interface PreparedStatement {
-  execute<Row>(params: SqlValue[]): Promise<Row[]>;
+  query<Row>(params: SqlValue[]): Promise<Row[]>;
+  mutate(params: SqlValue[]): Promise<number>;
   finalize(): Promise<void>;
 }
 
-interface StatementCache extends Pick<SqliteConnection, 'query'> {
+interface StatementCache extends Pick<SqliteConnection, 'query' | 'mutate'> {
   /** Must complete before the connection closes. */
   finalizeAll(): Promise<void>;
 }
@@ -21,23 +22,28 @@ export function createStatementCache(
 ): StatementCache {
   const idleStatements = new Map<string, PreparedStatement[]>();
 
-  return {
-    async query<Row>(sqlText: string, params: SqlValue[]) {
-      const pool = idleStatements.get(sqlText) ?? [];
-      idleStatements.set(sqlText, pool);
-      // A statement has one cursor, so concurrent queries with the same text each take their own.
-      const statement = pool.pop() ?? (await prepare(sqlText));
-      try {
-        const rows = await statement.execute<Row>(params);
-        pool.push(statement);
-        return rows;
-      } catch (error) {
-        // SQLite reports the execution error a second time from finalize.
-        await statement.finalize().catch(noop);
-        throw error;
-      }
-    },
+  async function withStatement<Result>(
+    sqlText: string,
+    execute: (statement: PreparedStatement) => Promise<Result>,
+  ): Promise<Result> {
+    const pool = idleStatements.get(sqlText) ?? [];
+    idleStatements.set(sqlText, pool);
+    // A statement has one cursor, so concurrent queries with the same text each take their own.
+    const statement = pool.pop() ?? (await prepare(sqlText));
+    try {
+      const result = await execute(statement);
+      pool.push(statement);
+      return result;
+    } catch (error) {
+      // SQLite reports the execution error a second time from finalize.
+      await statement.finalize().catch(noop);
+      throw error;
+    }
+  }
 
+  return {
+    query: (sqlText, params) => withStatement(sqlText, (statement) => statement.query(params)),
+    mutate: (sqlText, params) => withStatement(sqlText, (statement) => statement.mutate(params)),
     async finalizeAll() {
       const statements = [...idleStatements.values()].flat();
       idleStatements.clear();

@@ -8,6 +8,8 @@ export interface SqliteConnection {
   exec(script: string): Promise<void>;
   /** Runs one statement and gives its rows, if it has any. */
   query<Row>(statement: string, params: SqlValue[]): Promise<Row[]>;
+  /** Runs one statement that has no result rows, and gives the number of rows that it changed. */
+  mutate(statement: string, params: SqlValue[]): Promise<number>;
   /** Atomically replaces this database's pages with those of `source`. */
   copyFrom(source: SqliteConnection): Promise<void>;
   close(): Promise<void>;

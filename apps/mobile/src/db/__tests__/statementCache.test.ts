@@ -10,7 +10,7 @@ function createCache() {
   const finalize = jest.fn(() => Promise.resolve());
   const prepare = jest.fn(async (sqlText: string) => {
     const statement = database.prepare(sqlText);
-    return { execute: async <Row>(params: SqlValue[]) => statement.all(params) as Row[], finalize };
+    return { query: async <Row>(params: SqlValue[]) => statement.all(params) as Row[], finalize };
   });
   return { cache: createStatementCache(prepare), prepare, finalize };
 }

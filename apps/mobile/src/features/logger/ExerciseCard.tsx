@@ -11,7 +11,7 @@ import { AdviceLine, NoteLine } from './CardLines';
 import { ExerciseHeading } from './ExerciseHeading';
 import { LiveSet } from './LiveSet';
 import { SetColumns } from './SetColumns';
-import { useDeferredLoggerState, useLogger } from './useLogger';
+import { useLoggerState, useLogger } from './useLogger';
 
 /** Below this width the columns need the margins' room. */
 const NARROW_PHONE = 360;
@@ -23,7 +23,7 @@ export const ExerciseCard = memo(function ExerciseCard({ id }: { id: number }): 
   const { accent } = usePalette();
   const gutter = useWindowDimensions().width < NARROW_PHONE ? 'sm' : 'md';
   // Holds the sets' ids and not their values, so that a tick does not draw the card again.
-  const card = useDeferredLoggerState(({ session: { exercises } }) => {
+  const card = useLoggerState(({ session: { exercises } }) => {
     const entry = exercises.find((exercise) => exercise.id === id);
     if (!entry) return null;
     const { sets, ...rest } = entry;

@@ -1,16 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { space } from '../../theme/tokens';
 import { Button, Notice, Stack } from '../../ui';
 import { NoteLine } from './CardLines';
+import { countCardsToFill } from './countCardsToFill';
 import { ExerciseCard } from './ExerciseCard';
 import { PartHeading } from './PartHeading';
 import { useLogger, useLoggerState } from './useLogger';
 import { RowViewsContext, useSpotlight } from './useSpotlight';
 
 /** The mounted region, in screen heights. */
-const WINDOW_SIZE = 5;
+const WINDOW_SIZE = 3;
 
 const renderCard = ({ item }: { item: number }): ReactElement => (
   <>
@@ -24,6 +25,10 @@ export function ExerciseList(): ReactNode {
   const { rows, list, frame, origin, revealAboveKeyboard } = useSpotlight();
   const note = useLoggerState(({ session }) => session.note);
   const order = useLoggerState(({ session }) => session.exercises.map(({ id }) => id));
+  const { height } = useWindowDimensions();
+  const initialCardCount = useLoggerState(({ session }) =>
+    countCardsToFill(height, session.exercises),
+  );
 
   return (
     <RowViewsContext value={rows}>
@@ -37,7 +42,7 @@ export function ExerciseList(): ReactNode {
           onScrollToIndexFailed={({ index, averageItemLength }) =>
             list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false })
           }
-          initialNumToRender={4}
+          initialNumToRender={initialCardCount}
           windowSize={WINDOW_SIZE}
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}

@@ -7,7 +7,7 @@ import { Button, ConfirmSheet, Row, Text } from '../../ui';
 import { formatCount } from '../../utils/format';
 import { countSets } from './loggerState';
 import { useFinishSession } from './useFinishSession';
-import { useDeferredLoggerState, useLogger } from './useLogger';
+import { useLoggerState, useLogger } from './useLogger';
 
 interface FinishButtonProps {
   /** A button to the left of Finish. */
@@ -19,7 +19,7 @@ export function FinishButton({ leading, onFinished }: FinishButtonProps): ReactN
   const logger = useLogger();
   const { term } = useTerms();
   const typing = useKeyboardState((keyboard) => keyboard.isVisible);
-  const hasWork = useDeferredLoggerState(
+  const hasWork = useLoggerState(
     ({ session }) => countSets(session).ticked > 0 || !!session.rest?.timedSetId,
   );
   // Above 0 while the user is asked whether to drop that many.

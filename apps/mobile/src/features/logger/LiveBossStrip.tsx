@@ -2,10 +2,10 @@ import { sessionXp, workOf } from '@tokkun/rules';
 import type { ReactNode } from 'react';
 
 import { BossStrip } from '../boss/BossStrip';
-import { useDeferredLoggerState } from './useLogger';
+import { useLoggerState } from './useLogger';
 
 export function useSessionXp(): number {
-  return useDeferredLoggerState(({ session }) => sessionXp(workOf(session.exercises)).total);
+  return useLoggerState(({ session }) => sessionXp(workOf(session.exercises)).total);
 }
 
 export function LiveBossStrip(): ReactNode {

@@ -9,7 +9,7 @@ import { useUnit } from '../data';
 import { findLiveRecord, findSet } from './loggerState';
 import { SetRow } from './SetRow';
 import { TimeLeft } from './TimeLeft';
-import { useDeferredLoggerState, useLogger } from './useLogger';
+import { useLoggerState, useLogger } from './useLogger';
 import { useSpotlightRef } from './useSpotlight';
 
 interface LiveSetProps {
@@ -27,7 +27,7 @@ export const LiveSet = memo(function LiveSet({
   const spotlightRef = useSpotlightRef(setId);
   // Chosen at focus, so that a set is not swept along because "100" passed through "10".
   const carryOver = useRef<Pick<TypedValue, 'followerIds' | 'initialValues'>>({});
-  const row = useDeferredLoggerState(({ session }) => {
+  const row = useLoggerState(({ session }) => {
     const exercise = session.exercises.find(({ id }) => id === sessionExerciseId);
     const set = exercise?.sets.find(({ id }) => id === setId);
     if (!exercise || !set) return null;
@@ -55,10 +55,10 @@ export const LiveSet = memo(function LiveSet({
     logger.setState({ spotlight: { setId } });
   }
 
-  async function toggleTick(): Promise<boolean> {
+  async function toggleTick(onStored: () => Promise<void>): Promise<boolean> {
     Keyboard.dismiss();
     if (shown.set.done) return logger.untick(setId).then(() => true);
-    const isTicked = (await logger.tick(setId)) ?? false;
+    const isTicked = (await logger.tick(setId, onStored)) ?? false;
     if (isTicked) void impactAsync(ImpactFeedbackStyle.Medium);
     return isTicked;
   }
@@ -73,7 +73,6 @@ export const LiveSet = memo(function LiveSet({
     <View ref={spotlightRef} collapsable={false}>
       <SetRow
         {...shown}
-        setId={setId}
         unit={unit}
         countdown={
           logsTime(shown.logging) ? { running: !!timer, onPress: toggleCountdown } : undefined

@@ -9,12 +9,12 @@ import { formatCount } from '../../utils/format';
 import { useClock } from '../data';
 import { LiveBossStrip, useSessionXp } from './LiveBossStrip';
 import { countSets } from './loggerState';
-import { useDeferredLoggerState, useLogger } from './useLogger';
+import { useLoggerState, useLogger } from './useLogger';
 
 export function LoggerHeader(): ReactNode {
   const logger = useLogger();
   const navigation = useNavigation();
-  const name = useDeferredLoggerState(({ session }) => session.name);
+  const name = useLoggerState(({ session }) => session.name);
 
   return (
     <Stack style={styles.header}>
@@ -46,7 +46,7 @@ export function LoggerHeader(): ReactNode {
 }
 
 function SetCount(): ReactNode {
-  const { ticked, total } = useDeferredLoggerState(({ session }) => countSets(session));
+  const { ticked, total } = useLoggerState(({ session }) => countSets(session));
   return `${ticked} of ${formatCount(total, 'set')}`;
 }
 

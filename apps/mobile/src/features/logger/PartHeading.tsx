@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { space } from '../../theme/tokens';
 import { Text } from '../../ui';
-import { useDeferredLoggerState } from './useLogger';
+import { useLoggerState } from './useLogger';
 
 const HEADINGS: Record<PlanPart, string> = {
   'warm-up': 'Warm-up',
@@ -26,7 +26,7 @@ function getHeading({
 
 /** Names a part of a planned workout above its first exercise. */
 export function PartHeading({ id }: { id: number }): ReactNode {
-  const heading = useDeferredLoggerState(({ session: { exercises } }) => {
+  const heading = useLoggerState(({ session: { exercises } }) => {
     const index = exercises.findIndex((exercise) => exercise.id === id);
     const plannedAbove = findLast(
       exercises.slice(0, index),

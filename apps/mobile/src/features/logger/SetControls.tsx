@@ -1,14 +1,11 @@
 import type { LoggedSet } from '@tokkun/rules';
-import debounce from 'lodash/debounce';
-import { useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { colors, layout, radius, withAlpha } from '../../theme/tokens';
+import { colors, radius } from '../../theme/tokens';
 import { Icon, IconButton, Text, Touchable } from '../../ui';
-import { findSet } from './loggerState';
 import { columns, setName } from './setLayout';
 import { SET_TAG_LABELS } from './setTags';
-import { useLoggerState } from './useLogger';
 
 interface SetNumberProps {
   set: LoggedSet;
@@ -42,46 +39,6 @@ export function SetNumber({ set, number, onPress }: SetNumberProps): ReactNode {
   );
 }
 
-interface TickProps {
-  name: string;
-  setId: number;
-  disabled: boolean;
-  onPress(): void;
-}
-
-/** Longer than a write, so that the release causes no frame of its own before the stored tick. */
-const RELEASE_DELAY_MS = 200;
-
-/** Follows the store by itself, because the rest of its row follows a tick one frame late. */
-export function Tick({ name, setId, disabled, onPress }: TickProps): ReactNode {
-  const isChecked = useLoggerState(({ session }) => findSet(session, setId)?.set.done ?? false);
-  const [checkedAtPressIn, setCheckedAtPressIn] = useState<boolean | null>(null);
-  const [release] = useState(() => debounce(() => setCheckedAtPressIn(null), RELEASE_DELAY_MS));
-  return (
-    <Pressable
-      role="checkbox"
-      aria-checked={isChecked}
-      aria-label={`${name} done`}
-      disabled={disabled}
-      onPressIn={() => {
-        release.cancel();
-        setCheckedAtPressIn(isChecked);
-      }}
-      onPressOut={release}
-      onPress={() => onPress()}
-      style={[
-        styles.key,
-        styles.tick,
-        isChecked && styles.done,
-        checkedAtPressIn === isChecked && (isChecked ? styles.donePressed : styles.pressed),
-        disabled && styles.disabled,
-      ]}
-    >
-      <Icon name="checkmark-sharp" size={22} tone={isChecked ? 'onBright' : 'muted'} />
-    </Pressable>
-  );
-}
-
 export interface Countdown {
   running: boolean;
   onPress(): void;
@@ -108,14 +65,4 @@ export function CountdownButton({
 const styles = StyleSheet.create({
   number: { alignItems: 'center', justifyContent: 'center' },
   key: { borderRadius: radius.sm, backgroundColor: colors.control },
-  tick: {
-    width: layout.touch,
-    minHeight: layout.touch,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  done: { backgroundColor: colors.done },
-  pressed: { backgroundColor: colors.card },
-  donePressed: { backgroundColor: withAlpha(colors.done, 0.65) },
-  disabled: { opacity: 0.3 },
 });

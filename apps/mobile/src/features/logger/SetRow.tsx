@@ -17,8 +17,9 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius, space, withAlpha } from '../../theme/tokens';
 import { FieldError, Icon, Row, Stack, Text } from '../../ui';
 import { PaceText } from '../progress/PaceText';
-import { CountdownButton, SetNumber, Tick, type Countdown } from './SetControls';
+import { CountdownButton, SetNumber, type Countdown } from './SetControls';
 import { columns, fieldName, hasPreviousColumn, setName } from './setLayout';
+import { Tick, type ToggleTick } from './Tick';
 import { ValueField } from './ValueField';
 
 export interface SetRowProps {
@@ -32,8 +33,7 @@ export interface SetRowProps {
   onMenu(): void;
   onFocus?(field: SetField): void;
   /** Only for a row of a running workout, like the props below. Resolves to false if refused. */
-  onTick?(): Promise<boolean>;
-  setId?: number;
+  onTick?: ToggleTick;
   previous?: SetValues | null;
   record?: RecordKind;
   countdown?: Countdown;
@@ -56,7 +56,6 @@ export function SetRow({
   onMenu,
   onFocus,
   onTick,
-  setId,
   previous,
   record,
   countdown,
@@ -102,14 +101,13 @@ export function SetRow({
           {countdown && (
             <CountdownButton name={name} disabled={ticked || hasBadText} {...countdown} />
           )}
-          {onTick && setId !== undefined && (
+          {onTick && (
             <Tick
               name={name}
-              setId={setId}
+              isDone={set.done}
               disabled={hasBadText}
-              onPress={async () => {
-                if (!(await onTick())) setTickTried(true);
-              }}
+              onToggle={onTick}
+              onRefused={() => setTickTried(true)}
             />
           )}
         </Row>

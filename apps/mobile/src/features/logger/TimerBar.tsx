@@ -4,12 +4,12 @@ import { memo, type ReactNode } from 'react';
 import { adjustRest, resumeCountdown, skipRest } from '../../actions/workout';
 import { Button, Ring, Row, Stack, Text } from '../../ui';
 import { RestReminderOffer } from './RestReminderOffer';
-import { useDeferredLoggerState, useLogger } from './useLogger';
+import { useLoggerState, useLogger } from './useLogger';
 import { useRunningTimer } from './useRunningTimer';
 
 export function TimerBar(): ReactNode {
   // A countdown must not run out and tick its set while the user is asked about it.
-  const timer = useDeferredLoggerState(({ session, countdownOffer }) =>
+  const timer = useLoggerState(({ session, countdownOffer }) =>
     countdownOffer ? null : session.rest,
   );
   if (!timer) return null;

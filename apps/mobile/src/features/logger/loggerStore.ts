@@ -3,6 +3,7 @@ import {
   findNextSet,
   findSetFault,
   getHeldSeconds,
+  type Instant,
   type Removal,
   type RemovalTarget,
   type SessionSet,
@@ -29,6 +30,12 @@ import {
   type OpenSheet,
 } from './loggerState';
 
+interface TickOptions {
+  /** When the set's countdown, if any, was stopped. Defaults to now. */
+  stoppedAt?: Instant;
+  onStored?: () => Promise<void>;
+}
+
 /**
  * The open session in memory. Changes are stored one after another and shown only once stored. None
  * rejects: a failure is reported, and gives undefined.
@@ -43,8 +50,11 @@ export interface Logger extends StoreApi<LoggerState> {
   choose: Logger['edit'];
   // The next two come at every tap and keystroke, so they read nothing again.
   type(typed: TypedValue): Promise<unknown>;
-  /** True if the set became ticked. A set with a fault stays as it is; its row says why. */
-  tick(setId: number): Promise<boolean | undefined>;
+  /**
+   * True if the set became ticked. A set with a fault stays as it is; its row says why.
+   * `onStored` is awaited between the commit and the state's update.
+   */
+  tick(setId: number, onStored?: TickOptions['onStored']): Promise<boolean | undefined>;
   untick(setId: number): Promise<unknown>;
   /**
    * Call before anything that would end a countdown. Offers to log the time so far, through
@@ -97,11 +107,15 @@ export async function openLogger(
     }));
   }
 
-  async function tick(setId: number, stoppedAt = account.now()): Promise<boolean> {
+  async function tick(
+    setId: number,
+    { stoppedAt = account.now(), onStored }: TickOptions,
+  ): Promise<boolean> {
     const before = store.getState().session;
-    const place = findSet(before, setId);
+    const setWithExercise = findSet(before, setId);
     const { unit } = account.settings.getState();
-    if (!place || findSetFault(place.set, place.exercise.logging, unit)) return false;
+    if (!setWithExercise) return false;
+    if (findSetFault(setWithExercise.set, setWithExercise.exercise.logging, unit)) return false;
     const countdown = before.rest?.timedSetId === setId ? before.rest : null;
     const heldSeconds = countdown && getHeldSeconds(countdown, stoppedAt);
     if (heldSeconds !== null) {
@@ -109,6 +123,7 @@ export async function openLogger(
     }
     const ticked = await tickSet(account, setId, store.getState().session);
     if (!ticked) return false;
+    await onStored?.();
     const ticks = [
       ...before.ticks,
       { setId, tickedAt: ticked.tickedAt, seconds: ticked.set.seconds },
@@ -147,7 +162,7 @@ export async function openLogger(
       if (heldSeconds === null) resolve('discard');
       else store.setState({ countdownOffer: { ...offer, heldSeconds, resolve } });
     });
-    if (choice === 'log') await enqueueMutation(() => tick(timed.set.id, stoppedAt));
+    if (choice === 'log') await enqueueMutation(() => tick(timed.set.id, { stoppedAt }));
     if (choice === 'discard') await edit(skipRest);
     store.setState({ countdownOffer: null });
     return !store.getState().session.rest?.timedSetId;
@@ -163,7 +178,7 @@ export async function openLogger(
       return edit(action, ...args);
     },
     type: (typed) => enqueueMutation(() => typeSetValue(account, typed).then(showSets)),
-    tick: (setId) => enqueueMutation(() => tick(setId)),
+    tick: (setId, onStored) => enqueueMutation(() => tick(setId, { onStored })),
     untick: (setId) => edit(untickSet, setId),
     async remove(target) {
       const removed = await edit(removeFromSession, target);

@@ -42,6 +42,16 @@ test('changes made faster than they are stored keep their order', async () => {
   expect(logger.getState().session.exercises).toEqual((await active(account)).exercises);
 });
 
+test('onStored runs after a tick is committed and before the state holds it', async () => {
+  const { account, logger, sets, squat } = await open();
+  const observed = {};
+  await logger.tick(squat.setIds[0], async () => {
+    const [storedSet] = (await active(account)).exercises[0].sets;
+    Object.assign(observed, { isStored: storedSet.done, isInState: sets()[0].done });
+  });
+  expect(observed).toEqual({ isStored: true, isInState: false });
+});
+
 test('a tick that cannot be stored is reported and not shown', async () => {
   const { account, logger, failures, sets, squat } = await open();
   await account.watch(
