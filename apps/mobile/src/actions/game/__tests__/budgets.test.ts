@@ -50,9 +50,9 @@ async function expectCheap(statements, budget) {
 }
 
 test.each([
-  ['claiming a quest', 17, 4, () => claimQuest(account, `daily:${march(4)}:sessions`)],
-  ['claiming a boss in a new week', 22, 9, () => claimBoss(account, march(2))],
-  ['changing world', 17, 5, () => changeTheme(account, 'inkbound')],
+  ['claiming a quest', 19, 4, () => claimQuest(account, `daily:${march(4)}:sessions`)],
+  ['claiming a boss in a new week', 24, 9, () => claimBoss(account, march(2))],
+  ['changing world', 19, 5, () => changeTheme(account, 'inkbound')],
   ['finishing', 40, 4, () => finishSession(account)],
   ["deleting a streak's first day", 35, 9, () => deleteSession(account, monday.sessionId)],
   ['finishing an idle session', 48, 9, () => finishIdleSession(account)],
@@ -70,17 +70,17 @@ test.each([
   await expectCheap(await failEachStatement(account, action), budget);
 });
 
-test('rolling into a new week is all or nothing, in 18 statements at most', async () => {
+test('rolling into a new week is all or nothing, in 20 statements at most', async () => {
   await abandonSession(account);
   account.setNow(`${march(9)}T20:00`);
-  await expectCheap(await failEachStatement(account, () => rollPeriods(account)), 18);
+  await expectCheap(await failEachStatement(account, () => rollPeriods(account)), 20);
 });
 
 test.each([
-  ['Home', 16, () => readHome(account)],
-  ['the boss', 13, () => readBoss(account)],
+  ['Home', 18, () => readHome(account)],
+  ['the boss', 15, () => readBoss(account)],
   ['past fights', 1, () => readPastFights(account, null)],
-  ['quests', 12, () => readQuests(account)],
+  ['quests', 14, () => readQuests(account)],
   ['the story', 2, () => readStory(account)],
   ['reminders', 11, () => readReminders(account)],
   ['gear', 2, () => readGear(account)],

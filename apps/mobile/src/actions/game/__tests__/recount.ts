@@ -8,7 +8,7 @@ import { select } from './player';
 
 export const weekOf = (day) => moment.utc(day).startOf('isoWeek').format('YYYY-MM-DD');
 export const shiftDate = (day, days) => moment.utc(day).add(days, 'days').format('YYYY-MM-DD');
-const dayBefore = (day) => shiftDate(day, -1);
+const dayBefore = memoize((day) => shiftDate(day, -1));
 
 /** `finishes` holds what the test saw at each Finish: the date, and the story that was running. */
 export async function recountSessions(account, finishes) {

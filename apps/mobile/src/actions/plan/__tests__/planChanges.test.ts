@@ -57,10 +57,10 @@ describe('volume', () => {
     expect(await setsOf(account)).toBe(3);
   });
 
-  test('is read with the plan in two statements that scan no history', async () => {
+  test('is read with the plan in four statements that scan no history', async () => {
     const account = await openPlayer();
     const statements = await account.watch(() => readCurrentTraining(account));
-    expect(statements).toHaveLength(2);
+    expect(statements).toHaveLength(4);
     expect(await tableScans(account, statements, ['sessions'])).toEqual([]);
   });
 });

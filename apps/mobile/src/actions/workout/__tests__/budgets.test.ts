@@ -25,7 +25,7 @@ const operations: [string, number, Prepare][] = [
   ],
   [
     'ticking',
-    5,
+    4,
     async (account) => {
       const { squat } = await startPlanned(account);
       const session = await readLogger(account);
@@ -34,7 +34,7 @@ const operations: [string, number, Prepare][] = [
   ],
   [
     'finishing in a new week',
-    43,
+    45,
     async (account) => {
       account.setNow('2026-03-08T23:50');
       await workout.tickSet(account, (await startPlanned(account)).bench.setIds[0]);

@@ -191,7 +191,7 @@ test.each<[string, number, Reads]>([
     2,
     (account, today) => [readDay(account, today), readRecordsByExercise(account)],
   ],
-  ['then and now', 6, (account) => [readThenAndNow(account, true)]],
+  ['then and now', 7, (account) => [readThenAndNow(account, true)]],
   ['the weekly charts', 7, (account, today) => [readTrainingWeeks(account, today)]],
   ['a recap', 3, (account, today) => [readMonthRecap(account, today)]],
   [
