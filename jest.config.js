@@ -9,6 +9,26 @@ const ESM_ONLY = [
   'three',
 ];
 
+/** Global lookups are slow in Jest's sandbox. A module cannot declare a class with one of these names. */
+const HOT_GLOBALS = [
+  'Array',
+  'Boolean',
+  'Error',
+  'Float32Array',
+  'isNaN',
+  'JSON',
+  'Map',
+  'Math',
+  'Number',
+  'Object',
+  'Promise',
+  'Reflect',
+  'RegExp',
+  'Set',
+  'String',
+  'WeakMap',
+];
+
 module.exports = {
   testMatch: ['**/__tests__/**/*.test.ts'],
   modulePathIgnorePatterns: ['<rootDir>/apps/[^/]+/dist', '<rootDir>/.cache'],
@@ -18,7 +38,6 @@ module.exports = {
   moduleNameMapper: { '^three$': 'three/src/Three.js' },
   // The default leaves one core idle, which is half of a two-core machine.
   maxWorkers: Math.min(4, availableParallelism()),
-  // Global lookups are slow in Jest's sandbox, and the geometry tests call Math in inner loops.
-  sandboxInjectedGlobals: ['Math'],
+  sandboxInjectedGlobals: HOT_GLOBALS,
   testTimeout: 60_000,
 };

@@ -1,4 +1,4 @@
-const { maxWorkers } = require('./jest.config');
+const { maxWorkers, sandboxInjectedGlobals } = require('./jest.config');
 
 const SOURCE_FILE_PATTERN = '\\.[jt]sx?$';
 /** Name prefixes of the packages that ship Flow, TypeScript, JSX or ES modules. */
@@ -33,6 +33,7 @@ function createProject(platform, otherPlatform) {
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/native/jest/setup.ts'],
+    sandboxInjectedGlobals,
     fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
   };
 }

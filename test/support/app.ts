@@ -65,7 +65,8 @@ export class App {
 
   /** The opening of a week is skipped unless a test removes this locator's handler. */
   get newWeekButton() {
-    return this.button('Meet the new boss');
+    // It is looked up before every action, and a role query is slower.
+    return this.text('Meet the new boss');
   }
 
   button(name: string | RegExp, within: Page | Locator = this.page) {

@@ -102,6 +102,7 @@ test("tour: a beginner's workout at home, and the harder version next time", asy
 test('tour: the training reminder offer and the sound settings', async ({ app, inspect }) => {
   await app.open('quest-complete');
   await app.setNow('2026-06-02T09:00-04:00');
+  await expect(app.text('Night off (rest day) today')).toBeVisible();
   await expect(app.button(/^Get a training reminder/)).toBeVisible();
   await inspect('home-reminder-offer');
   await app.tap(/^Get a training reminder/);

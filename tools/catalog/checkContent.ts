@@ -21,21 +21,11 @@ export interface CheckedContent {
   missions: Mission[];
 }
 
-export function checkContent(folder: string): CheckedContent {
-  const folders = {
-    exercises: join(folder, 'exercises'),
-    missions: join(folder, 'missions'),
-    themes: join(folder, 'themes'),
-  };
-  const missing = Object.values(folders).filter((path) => !existsSync(path));
-  if (missing.length > 0) {
-    const faults = missing.map((path) => `${path}: There is no such folder`);
-    return { faults, exercises: [], themes: [], missions: [] };
-  }
-
-  const exercises = matchBundle(folders.exercises, readLists(folders.exercises, exerciseSchema));
-  const missions = matchBundle(folders.missions, readLists(folders.missions, missionSchema));
-  const themes = matchBundle(folders.themes, readThemes(folders.themes));
+export function checkExercisesAndMissions(directory: string): Omit<CheckedContent, 'themes'> {
+  const exerciseDirectory = join(directory, 'exercises');
+  const missionDirectory = join(directory, 'missions');
+  const exercises = matchBundle(exerciseDirectory, readLists(exerciseDirectory, exerciseSchema));
+  const missions = matchBundle(missionDirectory, readLists(missionDirectory, missionSchema));
 
   // While an exercise is unreadable, every link to it would be reported as broken too.
   const linkFaults =
@@ -52,11 +42,31 @@ export function checkContent(folder: string): CheckedContent {
       ...checkExercises(exercises.entries),
       ...missions.faults,
       ...linkFaults,
-      ...themes.faults,
-      ...checkThemes(themes.entries),
     ],
     exercises: exercises.entries.map((entry) => entry.value),
-    themes: themes.entries.map((entry) => entry.value),
     missions: missions.entries.map((entry) => entry.value),
   };
+}
+
+export function checkWorlds(directory: string): Pick<CheckedContent, 'faults' | 'themes'> {
+  const themeDirectory = join(directory, 'themes');
+  const { faults, entries } = matchBundle(themeDirectory, readThemes(themeDirectory));
+  return {
+    faults: [...faults, ...checkThemes(entries)],
+    themes: entries.map((entry) => entry.value),
+  };
+}
+
+export function checkContent(directory: string): CheckedContent {
+  const missingPaths = ['exercises', 'missions', 'themes']
+    .map((name) => join(directory, name))
+    .filter((path) => !existsSync(path));
+  if (missingPaths.length > 0) {
+    const faults = missingPaths.map((path) => `${path}: There is no such folder`);
+    return { faults, exercises: [], themes: [], missions: [] };
+  }
+
+  const { faults, exercises, missions } = checkExercisesAndMissions(directory);
+  const { faults: worldFaults, themes } = checkWorlds(directory);
+  return { faults: [...faults, ...worldFaults], exercises, themes, missions };
 }

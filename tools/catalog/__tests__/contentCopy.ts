@@ -5,18 +5,25 @@ import { join } from 'node:path';
 import escapeRegExp from 'lodash/escapeRegExp';
 import set from 'lodash/set';
 
-import { checkContent } from '../checkContent';
+import { checkContent, checkExercisesAndMissions, checkWorlds } from '../checkContent';
 
 export const CONTENT_FOLDER = join(__dirname, '../../../content');
 
-/** Gives each test of the calling file its own copy of the catalog to damage. */
-export function contentCopy() {
+const SCOPES = {
+  all: { parts: ['exercises', 'missions', 'themes'], check: checkContent },
+  training: { parts: ['exercises', 'missions'], check: checkExercisesAndMissions },
+  worlds: { parts: ['themes'], check: checkWorlds },
+};
+
+/** Gives each test of the calling file its own copy of the catalog's `scope` to modify. */
+export function contentCopy(scope: keyof typeof SCOPES = 'all') {
+  const { parts, check } = SCOPES[scope];
   let folder: string;
   beforeEach(() => {
     folder = mkdtempSync(join(tmpdir(), 'tokkun-content-'));
     // The copied index files import the contract.
     symlinkSync(join(CONTENT_FOLDER, '../node_modules'), join(folder, 'node_modules'));
-    for (const part of ['exercises', 'missions', 'themes']) {
+    for (const part of parts) {
       cpSync(join(CONTENT_FOLDER, part), join(folder, part), {
         recursive: true,
         filter: (source) => !source.endsWith('.webp'),
@@ -37,7 +44,7 @@ export function contentCopy() {
     /** `undefined` removes the field. */
     change: (file: string, field: string, value: unknown) =>
       write(file, JSON.stringify(set(read(file), field, value))),
-    faults: () => checkContent(folder).faults.map((fault) => fault.replaceAll(`${folder}/`, '')),
+    faults: () => check(folder).faults.map((fault) => fault.replaceAll(`${folder}/`, '')),
   };
 }
 

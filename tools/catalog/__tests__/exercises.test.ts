@@ -1,6 +1,6 @@
 import { contentCopy, faultAt } from './contentCopy';
 
-const content = contentCopy();
+const content = contentCopy('training');
 const SQUATS = 'exercises/squats.json';
 const STRETCHES = 'exercises/stretches.json';
 

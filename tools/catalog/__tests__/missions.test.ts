@@ -1,6 +1,6 @@
 import { contentCopy, faultAt } from './contentCopy';
 
-const content = contentCopy();
+const content = contentCopy('training');
 const FILE = 'missions/missions.json';
 
 test.each([

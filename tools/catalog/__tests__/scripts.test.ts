@@ -1,6 +1,6 @@
 import { contentCopy, faultAt } from './contentCopy';
 
-const content = contentCopy();
+const content = contentCopy('worlds');
 const WORLD = 'themes/riftfall/world.json';
 const STORY = 'themes/riftfall/story.json';
 const SCENES = 'themes/riftfall/scenes.json';
