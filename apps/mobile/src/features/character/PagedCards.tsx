@@ -26,6 +26,7 @@ export function PagedCards<Item>({ read, ...list }: PagedCardsProps<Item>): Reac
           ItemSeparatorComponent={CardSeparator}
           ListHeaderComponentStyle={styles.spacing}
           contentContainerStyle={[screenPadding, styles.content]}
+          tabIndex={0}
           {...list}
         />
       )}

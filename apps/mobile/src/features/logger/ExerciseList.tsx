@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { space } from '../../theme/tokens';
 import { Button, Notice, Stack } from '../../ui';
+import { useIsCompact } from '../player/useIsCompact';
 import { NoteLine } from './CardLines';
 import { countCardsToFill } from './countCardsToFill';
 import { ExerciseCard } from './ExerciseCard';
@@ -10,8 +11,8 @@ import { PartHeading } from './PartHeading';
 import { useLogger, useLoggerState } from './useLogger';
 import { RowViewsContext, useSpotlight } from './useSpotlight';
 
-/** The mounted region, in screen heights. */
-const WINDOW_SIZE = 3;
+/** The mounted region in list heights. Both keep about 600 points mounted above and below. */
+const WINDOW_SIZE = { regular: 3, compact: 5 };
 
 const renderCard = ({ item }: { item: number }): ReactElement => (
   <>
@@ -25,6 +26,7 @@ export function ExerciseList(): ReactNode {
   const { rows, list, frame, origin, revealAboveKeyboard } = useSpotlight();
   const note = useLoggerState(({ session }) => session.note);
   const order = useLoggerState(({ session }) => session.exercises.map(({ id }) => id));
+  const isCompact = useIsCompact();
   const { height } = useWindowDimensions();
   const initialCardCount = useLoggerState(({ session }) =>
     countCardsToFill(height, session.exercises),
@@ -43,7 +45,7 @@ export function ExerciseList(): ReactNode {
             list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false })
           }
           initialNumToRender={initialCardCount}
-          windowSize={WINDOW_SIZE}
+          windowSize={isCompact ? WINDOW_SIZE.compact : WINDOW_SIZE.regular}
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
           ListHeaderComponent={

@@ -17,8 +17,13 @@ function useRevealCurrentSet(isGuided: boolean): void {
   const { catalog } = useAccount();
   const wasGuided = useRef(false);
   useEffect(() => {
-    const setId = findCurrentSetId(logger.getState().session, catalog.getState().exercise);
-    if (wasGuided.current && !isGuided && setId) logger.setState({ spotlight: { setId } });
+    async function revealCurrentSet(): Promise<void> {
+      // A pending swap replaces the current set.
+      await logger.settled();
+      const setId = findCurrentSetId(logger.getState().session, catalog.getState().exercise);
+      if (setId) logger.setState({ spotlight: { setId } });
+    }
+    if (wasGuided.current && !isGuided) void revealCurrentSet();
     wasGuided.current = isGuided;
   }, [isGuided, logger, catalog]);
 }
