@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { getChromiumLaunchOptions } from './dev/node/chromium';
+import { VIEWPORTS } from './test/support/viewports';
 
 // Test pages are too short-lived to gain from V8's optimizing compilers, which cost CPU time.
 const DISABLE_OPTIMIZERS = '--js-flags=--no-opt --no-maglev --liftoff-only';
@@ -21,7 +22,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     launchOptions: { executablePath, args: [...args, DISABLE_OPTIMIZERS] },
-    viewport: { width: 390, height: 844 },
+    viewport: VIEWPORTS.medium,
     timezoneId: process.env.TZ,
     locale: 'en-US',
     actionTimeout: 20_000,
@@ -29,7 +30,13 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
   },
   projects: [
-    { name: 'phone', grepInvert: /@screenshots/ },
+    { name: 'journeys', testIgnore: 'tour/*' },
+    {
+      name: 'layout',
+      testDir: 'test/tour',
+      grepInvert: /@screenshots/,
+      use: { viewport: VIEWPORTS.small },
+    },
     { name: 'screenshots', testDir: 'test/tour', timeout: 300_000 },
   ],
 });

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { MINUTE } from '@tokkun/rules';
 
 import { expect, test } from './support';
+import { VIEWPORTS } from './support/viewports';
 
 /** Counts the real input events, so that no helper can tap or type unnoticed. */
 async function countInputEvents(page: Page) {
@@ -39,7 +40,7 @@ test('a beginner finishes a first workout offline, with one tap for each set of 
   page,
 }) => {
   test.slow();
-  await page.setViewportSize({ width: 320, height: 568 });
+  await page.setViewportSize(VIEWPORTS.small);
   await app.open('subscribed');
   await app.setControls({ offline: true });
   await app.tap('Start');

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { App, expect, test } from './support';
 import { Logger, type Card } from './support/logger';
 import { SQUAT } from './support/progress';
+import { VIEWPORTS } from './support/viewports';
 
 const SET_COUNT = 3;
 const NEW_TAB_INTERVAL = 25;
@@ -16,7 +17,7 @@ const INTERRUPTIONS = fc.sample(
 );
 
 // Home is painted at each of the 50 launches, and the smallest viewport is the cheapest to paint.
-test.use({ viewport: { width: 320, height: 568 } });
+test.use({ viewport: VIEWPORTS.small });
 
 /** Both paths terminate the page and its database worker. A new tab also starts a new process. */
 async function restartApp({ page }: App, inNewTab: boolean): Promise<App> {

@@ -1,26 +1,26 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, type ViewportSize } from '@playwright/test';
 
 import { RAW_VALUE } from './rawValue';
-
-const SMALLEST = { width: 320, height: 568 };
-const LARGEST = { width: 430, height: 932 };
+import { VIEWPORTS } from './viewports';
 
 export async function inspectScreen(page: Page, name: string, photograph: boolean) {
   await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
   expect.soft(await page.locator('body').innerText(), `${name}: raw values`).not.toMatch(RAW_VALUE);
   expect.soft(await seriousViolations(page), `${name}: accessibility`).toEqual([]);
 
-  const usual = page.viewportSize()!;
-  for (const size of photograph ? [usual, LARGEST, SMALLEST] : [SMALLEST]) {
+  const initialSize = page.viewportSize()!;
+  for (const size of photograph
+    ? [VIEWPORTS.medium, VIEWPORTS.large, VIEWPORTS.small]
+    : [VIEWPORTS.small]) {
     await resize(page, size);
     expect.soft(await textOffScreen(page), `${name}: clipped at ${size.width}`).toEqual([]);
     expect.soft(await findSplitWords(page), `${name}: split at ${size.width}`).toEqual([]);
     if (photograph) await page.screenshot({ path: `screenshots/${size.width}/${name}.png` });
   }
-  await resize(page, usual);
+  if (initialSize.width !== VIEWPORTS.small.width) await resize(page, initialSize);
 }
 
-async function resize(page: Page, size: typeof SMALLEST) {
+async function resize(page: Page, size: ViewportSize) {
   await page.setViewportSize(size);
   // Scenes and charts measure themselves, then draw.
   await page.evaluate(async () => {

@@ -1,5 +1,9 @@
 import { expect, test } from '../support';
 import { openProgress } from '../support/progress';
+import { VIEWPORTS } from '../support/viewports';
+
+// Home must show the boss without scrolling at this size.
+test.use({ viewport: VIEWPORTS.medium });
 
 test('tour: moving a workout and pausing', async ({ app, inspect }) => {
   await app.open('subscribed');

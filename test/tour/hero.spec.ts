@@ -1,4 +1,8 @@
 import { expect, test } from '../support';
+import { VIEWPORTS } from '../support/viewports';
+
+// Home must show the boss without scrolling at this size.
+test.use({ viewport: VIEWPORTS.medium });
 
 test('tour: the hero, six months in', async ({ app, page, inspect }) => {
   await app.open('six-months');

@@ -68,6 +68,7 @@ test("tour: a beginner's workout at home, and the harder version next time", asy
     .click();
   await inspect('logger-reorder');
   await app.tap('Done');
+  await logger.cards.nth(2).scrollIntoViewIfNeeded();
   const name = await logger.cards
     .filter({ hasText: '3 × 8–12' })
     .first()

@@ -1,5 +1,9 @@
 import { expect, test } from '../support';
 import { Game } from '../support/game';
+import { VIEWPORTS } from '../support/viewports';
+
+// Home must show the boss without scrolling at this size.
+test.use({ viewport: VIEWPORTS.medium });
 
 /** What a phone's status bar (47) and home bar (34, less the tab bar's own 6) take from Home. */
 const INSETS_HEIGHT = 75;
