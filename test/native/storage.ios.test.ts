@@ -193,6 +193,17 @@ describe('a corrupt database', () => {
     expect(app.has('tab', 'Home')).toBe(true);
   });
 
+  test('whose only damage is a malformed world is cured by Try again', async () => {
+    await app.stop();
+    const path = join(app.databaseDirectory, getDatabaseName(app.user.id));
+    const bytes = readFileSync(path);
+    const worldEnd = bytes.indexOf('}{"prologue":');
+    writeFileSync(path, bytes.fill(0, worldEnd - 100, worldEnd));
+    await app.start();
+    await app.press('Try again');
+    expect(app.has('tab', 'Home')).toBe(true);
+  });
+
   test('can be erased by someone with no backup', async () => {
     await restartWithZeroedRootPage('character');
     await app.press('Erase and start again');

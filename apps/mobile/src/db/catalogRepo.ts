@@ -32,6 +32,10 @@ export function saveCatalogVersion(sql: Sql, version: Omit<CatalogVersion, 'id'>
   return upsertRows(sql, catalogVersionTable, [{ ...version, id: 1 }]);
 }
 
+export function clearCatalogAppVersion(sql: Sql): Promise<void> {
+  return updateRows(sql, catalogVersionTable, { appVersion: '' }, 'id = 1');
+}
+
 export function savePartVersion(sql: Sql, part: CatalogPart, version: PartVersion): Promise<void> {
   return updateRows(sql, catalogVersionTable, { [part]: version }, 'id = 1');
 }

@@ -2,10 +2,11 @@ import { useState, type ReactNode } from 'react';
 
 import { eraseTrainingData } from '../../account/accountBase';
 import type { ErrorSource } from '../../actions/errorLog';
+import { repairCatalog } from '../../actions/repairCatalog';
 import { isCorruptionError, isStorageFullError } from '../../db/errors';
 import { NewerDatabaseError } from '../../db/migrate';
 import { ConfirmSheet, ListGroup, ListRow } from '../../ui';
-import { useBackend, useServices, useTask } from '../data';
+import { useBackend, useLogError, useServices, useTask } from '../data';
 import { ErrorLogRow } from '../settings/ErrorLogRow';
 import { CRASH_NOTICE, Recovery } from './Recovery';
 import { RecoveryRestore } from './RecoveryRestore';
@@ -21,7 +22,8 @@ function getAdvice(error: unknown): string {
   if (error instanceof NewerDatabaseError) {
     return 'A newer version of Tokkun saved it. Update the app to carry on.';
   }
-  if (isCorruptionError(error)) return 'Part of it is damaged. Restore a backup to carry on.';
+  if (isCorruptionError(error))
+    return 'Part of it is damaged. Try again, and if that fails, restore a backup.';
   if (isStorageFullError(error)) return 'Your phone’s storage is full. Free some, then try again.';
   return 'Close Tokkun wherever it is open, then start it again.';
 }
@@ -44,11 +46,16 @@ export function DatabaseRecovery({
   const [confirming, setConfirming] = useState(false);
   const signOut = useTask(useBackend().auth.signOut);
   const erase = useTask(() => eraseTrainingData(services, userId).then(onRetry));
+  const logError = useLogError('open');
+  const retry = useTask(async () => {
+    if (isCorruptionError(error)) await repairCatalog(services, userId).catch(logError);
+    onRetry();
+  });
 
   return (
     <Recovery
       {...getNotice(error, source)}
-      onRetry={onRetry}
+      onRetry={retry.run}
       secondAction={<RecoveryRestore userId={userId} onRestored={onRetry} />}
     >
       <ListGroup>
