@@ -1,10 +1,12 @@
 import type { ExerciseList } from '@tokkun/rules';
 import { useState, type ReactNode } from 'react';
 
-import { Button } from '../../ui';
+import { BelowFold, Button } from '../../ui';
 import { ExercisePicker } from '../library';
 import { createBlankExercise, type DraftAction } from './draft';
 import { DraftExerciseCard } from './DraftExerciseCard';
+
+const VISIBLE_CARD_COUNT = 2;
 
 interface DraftExercisesProps {
   exercises: ExerciseList;
@@ -13,11 +15,13 @@ interface DraftExercisesProps {
 
 export function DraftExercises({ exercises, dispatch }: DraftExercisesProps): ReactNode {
   const [isPicking, setIsPicking] = useState(false);
+  const cards = exercises.map((exercise) => (
+    <DraftExerciseCard key={exercise.id} draft={exercise} dispatch={dispatch} />
+  ));
   return (
     <>
-      {exercises.map((exercise) => (
-        <DraftExerciseCard key={exercise.id} draft={exercise} dispatch={dispatch} />
-      ))}
+      {cards.slice(0, VISIBLE_CARD_COUNT)}
+      <BelowFold>{cards.slice(VISIBLE_CARD_COUNT)}</BelowFold>
       <Button
         label="Add exercise"
         icon="add"
