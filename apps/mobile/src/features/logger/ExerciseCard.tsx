@@ -11,7 +11,7 @@ import { AdviceLine, NoteLine } from './CardLines';
 import { ExerciseHeading } from './ExerciseHeading';
 import { LiveSet } from './LiveSet';
 import { SetColumns } from './SetColumns';
-import { useLoggerState, useLogger } from './useLogger';
+import { useLogger, useLoggerState } from './useLogger';
 
 /** Below this width the columns need the margins' room. */
 const NARROW_PHONE = 360;

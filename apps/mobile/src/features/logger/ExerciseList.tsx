@@ -46,6 +46,8 @@ export function ExerciseList(): ReactNode {
           }
           initialNumToRender={initialCardCount}
           windowSize={isCompact ? WINDOW_SIZE.compact : WINDOW_SIZE.regular}
+          // Android's default detaches off-screen rows, which takes the focus from a field in one.
+          removeClippedSubviews={false}
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
           ListHeaderComponent={

@@ -7,7 +7,7 @@ import { Button, ConfirmSheet, Row, Text } from '../../ui';
 import { formatCount } from '../../utils/format';
 import { countSets } from './loggerState';
 import { useFinishSession } from './useFinishSession';
-import { useLoggerState, useLogger } from './useLogger';
+import { useLogger, useLoggerState } from './useLogger';
 
 interface FinishButtonProps {
   /** A button to the left of Finish. */

@@ -9,7 +9,7 @@ import { useUnit } from '../data';
 import { findLiveRecord, findSet } from './loggerState';
 import { SetRow } from './SetRow';
 import { TimeLeft } from './TimeLeft';
-import { useLoggerState, useLogger } from './useLogger';
+import { useLogger, useLoggerState } from './useLogger';
 import { useSpotlightRef } from './useSpotlight';
 
 interface LiveSetProps {

@@ -9,7 +9,7 @@ import { formatCount } from '../../utils/format';
 import { useClock } from '../data';
 import { LiveBossStrip, useSessionXp } from './LiveBossStrip';
 import { countSets } from './loggerState';
-import { useLoggerState, useLogger } from './useLogger';
+import { useLogger, useLoggerState } from './useLogger';
 
 export function LoggerHeader(): ReactNode {
   const logger = useLogger();

@@ -4,7 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { adjustRest, resumeCountdown, skipRest } from '../../actions/workout';
 import { Button, Ring, Row, Stack, Text } from '../../ui';
 import { RestReminderOffer } from './RestReminderOffer';
-import { useLoggerState, useLogger } from './useLogger';
+import { useLogger, useLoggerState } from './useLogger';
 import { useRunningTimer } from './useRunningTimer';
 
 export function TimerBar(): ReactNode {
