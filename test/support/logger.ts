@@ -37,6 +37,10 @@ export class Card {
     await this.type(set, values);
     await this.box(set).click();
     await expect(this.box(set)).toBeChecked();
+    // The row, the header and the rest timer follow the checkbox by one frame.
+    await this.app.page.evaluate(
+      () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve))),
+    );
   }
 
   async addSet() {

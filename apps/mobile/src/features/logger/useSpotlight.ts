@@ -7,12 +7,13 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { useProvided } from '../../utils/useProvided';
 import { findSet } from './loggerState';
+import { getScrollDistance, type Span } from './scrollDistance';
 import { useLogger } from './useLogger';
 
-/** Room around a row for its error line. */
-const CLEARANCE = 32;
 /** Lets the keyboard or the rest timer take its place before anything is measured. */
 const SETTLE_MS = 120;
+/** The next set's checkbox must not scroll under the second tap of a double tap. */
+const TICK_SCROLL_DELAY_MS = 400;
 
 export const RowViewsContext = createContext<Map<number, View> | null>(null);
 
@@ -25,7 +26,7 @@ export function useSpotlightRef(setId: number): RefCallback<View> {
   );
 }
 
-function spanOf(view: View): Promise<{ top: number; bottom: number }> {
+function measureSpan(view: View): Promise<Span> {
   return new Promise((resolve) =>
     view.measureInWindow((_left, top, _width, height) => resolve({ top, bottom: top + height })),
   );
@@ -64,24 +65,27 @@ export function useSpotlight(): Spotlight {
           reveal();
           return;
         }
-        const [row, visible, content] = await Promise.all([
-          spanOf(view),
-          spanOf(frame.current),
-          spanOf(origin.current),
+        const [firstSet = target.set] = target.exercise.sets;
+        const [row, firstRow, visible, content] = await Promise.all([
+          measureSpan(view),
+          measureSpan(rows.get(firstSet.id) ?? view),
+          measureSpan(frame.current),
+          measureSpan(origin.current),
         ]);
-        const below = Math.max(0, row.bottom + CLEARANCE - visible.bottom);
-        const above = Math.max(0, visible.top - row.top);
-        if (below === 0 && above === 0) return;
-        const distance = below || -(above + CLEARANCE);
+        const distance = getScrollDistance(row, firstRow, visible);
+        if (distance === 0) return;
         list.current?.scrollToOffset({ offset: visible.top - content.top + distance, animated });
       }, SETTLE_MS),
     [logger, rows, animated],
   );
 
-  useEffect(
-    () => logger.subscribe(({ spotlight }, before) => spotlight !== before.spotlight && reveal()),
-    [logger, reveal],
-  );
+  useEffect(() => {
+    const revealAfterTick = debounce(reveal, TICK_SCROLL_DELAY_MS);
+    return logger.subscribe(({ spotlight, lastTick }, previous) => {
+      if (lastTick !== previous.lastTick) revealAfterTick();
+      else if (spotlight !== previous.spotlight) reveal();
+    });
+  }, [logger, reveal]);
 
   const keyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const revealAboveKeyboard = useCallback(() => {

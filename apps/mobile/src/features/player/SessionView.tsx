@@ -1,5 +1,5 @@
 import { findCurrentSetId } from '@tokkun/rules';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { changeSettings } from '../../actions/changeSettings';
 import type { SessionResult } from '../../actions/workout';
@@ -11,11 +11,10 @@ import { useLogger, useLoggerState } from '../logger/useLogger';
 import { GuidedOffer } from './GuidedOffer';
 import { Player } from './Player';
 
-/** Scrolls the rows to the player's set when the user comes from the player. */
+/** Scrolls the rows to the current set whenever they are shown. */
 function useRevealCurrentSet(isGuided: boolean): void {
   const logger = useLogger();
   const { catalog } = useAccount();
-  const wasGuided = useRef(false);
   useEffect(() => {
     async function revealCurrentSet(): Promise<void> {
       // A pending swap replaces the current set.
@@ -23,8 +22,7 @@ function useRevealCurrentSet(isGuided: boolean): void {
       const setId = findCurrentSetId(logger.getState().session, catalog.getState().exercise);
       if (setId) logger.setState({ spotlight: { setId } });
     }
-    if (wasGuided.current && !isGuided) void revealCurrentSet();
-    wasGuided.current = isGuided;
+    if (!isGuided) void revealCurrentSet();
   }, [isGuided, logger, catalog]);
 }
 
