@@ -96,7 +96,7 @@ describe('a guided workout', () => {
     await app.setAppState('active');
     expect(app.getRouteName()).toBe('Results');
     expect(app.getNames('group')).toContain('XP earned: +55');
-    expect(app.getToasts()).toEqual([]);
+    expect(app.getToasts()).toEqual([expect.stringContaining('You left this running')]);
   });
 
   test('offers to log a long effort before skipping it', async () => {

@@ -10,6 +10,7 @@ import {
   useClock,
   useReportFailure,
   useRereadAll,
+  useServices,
   useWhenActive,
 } from '../data';
 
@@ -18,6 +19,7 @@ const SESSION_ROUTES = ['Logger', 'Results'];
 /** Opens Results, and closes any screen that still shows the session. */
 function useShowResult(): (result: SessionResult | null) => void {
   const navigation = use(NavigationContainerRefContext);
+  const { toast } = useServices();
   return useCallback(
     (result) => {
       const state = navigation?.getRootState();
@@ -29,8 +31,9 @@ function useShowResult(): (result: SessionResult | null) => void {
         routes: [...keptRoutes, results],
         index: keptRoutes.length,
       });
+      toast('You left this running, so it finished with the sets you ticked.');
     },
-    [navigation],
+    [navigation, toast],
   );
 }
 
