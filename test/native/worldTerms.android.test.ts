@@ -1,9 +1,22 @@
 import { themes } from '@tokkun/content';
 import { formatTerm, PLAIN_WORDS } from '@tokkun/mobile/src/utils/terms';
 import escapeRegExp from 'lodash/escapeRegExp';
+import pick from 'lodash/pick';
 
 import { launchApp } from './support';
 import { changeWorld, logPushUps, openBattles } from './support/game';
+
+const PROSE_KEYS = [
+  'premise',
+  'rankNames',
+  'lines',
+  'cast',
+  'reactions',
+  'techniques',
+  'quests',
+  'chapters',
+  'bossPool',
+];
 
 describe('each world uses only its own terms and the plain words', () => {
   /** What i18next shows for a term that it does not have. */
@@ -20,34 +33,13 @@ describe('each world uses only its own terms and the plain words', () => {
   }
 
   test.each(themes)('$name', async (world) => {
-    const {
-      terms,
-      premise,
-      rankNames,
-      lines,
-      cast,
-      reactions,
-      techniques,
-      quests,
-      chapters,
-      bossPool,
-    } = world;
+    const { terms } = world;
     const ownTermPattern = createTermPattern([world]);
     const foreignTermPattern = createTermPattern(themes.filter((theme) => theme !== world));
     // A world's own prose may use any word.
-    const prose = sortLongestFirst(
-      collectStrings([
-        premise,
-        rankNames,
-        lines,
-        cast,
-        reactions,
-        techniques,
-        quests,
-        chapters,
-        bossPool,
-      ]),
-    ).filter((text) => /[A-Z]/.test(text));
+    const prose = sortLongestFirst(collectStrings(pick(world, PROSE_KEYS))).filter((text) =>
+      /[A-Z]/.test(text),
+    );
     const app = await launchApp('subscribed');
 
     function expectOwnTerms(expectedPhrase: string) {
