@@ -7,7 +7,6 @@ const UNCOMPILED_PACKAGES = [
   '@?expo',
   '@react-navigation',
   '@gorhom',
-  '@iconify-icons',
   '@tanstack',
   'color',
   'standard-navigation',

@@ -1,6 +1,4 @@
 import { GoogleSans_500Medium } from '@expo-google-fonts/google-sans/500Medium';
-import appleLogo from '@iconify-icons/logos/apple';
-import googleLogo from '@iconify-icons/logos/google-icon';
 import type { SocialProvider } from '@tokkun/contract';
 import {
   AppleAuthenticationButton,
@@ -9,13 +7,13 @@ import {
 } from 'expo-apple-authentication';
 import { useFonts } from 'expo-font';
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, Text, View, type TextStyle, type ViewStyle } from 'react-native';
-import { SvgXml } from 'react-native-svg';
+import { Image, Platform, StyleSheet, Text } from 'react-native';
 
-import { layout, radius, space } from '../../theme/tokens';
+import appleLogo from '../../../assets/sign-in/apple.webp';
+import googleLogo from '../../../assets/sign-in/google.webp';
+import { layout, radius } from '../../theme/tokens';
 import { Button, Touchable } from '../../ui';
 
-const APPLE_LOGO_SIZE = 22;
 /** Google specifies a 40-point button, which may be scaled as a whole. */
 const GOOGLE_SCALE = layout.button / 40;
 
@@ -50,57 +48,23 @@ function AppleButton({ onPress }: PressProps): ReactNode {
       onPress={onPress}
     />
   ) : (
-    <BrandedButton
-      title="Continue with Apple"
-      logo={appleLogo}
-      logoSize={APPLE_LOGO_SIZE}
-      titleStyle={styles.appleTitle}
-      onPress={onPress}
-    />
+    <Touchable style={styles.button} onPress={onPress}>
+      <Image aria-hidden source={appleLogo} style={styles.appleLogo} />
+      <Text allowFontScaling={false} style={styles.appleTitle}>
+        Continue with Apple
+      </Text>
+    </Touchable>
   );
 }
 
 function GoogleButton({ onPress }: PressProps): ReactNode {
   const [isFontLoaded] = useFonts({ GoogleSans_500Medium });
+  const fontFamily = isFontLoaded ? 'GoogleSans_500Medium' : undefined;
   return (
-    <BrandedButton
-      title="Continue with Google"
-      logo={googleLogo}
-      logoSize={20 * GOOGLE_SCALE}
-      style={styles.googleButton}
-      titleStyle={{
-        ...styles.googleTitle,
-        fontFamily: isFontLoaded ? 'GoogleSans_500Medium' : undefined,
-      }}
-      onPress={onPress}
-    />
-  );
-}
-
-interface BrandedButtonProps extends PressProps {
-  title: string;
-  logo: typeof appleLogo;
-  logoSize: number;
-  style?: ViewStyle;
-  titleStyle: TextStyle;
-}
-
-function BrandedButton({
-  title,
-  logo,
-  logoSize,
-  style,
-  titleStyle,
-  onPress,
-}: BrandedButtonProps): ReactNode {
-  const xml = `<svg viewBox="0 0 ${logo.width} ${logo.height}">${logo.body}</svg>`;
-  return (
-    <Touchable style={[styles.button, style]} onPress={onPress}>
-      <View aria-hidden>
-        <SvgXml xml={xml} width={logoSize} height={logoSize} />
-      </View>
-      <Text allowFontScaling={false} style={titleStyle}>
-        {title}
+    <Touchable style={[styles.button, styles.googleButton]} onPress={onPress}>
+      <Image aria-hidden source={googleLogo} resizeMode="contain" style={styles.googleLogo} />
+      <Text allowFontScaling={false} style={[styles.googleTitle, { fontFamily }]}>
+        Continue with Google
       </Text>
     </Touchable>
   );
@@ -113,12 +77,18 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.md,
     borderRadius: radius.md,
     backgroundColor: '#FFFFFF',
   },
+  // Apple's 24 × 44 artwork includes its margins, and must be as tall as the button.
+  appleLogo: { width: (layout.button * 24) / 44, height: layout.button },
   // Apple sets the title at 43% of the button's height.
   appleTitle: { color: '#000000', fontSize: Math.round(layout.button * 0.43), fontWeight: '500' },
-  googleButton: { gap: 10 * GOOGLE_SCALE, borderWidth: 1, borderColor: '#747775' },
+  googleButton: {
+    gap: (Platform.OS === 'ios' ? 12 : 10) * GOOGLE_SCALE,
+    borderWidth: 1,
+    borderColor: '#747775',
+  },
+  googleLogo: { width: 20 * GOOGLE_SCALE, height: 20 * GOOGLE_SCALE },
   googleTitle: { color: '#1F1F1F', fontSize: 14 * GOOGLE_SCALE, lineHeight: 20 * GOOGLE_SCALE },
 });
