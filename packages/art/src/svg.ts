@@ -1,4 +1,5 @@
-import { listNodes, type Drawing, type GroupNode, type Paint, type PathNode } from './drawing';
+import { listNodes } from './drawing';
+import type { Drawing, Gradient, GroupNode, Paint, PathNode } from './drawing';
 import { getPolarPoint } from './paths';
 
 export type SvgTag =
@@ -33,6 +34,7 @@ export function createSvgElements<T>(
   idPrefix: string,
 ): T[] {
   const definitions: T[] = [];
+  const gradientUrls = new Map<string, string>();
 
   function addDefinition(tag: SvgTag, attributes: SvgAttributes, children: T[]): string {
     const id = `${idPrefix}-${definitions.length}`;
@@ -40,15 +42,22 @@ export function createSvgElements<T>(
     return `url(#${id})`;
   }
 
-  function resolvePaint(paint: Paint): string {
-    if (typeof paint === 'string') return paint;
-    const stops = paint.stops.map(([offset, stopColor, stopOpacity = 1]) =>
+  function defineGradient(gradient: Gradient): string {
+    const stops = gradient.stops.map(([offset, stopColor, stopOpacity = 1]) =>
       createElement('stop', { offset, stopColor, stopOpacity }, []),
     );
-    if (paint.kind === 'radial') return addDefinition('radialGradient', {}, stops);
-    const [x1, y1] = getPolarPoint([0.5, 0.5], -0.5, paint.angle);
-    const [x2, y2] = getPolarPoint([0.5, 0.5], 0.5, paint.angle);
+    if (gradient.kind === 'radial') return addDefinition('radialGradient', {}, stops);
+    const [x1, y1] = getPolarPoint([0.5, 0.5], -0.5, gradient.angle);
+    const [x2, y2] = getPolarPoint([0.5, 0.5], 0.5, gradient.angle);
     return addDefinition('linearGradient', { x1, y1, x2, y2 }, stops);
+  }
+
+  function resolvePaint(paint: Paint): string {
+    if (typeof paint === 'string') return paint;
+    const key = JSON.stringify(paint);
+    const url = gradientUrls.get(key) ?? defineGradient(paint);
+    gradientUrls.set(key, url);
+    return url;
   }
 
   function convertPath({ path, fill, ...attributes }: PathNode): T {

@@ -1,4 +1,5 @@
 import {
+  createRadialGradient,
   createSvgElements,
   createSymmetricPath,
   clipToPath,
@@ -42,6 +43,14 @@ test('a silhouette leaves out glows', () => {
   expect(listNodes(drawSilhouette(drawing, '#000000'))).toMatchObject([
     { path: SQUARE, fill: '#000000' },
   ]);
+});
+
+test('only equal gradients share a definition', () => {
+  const drawing = ['#FF0000', '#0000FF', '#FF0000'].map((color) =>
+    fillPath(SQUARE, createRadialGradient([[0, color]])),
+  );
+  const paths = listElements(drawing).filter(({ tag }) => tag === 'path');
+  expect(paths.map(({ fill }) => fill)).toEqual(['url(#test-0)', 'url(#test-1)', 'url(#test-0)']);
 });
 
 test('a clipped group states the nonzero rule', () => {
