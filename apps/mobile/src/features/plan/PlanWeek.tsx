@@ -55,7 +55,7 @@ export function PlanWeek({ view }: { view: PlanView }): ReactNode {
       {routine ? (
         <WorkoutDay
           routine={routine}
-          nextTargets={view.nextTargets[routine.id] ?? []}
+          nextTargets={view.getNextTargets(routine)}
           profile={profile}
           onMove={trainingDay && (() => setMoving(true))}
         />

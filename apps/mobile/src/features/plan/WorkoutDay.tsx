@@ -4,13 +4,14 @@ import type { PlanItem, PlanPart, Profile, Routine } from '@tokkun/rules';
 import { useState, type ReactNode } from 'react';
 
 import type { NextTarget } from '../../queries/plan/readNextTargets';
-import { BelowFold, Button, IconButton, Row, Section, Stack, Text } from '../../ui';
+import { Button, IconButton, Row, Section, Stack, Text, useIsPainted } from '../../ui';
 import { useCatalog } from '../data';
 import { PlanItemList } from './PlanItemList';
 import { SwapSheet } from './SwapSheet';
 import { describeRoutineSize } from './wording';
 
-const VISIBLE_SECTION_COUNT = 2;
+/** The exercises and supersets that fit on a tall phone's first screenful. */
+const FIRST_SCREEN_GROUP_COUNT = 6;
 
 const SECTION_OF: Record<PlanPart, string> = {
   'warm-up': 'Warm-up',
@@ -22,13 +23,13 @@ const SECTION_OF: Record<PlanPart, string> = {
 };
 
 /** Keeps the routine's order and its supersets, so an own routine may have two sections with one title. */
-function splitIntoSections(items: readonly PlanItem[]): [title: string, items: PlanItem[]][] {
+function splitIntoSections(groups: readonly PlanItem[][]): [title: string, items: PlanItem[]][] {
   const sections: [string, PlanItem[]][] = [];
-  for (const group of groupBySuperset(items)) {
+  for (const group of groups) {
     const title = SECTION_OF[group[0]?.part ?? 'main'];
     const [lastTitle, lastItems] = sections.at(-1) ?? [];
     if (lastTitle === title) lastItems?.push(...group);
-    else sections.push([title, group]);
+    else sections.push([title, [...group]]);
   }
   return sections;
 }
@@ -44,16 +45,8 @@ export function WorkoutDay({ routine, nextTargets, profile, onMove }: WorkoutDay
   const navigation = useNavigation();
   const [swapping, setSwapping] = useState<string | null>(null);
   const catalog = useCatalog();
-  const sections = splitIntoSections(routine.items).map(([title, items], index) => (
-    <Section key={index} title={title}>
-      <PlanItemList
-        items={items}
-        getNextTarget={(item) => nextTargets[routine.items.indexOf(item)]}
-        ownedEquipment={profile.equipment}
-        onSwap={setSwapping}
-      />
-    </Section>
-  ));
+  const groups = groupBySuperset(routine.items);
+  const mountedGroups = useIsPainted() ? groups : groups.slice(0, FIRST_SCREEN_GROUP_COUNT);
   return (
     <Stack role="tabpanel" aria-label={routine.name} gap="lg">
       <Stack>
@@ -75,8 +68,16 @@ export function WorkoutDay({ routine, nextTargets, profile, onMove }: WorkoutDay
         </Row>
         <Text tone="muted">{describeRoutineSize(routine, catalog.exercise)}</Text>
       </Stack>
-      {sections.slice(0, VISIBLE_SECTION_COUNT)}
-      <BelowFold>{sections.slice(VISIBLE_SECTION_COUNT)}</BelowFold>
+      {splitIntoSections(mountedGroups).map(([title, items], index) => (
+        <Section key={index} title={title}>
+          <PlanItemList
+            items={items}
+            getNextTarget={(item) => nextTargets[routine.items.indexOf(item)]}
+            ownedEquipment={profile.equipment}
+            onSwap={setSwapping}
+          />
+        </Section>
+      ))}
       {swapping && (
         <SwapSheet
           routine={routine}

@@ -1,4 +1,5 @@
 import { isLift, type Routine, type SuggestedSets } from '@tokkun/rules';
+import memoize from 'lodash/memoize';
 
 import type { Account } from '../../account/account';
 import type { Sql } from '../../db/database';
@@ -12,14 +13,14 @@ export interface NextTarget {
   restSeconds: number;
 }
 
-/** By routine id, in the order of the routine's items. */
-export type NextTargets = Record<Routine['id'], NextTarget[]>;
+/** In the order of the routine's items. Calculated on first use, since Plan shows one routine. */
+export type NextTargetsGetter = (routine: Routine) => NextTarget[];
 
 export async function readNextTargets(
   sql: Sql,
   account: Account,
   { plan, profile }: Training,
-): Promise<NextTargets> {
+): Promise<NextTargetsGetter> {
   const getIds = (items: Routine['items']): string[] => items.map((item) => item.exerciseId);
   const allItems = plan.routines.flatMap(({ items }) => items);
   const { getHistory, suggest } = await readProgression(
@@ -39,5 +40,5 @@ export async function readNextTargets(
       };
     });
   }
-  return Object.fromEntries(plan.routines.map((routine) => [routine.id, getTargets(routine)]));
+  return memoize(getTargets);
 }

@@ -6,7 +6,7 @@ import type { Account } from '../../account/account';
 import type { Training } from '../../db/trainingRepo';
 import { readGame } from '../game/gameState';
 import { getWeekPlan } from '../game/weekPlanView';
-import { readNextTargets, type NextTargets } from './readNextTargets';
+import { readNextTargets, type NextTargetsGetter } from './readNextTargets';
 
 export interface PlanView extends Pick<Training, 'profile' | 'plan' | 'trainedWeeks'> {
   today: LocalDate;
@@ -17,7 +17,7 @@ export interface PlanView extends Pick<Training, 'profile' | 'plan' | 'trainedWe
   nextDate: LocalDate;
   /** Those of the usual week. */
   clashes: Clash[];
-  nextTargets: NextTargets;
+  getNextTargets: NextTargetsGetter;
   weekPlan: WeekPlan;
 }
 
@@ -36,7 +36,7 @@ export function readPlan(account: Account): Promise<PlanView> {
       nextWeek,
       nextDate: listDueWorkouts(agenda)[0]?.date ?? today,
       clashes: findClashes(plan, account.catalog.getState().exercise),
-      nextTargets: await readNextTargets(sql, account, training),
+      getNextTargets: await readNextTargets(sql, account, training),
       weekPlan: getWeekPlan(account, state),
     };
   });
