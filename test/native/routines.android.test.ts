@@ -178,6 +178,7 @@ describe('the schedule', () => {
     await app.press('Move');
     expect(app.sheet.getText()).not.toContain('Tuesday');
     await app.press(/^Wednesday/);
+    await app.press('Move anyway');
     expect(app.getNames('tab', /Push|Pull/).slice(0, 2)).toEqual(['Tue 2, Push', 'Wed 3, Pull']);
   });
 

@@ -44,8 +44,9 @@ export function describeDose(item: PlanItem, exercise: Exercise, unit: Unit): st
 }
 
 /** "Quads, glutes, chest and more: trained hard on both Monday and Tuesday." */
-export function describeClash({ weekdays, muscles }: Clash): string {
+export function describeClash({ weekdays, muscles, dependsOnRotation }: Clash): string {
   const named = muscles.slice(0, MUSCLES_NAMED).map(labelOf).join(', ').toLowerCase();
   const more = muscles.length > MUSCLES_NAMED ? ' and more' : '';
-  return `${upperFirst(named)}${more}: trained hard on both ${weekdays.map(weekdayName).join(' and ')}.`;
+  const verb = dependsOnRotation ? 'can be trained' : 'trained';
+  return `${upperFirst(named)}${more}: ${verb} hard on both ${weekdays.map(weekdayName).join(' and ')}.`;
 }

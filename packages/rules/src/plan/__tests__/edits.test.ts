@@ -48,8 +48,41 @@ test('a move to a taken weekday trades places', () => {
 test('Sunday clashes with the Monday after it, and Saturday with nothing', () => {
   expect(clashesOfMove(plan, 4, 5, exerciseOf)).toEqual([]);
   expect(clashesOfMove(plan, 4, 6, exerciseOf)).toEqual([
-    { weekdays: [6, 0], muscles: expect.arrayContaining(['quads', 'chest']) },
+    {
+      weekdays: [6, 0],
+      muscles: expect.arrayContaining(['quads', 'chest']),
+      dependsOnRotation: false,
+    },
   ]);
+});
+
+describe('clashes of a rotation', () => {
+  const routines = Object.entries({
+    push: 'push-up',
+    dips: 'knee-push-up',
+    legs: 'bodyweight-squat',
+    calves: 'calf-raise',
+  }).map(([id, exerciseId]) => ({ ...monday, id, items: [{ ...monday.items[0], exerciseId }] }));
+
+  function findClashesOf(rotation, routineIds) {
+    const days = routineIds.map((routineId, weekday) => ({ weekday, routineId }));
+    return findClashes({ ...plan, routines, schedule: { days, rotation } }, exerciseOf);
+  }
+
+  test.each([
+    ['neighbours', ['push', 'dips', 'legs'], [null, null]],
+    ['its last routine and its first', ['push', 'legs', 'dips'], [null, null]],
+    ['any routine and the fixed day before it', ['legs', 'dips'], ['push', null]],
+    ['any routine and the fixed day after it', ['legs', 'dips'], [null, 'push']],
+  ])('include %s', (_, rotation, routineIds) => {
+    expect(findClashesOf(rotation, routineIds)).toEqual([
+      { weekdays: [0, 1], muscles: expect.arrayContaining(['chest']), dependsOnRotation: true },
+    ]);
+  });
+
+  test('exclude routines that never follow each other', () => {
+    expect(findClashesOf(['push', 'legs', 'dips', 'calves'], [null, null])).toEqual([]);
+  });
 });
 
 test('a new split keeps the trainee’s weekdays, even if they clash', () => {
