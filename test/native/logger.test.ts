@@ -20,6 +20,19 @@ describe('sets', () => {
     expect(squat.getSetValue('Weight', 4)).toBe('57.5');
   });
 
+  test('a double tap on a checkbox ticks its set', async () => {
+    await squat.logSet(1);
+    await squat.press(squat.getCheckbox(1));
+    expect(squat.getCheckbox(1)).toBeChecked();
+  });
+
+  test('a later tap on a ticked checkbox unticks its set', async () => {
+    await squat.logSet(1);
+    await app.advanceTimers(500);
+    await squat.press(squat.getCheckbox(1));
+    expect(squat.getCheckbox(1)).not.toBeChecked();
+  });
+
   test('removing a set can be undone', async () => {
     await squat.logSet(2);
     await squat.openSetMenu(2);

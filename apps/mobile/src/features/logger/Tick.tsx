@@ -1,10 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, TouchableOpacity } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
 import { colors, layout, radius } from '../../theme/tokens';
 import { Icon } from '../../ui';
 import { waitForPaint } from '../../utils/waitForPaint';
+import { TICK_DOUBLE_TAP_MS } from './doubleTap';
 
 /** Call `onStored` once a tick is committed, and await it before rendering anything else. */
 export type ToggleTick = (onStored: () => Promise<void>) => Promise<boolean>;
@@ -27,14 +28,20 @@ export function Tick({ name, isDone, disabled, onToggle, onRefused }: TickProps)
   const [store] = useState(() => createStore(() => ({ isNewlyStored: false })));
   const { isNewlyStored } = useStore(store);
   const isChecked = isDone || isNewlyStored;
+  const lastPressTime = useRef(-Infinity);
 
   async function handlePress(): Promise<void> {
+    const now = performance.now();
+    if (now - lastPressTime.current < TICK_DOUBLE_TAP_MS) return;
+    lastPressTime.current = now;
     const isAccepted = await onToggle(() => {
       store.setState({ isNewlyStored: true });
       return waitForPaint();
     });
     store.setState({ isNewlyStored: false });
-    if (!isAccepted) onRefused();
+    if (isAccepted) return;
+    lastPressTime.current = -Infinity;
+    onRefused();
   }
 
   return (

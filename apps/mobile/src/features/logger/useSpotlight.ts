@@ -6,14 +6,13 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useProvided } from '../../utils/useProvided';
+import { TICK_DOUBLE_TAP_MS } from './doubleTap';
 import { findSet } from './loggerState';
 import { getScrollDistance, type Span } from './scrollDistance';
 import { useLogger } from './useLogger';
 
 /** Lets the keyboard or the rest timer take its place before anything is measured. */
 const SETTLE_MS = 120;
-/** The next set's checkbox must not scroll under the second tap of a double tap. */
-const TICK_SCROLL_DELAY_MS = 400;
 
 export const RowViewsContext = createContext<Map<number, View> | null>(null);
 
@@ -80,7 +79,8 @@ export function useSpotlight(): Spotlight {
   );
 
   useEffect(() => {
-    const revealAfterTick = debounce(reveal, TICK_SCROLL_DELAY_MS);
+    // The next set's checkbox must not scroll under the second tap of a double tap.
+    const revealAfterTick = debounce(reveal, TICK_DOUBLE_TAP_MS);
     return logger.subscribe(({ spotlight, lastTick }, previous) => {
       if (lastTick !== previous.lastTick) revealAfterTick();
       else if (spotlight !== previous.spotlight) reveal();
