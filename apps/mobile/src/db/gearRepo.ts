@@ -9,6 +9,19 @@ export async function insertCompletedWeek(sql: Sql, weekStart: LocalDate): Promi
   return (await insertMissingRows(sql, completedWeeksTable, [{ weekStart }])).length > 0;
 }
 
+/** Which completed week `weekStart` is, from 1. Null if it is none, or past `GEAR_COUNT_LIMIT`. */
+export async function findCompletedWeekNumber(
+  sql: Sql,
+  weekStart: LocalDate,
+): Promise<number | null> {
+  const weeks = await sql.all<{ weekStart: LocalDate }>(
+    'SELECT week_start AS weekStart FROM completed_weeks ORDER BY week_start LIMIT ?',
+    GEAR_COUNT_LIMIT,
+  );
+  const index = weeks.findIndex((week) => week.weekStart === weekStart);
+  return index === -1 ? null : index + 1;
+}
+
 /** Each count stops at `GEAR_COUNT_LIMIT`, so a long history costs no more. */
 export function readGearCounts(sql: Sql): Promise<Record<GearCounter, number>> {
   return sql.one(

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { FightView } from '../../queries/game/fightView';
 import type { WeekSummary } from '../../queries/game/readWeekSummary';
 import {
+  Card,
   EdgeFade,
   FigureTile,
   Keyframed,
@@ -19,6 +20,7 @@ import { BossImage } from '../boss/BossImage';
 import { BossClaim } from '../boss/Spoils';
 import { useCatalog } from '../data';
 import { Headline } from '../results/Headline';
+import { GearRow } from '../results/Unlocks';
 
 const WINDOW_HEIGHT_RATIO = 0.44;
 const RETREAT_MS = 2400;
@@ -57,7 +59,7 @@ function describeEscape(sessionCount: number): string {
 }
 
 export function LastOutcome({ week, label }: { week: WeekSummary; label: string }): ReactNode {
-  const { fight, sessionCount, setCount, damage } = week;
+  const { fight, sessionCount, setCount, damage, gear } = week;
   const isVictory = fight.hp === 0;
   return (
     <>
@@ -79,6 +81,11 @@ export function LastOutcome({ week, label }: { week: WeekSummary; label: string 
         </Row>
       )}
       {isVictory && <BossClaim fight={fight} />}
+      {gear.map((piece) => (
+        <Card key={piece.id} padding="md">
+          <GearRow piece={piece} />
+        </Card>
+      ))}
     </>
   );
 }

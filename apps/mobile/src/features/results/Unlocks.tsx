@@ -57,7 +57,11 @@ function OutfitRow({ rankUp }: { rankUp: RankUp }): ReactNode {
   );
 }
 
-function GearRow({ piece: { id, name, slot, requirement } }: { piece: GearPiece }): ReactNode {
+export function GearRow({
+  piece: { id, name, slot, requirement },
+}: {
+  piece: GearPiece;
+}): ReactNode {
   const hero = useHero();
   const wear = useAction(wearGear);
   const gearIds = useMemo(() => [id], [id]);

@@ -5,6 +5,7 @@ import { openNodeAccount } from '../../../../../../dev/node/nodeAccount';
 import { openDatabaseFixture, restoreBackupFixture } from '../../../__tests__/formats/fixtures';
 import { GEAR_PIECES, readGear } from '../../../queries/game/readGear';
 import { readHero } from '../../../queries/game/readHero';
+import { readWeekSummary } from '../../../queries/game/readWeekSummary';
 import { pauseTraining, resumeTraining } from '../../plan';
 import { createBackup } from '../../transfer';
 import { restoreBackupText } from '../../transfer/__tests__/files';
@@ -114,6 +115,13 @@ describe('a plan week', () => {
       expect(await readWeekCount()).toBe(1);
     });
 
+    test('has its gear in the week’s summary once it ends', async () => {
+      await openAppAt(account, `${march(9)}T08:00`);
+      expect((await readWeekSummary(account, march(2))).gear).toMatchObject([
+        { id: 'training-headband' },
+      ]);
+    });
+
     test('does not count if the pause ends before the third', async () => {
       await openAppAt(account, `${march(5)}T08:00`);
       await resumeTraining(account);
@@ -137,6 +145,12 @@ describe('gear', () => {
 
   test('is announced by the workout that completes a week', async () => {
     expect(getGearIds((await completeWeek()).game)).toEqual(['training-headband']);
+  });
+
+  test('of an earlier week is not in a later week’s summary', async () => {
+    await completeWeek();
+    await doRoutine(account, 9, 'A');
+    expect((await readWeekSummary(account, march(9))).gear).toEqual([]);
   });
 
   test('is announced by the claim of a victory', async () => {
