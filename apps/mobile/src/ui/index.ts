@@ -46,4 +46,5 @@ export * from './ToggleRow';
 export * from './Touchable';
 export * from './useBackButton';
 export * from './useColumnWidth';
+export * from './useIsCompact';
 export * from './useSurface';

@@ -2,8 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { space } from '../../theme/tokens';
-import { Button, Notice, Stack } from '../../ui';
-import { useIsCompact } from '../player/useIsCompact';
+import { Button, Notice, Stack, useIsCompact } from '../../ui';
 import { NoteLine } from './CardLines';
 import { countCardsToFill } from './countCardsToFill';
 import { ExerciseCard } from './ExerciseCard';

@@ -2,13 +2,20 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { colors, radius, space } from '../../theme/tokens';
-import { Icon, Row, Text, Touchable, type IconName } from '../../ui';
+import {
+  FIXED_TEXT_MAX_SCALE,
+  Icon,
+  Row,
+  Text,
+  Touchable,
+  useIsCompact,
+  type IconName,
+} from '../../ui';
 import { useServices } from '../data';
 import { useLogger } from '../logger/useLogger';
 import { interruptCountdown } from './interruptCountdown';
 import type { Step } from './playerState';
 import { useFeedback } from './useFeedback';
-import { FIXED_TEXT_MAX_SCALE, useIsCompact } from './useIsCompact';
 
 interface ActionRowProps {
   step: Step;

@@ -3,11 +3,10 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { space } from '../../theme/tokens';
-import { Text } from '../../ui';
+import { Text, useIsCompact } from '../../ui';
 import { useUnit } from '../data';
 import { getSetUp } from '../library/instructionText';
 import type { PlayerState } from './playerState';
-import { useIsCompact } from './useIsCompact';
 
 /** The cue and the set-up. It is the only part of the player that scrolls if room runs out. */
 export function CoachNotes({ state }: { state: PlayerState }): ReactNode {

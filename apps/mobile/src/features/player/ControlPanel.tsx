@@ -1,13 +1,20 @@
 import type { ReactNode } from 'react';
 
 import { skipSets } from '../../actions/workout';
-import { Card, DoubleTapGuard, Row, Stack, Text } from '../../ui';
+import {
+  Card,
+  DoubleTapGuard,
+  FIXED_TEXT_MAX_SCALE,
+  Row,
+  Stack,
+  Text,
+  useIsCompact,
+} from '../../ui';
 import { useServices } from '../data';
 import { useLogger } from '../logger/useLogger';
 import { interruptCountdown } from './interruptCountdown';
 import type { PlayerState } from './playerState';
 import { SquareButton } from './SquareButton';
-import { FIXED_TEXT_MAX_SCALE, useIsCompact } from './useIsCompact';
 import { formatNextLine } from './wording';
 
 export interface ControlsProps {

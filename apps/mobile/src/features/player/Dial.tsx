@@ -3,8 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { fonts } from '../../theme/tokens';
 import type { Tone } from '../../theme/useTone';
-import { Row, Stack, Text } from '../../ui';
-import { FIXED_TEXT_MAX_SCALE, useIsCompact } from './useIsCompact';
+import { FIXED_TEXT_MAX_SCALE, Row, Stack, Text, useIsCompact } from '../../ui';
 
 interface DialProps {
   value: string;

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { SessionResult } from '../../actions/workout';
 import { space } from '../../theme/tokens';
-import { Screen, Stack } from '../../ui';
+import { Screen, Stack, useIsCompact } from '../../ui';
 import { useCatalog } from '../data';
 import { useFinishSession } from '../logger/useFinishSession';
 import { useLogger, useLoggerState } from '../logger/useLogger';
@@ -13,7 +13,6 @@ import { PlayerEnd } from './PlayerEnd';
 import { PlayerHeader } from './PlayerHeader';
 import { PlayerSheet } from './PlayerSheet';
 import { findClosingTimedRun, getPlayerState } from './playerState';
-import { useIsCompact } from './useIsCompact';
 
 interface PlayerProps {
   onShowRows(): void;

@@ -1,10 +1,9 @@
 import upperFirst from 'lodash/upperFirst';
 import type { ReactNode } from 'react';
 
-import { Row, Stack, Text } from '../../ui';
+import { FIXED_TEXT_MAX_SCALE, Row, Stack, Text, useIsCompact } from '../../ui';
 import { useUnit } from '../data';
 import type { PlayerState } from './playerState';
-import { FIXED_TEXT_MAX_SCALE, useIsCompact } from './useIsCompact';
 import { formatPosition, formatStepTarget } from './wording';
 
 /** Never scrolls or truncates, so the name and the side are always in view. */
