@@ -89,13 +89,14 @@ export const pendingRevocations = pgTable('pending_revocations', {
   dueAt: timestamp(WITH_ZONE).notNull(),
 });
 
-/** Notices of a removed password, each kept until SMTP accepts it or it expires. */
+/** Notices of a removed password, which provider sign-ins repeat until they expire. */
 export const pendingPasswordNotices = pgTable('pending_password_notices', {
   userId: uuid()
     .primaryKey()
     .references(() => users.id, CASCADE),
   providerName: text().notNull(),
-  dueAt: timestamp(WITH_ZONE).notNull(),
+  /** The next attempt to mail it. Null once SMTP has accepted it. */
+  dueAt: timestamp(WITH_ZONE),
   expiresAt: timestamp(WITH_ZONE).notNull(),
 });
 

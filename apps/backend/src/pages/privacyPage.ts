@@ -62,7 +62,7 @@ export function renderPrivacyPage(site: Site): Html {
       <dt>Codes, sign-in attempts and notices</dt>
       <dd>
         A hash of each mailed code, for ${EMAIL_CODE_MINUTES} minutes. An unfinished sign-in with a
-        provider, for 10 minutes. A security notice that we could not mail yet, for 3 days.
+        provider, for 10 minutes. A notice that your password was removed, for 3 days.
       </dd>
       <dt>Counters against abuse</dt>
       <dd>

@@ -7,7 +7,7 @@ import { identities, users } from '../db/schema';
 import { ApiError } from '../http/errors';
 import type { Services } from '../services';
 import { sealGrant } from './grants';
-import { enqueuePasswordNotice } from './passwordNotices';
+import { enqueuePasswordNotice, hasPasswordNotice } from './passwordNotices';
 import type { ProviderIdentity } from './provider';
 
 interface LinkResult {
@@ -58,7 +58,7 @@ export async function linkIdentity(
     const known = await findAccount(tx, inArray(users.id, owner));
     if (known) {
       if (sealedGrant) await tx.update(identities).set({ sealedGrant }).where(isThisIdentity);
-      return { account: known, passwordRemoved: false };
+      return { account: known, passwordRemoved: await hasPasswordNotice(tx, known, now()) };
     }
     const result = await resolveAccount(tx, identity, now());
     const userId = result.account.user.id;

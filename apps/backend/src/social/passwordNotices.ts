@@ -1,5 +1,6 @@
-import { and, eq, lte } from 'drizzle-orm';
+import { and, eq, gt, lte } from 'drizzle-orm';
 
+import type { Account } from '../account/accounts';
 import type { Queryable } from '../db/connection';
 import { pendingPasswordNotices as notices, users } from '../db/schema';
 import { writePasswordRemovedMail } from '../mail/passwordRemovedMail';
@@ -20,6 +21,17 @@ export async function enqueuePasswordNotice(
     .values({ ...notice, dueAt: now, expiresAt: later(now, NOTICE_LIFETIME_MS) });
 }
 
+/** The reply that first reported the removal may have been lost, so later sign-ins repeat it. */
+export async function hasPasswordNotice(
+  tx: Queryable,
+  { user }: Account,
+  now: Date,
+): Promise<boolean> {
+  if (user.passwordHash !== null) return false;
+  const isCurrent = and(eq(notices.userId, user.id), gt(notices.expiresAt, now));
+  return (await tx.$count(notices, isCurrent)) > 0;
+}
+
 /** Postpones each row before its attempt, so other instances skip it and a crash loses nothing. */
 export async function sendDuePasswordNotices({ db, logger, mailer, now }: Services): Promise<void> {
   const claimed = await db
@@ -32,7 +44,7 @@ export async function sendDuePasswordNotices({ db, logger, mailer, now }: Servic
     claimed.map(async ({ userId, providerName, email }) => {
       try {
         await mailer.send(writePasswordRemovedMail(email, providerName));
-        await db.delete(notices).where(eq(notices.userId, userId));
+        await db.update(notices).set({ dueAt: null }).where(eq(notices.userId, userId));
       } catch (error) {
         logger.warn({ err: error }, 'password notice failed');
       }

@@ -1,5 +1,11 @@
+import { eq } from 'drizzle-orm';
+
 import { atOnce, bearer, failure, newEmail } from '../../__tests__/support/client';
+import { findAccount } from '../../account/accounts';
 import { grantEntitlement } from '../../account/entitlements';
+import { users } from '../../db/schema';
+import { DAY, later } from '../../time';
+import { hasPasswordNotice } from '../passwordNotices';
 import { useSocialBackend } from './socialSetup';
 
 const { backend, browse, signIn } = useSocialBackend();
@@ -49,17 +55,40 @@ test('an address that the provider has not verified opens no existing account', 
 });
 
 describe('a removed password', () => {
-  test('is reported by that sign-in alone', async () => {
+  /** Returns once the mail is sent, with the reply of the sign-in that removed the password. */
+  async function removePassword() {
     const { email } = (await backend.signUp()).user;
+    await backend.mailedCode(email, 1);
+    const { body } = await signIn('local', email);
+    await backend.mailedCode(email, 2);
+    return body;
+  }
+
+  test('is reported by that sign-in', async () => {
+    expect((await removePassword()).passwordRemoved).toBe(true);
+  });
+
+  test('is reported again by the next sign-in, in case the first reply was lost', async () => {
+    const { email } = (await removePassword()).user;
     expect((await signIn('local', email)).body.passwordRemoved).toBe(true);
+  });
+
+  test('is not reported after three days', async () => {
+    const { user } = await removePassword();
+    const { db, now } = backend.services;
+    const account = await findAccount(db, eq(users.id, user.id));
+    expect(await hasPasswordNotice(db, account, later(now(), 3 * DAY))).toBe(false);
+  });
+
+  test('is not reported once a new one is set', async () => {
+    const { email } = (await removePassword()).user;
+    const code = await backend.requestResetCode(email, 2);
+    await backend.post('/auth/password/reset', { email, code, password: 'a new password' });
     expect((await signIn('local', email)).body.passwordRemoved).toBe(false);
   });
 
   test('is explained in a mail that names the provider', async () => {
-    const { email } = (await backend.signUp()).user;
-    await backend.mailedCode(email, 1);
-    await signIn('local', email);
-    await backend.mailedCode(email, 2);
+    const { email } = (await removePassword()).user;
     expect(backend.inbox.read(email)[0]).toMatchObject({
       subject: 'Your Tokkun password was removed',
       text: expect.stringContaining('with Local ID'),

@@ -1,0 +1,1 @@
+ALTER TABLE "pending_password_notices" ALTER COLUMN "due_at" DROP NOT NULL;
