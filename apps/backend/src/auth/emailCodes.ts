@@ -43,20 +43,26 @@ async function spendMailAllowances({ limits }: Services, request: CodeRequest): 
   await limits.mailsPerEmail.spend(scope);
 }
 
+async function refundMailAllowances({ limits }: Services, request: CodeRequest): Promise<void> {
+  const { scope, clientScope } = getScopes(request);
+  await limits.mailsPerClient.refund(clientScope);
+  await limits.mailsPerEmail.refund(scope);
+}
+
 /** Replaces the earlier code only once SMTP accepts the mail. A failure refunds the allowances. */
 async function sendAndStoreCode(
-  { db, keys, limits, mailer, now }: Services,
+  services: Services,
   userId: string,
   request: CodeRequest,
 ): Promise<void> {
+  const { db, keys, mailer, now } = services;
   const { email, purpose } = request;
-  const { scope, clientScope } = getScopes(request);
+  const { scope } = getScopes(request);
   const code = randomCode();
   try {
     await mailer.send(writeCodeMail(email, purpose, code));
   } catch (cause) {
-    await limits.mailsPerClient.refund(clientScope);
-    await limits.mailsPerEmail.refund(scope);
+    await refundMailAllowances(services, request);
     const message = 'The e-mail could not be sent. Please try again shortly.';
     throw new ApiError('unavailable', { message, cause });
   }
@@ -86,7 +92,9 @@ export async function requestCode(services: Services, request: CodeRequest): Pro
   await spendMailAllowances(services, request);
   services.background.run(`mail ${request.purpose} code`, async () => {
     const account = await findAccountByEmail(services.db, request.email);
-    if (account) await sendAndStoreCode(services, account.user.id, request);
+    if (account) return sendAndStoreCode(services, account.user.id, request);
+    // Otherwise, during an SMTP outage, only unknown addresses would reach the rate limit.
+    await services.mailer.verifyConnection().catch(() => refundMailAllowances(services, request));
   });
 }
 

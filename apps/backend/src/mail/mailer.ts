@@ -7,4 +7,6 @@ export interface Mail {
 export interface Mailer {
   /** Resolves once the mail server has accepted the message. */
   send(mail: Mail): Promise<void>;
+  /** Rejects if the mail server refuses a connection or the login. Sends nothing. */
+  verifyConnection(): Promise<void>;
 }

@@ -35,5 +35,8 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
     async send(mail) {
       await transport.sendMail({ ...mail, from }).catch(throwRedactedError);
     },
+    async verifyConnection() {
+      await transport.verify();
+    },
   };
 }

@@ -52,6 +52,14 @@ describe.each([
   });
 });
 
+test('an unknown address costs no allowance either while SMTP is down', async () => {
+  const expectedCounters = await readMailCounters();
+  backend.setSmtpFault('unavailable');
+  email = 'unknown@example.com';
+  await requestReset();
+  expect(await readMailCounters()).toEqual(expectedCounters);
+});
+
 test('a failed resend leaves the last confirmation code valid', async () => {
   backend.setSmtpFault('unavailable');
   expect(await resendConfirmation()).toMatchObject(failure('unavailable'));
