@@ -182,6 +182,13 @@ describe('the schedule', () => {
     expect(app.getNames('tab', /Push|Pull/).slice(0, 2)).toEqual(['Tue 2, Push', 'Wed 3, Pull']);
   });
 
+  test('warns of a rotation whose neighbours train the same muscles', async () => {
+    for (const name of ['Push', 'Pull']) await createRoutine(name);
+    await app.press(/^Schedule/);
+    await app.selectRadio('Rotation');
+    expect(app.getText()).toContain('can be trained hard on both Monday and Tuesday');
+  });
+
   test('cannot be saved with one day', async () => {
     await app.press(/^Schedule/);
     for (const weekday of [/^Mon /, /^Tue /, /^Thu /]) {

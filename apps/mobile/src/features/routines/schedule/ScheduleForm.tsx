@@ -47,6 +47,7 @@ export function ScheduleForm({ plan }: { plan: Plan }): ReactNode {
   const save = useAction(changeSchedule, () => setIsSaved(true));
   const schedule = drafts[mode];
   const fault = findScheduleFault(plan, schedule);
+  const clashes = findClashes({ ...plan, schedule }, exercise);
   const isChanged = !isEqual(schedule, plan.schedule);
   const editSchedule = (change: Partial<Schedule>): void =>
     setDrafts({ ...drafts, [mode]: { ...schedule, ...change } });
@@ -57,6 +58,11 @@ export function ScheduleForm({ plan }: { plan: Plan }): ReactNode {
       footer={
         <>
           {fault && <FieldError>{SCHEDULE_ERRORS[fault]}</FieldError>}
+          {!fault && clashes.length > 0 && (
+            <Text variant="caption" tone="gold" center>
+              Two hard days in a row. See the note under the week.
+            </Text>
+          )}
           <Button
             label="Save schedule"
             disabled={!isChanged || fault !== null}
@@ -94,7 +100,7 @@ export function ScheduleForm({ plan }: { plan: Plan }): ReactNode {
         />
         <Text variant="caption">A change applies from today. Past days stay as they were.</Text>
       </Section>
-      <ClashCard clashes={findClashes({ ...plan, schedule }, exercise)} />
+      <ClashCard clashes={clashes} />
       <ExitGuard hasChanges={isChanged || !isEqual(drafts, createDrafts(plan))} isSaved={isSaved} />
     </Screen>
   );
