@@ -36,6 +36,29 @@ test('logger: a slow double tap on the lowest checkbox ticks no other set', asyn
   await expect(card.box(3)).not.toBeChecked();
 });
 
+test('logger: a double tap does not reach the rest bar that its first tap opens', async ({
+  app,
+  page,
+}) => {
+  const logger = new Logger(app);
+  await app.open('gym');
+  await logger.startEmpty();
+  const card = await logger.add('Push-up');
+  await card.log(1, { Reps: 10 });
+  const restBar = page.getByRole('group', { name: 'Rest' });
+  await restBar.getByLabel('Skip').click();
+  await expect(restBar).toBeHidden();
+
+  // Ticks by keyboard, so that the pointer stays where Skip appears.
+  await card.box(2).press('Enter');
+  await page.waitForTimeout(250);
+  await page.mouse.down();
+  await page.mouse.up();
+
+  await page.waitForTimeout(300);
+  await expect(restBar).toBeVisible();
+});
+
 test('logger: resumes at the next set', async ({ app, page }) => {
   const logger = new Logger(app);
   await app.open('gym');

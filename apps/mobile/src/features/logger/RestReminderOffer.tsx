@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { Button, IconButton, Row } from '../../ui';
+import { Button, DoubleTapGuard, IconButton, Row } from '../../ui';
 import { useSettings } from '../data';
 import { useReminderSettings } from '../settings/useReminderSettings';
 
@@ -13,21 +13,23 @@ export function RestReminderOffer(): ReactNode {
   if (restReminder !== 'unasked' || permission !== 'unasked' || isTyping) return null;
 
   return (
-    <Row gap="xs">
-      <Button
-        small
-        grow
-        variant="secondary"
-        icon="notifications-outline"
-        label="Remind me when a rest ends"
-        onPress={() => setRestReminder.run(true)}
-      />
-      <IconButton
-        icon="close"
-        tone="muted"
-        label="No rest reminder"
-        onPress={() => setRestReminder.run(false)}
-      />
-    </Row>
+    <DoubleTapGuard>
+      <Row gap="xs">
+        <Button
+          small
+          grow
+          variant="secondary"
+          icon="notifications-outline"
+          label="Remind me when a rest ends"
+          onPress={() => setRestReminder.run(true)}
+        />
+        <IconButton
+          icon="close"
+          tone="muted"
+          label="No rest reminder"
+          onPress={() => setRestReminder.run(false)}
+        />
+      </Row>
+    </DoubleTapGuard>
   );
 }

@@ -2,7 +2,7 @@ import { REST_STEP_SECONDS, formatClock, type Rest } from '@tokkun/rules';
 import { memo, type ReactNode } from 'react';
 
 import { adjustRest, resumeCountdown, skipRest } from '../../actions/workout';
-import { Button, Ring, Row, Stack, Text } from '../../ui';
+import { Button, DoubleTapGuard, Ring, Row, Stack, Text } from '../../ui';
 import { RestReminderOffer } from './RestReminderOffer';
 import { useLogger, useLoggerState } from './useLogger';
 import { useRunningTimer } from './useRunningTimer';
@@ -16,7 +16,9 @@ export function TimerBar(): ReactNode {
   return (
     <>
       {timer.timedSetId === null && <RestReminderOffer />}
-      <RunningTimer timer={timer} />
+      <DoubleTapGuard>
+        <RunningTimer timer={timer} />
+      </DoubleTapGuard>
     </>
   );
 }
