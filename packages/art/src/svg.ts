@@ -27,6 +27,12 @@ const FILTER_REGION = {
   height: 4000,
 };
 
+/** `opacity` costs an off-screen layer on iOS, which only a path with two paints needs. */
+function getOpacityAttribute({ fill, stroke }: PathNode): string {
+  if (stroke === undefined) return 'fillOpacity';
+  return fill === 'none' ? 'strokeOpacity' : 'opacity';
+}
+
 /** Returns the children of an `svg` element. The app builds React elements, and the tools markup. */
 export function createSvgElements<T>(
   drawing: Drawing,
@@ -60,8 +66,11 @@ export function createSvgElements<T>(
     return url;
   }
 
-  function convertPath({ path, fill, ...attributes }: PathNode): T {
-    return createElement('path', { d: path, fill: resolvePaint(fill), ...attributes }, []);
+  function convertPath(node: PathNode): T {
+    const { path, fill, opacity, ...rest } = node;
+    const attributes: SvgAttributes = { d: path, fill: resolvePaint(fill), ...rest };
+    if (opacity !== undefined) attributes[getOpacityAttribute(node)] = opacity;
+    return createElement('path', attributes, []);
   }
 
   function convertGroup({ children, clipPath, blur, ...rest }: GroupNode): T {

@@ -53,6 +53,15 @@ test('only equal gradients share a definition', () => {
   expect(paths.map(({ fill }) => fill)).toEqual(['url(#test-0)', 'url(#test-1)', 'url(#test-0)']);
 });
 
+test.each([
+  ['fillOpacity', { fill: '#FF0000' }],
+  ['strokeOpacity', { fill: 'none', stroke: '#000000' }],
+  ['opacity', { fill: '#FF0000', stroke: '#000000' }],
+])('a translucent path gets %s with the paints %j', (attribute, paints) => {
+  const [path] = listElements({ path: SQUARE, opacity: 0.5, ...paints });
+  expect(path).toEqual({ tag: 'path', d: SQUARE, ...paints, [attribute]: 0.5 });
+});
+
 test('a clipped group states the nonzero rule', () => {
   expect(listElements(clipToPath(SQUARE, fillPath(SQUARE, '#FF0000')))).toContainEqual({
     tag: 'g',
