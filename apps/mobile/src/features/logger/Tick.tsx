@@ -28,20 +28,19 @@ export function Tick({ name, isDone, disabled, onToggle, onRefused }: TickProps)
   const [store] = useState(() => createStore(() => ({ isNewlyStored: false })));
   const { isNewlyStored } = useStore(store);
   const isChecked = isDone || isNewlyStored;
-  const lastPressTime = useRef(-Infinity);
+  const lastPress = useRef({ time: -Infinity, wasChecked: false });
 
   async function handlePress(): Promise<void> {
-    const now = performance.now();
-    if (now - lastPressTime.current < TICK_DOUBLE_TAP_MS) return;
-    lastPressTime.current = now;
+    const { time, wasChecked } = lastPress.current;
+    // The second tap of a double tap would revert the first.
+    if (isChecked !== wasChecked && performance.now() - time < TICK_DOUBLE_TAP_MS) return;
+    lastPress.current = { time: performance.now(), wasChecked: isChecked };
     const isAccepted = await onToggle(() => {
       store.setState({ isNewlyStored: true });
       return waitForPaint();
     });
     store.setState({ isNewlyStored: false });
-    if (isAccepted) return;
-    lastPressTime.current = -Infinity;
-    onRefused();
+    if (!isAccepted) onRefused();
   }
 
   return (
