@@ -1,7 +1,7 @@
 import { GEAR_COUNT_LIMIT, type GearCounter, type LocalDate } from '@tokkun/rules';
 
 import type { Sql } from './database';
-import { insertMissingRows } from './rows';
+import { insertMissingRows, selectRows } from './rows';
 import { completedWeeksTable } from './tables';
 
 /** Returns false if the week was stored already. */
@@ -14,8 +14,10 @@ export async function findCompletedWeekNumber(
   sql: Sql,
   weekStart: LocalDate,
 ): Promise<number | null> {
-  const weeks = await sql.all<{ weekStart: LocalDate }>(
-    'SELECT week_start AS weekStart FROM completed_weeks ORDER BY week_start LIMIT ?',
+  const weeks = await selectRows(
+    sql,
+    completedWeeksTable,
+    'ORDER BY week_start LIMIT ?',
     GEAR_COUNT_LIMIT,
   );
   const index = weeks.findIndex((week) => week.weekStart === weekStart);

@@ -3,6 +3,7 @@ import intersection from 'lodash/intersection';
 import union from 'lodash/union';
 
 import { WEEKDAYS, type Weekday } from '../calendar';
+import { takeTurn } from '../game/turns';
 import type { ExerciseLookup, Plan, Routine, Schedule, TrainingDay } from './model';
 import { findRoutine } from './schedule';
 import { isInGroup } from './traits';
@@ -37,7 +38,7 @@ function listRoutinePairs(
   if (day.routineId && next.routineId) return [[day.routineId, next.routineId]];
   // A rotation advances only when a workout is done, so any of its routines can fall on any day.
   return rotation.map((id, index) => {
-    const nextId = day.routineId ? id : (rotation[index + 1] ?? rotation[0] ?? id);
+    const nextId = day.routineId ? id : takeTurn(rotation, index + 1);
     return [day.routineId ?? id, next.routineId ?? nextId];
   });
 }

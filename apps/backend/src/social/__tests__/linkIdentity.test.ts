@@ -1,9 +1,6 @@
-import { eq } from 'drizzle-orm';
-
 import { atOnce, bearer, failure, newEmail } from '../../__tests__/support/client';
-import { findAccount } from '../../account/accounts';
+import { findAccountById } from '../../account/accounts';
 import { grantEntitlement } from '../../account/entitlements';
-import { users } from '../../db/schema';
 import { DAY, later } from '../../time';
 import { hasPasswordNotice } from '../passwordNotices';
 import { useSocialBackend } from './socialSetup';
@@ -76,7 +73,7 @@ describe('a removed password', () => {
   test('is not reported after three days', async () => {
     const { user } = await removePassword();
     const { db, now } = backend.services;
-    const account = await findAccount(db, eq(users.id, user.id));
+    const account = await findAccountById(db, user.id);
     expect(await hasPasswordNotice(db, account, later(now(), 3 * DAY))).toBe(false);
   });
 
