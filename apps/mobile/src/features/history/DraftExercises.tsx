@@ -1,7 +1,7 @@
 import type { ExerciseList } from '@tokkun/rules';
 import { useState, type ReactNode } from 'react';
 
-import { BelowFold, Button } from '../../ui';
+import { Button, useIsPainted } from '../../ui';
 import { ExercisePicker } from '../library';
 import { createBlankExercise, type DraftAction } from './draft';
 import { DraftExerciseCard } from './DraftExerciseCard';
@@ -15,13 +15,12 @@ interface DraftExercisesProps {
 
 export function DraftExercises({ exercises, dispatch }: DraftExercisesProps): ReactNode {
   const [isPicking, setIsPicking] = useState(false);
-  const cards = exercises.map((exercise) => (
-    <DraftExerciseCard key={exercise.id} draft={exercise} dispatch={dispatch} />
-  ));
+  const mountedExercises = useIsPainted() ? exercises : exercises.slice(0, VISIBLE_CARD_COUNT);
   return (
     <>
-      {cards.slice(0, VISIBLE_CARD_COUNT)}
-      <BelowFold>{cards.slice(VISIBLE_CARD_COUNT)}</BelowFold>
+      {mountedExercises.map((exercise) => (
+        <DraftExerciseCard key={exercise.id} draft={exercise} dispatch={dispatch} />
+      ))}
       <Button
         label="Add exercise"
         icon="add"
